@@ -1,0 +1,45 @@
+import { AppError } from './errors.js';
+
+const naturalCollator = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
+
+/** Returns the key by which item numbers, owners and firms are compared: "Müller" is " müller". */
+export function getComparisonKey(text) {
+  return text.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+/** Sorts item numbers naturally: 2 before 10. */
+export function compareItemNumbers(first, second) {
+  return naturalCollator.compare(first.trim(), second.trim());
+}
+
+/** Returns "07.03" for the third item of meeting 7. */
+export function formatItemNumber(sequenceNumber, itemCount) {
+  return [sequenceNumber, itemCount].map((part) => String(part).padStart(2, '0')).join('.');
+}
+
+/** Returns the first number of meeting `sequenceNumber` that is not among `usedNumbers`. */
+export function suggestItemNumber(sequenceNumber, usedNumbers) {
+  const usedKeys = new Set(usedNumbers.map(getComparisonKey));
+  let itemCount = 1;
+  while (usedKeys.has(formatItemNumber(sequenceNumber, itemCount))) itemCount += 1;
+  return formatItemNumber(sequenceNumber, itemCount);
+}
+
+/** `today` is a calendar day, "YYYY-MM-DD". */
+export function isOverdue({ dueDate, doneAt }, today) {
+  return !doneAt && Boolean(dueDate) && dueDate < today;
+}
+
+/** Throws unless `doneAt` lies between `createdAt` and `now`. All three are ISO timestamps. */
+export function assertValidDoneAt({ doneAt, createdAt, now }) {
+  if (doneAt > now) {
+    throw new AppError('DONE_AT_IN_FUTURE', `doneAt (${doneAt}) is after now (${now})`);
+  }
+  if (doneAt < createdAt) {
+    throw new AppError(
+      'DONE_AT_BEFORE_CREATION',
+      `doneAt (${doneAt}) is before createdAt (${createdAt})`,
+      { earliestDoneAt: createdAt },
+    );
+  }
+}

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { ENTITIES, getAllFields } from './entities.js';
+
+function mapValues(object, transform) {
+  return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, transform(value)]));
+}
+
+function applyDefault({ schema, defaultValue }) {
+  return defaultValue === undefined ? schema : schema.default(defaultValue);
+}
+
+function buildSchemas(entity) {
+  return {
+    create: z.strictObject(mapValues(entity.fields, applyDefault)),
+    update: z.strictObject(mapValues(entity.fields, ({ schema }) => schema.optional())),
+    record: z.object({
+      id: z.uuid(),
+      ...mapValues(getAllFields(entity), applyDefault),
+      deletedAt: z.iso.datetime().nullable().default(null),
+    }),
+  };
+}
+
+/** For each entity name: the fields of a `create` and an `update`, and the whole `record`. */
+export const RECORD_SCHEMAS = mapValues(ENTITIES, buildSchemas);
