@@ -1,0 +1,36 @@
+import { createApp } from '../../mobile/App.jsx';
+import { device as phoneDevice } from '../../mobile/src/device/index.js';
+import { database } from './database.js';
+import { DateTimePicker } from './DateTimePicker.jsx';
+import { files } from './files.js';
+import { microphone } from './microphone.js';
+import { notifications } from './notifications.js';
+import { createPrinter } from './printer.js';
+import { sharing } from './sharing.js';
+import { SingleTabGuard } from './SingleTabGuard.jsx';
+
+/** Builds the app with browser adapters in place of the device parts that a browser lacks. */
+export function createPreviewApp({ billing, serverUrl }) {
+  const device = {
+    ...phoneDevice,
+    backgroundTasks: { registerSync: async () => {} },
+    contacts: { listContacts: async () => [] },
+    database,
+    DateTimePicker,
+    files,
+    microphone,
+    notifications,
+    printer: createPrinter(serverUrl),
+    secrets: phoneDevice.preferences,
+    sharing,
+  };
+  const App = createApp({ billing, device, serverUrl });
+
+  return function PreviewApp() {
+    return (
+      <SingleTabGuard>
+        <App />
+      </SingleTabGuard>
+    );
+  };
+}

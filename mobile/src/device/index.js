@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { backgroundTasks } from './backgroundTasks.js';
+import { contacts } from './contacts.js';
+import { database } from './database.js';
+import { DateTimePicker } from './DateTimePicker.jsx';
+import { documents } from './documents.js';
+import { files } from './files.js';
+import { haptics } from './haptics.js';
+import { lifecycle } from './lifecycle.js';
+import { location } from './location.js';
+import { microphone } from './microphone.js';
+import { network } from './network.js';
+import { notifications } from './notifications.js';
+import { pictures } from './pictures.js';
+import { playback } from './playback.js';
+import { printer } from './printer.js';
+import { secrets } from './secrets.js';
+import { sharing } from './sharing.js';
+
+/** The phone's capabilities. The entry file passes them to `createApp`. */
+export const device = {
+  backgroundTasks,
+  contacts,
+  database,
+  DateTimePicker,
+  documents,
+  files,
+  haptics,
+  lifecycle,
+  location,
+  microphone,
+  network,
+  notifications,
+  pictures,
+  playback,
+  preferences: AsyncStorage,
+  printer,
+  random: { createUuid: () => randomUUID() },
+  secrets,
+  sharing,
+};
