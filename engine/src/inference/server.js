@@ -1,0 +1,44 @@
+import { createBirpc } from 'birpc';
+import { Piscina } from 'piscina';
+import { testModel } from '../models/testModel.js';
+import { decodeSpeech, loadRecognizer } from '../speech/recognizer.js';
+import { transcribeSegment } from '../speech/transcribeSegment.js';
+
+const concurrency = Number(process.argv[2]);
+
+// Voice activity and speaker embeddings have only blocking calls, so they run on worker threads.
+const segmentationPool = new Piscina({
+  filename: new URL('../speech/segmentBatch.js', import.meta.url).href,
+  name: 'segmentBatch',
+  minThreads: 1,
+  maxThreads: concurrency,
+  idleTimeout: Infinity,
+});
+
+async function transcribeBatch(samples, models) {
+  const [segments] = await Promise.all([
+    segmentationPool.run({ samples, models }),
+    loadRecognizer(models.speech),
+  ]);
+  const decodeClip = (clip) => decodeSpeech(clip, models.speech);
+  return Promise.all(
+    segments.map(async ({ clipStart, clipEnd, ...segment }) => ({
+      ...segment,
+      text: await transcribeSegment(samples.subarray(clipStart, clipEnd), decodeClip),
+    })),
+  );
+}
+
+createBirpc(
+  { testModel, transcribeBatch },
+  {
+    post: (message) => process.send(message),
+    on: (listener) => process.on('message', listener),
+  },
+);
+
+// The parent decides when to stop, so that a signal to the process group fails no running job.
+process.on('SIGINT', () => {});
+process.on('SIGTERM', () => {});
+// process.exit() would wait for the native calls that are still running.
+process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));

@@ -1,0 +1,44 @@
+import path from 'node:path';
+import lockfile from 'proper-lockfile';
+import { createInferenceClient } from '../inference/client.js';
+import { markModelActive, readActiveModel } from './activeModels.js';
+import { fetchModel } from './fetchModel.js';
+import { describeModel, findModelFiles } from './modelFiles.js';
+
+const LOCK_OPTIONS = {
+  realpath: false,
+  stale: 30_000,
+  // Waits for up to two hours, since another process may be downloading a large model.
+  retries: { retries: 14_400, factor: 1, minTimeout: 500 },
+};
+
+async function runSelfTest(description) {
+  const inference = createInferenceClient({ concurrency: 1 });
+  try {
+    await inference.call('testModel', description);
+  } catch (error) {
+    const files = Object.values(description.paths).join(', ');
+    throw new Error(`self-test of ${files} failed: ${error.message}`, { cause: error });
+  } finally {
+    await inference.close();
+  }
+}
+
+/** Fetches the model unless its files are there, and activates it if it passes the self-test. */
+export async function installModel(model, options) {
+  const { modelDirectory, onProgress } = options;
+  const releaseLock = await lockfile.lock(path.join(modelDirectory, `.${model.id}`), LOCK_OPTIONS);
+  try {
+    if (await readActiveModel(model, modelDirectory)) return;
+    if (!(await findModelFiles(model, modelDirectory))) await fetchModel(model, options);
+    const relativePaths = await findModelFiles(model, modelDirectory);
+    if (!relativePaths) {
+      throw new Error(`${model.source.fileName} lacks one of ${Object.values(model.files)}`);
+    }
+    onProgress({ step: 'testing' });
+    await runSelfTest(describeModel(model, modelDirectory, relativePaths));
+    await markModelActive(model, modelDirectory, relativePaths);
+  } finally {
+    await releaseLock();
+  }
+}

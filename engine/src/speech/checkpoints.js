@@ -1,0 +1,42 @@
+import { SAMPLE_RATE } from '../audio/samples.js';
+
+// A checkpoint is one transcribed batch:
+// { models, partIndex, startSample, endSample, levels, segments }, with times within the batch.
+
+/**
+ * Returns the checkpoints made with `modelIds` that follow on from the start of their part, in
+ * playing order. A batch that two workers both saved counts once.
+ */
+export function selectCheckpoints(checkpoints, modelIds) {
+  const endSampleByPart = new Map();
+  const selected = [];
+  for (const checkpoint of checkpoints) {
+    const { models, partIndex, startSample, endSample } = checkpoint;
+    const hasSameModels = Object.entries(modelIds).every(([job, id]) => models[job] === id);
+    if (hasSameModels && startSample === (endSampleByPart.get(partIndex) ?? 0)) {
+      endSampleByPart.set(partIndex, endSample);
+      selected.push(checkpoint);
+    }
+  }
+  return selected.sort((first, second) => first.partIndex - second.partIndex);
+}
+
+export function sumDurationSec(checkpoints) {
+  const lengths = checkpoints.map(({ startSample, endSample }) => endSample - startSample);
+  return lengths.reduce((sum, length) => sum + length, 0) / SAMPLE_RATE;
+}
+
+/** Returns all segments, with times counted from the start of the recording. */
+export function collectSegments(checkpoints) {
+  let offsetSec = 0;
+  const shiftTime = (timeSec) => Math.round((offsetSec + timeSec) * 100) / 100;
+  return checkpoints.flatMap((checkpoint) => {
+    const segments = checkpoint.segments.map((segment) => ({
+      ...segment,
+      startSec: shiftTime(segment.startSec),
+      endSec: shiftTime(segment.endSec),
+    }));
+    offsetSec += sumDurationSec([checkpoint]);
+    return segments;
+  });
+}
