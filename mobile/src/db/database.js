@@ -1,0 +1,55 @@
+import { AppError } from '@chalkline/domain/errors';
+import { migrateDatabase } from './migrate.js';
+import { createSerialQueue } from './serialQueue.js';
+
+const DISK_FULL_PATTERN = /disk is full|SQLITE_FULL/i;
+
+/** Opens and migrates the SQLite file `name`. */
+export async function openDatabase(device, name) {
+  const connection = await device.database.open(name);
+  await migrateDatabase(connection);
+  const enqueueTask = createSerialQueue();
+  const listeners = new Set();
+
+  async function runTransaction(callback) {
+    const changedTags = new Set();
+    let result;
+    try {
+      await connection.withTransaction(async (transaction) => {
+        result = await callback({
+          ...createReader(transaction),
+          run: (sql, params = []) => transaction.run(sql, params),
+          markChanged: (tag) => changedTags.add(tag),
+          createId: () => device.random.createUuid(),
+        });
+      });
+    } catch (error) {
+      if (!DISK_FULL_PATTERN.test(error.message)) throw error;
+      throw new AppError('DEVICE_STORAGE_FULL', `database (${name}): ${error.message}`);
+    }
+    if (changedTags.size > 0) listeners.forEach((listener) => listener([...changedTags]));
+    return result;
+  }
+
+  return {
+    ...createReader(connection),
+    /** Runs `callback(transaction)` atomically, after all earlier writes. Calls must not nest. */
+    write: (callback) => enqueueTask(() => runTransaction(callback)),
+    /** Calls `listener(tags)` after each commit that marked a tag as changed. */
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close() {
+      listeners.clear();
+      return enqueueTask(() => connection.close());
+    },
+  };
+}
+
+function createReader(connection) {
+  return {
+    getAll: (sql, params = []) => connection.getAll(sql, params),
+    getFirst: async (sql, params = []) => (await connection.getFirst(sql, params)) ?? null,
+  };
+}

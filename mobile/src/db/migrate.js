@@ -1,0 +1,14 @@
+import { CREATE_RECORD_TABLES } from './migrations/001-records.js';
+import { CREATE_SYNC_TABLES } from './migrations/002-sync.js';
+
+// Append only: SQLite's user_version counts the migrations that have run.
+const MIGRATIONS = [CREATE_RECORD_TABLES, CREATE_SYNC_TABLES];
+
+export async function migrateDatabase(connection) {
+  const { user_version: version } = await connection.getFirst('PRAGMA user_version', []);
+  if (version >= MIGRATIONS.length) return;
+  await connection.withTransaction(async (transaction) => {
+    for (const migration of MIGRATIONS.slice(version)) await transaction.exec(migration);
+    await transaction.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
+}

@@ -1,0 +1,27 @@
+import { ENTITIES } from '@chalkline/domain/entities';
+import { createApi } from '@reduxjs/toolkit/query/react';
+
+const DEVICE_TAGS = ['outbox', 'file', 'upload', 'recordingChunk', 'credit', 'capabilities'];
+
+export const TAG_TYPES = [...Object.keys(ENTITIES), ...DEVICE_TAGS];
+
+async function runOperation(operation, { extra }) {
+  try {
+    return { data: (await operation(await extra.getContext())) ?? null };
+  } catch (error) {
+    const code = error.name === 'AppError' ? error.code : 'INTERNAL_ERROR';
+    return { error: { code, message: error.message, details: error.details ?? {} } };
+  }
+}
+
+/**
+ * An endpoint's `query` returns a function of the open account's context. The database's change
+ * events invalidate the tags, so mutations declare none.
+ */
+export const baseApi = createApi({
+  baseQuery: runOperation,
+  tagTypes: TAG_TYPES,
+  // The default would hold back every refresh while one request waits for the network.
+  invalidationBehavior: 'immediately',
+  endpoints: () => ({}),
+});

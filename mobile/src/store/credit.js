@@ -1,0 +1,27 @@
+import { getCachedValue } from '../db/cachedValues.js';
+import { baseApi } from './baseApi.js';
+
+// While signed out there is no database, and nothing is cached.
+function readCachedValue(key) {
+  return () => (context) => context.database && getCachedValue(context.database, key);
+}
+
+export const {
+  useGetCreditQuery,
+  useGetCreditHistoryQuery,
+  useGetCapabilitiesQuery,
+  useRefreshCreditMutation,
+} = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getCredit: build.query({ query: readCachedValue('credit'), providesTags: ['credit'] }),
+    getCreditHistory: build.query({
+      query: readCachedValue('creditHistory'),
+      providesTags: ['credit'],
+    }),
+    getCapabilities: build.query({
+      query: readCachedValue('capabilities'),
+      providesTags: ['capabilities'],
+    }),
+    refreshCredit: build.mutation({ query: () => (context) => context.sync.refreshCredit() }),
+  }),
+});

@@ -1,0 +1,78 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { createRecorder } from '../recording/recorder.js';
+import { createSession } from '../sync/session.js';
+import { baseApi, TAG_TYPES } from './baseApi.js';
+import {
+  loadPreferences,
+  mergePreferences,
+  preferencesSlice,
+  selectPreferences,
+} from './preferences.js';
+import { recorderSlice, setRecorderState } from './recorderSlice.js';
+import { refetchMiddleware } from './refetchMiddleware.js';
+import { sessionSlice, setSession } from './session.js';
+import { mergeSyncStatus, syncStatusSlice } from './syncStatus.js';
+
+function createStore(getContext) {
+  return configureStore({
+    reducer: combineSlices(baseApi, sessionSlice, preferencesSlice, syncStatusSlice, recorderSlice),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: { getContext } },
+        // Both checks visit every cached row on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(refetchMiddleware, baseApi.middleware),
+  });
+}
+
+/** Connects the store to the session, and to the database and recorder of its open account. */
+export function createServices({ billing, device, serverUrl }) {
+  const store = createStore(getContext);
+  const invalidateTags = (tags) => store.dispatch(baseApi.util.invalidateTags(tags));
+  let recorder = null;
+  let startup = null;
+
+  const session = createSession({
+    device,
+    defaultServerUrl: serverUrl,
+    isWifiOnly: () => selectPreferences(store.getState()).isWifiOnly,
+    onChange: (state) => store.dispatch(setSession(state)),
+    onSyncStatus: (status) => store.dispatch(mergeSyncStatus(status)),
+    async onOpen({ database, mediaDirectory }) {
+      database.subscribe(invalidateTags);
+      invalidateTags(TAG_TYPES);
+      const onChange = (state) => store.dispatch(setRecorderState(state));
+      recorder = createRecorder({ database, mediaDirectory, device, onChange });
+      // On a full disk the app still has to open. The next launch recovers the recording.
+      await recorder.recover().catch((error) => console.warn('recorder.recover failed', error));
+    },
+    async onClose() {
+      await recorder.dispose();
+      recorder = null;
+    },
+  });
+
+  async function getContext() {
+    await startup;
+    return { ...(await session.getAccountContext()), session, recorder, device, billing };
+  }
+
+  async function openSession() {
+    store.dispatch(mergePreferences(await loadPreferences(device)));
+    await session.start();
+  }
+
+  return {
+    store,
+    start() {
+      startup = openSession();
+      return startup;
+    },
+    async stop() {
+      store.dispatch(baseApi.util.resetApiState());
+      await startup;
+      await session.stop();
+    },
+  };
+}
