@@ -1,0 +1,116 @@
+import { createSerialQueue } from '../db/serialQueue.js';
+import { createActiveRecording } from './activeRecording.js';
+import { IDLE_STATE } from './recorderState.js';
+import { createMarker, createRecording } from './recordingRecords.js';
+import { recoverRecordings } from './recoverRecordings.js';
+import { startPolling } from './startPolling.js';
+
+/** Runs one recording at a time, independently of any screen, and reports to `onChange(state)`. */
+export function createRecorder({ onChange, ...context }) {
+  const { microphone, notifications } = context.device;
+  const enqueue = createSerialQueue();
+  let state = IDLE_STATE;
+  let recording = null;
+  let stopPolling = null;
+
+  function publishState(changes) {
+    state = { ...state, ...recording?.getState(), ...changes };
+    onChange(state);
+  }
+
+  /** Runs `command` after the pending ones, unless the recording has ended by then. */
+  function runCommand(command) {
+    return enqueue(async () => {
+      if (!recording) return;
+      await command().finally(publishState);
+    });
+  }
+
+  function resetState(outcome) {
+    stopPolling();
+    recording = null;
+    publishState({ ...IDLE_STATE, outcome });
+  }
+
+  async function finishRecording(reason) {
+    await recording.finish();
+    resetState({ minutesId: state.minutesId, reason });
+  }
+
+  async function discardRecording() {
+    await recording.discard();
+    resetState(null);
+  }
+
+  function prepareCapture({ canRecordInBackground }) {
+    const onEnd = () => pollRecording({ isAppActive: false });
+    return microphone.prepareCapture({ canRecordInBackground, onEnd });
+  }
+
+  async function resumeRecording() {
+    if (recording.getState().status === 'recording') return;
+    await recording.startCapture(await prepareCapture(state));
+  }
+
+  async function updateRecording({ isAppActive }) {
+    await recording.pollCapture();
+    const stopReason = recording.getStopReason();
+    if (stopReason) return finishRecording(stopReason);
+    // Only a foreground app may open the microphone. That fails for as long as a call lasts.
+    if (state.status === 'interrupted' && isAppActive) await resumeRecording().catch(() => {});
+  }
+
+  function pollRecording(appState) {
+    return runCommand(async () => {
+      const [result] = await Promise.allSettled([updateRecording(appState)]);
+      const hasWriteError = result.status === 'rejected';
+      if (hasWriteError && !state.hasWriteError) console.warn('Saving audio failed', result.reason);
+      state = { ...state, hasWriteError };
+    });
+  }
+
+  async function startRecording({ notificationTexts, ...fields }) {
+    if (recording) return;
+    const { isGranted, canRecordInBackground } = await microphone.requestPermission();
+    if (!isGranted) return;
+    if (canRecordInBackground) await notifications.requestPermission(notificationTexts);
+
+    const capture = await prepareCapture({ canRecordInBackground });
+    const checkpoint = await createRecording(context, fields).catch(async (error) => {
+      await capture.close();
+      throw error;
+    });
+    recording = createActiveRecording(context, checkpoint, notificationTexts);
+    stopPolling = startPolling(context.device, pollRecording);
+    await recording.startCapture(capture).catch(async (error) => {
+      await discardRecording();
+      throw error;
+    });
+    const { projectId, type } = fields;
+    const { minutesId } = checkpoint;
+    publishState({ projectId, type, minutesId, canRecordInBackground, outcome: null });
+  }
+
+  return {
+    /** Does nothing if the user denies the microphone permission. */
+    start: (request) => enqueue(() => startRecording(request)),
+    pause: () => runCommand(() => recording.pause()),
+    resume: () => runCommand(resumeRecording),
+    stop: () => runCommand(() => finishRecording('user')),
+    discard: () => runCommand(discardRecording),
+    addMarker: () =>
+      runCommand(() =>
+        createMarker(context, { minutesId: state.minutesId, offsetSec: state.elapsedSec }),
+      ),
+    async recover() {
+      const outcomes = await recoverRecordings(context);
+      publishState({ outcome: outcomes.at(-1) ?? null });
+    },
+    /** Saves a running recording. If that fails, the next `recover()` finds its checkpoint. */
+    dispose: () =>
+      runCommand(async () => {
+        await recording.finish().catch(console.warn);
+        resetState(null);
+      }),
+  };
+}

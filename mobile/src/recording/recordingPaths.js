@@ -1,0 +1,7 @@
+export function getRecordingDirectory(mediaDirectory, recordingId) {
+  return `${mediaDirectory}/recordings/${recordingId}`;
+}
+
+export function getChunkPath(mediaDirectory, recordingId, chunkIndex) {
+  return `${getRecordingDirectory(mediaDirectory, recordingId)}/${chunkIndex}`;
+}

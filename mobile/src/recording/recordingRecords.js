@@ -1,0 +1,59 @@
+import { MAX_RECORDING_SEC } from '@chalkline/domain/limits';
+import { deleteCheckpoint, saveCheckpoint } from '../db/activeRecordings.js';
+import { createMinutes } from '../db/createMinutes.js';
+import { finishRecordingUpload } from '../db/recordingChunks.js';
+import { createRecord, deleteRecord, updateRecord } from '../db/records.js';
+import { getRecordingDirectory } from './recordingPaths.js';
+
+/** Creates the minutes and their recording, and returns the first checkpoint. */
+export function createRecording({ database }, { projectId, type, language, consentConfirmedAt }) {
+  return database.write(async (transaction) => {
+    const minutesId = await createMinutes(transaction, { projectId, type, language });
+    const recordingId = await createRecord(transaction, 'recording', {
+      minutesId,
+      consentConfirmedAt,
+      createdAt: new Date().toISOString(),
+    });
+    const checkpoint = {
+      minutesId,
+      recordingId,
+      sourcePath: null,
+      sourceOffset: 0,
+      partIndex: 0,
+      chunkCount: 0,
+      sizeBytes: 0,
+      gaps: [],
+    };
+    await saveCheckpoint(transaction, checkpoint);
+    return checkpoint;
+  });
+}
+
+/** For a recording whose native clock is gone. The server measures the exact duration. */
+export function estimateDurationSec({ device }, { sizeBytes }) {
+  return Math.min(sizeBytes / device.microphone.bytesPerSecond, MAX_RECORDING_SEC);
+}
+
+export function enqueueRecording({ database }, { recordingId, sizeBytes, gaps }, durationSec) {
+  return database.write(async (transaction) => {
+    const fields = { durationSec: Math.round(durationSec), sizeBytes, gaps };
+    await updateRecord(transaction, 'recording', recordingId, fields);
+    await finishRecordingUpload(transaction, recordingId);
+    await deleteCheckpoint(transaction, recordingId);
+  });
+}
+
+export async function deleteRecording({ database, mediaDirectory, device }, checkpoint) {
+  const { recordingId, minutesId, sourcePath } = checkpoint;
+  await database.write(async (transaction) => {
+    await deleteRecord(transaction, 'recording', recordingId);
+    await deleteRecord(transaction, 'minutes', minutesId);
+    await deleteCheckpoint(transaction, recordingId);
+  });
+  await device.files.removeDirectory(getRecordingDirectory(mediaDirectory, recordingId));
+  if (sourcePath) await device.files.removeFile(sourcePath);
+}
+
+export function createMarker({ database }, fields) {
+  return database.write((transaction) => createRecord(transaction, 'marker', fields));
+}
