@@ -1,0 +1,56 @@
+import { clsx } from 'clsx';
+import { Pressable } from 'react-native';
+import { Icon } from './Icon.jsx';
+import { Spinner } from './Spinner.jsx';
+import { Text } from './Text.jsx';
+
+const VARIANTS = {
+  primary: { surface: 'bg-accent', color: 'onAccent' },
+  secondary: { surface: 'bg-subtle', color: 'foreground' },
+  plain: { color: 'accentText' },
+  danger: { surface: 'bg-danger', color: 'onDanger' },
+  plainDanger: { color: 'danger' },
+};
+
+const SIZES = {
+  small: 'min-h-12 px-3',
+  medium: 'min-h-14 px-5',
+  large: 'min-h-16 px-5',
+};
+
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  size = 'medium',
+  isPill = false,
+  isLoading = false,
+  disabled = false,
+  className,
+  ...pressableProps
+}) {
+  const { surface, color } = VARIANTS[variant];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      className={clsx(
+        'flex-row items-center justify-center gap-2 py-2 active:opacity-70',
+        isPill ? 'rounded-full' : 'rounded-control',
+        SIZES[size],
+        surface,
+        disabled && 'opacity-40',
+        className,
+      )}
+      {...pressableProps}
+    >
+      {isLoading && <Spinner color={color} />}
+      {icon && !isLoading && <Icon icon={icon} color={color} size={20} />}
+      <Text variant="label" color={color} className="shrink text-center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

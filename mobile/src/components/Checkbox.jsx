@@ -1,0 +1,42 @@
+import { clsx } from 'clsx';
+import { Checkbox as ExpoCheckbox } from 'expo-checkbox';
+import { Pressable, View } from 'react-native';
+import { useDevice } from '../store/deviceContext.js';
+import { useTheme } from '../theme/useTheme.js';
+import { Text } from './Text.jsx';
+
+const BOX_STYLE = { width: 26, height: 26, borderRadius: 8 };
+
+/** Gives expo-checkbox a label, and a touch target that works with gloves. */
+export function Checkbox({ label, isLabelHidden = false, value, onValueChange, disabled = false }) {
+  const { colors } = useTheme();
+  const { haptics } = useDevice();
+
+  function toggleValue() {
+    haptics.playSelection();
+    onValueChange(!value);
+  }
+
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={toggleValue}
+      className={clsx(
+        'min-h-12 min-w-12 flex-row items-center justify-center gap-3 py-1 active:opacity-60',
+        disabled && 'opacity-40',
+      )}
+    >
+      <View aria-hidden pointerEvents="none">
+        <ExpoCheckbox
+          value={value}
+          color={value ? colors.checked : colors.outline}
+          style={BOX_STYLE}
+        />
+      </View>
+      {!isLabelHidden && <Text className="flex-1">{label}</Text>}
+    </Pressable>
+  );
+}

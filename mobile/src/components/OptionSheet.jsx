@@ -1,0 +1,36 @@
+import Check from 'lucide-react-native/icons/check';
+import { FlatList } from 'react-native';
+import { BottomSheet } from './BottomSheet.jsx';
+import { Icon } from './Icon.jsx';
+import { Row } from './Rows.jsx';
+import { useActionAfterClose } from './useActionAfterClose.js';
+
+/**
+ * A menu of `options`, each `{ label, description, icon, tone, isSelected, disabled, onPress }`.
+ * Falsy options are skipped. `onPress` runs once the sheet has closed.
+ */
+export function OptionSheet({ options, onClose, ...sheetProps }) {
+  const { closeAndRun, runPendingAction } = useActionAfterClose(onClose);
+
+  const renderOption = ({ item: { isSelected, onPress, ...rowProps } }) => (
+    <Row
+      {...rowProps}
+      aria-selected={isSelected}
+      trailing={isSelected ? <Icon icon={Check} color="accentText" /> : null}
+      onPress={() => closeAndRun(onPress)}
+    />
+  );
+
+  return (
+    <BottomSheet {...sheetProps} isScrollable={false} onClose={onClose} onClosed={runPendingAction}>
+      <FlatList
+        data={options.filter(Boolean)}
+        renderItem={renderOption}
+        initialNumToRender={20}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="pb-3"
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,86 @@
+import { useIsFocused } from '@react-navigation/native';
+import { clsx } from 'clsx';
+import { useContext, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './Button.jsx';
+import { MessageHost } from './messages/MessageHost.jsx';
+import { ScreenHeader } from './ScreenHeader.jsx';
+import { BottomBarHeightContext, ScreenInsetsContext, useScrollProps } from './screenInsets.js';
+
+const OVERLAY_STYLE = { position: 'absolute', left: 0, right: 0, bottom: 0 };
+
+function ScreenBody({ layout, scrollRef, children }) {
+  const scrollProps = useScrollProps();
+  if (layout === 'list') return <View className="flex-1">{children}</View>;
+  if (layout === 'fixed') {
+    return (
+      <View className="flex-1" style={scrollProps.contentContainerStyle}>
+        {children}
+      </View>
+    );
+  }
+  return (
+    <KeyboardAwareScrollView ref={scrollRef} {...scrollProps}>
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+/**
+ * The frame of every screen. `layout` is "scroll", "fixed", or "list" for a child that scrolls and
+ * pads itself. `footer` and `floatingAction` (the props of a Button) stay above the keyboard.
+ */
+export function Screen({
+  title,
+  subtitle,
+  headerActions,
+  hasHeader = true,
+  layout = 'scroll',
+  scrollRef,
+  footer,
+  floatingAction,
+  children,
+}) {
+  const safeArea = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const bottomInset = safeArea.bottom + useContext(BottomBarHeightContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const screenInsets = useMemo(() => ({ bottomInset, footerHeight }), [bottomInset, footerHeight]);
+
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: safeArea.top, paddingLeft: safeArea.left, paddingRight: safeArea.right }}
+    >
+      <View className="w-full max-w-content flex-1 self-center">
+        {hasHeader && <ScreenHeader title={title} subtitle={subtitle} actions={headerActions} />}
+        <ScreenInsetsContext value={screenInsets}>
+          <ScreenBody layout={layout} scrollRef={scrollRef}>
+            {children}
+          </ScreenBody>
+        </ScreenInsetsContext>
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          pointerEvents="box-none"
+          style={OVERLAY_STYLE}
+        >
+          {isFocused && <MessageHost />}
+          <View
+            pointerEvents="box-none"
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {floatingAction && <Button isPill className="mx-4 mb-3 self-end" {...floatingAction} />}
+            {footer && <View className="gap-2 bg-background px-4 py-3">{footer}</View>}
+          </View>
+          <View
+            pointerEvents="none"
+            className={clsx(footer && 'bg-background')}
+            style={{ height: bottomInset }}
+          />
+        </KeyboardStickyView>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { clsx } from 'clsx';
+import { Text as NativeText } from 'react-native';
+
+// Large type grows less than body text, as it does in the system's own text styles.
+const VARIANTS = {
+  display: { size: 'text-display tabular-nums', weight: 'semibold', maxScale: 1.1 },
+  title: { size: 'text-title', weight: 'bold', maxScale: 1.25 },
+  subtitle: { size: 'text-subtitle', weight: 'bold', maxScale: 1.4 },
+  heading: { size: 'text-heading', weight: 'semibold', maxScale: 1.7 },
+  body: { size: 'text-body', weight: 'regular', maxScale: 2 },
+  label: { size: 'text-body', weight: 'semibold', maxScale: 2 },
+  caption: { size: 'text-caption', weight: 'regular', maxScale: 2 },
+};
+
+const WEIGHTS = {
+  regular: 'font-regular',
+  medium: 'font-medium',
+  semibold: 'font-semibold',
+  bold: 'font-bold',
+};
+
+const COLORS = {
+  foreground: 'text-foreground',
+  muted: 'text-muted',
+  accentText: 'text-accent-text',
+  onAccent: 'text-on-accent',
+  danger: 'text-danger',
+  onDanger: 'text-on-danger',
+  success: 'text-success',
+  warning: 'text-warning',
+  paper: 'text-paper',
+  ink: 'text-ink',
+};
+
+export function Text({ variant = 'body', color = 'foreground', weight, className, ...textProps }) {
+  const { size, weight: defaultWeight, maxScale } = VARIANTS[variant];
+  return (
+    <NativeText
+      className={clsx(size, WEIGHTS[weight ?? defaultWeight], COLORS[color], className)}
+      maxFontSizeMultiplier={maxScale}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import FileText from 'lucide-react-native/icons/file-text';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+
+const TYPE_ICONS = {
+  site_meeting: HardHat,
+  site_diary: NotebookPen,
+  acceptance: ClipboardCheck,
+  meeting: MessagesSquare,
+};
+
+export function getMinutesTypeIcon(type) {
+  return TYPE_ICONS[type] ?? FileText;
+}
+
+/** Returns the user's own name for the type, or else the translated one. */
+export function getMinutesTypeName({ type, typeName }, t) {
+  return typeName || t(`common.minutesTypes.${type}`);
+}
+
+/** Returns the title, or "Site meeting no. 7" for minutes without one. */
+export function getMinutesTitle(minutes, t) {
+  const { title, sequenceNumber } = minutes;
+  return (
+    title.trim() ||
+    t('common.minutesName', { typeName: getMinutesTypeName(minutes, t), sequenceNumber })
+  );
+}

@@ -1,0 +1,26 @@
+import { LANGUAGES } from '@chalkline/domain/languages';
+import { createInstance } from 'i18next';
+import de from './de/index.js';
+import en from './en/index.js';
+
+const FALLBACK_LANGUAGE = 'en';
+
+/** Resolves the `preference` "system" to the first supported language of the phone's `locales`. */
+export function resolveLanguage(preference, locales) {
+  const candidates = [preference, ...locales.map((locale) => locale.languageCode)];
+  return candidates.find((language) => LANGUAGES.includes(language)) ?? FALLBACK_LANGUAGE;
+}
+
+export function createI18n(language) {
+  const i18n = createInstance();
+  i18n.init({
+    resources: { en: { translation: en }, de: { translation: de } },
+    lng: language,
+    fallbackLng: FALLBACK_LANGUAGE,
+    initAsync: false,
+    showSupportNotice: false,
+    // React Native renders strings as text, so HTML escaping would show up as entities.
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}
