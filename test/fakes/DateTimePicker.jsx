@@ -1,0 +1,5 @@
+import { View } from 'react-native';
+
+export default function DateTimePicker(props) {
+  return <View {...props} testID={`native-${props.mode}-picker`} />;
+}

@@ -1,0 +1,3 @@
+import { takePickerResult } from './cacheFiles.js';
+
+export const getDocumentAsync = async () => takePickerResult();
