@@ -7,6 +7,8 @@ const DISK_FULL_PATTERN = /disk is full|SQLITE_FULL/i;
 /** Opens and migrates the SQLite file `name`. */
 export async function openDatabase(device, name) {
   const connection = await device.database.open(name);
+  // Transactions use a second connection, which would lock out readers in any other journal mode.
+  await connection.exec('PRAGMA journal_mode = WAL; PRAGMA busy_timeout = 5000');
   await migrateDatabase(connection);
   const enqueueTask = createSerialQueue();
   const listeners = new Set();

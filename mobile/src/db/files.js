@@ -55,3 +55,7 @@ export async function removeFileTransfer(transaction, key) {
   await transaction.run('DELETE FROM fileTransfers WHERE key = ?', [key]);
   transaction.markChanged('file');
 }
+
+export function listFileUploads(reader) {
+  return reader.getAll("SELECT * FROM fileTransfers WHERE direction = 'upload' ORDER BY rowid");
+}

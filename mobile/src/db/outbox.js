@@ -29,6 +29,7 @@ function canCoalesce(entry, mutation) {
 
 /** Appends `mutation`, or merges an update into the record's last entry. */
 export async function enqueueMutation(transaction, mutation) {
+  transaction.markChanged('mutation');
   if (mutation.operation === 'update') {
     const lastEntry = await getLastEntry(transaction, mutation);
     if (lastEntry && canCoalesce(lastEntry, mutation)) {
@@ -103,4 +104,19 @@ export async function setEntryError(transaction, entryId, error) {
 export async function removeEntry(transaction, entryId) {
   await transaction.run('DELETE FROM outbox WHERE id = ?', [entryId]);
   transaction.markChanged('outbox');
+}
+
+export async function clearEntryErrors(transaction) {
+  await transaction.run('UPDATE outbox SET errorCode = NULL, errorDetails = NULL');
+  transaction.markChanged('outbox');
+}
+
+/** True until the server has confirmed the creation of `recordId`. */
+export async function hasCreateEntry(reader, recordId) {
+  const sql = "SELECT 1 FROM outbox WHERE recordId = ? AND operation = 'create'";
+  return Boolean(await reader.getFirst(sql, [recordId]));
+}
+
+export async function hasSendableEntry(reader) {
+  return Boolean(await reader.getFirst('SELECT 1 FROM outbox WHERE errorCode IS NULL'));
 }

@@ -56,3 +56,19 @@ export async function getUploadProgress(reader, minutesId) {
     errorCode: upload.errorCode,
   };
 }
+
+/** Lists the live recordings whose audio the server does not yet hold in full. */
+export function listUnsentUploads(reader) {
+  return reader.getAll(
+    `${SELECT_UPLOADS} WHERE NOT (isSubmitted OR isDiscarded OR isParentDeleted)
+     ORDER BY recordingUploads.rowid`,
+  );
+}
+
+/** Lists the minutes that wait for processing or are being processed. */
+export function listUnfinishedMinutes(reader) {
+  return reader.getAll(
+    `SELECT id, status, processingStep, progress, remainingSec FROM minutes
+     WHERE status IN ('recorded', 'processing') AND deletedAt IS NULL ORDER BY id`,
+  );
+}

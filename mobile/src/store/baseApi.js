@@ -1,7 +1,15 @@
 import { ENTITIES } from '@chalkline/domain/entities';
 import { createApi } from '@reduxjs/toolkit/query/react';
 
-const DEVICE_TAGS = ['outbox', 'file', 'upload', 'recordingChunk', 'credit', 'capabilities'];
+const DEVICE_TAGS = [
+  'outbox',
+  'mutation',
+  'file',
+  'upload',
+  'recordingChunk',
+  'credit',
+  'capabilities',
+];
 
 export const TAG_TYPES = [...Object.keys(ENTITIES), ...DEVICE_TAGS];
 

@@ -1,4 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { createSerialQueue } from '../db/serialQueue.js';
 import { createRecorder } from '../recording/recorder.js';
 import { createSession } from '../sync/session.js';
 import { baseApi, TAG_TYPES } from './baseApi.js';
@@ -30,8 +31,10 @@ function createStore(getContext) {
 export function createServices({ billing, device, serverUrl }) {
   const store = createStore(getContext);
   const invalidateTags = (tags) => store.dispatch(baseApi.util.invalidateTags(tags));
+  const enqueueTask = createSerialQueue();
   let recorder = null;
   let startup = null;
+  let referenceCount = 0;
 
   const session = createSession({
     device,
@@ -58,21 +61,38 @@ export function createServices({ billing, device, serverUrl }) {
     return { ...(await session.getAccountContext()), session, recorder, device, billing };
   }
 
-  async function openSession() {
-    store.dispatch(mergePreferences(await loadPreferences(device)));
-    await session.start();
+  // The root component and the background task can each keep the session open.
+  function start() {
+    referenceCount += 1;
+    if (referenceCount > 1) return startup;
+    startup = enqueueTask(async () => {
+      store.dispatch(mergePreferences(await loadPreferences(device)));
+      await session.start();
+    });
+    return startup;
   }
 
-  return {
-    store,
-    start() {
-      startup = openSession();
-      return startup;
-    },
-    async stop() {
-      store.dispatch(baseApi.util.resetApiState());
-      await startup;
-      await session.stop();
-    },
-  };
+  async function stop() {
+    if (referenceCount === 0) return;
+    referenceCount -= 1;
+    if (referenceCount > 0) return;
+    store.dispatch(baseApi.util.resetApiState());
+    await enqueueTask(session.stop);
+  }
+
+  async function syncInBackground() {
+    try {
+      await start();
+      const { sync } = await getContext();
+      await sync?.flush();
+    } finally {
+      await stop();
+    }
+  }
+
+  device.backgroundTasks
+    .registerSync(syncInBackground)
+    .catch((error) => console.warn('backgroundTasks.registerSync failed', error));
+
+  return { store, start, stop };
 }

@@ -1,0 +1,61 @@
+import { AppError } from '@chalkline/domain/errors';
+import { createSerialQueue } from '../db/serialQueue.js';
+import { assertNotAborted } from './httpClient.js';
+
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+/**
+ * A recurring job whose runs never overlap. A failed run is repeated with exponential backoff.
+ * Scheduled runs are skipped while `isEnabled()` is false, and all end when `signal` aborts.
+ */
+export function createTask({ execute, isEnabled, signal }) {
+  const enqueueRun = createSerialQueue();
+  const timers = new Set();
+  let nextRun = null;
+  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+
+  function clearTimers() {
+    timers.forEach((timer) => clearTimeout(timer));
+    timers.clear();
+  }
+
+  async function executeWithRetry() {
+    nextRun = null;
+    clearTimers();
+    assertNotAborted(signal);
+    try {
+      const result = await execute();
+      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      return result;
+    } catch (error) {
+      schedule(Math.max(retryDelayMs, (error.details?.retryAfterSec ?? 0) * 1000));
+      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      throw error;
+    }
+  }
+
+  /** Settles with a run that starts after this call. */
+  function run() {
+    nextRun ??= enqueueRun(executeWithRetry);
+    return nextRun;
+  }
+
+  /** Starts a run with no timer, since Android stops timers while the screen is locked. */
+  async function trigger() {
+    if (signal.aborted || !isEnabled()) return;
+    try {
+      await run();
+    } catch (error) {
+      if (!(error instanceof AppError) && !signal.aborted) console.warn('sync task failed', error);
+    }
+  }
+
+  /** Starts a run after `delayMs`, unless another one starts first. */
+  function schedule(delayMs) {
+    if (!signal.aborted && isEnabled()) timers.add(setTimeout(trigger, delayMs));
+  }
+
+  signal.addEventListener('abort', clearTimers);
+  return { run, trigger, schedule, waitUntilIdle: () => enqueueRun(() => {}) };
+}

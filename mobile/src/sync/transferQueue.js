@@ -1,0 +1,59 @@
+import { incrementRetryCount, listPendingTransfers, markTransferFailed } from '../db/files.js';
+import { assertNotAborted } from './httpClient.js';
+import { createTask } from './task.js';
+
+const RETRY_DELAYS_SEC = [2, 4, 8, 16, 32];
+const CONCURRENT_TRANSFER_COUNT = 2;
+
+/** Runs the file transfers of one `direction`. Each has its own backoff, and then counts as failed. */
+export function createTransferQueue(
+  context,
+  { direction, transferFile, canTransfer, isRetryable },
+) {
+  const { database, isEnabled, signal } = context;
+  const retryTimers = new Map();
+  const task = createTask({ execute: runTransfers, isEnabled, signal });
+
+  function cancelRetryTimer(key) {
+    clearTimeout(retryTimers.get(key));
+    retryTimers.delete(key);
+  }
+
+  function cancelRetryTimers() {
+    [...retryTimers.keys()].forEach(cancelRetryTimer);
+  }
+
+  async function handleFailure({ key, retryCount }, error) {
+    // Without a network or a session the file waits, and uses up no retry.
+    if (signal.aborted || !isEnabled()) return;
+    if (retryCount >= RETRY_DELAYS_SEC.length || !isRetryable(error)) {
+      const errorCode = error.name === 'AppError' ? error.code : 'INTERNAL_ERROR';
+      await database.write((transaction) => markTransferFailed(transaction, key, errorCode));
+      return;
+    }
+    const retryTransfer = () => {
+      retryTimers.delete(key);
+      task.trigger();
+    };
+    retryTimers.set(key, setTimeout(retryTransfer, RETRY_DELAYS_SEC[retryCount] * 1000));
+    await database.write((transaction) => incrementRetryCount(transaction, key));
+  }
+
+  async function runTransfers() {
+    while (isEnabled()) {
+      assertNotAborted(signal);
+      const batch = (await listPendingTransfers(database, direction))
+        .filter((transfer) => !retryTimers.has(transfer.key) && canTransfer(transfer))
+        .slice(0, CONCURRENT_TRANSFER_COUNT);
+      if (batch.length === 0) return;
+      await Promise.all(
+        batch.map((transfer) =>
+          transferFile(transfer).catch((error) => handleFailure(transfer, error)),
+        ),
+      );
+    }
+  }
+
+  signal.addEventListener('abort', cancelRetryTimers);
+  return { ...task, cancelRetryTimer, cancelRetryTimers };
+}
