@@ -70,9 +70,9 @@ export function createRecorder({ onChange, ...context }) {
   }
 
   async function startRecording({ notificationTexts, ...fields }) {
-    if (recording) return;
+    if (recording) return true;
     const { isGranted, canRecordInBackground } = await microphone.requestPermission();
-    if (!isGranted) return;
+    if (!isGranted) return false;
     if (canRecordInBackground) await notifications.requestPermission(notificationTexts);
 
     const capture = await prepareCapture({ canRecordInBackground });
@@ -86,13 +86,12 @@ export function createRecorder({ onChange, ...context }) {
       await discardRecording();
       throw error;
     });
-    const { projectId, type } = fields;
-    const { minutesId } = checkpoint;
-    publishState({ projectId, type, minutesId, canRecordInBackground, outcome: null });
+    publishState({ minutesId: checkpoint.minutesId, canRecordInBackground, outcome: null });
+    return true;
   }
 
   return {
-    /** Does nothing if the user denies the microphone permission. */
+    /** Resolves to false if the user denies the microphone permission. */
     start: (request) => enqueue(() => startRecording(request)),
     pause: () => runCommand(() => recording.pause()),
     resume: () => runCommand(resumeRecording),

@@ -1,8 +1,6 @@
 export const IDLE_STATE = {
   // "idle", or a status of activeRecording.js.
   status: 'idle',
-  projectId: null,
-  type: null,
   minutesId: null,
   elapsedSec: 0,
   // From 0 to 1.

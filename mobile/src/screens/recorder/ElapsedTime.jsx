@@ -1,0 +1,13 @@
+import { useSelector } from 'react-redux';
+import { Text } from '../../components/Text.jsx';
+import { formatDuration } from '../../i18n/dates.js';
+import { selectElapsedSec } from '../../store/recorderSlice.js';
+
+export function ElapsedTime(textProps) {
+  const elapsedSec = useSelector(selectElapsedSec);
+  return (
+    <Text role="timer" className="tabular-nums" {...textProps}>
+      {formatDuration(elapsedSec)}
+    </Text>
+  );
+}
