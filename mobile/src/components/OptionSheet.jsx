@@ -7,19 +7,23 @@ import { useActionAfterClose } from './useActionAfterClose.js';
 
 /**
  * A menu of `options`, each `{ label, description, icon, tone, isSelected, disabled, onPress }`.
- * Falsy options are skipped. `onPress` runs once the sheet has closed.
+ * Falsy options are skipped. `onPress` runs once the sheet has closed, unless the option
+ * `hasSubmenu`, which leaves it open.
  */
 export function OptionSheet({ options, onClose, ...sheetProps }) {
   const { closeAndRun, runPendingAction } = useActionAfterClose(onClose);
 
-  const renderOption = ({ item: { isSelected, onPress, ...rowProps } }) => (
-    <Row
-      {...rowProps}
-      aria-selected={isSelected}
-      trailing={isSelected ? <Icon icon={Check} color="accentText" /> : null}
-      onPress={() => closeAndRun(onPress)}
-    />
-  );
+  function renderOption({ item: { isSelected, hasSubmenu, onPress, ...rowProps } }) {
+    if (hasSubmenu) return <Row {...rowProps} onPress={onPress} />;
+    return (
+      <Row
+        {...rowProps}
+        aria-selected={isSelected}
+        trailing={isSelected ? <Icon icon={Check} color="accentText" /> : null}
+        onPress={() => closeAndRun(onPress)}
+      />
+    );
+  }
 
   return (
     <BottomSheet {...sheetProps} isScrollable={false} onClose={onClose} onClosed={runPendingAction}>

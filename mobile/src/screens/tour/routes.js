@@ -1,1 +1,3 @@
-export const routes = [];
+import { TourScreen } from './TourScreen.jsx';
+
+export const routes = [{ name: 'Tour', component: TourScreen }];

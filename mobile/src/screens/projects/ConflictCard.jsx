@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button.jsx';
+import { Card } from '../../components/Card.jsx';
+import { Pill } from '../../components/Pill.jsx';
+import { Text } from '../../components/Text.jsx';
+import { useMessages } from '../../components/useMessages.js';
+import {
+  useRestoreConflictTextMutation,
+  useRevertConflictTextMutation,
+} from '../../store/conflicts.js';
+import { useDeleteRecordMutation, useRestoreRecordMutation } from '../../store/records.js';
+import { QuotedText } from './QuotedText.jsx';
+
+/** Offers back a text that an edit on another device overwrote. Either choice can be undone. */
+export function ConflictCard({ conflict }) {
+  const { t } = useTranslation();
+  const { reportFailure, showUndo } = useMessages();
+  const [restoreConflictText] = useRestoreConflictTextMutation();
+  const [revertConflictText] = useRevertConflictTextMutation();
+  const [deleteRecord] = useDeleteRecordMutation();
+  const [restoreRecord] = useRestoreRecordMutation();
+
+  async function keepCurrentText() {
+    const record = { entityName: 'conflict', id: conflict.id };
+    const { error } = await reportFailure(deleteRecord(record));
+    if (!error) showUndo(t('projects.conflict.kept'), () => reportFailure(restoreRecord(record)));
+  }
+
+  async function restoreText() {
+    const { error } = await reportFailure(restoreConflictText(conflict));
+    if (error) return;
+    showUndo(t('projects.conflict.restored'), () => reportFailure(revertConflictText(conflict)));
+  }
+
+  return (
+    <Card contentClassName="gap-3 p-4">
+      <Pill tone="warning" label={t('projects.conflict.status')} />
+      <Text variant="label">
+        {[t(`projects.entities.${conflict.entityName}`), conflict.projectName]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
+      <QuotedText
+        label={t('projects.conflict.currentText')}
+        text={conflict.currentText || t('projects.conflict.emptyText')}
+      />
+      <QuotedText label={t('projects.conflict.overwrittenText')} text={conflict.text} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="secondary"
+          size="small"
+          className="max-w-full grow"
+          label={t('projects.conflict.keep')}
+          onPress={keepCurrentText}
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          className="max-w-full grow"
+          label={t('projects.conflict.restore')}
+          onPress={restoreText}
+        />
+      </View>
+    </Card>
+  );
+}

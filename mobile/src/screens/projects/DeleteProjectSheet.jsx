@@ -1,0 +1,38 @@
+import { PURGE_AFTER_DAYS } from '@chalkline/domain/limits';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { ConfirmSheet } from '../../components/ConfirmSheet.jsx';
+import { useMessages } from '../../components/useMessages.js';
+import { selectRecorderState } from '../../store/recorderSlice.js';
+import { useDeleteRecordMutation, useRestoreRecordMutation } from '../../store/records.js';
+
+export function DeleteProjectSheet({ project, onDeleted, ...sheetProps }) {
+  const { t } = useTranslation();
+  const { reportFailure, showUndo, showWarning } = useMessages();
+  const recordingProjectId = useSelector((state) => selectRecorderState(state).projectId);
+  const [deleteRecord] = useDeleteRecordMutation();
+  const [restoreRecord] = useRestoreRecordMutation();
+
+  async function deleteProject() {
+    if (project.id === recordingProjectId) {
+      showWarning(t('projects.delete.isRecording'));
+      return;
+    }
+    const record = { entityName: 'project', id: project.id };
+    const { error } = await reportFailure(deleteRecord(record));
+    if (error) return;
+    onDeleted?.();
+    showUndo(t('projects.delete.success'), () => reportFailure(restoreRecord(record)));
+  }
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      title={t('projects.delete.title', { name: project?.name })}
+      message={t('projects.delete.message', { dayCount: PURGE_AFTER_DAYS })}
+      confirmLabel={t('projects.delete.action')}
+      isDestructive
+      onConfirm={deleteProject}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { LANGUAGES } from '@chalkline/domain/languages';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.jsx';
+import { DiscardGuard } from '../../components/DiscardGuard.jsx';
+import { FormField } from '../../components/FormField.jsx';
+import { QueryView } from '../../components/QueryView.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { SegmentedControl } from '../../components/SegmentedControl.jsx';
+import { useGetCapabilitiesQuery } from '../../store/credit.js';
+import { useGetRecordQuery } from '../../store/records.js';
+import { PositionField } from './PositionField.jsx';
+import { useProjectForm } from './useProjectForm.js';
+
+function LanguageField({ value, onValueChange }) {
+  const { t } = useTranslation();
+  const { data: capabilities } = useGetCapabilitiesQuery();
+  const isUnavailable = capabilities && !capabilities.languages.includes(value);
+  return (
+    <SegmentedControl
+      label={t('projects.form.language')}
+      hint={t('projects.form.languageHint')}
+      warning={isUnavailable && t('projects.form.languageUnavailable')}
+      options={LANGUAGES.map((language) => ({
+        value: language,
+        label: t(`common.languages.${language}`),
+      }))}
+      value={value}
+      onValueChange={onValueChange}
+    />
+  );
+}
+
+function ProjectForm({ project }) {
+  const { t } = useTranslation();
+  const { form, submitForm } = useProjectForm(project);
+  const { control, setFocus } = form;
+  const { isDirty, isSubmitting } = form.formState;
+
+  const getNextFieldProps = (nextName) => ({
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => setFocus(nextName),
+  });
+
+  return (
+    <Screen
+      title={t(project ? 'projects.edit' : 'projects.new')}
+      footer={
+        <Button
+          label={t(project ? 'common.save' : 'projects.form.create')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <FormField
+        control={control}
+        name="name"
+        label={t('projects.form.name')}
+        autoFocus={!project}
+        autoCapitalize="words"
+        {...getNextFieldProps('clientName')}
+      />
+      <FormField
+        control={control}
+        name="clientName"
+        label={t('projects.form.clientName')}
+        isOptional
+        autoCapitalize="words"
+        {...getNextFieldProps('siteAddress')}
+      />
+      <FormField
+        control={control}
+        name="siteAddress"
+        label={t('projects.form.siteAddress')}
+        isOptional
+        autoCapitalize="words"
+        enterKeyHint="done"
+      />
+      <FormField as={PositionField} control={control} name="position" />
+      <FormField as={LanguageField} control={control} name="language" />
+      <DiscardGuard hasUnsavedChanges={isDirty && !isSubmitting} />
+    </Screen>
+  );
+}
+
+export function ProjectFormScreen({ route }) {
+  const { t } = useTranslation();
+  const projectId = route.params?.projectId;
+  const query = useGetRecordQuery({ entityName: 'project', id: projectId }, { skip: !projectId });
+
+  if (projectId && !query.data) {
+    return (
+      <Screen title={t('projects.edit')}>
+        <QueryView query={query} />
+      </Screen>
+    );
+  }
+  return <ProjectForm project={query.data} />;
+}

@@ -1,0 +1,104 @@
+import { clsx } from 'clsx';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Button } from '../../components/Button.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { Wordmark } from '../../components/Wordmark.jsx';
+import { useUpdatePreferencesMutation } from '../../store/preferences.js';
+import { TOUR_STEPS, TourCard } from './TourCard.jsx';
+
+function PageDots({ pageIndex }) {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      aria-label={t('tour.progress', { step: pageIndex + 1, stepCount: TOUR_STEPS.length })}
+      className="flex-row justify-center gap-2 pb-3"
+    >
+      {TOUR_STEPS.map((step, index) => (
+        <View
+          key={step}
+          className={clsx(
+            'h-2 rounded-full',
+            index === pageIndex ? 'w-7 bg-accent-text' : 'w-2 bg-outline',
+          )}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function TourScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [updatePreferences] = useUpdatePreferencesMutation();
+  const pagerRef = useRef(null);
+  const scrolledIndexRef = useRef(0);
+  const [pageWidth, setPageWidth] = useState(useWindowDimensions().width);
+  const [pageIndex, setPageIndex] = useState(0);
+  const isLastPage = pageIndex === TOUR_STEPS.length - 1;
+
+  function showPage(index) {
+    setPageIndex(index);
+    pagerRef.current?.scrollTo({ x: index * pageWidth });
+  }
+
+  function handleScroll({ nativeEvent }) {
+    const position = nativeEvent.contentOffset.x / pageWidth;
+    const nearestIndex = Math.round(position);
+    if (nearestIndex !== scrolledIndexRef.current) setPageIndex(nearestIndex);
+    scrolledIndexRef.current = nearestIndex;
+  }
+
+  function finishTour() {
+    if (navigation.canGoBack()) navigation.goBack();
+    else updatePreferences({ hasSeenTour: true });
+  }
+
+  const footer = (
+    <>
+      <PageDots pageIndex={pageIndex} />
+      <Button
+        label={t(isLastPage ? 'tour.finish' : 'tour.next')}
+        onPress={isLastPage ? finishTour : () => showPage(pageIndex + 1)}
+      />
+    </>
+  );
+
+  return (
+    <Screen hasHeader={false} layout="fixed" footer={footer}>
+      <View className="flex-row flex-wrap items-center justify-between">
+        <Wordmark />
+        <Button
+          label={t('tour.skip')}
+          variant="plain"
+          size="small"
+          className="-mr-3"
+          onPress={finishTour}
+        />
+      </View>
+      <ScrollView
+        ref={pagerRef}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onScroll={handleScroll}
+        onLayout={(event) => setPageWidth(event.nativeEvent.layout.width)}
+        onContentSizeChange={() => showPage(pageIndex)}
+        className="-m-4 flex-1"
+      >
+        {TOUR_STEPS.map((step, index) => (
+          <View
+            key={step}
+            aria-hidden={index !== pageIndex}
+            className="h-full"
+            style={{ width: pageWidth }}
+          >
+            <TourCard step={step} />
+          </View>
+        ))}
+      </ScrollView>
+    </Screen>
+  );
+}
