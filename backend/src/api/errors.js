@@ -1,0 +1,38 @@
+import { AppError } from '@chalkline/domain/errors';
+
+// Codes of Node and of PostgreSQL.
+const STORAGE_FULL_PATTERN = /^(ENOSPC|EDQUOT|53100)$/;
+const UNAVAILABLE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|57P0.|53300)$/;
+const INVALID_VALUE_PATTERN = /^22...$/;
+
+function convertToAppError(error) {
+  if (error instanceof AppError) return error;
+  const { code, statusCode, message } = error;
+  if (statusCode === 413) return new AppError('PAYLOAD_TOO_LARGE', message);
+  // An interrupted request has the status 400, and is no refusal.
+  if (UNAVAILABLE_PATTERN.test(code)) {
+    return new AppError('SERVICE_UNAVAILABLE', `a connection failed (${code})`);
+  }
+  if (statusCode >= 400 && statusCode < 500) return new AppError('VALIDATION_FAILED', message);
+  if (INVALID_VALUE_PATTERN.test(code)) {
+    return new AppError('VALIDATION_FAILED', `the database cannot store a value (${code})`);
+  }
+  if (STORAGE_FULL_PATTERN.test(code)) {
+    return new AppError('SERVER_STORAGE_FULL', `the server has no free storage (${code})`);
+  }
+  return new AppError('INTERNAL_ERROR', 'the log has the error, under requestId');
+}
+
+export function sendError(error, request, reply) {
+  const { status, code, message, details } = convertToAppError(error);
+  if (status >= 500) request.log.error({ error }, 'request failed');
+  // Many clients read the response only after they have sent the whole body.
+  request.raw.resume();
+  if (details.retryAfterSec) reply.header('retry-after', details.retryAfterSec);
+  return reply.status(status).send({ error: { code, message, details, requestId: request.id } });
+}
+
+export function sendNotFoundError(request, reply) {
+  const error = new AppError('NOT_FOUND', `no ${request.method} route has this path`);
+  return sendError(error, request, reply);
+}

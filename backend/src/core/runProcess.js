@@ -1,0 +1,27 @@
+import { existsSync } from 'node:fs';
+import closeWithGrace from 'close-with-grace';
+import { loadProductionSettings } from './settings.js';
+
+const SHUTDOWN_TIMEOUT_MS = 30_000;
+
+/** Calls `command({ settings })`. On failure, prints the reason and exits with status 1. */
+export async function runCommand(command) {
+  try {
+    if (existsSync('.env')) process.loadEnvFile();
+    return await command({ settings: loadProductionSettings(process.env) });
+  } catch (error) {
+    // A refused connection to a host with several addresses is an AggregateError with no message.
+    console.error(error.message || error.errors?.[0].message || error);
+    process.exit(1);
+  }
+}
+
+/** Runs the service that `start` returns until a signal or an uncaught error stops it. */
+export async function runService(start) {
+  const { context, url, stop } = await runCommand(start);
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: context.logger }, async ({ err: error }) => {
+    if (error) context.logger.fatal({ error }, 'uncaught error');
+    await stop();
+  });
+  context.logger.info({ url }, 'started');
+}

@@ -1,0 +1,66 @@
+import { findRecord, listLiveRecords } from '../repositories/records.js';
+
+function splitLines(text) {
+  return (text ?? '')
+    .split(/[\r\n]+/)
+    .map((line) => line.trim())
+    .filter(Boolean);
+}
+
+/** Lists the project's people, present ones first. A task can go to someone who is absent. */
+async function listPeople(account, minutes) {
+  const people = await listLiveRecords(account, 'person', { projectId: minutes.projectId });
+  const attendees = await listLiveRecords(account, 'attendee', {
+    minutesId: minutes.id,
+    presence: 'present',
+  });
+  const presentIds = new Set(attendees.map(({ personId }) => personId));
+  return people
+    .map(({ id, name, role, firm }) => ({
+      name,
+      role: role ?? undefined,
+      company: firm ?? undefined,
+      isPresent: presentIds.has(id),
+    }))
+    .sort((first, second) => Number(second.isPresent) - Number(first.isPresent));
+}
+
+/** Lists the items of the project that were raised before `minutes` and are still open. */
+export async function listPreviousOpenItems(account, minutes) {
+  const { id: minutesId, projectId, heldAt } = minutes;
+  const openItems = await listLiveRecords(account, 'openItem', { projectId, doneAt: null });
+  const entries = await listLiveRecords(account, 'openItemEntry', { minutesId, kind: 'carried' });
+  const carriedIds = new Set(entries.map(({ openItemId }) => openItemId));
+  const liveMinutes = await listLiveRecords(account, 'minutes', { projectId });
+  const otherMinutesIds = new Set(liveMinutes.map(({ id }) => id).filter((id) => id !== minutesId));
+  const wasRaisedEarlier = (item) =>
+    item.createdAt <= heldAt && (!item.minutesId || otherMinutesIds.has(item.minutesId));
+  return openItems.filter((item) => carriedIds.has(item.id) || wasRaisedEarlier(item));
+}
+
+/** Returns what the engine knows of a meeting besides its audio. */
+export async function buildMeetingContext(account, minutesId) {
+  const minutes = await findRecord(account, 'minutes', minutesId);
+  const project = await findRecord(account, 'project', minutes.projectId);
+  const markers = await listLiveRecords(account, 'marker', { minutesId });
+  const openItems = await listPreviousOpenItems(account, minutes);
+  return {
+    language: minutes.language,
+    type: minutes.type,
+    heldAt: minutes.heldAt,
+    timeZone: minutes.timeZone,
+    sequenceNumber: minutes.sequenceNumber,
+    attendees: await listPeople(account, minutes),
+    glossary: splitLines(project.glossary),
+    standingAgenda: splitLines(project.standingAgenda),
+    previousOpenItems: openItems.map(({ number, title, owner, dueDate }) => ({
+      number,
+      title,
+      owner,
+      dueDate,
+    })),
+    markerOffsetsSec: markers
+      .map(({ offsetSec }) => offsetSec)
+      .sort((first, second) => first - second),
+  };
+}

@@ -1,0 +1,93 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { AppError } from '@chalkline/domain/errors';
+import { composeCodeMail } from '../core/codeMail.js';
+import { hashToken } from '../core/tokens.js';
+import {
+  deleteOldSignInCodes,
+  deleteSignInCode,
+  insertSignInCode,
+  lockSignInCodes,
+  updateSignInCode,
+} from '../repositories/signInCodes.js';
+import { mergeGuestIntoMember } from './accounts.js';
+import { createSession } from './sessions.js';
+
+const CODE_DIGIT_COUNT = 6;
+const CODE_TTL_SEC = 10 * 60;
+const RESEND_AFTER_SEC = 30;
+const MAX_ATTEMPT_COUNT = 5;
+const QUOTA_PERIOD_SEC = 6 * 60 * 60;
+const MAX_UNUSED_CODES_PER_PERIOD = 10;
+
+/** `codes` are those of one address, newest first. A code that was used counts for no limit. */
+function assertCodeQuota(codes) {
+  const unusedCodes = codes.filter(({ usedByDeviceHash }) => !usedByDeviceHash);
+  const getWaitSec = (code, periodSec) =>
+    code && !code.usedByDeviceHash ? Math.ceil(periodSec - code.ageSec) : 0;
+  const retryAfterSec = Math.max(
+    getWaitSec(codes[0], RESEND_AFTER_SEC),
+    getWaitSec(unusedCodes[MAX_UNUSED_CODES_PER_PERIOD - 1], QUOTA_PERIOD_SEC),
+  );
+  if (retryAfterSec > 0) {
+    throw new AppError('RATE_LIMITED', `no new code for ${retryAfterSec} s`, { retryAfterSec });
+  }
+}
+
+/** Mails a code at once and not from the queue, so that it is never stored in plain text. */
+export async function sendSignInCode({ database, tokens, mailer }, { email, language }) {
+  const code = String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');
+  const { id } = await database.transaction().execute(async (transaction) => {
+    assertCodeQuota(await lockSignInCodes(transaction, email));
+    return insertSignInCode(transaction, { email, codeHash: tokens.hashCode(email, code) });
+  });
+  try {
+    const content = composeCodeMail(language, { code, validMinutes: CODE_TTL_SEC / 60 });
+    await mailer.sendMail({ to: { address: email }, ...content });
+  } catch (error) {
+    await deleteSignInCode(database, id);
+    const reason = [error.code, error.responseCode].filter(Boolean).join(' ');
+    throw new AppError('MAIL_UNAVAILABLE', `the SMTP server did not accept the code (${reason})`);
+  }
+  return { expiresInSec: CODE_TTL_SEC, resendAfterSec: RESEND_AFTER_SEC };
+}
+
+/** Returns the AppError that refuses `codeHash`, or null. */
+function findCodeError(storedCode, { codeHash, deviceHash }) {
+  const invalidError = new AppError('CODE_INVALID', 'code is not the latest unused code of email');
+  if (!storedCode) return invalidError;
+  const { ageSec, attemptCount, usedByDeviceHash, sessionId } = storedCode;
+  if (ageSec > CODE_TTL_SEC || attemptCount >= MAX_ATTEMPT_COUNT) {
+    return new AppError('CODE_EXPIRED', 'the code is too old or was mistyped too often');
+  }
+  // The device that used the code may repeat the request, until it signs out.
+  const isUsable = !usedByDeviceHash || (usedByDeviceHash === deviceHash && sessionId !== null);
+  return isUsable && storedCode.codeHash === codeHash ? null : invalidError;
+}
+
+export async function verifySignInCode(context, { email, code, deviceId }) {
+  const deviceHash = hashToken(deviceId);
+  const codeHash = context.tokens.hashCode(email, code);
+  // The error is thrown after the commit, so that the failed attempt counts.
+  const { error, session } = await context.database.transaction().execute(async (transaction) => {
+    const [storedCode] = await lockSignInCodes(transaction, email);
+    const codeError = findCodeError(storedCode, { codeHash, deviceHash });
+    if (codeError && storedCode) {
+      await updateSignInCode(transaction, storedCode.id, {
+        attemptCount: storedCode.attemptCount + 1,
+      });
+    }
+    if (codeError) return { error: codeError };
+
+    const member = await mergeGuestIntoMember(context, transaction, { deviceHash, email });
+    const sessionId = randomUUID();
+    const newSession = await createSession(context, transaction, member, sessionId);
+    await updateSignInCode(transaction, storedCode.id, { usedByDeviceHash: deviceHash, sessionId });
+    return { session: newSession };
+  });
+  if (error) throw error;
+  return session;
+}
+
+export function purgeSignInCodes({ database }) {
+  return deleteOldSignInCodes(database, QUOTA_PERIOD_SEC);
+}

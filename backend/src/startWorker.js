@@ -1,0 +1,64 @@
+import { createEngine } from '@chalkline/engine';
+import { installModels } from '@chalkline/engine/models/installModels';
+import { run as runQueue } from 'graphile-worker';
+import { openContext } from './core/context.js';
+import { createQueueLogger } from './core/logger.js';
+import { preparePlayback } from './services/playback.js';
+import { purgeExpiredData } from './services/purge.js';
+import { createAudioCache } from './workers/audioCache.js';
+import { sendDelivery } from './workers/deliveries.js';
+import { startModelInstaller } from './workers/models.js';
+import { startScheduler } from './workers/scheduler.js';
+import { transcribeRecording } from './workers/transcriptions.js';
+
+const BACKGROUND_CONCURRENCY = 3;
+
+function startRunner({ pool, logger }, { concurrency, taskList }) {
+  return runQueue({
+    pgPool: pool,
+    logger: createQueueLogger(logger),
+    concurrency,
+    taskList,
+    parsedCronItems: [],
+    noHandleSignals: true,
+    gracefulShutdownAbortTimeout: 1,
+  });
+}
+
+/** Migrates the database and runs jobs. After `stop`, other workers resume from the checkpoints. */
+export async function startWorker({ settings }) {
+  const { modelDirectory, ffmpegPath, engineConcurrency } = settings;
+  await installModels({ modelDirectory, tier: 'builtIn' });
+  const context = await openContext(settings);
+  const engine = await createEngine({ modelDirectory, ffmpegPath, concurrency: engineConcurrency });
+  const audioCache = createAudioCache(context.storage);
+
+  // One recording uses all cores. Other jobs have their own runner, so mail never waits for audio.
+  const transcriptionRunner = await startRunner(context, {
+    concurrency: 1,
+    taskList: {
+      transcribeRecording: ({ recordingId }, { abortSignal }) =>
+        transcribeRecording({ ...context, engine, audioCache }, recordingId, abortSignal),
+    },
+  });
+  const backgroundRunner = await startRunner(context, {
+    concurrency: BACKGROUND_CONCURRENCY,
+    taskList: {
+      sendDelivery: ({ deliveryId }) => sendDelivery(context, deliveryId),
+      preparePlayback: ({ recordingId }, { abortSignal }) =>
+        preparePlayback(context, recordingId, abortSignal),
+      removeObjects: ({ prefix }) => context.storage.removeObjects(prefix),
+      purgeExpiredData: () => purgeExpiredData(context),
+    },
+  });
+  const scheduler = startScheduler(context, audioCache);
+  const modelInstaller = settings.installRecommendedModels ? startModelInstaller(context) : null;
+
+  async function stop() {
+    // A download can take minutes and is safe to interrupt, so it is not awaited.
+    modelInstaller?.stop();
+    await Promise.all([scheduler.stop(), transcriptionRunner.stop(), backgroundRunner.stop()]);
+    await Promise.all([engine.close(), audioCache.clear(), context.close()]);
+  }
+  return { context, stop };
+}

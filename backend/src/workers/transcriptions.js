@@ -1,0 +1,68 @@
+import { AppError } from '@chalkline/domain/errors';
+import { acquireLease, releaseLease } from '../services/leases.js';
+import {
+  completeTranscription,
+  failTranscription,
+  loadEngineInput,
+  saveCheckpoint,
+} from '../services/transcriptions.js';
+import { startRunMonitor } from './runMonitor.js';
+
+// Attempts in a row that saved no checkpoint. Those that killed their worker count too.
+const MAX_ATTEMPT_COUNT = 6;
+
+/** Returns the draft, or null for an unpaid recording, of which only checkpoints are kept. */
+async function runEngine(context, lease, shutdownSignal) {
+  const { recordingId, isPaid, maxDurationSec } = lease;
+  const { meeting, chunks, checkpoints } = await loadEngineInput(context, lease);
+  const monitor = startRunMonitor(context, lease);
+  try {
+    return await context.audioCache.withParts(recordingId, chunks, (parts) =>
+      context.engine.processAudio({
+        parts,
+        isComplete: isPaid,
+        maxDurationSec,
+        meeting,
+        checkpoints,
+        onCheckpoint: (checkpoint) => saveCheckpoint(context, lease, checkpoint),
+        onProgress: monitor.reportProgress,
+        signal: AbortSignal.any([monitor.signal, shutdownSignal]),
+      }),
+    );
+  } finally {
+    await monitor.stop();
+  }
+}
+
+async function handleFailure(context, lease, error) {
+  const { recordingId, attemptCount, isPaid } = lease;
+  if (error.name === 'AbortError') {
+    await releaseLease(context, lease);
+  } else if (!(error instanceof AppError)) {
+    context.logger.error({ error, recordingId, attemptCount }, 'transcription failed');
+    const retryDelaySec = 2 ** Math.min(attemptCount, MAX_ATTEMPT_COUNT);
+    await releaseLease(context, lease, { retryDelaySec });
+  } else if (isPaid) {
+    await failTranscription(context, lease, error.code);
+  } else {
+    // The audio is incomplete, so its faults are not final.
+    await releaseLease(context, lease);
+  }
+}
+
+export async function transcribeRecording(context, recordingId, shutdownSignal) {
+  const lease = await acquireLease(context, recordingId);
+  if (!lease) return;
+  if (lease.isPaid && lease.attemptCount > MAX_ATTEMPT_COUNT) {
+    await failTranscription(context, lease, 'PROCESSING_FAILED');
+    return;
+  }
+  try {
+    const draft = await runEngine(context, lease, shutdownSignal);
+    if (draft) await completeTranscription(context, lease, draft);
+    else await releaseLease(context, lease);
+  } catch (error) {
+    await handleFailure(context, lease, error);
+  }
+  if (lease.isPaid) await context.audioCache.evictEntry(recordingId);
+}

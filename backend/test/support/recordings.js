@@ -1,0 +1,76 @@
+import { execFileSync } from 'node:child_process';
+import { vi } from 'vitest';
+import { createMinutes, hashBytes } from './apiClient.js';
+
+const SPEECH_PATH = 'test/fixtures/audio/site-meeting.opus';
+const CHUNK_BYTES = 240_000;
+
+function encodeAdts(inputArguments) {
+  const outputArguments = '-ac 1 -ar 16000 -aac_coder fast -b:a 32k -f adts -'.split(' ');
+  const ffmpegArguments = ['-loglevel', 'error', ...inputArguments, ...outputArguments];
+  return execFileSync(process.env.FFMPEG_PATH || 'ffmpeg', ffmpegArguments, {
+    maxBuffer: Infinity,
+  });
+}
+
+/** Returns a spoken meeting of under a minute, encoded as the phone records. */
+export const createSpeechAudio = () => encodeAdts(['-i', SPEECH_PATH, '-t', '59']);
+
+export const createSilentAudio = (durationSec) =>
+  encodeAdts(['-f', 'lavfi', '-i', 'anullsrc', '-t', String(durationSec)]);
+
+/** ADTS streams can be joined by concatenation. */
+export const repeatAudio = (audio, count) => Buffer.concat(Array(count).fill(audio));
+
+export const describeParts = (parts) =>
+  parts.map((bytes) => ({ sizeBytes: bytes.length, sha256: hashBytes(bytes) }));
+
+export const waitUntil = (getValue) => vi.waitUntil(getValue, { timeout: 110_000, interval: 100 });
+
+export async function createRecording(client, minutesFields) {
+  const { projectId, minutesId } = await createMinutes(client, minutesFields);
+  return {
+    projectId,
+    minutesId,
+    recordingId: await client.createRecord('recording', { minutesId }),
+  };
+}
+
+export function uploadChunk(client, recordingId, bytes, { offset = 0, partIndex = 0 } = {}) {
+  return client.request(
+    'PUT',
+    `/recordings/${recordingId}/chunks?offset=${offset}&partIndex=${partIndex}`,
+    bytes,
+  );
+}
+
+/** Creates minutes with a recording, and uploads the buffers `parts` as its audio. */
+export async function uploadRecording(client, parts, minutesFields) {
+  const recording = await createRecording(client, minutesFields);
+  let offset = 0;
+  for (const [partIndex, part] of parts.entries()) {
+    for (let start = 0; start < part.length; start += CHUNK_BYTES) {
+      const bytes = part.subarray(start, start + CHUNK_BYTES);
+      await uploadChunk(client, recording.recordingId, bytes, { offset, partIndex });
+      offset += bytes.length;
+    }
+  }
+  return { ...recording, parts: describeParts(parts) };
+}
+
+export function requestProcessing(client, { minutesId, recordingId, parts }) {
+  return client.request('POST', `/minutes/${minutesId}/process`, { recordingId, parts });
+}
+
+/** Uploads `parts` and asks for processing. The result has the `response` to that request. */
+export async function submitRecording(client, parts, minutesFields) {
+  const recording = await uploadRecording(client, parts, minutesFields);
+  return { ...recording, response: await requestProcessing(client, recording) };
+}
+
+export function waitForStatus(client, minutesId, status) {
+  return waitUntil(async () => {
+    const minutes = await client.getMinutes(minutesId);
+    return minutes.status === status && minutes;
+  });
+}
