@@ -39,3 +39,8 @@ jest.mock(
 );
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('../../mobile/global.css', () => ({}));
+
+// Metro bundles the source. Jest would take the compiled build, whose gestures Babel cannot detect.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);

@@ -1,6 +1,6 @@
 import { readdirSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { createApp } from '../../mobile/App.jsx';
 import * as records from '../../mobile/src/db/records.js';
@@ -12,10 +12,12 @@ import { createMicrophoneControls } from './microphoneControls.js';
 
 const EMPTY_BILLING = { getProducts: async () => [], restore: async () => [] };
 const rootDirectories = [];
+let unmountApp = null;
 
 function forceQuit() {
   killAppProcess();
-  cleanup();
+  unmountApp?.();
+  unmountApp = null;
 }
 
 afterAll(() => {
@@ -84,7 +86,7 @@ export function createPhone({ serverUrl, billing = EMPTY_BILLING, hasSeenTour = 
     microphone: createMicrophoneControls(native),
     async launch() {
       const App = loadApp('active');
-      render(<App />);
+      unmountApp = render(<App />).unmount;
       await waitFor(getFocusedScreen);
     },
     /** Starts the app without a screen, as the system does for a background task. */
@@ -97,9 +99,12 @@ export function createPhone({ serverUrl, billing = EMPTY_BILLING, hasSeenTour = 
     unlockScreen: () => setAppState('active'),
     setOnline: (isOnline) => setNetworkType(isOnline ? 'WIFI' : 'NONE'),
     setNetworkType,
-    navigate: (name, params) =>
-      act(async () => getFocusedScreen().navigation.navigate(name, params)),
-    goBack: () => act(async () => getFocusedScreen().navigation.goBack()),
+    async navigate(name, params) {
+      act(() => getFocusedScreen().navigation.navigate(name, params));
+    },
+    async goBack() {
+      act(() => getFocusedScreen().navigation.goBack());
+    },
     getRoute: () => getFocusedScreen().route,
     getStore,
     getContext,

@@ -1,5 +1,5 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { installTimerTracking, killAppProcess } from './appProcess.js';
 
@@ -11,7 +11,7 @@ Object.defineProperty(Platform, 'Version', { value: SYSTEM_VERSIONS[Platform.OS]
 // SQLite, sync and the recorder update the screen in their own time, outside any act() scope.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
-afterEach(() => {
+afterEach(async () => {
   killAppProcess();
-  cleanup();
+  await cleanupAsync();
 });

@@ -49,8 +49,7 @@ export function seedMinutes(phone, fields) {
 export async function signIn(phone, testServer, email) {
   const { server, session } = await phone.getContext();
   await server.requestCode({ email, language: 'en' });
-  const { text } = await testServer.waitForMail({ to: email });
-  const [code] = text.match(/\b\d{6}\b/);
+  const { code } = await testServer.waitForMail({ to: email });
   await session.signIn({ email, code });
 }
 

@@ -5,6 +5,8 @@ import { createMarker, createRecording } from './recordingRecords.js';
 import { recoverRecordings } from './recoverRecordings.js';
 import { startPolling } from './startPolling.js';
 
+const RESUME_RETRY_DELAY_MS = 2000;
+
 /** Runs one recording at a time, independently of any screen, and reports to `onChange(state)`. */
 export function createRecorder({ onChange, ...context }) {
   const { microphone, notifications } = context.device;
@@ -12,6 +14,7 @@ export function createRecorder({ onChange, ...context }) {
   let state = IDLE_STATE;
   let recording = null;
   let stopPolling = null;
+  let nextResumeAtMs = 0;
 
   function publishState(changes) {
     state = { ...state, ...recording?.getState(), ...changes };
@@ -52,20 +55,30 @@ export function createRecorder({ onChange, ...context }) {
     await recording.startCapture(await prepareCapture(state));
   }
 
+  // Resuming fails for as long as a call lasts, and the status stays "interrupted".
+  async function retryResume() {
+    if (Date.now() < nextResumeAtMs) return;
+    nextResumeAtMs = Date.now() + RESUME_RETRY_DELAY_MS;
+    await resumeRecording().catch(() => {});
+  }
+
   async function updateRecording({ isAppActive }) {
     await recording.pollCapture();
     const stopReason = recording.getStopReason();
     if (stopReason) return finishRecording(stopReason);
-    // Only a foreground app may open the microphone. That fails for as long as a call lasts.
-    if (state.status === 'interrupted' && isAppActive) await resumeRecording().catch(() => {});
+    // Only an app in the foreground may open the microphone.
+    if (state.status === 'interrupted' && isAppActive) await retryResume();
   }
 
   function pollRecording(appState) {
     return runCommand(async () => {
-      const [result] = await Promise.allSettled([updateRecording(appState)]);
-      const hasWriteError = result.status === 'rejected';
-      if (hasWriteError && !state.hasWriteError) console.warn('Saving audio failed', result.reason);
-      state = { ...state, hasWriteError };
+      try {
+        await updateRecording(appState);
+        state = { ...state, hasWriteError: false };
+      } catch (error) {
+        if (!state.hasWriteError) console.warn('updateRecording failed', error);
+        state = { ...state, hasWriteError: true };
+      }
     });
   }
 
