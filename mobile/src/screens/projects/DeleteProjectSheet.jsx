@@ -3,13 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { ConfirmSheet } from '../../components/ConfirmSheet.jsx';
 import { useMessages } from '../../components/useMessages.js';
-import { selectRecorderState } from '../../store/recorderSlice.js';
-import { useDeleteRecordMutation, useRestoreRecordMutation } from '../../store/records.js';
+import { selectRecordingMinutesId } from '../../store/recorderSlice.js';
+import {
+  useDeleteRecordMutation,
+  useGetRecordQuery,
+  useRestoreRecordMutation,
+} from '../../store/records.js';
+
+function useRecordingProjectId() {
+  const id = useSelector(selectRecordingMinutesId);
+  return useGetRecordQuery({ entityName: 'minutes', id }, { skip: !id }).currentData?.projectId;
+}
 
 export function DeleteProjectSheet({ project, onDeleted, ...sheetProps }) {
   const { t } = useTranslation();
   const { reportFailure, showUndo, showWarning } = useMessages();
-  const recordingProjectId = useSelector((state) => selectRecorderState(state).projectId);
+  const recordingProjectId = useRecordingProjectId();
   const [deleteRecord] = useDeleteRecordMutation();
   const [restoreRecord] = useRestoreRecordMutation();
 
