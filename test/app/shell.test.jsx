@@ -1,0 +1,61 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { createPhone } from '../support/phone.jsx';
+import { pressButton, waitForRoute } from '../support/userFlows.js';
+
+async function launchPhone(options) {
+  const phone = createPhone(options);
+  await phone.launch();
+  return phone;
+}
+
+describe('the tour', () => {
+  test('leads through four cards to Projects', async () => {
+    await launchPhone({ hasSeenTour: false });
+    for (const title of ['Start with a project', 'Record the meeting', 'Review the draft']) {
+      expect(await screen.findByRole('heading')).toHaveTextContent(title);
+      await pressButton('Next');
+    }
+    expect(screen.getByRole('heading')).toHaveTextContent('Export and send');
+    await pressButton('Get started');
+    expect(await screen.findByText('Create your first project')).toBeOnTheScreen();
+  });
+
+  test('follows a swipe', async () => {
+    await launchPhone({ hasSeenTour: false });
+    const contentOffset = { x: Dimensions.get('window').width, y: 0 };
+    fireEvent.scroll(await screen.findByRole('heading'), { nativeEvent: { contentOffset } });
+    expect(screen.getByRole('heading')).toHaveTextContent('Record the meeting');
+  });
+
+  test('does not return after it was skipped', async () => {
+    const phone = await launchPhone({ hasSeenTour: false });
+    await pressButton('Skip');
+    await screen.findByText('Create your first project');
+    await phone.launch();
+    expect(phone.getRoute().name).toBe('Projects');
+  });
+
+  test('returns to the previous screen when it is opened again', async () => {
+    const phone = await launchPhone();
+    await phone.navigate('RecentlyDeleted');
+    await phone.navigate('Tour');
+    await pressButton('Skip');
+    expect(phone.getRoute().name).toBe('RecentlyDeleted');
+  });
+});
+
+test('a German phone gets the app in German', async () => {
+  const phone = createPhone();
+  phone.native.languageTag = 'de-AT';
+  await phone.launch();
+  expect(await screen.findByRole('tab', { name: 'Offene Punkte' })).toBeOnTheScreen();
+});
+
+test('the tab bar gives way to a form', async () => {
+  const phone = await launchPhone();
+  await screen.findByRole('tab', { name: 'Projects', selected: true });
+  await pressButton('New project');
+  await waitForRoute(phone, 'ProjectForm');
+  expect(screen.queryAllByRole('tab')).toEqual([]);
+});
