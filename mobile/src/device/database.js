@@ -11,8 +11,7 @@ export function adaptConnection(sqlite) {
 }
 
 async function open(name) {
-  // Finalizing the statements that an FTS5 table holds would free them twice on close.
-  const sqlite = await openDatabaseAsync(name, { finalizeUnusedStatementsBeforeClosing: false });
+  const sqlite = await openDatabaseAsync(name);
 
   async function withTransaction(callback) {
     let result;
