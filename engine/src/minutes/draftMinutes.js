@@ -1,43 +1,55 @@
-const TASK_CUES = ["i'll", 'i will', 'can you', 'could you', 'action for', 'können sie', 'aufgabe'];
-const DECISION_CUES = ['agreed', 'decision', 'going with', 'beschlossen', 'entscheidung'];
+import { readClassifier } from './classifier/classifierFile.js';
+import { classifySentences } from './classifier/classifySentences.js';
+import { createContext, loadLanguage } from './createContext.js';
+import { findNextMeeting } from './dates/findNextMeeting.js';
+import { findDecisions } from './decisions/findDecisions.js';
+import { formatDraft } from './formatDraft.js';
+import { applyCorrections } from './lines/applyCorrections.js';
+import { mergeDuplicates } from './lines/mergeDuplicates.js';
+import { readCommands } from './lines/readCommands.js';
+import { removeReversed } from './lines/removeReversed.js';
+import { selectSuggestions } from './lines/selectSuggestions.js';
+import { parseSentences } from './sentences/parseSentences.js';
+import { findTasks } from './tasks/findTasks.js';
+import { findTopics } from './topics/findTopics.js';
+import { markTopicOpenings } from './topics/markTopicOpenings.js';
+import { findUpdates } from './updates/findUpdates.js';
+import { validateDraft } from './validateDraft.js';
 
-function findSegments(transcript, cues) {
-  return transcript
-    .map((segment, segmentIndex) => ({ ...segment, segmentIndexes: [segmentIndex] }))
-    .filter(({ text }) => cues.some((cue) => text.toLowerCase().includes(cue)));
+/** Loads a language's grammar and classifier, so that a caller can overlap that with other work. */
+export async function preloadDrafting(languageCode) {
+  await Promise.all([loadLanguage(languageCode), readClassifier(languageCode)]);
 }
 
-/** Loads what `draftMinutes` needs for a language. The cue-phrase baseline needs nothing. */
-export async function preloadDrafting() {}
-
-/** Drafts minutes from cue phrases: the baseline that the classifier is measured against. */
+/** Drafts the minutes of a transcript. docs/drafting.md describes the steps, input and output. */
 export async function draftMinutes({ transcript, meeting }) {
-  const spoken = findSegments(transcript, ['']).filter(({ text }) => text);
-  const prefix = meeting.sequenceNumber ? String(meeting.sequenceNumber).padStart(2, '0') : '1';
-  const agendaItem = {
-    heading: meeting.language === 'de' ? 'Allgemeines' : 'General',
-    body: spoken[0]?.text,
-    segmentIndexes: spoken.flatMap(({ segmentIndexes }) => segmentIndexes),
-  };
-  return {
-    language: meeting.language,
-    agendaItems: spoken.length > 0 ? [agendaItem] : [],
-    decisions: findSegments(transcript, DECISION_CUES).map(({ text, segmentIndexes }) => ({
-      text,
-      segmentIndexes,
-      agendaItemIndex: 0,
-    })),
-    openItems: findSegments(transcript, TASK_CUES).map((segment, index) => ({
-      number: `${prefix}.${String(index + 1).padStart(prefix.length, '0')}`,
-      title: segment.text,
-      owner: segment.speaker,
-      dueDate: null,
-      duePhrase: null,
-      segmentIndexes: segment.segmentIndexes,
-      agendaItemIndex: 0,
-    })),
-    updates: [],
-    suggestions: [],
-    nextMeeting: null,
-  };
+  const context = await createContext(meeting);
+  const classifier = await readClassifier(meeting.language);
+  const sentences = markTopicOpenings(
+    classifySentences(parseSentences(transcript, context), classifier),
+  );
+
+  const commands = readCommands(sentences, context);
+  const updates = findUpdates(sentences, context);
+  const nextMeeting = findNextMeeting(sentences, context);
+  const usedSentences = new Set(
+    [...commands, ...updates, nextMeeting].flatMap((line) => line.sentences),
+  );
+  const tasks = findTasks(sentences, usedSentences, context);
+  const decisions = findDecisions(sentences, usedSentences, context);
+
+  const corrected = applyCorrections(
+    [...commands, ...updates, ...tasks, ...decisions],
+    sentences,
+    context,
+  );
+  const lines = mergeDuplicates(removeReversed(corrected, sentences), sentences);
+  const suggestions = selectSuggestions(lines, { ...context, sentences, transcript });
+  const topics = findTopics(sentences, { lines, nextMeeting }, context);
+
+  return validateDraft(
+    formatDraft({ topics, lines, suggestions, nextMeeting }, context),
+    sentences,
+    context,
+  );
 }

@@ -1,0 +1,28 @@
+/** The dialogue acts that a sentence can have. docs/drafting.md defines them. */
+export const LABELS = [
+  'topic',
+  'report',
+  'question',
+  'request',
+  'commit',
+  'assign',
+  'accept',
+  'reject',
+  'propose',
+  'agree',
+  'decide',
+  'object',
+  'done',
+  'moved',
+  'correct',
+  'hypothetical',
+  'next',
+  'chat',
+];
+
+export const TASK_LABELS = ['request', 'commit', 'assign'];
+
+/** The probability that a classified sentence has one of `labels`. */
+export function getProbability(sentence, ...labels) {
+  return labels.reduce((sum, label) => sum + (sentence?.probabilities[label] ?? 0), 0);
+}

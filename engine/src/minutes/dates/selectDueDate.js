@@ -1,0 +1,50 @@
+import { findBest } from '../text/collections.js';
+import { isDate, splitClauses } from '../text/tokens.js';
+
+const WEEK_RULES = ['thisWeek', 'nextWeek', 'startOfNextWeek', 'middleOfNextWeek', 'weekAfterNext'];
+const DAY_RULES = ['dayOfMonth', 'bareOrdinal'];
+
+/** Whether the date is ruled out ("not Thursday") or only recalled ("I said Friday"). */
+function isSuperseded(token, { tokens, cues }, language) {
+  const clauseCues = cues.filter(({ start }) => tokens[start].clauseIndex === token.clauseIndex);
+  const coversDate = (name) =>
+    cues.some((cue) => cue.name === name && tokens.slice(cue.start, cue.end).includes(token));
+  if (coversDate('affirmedDate')) return false;
+  return (
+    coversDate('supersededDate') ||
+    isInPastClause(token, { tokens }, language) ||
+    clauseCues.some(({ name }) => name === 'negation')
+  );
+}
+
+/** "It went out Friday" speaks of the Friday before, whatever day the phrase alone would give. */
+function isInPastClause(token, { tokens }, { isPastTense }) {
+  return (
+    token.kind !== 'deadline' &&
+    isPastTense(tokens.filter(({ clauseIndex }) => clauseIndex === token.clauseIndex))
+  );
+}
+
+function scoreDate(token, sentence) {
+  const position = sentence.tokens.indexOf(token);
+  const clause = splitClauses(sentence.tokens).find((tokens) => tokens.includes(token));
+  const isCorrection = sentence.cues.some(
+    ({ name, end }) => name === 'correction' && end <= position,
+  );
+  return (
+    (isCorrection ? 4 : 0) +
+    (token.kind === 'deadline' ? 1.5 : 0) +
+    (DAY_RULES.includes(token.rule) ? 1 : 0) -
+    (WEEK_RULES.includes(token.rule) && !token.weekday ? 1 : 0) -
+    (clause.slice(0, 2).some(({ pos }) => pos === 'SCONJ') ? 3 : 0) +
+    position / 100
+  );
+}
+
+/** The DATE token that a sentence gives as a deadline, if any. */
+export function selectDueDate(sentence, language) {
+  const candidates = sentence.tokens
+    .filter((token) => isDate(token) && (token.date || token.rule === 'nextMeeting'))
+    .filter((token) => !isSuperseded(token, sentence, language));
+  return findBest(candidates, (token) => scoreDate(token, sentence));
+}

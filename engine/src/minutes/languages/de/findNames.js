@@ -1,0 +1,92 @@
+import { findMatches } from '../../text/patterns.js';
+import { isNoun, isWord, splitBefore } from '../../text/tokens.js';
+import { lexicon } from './lexicon.js';
+
+const { words, patterns } = lexicon;
+const COMMON_WORDS = [words.vagueNoun, words.genericNoun, words.placeWord, words.trade];
+const COMMON_NOUN_SUFFIX =
+  /(?:ung|ungen|heit|keit|schaft|tion|seite|arbeiten|haus|raum|plan|wand|tür)$/;
+const NOUN_PHRASE_TAGS = ['DET', 'ADJ', 'NUM', 'ADP'];
+const LEGAL_FORMS = ['gmbh', 'ag', 'kg', 'bau'];
+
+/** Whether a noun without an article is the subject of a verb that has an object besides. */
+function isBareSubject(run, clause) {
+  const start = clause.indexOf(run[0]);
+  if (NOUN_PHRASE_TAGS.includes(clause[start - 1]?.pos)) return false;
+  const verb = [clause[start - 1], clause[start + run.length]].find(
+    (token) => token?.form === 'thirdPerson',
+  );
+  if (
+    !verb ||
+    words.nonTaskVerb.has(verb.lemma) ||
+    ['kommen', 'geben', 'haben'].includes(verb.lemma)
+  )
+    return false;
+  if (
+    clause.some(
+      ({ norm, lemma }) =>
+        ['ich', 'er', 'ihr', 'man'].includes(norm) || ['werden', 'sein'].includes(lemma),
+    )
+  )
+    return false;
+  return clause.some(
+    ({ pos, norm }, index) =>
+      (pos === 'DET' || words.anaphor.has(norm)) && clause[index - 1]?.pos !== 'ADP',
+  );
+}
+
+function extractName(run, clause, { tokens, isCommonNoun }) {
+  const titleIndex = run.findIndex(({ norm }) => words.honorific.has(norm));
+  if (titleIndex >= 0) {
+    const hasSecondPart =
+      words.firmWord.has(run[titleIndex + 2]?.norm) ||
+      words.firmWord.has(run[titleIndex + 1]?.norm) ||
+      words.honorific.has(run[titleIndex + 1]?.norm);
+    return run.slice(titleIndex, titleIndex + (hasSecondPart ? 3 : 2));
+  }
+  const [first, second] = run;
+  if (second && words.firmPrefix.has(first.norm) && !isCommonNoun(second)) return [first, second];
+  if (
+    second &&
+    (LEGAL_FORMS.includes(second.norm) || words.firmPrefix.has(second.norm)) &&
+    !isCommonNoun(first)
+  )
+    return [first, second];
+  if (run.length > 2 || isCommonNoun(run.at(-1))) return [];
+  if (second && words.trade.has(first.norm)) return [second];
+  const end = tokens.indexOf(run.at(-1)) + 1;
+  const isAddressed =
+    clause.length === 1 &&
+    findMatches(tokens, patterns.afterName).some(({ start }) => start === end);
+  return isAddressed || isBareSubject(run, clause) ? run : [];
+}
+
+/** Lists the token runs that name a person or firm. Every noun has a capital, so titles and grammar tell. */
+export function findNames(sentences) {
+  const nounsWithArticle = new Set(
+    sentences.flatMap(({ tokens }) =>
+      tokens
+        .filter(
+          (_, index) =>
+            ['das', 'ein', 'eine', 'einen', 'im', 'am', 'zur'].includes(tokens[index - 1]?.norm) &&
+            tokens[index - 1].pos !== 'PRON',
+        )
+        .map(({ norm }) => norm),
+    ),
+  );
+  const isCommonNoun = ({ norm, kind }) =>
+    Boolean(kind) ||
+    norm.length < 3 ||
+    nounsWithArticle.has(norm) ||
+    COMMON_NOUN_SUFFIX.test(norm) ||
+    COMMON_WORDS.some((list) => list.has(norm));
+  return sentences.flatMap(({ tokens }) =>
+    splitBefore(tokens, (token) => !isWord(token))
+      .map((clause) => clause.filter(isWord))
+      .flatMap((clause) =>
+        splitBefore(clause, (token, index) => !isNoun(token) || !isNoun(clause[index - 1]))
+          .filter(([first]) => isNoun(first))
+          .map((run) => extractName(run, clause, { tokens, isCommonNoun })),
+      ),
+  );
+}

@@ -1,0 +1,66 @@
+import { removeMatches } from '../../text/patterns.js';
+import { isNoun, joinTokens, splitClauses } from '../../text/tokens.js';
+import { lexicon } from './lexicon.js';
+
+const { maps, patterns, words } = lexicon;
+const ARTICLE_BY_ENDING = { e: 'die', en: 'den', em: 'dem', er: 'der', es: 'das' };
+
+/** Lower-cases a word that only had its capital from starting a sentence. */
+export function toMidSentence(token) {
+  return token.isSentenceStart && !isNoun(token) && !token.party && token.pos !== 'DATE'
+    ? { ...token, text: token.norm }
+    : token;
+}
+
+/** Writes "unsere Pläne" as "die Pläne". "Unser Plan" shows no gender, and loses the word. */
+export function neutralizeDeterminer(token) {
+  if (token.pos !== 'DET' || !words.determinerToReplace.has(token.norm)) return [token];
+  const ending = token.norm.match(/^(?:dies|welch|[mds]ein|unser|eur|ihr)(e[mnrs]?)$/)?.[1];
+  return ending ? [{ ...token, text: ARTICLE_BY_ENDING[ending] }] : [];
+}
+
+/** Fits a noun phrase from an earlier sentence into the position of an accusative object. */
+export function toObjectPhrase(tokens, isPrepositional = false) {
+  const nounIndex = tokens.findIndex((token) => isNoun(token) || token.pos === 'NUM');
+  if (
+    isPrepositional ||
+    (tokens[0]?.pos === 'DET' && nounIndex === 1 && !words.quantifier.has(tokens[0].norm))
+  )
+    return tokens.slice(nounIndex);
+  const isNominative =
+    tokens[0]?.pos === 'DET' &&
+    (tokens[0].norm === 'der' || (tokens[0].norm === 'ein' && tokens[1]?.norm.endsWith('er')));
+  if (!isNominative) return tokens;
+  return tokens.map((token, index) =>
+    index < nounIndex ? { ...token, text: token.norm.replace(/(?:er|e)?$/, 'en') } : token,
+  );
+}
+
+// German plurals cannot be told from the noun alone, but they share "die" with their pronoun.
+export function isPlural(phraseTokens) {
+  const [first] = phraseTokens;
+  return first.pos === 'DET' ? first.norm.endsWith('e') : undefined;
+}
+
+/** Writes an action as an instruction: infinitive last, and no article first. */
+export function formatAction({ verb, complement, dependentClause }) {
+  const neutral = complement.map(toMidSentence).flatMap(neutralizeDeterminer);
+  const object = verb === 'kümmern' ? neutral.filter(({ norm }) => norm !== 'um') : neutral;
+  const tokens = words.negativeDeterminer.has(object[0]?.norm) ? object : toObjectPhrase(object);
+  // "Neu machen" and "dicht machen" need their verb as it is.
+  const isResultative = verb === 'machen' && tokens.at(-1)?.pos === 'ADJ';
+  const isDocument = verb === 'machen' && tokens.some(({ isGenericNoun }) => isGenericNoun);
+  const replacement = isDocument ? 'erstellen' : maps.verbReplacement.get(verb);
+  const text = `${joinTokens(tokens)} ${(!isResultative && replacement) || verb}`.trim();
+  return dependentClause ? `${text}, ${joinTokens(dependentClause)}` : text;
+}
+
+/** Writes what was chosen, after the `matter` that it was chosen for, if that was spoken. */
+export function formatChoice(chosen, matter) {
+  const [choice, ...details] = splitClauses(chosen);
+  const complement = removeMatches([...matter, ...choice], patterns.taskPadding);
+  return (
+    formatAction({ verb: 'verwenden', complement }) +
+    joinTokens(details.flat()).replace(/^(?=\p{L})/u, ' ')
+  );
+}

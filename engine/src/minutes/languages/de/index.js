@@ -1,0 +1,8 @@
+export { expandContractions } from './expandContractions.js';
+export { findNames } from './findNames.js';
+export * from './formatAction.js';
+export { lexicon } from './lexicon.js';
+export { listActions } from './listActions.js';
+export { stemWord, tagTokens } from './tagTokens.js';
+export { toThirdPerson } from './toThirdPerson.js';
+export { isPastTense } from './verbForms.js';

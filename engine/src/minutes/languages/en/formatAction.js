@@ -1,0 +1,70 @@
+import { isAnaphor } from '../../compose/cleanTokens.js';
+import { joinTokens } from '../../text/tokens.js';
+import { lexicon } from './lexicon.js';
+
+const { maps, words } = lexicon;
+
+/** Lower-cases a word that only had its capital from starting a sentence. */
+export function toMidSentence(token) {
+  const isName =
+    token.party ||
+    /^\p{Lu}(?:$|.*[\p{Lu}\d])/u.test(token.text) ||
+    token.pos === 'DATE' ||
+    ['weekday', 'month'].includes(token.kind);
+  return token.isSentenceStart && !isName ? { ...token, text: token.norm } : token;
+}
+
+/** Writes "that wall" and "my drawing" as "the wall" and "the drawing". */
+export function neutralizeDeterminer(token, index, tokens) {
+  return token.pos === 'DET' &&
+    !isAnaphor(tokens, index, lexicon) &&
+    !['own', 'more'].includes(tokens[index + 1]?.norm) &&
+    words.determinerToReplace.has(token.norm) &&
+    !words.questionWord.has(token.norm)
+    ? { ...token, text: 'the' }
+    : token;
+}
+
+/** Fits a noun phrase from an earlier sentence into the position of an object. */
+export function toObjectPhrase(tokens) {
+  return tokens.map((token) =>
+    token.pos === 'DET' && !words.quantifier.has(token.norm) ? { ...token, text: 'the' } : token,
+  );
+}
+
+export function isPlural(phraseTokens) {
+  return /[^s]s$/.test(phraseTokens.findLast(({ isSubjectNoun }) => isSubjectNoun).norm);
+}
+
+function findParticleIndex(complement) {
+  return complement.findIndex(
+    (token, index) =>
+      words.particle.has(token.norm) &&
+      (index === 0 ||
+        ['ADP', 'PUNCT', 'CCONJ', 'PART', undefined].includes(complement[index + 1]?.pos)),
+  );
+}
+
+/** Writes an action as an instruction: verb first. */
+export function formatAction({ verb, complement }) {
+  const tokens = complement.map(toMidSentence).map(neutralizeDeterminer);
+  const particleIndex = findParticleIndex(tokens);
+  const phrasalVerb = `${verb} ${tokens[particleIndex]?.norm}`;
+  const isMovable =
+    particleIndex >= 0 &&
+    !tokens.slice(0, particleIndex).some(({ pos }) => pos === 'VERB' || pos === 'AUX');
+  if (isMovable && maps.phrasalReplacement.has(phrasalVerb)) {
+    return `${maps.phrasalReplacement.get(phrasalVerb)} ${joinTokens(tokens.toSpliced(particleIndex, 1))}`.trim();
+  }
+  const ordered =
+    isMovable && particleIndex > 1 && !['get', 'have'].includes(verb)
+      ? [tokens[particleIndex], ...tokens.toSpliced(particleIndex, 1)]
+      : tokens;
+  return `${maps.verbReplacement.get(verb) ?? verb} ${joinTokens(ordered)}`.trim();
+}
+
+/** Writes what was chosen, after the `matter` that it was chosen for, if that was spoken. */
+export function formatChoice(chosen, matter) {
+  const choice = `proceed with ${joinTokens(chosen.map(neutralizeDeterminer))}`;
+  return matter.length > 0 ? `${joinTokens(matter)}, ${choice}` : choice;
+}

@@ -1,0 +1,35 @@
+import { readFileSync } from 'node:fs';
+import { compilePatterns } from '../text/patterns.js';
+
+function parseSections(content) {
+  const groups = {};
+  for (const section of content.replace(/^#.*$/gm, '').split(/^\[/m).slice(1)) {
+    const [, group, name, body] = section.match(/^(\w+)\.(\w+)\]([^]*)$/);
+    const entries = body.split(/[,\n]/).map((entry) => entry.trim());
+    groups[group] = { ...groups[group], [name]: entries.filter(Boolean) };
+  }
+  return groups;
+}
+
+function mapValues(object, transform) {
+  return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, transform(value)]));
+}
+
+/**
+ * Reads a lexicon.txt. Its sections are `[words.NAME]` (a set), `[map.NAME]` (`key = value`),
+ * `[pattern.NAME]` (matched on demand), `[cue.NAME]` (matched on every sentence, and a feature of
+ * the classifier) and `[date.RULE]` (resolved by that rule of dateRules.js).
+ *
+ * A pattern is a list of elements: `word`, `lemma~`, `{TAG}` (part of speech, verb form or token
+ * kind), `a|b` (either), `a?` (optional), `*` (up to five words), `^` and `$` (clause borders).
+ */
+export function readLexicon(url) {
+  const { words, map, pattern, cue, date } = parseSections(readFileSync(url, 'utf8'));
+  return {
+    words: mapValues(words, (entries) => new Set(entries)),
+    maps: mapValues(map, (entries) => new Map(entries.map((entry) => entry.split(' = ')))),
+    patterns: mapValues(pattern, (entries) => compilePatterns({ match: entries })),
+    cues: compilePatterns(cue),
+    dates: compilePatterns(date),
+  };
+}

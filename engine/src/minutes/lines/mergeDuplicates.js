@@ -1,0 +1,98 @@
+import { isSameParty } from '../sentences/attendees.js';
+import { findBest } from '../text/collections.js';
+import { hasCue } from '../text/patterns.js';
+import { countSharedTerms, getCoverage } from '../text/terms.js';
+import { compareByPosition, isConfident } from './confidence.js';
+
+const MIN_SIMILARITY = 0.95;
+const RECAP_LENGTH = 14;
+
+const getAllTerms = (line) => [...line.terms, ...line.subjectTerms];
+
+function measureSimilarity(earlier, later, isRecap) {
+  const coverage = Math.max(
+    getCoverage(later.terms, getAllTerms(earlier)),
+    0.8 * getCoverage(earlier.terms, later.terms),
+  );
+  if (coverage === 0) return 0;
+  const recapBonus = isRecap ? 0.45 : 0;
+  if (later.kind === 'decision')
+    return (
+      coverage + recapBonus + 0.15 * Math.min(countSharedTerms(later.terms, earlier.terms), 3) - 0.1
+    );
+  const compare = (first, second, isSame) =>
+    first && second ? Number(isSame(first, second)) * 2 - 1 : 0;
+  const sameOwner = compare(earlier.owner, later.owner, isSameParty);
+  const sameDate = compare(
+    earlier.dueDate,
+    later.dueDate,
+    (first, second) => first.date === second.date,
+  );
+  const sameVerb = compare(
+    earlier.verbTerms?.[0],
+    later.verbTerms?.[0],
+    (first, second) => first === second,
+  );
+  return (
+    coverage +
+    recapBonus +
+    (sameOwner < 0 ? -0.5 : 0.15 * sameOwner) +
+    0.15 * sameDate +
+    0.25 * sameVerb
+  );
+}
+
+function mergeLines(earlier, later) {
+  const base =
+    isConfident(earlier) || !isConfident(later)
+      ? earlier
+      : { ...later, sentences: earlier.sentences };
+  return {
+    ...base,
+    owner: earlier.owner ?? later.owner,
+    dueDate: isConfident(later) ? (later.dueDate ?? earlier.dueDate) : earlier.dueDate,
+    confidence: Math.max(earlier.confidence, later.confidence),
+    sources: [...earlier.sources, ...later.sources, ...later.sentences],
+  };
+}
+
+/** One sentence yields a task or a decision, whichever is more likely, and not both. */
+function isOutranked(line, lines) {
+  return lines.some(
+    (other) =>
+      other.kind !== line.kind &&
+      other.statement &&
+      other.statement === line.statement &&
+      other.confidence > line.confidence,
+  );
+}
+
+/** Folds a recap or a repetition into the line that it repeats. A task can repeat an earlier item. */
+export function mergeDuplicates(lines, sentences) {
+  const recapIndexes = sentences
+    .filter((sentence) => hasCue(sentence, 'recap'))
+    .map(({ index }) => index);
+  const merged = [];
+  for (const line of lines
+    .filter((candidate) => !isOutranked(candidate, lines))
+    .sort(compareByPosition)) {
+    const { index } = line.sentences[0];
+    const isRecap = recapIndexes.some(
+      (recapIndex) => index >= recapIndex && index < recapIndex + RECAP_LENGTH,
+    );
+    const isComparable = (other) =>
+      other.kind === 'update'
+        ? line.kind === 'openItem' && other.change === 'moved'
+        : other.kind === line.kind;
+    const original =
+      !line.isCommand &&
+      findBest(
+        merged.filter(isComparable),
+        (other) => measureSimilarity(other, line, isRecap) + other.confidence / 100,
+        MIN_SIMILARITY,
+      );
+    if (original) merged[merged.indexOf(original)] = mergeLines(original, line);
+    else merged.push(line);
+  }
+  return merged;
+}

@@ -1,0 +1,102 @@
+import { cleanTokens } from '../compose/cleanTokens.js';
+import { limitWords } from '../compose/limitWords.js';
+import { composeDecision } from '../decisions/composeDecision.js';
+import { getSpeakerParty } from '../sentences/attendees.js';
+import { sliceSentence } from '../sentences/parseSentences.js';
+import { composeTitle } from '../tasks/composeTitle.js';
+import { findStatementOwner, resolveActor } from '../tasks/findOwner.js';
+import { readStatement } from '../tasks/readStatement.js';
+import { findCue, hasCue } from '../text/patterns.js';
+import { capitalizeText, isDate, isVerb, isWord, joinTokens, trimTokens } from '../text/tokens.js';
+
+const COMMAND_CUES = ['topicCommand', 'decisionCommand', 'taskCommand'];
+const MAX_OWNER_LENGTH = 4;
+
+/** What follows a command: the rest of its sentence or, after a pause, the next sentence. */
+export function readArgument(sentence, start, { sentences, language }) {
+  if (sentence.tokens.slice(start).some((token) => isWord(token) && !isDate(token)))
+    return { source: sentence, argument: sliceSentence(sentence, start, language) };
+  const next = sentences[sentence.index + 1];
+  return next && !hasCue(next, ...COMMAND_CUES) ? { source: next, argument: next } : {};
+}
+
+/** Reads "Gary" in "Action for Gary: …", whether or not the name is known or punctuated. */
+function readOwner(sentence, cue, { parties, language }) {
+  const { tokens } = sentence;
+  const last = tokens[cue.end - 1];
+  if (last.party) return { owner: resolveActor(last, sentence, parties), end: cue.end };
+  if (!language.lexicon.words.ownerPreposition.has(last.norm)) return { end: cue.end };
+  const window = tokens.slice(cue.end, cue.end + MAX_OWNER_LENGTH);
+  const length = window.findIndex(
+    (token, index) =>
+      index > 0 &&
+      (!isWord(token) ||
+        isVerb(token) ||
+        ['PART', 'DATE', 'DET'].includes(token.pos) ||
+        window[index - 1].party),
+  );
+  const name = length < 0 ? window : window.slice(0, length);
+  const end = cue.end + name.length;
+  const actor = name.findLast(({ kind }) => kind === 'party' || kind === 'trade');
+  if (actor) return { owner: resolveActor(actor, sentence, parties), end };
+  if (language.lexicon.maps.laterPronoun.has(name[0]?.norm))
+    return { owner: { ...getSpeakerParty(sentence.speaker, parties), sentence }, end };
+  return {
+    owner: {
+      name: capitalizeText(joinTokens(trimTokens(name, ({ pos }) => pos === 'DET'))),
+      sentence,
+    },
+    end,
+  };
+}
+
+function readTask(sentence, context) {
+  const { owner, end } = readOwner(sentence, findCue(sentence, 'taskCommand'), context);
+  const { source, argument } = readArgument(sentence, end, context);
+  if (!argument) return [];
+  const statement = readStatement(argument, context);
+  const title = composeTitle({ statements: [statement] }, context);
+  const next = context.sentences[source.index + 1];
+  const dated = [
+    source,
+    sentence,
+    next?.terms.length === 0 && !hasCue(next, 'nextMeeting') && next,
+  ].find((other) => other?.dueDate);
+  // What was dictated as an instruction is kept word for word.
+  const dictated = cleanTokens(
+    trimTokens(
+      argument.tokens.filter((token) => token !== argument.dueDate),
+      ({ pos }) => pos === 'PART',
+    ),
+    context.language.lexicon,
+  );
+  const isInstruction = !statement.action?.agent && argument.nounTerms.length > 0;
+  return {
+    ...title,
+    ...(isInstruction && { text: capitalizeText(limitWords(joinTokens(dictated))), sources: [] }),
+    kind: 'openItem',
+    owner: owner ?? (statement.action?.agent && findStatementOwner(statement, context)),
+    dueDate: dated?.dueDate,
+    sentences: [sentence, source, dated].filter(Boolean),
+  };
+}
+
+function readDecision(sentence, context) {
+  const { start } = findCue(sentence, 'decisionCommand');
+  const { source, argument } = readArgument(sentence, start + 1, context);
+  if (!argument || argument.terms.length === 0) return [];
+  return { ...composeDecision(argument, context), kind: 'decision', sentences: [sentence, source] };
+}
+
+/** Reads "Decision: …" and "Action for Gary: …", which yield a line whatever the classifier says. */
+export function readCommands(sentences, context) {
+  return sentences
+    .filter((sentence) => hasCue(sentence, 'decisionCommand', 'taskCommand'))
+    .flatMap((sentence) =>
+      (hasCue(sentence, 'taskCommand') ? readTask : readDecision)(sentence, {
+        ...context,
+        sentences,
+      }),
+    )
+    .map((line) => ({ ...line, statement: undefined, isCommand: true, confidence: 1 }));
+}

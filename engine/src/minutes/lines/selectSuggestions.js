@@ -1,0 +1,73 @@
+import { cleanTokens } from '../compose/cleanTokens.js';
+import { limitWords } from '../compose/limitWords.js';
+import { writeStatement } from '../compose/writeStatement.js';
+import { getProbability } from '../classifier/labels.js';
+import { findBest, listUnique, sortByDescending } from '../text/collections.js';
+import { compareByPosition, isConfident } from './confidence.js';
+
+const MIN_SUGGESTION_CONFIDENCE = 0.08;
+// With no draft line to set the limit, a near miss is still worth a suggestion.
+const MIN_SOLE_SUGGESTION_CONFIDENCE = 0.35;
+// People tap "mark this" after hearing something, so the words before a marker count for more.
+const MARKER_LOOKBACK_SEC = 12;
+const MARKER_LOOKAHEAD_SEC = 4;
+
+/** The distance of a segment from a marker, where 1 is the edge of what the marker covers. */
+function measureDistance({ startSec, endSec }, offsetSec) {
+  return Math.max(
+    0,
+    (offsetSec - endSec) / MARKER_LOOKBACK_SEC,
+    (startSec - offsetSec) / MARKER_LOOKAHEAD_SEC,
+  );
+}
+
+function quoteSentence(sentence, context) {
+  const cleaned = cleanTokens(sentence.tokens, context.language.lexicon);
+  const text = limitWords(
+    writeStatement(cleaned.length > 0 ? cleaned : sentence.tokens, sentence.speaker, context),
+  );
+  return {
+    kind: 'openItem',
+    text,
+    dueDate: sentence.dueDate,
+    confidence: 0,
+    sentences: [sentence],
+    sources: [],
+  };
+}
+
+/** The line for a marked moment: the likeliest candidate there, or else what was said. */
+function findMarkedLine(offsetSec, lines, { sentences, transcript, ...context }) {
+  const getDistance = ({ segmentIndexes }) =>
+    Math.min(...segmentIndexes.map((index) => measureDistance(transcript[index], offsetSec)));
+  const sentence = findBest(
+    sentences,
+    (candidate) =>
+      Math.min(candidate.nounTerms.length, 2) * 0.3 -
+      getProbability(candidate, 'chat', 'topic') * 0.5 -
+      getDistance(candidate),
+  );
+  if (!sentence) return undefined;
+  const isMarked = (other) => other.index === sentence.index || getDistance(other) === 0;
+  const candidates = lines.filter(
+    (line) => line.kind !== 'update' && [...line.sentences, ...line.sources].some(isMarked),
+  );
+  return findBest(candidates, ({ confidence }) => confidence) ?? quoteSentence(sentence, context);
+}
+
+/** The likeliest uncertain lines, no more than the draft has lines, and one for each marked moment. */
+export function selectSuggestions(lines, context) {
+  const draftLineCount = lines.filter((line) => line.kind !== 'update' && isConfident(line)).length;
+  const minConfidence =
+    draftLineCount > 0 ? MIN_SUGGESTION_CONFIDENCE : MIN_SOLE_SUGGESTION_CONFIDENCE;
+  const uncertain = lines.filter((line) => !isConfident(line) && line.confidence >= minConfidence);
+  const suggestions = sortByDescending(uncertain, ({ confidence }) => confidence).slice(
+    0,
+    Math.max(draftLineCount, 1),
+  );
+  for (const offsetSec of context.meeting.markerOffsetsSec ?? []) {
+    const line = findMarkedLine(offsetSec, [...lines, ...suggestions], context);
+    if (line && !isConfident(line)) suggestions.push(line);
+  }
+  return listUnique(suggestions).sort(compareByPosition);
+}

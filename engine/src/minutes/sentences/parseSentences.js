@@ -1,0 +1,49 @@
+import { markDates } from '../dates/markDates.js';
+import { selectDueDate } from '../dates/selectDueDate.js';
+import { listUnique } from '../text/collections.js';
+import { findMatches } from '../text/patterns.js';
+import { getNounTerms, getTerms } from '../text/terms.js';
+import { trimTokens } from '../text/tokens.js';
+import { annotateTokens, markCalendarWords } from './annotateTokens.js';
+import { findNounPhrases } from './findNounPhrases.js';
+import { markParties } from './markParties.js';
+import { splitRunOns } from './splitRunOns.js';
+import { splitSentences } from './splitSentences.js';
+
+function annotateSentence(sentence, language) {
+  const tokens = annotateTokens(sentence.tokens, language);
+  const cues = findMatches(tokens, language.lexicon.cues);
+  return {
+    ...sentence,
+    tokens,
+    cues,
+    terms: getTerms(tokens),
+    nounTerms: getNounTerms(tokens),
+    phrases: findNounPhrases(tokens, language.lexicon),
+    dueDate: selectDueDate({ tokens, cues }, language),
+    segmentIndexes: listUnique(tokens.map(({ segmentIndex }) => segmentIndex)),
+  };
+}
+
+/** The part of a sentence from token `start`, read as a sentence of its own. */
+export function sliceSentence(sentence, start, language) {
+  const tokens = trimTokens(sentence.tokens.slice(start), () => false);
+  return annotateSentence({ ...sentence, tokens }, language);
+}
+
+/** Turns a transcript into sentences with their tokens, dates, names, cues and noun phrases. */
+export function parseSentences(transcript, context) {
+  const { language, meetingDay } = context;
+  const { lexicon } = language;
+  const dated = splitSentences(transcript, language).map((sentence) => ({
+    ...sentence,
+    tokens: markDates(markCalendarWords(sentence.tokens, lexicon), { meetingDay, lexicon }),
+  }));
+  let turnIndex = 0;
+  return markParties(dated, context)
+    .flatMap((sentence) => splitRunOns(sentence, lexicon))
+    .map((sentence, index, sentences) => {
+      if (index > 0 && sentence.speaker !== sentences[index - 1].speaker) turnIndex++;
+      return annotateSentence({ ...sentence, index, turnIndex }, language);
+    });
+}

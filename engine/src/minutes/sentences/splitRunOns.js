@@ -1,0 +1,44 @@
+import { findMatches } from '../text/patterns.js';
+import { isVerb, isWord, splitBefore, trimTokens } from '../text/tokens.js';
+
+const MIN_PART_LENGTH = 3;
+const MIN_UNPUNCTUATED_LENGTH = 14;
+const LINKING_TAGS = ['SCONJ', 'CCONJ', 'DET', 'AUX'];
+
+/** Where a new sentence starts in speech that was recognised without punctuation. */
+function listSentenceStarts(tokens, { patterns, words }) {
+  if (tokens.length < MIN_UNPUNCTUATED_LENGTH || !tokens.every(isWord)) return [];
+  return findMatches(tokens, patterns.sentenceStart)
+    .map(({ start }) =>
+      tokens[start - 1]?.party && tokens[start].pos === 'AUX' ? start - 1 : start,
+    )
+    .filter((start) => {
+      const { pos, norm, lemma } = tokens[start - 1] ?? {};
+      const isLinked =
+        words.subjectConjunction.has(norm) ||
+        words.stopVerb.has(lemma) ||
+        words.questionWord.has(norm);
+      return !LINKING_TAGS.includes(pos) && !isLinked;
+    });
+}
+
+/** Where a sentence turns to another person's task: "I'll order it, and Sam will fit it". */
+function listTaskStarts(tokens, { patterns }) {
+  return findMatches(tokens, patterns.secondTask)
+    .map(({ start }) => start)
+    .filter((start) => tokens[start].pos === 'CCONJ' || tokens[start - 1]?.text === ',')
+    .filter((start) => tokens.slice(0, start).some(isVerb) && tokens[0].pos !== 'SCONJ');
+}
+
+/** Splits a sentence that holds several, so that each gets its own label. */
+export function splitRunOns(sentence, lexicon) {
+  const { tokens } = sentence;
+  const starts = [...listSentenceStarts(tokens, lexicon), ...listTaskStarts(tokens, lexicon)];
+  let previousStart = 0;
+  const parts = splitBefore(tokens, (_, index) => {
+    const isStart = starts.includes(index) && index - previousStart >= MIN_PART_LENGTH;
+    if (isStart) previousStart = index;
+    return isStart;
+  });
+  return parts.map((part) => ({ ...sentence, tokens: trimTokens(part, () => false) }));
+}

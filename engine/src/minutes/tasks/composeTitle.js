@@ -1,0 +1,68 @@
+import { cleanTokens, isPersonalPronoun, trimPhrase } from '../compose/cleanTokens.js';
+import { findSubject, formatLabel } from '../compose/findSubject.js';
+import { countTextWords, limitWords, MAX_LINE_WORDS } from '../compose/limitWords.js';
+import { scoreAction } from '../compose/selectAction.js';
+import { writeStatement } from '../compose/writeStatement.js';
+import { findBest } from '../text/collections.js';
+import { getNounTerms } from '../text/terms.js';
+import { capitalizeText, isDate, isWord, splitClauses } from '../text/tokens.js';
+
+/** The sentence of a thread that says best what is to be done. */
+function selectStatement({ statements }, lexicon) {
+  return findBest(statements, ({ action, spokenAction, probability }) => {
+    if (!action) return probability + 1;
+    const hasPronoun = action.complement.some((token) => isPersonalPronoun(token, lexicon));
+    return (
+      (scoreAction(action, lexicon) + scoreAction(spokenAction, lexicon)) / 2 +
+      probability * 1.5 -
+      Number(hasPronoun) * 0.5
+    );
+  });
+}
+
+function writeAction(action, { language }) {
+  const { laterPronoun } = language.lexicon.maps;
+  const complement = trimPhrase(action.complement, language.lexicon).map((token) =>
+    token.pos === 'PRON' && laterPronoun.has(token.norm)
+      ? { ...token, text: laterPronoun.get(token.norm) }
+      : token,
+  );
+  return {
+    tokens: [...complement, ...(action.dependentClause ?? [])],
+    text: language.formatAction({ ...action, complement }),
+  };
+}
+
+/** A task that was dictated without a verb keeps its words, less owner and date. */
+function writeFragment({ tokens: spokenTokens, speaker }, context) {
+  const clauses = splitClauses(spokenTokens).filter((clause) =>
+    clause.some((token) => isWord(token) && token.terms.length > 0 && !token.kind),
+  );
+  const tokens = cleanTokens(
+    clauses.flat().filter((token) => !isDate(token)),
+    context.language.lexicon,
+  );
+  return { tokens, text: writeStatement(tokens, speaker, context) };
+}
+
+/** Writes the line of a task: verb, object and, in brackets, what it is about if that is unsaid. */
+export function composeTitle(thread, context) {
+  const { action, sentence } = selectStatement(thread, context.language.lexicon);
+  const { tokens, text } = action ? writeAction(action, context) : writeFragment(sentence, context);
+  const subject = findSubject(tokens, sentence, context);
+  const fullText = subject && `${text} (${formatLabel(subject.tokens, context.language)})`;
+  const hasSubject = subject && countTextWords(fullText) <= MAX_LINE_WORDS;
+  return {
+    text: capitalizeText(limitWords(hasSubject ? fullText : text)),
+    statement: sentence,
+    hasOwnObject:
+      Boolean(action) && !action.antecedent && !action.isMissing && getNounTerms(tokens).length > 0,
+    verbTerms:
+      action && !context.language.lexicon.words.lightVerb.has(action.verb)
+        ? action.verb.split('-').map(context.language.stemWord)
+        : [],
+    terms: getNounTerms(tokens),
+    subjectTerms: getNounTerms(subject?.tokens ?? []),
+    sources: [action?.antecedent?.sentence, hasSubject && subject.sentence].filter(Boolean),
+  };
+}

@@ -1,0 +1,63 @@
+const WORD = String.raw`[\p{L}\p{N}]+(?:(?:[-'&/]|(?<=\d)[.,:](?=\d))[\p{L}\p{N}]+)*`;
+const TOKEN = new RegExp(
+  String.raw`(?:(?<!\S)[-+±£$€](?=\d))?${WORD}(?:%|°C?|-(?= ))?|\.{3}|\S`,
+  'gu',
+);
+const PUNCTUATION = /^(?:[,.;:!?()–—…-]|\.{3})$/;
+const QUOTATION_MARKS = /["“”„«»]|(?<![\p{L}\p{N}])'|'(?![\p{L}\p{N}])/gu;
+
+export function createToken(text, properties = {}) {
+  const norm = text.toLowerCase();
+  const pos = PUNCTUATION.test(text) ? 'PUNCT' : undefined;
+  return { text, norm, lemma: norm, pos, form: undefined, kind: undefined, ...properties };
+}
+
+export function tokenizeText(text) {
+  const normalized = text
+    .normalize('NFC')
+    .replace(/[’‘`´]/g, "'")
+    .replace(QUOTATION_MARKS, '');
+  return (normalized.match(TOKEN) ?? []).map((word) => createToken(word));
+}
+
+export function joinTokens(tokens) {
+  return tokens
+    .map(({ text }) => text)
+    .join(' ')
+    .replace(/ (?=[,.;:!?)])|(?<=\() /g, '')
+    .replace(/,+(?=[,.;:])/g, '');
+}
+
+/** Merges a name, date or number of several words into one token. */
+export function mergeTokens(tokens, properties) {
+  return createToken(joinTokens(tokens), { segmentIndex: tokens[0].segmentIndex, ...properties });
+}
+
+export const isWord = (token) => token.pos !== 'PUNCT';
+export const isVerb = (token) => token?.pos === 'VERB' || token?.pos === 'AUX';
+export const isNoun = (token) => token?.pos === 'NOUN' || token?.pos === 'PROPN';
+export const isDate = (token) => token?.pos === 'DATE';
+export const isCapitalized = (token) => /^\p{Lu}/u.test(token?.text ?? '');
+export const countWords = (tokens) => tokens.filter(isWord).length;
+export const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Removes tokens from both ends for as long as they satisfy the predicates. */
+export function trimTokens(tokens, isLeading, isTrailing = isLeading) {
+  const start = tokens.findIndex((token) => isWord(token) && !isLeading(token));
+  const end = tokens.findLastIndex((token) => isWord(token) && !isTrailing(token));
+  return start < 0 ? [] : tokens.slice(start, end + 1);
+}
+
+/** Splits a list before each element for which `isBoundary(element, index)` holds. */
+export function splitBefore(elements, isBoundary) {
+  const groups = [];
+  elements.forEach((element, index) => {
+    if (index === 0 || isBoundary(element, index)) groups.push([]);
+    groups.at(-1).push(element);
+  });
+  return groups;
+}
+
+export function splitClauses(tokens) {
+  return splitBefore(tokens, (token, index) => token.clauseIndex !== tokens[index - 1].clauseIndex);
+}

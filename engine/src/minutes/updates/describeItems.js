@@ -1,0 +1,71 @@
+import { parseSentences } from '../sentences/parseSentences.js';
+import { sumBy } from '../text/collections.js';
+import { includesTerm } from '../text/terms.js';
+
+const ATTRIBUTE_WEIGHT = 0.45;
+const NUMBER_WEIGHT = 2;
+const OWNER_WEIGHT = 0.3;
+
+/** The thing that an item is about counts fully. Its verb and its place are shared by many items. */
+function weighTerms({ tokens, phrases }) {
+  const object = phrases.find(({ preposition }) => !preposition) ?? phrases[0];
+  return tokens.flatMap((token) => {
+    const isObject = token.isSubjectNoun && object.tokens.includes(token) && !token.isPlaceNoun;
+    const weight =
+      (isObject ? 1 : ATTRIBUTE_WEIGHT) *
+      (token.isGenericNoun ? 0.7 : 1) *
+      (token.isSubjectNoun && !isObject && !token.isPlaceNoun ? 1.5 : 1);
+    return token.terms.map((term) => ({ term, weight }));
+  });
+}
+
+/** Prepares the open items of earlier meetings for being recognised in speech. */
+export function describeItems(context) {
+  const items = (context.meeting.previousOpenItems ?? []).map((item) => ({
+    ...item,
+    party: context.parties.find(({ name }) => name === item.owner),
+    numberParts: item.number?.match(/\d+/g)?.map(Number).join(' '),
+    weightedTerms: parseSentences([{ speaker: '', text: item.title }], context).flatMap(weighTerms),
+  }));
+  const countItemsWith = (term) =>
+    items.filter(({ weightedTerms }) => weightedTerms.some((other) => other.term === term)).length;
+  return items.map((item) => ({
+    ...item,
+    terms: item.weightedTerms.map(({ term }) => term),
+    weightedTerms: item.weightedTerms.map(({ term, weight }) => ({
+      term,
+      weight: weight / Math.sqrt(countItemsWith(term)),
+    })),
+  }));
+}
+
+/** Whether the sentence has the item's number, as "4.02" or as "four oh two". */
+function mentionsNumber({ tokens }, { numberParts }) {
+  if (!numberParts?.includes(' ')) return false;
+  const spoken = tokens
+    .filter(({ norm }) => !['oh', 'zero', 'null', 'point', 'punkt', 'dot'].includes(norm))
+    .map(({ kind, value, norm }) =>
+      kind === 'number'
+        ? value
+        : (norm
+            .match(/^(\d+)\.(\d+)\.?$/)
+            ?.slice(1)
+            .map(Number)
+            .join(' ') ?? '-'),
+    );
+  return `- ${spoken.join(' ')} -`.includes(`- ${numberParts} -`);
+}
+
+/** How clearly a sentence speaks of an earlier item. From about 1 it names the item. */
+export function scoreMention(sentence, item) {
+  const termScore = sumBy(item.weightedTerms, ({ term, weight }) =>
+    includesTerm(sentence.terms, term) ? weight : 0,
+  );
+  const namesOwner =
+    termScore > 0 &&
+    item.party &&
+    sentence.tokens.some(({ party }) => party?.name === item.party.name);
+  const hasNumber =
+    sentence.tokens.some(({ pos }) => pos === 'NUM') && mentionsNumber(sentence, item);
+  return termScore + (namesOwner ? OWNER_WEIGHT : 0) + (hasNumber ? NUMBER_WEIGHT : 0);
+}

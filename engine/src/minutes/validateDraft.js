@@ -1,0 +1,67 @@
+import { getSpeakerParty, listWords } from './sentences/attendees.js';
+
+const FIGURE = /\d+(?:[.,]\d+)*/g;
+
+function isOwnerSupported(owner, cited, parties) {
+  const ownerWords = listWords(owner);
+  const roleWords = parties.find(({ name }) => name === owner)?.roleWords ?? [];
+  return cited.some(
+    ({ speaker, tokens }) =>
+      getSpeakerParty(speaker, parties).name === owner ||
+      tokens.some(
+        ({ party, norm }) =>
+          party?.name === owner || ownerWords.includes(norm) || roleWords.includes(norm),
+      ),
+  );
+}
+
+/** Removes each word with a figure that was neither spoken nor is part of a speaker's name. */
+function removeUnsupportedFigures(text, cited, parties) {
+  const spoken = cited.flatMap(({ speaker, tokens }) => {
+    const { name, company } = getSpeakerParty(speaker, parties);
+    return [name, company, ...tokens.map((token) => token.text)];
+  });
+  const figures = new Set(spoken.join(' ').match(FIGURE));
+  return text
+    .split(' ')
+    .filter((word) => (word.match(FIGURE) ?? []).every((figure) => figures.has(figure)))
+    .join(' ');
+}
+
+function validateLine(line, cited, { parties, nextMeeting }) {
+  const valid = { ...line };
+  for (const field of ['text', 'title'].filter((name) => name in line)) {
+    valid[field] = removeUnsupportedFigures(line[field], cited, parties);
+    if (!valid[field]) return [];
+  }
+  if (line.owner && !isOwnerSupported(line.owner, cited, parties)) valid.owner = null;
+  const givesDueDate = ({ date, rule }) =>
+    (rule === 'nextMeeting' ? nextMeeting : date) === line.dueDate;
+  if (line.dueDate && !cited.some(({ tokens }) => tokens.some(givesDueDate))) {
+    if (line.change) return [];
+    Object.assign(valid, { dueDate: null, duePhrase: null });
+  }
+  return cited.length > 0 ? valid : [];
+}
+
+/**
+ * The last step: drops a line that cites no speech, and leaves out any owner, date or figure that
+ * the cited segments do not support.
+ */
+export function validateDraft(draft, sentences, { parties }) {
+  const validateLines = (lines) =>
+    lines.flatMap((line) => {
+      const cited = sentences.filter(({ segmentIndexes }) =>
+        segmentIndexes.some((index) => line.segmentIndexes.includes(index)),
+      );
+      return validateLine(line, cited, { parties, nextMeeting: draft.nextMeeting });
+    });
+  const { decisions, openItems, updates, suggestions } = draft;
+  return {
+    ...draft,
+    decisions: validateLines(decisions),
+    openItems: validateLines(openItems),
+    updates: validateLines(updates),
+    suggestions: validateLines(suggestions),
+  };
+}

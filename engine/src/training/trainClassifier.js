@@ -1,0 +1,111 @@
+import {
+  computeMarginals,
+  getTransitionFeature,
+} from '../minutes/classifier/conditionalRandomField.js';
+import { LABELS } from '../minutes/classifier/labels.js';
+import { splitBefore } from '../minutes/text/tokens.js';
+
+const DEFAULT_OPTIONS = {
+  epochCount: 14,
+  learningRate: 0.08,
+  // Hiding features at random regularizes, and stands in for misheard words.
+  dropoutRate: 0.4,
+  minFeatureCount: 2,
+  minWeight: 0.06,
+  chainLength: 25,
+};
+const MIN_GRADIENT = 0.002;
+
+/** A seeded generator of numbers in [0, 1), so that training is reproducible. */
+function createRandom() {
+  let state = 1;
+  return () => {
+    state = (state * 48_271) % 2_147_483_647;
+    return state / 2_147_483_647;
+  };
+}
+
+function createParameters(examples, minFeatureCount) {
+  const counts = new Map();
+  for (const { features } of examples) {
+    for (const feature of features) counts.set(feature, (counts.get(feature) ?? 0) + 1);
+  }
+  const createParameter = (isTransition) => ({
+    isTransition,
+    weights: new Float64Array(LABELS.length),
+    squaredGradients: new Float64Array(LABELS.length).fill(0.3),
+  });
+  const transitionFeatures = LABELS.flatMap((_, label) =>
+    [false, true].map((startsTurn) => getTransitionFeature(label, startsTurn)),
+  );
+  return new Map([
+    ...transitionFeatures.map((feature) => [feature, createParameter(true)]),
+    ...[...counts]
+      .filter(([, count]) => count >= minFeatureCount)
+      .map(([feature]) => [feature, createParameter(false)]),
+  ]);
+}
+
+/** One AdaGrad step that moves `probabilities` towards `observedLabel`. */
+function updateParameters(parameters, probabilities, observedLabel, learningRate) {
+  probabilities.forEach((probability, label) => {
+    const gradient = Number(label === observedLabel) - probability;
+    if (Math.abs(gradient) < MIN_GRADIENT) return;
+    for (const { weights, squaredGradients } of parameters) {
+      squaredGradients[label] += gradient * gradient;
+      weights[label] += (learningRate * gradient) / Math.sqrt(squaredGradients[label]);
+    }
+  });
+}
+
+function trainOnChain(chain, parametersByFeature, { random, dropoutRate, learningRate }) {
+  const steps = chain.map((example) => {
+    const parameters = example.parameters.filter(() => random() >= dropoutRate);
+    return { ...example, parameters, weightVectors: parameters.map(({ weights }) => weights) };
+  });
+  const results = computeMarginals(steps, (feature) => parametersByFeature.get(feature).weights);
+  steps.forEach(({ parameters, labelIndex, startsTurn }, index) => {
+    updateParameters(parameters, results[index].marginals, labelIndex, learningRate);
+    if (index === 0) return;
+    LABELS.forEach((_, previous) => {
+      const transition = parametersByFeature.get(getTransitionFeature(previous, startsTurn));
+      const observedLabel = previous === steps[index - 1].labelIndex ? labelIndex : undefined;
+      updateParameters(
+        [transition],
+        results[index].getPairMarginals(previous),
+        observedLabel,
+        learningRate,
+      );
+    });
+  });
+}
+
+/** Scales the weights for use without dropout, and leaves out the small ones. */
+function exportWeights(parametersByFeature, { dropoutRate, minWeight }) {
+  const entries = [...parametersByFeature].map(([feature, { weights, isTransition }]) => {
+    const scaled = weights.map((weight) => (isTransition ? weight : weight * (1 - dropoutRate)));
+    return [feature, scaled.map((weight) => (Math.abs(weight) < minWeight ? 0 : weight))];
+  });
+  return new Map(entries.filter(([, weights]) => weights.some(Boolean)));
+}
+
+/** Trains the conditional random field on documents, each a list of examples in spoken order. */
+export function trainClassifier(documents, overrides = {}) {
+  const options = { ...DEFAULT_OPTIONS, ...overrides, random: createRandom() };
+  const parametersByFeature = createParameters(documents.flat(), options.minFeatureCount);
+  const withParameters = ({ features, labelIndex, startsTurn }) => ({
+    labelIndex,
+    startsTurn,
+    parameters: features.map((feature) => parametersByFeature.get(feature)).filter(Boolean),
+  });
+  const chains = documents.flatMap((examples) =>
+    splitBefore(examples.map(withParameters), (_, index) => index % options.chainLength === 0),
+  );
+  for (let epoch = 0; epoch < options.epochCount; epoch++) {
+    const shuffled = chains
+      .map((chain) => ({ chain, key: options.random() }))
+      .sort((first, second) => first.key - second.key);
+    for (const { chain } of shuffled) trainOnChain(chain, parametersByFeature, options);
+  }
+  return exportWeights(parametersByFeature, options);
+}
