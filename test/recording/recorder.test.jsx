@@ -3,7 +3,14 @@ import path from 'node:path';
 import { MAX_RECORDING_SEC, RECORDING_WARNING_SEC } from '@chalkline/domain/limits';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { enterText, pressButton, startRecording, waitForRoute } from '../support/userFlows.js';
+import {
+  confirmConsent,
+  enterText,
+  pressButton,
+  startRecording,
+  stopRecording,
+  waitForRoute,
+} from '../support/userFlows.js';
 import {
   decodeDurationSec,
   expectAllAudioSaved,
@@ -13,14 +20,10 @@ import {
   openRecorder,
   openRecorderAndStart,
   readParts,
-  stopRecording,
 } from './recordingSupport.js';
-
-const CONSENT_LABEL = 'Everyone present agreed to be recorded';
 
 const findStartButton = () => screen.findByRole('button', { name: 'Start recording' });
 const findTimer = (text) => screen.findByRole('timer', { name: text });
-const listAudioFiles = (phone) => phone.listFiles().filter((name) => name.includes('recording'));
 
 async function recordTenSeconds() {
   const { phone, minutesId } = await openRecorderAndStart();
@@ -71,7 +74,7 @@ describe('before Start', () => {
 
   test('a busy microphone is reported and leaves no minutes', async () => {
     const { phone } = await openRecorder({ isCallActive: true });
-    await pressButton(CONSENT_LABEL, 'checkbox');
+    await confirmConsent();
     await pressButton('Start recording');
 
     await screen.findByText(/The microphone could not be started/);
@@ -83,7 +86,7 @@ describe('before Start', () => {
 describe('permissions', () => {
   test('denying the microphone shows a link to Settings', async () => {
     await openRecorder({ permissionResponses: { microphone: 'denied' } });
-    await pressButton(CONSENT_LABEL, 'checkbox');
+    await confirmConsent();
     await pressButton('Start recording');
 
     await pressButton('Open Settings');
@@ -93,7 +96,7 @@ describe('permissions', () => {
 
   test('granting the microphone in Settings enables Start', async () => {
     const { phone } = await openRecorder({ permissions: { microphone: 'denied' } });
-    await pressButton(CONSENT_LABEL, 'checkbox');
+    await confirmConsent();
     await screen.findByText('Microphone access is off');
 
     phone.native.permissions.microphone = 'granted';
@@ -471,7 +474,7 @@ describe('discarding', () => {
   test('it removes all audio files', async () => {
     const phone = await discardRecording();
 
-    expect(listAudioFiles(phone)).toEqual([]);
+    expect(phone.listAudioFiles()).toEqual([]);
   });
 
   test('declining the confirmation keeps recording', async () => {

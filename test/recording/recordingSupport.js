@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { listRecordingChunks } from '../../mobile/src/db/recordingChunks.js';
 import { createPhone } from '../support/phone.jsx';
-import { pressButton, seedProject, startRecording, waitForRoute } from '../support/userFlows.js';
+import { seedProject, startRecording } from '../support/userFlows.js';
 
 const DECODED_BYTES_PER_SECOND = 8000;
 
@@ -19,11 +19,6 @@ export async function openRecorder({ serverUrl, language = 'en', ...nativeState 
 export async function openRecorderAndStart(options) {
   const { phone, projectId } = await openRecorder(options);
   return { phone, projectId, minutesId: await startRecording(phone) };
-}
-
-export async function stopRecording(phone) {
-  await pressButton('Stop');
-  await waitForRoute(phone, 'RecordingDetails');
 }
 
 export async function getRecording(phone) {

@@ -110,5 +110,6 @@ export function createPhone({ serverUrl, billing = EMPTY_BILLING, hasSeenTour = 
     getContext,
     syncNow: async () => (await getContext()).sync.syncNow(),
     listFiles,
+    listAudioFiles: () => listFiles().filter((filePath) => filePath.includes('recording')),
   };
 }

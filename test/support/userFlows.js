@@ -53,12 +53,21 @@ export async function signIn(phone, testServer, email) {
   await session.signIn({ email, code });
 }
 
+export function confirmConsent() {
+  return pressButton('Everyone present agreed to be recorded', 'checkbox');
+}
+
 /** Starts a recording on the open Recorder screen, and returns the id of its minutes. */
 export async function startRecording(phone) {
-  await pressButton('Everyone present agreed to be recorded', 'checkbox');
+  await confirmConsent();
   await pressButton('Start recording');
   await screen.findByRole('button', { name: 'Pause' });
   return phone.getStore().getState().recorder.minutesId;
+}
+
+export async function stopRecording(phone) {
+  await pressButton('Stop');
+  await waitForRoute(phone, 'RecordingDetails');
 }
 
 /** Records `durationSec` of the microphone's input, and ends in the editor. Returns `minutesId`. */
@@ -66,7 +75,7 @@ export async function recordMeeting(phone, { projectId, type = 'site_meeting', d
   await phone.navigate('Recorder', { projectId, type });
   const minutesId = await startRecording(phone);
   phone.microphone.advanceClock(durationSec);
-  await pressButton('Stop');
+  await stopRecording(phone);
   await pressButton('Open the minutes');
   await waitForRoute(phone, 'MinutesEditor');
   return minutesId;
