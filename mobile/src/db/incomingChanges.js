@@ -2,81 +2,69 @@ import { ENTITIES } from '@chalkline/domain/entities';
 import { convertCreateToUpdate, hasTypedText } from '@chalkline/domain/mergeFields';
 import { listEntries } from './outbox.js';
 import { listUnsentUploads } from './recordingUploads.js';
-import { restoreRecord } from './records.js';
-import { updateRow, upsertRows } from './rows.js';
+import { getRecord, restoreRecord } from './records.js';
+import { upsertRows } from './rows.js';
 
-/** Returns `record` as it will be once the server has applied the outbox `entry`. */
-function applyEntry(record, { entityName, operation, fields }) {
+/** Returns the values that the server will set on the record when it applies the outbox entry. */
+function getEntryEffect({ entityName, operation, fields }) {
   const entity = ENTITIES[entityName];
   switch (operation) {
     case 'create':
-      return { ...record, ...convertCreateToUpdate(entity, fields).fields, deletedAt: null };
+      return { ...convertCreateToUpdate(entity, fields).fields, deletedAt: null };
     case 'update':
-      return { ...record, ...fields, ...(hasTypedText(entity, fields) && { deletedAt: null }) };
+      return hasTypedText(entity, fields) ? { ...fields, deletedAt: null } : fields;
     case 'delete':
-      return { ...record, deletedAt: record.deletedAt ?? new Date().toISOString() };
+      return { deletedAt: new Date().toISOString() };
     default:
-      return { ...record, deletedAt: null };
+      return { deletedAt: null };
   }
 }
 
-function groupEntriesByRecordId(entries) {
-  const groups = new Map();
-  for (const entry of entries) {
-    groups.set(entry.recordId, [...(groups.get(entry.recordId) ?? []), entry]);
+/** Maps each record id to the values that the waiting entries will give it. */
+async function getPendingValues(reader) {
+  const pendingValues = new Map();
+  const addValues = (id, values) => pendingValues.set(id, { ...pendingValues.get(id), ...values });
+  for (const entry of await listEntries(reader)) {
+    addValues(entry.recordId, getEntryEffect(entry));
+    if (entry.entityName !== 'recording' || entry.operation === 'update') continue;
+    const recording = await getRecord(reader, 'recording', entry.recordId);
+    if (!recording) continue;
+    addValues(recording.minutesId, { status: recording.deletedAt ? 'ready' : 'recorded' });
   }
-  return groups;
+  return pendingValues;
 }
 
-async function storeRecords(transaction, entityName, records, entriesByRecordId) {
-  for (const record of records.filter(({ id }) => entriesByRecordId.has(id))) {
+async function storeRecords(transaction, entityName, records, pendingValues) {
+  for (const record of records.filter(({ id }) => pendingValues.has(id))) {
     await transaction.run(
       'INSERT OR REPLACE INTO serverRecords (recordId, entityName, record) VALUES (?, ?, ?)',
       [record.id, entityName, JSON.stringify(record)],
     );
   }
-  const unchangedIds = records.map(({ id }) => id).filter((id) => !entriesByRecordId.has(id));
+  const uneditedIds = records.map(({ id }) => id).filter((id) => !pendingValues.has(id));
   await transaction.run(
     'DELETE FROM serverRecords WHERE recordId IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(unchangedIds)],
+    [JSON.stringify(uneditedIds)],
   );
-  const mergedRecords = records.map(
-    (record) => entriesByRecordId.get(record.id)?.reduce(applyEntry, record) ?? record,
-  );
+  const mergedRecords = records.map((record) => ({ ...record, ...pendingValues.get(record.id) }));
   await upsertRows(transaction, entityName, mergedRecords);
-}
-
-// The server calls minutes "ready" until it learns of their recording.
-async function keepRecordedStatus(transaction, entries) {
-  for (const { entityName, operation, recordId } of entries) {
-    if (entityName !== 'recording' || operation !== 'create') continue;
-    const recording = await transaction.getFirst(
-      'SELECT minutesId FROM recordings WHERE id = ? AND deletedAt IS NULL',
-      [recordId],
-    );
-    if (!recording) continue;
-    await updateRow(transaction, 'minutes', recording.minutesId, { status: 'recorded' });
-  }
 }
 
 /** Stores whole records from the server, with this device's waiting edits on top. */
 export async function applyChanges(transaction, changes) {
   if (changes.length === 0) return;
-  const entries = await listEntries(transaction);
-  const entriesByRecordId = groupEntriesByRecordId(entries);
+  const pendingValues = await getPendingValues(transaction);
   const unsentUploads = await listUnsentUploads(transaction);
   for (const entityName of Object.keys(ENTITIES)) {
     const records = changes
       .filter((change) => change.entityName === entityName)
       .map(({ record }) => record);
-    if (records.length > 0) await storeRecords(transaction, entityName, records, entriesByRecordId);
+    if (records.length > 0) await storeRecords(transaction, entityName, records, pendingValues);
   }
-  await keepRecordedStatus(transaction, entries);
   // Another device that deleted one of these cannot have heard the audio.
-  for (const { projectId, minutesId, recordingId } of unsentUploads) {
+  for (const { projectId, minutesId } of unsentUploads) {
     await restoreRecord(transaction, 'project', projectId);
     await restoreRecord(transaction, 'minutes', minutesId);
-    await restoreRecord(transaction, 'recording', recordingId);
   }
 }
 
@@ -85,12 +73,10 @@ export async function applyChanges(transaction, changes) {
  * an entry that had an effect has replaced its copy by then, and a repeated one has not.
  */
 export async function applyServerRecords(transaction) {
-  const rows = await transaction.getAll(
-    'SELECT * FROM serverRecords WHERE recordId NOT IN (SELECT recordId FROM outbox)',
-  );
-  const changes = rows.map(({ entityName, record }) => ({
-    entityName,
-    record: JSON.parse(record),
-  }));
+  const rows = await transaction.getAll('SELECT * FROM serverRecords');
+  const pendingValues = await getPendingValues(transaction);
+  const changes = rows
+    .filter(({ recordId }) => !pendingValues.has(recordId))
+    .map(({ entityName, record }) => ({ entityName, record: JSON.parse(record) }));
   await applyChanges(transaction, changes);
 }

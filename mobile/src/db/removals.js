@@ -16,11 +16,15 @@ function buildCreateMutation({ entityName, id, record }) {
   return { entityName, recordId: id, operation: 'create', fields };
 }
 
-/** Returns the ids of the `items` that hold unsent work, and of those that they reference. */
-function findIdsToKeep(items, entries, uploads) {
-  const createdIds = new Set(
+function getCreatedIds(entries) {
+  return new Set(
     entries.filter(({ operation }) => operation === 'create').map(({ recordId }) => recordId),
   );
+}
+
+/** Returns the ids of the `items` that hold unsent work, and of those that they reference. */
+function findIdsToKeep(items, entries, uploads) {
+  const createdIds = getCreatedIds(entries);
   const requiredIds = new Set([
     ...entries.filter(hasUserContent).map(({ recordId }) => recordId),
     ...entries.flatMap(listReferencedIds),
@@ -57,19 +61,21 @@ async function enqueueCreation(transaction, item) {
  */
 export async function applyRemovals(transaction, removals, mediaDirectory) {
   if (removals.length === 0) return [];
-  const items = await listSubtrees(transaction, removals);
-  const removedIds = new Set(items.map(({ id }) => id));
-  const entries = (await listEntries(transaction)).filter(({ recordId }) =>
-    removedIds.has(recordId),
-  );
+  const entries = await listEntries(transaction);
+  const createdIds = getCreatedIds(entries);
+  // A record with a create entry was kept when the removal of its parent arrived.
+  const roots = removals.filter(({ id }) => !createdIds.has(id));
+  const removedIds = new Set(roots.map(({ id }) => id));
+  const items = await listSubtrees(transaction, roots);
   const keptIds = findIdsToKeep(items, entries, await listUnsentUploads(transaction));
   for (const entry of entries) {
-    const isObsolete = keptIds.has(entry.recordId) || !hasUserContent(entry);
-    if (isObsolete) await removeEntry(transaction, entry.id);
+    const isObsolete = removedIds.has(entry.recordId) && !hasUserContent(entry);
+    if (isObsolete || keptIds.has(entry.recordId)) await removeEntry(transaction, entry.id);
   }
   for (const item of items.filter(({ id }) => keptIds.has(id))) {
     await enqueueCreation(transaction, item);
   }
-  const erasedItems = items.filter(({ id }) => !keptIds.has(id));
+  // Each descendant has its own removal, unless another device moved it out before the purge.
+  const erasedItems = items.filter(({ id }) => removedIds.has(id) && !keptIds.has(id));
   return eraseRecords(transaction, erasedItems, mediaDirectory);
 }

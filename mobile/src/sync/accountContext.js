@@ -16,7 +16,7 @@ export function createAccountContext(options) {
   /** Cancels all requests, so that no late response reaches the database or the tokens. */
   async function disconnect() {
     controller.abort();
-    await sync?.waitUntilIdle();
+    await sync?.stop();
   }
 
   async function closeStorage() {

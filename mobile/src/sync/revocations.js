@@ -35,7 +35,10 @@ export function startRevocations({ device, signal }) {
     signal,
   });
   const unsubscribe = device.network.subscribe(({ isConnected }) => isConnected && task.trigger());
-  signal.addEventListener('abort', () => unsubscribe());
+  signal.addEventListener('abort', () => {
+    unsubscribe();
+    task.stop();
+  });
   task.trigger();
 
   return {

@@ -14,6 +14,7 @@ const UPLOAD_TAGS = ['recordingChunk', 'recording', 'minutes', 'project'];
 export function createSync(options) {
   const { database, device, mediaDirectory, accountStore, signal, isWifiOnly, onSyncStatus } =
     options;
+  const subscriptions = [];
   let network = { isConnected: false, isWifi: false };
   let isForeground = true;
 
@@ -67,15 +68,16 @@ export function createSync(options) {
     async start() {
       const initialState = await device.network.getState();
       if (signal.aborted) return;
-      const subscriptions = [
+      subscriptions.push(
         database.subscribe(handleDatabaseChange),
         device.network.subscribe(handleNetworkState),
         device.lifecycle.subscribe(handleLifecycleState),
-      ];
-      signal.addEventListener('abort', () => subscriptions.forEach((unsubscribe) => unsubscribe()));
+      );
       handleNetworkState(initialState);
     },
-    async waitUntilIdle() {
+    /** Call this after aborting `signal`. It resolves when nothing uses the database any more. */
+    async stop() {
+      subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
       const allTasks = [
         restart,
         recordings,
@@ -85,7 +87,7 @@ export function createSync(options) {
         files.uploads,
         files.downloads,
       ];
-      await Promise.all(allTasks.map((task) => task.waitUntilIdle()));
+      await Promise.all(allTasks.map((task) => task.stop()));
     },
 
     /** Pushes and pulls the records, and rejects if that fails. Uploads resume meanwhile. */

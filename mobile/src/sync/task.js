@@ -7,7 +7,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
 
 /**
  * A recurring job whose runs never overlap. A failed run is repeated with exponential backoff.
- * Scheduled runs are skipped while `isEnabled()` is false, and all end when `signal` aborts.
+ * Scheduled runs are skipped while `isEnabled()` is false, and none starts once `signal` aborts.
  */
 export function createTask({ execute, isEnabled, signal }) {
   const enqueueRun = createSerialQueue();
@@ -56,6 +56,11 @@ export function createTask({ execute, isEnabled, signal }) {
     if (!signal.aborted && isEnabled()) timers.add(setTimeout(trigger, delayMs));
   }
 
-  signal.addEventListener('abort', clearTimers);
-  return { run, trigger, schedule, waitUntilIdle: () => enqueueRun(() => {}) };
+  /** Cancels the scheduled runs, and waits for the current one. */
+  function stop() {
+    clearTimers();
+    return enqueueRun(() => {});
+  }
+
+  return { run, trigger, schedule, stop };
 }

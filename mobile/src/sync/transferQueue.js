@@ -54,6 +54,10 @@ export function createTransferQueue(
     }
   }
 
-  signal.addEventListener('abort', cancelRetryTimers);
-  return { ...task, cancelRetryTimer, cancelRetryTimers };
+  function stop() {
+    cancelRetryTimers();
+    return task.stop();
+  }
+
+  return { trigger: task.trigger, stop, cancelRetryTimer, cancelRetryTimers };
 }

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import {
+  createRecord,
+  deleteRecord,
+  getRecord,
+  listRecords,
+  restoreRecord,
+  updateRecord,
+} from '../../../mobile/src/db/records.js';
+import { createSession } from '../../../mobile/src/sync/session.js';
+import { createNodeDevice } from '../../support/nodeDevice.js';
+
+export const createEmail = () => `${randomUUID()}@example.com`;
+
+export async function readSignInCode(backend, email) {
+  return (await backend.waitForMail({ to: email })).code;
+}
+
+/**
+ * Starts the phone's data layer on a Node device. Unless `isOnline`, the device reports no
+ * network, so that nothing is sent except by an explicit call such as `syncNow()`.
+ */
+export async function startClient(
+  serverUrl,
+  { device = createNodeDevice(), isOnline = false } = {},
+) {
+  const settings = { isWifiOnly: false };
+  const session = createSession({
+    device,
+    defaultServerUrl: serverUrl,
+    isWifiOnly: () => settings.isWifiOnly,
+    onChange() {},
+    onSyncStatus() {},
+    onOpen() {},
+    onClose() {},
+  });
+  const getContext = session.getAccountContext;
+  const read = async (query, ...params) => query((await getContext()).database, ...params);
+  const write = async (mutate, ...params) =>
+    (await getContext()).database.write((transaction) => mutate(transaction, ...params));
+  const setOnline = (isConnected, isWifi = isConnected) =>
+    device.network.setState({ isConnected, isWifi });
+
+  async function requestCode(backend, email) {
+    await (await getContext()).server.requestCode({ email, language: 'en' });
+    return { email, code: await readSignInCode(backend, email) };
+  }
+
+  setOnline(isOnline);
+  await session.start();
+  return {
+    device,
+    session,
+    settings,
+    getContext,
+    read,
+    write,
+    setOnline,
+    requestCode,
+    signIn: async (backend, email) => session.signIn(await requestCode(backend, email)),
+    syncNow: async () => (await getContext()).sync.syncNow(),
+    flush: async () => (await getContext()).sync.flush(),
+    getRecord: (...params) => read(getRecord, ...params),
+    listRecords: (...params) => read(listRecords, ...params),
+    createRecord: (...params) => write(createRecord, ...params),
+    updateRecord: (...params) => write(updateRecord, ...params),
+    deleteRecord: (...params) => write(deleteRecord, ...params),
+    restoreRecord: (...params) => write(restoreRecord, ...params),
+    async restart() {
+      await session.stop();
+      await session.start();
+    },
+    async dispose() {
+      await session.stop();
+      device.dispose();
+    },
+  };
+}
+
+/** Returns a device with the tokens of `device` and no data, as after a reinstall. */
+export function cloneDevice(device, options) {
+  const clone = createNodeDevice(options);
+  device.secrets.values.forEach((value, key) => clone.secrets.values.set(key, value));
+  return clone;
+}
