@@ -59,17 +59,21 @@ describe('uploads', () => {
     );
   });
 
-  test.each(['/chunks', '/process'])('a lost response to %s is made up for', async (pathSuffix) => {
-    const { phone, minutesId } = await openRecorderAndStart({ serverUrl: server.url });
-    const dropOnce = jest.fn().mockReturnValueOnce(true);
-    phone.native.shouldDropResponse = (request) => request.path.endsWith(pathSuffix) && dropOnce();
-    phone.microphone.advanceClock(70);
+  test.each(['/chunks', '/process'])(
+    'the upload survives a lost %s response',
+    async (pathSuffix) => {
+      const { phone, minutesId } = await openRecorderAndStart({ serverUrl: server.url });
+      const dropOnce = jest.fn().mockReturnValueOnce(true);
+      phone.native.shouldDropResponse = (request) =>
+        request.path.endsWith(pathSuffix) && dropOnce();
+      phone.microphone.advanceClock(70);
 
-    await stopRecording(phone);
+      await stopRecording(phone);
 
-    await waitForMinutesStatus(phone, minutesId, 'processing');
-    expect(dropOnce).toHaveReturnedWith(true);
-  });
+      await waitForMinutesStatus(phone, minutesId, 'processing');
+      expect(dropOnce).toHaveReturnedWith(true);
+    },
+  );
 
   test('audio stays on the phone while the server refuses connections, and goes later', async () => {
     const { phone, minutesId } = await openRecorderAndStart({ serverUrl: server.url });
@@ -81,6 +85,20 @@ describe('uploads', () => {
 
     await waitForMinutesStatus(phone, minutesId, 'processing');
     await expectAllAudioSaved(phone);
+  });
+
+  test('a background launch uploads a waiting recording', async () => {
+    const options = { serverUrl: server.url, networkType: 'NONE' };
+    const { phone, minutesId } = await openRecorderAndStart(options);
+    phone.microphone.advanceClock(70);
+    await stopRecording(phone);
+    phone.forceQuit();
+
+    phone.setOnline(true);
+    await phone.launchInBackground();
+
+    const rows = await server.runQuery('SELECT status FROM minutes WHERE id = $1', [minutesId]);
+    expect(rows).toEqual([{ status: 'processing' }]);
   });
 });
 
@@ -149,7 +167,7 @@ describe('an audio file', () => {
     return (await getRecording(phone)).minutesId;
   }
 
-  test('it is uploaded and processed', async () => {
+  test('it is uploaded and accepted for processing', async () => {
     const phone = await openImportScreen();
     await pickFile(phone, SITE_MEETING_PATH);
 

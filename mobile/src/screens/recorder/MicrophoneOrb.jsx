@@ -32,7 +32,7 @@ function LevelRing({ animatedLevel, size, minScale, maxScale, opacity }) {
     position: 'absolute',
     opacity,
     borderWidth: 2,
-    borderColor: colors.accent,
+    borderColor: colors.accentText,
     backgroundColor: colors.highlight,
   };
   return <Animated.View style={[getCircleStyle(size), ringStyle, animatedStyle]} />;

@@ -1,7 +1,7 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
-import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button.jsx';
@@ -57,7 +57,7 @@ export function RecorderControls({ isRecording }) {
         />
         <Button
           label={t('recorder.stop')}
-          icon={Square}
+          icon={CircleStop}
           size="large"
           className="min-w-[48%] grow"
           isLoading={isStopping}
