@@ -9,7 +9,7 @@ import { Text } from './Text.jsx';
 export function EmptyState({ icon, tone = 'accent', title, message, action }) {
   const { color, fill, border } = TONES[tone];
   return (
-    <View className="grow items-center justify-center gap-2 px-4 py-8">
+    <View className="grow items-center justify-center gap-2 px-4 py-3">
       {icon && (
         <View className="mb-4 flex-row items-center">
           <View className="h-3 w-3 rounded-full border-2 border-outline" />

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { clsx } from 'clsx';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../theme/useTheme.js';
 import { Button } from './Button.jsx';
 import { MessageHost } from './messages/MessageHost.jsx';
 import { ScreenHeader } from './ScreenHeader.jsx';
@@ -43,6 +44,7 @@ export function Screen({
   floatingAction,
   children,
 }) {
+  const { background } = useTheme().colors;
   const safeArea = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const bottomInset = safeArea.bottom + useContext(BottomBarHeightContext);
@@ -74,9 +76,10 @@ export function Screen({
             {floatingAction && <Button isPill className="mx-4 mb-3 self-end" {...floatingAction} />}
             {footer && <View className="gap-2 bg-background px-4 py-3">{footer}</View>}
           </View>
-          <View
+          <LinearGradient
             pointerEvents="none"
-            className={clsx(footer && 'bg-background')}
+            colors={[footer ? background : `${background}00`, background]}
+            locations={[0, 0.6]}
             style={{ height: bottomInset }}
           />
         </KeyboardStickyView>

@@ -39,6 +39,11 @@ export function SwipeableCard({ actions, onPress, ...cardProps }) {
     actions.find((action) => action.label === label)?.onPress();
   }
 
+  // A tap on an open card only closes it, which Swipeable does.
+  function handlePress() {
+    if (!isOpen) onPress();
+  }
+
   // Without `onPress` the card is no accessibility element, so the buttons stay exposed instead.
   const renderActions = () => (
     <View className="flex-row" aria-hidden={Boolean(onPress) && !isOpen}>
@@ -51,14 +56,16 @@ export function SwipeableCard({ actions, onPress, ...cardProps }) {
   return (
     <Swipeable
       ref={swipeableRef}
+      containerStyle={{ overflow: 'visible' }}
       overshootRight={false}
       rightThreshold={40}
       renderRightActions={renderActions}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
     >
       <Card
-        onPress={onPress}
+        onPress={onPress && handlePress}
         accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
         onAccessibilityAction={(event) => runAction(event.nativeEvent.actionName)}
         {...cardProps}

@@ -3,7 +3,7 @@ import { Text as NativeText } from 'react-native';
 
 // Large type grows less than body text, as it does in the system's own text styles.
 const VARIANTS = {
-  display: { size: 'text-display tabular-nums', weight: 'semibold', maxScale: 1.1 },
+  display: { size: 'text-display', weight: 'semibold', maxScale: 1.1 },
   title: { size: 'text-title', weight: 'bold', maxScale: 1.25 },
   subtitle: { size: 'text-subtitle', weight: 'bold', maxScale: 1.4 },
   heading: { size: 'text-heading', weight: 'semibold', maxScale: 1.7 },
@@ -32,11 +32,23 @@ const COLORS = {
   ink: 'text-ink',
 };
 
-export function Text({ variant = 'body', color = 'foreground', weight, className, ...textProps }) {
+// NativeWind has no phone equivalent of Tailwind's class for tabular figures.
+const TABULAR_STYLE = { fontVariant: ['tabular-nums'] };
+
+export function Text({
+  variant = 'body',
+  color = 'foreground',
+  weight,
+  isTabular = variant === 'display',
+  className,
+  style,
+  ...textProps
+}) {
   const { size, weight: defaultWeight, maxScale } = VARIANTS[variant];
   return (
     <NativeText
       className={clsx(size, WEIGHTS[weight ?? defaultWeight], COLORS[color], className)}
+      style={isTabular ? [TABULAR_STYLE, style] : style}
       maxFontSizeMultiplier={maxScale}
       {...textProps}
     />

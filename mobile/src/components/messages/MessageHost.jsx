@@ -25,11 +25,19 @@ function Message({ message: { tone, text, action }, onDismiss }) {
       className={clsx('flex-row items-center rounded-control border pl-4', fill, border)}
     >
       <Icon icon={icon} color={color} size={20} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between">
-        <Text role="alert" weight="medium" className="shrink py-3.5 pl-3">
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-y-1 py-3.5">
+        <Text role="alert" weight="medium" className="shrink pl-3">
           {text}
         </Text>
-        {action && <Button label={action.label} variant="plain" size="small" onPress={runAction} />}
+        {action && (
+          <Button
+            label={action.label}
+            variant="plain"
+            size="small"
+            className="-my-3"
+            onPress={runAction}
+          />
+        )}
       </View>
       <IconButton icon={X} color="muted" label={t('common.dismiss')} onPress={onDismiss} />
     </View>

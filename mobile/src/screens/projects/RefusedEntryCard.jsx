@@ -9,14 +9,14 @@ import { Text } from '../../components/Text.jsx';
 import { useMessages } from '../../components/useMessages.js';
 import { useSheet } from '../../components/useSheet.js';
 import { useTranslateError } from '../../i18n/useTranslateError.js';
+import { useGetRecordQuery } from '../../store/records.js';
 import { useDiscardEntryMutation, useRetryEntryMutation } from '../../store/syncStatus.js';
 import { QuotedText } from './QuotedText.jsx';
 
-function getTypedText({ entityName, fields }) {
+function listTexts(entityName, fields) {
   return Object.entries(fields)
     .filter(([name, value]) => value && ENTITIES[entityName].fields[name]?.type === 'text')
-    .map(([, value]) => value)
-    .join('\n');
+    .map(([, value]) => value);
 }
 
 export function RefusedEntryCard({ entry }) {
@@ -26,19 +26,22 @@ export function RefusedEntryCard({ entry }) {
   const [retryEntry, { isLoading: isRetrying }] = useRetryEntryMutation();
   const [discardEntry] = useDiscardEntryMutation();
   const discardSheet = useSheet();
-  const typedText = getTypedText(entry);
-  const recordName = t(`projects.entities.${entry.entityName}`);
+  const { entityName, recordId, operation, fields } = entry;
+  const { data: record } = useGetRecordQuery({ entityName, id: recordId });
+  const [recordTitle] = listTexts(entityName, record ?? {});
+  const typedText = listTexts(entityName, fields).join('\n') || recordTitle;
+  const recordName = t(`projects.entities.${entityName}`);
 
   return (
     <Card contentClassName="gap-3 p-4">
       <Pill tone="danger" label={t('projects.refused.status')} />
       <View className="gap-1">
-        <Text variant="label">{t(`projects.operations.${entry.operation}`, { recordName })}</Text>
+        <Text variant="label">{t(`projects.operations.${operation}`, { recordName })}</Text>
         <Text variant="caption" color="muted">
           {translateError({ code: entry.errorCode, details: entry.errorDetails })}
         </Text>
       </View>
-      {typedText !== '' && <QuotedText label={t('projects.refused.text')} text={typedText} />}
+      {Boolean(typedText) && <QuotedText label={t('projects.refused.text')} text={typedText} />}
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="plainDanger"
@@ -60,7 +63,7 @@ export function RefusedEntryCard({ entry }) {
         {...discardSheet.props}
         title={t('projects.refused.discardTitle')}
         message={t(
-          entry.operation === 'create'
+          operation === 'create'
             ? 'projects.refused.discardCreate'
             : 'projects.refused.discardChange',
         )}

@@ -39,7 +39,7 @@ export function TourCard({ step }) {
           components={{ accent: <Text variant="title" color="accentText" /> }}
         />
       </Text>
-      <Text color="muted" className="max-w-sm text-center">
+      <Text color="muted" className="min-h-20 max-w-sm text-center">
         {t(`tour.${step}.message`)}
       </Text>
     </ScrollView>
