@@ -1,3 +1,4 @@
+import './preview.css';
 import { createApp } from '../../mobile/App.jsx';
 import { device as phoneDevice } from '../../mobile/src/device/index.js';
 import { database } from './database.js';
