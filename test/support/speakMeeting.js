@@ -13,7 +13,7 @@ const PCM_FORMAT = ['-f', 's16le', '-ar', String(SAMPLE_RATE), '-ac', '1'];
 
 // flite has four usable voices. Further speakers get them played faster or slower.
 const VOICES = [1, 1.12, 0.9].flatMap((speed) =>
-  ['kal16', 'slt', 'rms', 'awb'].map((name) => ({ name, speed })),
+  ['rms', 'slt', 'kal16', 'awb'].map((name) => ({ name, speed })),
 );
 
 async function synthesizeTurn(text, { name, speed }, workingDirectory) {

@@ -1,15 +1,12 @@
-import { computeSquaredDistance } from './vectors.js';
+import { clusterSpeakers } from './clusterSpeakers.js';
+import { decodeVoices } from './decodeVoices.js';
 
-const MAX_SQUARED_DISTANCE = 60;
-
-/** Gives each segment the first speaker whose voice is near its own. */
-export function assignSpeakers(segments) {
-  const voices = [];
-  return segments.map(({ embedding, ...segment }) => {
-    let index = voices.findIndex(
-      (voice) => computeSquaredDistance(voice, embedding) < MAX_SQUARED_DISTANCE,
-    );
-    if (index < 0) index = voices.push(embedding) - 1;
-    return { speaker: `Speaker ${index + 1}`, ...segment };
+/** Returns the turns' segments, each with a speaker label. Labels count in order of appearance. */
+export function assignSpeakers(turns) {
+  const speakerIndexes = clusterSpeakers(decodeVoices(turns.map(({ voice }) => voice)));
+  const appearanceOrder = [...new Set(speakerIndexes)];
+  return turns.flatMap(({ segments }, turnIndex) => {
+    const speaker = `Speaker ${appearanceOrder.indexOf(speakerIndexes[turnIndex]) + 1}`;
+    return segments.map((segment) => ({ speaker, ...segment, isUnderstood: segment.text !== '' }));
   });
 }

@@ -42,9 +42,9 @@ const fftInput = new Float64Array(FFT_LENGTH);
 const spectrum = new Float64Array(2 * FFT_LENGTH);
 const logEnergies = new Float32Array(FILTER_COUNT);
 
-/** Returns the mel-frequency cepstral coefficients of the 25 ms that begin at `frame`. */
+/** Returns the mel-frequency cepstral coefficients of the 25 ms around `frame`. */
 export function computeMfcc(samples, frame) {
-  const offset = Math.max(1, Math.min(frame * FRAME_LENGTH, samples.length - WINDOW_LENGTH));
+  const offset = Math.max(1, Math.min((frame - 1) * FRAME_LENGTH, samples.length - WINDOW_LENGTH));
   for (let index = 0; index < WINDOW_LENGTH; index++) {
     const emphasized = samples[offset + index] - PRE_EMPHASIS * samples[offset + index - 1];
     fftInput[index] = emphasized * HAMMING_WINDOW[index];

@@ -28,3 +28,28 @@ export function normalizeVector(vector) {
   const norm = Math.sqrt(computeDotProduct(vector, vector)) || 1;
   return vector.map((value) => value / norm);
 }
+
+/** Returns the weighted mean of a list of `{ vector, weight }`. */
+export function computeCentroid(points) {
+  return computeMean(
+    points.map(({ vector }) => vector),
+    points.map(({ weight }) => weight),
+  );
+}
+
+export function sumBy(items, getValue) {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+export function sumWeights(items) {
+  return sumBy(items, ({ weight }) => weight);
+}
+
+/** Checkpoints are JSON, where base64 takes a quarter of the space of decimals. */
+export function encodeVector(vector) {
+  return Buffer.from(vector.buffer, vector.byteOffset, vector.byteLength).toString('base64');
+}
+
+export function decodeVector(base64) {
+  return new Float32Array(new Uint8Array(Buffer.from(base64, 'base64')).buffer);
+}

@@ -2,29 +2,29 @@ import { createBirpc } from 'birpc';
 import { Piscina } from 'piscina';
 import { testModel } from '../models/testModel.js';
 import { decodeSpeech, loadRecognizer } from '../speech/recognizer.js';
-import { transcribeSegment } from '../speech/transcribeSegment.js';
+import { transcribeTurn } from '../speech/transcribeTurn.js';
 
 const concurrency = Number(process.argv[2]);
 
 // Voice activity and speaker embeddings have only blocking calls, so they run on worker threads.
 const segmentationPool = new Piscina({
-  filename: new URL('../speech/segmentBatch.js', import.meta.url).href,
-  name: 'segmentBatch',
+  filename: new URL('../diarization/cutTurns.js', import.meta.url).href,
+  name: 'cutTurns',
   minThreads: 1,
   maxThreads: concurrency,
   idleTimeout: Infinity,
 });
 
 async function transcribeBatch(samples, models) {
-  const [segments] = await Promise.all([
+  const [turns] = await Promise.all([
     segmentationPool.run({ samples, models }),
     loadRecognizer(models.speech),
   ]);
   const decodeClip = (clip) => decodeSpeech(clip, models.speech);
   return Promise.all(
-    segments.map(async ({ clipStart, clipEnd, ...segment }) => ({
-      ...segment,
-      text: await transcribeSegment(samples.subarray(clipStart, clipEnd), decodeClip),
+    turns.map(async ({ voice, ...span }) => ({
+      voice,
+      segments: await transcribeTurn(samples, span, decodeClip),
     })),
   );
 }

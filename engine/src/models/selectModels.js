@@ -1,7 +1,7 @@
 import { AppError } from '@chalkline/domain/errors';
 
 /** The speaker embedding that needs no pretrained model. */
-const MFCC_STATISTICS = { id: 'mfcc', job: 'speakerEmbedding' };
+export const MFCC_STATISTICS = { id: 'mfcc', job: 'speakerEmbedding' };
 
 const JOBS = ['voiceActivity', 'speech', 'speakerEmbedding'];
 

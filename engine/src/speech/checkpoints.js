@@ -1,7 +1,8 @@
 import { SAMPLE_RATE } from '../audio/samples.js';
 
 // A checkpoint is one transcribed batch:
-// { models, partIndex, startSample, endSample, levels, segments }, with times within the batch.
+// { models, partIndex, startSample, endSample, levels, turns }.
+// A turn is { voice, segments: [{ startSec, endSec, text }] }, with times within the batch.
 
 /**
  * Returns the checkpoints made with `modelIds` that follow on from the start of their part, in
@@ -26,17 +27,21 @@ export function sumDurationSec(checkpoints) {
   return lengths.reduce((sum, length) => sum + length, 0) / SAMPLE_RATE;
 }
 
-/** Returns all segments, with times counted from the start of the recording. */
-export function collectSegments(checkpoints) {
+/** Returns all turns, with times counted from the start of the recording. */
+export function collectTurns(checkpoints) {
   let offsetSec = 0;
   const shiftTime = (timeSec) => Math.round((offsetSec + timeSec) * 100) / 100;
-  return checkpoints.flatMap((checkpoint) => {
-    const segments = checkpoint.segments.map((segment) => ({
-      ...segment,
-      startSec: shiftTime(segment.startSec),
-      endSec: shiftTime(segment.endSec),
-    }));
-    offsetSec += sumDurationSec([checkpoint]);
-    return segments;
+  const shiftSegment = ({ startSec, endSec, text }) => ({
+    startSec: shiftTime(startSec),
+    endSec: shiftTime(endSec),
+    text,
   });
+  const turns = [];
+  for (const checkpoint of checkpoints) {
+    for (const { voice, segments } of checkpoint.turns) {
+      turns.push({ voice, segments: segments.map(shiftSegment) });
+    }
+    offsetSec += sumDurationSec([checkpoint]);
+  }
+  return turns;
 }

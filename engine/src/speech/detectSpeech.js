@@ -8,9 +8,9 @@ const BUFFER_SEC = 60;
 const loadDetector = cacheByModel((model) => {
   const sileroVad = {
     model: model.paths.model,
-    threshold: 0.5,
-    minSilenceDuration: 0.25,
-    minSpeechDuration: 0.15,
+    threshold: 0.35,
+    minSilenceDuration: 0.1,
+    minSpeechDuration: 0.1,
     maxSpeechDuration: BUFFER_SEC,
     windowSize: WINDOW_LENGTH,
   };

@@ -4,7 +4,9 @@ import { createWaveform } from '../audio/waveform.js';
 import { assignSpeakers } from '../diarization/assignSpeakers.js';
 import { listActiveModels } from '../models/activeModels.js';
 import { getModelIds, selectModels } from '../models/selectModels.js';
-import { collectSegments, sumDurationSec } from './checkpoints.js';
+import { collectTurns, sumDurationSec } from './checkpoints.js';
+import { correctTerms } from './correctTerms.js';
+import { joinSentences } from './joinSentences.js';
 import { transcribeParts } from './transcribeParts.js';
 
 function applyDefaults(request) {
@@ -33,18 +35,15 @@ export async function transcribeAudio(partialRequest, runtime) {
   if (checkpoints.length === 0) throw await createNoAudioError(request.parts);
 
   const durationSec = sumDurationSec(checkpoints);
-  const segments = collectSegments(checkpoints);
-  if (!segments.some(({ text }) => text)) {
+  const turns = collectTurns(checkpoints);
+  if (!turns.some(({ segments }) => segments.some(({ text }) => text))) {
     throw new AppError('NO_SPEECH', `No speech was recognized in durationSec (${durationSec})`);
   }
 
   request.onProgress({ step: 'diarizing', processedSec: durationSec });
-  const transcript = assignSpeakers(segments, models.speakerEmbedding).map((segment) => ({
-    ...segment,
-    isUnderstood: segment.text !== '',
-  }));
+  const segments = joinSentences(assignSpeakers(turns));
   return {
-    transcript,
+    transcript: await correctTerms(segments, request.meeting),
     durationSec,
     models: getModelIds(models),
     waveform: createWaveform(checkpoints.flatMap(({ levels }) => levels)),

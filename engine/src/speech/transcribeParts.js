@@ -35,7 +35,7 @@ export async function transcribeParts(request, { models, inference, ffmpegPath, 
       startSample,
       endSample: startSample + samples.length,
       levels: computeWaveformLevels(samples),
-      segments: await inference.call('transcribeBatch', samples, models),
+      turns: await inference.call('transcribeBatch', samples, models),
     };
   }
 

@@ -1,0 +1,75 @@
+import { normalizeLoudness } from '../audio/normalizeLoudness.js';
+import { FRAME_LENGTH } from '../audio/samples.js';
+import { MFCC_STATISTICS } from '../models/selectModels.js';
+import { detectSpeech } from '../speech/detectSpeech.js';
+import { computeWithinCovariance } from './covariance.js';
+import { cutWindows } from './cutWindows.js';
+import { computeNeuralEmbedding } from './neuralEmbedding.js';
+import { partitionSpans } from './partitionSpans.js';
+import { encodeVector } from './vectors.js';
+
+// Longer clips give the recognizer more context, and cost more time for each token.
+const MAX_TURN_FRAMES = 1500;
+const MAX_PAUSE_FRAMES = 90;
+const LEADING_FRAMES = 30;
+const TRAILING_FRAMES = 40;
+
+// The cost of a cut in a long pause. Speakers seldom change without one, where it is doubled.
+const MFCC_CUT_COST = 0.11;
+const NEURAL_CUT_COST = 0.36;
+const CUT_COST_DECAY_FRAMES = 20;
+
+function embedWindows(windows, samples, model) {
+  return windows.map((window) => {
+    const clip = samples.slice(window.start * FRAME_LENGTH, window.end * FRAME_LENGTH);
+    return { ...window, vector: computeNeuralEmbedding(clip, model) };
+  });
+}
+
+function describeNeuralVoice(windows) {
+  return {
+    windows: windows.map(({ weight, vector }) => ({ weight, vector: encodeVector(vector) })),
+  };
+}
+
+/** Stores raw means, because this batch's whitening doesn't hold for the whole recording. */
+function describeMfccVoice(windows) {
+  return {
+    windows: windows.map(({ weight, mean }) => ({ weight, vector: encodeVector(mean) })),
+    covariance: encodeVector(computeWithinCovariance(windows.map(({ features }) => features))),
+  };
+}
+
+/**
+ * Cuts a batch of audio into turns of one speaker each, before recognition, which gives no word
+ * times. Returns `{ start, end, clipStart, clipEnd, voice }`: the speech and the padded clip as
+ * sample indexes, and the statistics that assignSpeakers clusters.
+ */
+export function cutTurns({ samples, models }) {
+  const normalized = normalizeLoudness(samples);
+  const regions = detectSpeech(normalized, models.voiceActivity);
+  if (regions.length === 0) return [];
+
+  const isNeural = models.speakerEmbedding.id !== MFCC_STATISTICS.id;
+  const windows = cutWindows(normalized, regions);
+  const spans = isNeural ? embedWindows(windows, normalized, models.speakerEmbedding) : windows;
+  const cutCost = isNeural ? NEURAL_CUT_COST : MFCC_CUT_COST;
+  const groups = partitionSpans(spans, {
+    maxFrames: MAX_TURN_FRAMES,
+    maxPauseFrames: MAX_PAUSE_FRAMES,
+    getCutCost: (pauseFrames) => cutCost * (1 + Math.exp(-pauseFrames / CUT_COST_DECAY_FRAMES)),
+  });
+
+  return groups.map((group, index) => {
+    const [start, end] = [group[0].start, group.at(-1).end];
+    const previousEnd = groups[index - 1]?.at(-1).end ?? 0;
+    const nextStart = groups[index + 1]?.[0].start ?? Math.floor(samples.length / FRAME_LENGTH);
+    return {
+      start: start * FRAME_LENGTH,
+      end: end * FRAME_LENGTH,
+      clipStart: Math.max(previousEnd, start - LEADING_FRAMES) * FRAME_LENGTH,
+      clipEnd: Math.min(nextStart, end + TRAILING_FRAMES) * FRAME_LENGTH,
+      voice: isNeural ? describeNeuralVoice(group) : describeMfccVoice(group),
+    };
+  });
+}

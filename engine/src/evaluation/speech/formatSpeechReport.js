@@ -1,0 +1,54 @@
+import { sumBy } from '../../diarization/vectors.js';
+
+function formatPercent(share) {
+  return `${(100 * share).toFixed(1)}%`;
+}
+
+function formatWords({ errorCount, wordCount }) {
+  return `WER ${formatPercent(errorCount / wordCount)} (${errorCount} of ${wordCount} words)`;
+}
+
+function formatSpeakers({ speakerCount, expectedSpeakerCount, speakerTimeRight, coverage }) {
+  const time = `speaker time ${formatPercent(speakerTimeRight)} right`;
+  return `${speakerCount} speakers of ${expectedSpeakerCount}, ${time}, ${formatPercent(coverage)} covered`;
+}
+
+function formatFigures({ name, words, speakers, isNoise, actualText }) {
+  const figures = [
+    words && formatWords(words),
+    speakers && formatSpeakers(speakers),
+    isNoise && (actualText ? `invented text: ${actualText}` : 'no text'),
+  ].filter(Boolean);
+  return `  ${name}: ${figures.join('; ') || 'no active model for its language'}`;
+}
+
+function formatMiss({ name, words, expectedText, actualText }) {
+  return `  ${name}: ${formatWords(words)}\n    expected: ${expectedText}\n    actual:   ${actualText}`;
+}
+
+/** Returns the misses, worst first, and then the figures. */
+export function formatSpeechReport({ directory, clipScores, joinedScores }) {
+  const transcribed = clipScores.filter(({ words }) => words);
+  const misses = transcribed
+    .filter(({ words }) => words.errorCount > 0)
+    .sort((first, second) => second.words.errorCount - first.words.errorCount);
+  const total = {
+    name: `${transcribed.length} files, one by one`,
+    words: {
+      errorCount: sumBy(transcribed, ({ words }) => words.errorCount),
+      wordCount: sumBy(transcribed, ({ words }) => words.wordCount),
+    },
+  };
+  const figures = [
+    ...(transcribed.length > 0 ? [total] : []),
+    ...clipScores.filter(({ speakers, isNoise }) => speakers || isNoise),
+    ...joinedScores,
+  ];
+  const models = [...clipScores, ...joinedScores].find((score) => score.models)?.models;
+  return [
+    ...(misses.length > 0 ? ['Misses', ...misses.map(formatMiss), ''] : []),
+    `Figures for ${directory}${models ? ` (${Object.values(models).join(', ')})` : ''}`,
+    ...figures.map(formatFigures),
+    '',
+  ].join('\n');
+}

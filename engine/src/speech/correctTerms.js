@@ -1,0 +1,77 @@
+import { loadDictionary } from './dictionary.js';
+import { describePhrase, scoreNearMiss } from './scoreNearMiss.js';
+
+const MAX_PHRASE_WORDS = 3;
+const MIN_TERM_LETTERS = 4;
+// "Block A" and "Level 2" differ from their neighbours by one character, so nothing is near them.
+const IDENTIFIER_PATTERN = /\p{N}|(^|\s)\p{L}(\s|$)/u;
+
+function listTerms({ attendees, glossary }) {
+  const names = (attendees ?? []).flatMap(({ name, company }) => [name, company]).filter(Boolean);
+  const texts = [...(glossary ?? []), ...names, ...names.flatMap((name) => name.split(/[\s,]+/))];
+  return [...new Set(texts.map((text) => text.normalize().trim()))]
+    .filter((text) => !IDENTIFIER_PATTERN.test(text))
+    .map(describePhrase)
+    .filter(({ letters }) => letters.length >= MIN_TERM_LETTERS);
+}
+
+/** Lists each run of up to three words with no punctuation between them. */
+function listPhrases(text, dictionary) {
+  const words = [...text.matchAll(/\p{L}+/gu)].map(({ 0: word, index }) => ({
+    start: index,
+    end: index + word.length,
+    isInDictionary: dictionary?.has(word),
+  }));
+  return words.flatMap(({ start, isInDictionary }, firstIndex) => {
+    const run = words.slice(firstIndex, firstIndex + MAX_PHRASE_WORDS);
+    const phrases = run.map(({ end }, lastIndex) => ({
+      ...describePhrase(text.slice(start, end)),
+      start,
+      end,
+      isDictionaryWord: lastIndex === 0 && isInDictionary,
+      hasNonWord: run.slice(0, lastIndex + 1).some((word) => word.isInDictionary === false),
+    }));
+    return phrases.filter((phrase) => /^[\p{L} -]+$/u.test(phrase.text));
+  });
+}
+
+function correctText(text, terms, dictionary) {
+  const phrases = listPhrases(text, dictionary);
+  const matches = phrases
+    .flatMap((phrase) =>
+      terms.map((term) => ({ phrase, term, score: scoreNearMiss(phrase, term) })),
+    )
+    .filter(({ score }) => score > 0)
+    .sort((first, second) => second.score - first.score);
+
+  const accepted = [];
+  for (const match of matches) {
+    const { start, end } = match.phrase;
+    if (accepted.every(({ phrase }) => phrase.end <= start || end <= phrase.start)) {
+      accepted.push(match);
+    }
+  }
+  let corrected = text;
+  accepted.sort((first, second) => second.phrase.start - first.phrase.start);
+  for (const { phrase, term } of accepted) {
+    if (phrase.text.toLowerCase() === term.text.toLowerCase()) continue;
+    const initial = /^\p{Lu}/u.test(phrase.text) ? term.text[0].toUpperCase() : term.text[0];
+    const replacement = initial + term.text.slice(1);
+    corrected = corrected.slice(0, phrase.start) + replacement + corrected.slice(phrase.end);
+  }
+  return corrected;
+}
+
+/**
+ * Replaces near misses of the meeting's glossary, attendee names and firms ("brainage").
+ * A changed segment keeps the model's words in `recognizedText`.
+ */
+export async function correctTerms(segments, meeting) {
+  const terms = listTerms(meeting);
+  if (terms.length === 0) return segments;
+  const dictionary = await loadDictionary(meeting.language);
+  return segments.map((segment) => {
+    const text = correctText(segment.text, terms, dictionary);
+    return text === segment.text ? segment : { ...segment, text, recognizedText: segment.text };
+  });
+}

@@ -1,0 +1,39 @@
+import { doubleMetaphone } from 'double-metaphone';
+import { distance } from 'fastest-levenshtein';
+
+// The least share of matching letters, by what else speaks for a correction.
+const MIN_SIMILARITY = { nonWordSameSound: 0.6, nonWord: 0.75, sameSound: 0.8 };
+const MIN_SOUND_MATCH_LENGTH = 7;
+const MAX_ENDING_LENGTH = 2;
+
+/** Returns what scoreNearMiss compares of a term or of recognized words. */
+export function describePhrase(text) {
+  const letters = text.toLowerCase().replace(/[^\p{L}]/gu, '');
+  const unaccented = letters.replaceAll('ß', 'ss').normalize('NFD').replace(/\p{M}/gu, '');
+  return { text, letters, sound: doubleMetaphone(unaccented)[0] };
+}
+
+function isInflection(first, second) {
+  const [shorter, longer] = [first, second].sort((left, right) => left.length - right.length);
+  const ending = longer.slice(shorter.length);
+  return (
+    longer.startsWith(shorter) && ending.length <= MAX_ENDING_LENGTH && /^e?[sndr]?$/.test(ending)
+  );
+}
+
+/**
+ * Returns the similarity (0 to 1) of a recognized `phrase` to `term`, or 0 if it is no near miss.
+ * A single dictionary word is never one: "carry" must not become "Gary".
+ */
+export function scoreNearMiss(phrase, term) {
+  if (phrase.isDictionaryWord) return 0;
+  if (phrase.letters === term.letters) return phrase.hasNonWord ? 1 : 0;
+
+  const length = Math.max(phrase.letters.length, term.letters.length);
+  const similarity = 1 - distance(phrase.letters, term.letters) / length;
+  const hasSameSound = phrase.sound === term.sound;
+  const isNear = phrase.hasNonWord
+    ? similarity >= (hasSameSound ? MIN_SIMILARITY.nonWordSameSound : MIN_SIMILARITY.nonWord)
+    : hasSameSound && length >= MIN_SOUND_MATCH_LENGTH && similarity >= MIN_SIMILARITY.sameSound;
+  return isNear && !isInflection(phrase.letters, term.letters) ? similarity : 0;
+}

@@ -1,0 +1,37 @@
+import { findQuietestIndex, SAMPLE_RATE } from '../audio/samples.js';
+import { isPlausibleText } from './isPlausibleText.js';
+import { prepareClip } from './prepareClip.js';
+
+const MIN_SPLIT_LENGTH = 4 * SAMPLE_RATE;
+
+async function recognizeClip(clip, decodeClip) {
+  const text = await decodeClip(prepareClip(clip));
+  return isPlausibleText(text, clip.length / SAMPLE_RATE) ? text : '';
+}
+
+function splitSpan(samples, span) {
+  const margin = Math.floor((span.end - span.start) / 4);
+  const splitIndex = findQuietestIndex(samples, span.start + margin, span.end - margin);
+  return [
+    { ...span, end: splitIndex, clipEnd: splitIndex },
+    { ...span, start: splitIndex, clipStart: splitIndex },
+  ];
+}
+
+/**
+ * Returns the segments `{ startSec, endSec, text }` that cover one span of cutTurns. After an empty
+ * or looping result, a long span is decoded again in halves, and a short one without its padding.
+ * What still fails keeps its time and has the text ''.
+ */
+export async function transcribeTurn(samples, span, decodeClip) {
+  const { start, end, clipStart, clipEnd } = span;
+  let text = await recognizeClip(samples.subarray(clipStart, clipEnd), decodeClip);
+  if (!text && end - start >= MIN_SPLIT_LENGTH) {
+    const halves = splitSpan(samples, span).map((half) =>
+      transcribeTurn(samples, half, decodeClip),
+    );
+    return (await Promise.all(halves)).flat();
+  }
+  text ||= await recognizeClip(samples.subarray(start, end), decodeClip);
+  return [{ startSec: start / SAMPLE_RATE, endSec: end / SAMPLE_RATE, text }];
+}
