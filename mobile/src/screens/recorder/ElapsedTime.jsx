@@ -6,7 +6,7 @@ import { selectElapsedSec } from '../../store/recorderSlice.js';
 export function ElapsedTime(textProps) {
   const elapsedSec = useSelector(selectElapsedSec);
   return (
-    <Text role="timer" className="tabular-nums" {...textProps}>
+    <Text role="timer" isTabular {...textProps}>
       {formatDuration(elapsedSec)}
     </Text>
   );
