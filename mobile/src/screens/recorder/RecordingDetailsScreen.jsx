@@ -15,6 +15,7 @@ import {
   useListRecordsQuery,
   useUpdateRecordMutation,
 } from '../../store/records.js';
+import { AttendeeList } from '../minutes/AttendeeList.jsx';
 import { RecordingTimeline } from './RecordingTimeline.jsx';
 
 /** Saves each change, because the user may leave this screen at any moment. */
@@ -71,6 +72,7 @@ export function RecordingDetailsScreen({ navigation, route }) {
       )}
       <OfflineNotice message={t('recorder.offline')} />
       <QueryView query={minutesQuery}>{(minutes) => <TitleField minutes={minutes} />}</QueryView>
+      <AttendeeList minutesId={minutesId} />
     </Screen>
   );
 }
