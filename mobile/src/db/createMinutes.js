@@ -1,29 +1,61 @@
 import { AppError } from '@chalkline/domain/errors';
+import { MAX_LINE_LENGTH } from '@chalkline/domain/limits';
+import { isMainSeries, isRecurringType, splitLines } from '@chalkline/domain/series';
+import { carryOpenItems, markAsAwaitingItems } from './carriedItems.js';
+import { assignUnreportedObjections } from './objections.js';
 import { createRecord, getRecord } from './records.js';
+import { findPreviousMinutes, getNextSequenceNumber } from './series.js';
 
-/** Minutes are counted by project and type, on from the highest number in use. */
-async function getNextSequenceNumber(reader, { projectId, type }) {
-  const { highestNumber } = await reader.getFirst(
-    `SELECT MAX(sequenceNumber) AS highestNumber FROM minutes
-     WHERE projectId = ? AND type = ? AND deletedAt IS NULL`,
-    [projectId, type],
+async function copyAttendees(transaction, sourceMinutesId, minutesId) {
+  const attendees = await transaction.getAll(
+    `SELECT personId, presence, "order" FROM attendees JOIN people ON people.id = personId
+     WHERE minutesId = ? AND attendees.deletedAt IS NULL AND people.deletedAt IS NULL
+     ORDER BY "order", attendees.rowid`,
+    [sourceMinutesId],
   );
-  return (highestNumber ?? 0) + 1;
+  for (const attendee of attendees) {
+    await createRecord(transaction, 'attendee', { ...attendee, minutesId });
+  }
 }
 
-/** Creates minutes in the phone's time zone, with the project's defaults, and returns their id. */
-export async function createMinutes(transaction, { projectId, type, heldAt, language, title }) {
+async function createStandingAgenda(transaction, project, minutesId) {
+  for (const [order, line] of splitLines(project.standingAgenda).entries()) {
+    const heading = line.slice(0, MAX_LINE_LENGTH);
+    await createRecord(transaction, 'agendaItem', { minutesId, order, heading });
+  }
+}
+
+/**
+ * Creates minutes in the phone's time zone, and returns their id. Those of a recurring type start
+ * from the previous minutes of their series.
+ */
+export async function createMinutes(transaction, request) {
+  const { projectId, type, heldAt = new Date().toISOString(), language, title } = request;
   const project = await getRecord(transaction, 'project', projectId);
   if (!project) throw new AppError('NOT_FOUND', `projectId (${projectId}) does not exist`);
+  const isRecurring = isRecurringType(type);
+  const previousMinutes = isRecurring
+    ? await findPreviousMinutes(transaction, { projectId, type, heldAt })
+    : null;
 
-  return createRecord(transaction, 'minutes', {
+  const minutesId = await createRecord(transaction, 'minutes', {
     projectId,
     type,
+    typeName: previousMinutes?.typeName,
     title,
-    sequenceNumber: await getNextSequenceNumber(transaction, { projectId, type }),
-    heldAt: heldAt ?? new Date().toISOString(),
+    sequenceNumber: await getNextSequenceNumber(transaction, project, type),
+    heldAt,
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     language: language ?? project.language,
-    place: project.siteAddress,
+    place: previousMinutes?.place || project.siteAddress,
   });
+  if (previousMinutes) await copyAttendees(transaction, previousMinutes.id, minutesId);
+  if (isMainSeries(type)) await createStandingAgenda(transaction, project, minutesId);
+  if (isRecurring) {
+    const minutes = await getRecord(transaction, 'minutes', minutesId);
+    await carryOpenItems(transaction, minutes);
+    await markAsAwaitingItems(transaction, minutesId);
+    await assignUnreportedObjections(transaction, minutes);
+  }
+  return minutesId;
 }

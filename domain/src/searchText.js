@@ -1,0 +1,34 @@
+import { getComparisonKey } from './openItems.js';
+
+/** Folds case, spaces and accents, so that "facade" is found in "Façade". */
+export function normalizeSearchText(text) {
+  return getComparisonKey(text).normalize('NFD').replace(/\p{M}/gu, '').replaceAll('ß', 'ss');
+}
+
+export function splitSearchWords(searchText) {
+  return normalizeSearchText(searchText).split(' ').filter(Boolean);
+}
+
+/** Keeps the `records` whose `fieldNames` together hold every word of `searchText`. */
+export function filterBySearchText(records, fieldNames, searchText) {
+  const words = splitSearchWords(searchText);
+  if (words.length === 0) return records;
+  return records.filter((record) => {
+    const recordText = normalizeSearchText(fieldNames.map((name) => record[name]).join(' '));
+    return words.every((word) => recordText.includes(word));
+  });
+}
+
+/** Returns a key whose plain string order is the natural order of `text`: 2 before 10. */
+export function getNaturalSortKey(text) {
+  const prefixDigitCount = (match, digits) => `${String(digits.length).padStart(2, '0')}${digits}`;
+  return normalizeSearchText(text).replace(/0*(\d+)/g, prefixDigitCount);
+}
+
+/** Returns `records` in the natural order of their `fieldName`. */
+export function sortNaturally(records, fieldName) {
+  return records
+    .map((record) => ({ record, key: getNaturalSortKey(record[fieldName]) }))
+    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .map(({ record }) => record);
+}

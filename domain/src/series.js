@@ -1,0 +1,35 @@
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+// A series is the minutes of one project and type.
+
+// A diary records one day, and an acceptance one contractor's work, so neither continues the last.
+const RECURRING_TYPES = ['site_meeting', 'meeting', 'other'];
+
+/** Minutes of a recurring type take over attendees, open items and objections from the last ones. */
+export function isRecurringType(type) {
+  return RECURRING_TYPES.includes(type);
+}
+
+/**
+ * The main series has the project's standing agenda, and carries the items that no minutes raised.
+ * Other series stay apart from it, so that a talk with the client does not reach every contractor.
+ */
+export function isMainSeries(type) {
+  return type === 'site_meeting';
+}
+
+/** Splits a standing agenda or a glossary into its entries. */
+export function splitLines(text) {
+  return (text ?? '')
+    .split(/[\r\n]+/)
+    .map((line) => line.trim())
+    .filter(Boolean);
+}
+
+/** Returns the last day for objections to minutes issued on `issueDate`, or null without a period. */
+export function getObjectionDeadline(issueDate, objectionPeriodDays) {
+  if (!objectionPeriodDays) return null;
+  return formatISO(addDays(parseISO(issueDate), objectionPeriodDays), { representation: 'date' });
+}

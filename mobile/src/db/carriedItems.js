@@ -1,0 +1,85 @@
+import { getItemStateAtMeeting } from '@chalkline/domain/itemHistory';
+import { isMainSeries, isRecurringType } from '@chalkline/domain/series';
+import { getCachedValue, setCachedValue } from './cachedValues.js';
+import { loadEntriesByItemId, saveMeetingEntry } from './itemEntries.js';
+import { listItemsOfMinutes } from './meetingItems.js';
+import { findPreviousMinutes, hasEarlierUnprocessedMinutes } from './series.js';
+
+const PENDING_MINUTES_KEY = 'minutesAwaitingItems';
+
+/** Lists the earlier items of the series that `minutes` neither carry nor have had removed. */
+function listCandidateItems(reader, minutes, previousItemIds) {
+  const { id, projectId, type, heldAt } = minutes;
+  return reader.getAll(
+    `SELECT openItems.* FROM openItems LEFT JOIN minutes ON minutes.id = minutesId
+     WHERE openItems.projectId = ? AND openItems.deletedAt IS NULL
+       AND createdAt <= ? AND minutesId IS NOT ?
+       AND (openItems.id IN (SELECT value FROM json_each(?))
+         OR ((doneAt IS NULL OR doneAt > ?) AND (type = ? OR (minutesId IS NULL AND ?))))
+       AND NOT EXISTS (SELECT 1 FROM openItemEntries AS entries
+         WHERE openItemId = openItems.id AND entries.minutesId = ? AND kind = 'carried')`,
+    [
+      projectId,
+      heldAt,
+      id,
+      JSON.stringify(previousItemIds),
+      heldAt,
+      type,
+      Number(isMainSeries(type)),
+      id,
+    ],
+  );
+}
+
+/**
+ * Makes `minutes` carry the items that were open at their meeting, and once more those that were
+ * done since the previous one. A repeat adds only the missing items.
+ */
+export async function carryOpenItems(transaction, minutes) {
+  if (!isRecurringType(minutes.type)) return;
+  const previousMinutes = await findPreviousMinutes(transaction, minutes);
+  const previousItems = previousMinutes
+    ? await listItemsOfMinutes(transaction, previousMinutes.id)
+    : [];
+  const previousItemIds = previousItems.map(({ id }) => id);
+  const openItems = await listCandidateItems(transaction, minutes, previousItemIds);
+  const entriesByItemId = await loadEntriesByItemId(transaction, openItems);
+
+  for (const openItem of openItems) {
+    const entries = entriesByItemId.get(openItem.id);
+    const wasOpenAt = (meeting) =>
+      getItemStateAtMeeting({ openItem, entries, minutes: meeting }).status !== 'done';
+    const wasLeftOpen = previousItemIds.includes(openItem.id) && wasOpenAt(previousMinutes);
+    if (wasLeftOpen || wasOpenAt(minutes)) {
+      await saveMeetingEntry(transaction, minutes, { openItemId: openItem.id, kind: 'carried' });
+    }
+  }
+}
+
+/** The items of earlier minutes can arrive after `minutesId` was created: see `carryLateItems`. */
+export async function markAsAwaitingItems(transaction, minutesId) {
+  const minutesIds = (await getCachedValue(transaction, PENDING_MINUTES_KEY)) ?? [];
+  await setCachedValue(transaction, PENDING_MINUTES_KEY, [...minutesIds, minutesId]);
+}
+
+/**
+ * Runs after a complete pull. Unsent minutes that were started offline, or while earlier ones were
+ * still unprocessed, take over the items that have arrived since.
+ */
+export async function carryLateItems(transaction) {
+  const minutesIds = await getCachedValue(transaction, PENDING_MINUTES_KEY);
+  if (!minutesIds?.length) return;
+  const drafts = await transaction.getAll(
+    `SELECT * FROM minutes WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NULL
+       AND projectId IN (SELECT id FROM projects WHERE deletedAt IS NULL)
+       AND NOT EXISTS (SELECT 1 FROM sentVersions WHERE minutesId = minutes.id)
+     ORDER BY heldAt`,
+    [JSON.stringify(minutesIds)],
+  );
+  const pendingIds = [];
+  for (const minutes of drafts) {
+    await carryOpenItems(transaction, minutes);
+    if (await hasEarlierUnprocessedMinutes(transaction, minutes)) pendingIds.push(minutes.id);
+  }
+  await setCachedValue(transaction, PENDING_MINUTES_KEY, pendingIds);
+}

@@ -1,0 +1,64 @@
+import { getItemStateAtMeeting, splitEntriesAtMeeting } from '@chalkline/domain/itemHistory';
+import { compareItemNumbers, getComparisonKey } from '@chalkline/domain/openItems';
+import { loadEntriesByItemId } from './itemEntries.js';
+import { getRecord, listRecords } from './records.js';
+import { decodeRow } from './rows.js';
+import { addDisplayTexts } from './speakerNames.js';
+
+/** Lists the live items that `minutesId` raised or carries, each with its original `heading`. */
+export async function listItemsOfMinutes(reader, minutesId) {
+  // The agenda item may be a tombstone, or belong to deleted minutes.
+  const rows = await reader.getAll(
+    `SELECT openItems.*, NULLIF(agendaItems.heading, '') AS heading FROM openItems
+     LEFT JOIN agendaItems ON agendaItems.id = agendaItemId
+     WHERE openItems.deletedAt IS NULL AND (openItems.minutesId = ? OR openItems.id IN (
+       SELECT openItemId FROM openItemEntries
+       WHERE minutesId = ? AND kind = 'carried' AND deletedAt IS NULL))
+     ORDER BY openItems."order", openItems.rowid`,
+    [minutesId, minutesId],
+  );
+  return rows.map((row) => decodeRow('openItem', row));
+}
+
+function findAgendaItem(agendaItems, openItem) {
+  const ownAgendaItem = agendaItems.find(({ id }) => id === openItem.agendaItemId);
+  if (ownAgendaItem || !openItem.heading) return ownAgendaItem;
+  const headingKey = getComparisonKey(openItem.heading);
+  return agendaItems.find(({ heading }) => getComparisonKey(heading) === headingKey);
+}
+
+/**
+ * Lists the items of a meeting: the carried ones by number, then the raised ones in their order.
+ * Each is its record with `displayTitle`, `ownerName`, `firm`, `isCarried`, `heading`, the
+ * `agendaItemId` of these minutes (or null), its `state` at the meeting, the `carriedEntryId` that
+ * holds the note, and `hasLaterEntries`.
+ */
+export async function listMeetingItems(reader, minutesId) {
+  const minutes = await getRecord(reader, 'minutes', minutesId);
+  if (!minutes) return [];
+  const agendaItems = await listRecords(reader, 'agendaItem', { minutesId });
+  const openItems = await addDisplayTexts(reader, await listItemsOfMinutes(reader, minutesId));
+  const entriesByItemId = await loadEntriesByItemId(reader, openItems);
+
+  const meetingItems = openItems.map((openItem) => {
+    const entries = entriesByItemId.get(openItem.id);
+    const meetingEntries = entries.filter((entry) => entry.minutesId === minutesId);
+    const isCarried = openItem.minutesId !== minutesId;
+    return {
+      ...openItem,
+      isCarried,
+      agendaItemId: findAgendaItem(agendaItems, openItem)?.id ?? null,
+      state: getItemStateAtMeeting({ openItem, entries, minutes }),
+      carriedEntryId: meetingEntries.find(({ kind }) => kind === 'carried')?.id ?? null,
+      hasLaterEntries: splitEntriesAtMeeting(entries, minutes).laterEntries.length > 0,
+      // What this meeting said about the item.
+      segmentIds: isCarried
+        ? meetingEntries.flatMap(({ segmentIds }) => segmentIds)
+        : openItem.segmentIds,
+    };
+  });
+  const carriedItems = meetingItems
+    .filter(({ isCarried }) => isCarried)
+    .sort((first, second) => compareItemNumbers(first.number, second.number));
+  return [...carriedItems, ...meetingItems.filter(({ isCarried }) => !isCarried)];
+}

@@ -1,0 +1,45 @@
+import { getFirstDueDate, isMoveEntry } from '@chalkline/domain/itemHistory';
+import { listItemEntries } from './itemEntries.js';
+import { getRecord, listRecords } from './records.js';
+import { addDisplayTexts } from './speakerNames.js';
+
+/** Groups `entries` into one event for each meeting, and one for each change between meetings. */
+function groupIntoEvents(entries, liveMinutes) {
+  const eventsByKey = new Map();
+  for (const entry of entries) {
+    const minutes = liveMinutes.find(({ id }) => id === entry.minutesId) ?? null;
+    // Deleted minutes no longer list the item, but a move or tick made in them stays in force.
+    if (!minutes && entry.kind === 'carried') continue;
+    const key = minutes?.id ?? entry.id;
+    if (!eventsByKey.has(key)) {
+      eventsByKey.set(key, { key, minutes, createdAt: entry.createdAt, entries: [] });
+    }
+    eventsByKey.get(key).entries.push(entry);
+  }
+  return [...eventsByKey.values()];
+}
+
+/** Returns an item with its project, first due date and `events`, or null if it was deleted. */
+export async function getOpenItemDetail(reader, openItemId) {
+  const record = await getRecord(reader, 'openItem', openItemId);
+  const project = record && (await getRecord(reader, 'project', record.projectId));
+  if (!project || project.deletedAt || record.deletedAt) return null;
+
+  const [openItem] = await addDisplayTexts(reader, [record]);
+  const entries = await listItemEntries(reader, openItemId);
+  const firstMove = entries.find(isMoveEntry);
+  const raisedEntry = {
+    id: openItemId,
+    kind: 'raised',
+    minutesId: openItem.minutesId,
+    createdAt: openItem.createdAt,
+    dueDate: firstMove ? firstMove.previousDueDate : openItem.dueDate,
+  };
+  const liveMinutes = await listRecords(reader, 'minutes', { projectId: project.id });
+  return {
+    ...openItem,
+    projectName: project.name,
+    firstDueDate: getFirstDueDate(entries, openItem.dueDate),
+    events: groupIntoEvents([raisedEntry, ...entries], liveMinutes),
+  };
+}

@@ -1,0 +1,61 @@
+import { getComparisonKey, suggestItemNumber } from '@chalkline/domain/openItems';
+import { carryOpenItems } from './carriedItems.js';
+import { createRecord, getRecord } from './records.js';
+import { getNextSequenceNumber, listLaterDrafts } from './series.js';
+
+export { changeHeldAt } from './changeHeldAt.js';
+export { setItemDone, setItemDoneAt, setItemDueDate } from './itemChanges.js';
+export { listOpenItems } from './openItemList.js';
+
+/**
+ * Suggests "07.03" for an item of meeting 7, and "07.S1" for one added on site after it. The
+ * latter cannot collide with the numbers that the server gives while it processes that meeting.
+ */
+export async function getNextItemNumber(reader, { projectId, minutesId }) {
+  const rows = await reader.getAll('SELECT number FROM openItems WHERE projectId = ?', [projectId]);
+  const usedNumbers = rows.map(({ number }) => number);
+  if (minutesId) {
+    const { sequenceNumber } = await getRecord(reader, 'minutes', minutesId);
+    return suggestItemNumber(sequenceNumber, usedNumbers);
+  }
+  const project = await getRecord(reader, 'project', projectId);
+  const nextNumber = await getNextSequenceNumber(reader, project, 'site_meeting');
+  const prefix = `${String(Math.max(nextNumber - 1, 0)).padStart(2, '0')}.S`;
+  const usedKeys = new Set(usedNumbers.map(getComparisonKey));
+  let itemCount = 1;
+  while (usedKeys.has(getComparisonKey(prefix + itemCount))) itemCount += 1;
+  return prefix + itemCount;
+}
+
+/** Lists the comparison key of each live item's number in `projectId`, duplicates included. */
+export async function listNumberKeys(reader, projectId) {
+  const rows = await reader.getAll(
+    'SELECT number FROM openItems WHERE projectId = ? AND deletedAt IS NULL',
+    [projectId],
+  );
+  return rows.map(({ number }) => getComparisonKey(number));
+}
+
+async function getNextOrder(reader, minutesId) {
+  const sql = 'SELECT MAX("order") + 1 AS nextOrder FROM openItems WHERE minutesId = ?';
+  return (await reader.getFirst(sql, [minutesId])).nextOrder ?? 0;
+}
+
+/** Creates an item, and returns its id. `number`, `order` and `createdAt` have defaults. */
+export async function createOpenItem(transaction, { projectId, minutesId = null, ...fields }) {
+  const minutes = minutesId && (await getRecord(transaction, 'minutes', minutesId));
+  const raisedAt = fields.createdAt ?? minutes?.heldAt ?? new Date().toISOString();
+  const openItemId = await createRecord(transaction, 'openItem', {
+    ...fields,
+    projectId,
+    minutesId,
+    number: fields.number || (await getNextItemNumber(transaction, { projectId, minutesId })),
+    order: fields.order ?? (await getNextOrder(transaction, minutesId)),
+    createdAt: fields.doneAt && fields.doneAt < raisedAt ? fields.doneAt : raisedAt,
+  });
+  // Last week's minutes are often checked after this week's were started.
+  for (const laterMinutes of minutes ? await listLaterDrafts(transaction, minutes) : []) {
+    await carryOpenItems(transaction, laterMinutes);
+  }
+  return openItemId;
+}

@@ -1,0 +1,49 @@
+import { resolveItemTexts } from '@chalkline/domain/owners';
+
+const toJsonIds = (ids) => JSON.stringify([...new Set(ids)]);
+
+/** Returns a Map from each of `minutesIds` to `{ language, speakerNames }`. */
+async function loadSpeakerNames(reader, minutesIds) {
+  const rows = await reader.getAll(
+    `SELECT id, language,
+       (SELECT json_group_object(label, name) FROM speakers JOIN people ON people.id = personId
+        WHERE minutesId = minutes.id AND speakers.deletedAt IS NULL) AS names
+     FROM minutes WHERE id IN (SELECT value FROM json_each(?))`,
+    [toJsonIds(minutesIds)],
+  );
+  return new Map(
+    rows.map(({ id, language, names }) => [id, { language, speakerNames: JSON.parse(names) }]),
+  );
+}
+
+const NO_SPEAKERS = { language: 'en', speakerNames: {} };
+
+/** Returns the `speakerNames` and `language` that `resolveSpeakerLabels` needs for `minutesId`. */
+export async function getSpeakerNames(reader, minutesId) {
+  return (await loadSpeakerNames(reader, [minutesId])).get(minutesId) ?? NO_SPEAKERS;
+}
+
+async function loadPeople(reader, projectIds) {
+  const rows = await reader.getAll(
+    `SELECT projectId, json_group_array(json_object('name', name, 'firm', firm)) AS people
+     FROM people WHERE deletedAt IS NULL AND projectId IN (SELECT value FROM json_each(?))
+     GROUP BY projectId`,
+    [toJsonIds(projectIds)],
+  );
+  return new Map(rows.map(({ projectId, people }) => [projectId, JSON.parse(people)]));
+}
+
+/** Adds `displayTitle`, `ownerName` and `firm` to each of `openItems`. */
+export async function addDisplayTexts(reader, openItems) {
+  const minutesIds = openItems.map(({ minutesId }) => minutesId);
+  const projectIds = openItems.map(({ projectId }) => projectId);
+  const speakersByMinutesId = await loadSpeakerNames(reader, minutesIds);
+  const peopleByProjectId = await loadPeople(reader, projectIds);
+  return openItems.map((openItem) => ({
+    ...openItem,
+    ...resolveItemTexts(openItem, {
+      ...(speakersByMinutesId.get(openItem.minutesId) ?? NO_SPEAKERS),
+      people: peopleByProjectId.get(openItem.projectId) ?? [],
+    }),
+  }));
+}

@@ -1,0 +1,69 @@
+import { listMeetingItems } from '../db/meetingItems.js';
+import { getOpenItemDetail } from '../db/openItemDetail.js';
+import { getOpenItemPage, listFilterOptions } from '../db/openItemList.js';
+import {
+  changeHeldAt,
+  createOpenItem,
+  getNextItemNumber,
+  listNumberKeys,
+  setItemDone,
+  setItemDoneAt,
+  setItemDueDate,
+} from '../db/openItems.js';
+import { baseApi } from './baseApi.js';
+import { runInTransaction } from './records.js';
+
+const LIST_TAGS = ['openItem', 'project', 'person', 'speaker'];
+const HISTORY_TAGS = [...LIST_TAGS, 'openItemEntry', 'minutes'];
+
+export const {
+  useGetOpenItemPageQuery,
+  useListFilterOptionsQuery,
+  useGetOpenItemDetailQuery,
+  useListMeetingItemsQuery,
+  useListNumberKeysQuery,
+  useGetNextItemNumberQuery,
+  useCreateOpenItemMutation,
+  useSetItemDoneMutation,
+  useSetItemDoneAtMutation,
+  useSetItemDueDateMutation,
+  useChangeHeldAtMutation,
+} = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getOpenItemPage: build.query({
+      query: (request) => (context) => getOpenItemPage(context.database, request),
+      providesTags: LIST_TAGS,
+      // Each search text and page size is a cache entry of its own.
+      keepUnusedDataFor: 0,
+    }),
+    listFilterOptions: build.query({
+      query: (request) => (context) => listFilterOptions(context.database, request),
+      providesTags: LIST_TAGS,
+    }),
+    getOpenItemDetail: build.query({
+      query: (openItemId) => (context) => getOpenItemDetail(context.database, openItemId),
+      providesTags: HISTORY_TAGS,
+    }),
+    listMeetingItems: build.query({
+      query: (minutesId) => (context) => listMeetingItems(context.database, minutesId),
+      providesTags: [...HISTORY_TAGS, 'agendaItem'],
+    }),
+    listNumberKeys: build.query({
+      query: (projectId) => (context) => listNumberKeys(context.database, projectId),
+      providesTags: ['openItem'],
+    }),
+    getNextItemNumber: build.query({
+      query: (request) => (context) => getNextItemNumber(context.database, request),
+      providesTags: ['openItem', 'minutes', 'project'],
+    }),
+    createOpenItem: build.mutation({ query: runInTransaction(createOpenItem) }),
+    setItemDone: build.mutation({ query: runInTransaction(setItemDone) }),
+    setItemDoneAt: build.mutation({ query: runInTransaction(setItemDoneAt) }),
+    setItemDueDate: build.mutation({ query: runInTransaction(setItemDueDate) }),
+    changeHeldAt: build.mutation({
+      query: runInTransaction((transaction, { minutesId, heldAt }) =>
+        changeHeldAt(transaction, minutesId, heldAt),
+      ),
+    }),
+  }),
+});
