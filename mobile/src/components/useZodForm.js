@@ -11,13 +11,14 @@ function getIssueKey({ code, origin, expected, input, path }) {
   return path?.at(-1) === 'email' ? 'email' : 'invalid';
 }
 
+export function translateIssue(issue, t) {
+  const { minimum, maximum } = issue;
+  return t(`common.validation.${getIssueKey(issue)}`, { minimum, maximum });
+}
+
 /** `useForm`, validated by the Zod `schema`, with its errors in the user's language. */
 export function useZodForm(schema, formOptions) {
   const { t } = useTranslation();
-  const translateIssue = (issue) =>
-    t(`common.validation.${getIssueKey(issue)}`, {
-      minimum: issue.minimum,
-      maximum: issue.maximum,
-    });
-  return useForm({ resolver: zodResolver(schema, { error: translateIssue }), ...formOptions });
+  const resolver = zodResolver(schema, { error: (issue) => translateIssue(issue, t) });
+  return useForm({ resolver, ...formOptions });
 }

@@ -4,34 +4,13 @@ import { Button } from '../../components/Button.jsx';
 import { Card } from '../../components/Card.jsx';
 import { Pill } from '../../components/Pill.jsx';
 import { Text } from '../../components/Text.jsx';
-import { useMessages } from '../../components/useMessages.js';
-import {
-  useRestoreConflictTextMutation,
-  useRevertConflictTextMutation,
-} from '../../store/conflicts.js';
-import { useDeleteRecordMutation, useRestoreRecordMutation } from '../../store/records.js';
+import { useConflictActions } from '../../components/useConflictActions.js';
 import { QuotedText } from './QuotedText.jsx';
 
 /** Offers back a text that an edit on another device overwrote. Either choice can be undone. */
 export function ConflictCard({ conflict }) {
   const { t } = useTranslation();
-  const { reportFailure, showUndo } = useMessages();
-  const [restoreConflictText] = useRestoreConflictTextMutation();
-  const [revertConflictText] = useRevertConflictTextMutation();
-  const [deleteRecord] = useDeleteRecordMutation();
-  const [restoreRecord] = useRestoreRecordMutation();
-
-  async function keepCurrentText() {
-    const record = { entityName: 'conflict', id: conflict.id };
-    const { error } = await reportFailure(deleteRecord(record));
-    if (!error) showUndo(t('projects.conflict.kept'), () => reportFailure(restoreRecord(record)));
-  }
-
-  async function restoreText() {
-    const { error } = await reportFailure(restoreConflictText(conflict));
-    if (error) return;
-    showUndo(t('projects.conflict.restored'), () => reportFailure(revertConflictText(conflict)));
-  }
+  const { keepCurrentText, restoreText } = useConflictActions(conflict);
 
   return (
     <Card contentClassName="gap-3 p-4">

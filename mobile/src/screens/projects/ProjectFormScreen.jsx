@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.jsx';
 import { DiscardGuard } from '../../components/DiscardGuard.jsx';
 import { FormField } from '../../components/FormField.jsx';
+import { getNextFieldProps } from '../../components/formValues.js';
 import { QueryView } from '../../components/QueryView.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { SegmentedControl } from '../../components/SegmentedControl.jsx';
@@ -33,14 +34,8 @@ function LanguageField({ value, onValueChange }) {
 function ProjectForm({ project }) {
   const { t } = useTranslation();
   const { form, submitForm } = useProjectForm(project);
-  const { control, setFocus } = form;
+  const { control } = form;
   const { isDirty, isSubmitting } = form.formState;
-
-  const getNextFieldProps = (nextName) => ({
-    enterKeyHint: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => setFocus(nextName),
-  });
 
   return (
     <Screen
@@ -59,7 +54,7 @@ function ProjectForm({ project }) {
         label={t('projects.form.name')}
         autoFocus={!project}
         autoCapitalize="words"
-        {...getNextFieldProps('clientName')}
+        {...getNextFieldProps(form, 'clientName')}
       />
       <FormField
         control={control}
@@ -67,7 +62,7 @@ function ProjectForm({ project }) {
         label={t('projects.form.clientName')}
         isOptional
         autoCapitalize="words"
-        {...getNextFieldProps('siteAddress')}
+        {...getNextFieldProps(form, 'siteAddress')}
       />
       <FormField
         control={control}

@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { pickChangedFields, trimText } from '../../components/formValues.js';
 import { useMessages } from '../../components/useMessages.js';
 import { useZodForm } from '../../components/useZodForm.js';
 import { useCreateRecordMutation, useUpdateRecordMutation } from '../../store/records.js';
 
 const { shape } = RECORD_SCHEMAS.project.create;
-const trimText = (schema) => z.preprocess((text) => text?.trim() || null, schema);
 
 const formSchema = z.object({
   name: trimText(shape.name),
@@ -47,10 +47,7 @@ export function useProjectForm(project) {
   }
 
   async function updateProject(values) {
-    // Untouched fields are left out, since another device may have changed them meanwhile.
-    const fields = Object.fromEntries(
-      Object.entries(values).filter(([name, value]) => value !== seenValues[name]),
-    );
+    const fields = pickChangedFields(values, seenValues);
     const { error } = await reportFailure(
       updateRecord({ entityName: 'project', id: project.id, fields, seenValues }),
     );
