@@ -1,0 +1,88 @@
+import Check from 'lucide-react-native/icons/check';
+import FileText from 'lucide-react-native/icons/file-text';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.jsx';
+import { DateField } from '../../components/DateFields.jsx';
+import { IconButton } from '../../components/IconButton.jsx';
+import { QueryView } from '../../components/QueryView.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { useDateFormatters } from '../../i18n/useDateFormatters.js';
+import { useToday } from '../../i18n/useToday.js';
+import { useGetOpenItemDetailQuery } from '../../store/openItems.js';
+import { DoneTimeField } from './DoneTime.jsx';
+import { ItemField, ItemNumberField, ItemOwnerField } from './ItemFields.jsx';
+import { ItemHistory } from './ItemHistory.jsx';
+import { ItemStatusPill } from './ItemSummary.jsx';
+import { useItemActions } from './useItemActions.js';
+
+function ItemDetail({ openItem, navigation }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { formatDate } = useDateFormatters();
+  const { setDone, setDueDate, deleteItem } = useItemActions(openItem);
+  const { number, projectName, dueDate, firstDueDate, doneAt, events } = openItem;
+  const minutesId = events.find(({ minutes }) => minutes)?.minutes.id;
+
+  async function deleteAndLeave() {
+    const { error } = await deleteItem();
+    if (!error) navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={t('openItems.itemName', { number })}
+      subtitle={projectName}
+      headerActions={
+        <>
+          {minutesId && (
+            <IconButton
+              icon={FileText}
+              label={t('openItems.openMinutes')}
+              onPress={() => navigation.push('MinutesEditor', { minutesId })}
+            />
+          )}
+          <IconButton icon={Trash} label={t('openItems.delete')} onPress={deleteAndLeave} />
+        </>
+      }
+      footer={
+        <Button
+          variant={doneAt ? 'secondary' : 'primary'}
+          icon={doneAt ? RotateCcw : Check}
+          label={t(doneAt ? 'openItems.reopen' : 'openItems.markDone')}
+          onPress={() => setDone(!doneAt)}
+        />
+      }
+    >
+      <ItemStatusPill openItem={openItem} today={today} />
+      <ItemField openItem={openItem} fieldName="title" multiline />
+      {doneAt && <DoneTimeField openItem={openItem} />}
+      <ItemOwnerField openItem={openItem} />
+      <DateField
+        label={t('openItems.fields.dueDate')}
+        hint={
+          firstDueDate !== dueDate && t('openItems.firstDue', { date: formatDate(firstDueDate) })
+        }
+        value={dueDate}
+        onValueChange={(pickedDate) => setDueDate(pickedDate)}
+        isClearable
+      />
+      <ItemField openItem={openItem} fieldName="location" />
+      <ItemNumberField openItem={openItem} />
+      <ItemHistory events={events} />
+    </Screen>
+  );
+}
+
+export function OpenItemDetailScreen({ route, navigation }) {
+  const query = useGetOpenItemDetailQuery(route.params.openItemId);
+  if (!query.data) {
+    return (
+      <Screen>
+        <QueryView query={query} />
+      </Screen>
+    );
+  }
+  return <ItemDetail openItem={query.data} navigation={navigation} />;
+}

@@ -1,0 +1,77 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useToday } from '../../i18n/useToday.js';
+import { useGetOpenItemPageQuery } from '../../store/openItems.js';
+
+const PAGE_SIZE = 100;
+
+const NO_FILTERS = {
+  projectId: null,
+  owner: null,
+  firm: null,
+  isOverdue: false,
+  includesDone: false,
+  searchText: '',
+};
+
+/** Flattens a page into list rows: each project's heading, followed by its items. */
+function buildRows({ projects, openItems }) {
+  return projects.flatMap((project) => [
+    { id: project.id, project },
+    ...openItems
+      .filter(({ projectId }) => projectId === project.id)
+      .map((openItem) => ({ id: openItem.id, openItem })),
+  ]);
+}
+
+/** Holds the tab's filters and loaded rows. A new `requestedProjectId` replaces the filters. */
+export function useOpenItemList(requestedProjectId) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const [selection, setSelection] = useState({
+    ...NO_FILTERS,
+    projectId: requestedProjectId ?? null,
+  });
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  // Ticked items stay in view until the filters change or the screen is left.
+  const [tickedIds, setTickedIds] = useState([]);
+
+  const changeFilters = useCallback((changes) => {
+    setSelection((current) => ({ ...current, ...changes }));
+    setLimit(PAGE_SIZE);
+    setTickedIds([]);
+  }, []);
+  const retainItem = useCallback((id) => setTickedIds((ids) => [...ids, id]), []);
+
+  useEffect(() => {
+    if (!requestedProjectId) return;
+    changeFilters({ ...NO_FILTERS, projectId: requestedProjectId });
+    navigation.setParams({ projectId: undefined });
+  }, [requestedProjectId, changeFilters, navigation]);
+  useEffect(() => navigation.addListener('blur', () => setTickedIds([])), [navigation]);
+
+  // The tab stays mounted, and would otherwise reload for each edit on another screen.
+  const query = useGetOpenItemPageQuery(
+    { filters: { ...useDeferredValue(selection), today, retainedIds: tickedIds }, limit },
+    { skip: !useIsFocused() },
+  );
+  const [page, setPage] = useState(query.data);
+  if (query.data && query.data !== page) setPage(query.data);
+  const rows = useMemo(() => page && buildRows(page), [page]);
+
+  function loadMore() {
+    if (!query.isFetching && page?.totalCount > limit) setLimit(limit + PAGE_SIZE);
+  }
+
+  return {
+    query: { ...query, data: page },
+    rows,
+    filters: { ...selection, today },
+    hasFilters: Object.values(selection).some(Boolean),
+    lastTickedId: tickedIds.at(-1),
+    changeFilters,
+    clearFilters: () => changeFilters(NO_FILTERS),
+    retainItem,
+    loadMore,
+  };
+}
