@@ -4,7 +4,10 @@ export const SAMPLE_RATE = 16_000;
 export const FRAMES_PER_SEC = 100;
 export const FRAME_LENGTH = SAMPLE_RATE / FRAMES_PER_SEC;
 
-const PAUSE_FRAMES = 24;
+// A cut should lie in a gap between words, and best in the middle of a long pause.
+const GAP_RADIUS_FRAMES = 8;
+const GAP_WEIGHT = 3;
+const PAUSE_RADIUS_FRAMES = 40;
 
 export function computeRms(samples) {
   let sum = 0;
@@ -19,16 +22,22 @@ export function computeLevels(samples, blockLength) {
   );
 }
 
+export function getNeighbours(values, index, radius) {
+  return values.slice(Math.max(0, index - radius), index + radius + 1);
+}
+
+export function computeLocalMean(values, index, radius) {
+  const neighbours = getNeighbours(values, index, radius);
+  return neighbours.reduce((sum, value) => sum + value) / neighbours.length;
+}
+
 /** Returns the sample index in the middle of the quietest stretch between two sample indexes. */
 export function findQuietestIndex(samples, startIndex, endIndex) {
   const levels = computeLevels(samples.subarray(startIndex, endIndex), FRAME_LENGTH);
-  let quietest = { sum: Infinity, frame: Math.floor(levels.length / 2) };
-  let sum = 0;
-  levels.forEach((level, frame) => {
-    sum += level - (levels[frame - PAUSE_FRAMES] ?? 0);
-    if (frame >= PAUSE_FRAMES - 1 && sum < quietest.sum) {
-      quietest = { sum, frame: frame + 1 - PAUSE_FRAMES / 2 };
-    }
-  });
-  return startIndex + quietest.frame * FRAME_LENGTH;
+  const costs = levels.map(
+    (_, frame) =>
+      GAP_WEIGHT * computeLocalMean(levels, frame, GAP_RADIUS_FRAMES) +
+      computeLocalMean(levels, frame, PAUSE_RADIUS_FRAMES),
+  );
+  return startIndex + costs.indexOf(Math.min(...costs)) * FRAME_LENGTH;
 }

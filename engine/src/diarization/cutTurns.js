@@ -41,8 +41,25 @@ function describeMfccVoice(windows) {
 }
 
 /**
+ * The detector misses soft onsets and endings, so a turn reaches into the pauses around it: its
+ * times up to the middle of a pause, and its clip up to the neighbour's speech.
+ */
+function padTurn(groups, index, frameCount) {
+  const [start, end] = [groups[index][0].start, groups[index].at(-1).end];
+  const pauseBefore = start - (groups[index - 1]?.at(-1).end ?? -Infinity);
+  const pauseAfter = (groups[index + 1]?.[0].start ?? Infinity) - end;
+  const getSampleIndex = (frame) => Math.max(0, Math.min(frameCount, frame)) * FRAME_LENGTH;
+  return {
+    start: getSampleIndex(start - Math.min(LEADING_FRAMES, pauseBefore / 2)),
+    end: getSampleIndex(end + Math.min(TRAILING_FRAMES, pauseAfter / 2)),
+    clipStart: getSampleIndex(start - Math.min(LEADING_FRAMES, pauseBefore)),
+    clipEnd: getSampleIndex(end + Math.min(TRAILING_FRAMES, pauseAfter)),
+  };
+}
+
+/**
  * Cuts a batch of audio into turns of one speaker each, before recognition, which gives no word
- * times. Returns `{ start, end, clipStart, clipEnd, voice }`: the speech and the padded clip as
+ * times. Returns `{ start, end, clipStart, clipEnd, voice }`: the turn and the clip to decode as
  * sample indexes, and the statistics that assignSpeakers clusters.
  */
 export function cutTurns({ samples, models }) {
@@ -60,16 +77,9 @@ export function cutTurns({ samples, models }) {
     getCutCost: (pauseFrames) => cutCost * (1 + Math.exp(-pauseFrames / CUT_COST_DECAY_FRAMES)),
   });
 
-  return groups.map((group, index) => {
-    const [start, end] = [group[0].start, group.at(-1).end];
-    const previousEnd = groups[index - 1]?.at(-1).end ?? 0;
-    const nextStart = groups[index + 1]?.[0].start ?? Math.floor(samples.length / FRAME_LENGTH);
-    return {
-      start: start * FRAME_LENGTH,
-      end: end * FRAME_LENGTH,
-      clipStart: Math.max(previousEnd, start - LEADING_FRAMES) * FRAME_LENGTH,
-      clipEnd: Math.min(nextStart, end + TRAILING_FRAMES) * FRAME_LENGTH,
-      voice: isNeural ? describeNeuralVoice(group) : describeMfccVoice(group),
-    };
-  });
+  const frameCount = Math.floor(samples.length / FRAME_LENGTH);
+  return groups.map((group, index) => ({
+    ...padTurn(groups, index, frameCount),
+    voice: isNeural ? describeNeuralVoice(group) : describeMfccVoice(group),
+  }));
 }
