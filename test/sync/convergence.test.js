@@ -13,10 +13,11 @@ const SEED = Number(process.env.SYNC_TEST_SEED ?? 1);
 const RUN_COUNT = Number(process.env.SYNC_TEST_RUNS ?? 60);
 const REAL_SERVER_RUN_FRACTION = 1 / 3;
 const TIMEOUT_PER_RUN_MS = 10_000;
-// Two devices recorded the same minutes, or one deleted minutes that the other had sent.
+// Each follows from what the other device did first: record, send, or erase the transcript.
 const EXPECTED_REFUSALS = [
   'create recording: LIMIT_EXCEEDED',
   'delete minutes: MINUTES_HAVE_VERSIONS',
+  'update transcriptSegment: NOT_FOUND',
 ];
 
 function buildStepsArbitrary(editKinds) {
