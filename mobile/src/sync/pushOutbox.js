@@ -32,8 +32,6 @@ async function pushEntry({ database, server }, { id, entityName, fields }) {
     const entry = await database.write((transaction) => markEntryAttempted(transaction, id));
     if (entry) await server.sendMutation(entry);
   } catch (error) {
-    // The limit on mail lasts for hours, and must not hold up other records.
-    if (entityName === 'sentVersion' && error.code === 'RATE_LIMITED') return false;
     if (!isRefusal(error)) throw error;
     await database.write((transaction) => setEntryError(transaction, id, error));
     return false;
