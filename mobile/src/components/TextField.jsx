@@ -4,12 +4,14 @@ import { View } from 'react-native';
 import { FieldFrame } from './FieldFrame.jsx';
 import { TextInput } from './TextInput.jsx';
 
-function getBorderClass({ error, warning, isFocused }) {
-  if (error) return 'border-danger';
-  if (warning) return 'border-warning';
-  return isFocused ? 'border-accent-text' : 'border-outline';
+function getFrameClass({ error, warning, isFocused, isInline }) {
+  if (error) return 'border-danger bg-input';
+  if (warning) return 'border-warning bg-input';
+  if (isFocused) return 'border-accent-text bg-input';
+  return isInline ? 'border-transparent bg-input/0' : 'border-outline bg-input';
 }
 
+/** An `isInline` field reads as part of a document, and shows its frame only while it is edited. */
 export function TextField({
   label,
   value,
@@ -21,6 +23,7 @@ export function TextField({
   hint,
   trailing,
   multiline = false,
+  isInline = false,
   onFocus,
   onBlur,
   className,
@@ -43,8 +46,9 @@ export function TextField({
     <FieldFrame {...frameProps}>
       <View
         className={clsx(
-          'flex-row items-center rounded-control border bg-input',
-          getBorderClass({ error, warning, isFocused }),
+          'flex-row items-center rounded-control border',
+          getFrameClass({ error, warning, isFocused, isInline }),
+          isInline && '-mx-2',
         )}
       >
         <TextInput
@@ -56,7 +60,7 @@ export function TextField({
           multiline={multiline}
           scrollEnabled={!multiline}
           textAlignVertical={multiline ? 'top' : 'center'}
-          className="min-h-12 flex-1 px-4 py-3.5"
+          className={clsx('min-h-12 flex-1', isInline ? 'px-[7px] py-3' : 'px-4 py-3.5')}
           {...inputProps}
         />
         {trailing}

@@ -2,12 +2,24 @@ import { clsx } from 'clsx';
 import { TextInput as NativeTextInput } from 'react-native';
 import { useTheme } from '../theme/useTheme.js';
 
+// Only "field" suits a single-line input, since the others set a line height.
+const TEXT_VARIANTS = {
+  field: 'font-regular text-field',
+  body: 'font-regular text-body',
+  heading: 'font-semibold text-heading',
+  subtitle: 'font-bold text-subtitle',
+};
+
 /** An input in the theme's font and colours, without a frame. */
-export function TextInput({ className, ...inputProps }) {
+export function TextInput({ textVariant = 'field', className, ...inputProps }) {
   const { colors } = useTheme();
   return (
     <NativeTextInput
-      className={clsx('min-w-0 font-regular text-field text-foreground outline-none', className)}
+      className={clsx(
+        'min-w-0 text-foreground outline-none',
+        TEXT_VARIANTS[textVariant],
+        className,
+      )}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accentText}
       maxFontSizeMultiplier={2}

@@ -12,6 +12,7 @@ export const playback = {
         positionSec: status.currentTime,
         isPlaying: status.playing,
         isLoaded: status.isLoaded,
+        isBuffering: status.isBuffering,
         hasFinished: status.didJustFinish,
         error: status.error ?? null,
       }),

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pill } from '../../components/Pill.jsx';
+import { Row, RowGroup } from '../../components/Rows.jsx';
+import { Section } from '../../components/Section.jsx';
+import { useMessages } from '../../components/useMessages.js';
+import { useAddAttendeeMutation } from '../../store/attendees.js';
+import { AttendeeSheet } from './AttendeeSheet.jsx';
+import { PersonSearch } from './PersonSearch.jsx';
+import { useProjectPeople } from './useProjectPeople.js';
+
+export function AttendeeList({ minutesId }) {
+  const { t } = useTranslation();
+  const { reportFailure } = useMessages();
+  const { attendees, otherPeople } = useProjectPeople(minutesId);
+  const [addAttendee] = useAddAttendeeMutation();
+  const [selectedId, setSelectedId] = useState(null);
+
+  return (
+    <Section title={t('minutes.attendees.title')}>
+      {attendees.length > 0 && (
+        <RowGroup>
+          {attendees.map(({ id, name, firm, role, presence }) => (
+            <Row
+              key={id}
+              label={name}
+              description={[role, firm].filter(Boolean).join(' · ')}
+              trailing={
+                <Pill
+                  label={t(`minutes.attendees.presences.${presence}`)}
+                  tone={presence === 'present' ? 'success' : 'neutral'}
+                />
+              }
+              onPress={() => setSelectedId(id)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <PersonSearch
+        label={t('minutes.attendees.add')}
+        people={otherPeople}
+        submitsOnUnmount
+        onSelect={(selection) => reportFailure(addAttendee({ minutesId, ...selection }))}
+      />
+      <AttendeeSheet
+        attendee={attendees.find(({ id }) => id === selectedId)}
+        attendeeIds={attendees.map(({ id }) => id)}
+        onClose={() => setSelectedId(null)}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.jsx';
+import { getMinutesTitle } from '../../components/minutesLabels.js';
+import { Screen } from '../../components/Screen.jsx';
+import { AttendeeList } from './AttendeeList.jsx';
+import { useRecord } from './recordHooks.js';
+
+export function MinutesAttendeesScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { minutesId } = route.params;
+  const minutes = useRecord('minutes', minutesId);
+  return (
+    <Screen
+      title={minutes && getMinutesTitle(minutes, t)}
+      footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+    >
+      <AttendeeList minutesId={minutesId} />
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { MINUTES_TYPES } from '@chalkline/domain/entities/minutes';
+import { LANGUAGES } from '@chalkline/domain/languages';
+import { useTranslation } from 'react-i18next';
+import { AutosaveField } from '../../components/AutosaveField.jsx';
+import { Button } from '../../components/Button.jsx';
+import { DateTimeField } from '../../components/DateFields.jsx';
+import { getMinutesTypeIcon, getMinutesTypeName } from '../../components/minutesLabels.js';
+import { QueryView } from '../../components/QueryView.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { SegmentedControl } from '../../components/SegmentedControl.jsx';
+import { SelectField } from '../../components/SelectField.jsx';
+import { useMessages } from '../../components/useMessages.js';
+import { useChangeHeldAtMutation } from '../../store/openItems.js';
+import { useGetRecordQuery } from '../../store/records.js';
+import { useRecording } from './recordHooks.js';
+import { useCompanyDefaults } from './useCompanyDefaults.js';
+import { useRecordChanges } from './useRecordChanges.js';
+
+const NAMEABLE_TYPES = ['meeting', 'other'];
+
+function DetailFields({ minutes }) {
+  const { t } = useTranslation();
+  const { reportFailure } = useMessages();
+  const { updateFields } = useRecordChanges();
+  const [changeHeldAt] = useChangeHeldAtMutation();
+  const recording = useRecording(minutes.id);
+  const defaults = useCompanyDefaults(minutes);
+  const getFieldProps = (fieldName) => ({
+    entityName: 'minutes',
+    record: minutes,
+    fieldName,
+    label: t(`minutes.fields.${fieldName}`),
+  });
+
+  function changeType(type) {
+    updateFields(
+      'minutes',
+      minutes.id,
+      NAMEABLE_TYPES.includes(type) ? { type } : { type, typeName: null },
+    );
+  }
+
+  return (
+    <>
+      <SelectField
+        label={t('minutes.fields.type')}
+        icon={getMinutesTypeIcon(minutes.type)}
+        options={MINUTES_TYPES.map((type) => ({
+          value: type,
+          label: getMinutesTypeName({ type }, t),
+          icon: getMinutesTypeIcon(type),
+        }))}
+        value={minutes.type}
+        onValueChange={changeType}
+      />
+      {NAMEABLE_TYPES.includes(minutes.type) && (
+        <AutosaveField {...getFieldProps('typeName')} isOptional />
+      )}
+      <AutosaveField {...getFieldProps('sequenceNumber')} />
+      <DateTimeField
+        label={t('minutes.fields.heldAt')}
+        hint={t('minutes.fields.timeZone', { timeZone: minutes.timeZone.replaceAll('_', ' ') })}
+        timeZone={minutes.timeZone}
+        value={minutes.heldAt}
+        onValueChange={(heldAt) => reportFailure(changeHeldAt({ minutesId: minutes.id, heldAt }))}
+      />
+      <AutosaveField
+        {...getFieldProps('place')}
+        isOptional
+        multiline
+        submitBehavior="blurAndSubmit"
+      />
+      <AutosaveField
+        {...getFieldProps('coverTitle')}
+        placeholder={defaults.coverTitle}
+        hint={t('minutes.fields.followsSettings')}
+      />
+      {/* With a recording, the language is changed by processing it again. */}
+      {!recording && (
+        <SegmentedControl
+          label={t('minutes.fields.language')}
+          options={LANGUAGES.map((value) => ({ value, label: t(`common.languages.${value}`) }))}
+          value={minutes.language}
+          onValueChange={(language) => updateFields('minutes', minutes.id, { language })}
+        />
+      )}
+    </>
+  );
+}
+
+export function MinutesDetailsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const minutesQuery = useGetRecordQuery({ entityName: 'minutes', id: route.params.minutesId });
+  return (
+    <Screen
+      title={t('minutes.details.title')}
+      footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+    >
+      <QueryView query={minutesQuery}>{(minutes) => <DetailFields minutes={minutes} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button.jsx';
+import { useMessages } from '../../../components/useMessages.js';
+import { useCreateLineMutation } from '../../../store/minutes.js';
+import { IGNORE_RESULT } from '../recordHooks.js';
+import { useDocument } from './documentContext.js';
+
+function useAddLine() {
+  const { reportFailure } = useMessages();
+  const { minutesId, showRow } = useDocument();
+  const [createLine] = useCreateLineMutation(IGNORE_RESULT);
+
+  return async function addLine(line) {
+    const { data: id, error } = await reportFailure(createLine({ ...line, minutesId }));
+    if (!error) showRow(id, { isNew: true });
+  };
+}
+
+/** Ends an agenda item, or the lines that have none. */
+export function AddLineRow({ agendaItemId }) {
+  const { t } = useTranslation();
+  const addLine = useAddLine();
+  return (
+    <View className="-mx-3 -my-1 flex-row flex-wrap">
+      {['decision', 'openItem'].map((entityName) => (
+        <Button
+          key={entityName}
+          variant="plain"
+          size="small"
+          icon={Plus}
+          label={t(`minutes.lines.${entityName}`)}
+          aria-label={t(`minutes.lines.add.${entityName}`)}
+          onPress={() => addLine({ entityName, agendaItemId })}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function AddAgendaItemRow() {
+  const { t } = useTranslation();
+  const addLine = useAddLine();
+  return (
+    <Button
+      variant="secondary"
+      icon={Plus}
+      className="mb-2"
+      label={t('minutes.lines.add.agendaItem')}
+      onPress={() => addLine({ entityName: 'agendaItem' })}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '../../../components/Text.jsx';
+import { useMinutesRecord } from '../recordHooks.js';
+import { SourceButton } from '../SourceButton.jsx';
+import { useDocument } from './documentContext.js';
+import { DocumentField } from './DocumentField.jsx';
+import { LineMenuButton } from './LineMenuButton.jsx';
+
+export function AgendaItemRow({ id, number, isNew }) {
+  const { t } = useTranslation();
+  const agendaItem = useMinutesRecord('agendaItem', useDocument().minutesId, id);
+  if (!agendaItem) return null;
+
+  const recordProps = { entityName: 'agendaItem', record: agendaItem };
+  return (
+    <View className="-mb-2 border-t border-border pt-2">
+      <View className="flex-row items-start">
+        <Text variant="heading" color="accentText" role="heading" className="mr-3 mt-[13px]">
+          {number}
+        </Text>
+        <DocumentField
+          {...recordProps}
+          fieldName="heading"
+          label={t('minutes.fields.heading')}
+          textVariant="heading"
+          isNew={isNew}
+          className="mr-2 flex-1"
+        />
+        <View className="mr-[5px] flex-row">
+          <SourceButton segmentIds={agendaItem.segmentIds} />
+          <LineMenuButton entityName="agendaItem" id={id} />
+        </View>
+      </View>
+      <DocumentField
+        {...recordProps}
+        fieldName="body"
+        label={t('minutes.fields.body')}
+        hasParagraphs
+      />
+    </View>
+  );
+}
+
+export function OtherHeadingRow({ hasAgenda }) {
+  const { t } = useTranslation();
+  return (
+    <View className="border-t border-border pt-5">
+      <Text variant="heading" role="heading">
+        {t(hasAgenda ? 'minutes.lines.other' : 'minutes.lines.withoutAgenda')}
+      </Text>
+    </View>
+  );
+}

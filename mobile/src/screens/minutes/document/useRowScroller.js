@@ -1,0 +1,41 @@
+import { useEffect, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
+
+const RETRY_DELAY_MS = 100;
+const MAX_ATTEMPT_COUNT = 50;
+// Keeps the end of the previous row in view, as context.
+const VIEW_OFFSET = 56;
+
+/** `showRow(key)` scrolls to a row and makes it the active one, as soon as `rows` hold it. */
+export function useRowScroller(rows) {
+  const listRef = useRef(null);
+  const retryRef = useRef({ timer: null, attemptCount: 0 });
+  const [request, setRequest] = useState(null);
+  const rowIndex = rows.findIndex(({ key }) => key === request?.key);
+  const isRowListed = rowIndex !== -1;
+
+  const scrollToRow = useLatestCallback(() => {
+    if (isRowListed) listRef.current?.scrollToIndex({ index: rowIndex, viewOffset: VIEW_OFFSET });
+  });
+
+  useEffect(() => {
+    const retry = retryRef.current;
+    retry.attemptCount = 0;
+    scrollToRow();
+    return () => clearTimeout(retry.timer);
+  }, [request, isRowListed, scrollToRow]);
+
+  // Rows differ in height, so a distant row has no position until the list has scrolled near it.
+  const onScrollToIndexFailed = useLatestCallback(({ index, highestMeasuredFrameIndex }) => {
+    const retry = retryRef.current;
+    retry.attemptCount += 1;
+    if (retry.attemptCount > MAX_ATTEMPT_COUNT) return;
+    if (highestMeasuredFrameIndex < index) {
+      listRef.current.scrollToIndex({ index: highestMeasuredFrameIndex, animated: false });
+    }
+    retry.timer = setTimeout(scrollToRow, RETRY_DELAY_MS);
+  });
+
+  const showRow = useLatestCallback((key, { isNew = false } = {}) => setRequest({ key, isNew }));
+  return { activeRow: request, showRow, listProps: { ref: listRef, onScrollToIndexFailed } };
+}
