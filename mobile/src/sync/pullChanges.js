@@ -1,4 +1,5 @@
 import { getCachedValue, setCachedValue } from '../db/cachedValues.js';
+import { carryLateItems } from '../db/carriedItems.js';
 import { applyChanges, applyServerRecords } from '../db/incomingChanges.js';
 import { applyRemovals } from '../db/removals.js';
 import { removeFiles } from './accountStorage.js';
@@ -38,5 +39,6 @@ export async function pullChanges(context) {
     [page] = await Promise.all([nextPage, storePage(context, page)]);
   }
   await database.write(applyServerRecords);
+  await database.write(carryLateItems);
   return changeCount;
 }
