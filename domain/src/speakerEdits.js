@@ -1,28 +1,55 @@
 import { resolveSpeakerLabels } from './speakers.js';
 
-// A whole speaker label, or else one character.
-const TOKEN_PATTERN = /\bSpeaker \d+\b|[^]/g;
+const LABEL_PATTERN = /\bSpeaker \d+\b/g;
+const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}_]/u;
+
+/** Returns the range of `originalText` that an edit replaced. */
+function findEditedRange(originalText, editedText) {
+  const maxLength = Math.min(originalText.length, editedText.length);
+  let start = 0;
+  while (start < maxLength && originalText[start] === editedText[start]) start += 1;
+  let suffixLength = 0;
+  while (
+    suffixLength < maxLength - start &&
+    originalText.at(-1 - suffixLength) === editedText.at(-1 - suffixLength)
+  ) {
+    suffixLength += 1;
+  }
+  return { start, end: originalText.length - suffixLength };
+}
+
+function hasWordAt(text, word, index) {
+  if (!text.startsWith(word, index)) return false;
+  return !WORD_CHARACTER_PATTERN.test(text.charAt(index - 1) + text.charAt(index + word.length));
+}
 
 /**
- * The user edits `storedText` with its speaker labels resolved to names. Returns `editedText` with
- * the labels outside the edited range put back, so that they follow a later change of the mapping.
+ * Reverses `resolveSpeakerLabels` for `editedText`, an edit of the resolved `storedText`. Each name
+ * that stood for a label and is still intact becomes that label again. A typed name stays a name.
  */
-export function restoreSpeakerLabels(editedText, storedText, speakerNames, language) {
-  const tokens = storedText.match(TOKEN_PATTERN) ?? [];
-  const displayedTokens = tokens.map((token) =>
-    token.length > 1 ? resolveSpeakerLabels(token, speakerNames, language) : token,
-  );
-  let changedText = editedText;
+export function restoreSpeakerLabels({ storedText, editedText, speakerNames, language }) {
+  const resolveText = (text) => resolveSpeakerLabels(text, speakerNames, language);
+  const displayedText = resolveText(storedText);
+  const range = findEditedRange(displayedText, editedText);
+  const lengthChange = editedText.length - displayedText.length;
 
-  let startIndex = 0;
-  while (startIndex < tokens.length && changedText.startsWith(displayedTokens[startIndex])) {
-    changedText = changedText.slice(displayedTokens[startIndex].length);
-    startIndex += 1;
+  function findNameIndex(name, displayedIndex, minIndex) {
+    if (displayedIndex >= range.end) return displayedIndex + lengthChange;
+    if (displayedIndex + name.length <= range.start) return displayedIndex;
+    const fromIndex = Math.max(minIndex, Math.min(displayedIndex, range.start));
+    const nameIndex = editedText.indexOf(name, fromIndex);
+    return nameIndex < range.end + lengthChange ? nameIndex : -1;
   }
-  let endIndex = tokens.length;
-  while (endIndex > startIndex && changedText.endsWith(displayedTokens[endIndex - 1])) {
-    changedText = changedText.slice(0, -displayedTokens[endIndex - 1].length);
-    endIndex -= 1;
+
+  let restoredText = '';
+  let copiedLength = 0;
+  for (const { 0: label, index } of storedText.matchAll(LABEL_PATTERN)) {
+    const name = resolveText(label);
+    const displayedIndex = resolveText(storedText.slice(0, index)).length;
+    const nameIndex = findNameIndex(name, displayedIndex, copiedLength);
+    if (nameIndex < copiedLength || !hasWordAt(editedText, name, nameIndex)) continue;
+    restoredText += editedText.slice(copiedLength, nameIndex) + label;
+    copiedLength = nameIndex + name.length;
   }
-  return [...tokens.slice(0, startIndex), changedText, ...tokens.slice(endIndex)].join('');
+  return restoredText + editedText.slice(copiedLength);
 }

@@ -2,7 +2,8 @@ import { MINUTES_TYPES } from '@chalkline/domain/entities/minutes';
 import { getRecord } from './records.js';
 
 // Its parameters are projectId and type.
-const IS_IN_SERIES = 'minutes.projectId = ? AND minutes.type = ? AND minutes.deletedAt IS NULL';
+export const IS_IN_SERIES =
+  'minutes.projectId = ? AND minutes.type = ? AND minutes.deletedAt IS NULL';
 
 /** Returns the minutes of the same project and type that were held last before `minutes`. */
 export function findPreviousMinutes(reader, { id = null, projectId, type, heldAt }) {
