@@ -1,7 +1,11 @@
+import { createReadStream } from 'node:fs';
+import { createRequire } from 'node:module';
 import { grantCredit } from '@chalkline/backend/services/purchases';
 import cors from '@fastify/cors';
 import { z } from 'zod';
 import { printPdf } from './printPdf.js';
+
+const require = createRequire(import.meta.url);
 
 const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 const MAX_HTML_BYTES = 100 * 1024 * 1024;
@@ -19,6 +23,15 @@ export async function registerDevRoutes(app, { context }) {
     bodyLimit: MAX_HTML_BYTES,
     schema: { body: z.object({ html: z.string(), width: z.number(), height: z.number() }) },
     handler: async ({ body }, reply) => reply.type('application/pdf').send(await printPdf(body)),
+  });
+
+  app.get('/dev/pdfjs/:fileName', {
+    config: { access: 'public' },
+    schema: { params: z.object({ fileName: z.enum(['pdf.min.mjs', 'pdf.worker.min.mjs']) }) },
+    handler({ params }, reply) {
+      const scriptPath = require.resolve(`pdfjs-dist/build/${params.fileName}`);
+      return reply.type('text/javascript').send(createReadStream(scriptPath));
+    },
   });
 
   const { creditProducts } = context.settings;

@@ -6,6 +6,7 @@ import { DateTimePicker } from './DateTimePicker.jsx';
 import { files } from './files.js';
 import { microphone } from './microphone.js';
 import { notifications } from './notifications.js';
+import { createPdfViewer } from './createPdfViewer.jsx';
 import { createPrinter } from './printer.js';
 import { sharing } from './sharing.js';
 import { SingleTabGuard } from './SingleTabGuard.jsx';
@@ -21,6 +22,7 @@ export function createPreviewApp({ billing, serverUrl }) {
     files,
     microphone,
     notifications,
+    PdfViewer: createPdfViewer(serverUrl),
     printer: createPrinter(serverUrl),
     secrets: phoneDevice.preferences,
     sharing,

@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 // The native modules under mobile/src/device/, and the one under the global fetch.
 jest.mock('@react-native-async-storage/async-storage', () => require('./asyncStorage.js'));
 jest.mock('@react-native-community/datetimepicker', () => require('./DateTimePicker.jsx'));
+jest.mock('expo-asset', () => require('./asset.js'));
 jest.mock('expo-audio/build/AudioModule', () => require('./audioModule.js'));
 jest.mock('expo-background-task', () => require('./backgroundTask.js'));
 jest.mock('expo-contacts', () => require('./contacts.js'));
@@ -37,10 +38,22 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-pdf-renderer', () => 'PdfRendererView');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('../../mobile/global.css', () => ({}));
 
 // Metro bundles the source. Jest would take the compiled build, whose gestures Babel cannot detect.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
+// The presets give every asset the same id. The PDF's fonts are identified by their paths instead.
+jest.mock('@expo-google-fonts/ibm-plex-sans/300Light', () =>
+  require('./asset.js').createFontModule('300Light'),
+);
+jest.mock('@expo-google-fonts/ibm-plex-sans/400Regular', () =>
+  require('./asset.js').createFontModule('400Regular'),
+);
+jest.mock('@expo-google-fonts/ibm-plex-sans/600SemiBold', () =>
+  require('./asset.js').createFontModule('600SemiBold'),
 );

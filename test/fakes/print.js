@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
+import { Platform } from 'react-native';
 import { createCachePath } from './cacheFiles.js';
 import { getNativeState } from './nativeState.js';
 
@@ -12,7 +13,7 @@ export async function printToFileAsync(options) {
   const outputPath = createCachePath('.pdf');
   getNativeState().printJobs.push(options);
   const execution = promisify(execFile)(process.execPath, [SCRIPT_PATH, outputPath]);
-  execution.child.stdin.end(JSON.stringify(options));
+  execution.child.stdin.end(JSON.stringify({ ...options, platform: Platform.OS }));
   await execution;
   return { uri: pathToFileURL(outputPath).href };
 }

@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { json } from 'node:stream/consumers';
-import { printPdf } from '../../dev/printPdf.js';
+import { closePrintBrowser, printPdf } from '../../dev/printPdf.js';
 
 const [outputPath] = process.argv.slice(2);
 await writeFile(outputPath, await printPdf(await json(process.stdin)));
+await closePrintBrowser();

@@ -12,6 +12,7 @@ import { location } from './location.js';
 import { microphone } from './microphone.js';
 import { network } from './network.js';
 import { notifications } from './notifications.js';
+import { PdfViewer } from './PdfViewer.jsx';
 import { pictures } from './pictures.js';
 import { playback } from './playback.js';
 import { printer } from './printer.js';
@@ -32,6 +33,7 @@ export const device = {
   microphone,
   network,
   notifications,
+  PdfViewer,
   pictures,
   playback,
   preferences: AsyncStorage,

@@ -1,5 +1,5 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { resizePicture } from './resizePicture.js';
 
 const isDenied = ({ status }) => status === ImagePicker.PermissionStatus.DENIED;
 const getPickedUris = ({ assets }) => (assets ?? []).map((asset) => asset.uri);
@@ -25,16 +25,5 @@ export const pictures = {
   },
 
   /** Returns `{ uri, width, height }` of an upright JPEG without metadata, within `maxEdgePixels`. */
-  async createJpeg(uri, { maxEdgePixels, quality }) {
-    const context = ImageManipulator.manipulate(uri);
-    const original = await context.renderAsync();
-    const scale = Math.min(1, maxEdgePixels / Math.max(original.width, original.height));
-    const resized = await context
-      .resize({ width: Math.round(original.width * scale) })
-      .renderAsync();
-    const result = await resized.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-    // Native bitmaps are large, and the garbage collector does not see their size.
-    [context, original, resized].forEach((nativeObject) => nativeObject.release());
-    return result;
-  },
+  createJpeg: (uri, options) => resizePicture(uri, { ...options, format: 'jpeg' }),
 };

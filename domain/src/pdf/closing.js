@@ -1,0 +1,36 @@
+import { joinParts, renderLines, renderRow } from './blocks.js';
+import { html } from './html.js';
+
+function renderNextMeeting({ nextMeetingDate, nextMeetingTime }, labels) {
+  if (!nextMeetingDate) return null;
+  const text = nextMeetingTime
+    ? labels.formatWeekdayDateTime(`${nextMeetingDate}T${nextMeetingTime}`)
+    : labels.formatWeekdayDate(nextMeetingDate);
+  return renderRow(labels.nextMeeting, html`<strong>${text}</strong>`, 'spaced');
+}
+
+function renderAnnexList(scans, labels) {
+  if (scans.length === 0) return null;
+  const lines = scans.map(({ caption }, index) =>
+    joinParts(labels.formatAnnexNumber(index + 1), caption),
+  );
+  return renderRow(labels.annexes, renderLines(lines.join('\n')), 'spaced');
+}
+
+function renderApproval({ approvalText, objectionDeadline, authorLine }, labels) {
+  const deadlineText =
+    objectionDeadline && labels.formatObjectionDeadline(labels.formatDate(objectionDeadline));
+  return [[approvalText, deadlineText].join('\n').trim(), authorLine]
+    .filter(Boolean)
+    .map((text) => html`<p class="indented">${renderLines(text)}</p>`);
+}
+
+/** Renders the end of the text, which always shares its page with the lines before it. */
+export function renderClosing(snapshot, scans, labels) {
+  const blocks = [
+    renderAnnexList(scans, labels),
+    renderNextMeeting(snapshot, labels),
+    ...renderApproval(snapshot, labels),
+  ].filter(Boolean);
+  return blocks.length > 0 && html`<div class="closing keep keep-with-previous">${blocks}</div>`;
+}

@@ -1,0 +1,75 @@
+import { compareItemNumbers } from '../openItems.js';
+import {
+  joinParts,
+  renderGroupRow,
+  renderHeading,
+  renderLines,
+  renderRow,
+  renderTable,
+  renderTableRow,
+} from './blocks.js';
+import { html } from './html.js';
+import { LABEL_COLUMN_WIDTH } from './layout.js';
+
+const STATUSES = ['overdue', 'carried', 'new', 'done'];
+
+function formatFirstDueDate({ dueDate, firstDueDate }, labels) {
+  if (!firstDueDate || firstDueDate === dueDate) return null;
+  return labels.formatFirstDueDate(labels.formatShortDate(firstDueDate));
+}
+
+/** Renders `openItem` in the text of its agenda item. */
+export function renderOpenItem(openItem, labels) {
+  const { number, title, owner, location, dueDate, status, note } = openItem;
+  const details = joinParts(
+    owner,
+    dueDate && labels.formatDueDate(labels.formatShortDate(dueDate)),
+    formatFirstDueDate(openItem, labels),
+    location,
+  );
+  const content = html`<p>${renderLines(title)}</p>
+    <p class="muted">${renderLines(note)}</p>
+    <small>
+      <strong class="status">${labels.itemStatuses[status]}</strong> ${details && `· ${details}`}
+    </small>`;
+  return renderRow(number, content, `item spaced ${status}`);
+}
+
+function renderItemRow(openItem, labels) {
+  const { number, title, heading, owner, location, dueDate, status, note } = openItem;
+  // An item without an agenda item appears nowhere else.
+  const isListedOnce = !openItem.agendaItemId;
+  const cells = [
+    html`<strong>${number}</strong>`,
+    html`${renderLines(title)}
+      <small>${joinParts(isListedOnce && heading, location)}</small>
+      <small>${isListedOnce && renderLines(note)}</small>`,
+    owner || '–',
+    html`<span class="${status === 'overdue' && 'alert'}">
+        ${dueDate ? labels.formatShortDate(dueDate) : '–'}
+      </span>
+      <small>${formatFirstDueDate(openItem, labels)}</small>`,
+  ];
+  return renderTableRow(cells, status);
+}
+
+/** Renders all `openItems`, grouped by their status at the meeting. */
+export function renderOpenItemTable(openItems, labels) {
+  if (openItems.length === 0) return null;
+  const { number, title, owner, dueDate } = labels.itemColumns;
+  const columns = [
+    { label: number, width: LABEL_COLUMN_WIDTH },
+    { label: title },
+    { label: owner, width: 99 },
+    { label: dueDate, width: 84 },
+  ];
+  const rows = STATUSES.map((status) => {
+    const itemRows = openItems
+      .filter((openItem) => openItem.status === status)
+      .sort((first, second) => compareItemNumbers(first.number, second.number))
+      .map((openItem) => renderItemRow(openItem, labels));
+    if (itemRows.length === 0) return null;
+    return [renderGroupRow(labels.itemStatuses[status], columns.length, status), itemRows];
+  });
+  return [renderHeading(labels.openItems), renderTable(columns, rows)];
+}

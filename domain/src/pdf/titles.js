@@ -1,0 +1,46 @@
+import { createFileName } from '../fileNames.js';
+import { convertToLocalDateTime } from '../localDateTime.js';
+import { joinParts } from './blocks.js';
+import { getLabels } from './labels.js';
+
+const getMeetingDate = ({ heldAt, timeZone }) =>
+  convertToLocalDateTime(heldAt, timeZone).split('T')[0];
+
+/** Returns "Site meeting no. 7". */
+export function formatMinutesName({ type, typeName, sequenceNumber, language }) {
+  const labels = getLabels(language);
+  return `${typeName || labels.minutesTypes[type]} ${labels.formatSequenceNumber(sequenceNumber)}`;
+}
+
+/** Returns "Issue 2, replaces issue 1 of 10 March 2026", or null for a first issue. */
+export function formatIssueNotice({ issue, language }) {
+  if (!issue.replaces) return null;
+  const { formatIssue, formatReplacement, formatDate } = getLabels(language);
+  const { revision, issuedOn } = issue.replaces;
+  return `${formatIssue(issue.revision)}, ${formatReplacement(revision, formatDate(issuedOn))}`;
+}
+
+function formatReference(snapshot) {
+  const date = getLabels(snapshot.language).formatDate(getMeetingDate(snapshot));
+  return joinParts(snapshot.projectName, formatMinutesName(snapshot), date);
+}
+
+export function formatDocumentTitle(snapshot) {
+  const { issue, language } = snapshot;
+  const issueLabel = issue.replaces && getLabels(language).formatIssue(issue.revision);
+  return joinParts(formatReference(snapshot), issueLabel);
+}
+
+export function formatSubject(snapshot) {
+  return joinParts(formatReference(snapshot), formatIssueNotice(snapshot));
+}
+
+export function formatFileName(snapshot) {
+  const parts = [
+    snapshot.projectName,
+    formatMinutesName(snapshot),
+    getMeetingDate(snapshot),
+    formatIssueNotice(snapshot),
+  ];
+  return createFileName(parts, 'pdf');
+}

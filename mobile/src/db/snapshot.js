@@ -1,0 +1,67 @@
+import { COMPANY_ID } from '@chalkline/domain/entities/company';
+import { getDesign } from '@chalkline/domain/pdf/design';
+import { getLabels } from '@chalkline/domain/pdf/labels';
+import { getObjectionDeadline, isRecurringType } from '@chalkline/domain/series';
+import { getIssue } from '@chalkline/domain/snapshots';
+import { resolveSpeakerLabels } from '@chalkline/domain/speakers';
+import { getRecord } from './records.js';
+import { loadSnapshotLists } from './snapshotLists.js';
+import { getSpeakerNames } from './speakerNames.js';
+import { listVersions } from './versions.js';
+
+function createTextFormatter({ speakerNames, language }) {
+  const formatText = (text) => resolveSpeakerLabels(text ?? '', speakerNames, language).trim();
+  return (texts) =>
+    Object.fromEntries(Object.entries(texts).map(([name, text]) => [name, formatText(text)]));
+}
+
+function getHeaderTexts({ minutes, project, company }) {
+  return {
+    projectName: project.name,
+    clientName: project.clientName,
+    typeName: minutes.typeName,
+    title: minutes.title,
+    place: minutes.place,
+    coverTitle:
+      minutes.coverTitle?.trim() ||
+      company.defaultCoverTitle?.trim() ||
+      getLabels(minutes.language).coverTitle,
+    approvalText: minutes.approvalText ?? company.approvalText,
+    authorLine: minutes.authorLine ?? company.authorLine,
+  };
+}
+
+export async function loadDesign(reader) {
+  return getDesign(await getRecord(reader, 'company', COMPANY_ID));
+}
+
+/** Returns all that the PDF of `minutesId` shows, as plain JSON, or null for deleted minutes. */
+export async function buildSnapshot(reader, minutesId) {
+  const minutes = await getRecord(reader, 'minutes', minutesId);
+  if (!minutes || minutes.deletedAt) return null;
+  const project = await getRecord(reader, 'project', minutes.projectId);
+  const company = await getRecord(reader, 'company', COMPANY_ID);
+  const formatTexts = createTextFormatter(await getSpeakerNames(reader, minutesId));
+
+  const wording = {
+    minutesId,
+    type: minutes.type,
+    sequenceNumber: minutes.sequenceNumber,
+    language: minutes.language,
+    heldAt: minutes.heldAt,
+    timeZone: minutes.timeZone,
+    nextMeetingDate: minutes.nextMeetingDate,
+    nextMeetingTime: minutes.nextMeetingDate && minutes.nextMeetingTime,
+    ...formatTexts(getHeaderTexts({ minutes, project, company })),
+    ...(await loadSnapshotLists(reader, minutesId, formatTexts)),
+  };
+  const issue = getIssue(wording, await listVersions(reader, minutesId), new Date().toISOString());
+  const periodDays = isRecurringType(minutes.type) ? project.objectionPeriodDays : null;
+  return {
+    formatVersion: 1,
+    ...wording,
+    design: getDesign(company),
+    issue,
+    objectionDeadline: getObjectionDeadline(issue.issuedOn, periodDays),
+  };
+}

@@ -1,0 +1,85 @@
+import { listMeetingItems } from './meetingItems.js';
+import { listRecords } from './records.js';
+
+async function listAttendees(reader, minutesId, formatTexts) {
+  const rows = await reader.getAll(
+    `SELECT attendees.id, presence, name, firm, role FROM attendees
+     JOIN people ON people.id = personId
+     WHERE minutesId = ? AND attendees.deletedAt IS NULL ORDER BY "order", attendees.rowid`,
+    [minutesId],
+  );
+  return rows.map(({ id, presence, ...texts }) => ({ id, presence, ...formatTexts(texts) }));
+}
+
+async function listObjections(reader, minutesId, formatTexts) {
+  const rows = await reader.getAll(
+    `SELECT objections.id, type, typeName, sequenceNumber, raisedOn, raisedBy, point, text, outcome
+     FROM objections JOIN minutes ON minutes.id = minutesId
+     WHERE reportedInMinutesId = ? AND objections.deletedAt IS NULL
+     ORDER BY raisedOn, objections.id`,
+    [minutesId],
+  );
+  return rows.map(({ id, type, typeName, sequenceNumber, raisedOn, ...texts }) => ({
+    id,
+    minutes: { type, typeName, sequenceNumber },
+    raisedOn,
+    ...formatTexts(texts),
+  }));
+}
+
+async function listDecisions(reader, minutesId, formatTexts) {
+  const decisions = await listRecords(reader, 'decision', { minutesId });
+  return decisions
+    .map(({ id, agendaItemId, text }) => ({ id, agendaItemId, ...formatTexts({ text }) }))
+    .filter(({ text }) => text);
+}
+
+async function listOpenItems(reader, minutesId, formatTexts) {
+  const meetingItems = await listMeetingItems(reader, minutesId);
+  return meetingItems.map(({ id, agendaItemId, state, ...item }) => ({
+    id,
+    agendaItemId,
+    status: state.status,
+    dueDate: state.dueDate,
+    firstDueDate: state.firstDueDate,
+    // Their speaker labels are those of the raising minutes, and are resolved already.
+    title: item.displayTitle.trim(),
+    owner: item.ownerName ?? '',
+    ...formatTexts({
+      number: item.number,
+      heading: agendaItemId ? null : item.heading,
+      location: item.location,
+      note: state.note,
+    }),
+  }));
+}
+
+async function listAttachments(reader, minutesId, formatTexts) {
+  const attachments = await listRecords(reader, 'attachment', { minutesId });
+  return attachments.map((attachment) => {
+    const { id, agendaItemId, openItemId, kind, caption } = attachment;
+    const { displayKey, width, height, annotations } = attachment;
+    const picture = { displayKey, width, height, annotations };
+    return { id, agendaItemId, openItemId, kind, ...picture, ...formatTexts({ caption }) };
+  });
+}
+
+async function listAgendaItems(reader, minutesId, formatTexts, children) {
+  const agendaItems = await listRecords(reader, 'agendaItem', { minutesId });
+  const parentIds = new Set(children.map(({ agendaItemId }) => agendaItemId));
+  return agendaItems
+    .map(({ id, heading, body }) => ({ id, ...formatTexts({ heading, body }) }))
+    .filter(({ id, heading, body }) => heading || body || parentIds.has(id));
+}
+
+/** Returns the lists of a snapshot. `formatTexts` prepares an object of texts for printing. */
+export async function loadSnapshotLists(reader, minutesId, formatTexts) {
+  const [attendees, objections, decisions, openItems, attachments] = await Promise.all(
+    [listAttendees, listObjections, listDecisions, listOpenItems, listAttachments].map((listRows) =>
+      listRows(reader, minutesId, formatTexts),
+    ),
+  );
+  const children = [...decisions, ...openItems, ...attachments];
+  const agendaItems = await listAgendaItems(reader, minutesId, formatTexts, children);
+  return { attendees, objections, agendaItems, decisions, openItems, attachments };
+}
