@@ -7,13 +7,19 @@ import { purgeExpiredData } from './services/purge.js';
 
 const USAGE = `Usage: npm run admin -- COMMAND
 
-  grant EMAIL MINUTES   Add 1 to 1000000 minutes of credit to a member's account
+  grant EMAIL MINUTES   Add credit to a member's account. MINUTES is 1 to 999999, in digits only
   migrate               Migrate the database, as the server and the worker do when they start
   purge                 Erase expired projects, audio and files now, as the worker does every hour`;
 
+// A plain number parser would read the German "1.000" as one minute.
+const minutesSchema = z
+  .string()
+  .regex(/^[1-9]\d{0,5}$/)
+  .transform(Number);
+
 const COMMANDS = {
   grant: {
-    argumentsSchema: z.tuple([emailSchema, z.coerce.number().int().min(1).max(1_000_000)]),
+    argumentsSchema: z.tuple([emailSchema, minutesSchema]),
     async run(context, [email, minutes]) {
       const { minutesRemaining } = await grantCreditByEmail(context, { email, minutes });
       return `${email} now has ${minutesRemaining} minutes.`;

@@ -33,8 +33,12 @@ export async function createApp({ context, plugins = [] }) {
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
-  // No route relies on cookies, so another origin gains nothing by embedding a response.
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await app.register(helmet, {
+    // No route relies on cookies, so another origin gains nothing by embedding a response.
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    // The upgrade would break /docs on a plain HTTP address in a local network.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
   registerAuthentication(app, context);
   await registerRateLimits(app, context.settings);
 

@@ -1,29 +1,18 @@
 import { createEngine } from '@chalkline/engine';
 import { installModels } from '@chalkline/engine/models/installModels';
-import { run as runQueue } from 'graphile-worker';
 import { openContext } from './core/context.js';
-import { createQueueLogger } from './core/logger.js';
+import { removeFile } from './services/files.js';
 import { preparePlayback } from './services/playback.js';
 import { purgeExpiredData } from './services/purge.js';
+import { removeAudio } from './services/recordings.js';
 import { createAudioCache } from './workers/audioCache.js';
 import { sendDelivery } from './workers/deliveries.js';
 import { startModelInstaller } from './workers/models.js';
+import { startQueueRunner } from './workers/queueRunner.js';
 import { startScheduler } from './workers/scheduler.js';
 import { transcribeRecording } from './workers/transcriptions.js';
 
 const BACKGROUND_CONCURRENCY = 3;
-
-function startRunner({ pool, logger }, { concurrency, taskList }) {
-  return runQueue({
-    pgPool: pool,
-    logger: createQueueLogger(logger),
-    concurrency,
-    taskList,
-    parsedCronItems: [],
-    noHandleSignals: true,
-    gracefulShutdownAbortTimeout: 1,
-  });
-}
 
 /** Migrates the database and runs jobs. After `stop`, other workers resume from the checkpoints. */
 export async function startWorker({ settings }) {
@@ -34,20 +23,21 @@ export async function startWorker({ settings }) {
   const audioCache = createAudioCache(context.storage);
 
   // One recording uses all cores. Other jobs have their own runner, so mail never waits for audio.
-  const transcriptionRunner = await startRunner(context, {
+  const transcriptionRunner = await startQueueRunner(context, {
     concurrency: 1,
     taskList: {
       transcribeRecording: ({ recordingId }, { abortSignal }) =>
         transcribeRecording({ ...context, engine, audioCache }, recordingId, abortSignal),
     },
   });
-  const backgroundRunner = await startRunner(context, {
+  const backgroundRunner = await startQueueRunner(context, {
     concurrency: BACKGROUND_CONCURRENCY,
     taskList: {
       sendDelivery: ({ deliveryId }) => sendDelivery(context, deliveryId),
       preparePlayback: ({ recordingId }, { abortSignal }) =>
         preparePlayback(context, recordingId, abortSignal),
-      removeObjects: ({ prefix }) => context.storage.removeObjects(prefix),
+      removeAudio: ({ recordingId }) => removeAudio(context, recordingId),
+      removeFile: ({ key }) => removeFile(context, key),
       purgeExpiredData: () => purgeExpiredData(context),
     },
   });

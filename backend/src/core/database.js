@@ -22,6 +22,8 @@ export function connectDatabase(settings, logger) {
     max: settings.databasePoolSize,
     connectionTimeoutMillis: 30_000,
     keepAlive: true,
+    // Frees an account's lock when the machine that holds it disappears without closing its socket.
+    idle_in_transaction_session_timeout: 60_000,
     types: createTypeParsers(),
   });
   // Without these listeners, a dropped connection would end the process.

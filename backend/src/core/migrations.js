@@ -22,6 +22,7 @@ async function getMigrations() {
 /** Migrates the tables and the job queue. An advisory lock serializes concurrent processes. */
 export async function migrateDatabase({ database, pool, logger }) {
   await database.transaction().execute(async (lockTransaction) => {
+    await sql`set local idle_in_transaction_session_timeout = 0`.execute(lockTransaction);
     await sql`select pg_advisory_xact_lock(hashtext('migrations'))`.execute(lockTransaction);
     await runMigrations({ pgPool: pool, logger: createQueueLogger(logger) });
     const migrator = new Migrator({ db: database, provider: { getMigrations } });

@@ -58,7 +58,7 @@ async function mergeCompanies(memberAccount, guestAccount) {
 }
 
 /** Merges the device's guest into the member with `email`, who is created if new and returned. */
-export async function mergeGuestIntoMember(context, transaction, { deviceHash, email }) {
+export async function mergeGuestIntoMember(transaction, { deviceHash, email }) {
   const guest = await findOrCreateGuest(transaction, deviceHash);
   const existingMember = await findUserByEmail(transaction, email);
   const member = existingMember ?? (await createUser(transaction, email));
@@ -76,7 +76,7 @@ export async function mergeGuestIntoMember(context, transaction, { deviceHash, e
     await insertCreditEntry(memberAccount, { kind: 'transfer', minutes: guestBalance });
   }
   await deleteUser(transaction, guest.id);
-  await startAffordableRecordings(context, memberAccount);
+  await startAffordableRecordings(memberAccount);
   return member;
 }
 

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { AppError } from '@chalkline/domain/errors';
 import { hashFile, storeLocalFile, withTemporaryDirectory } from '../core/localFiles.js';
 import { getFileObjectKey, getFilePrefix } from '../core/objectKeys.js';
-import { insertFile } from '../repositories/files.js';
+import { findFile, insertFile } from '../repositories/files.js';
 import { enqueueJob } from '../repositories/jobs.js';
 import { authorizeFileKey, createNotFoundError, withAccountLock } from './access.js';
 import { assertStorageQuota } from './quotas.js';
@@ -47,5 +47,11 @@ export async function getFile(account, key) {
 }
 
 export function enqueueFileRemoval(transaction, key) {
-  return enqueueJob(transaction, 'removeObjects', { prefix: getFilePrefix(key) });
+  return enqueueJob(transaction, 'removeFile', { key });
+}
+
+/** Removes the object of an erased file, unless a device has uploaded it again since. */
+export async function removeFile({ database, storage }, key) {
+  if (await findFile(database, key)) return;
+  await storage.removeObjects(getFilePrefix(key));
 }

@@ -41,7 +41,9 @@ export async function createAudioLink(context, session, recordingId) {
     throw new AppError('UPLOAD_INCOMPLETE', message, { uploadedBytes });
   }
   // A worker has usually prepared the file. If not, concurrent requests share one conversion.
-  await context.runSingleFlight(recordingId, () => preparePlayback(context, recordingId));
+  await context.runSingleFlight(`playback:${recordingId}`, () =>
+    preparePlayback(context, recordingId),
+  );
   const token = await context.tokens.signToken(
     { sid: session.id },
     { audience: getLinkAudience(recordingId), ttlSec: LINK_TTL_SEC },

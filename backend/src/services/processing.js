@@ -35,34 +35,35 @@ export function enqueueTranscription(database, transcription, delaySec = 0) {
 }
 
 /** Charges and enqueues a measured recording. Returns the AppError that makes it wait, if any. */
-async function startProcessing({ settings }, account, transcription) {
-  const { recordingId, minutesId, language } = transcription;
-  if (language === transcription.draftLanguage) {
-    await setMinutesStatus(account, minutesId, 'ready');
-    return null;
-  }
-  if (!(await listAvailableLanguages(settings, account.database)).includes(language)) {
-    await setMinutesStatus(account, minutesId, 'recorded', {
-      statusReason: 'LANGUAGE_UNAVAILABLE',
-    });
-    return new AppError('LANGUAGE_UNAVAILABLE', `language (${language}) has no active model`, {
-      language,
-    });
-  }
+async function startProcessing(account, transcription) {
+  const { recordingId, minutesId } = transcription;
   const { missingMinutes } = await chargeRecording(account, transcription);
   if (missingMinutes > 0) {
     await setMinutesStatus(account, minutesId, 'recorded', {
       statusReason: 'INSUFFICIENT_CREDIT',
       missingCreditMinutes: missingMinutes,
     });
-    return new AppError('INSUFFICIENT_CREDIT', `the balance is ${missingMinutes} minutes short`, {
-      missingMinutes,
-    });
+    const message = `the balance is ${missingMinutes} minutes short`;
+    return new AppError('INSUFFICIENT_CREDIT', message, { missingMinutes });
   }
   await setMinutesStatus(account, minutesId, 'processing', { processingStep: 'queued' });
   await updateTranscription(account.database, recordingId, { attemptCount: 0 });
   await enqueueTranscription(account.database, { ...transcription, status: 'processing' });
   return null;
+}
+
+/** As `startProcessing`, unless the minutes' language has no model, or has a draft already. */
+async function startIfLanguageAllows({ settings }, account, transcription) {
+  const { minutesId, language } = transcription;
+  if (language === transcription.draftLanguage) {
+    await setMinutesStatus(account, minutesId, 'ready');
+    return null;
+  }
+  const availableLanguages = await listAvailableLanguages(settings, account.database);
+  if (availableLanguages.includes(language)) return startProcessing(account, transcription);
+  await setMinutesStatus(account, minutesId, 'recorded', { statusReason: 'LANGUAGE_UNAVAILABLE' });
+  const message = `language (${language}) has no active model`;
+  return new AppError('LANGUAGE_UNAVAILABLE', message, { language });
 }
 
 async function authorizeProcessing(account, minutesId, recordingId) {
@@ -78,7 +79,11 @@ async function authorizeProcessing(account, minutesId, recordingId) {
 /** With `parts`, completes the upload and processes it once. Without, processes it again. */
 export async function requestProcessing(context, account, minutesId, { recordingId, parts }) {
   const upload = await authorizeProcessing(account, minutesId, recordingId);
-  if (upload.measuredDurationSec === null) await completeUpload(context, account, upload, parts);
+  if (upload.measuredDurationSec === null) {
+    await context.runSingleFlight(`upload:${upload.recordingId}`, () =>
+      completeUpload(context, account, upload, parts),
+    );
+  }
 
   // The error is thrown after the commit, so that the minutes keep the reason why they wait.
   const { error, minutes } = await withAccountLock(account, async (lockedAccount) => {
@@ -87,7 +92,7 @@ export async function requestProcessing(context, account, minutesId, { recording
       ? transcription.status === 'recorded'
       : transcription.status !== 'processing';
     return {
-      error: canStart ? await startProcessing(context, lockedAccount, transcription) : null,
+      error: canStart ? await startIfLanguageAllows(context, lockedAccount, transcription) : null,
       minutes: await authorizeRecordAccess(lockedAccount, 'minutes', minutesId),
     };
   });
@@ -96,15 +101,15 @@ export async function requestProcessing(context, account, minutesId, { recording
 }
 
 /** Starts the account's recordings that wait for credit, oldest first, as far as it reaches. */
-export async function startAffordableRecordings(context, account) {
+export async function startAffordableRecordings(account) {
   for (const transcription of await listWaitingForCredit(account)) {
-    await startProcessing(context, account, transcription);
+    await startProcessing(account, transcription);
   }
 }
 
-export async function addCredit(context, account, entry) {
+export async function addCredit(account, entry) {
   await insertCreditEntry(account, entry);
-  await startAffordableRecordings(context, account);
+  await startAffordableRecordings(account);
 }
 
 /** Starts the recordings that have waited for a model of one of `languages`. */
@@ -112,8 +117,8 @@ export async function startRecordingsInLanguages(context, languages) {
   for (const { recordingId } of await listWaitingForLanguages(context.database, languages)) {
     await withOwnerLock(context.database, 'recording', recordingId, async (account) => {
       const transcription = await findTranscription(account.database, recordingId);
-      if (transcription?.status === 'recorded')
-        await startProcessing(context, account, transcription);
+      if (transcription?.status !== 'recorded') return;
+      await startIfLanguageAllows(context, account, transcription);
     });
   }
 }

@@ -20,7 +20,7 @@ export async function redeemPurchase(context, account, receipt) {
   return withAccountLock(account, async (lockedAccount) => {
     const { purchaseId, quantity } = purchase;
     if (await insertPurchase(lockedAccount.database, { platform, purchaseId, productId })) {
-      await addCredit(context, lockedAccount, {
+      await addCredit(lockedAccount, {
         kind: 'purchase',
         minutes: product.minutes * quantity,
       });
@@ -32,7 +32,7 @@ export async function redeemPurchase(context, account, receipt) {
 /** Adds credit without a payment, and returns the new balance. No production route calls this. */
 export function grantCredit(context, { userId, minutes, kind = 'grant' }) {
   return withAccountLock({ database: context.database, userId }, async (account) => {
-    await addCredit(context, account, { kind, minutes });
+    await addCredit(account, { kind, minutes });
     return getCredit(account);
   });
 }

@@ -45,7 +45,13 @@ export function refuseRecordingRestore(_account, recording) {
 }
 
 export function enqueueAudioRemoval(transaction, recordingId) {
-  return enqueueJob(transaction, 'removeObjects', { prefix: getRecordingPrefix(recordingId) });
+  return enqueueJob(transaction, 'removeAudio', { recordingId });
+}
+
+/** Removes the objects of an erased recording, unless a device has created it again since. */
+export async function removeAudio({ database, storage }, recordingId) {
+  if (await findTranscription(database, recordingId)) return;
+  await storage.removeObjects(getRecordingPrefix(recordingId));
 }
 
 async function eraseTranscript(account, minutesId) {

@@ -17,6 +17,7 @@ import { linkNewPhoto } from './attachments.js';
 import { storeConflicts } from './conflicts.js';
 import { protectEditedRecords, updateGeneratedItems } from './generatedRecords.js';
 import { assertNoVersions, incrementRevision } from './minutes.js';
+import { startAffordableRecordings } from './processing.js';
 import { consumeRecordQuota } from './quotas.js';
 import {
   assertNoLiveRecording,
@@ -28,11 +29,17 @@ import {
 // What single entities add to the generic rules. Each hook takes `(account, record)`.
 const HOOKS = {
   attachment: { afterCreate: linkNewPhoto },
-  minutes: { afterUpdate: updateGeneratedItems, beforeDelete: assertNoVersions },
+  minutes: {
+    afterUpdate: updateGeneratedItems,
+    beforeDelete: assertNoVersions,
+    afterRestore: startAffordableRecordings,
+  },
+  project: { afterRestore: startAffordableRecordings },
   recording: {
     beforeCreate: assertNoLiveRecording,
     afterCreate: openRecording,
     beforeDelete: eraseRecordingContent,
+    afterDelete: startAffordableRecordings,
     beforeRestore: refuseRecordingRestore,
   },
 };
@@ -48,6 +55,7 @@ async function restoreWithContainers(account, entity, record) {
   if (record.deletedAt) {
     await HOOKS[entity.name]?.beforeRestore?.(account, record);
     await updateRecord(account, entity.name, record.id, { deletedAt: null });
+    await HOOKS[entity.name]?.afterRestore?.(account, record);
   }
   for (const { entityName, id } of listContainers(entity, record)) {
     const container = await findRecord(account, entityName, id);
@@ -104,6 +112,7 @@ export async function deleteRecord(account, entity, id) {
   await HOOKS[entity.name]?.beforeDelete?.(account, record);
   await updateRecord(account, entity.name, id, { deletedAt: new Date().toISOString() });
   await incrementRevision(account, entity, record);
+  await HOOKS[entity.name]?.afterDelete?.(account, record);
 }
 
 export async function restoreRecord(account, entity, id) {

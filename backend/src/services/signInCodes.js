@@ -78,7 +78,7 @@ export async function verifySignInCode(context, { email, code, deviceId }) {
     }
     if (codeError) return { error: codeError };
 
-    const member = await mergeGuestIntoMember(context, transaction, { deviceHash, email });
+    const member = await mergeGuestIntoMember(transaction, { deviceHash, email });
     const sessionId = randomUUID();
     const newSession = await createSession(context, transaction, member, sessionId);
     await updateSignInCode(transaction, storedCode.id, { usedByDeviceHash: deviceHash, sessionId });

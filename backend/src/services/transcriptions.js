@@ -82,6 +82,6 @@ export function failTranscription(context, lease, statusReason) {
     await resetTranscription(account.database, lease.recordingId);
     await setMinutesStatus(account, lease.minutesId, status, { statusReason });
     await refundRecording(account, transcription);
-    await startAffordableRecordings(context, account);
+    await startAffordableRecordings(account);
   });
 }

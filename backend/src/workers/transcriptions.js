@@ -1,5 +1,5 @@
 import { AppError } from '@chalkline/domain/errors';
-import { acquireLease, releaseLease } from '../services/leases.js';
+import { acquireLease, releaseLease, renewLease } from '../services/leases.js';
 import {
   completeTranscription,
   failTranscription,
@@ -36,18 +36,17 @@ async function runEngine(context, lease, shutdownSignal) {
 
 async function handleFailure(context, lease, error) {
   const { recordingId, attemptCount, isPaid } = lease;
-  if (error.name === 'AbortError') {
-    await releaseLease(context, lease);
-  } else if (!(error instanceof AppError)) {
-    context.logger.error({ error, recordingId, attemptCount }, 'transcription failed');
-    const retryDelaySec = 2 ** Math.min(attemptCount, MAX_ATTEMPT_COUNT);
-    await releaseLease(context, lease, { retryDelaySec });
-  } else if (isPaid) {
-    await failTranscription(context, lease, error.code);
-  } else {
-    // The audio is incomplete, so its faults are not final.
-    await releaseLease(context, lease);
+  if (error.name === 'AbortError') return releaseLease(context, lease);
+  // The recording was deleted, and its objects with it.
+  if (!(await renewLease(context, lease))) return undefined;
+  // The audio is incomplete. The paid run decides whether a fault is final.
+  if (!isPaid) {
+    context.logger.info({ code: error.code, recordingId }, 'early transcription skipped');
+    return releaseLease(context, lease);
   }
+  if (error instanceof AppError) return failTranscription(context, lease, error.code);
+  context.logger.error({ error, recordingId, attemptCount }, 'transcription failed');
+  return releaseLease(context, lease, { retryDelaySec: 2 ** attemptCount });
 }
 
 export async function transcribeRecording(context, recordingId, shutdownSignal) {

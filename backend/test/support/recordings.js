@@ -1,11 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { vi } from 'vitest';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createMinutes, hashBytes } from './apiClient.js';
 
-const SPEECH_PATH = 'test/fixtures/audio/site-meeting.opus';
-const CHUNK_BYTES = 240_000;
+export const SPEECH_PATH = 'test/fixtures/audio/site-meeting.opus';
+// 30 seconds at the phone's bit rate.
+export const CHUNK_BYTES = 120_000;
+const POLL_INTERVAL_MS = 100;
 
-function encodeAdts(inputArguments) {
+export function encodeAdts(inputArguments) {
   const outputArguments = '-ac 1 -ar 16000 -aac_coder fast -b:a 32k -f adts -'.split(' ');
   const ffmpegArguments = ['-loglevel', 'error', ...inputArguments, ...outputArguments];
   return execFileSync(process.env.FFMPEG_PATH || 'ffmpeg', ffmpegArguments, {
@@ -25,7 +27,14 @@ export const repeatAudio = (audio, count) => Buffer.concat(Array(count).fill(aud
 export const describeParts = (parts) =>
   parts.map((bytes) => ({ sizeBytes: bytes.length, sha256: hashBytes(bytes) }));
 
-export const waitUntil = (getValue) => vi.waitUntil(getValue, { timeout: 110_000, interval: 100 });
+/** Returns the first truthy result of `getValue`. The test's own timeout limits the wait. */
+export async function waitUntil(getValue) {
+  for (;;) {
+    const value = await getValue();
+    if (value) return value;
+    await sleep(POLL_INTERVAL_MS);
+  }
+}
 
 export async function createRecording(client, minutesFields) {
   const { projectId, minutesId } = await createMinutes(client, minutesFields);

@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-const ERROR_LINE_PATTERN = /^\{"level":[56]0/;
+// Only unexpected errors are printed.
+const ERROR_LINE_PATTERN = /^\{"level":[56]0(?!.*"type":"AppError")/;
 const STARTED_LINE_PATTERN = /"msg":"started"\}$/;
 
 function getEntryPath(name) {

@@ -8,15 +8,14 @@ import { addCredit } from '@chalkline/backend/services/processing';
 import { createRecord } from '@chalkline/backend/services/records';
 import { recording } from '@chalkline/domain/entities/recording';
 
-export async function setCredit(context, userId, minutes) {
-  const { database } = context;
+export async function setCredit({ database }, userId, minutes) {
   const users =
     userId === 'all' ? await database.selectFrom('users').select('id').execute() : [{ id: userId }];
   if (users.length === 0) throw new Error('setCredit found no account: wait for the first sync');
   for (const user of users) {
     await withAccountLock({ database, userId: user.id }, async (account) => {
       const addedMinutes = minutes - (await getBalance(account));
-      await addCredit(context, account, { kind: 'grant', minutes: addedMinutes });
+      await addCredit(account, { kind: 'grant', minutes: addedMinutes });
     });
   }
 }

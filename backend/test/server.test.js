@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { rename } from 'node:fs/promises';
+import { describe, expect, test } from 'vitest';
+import { createEmail, createMinutes, sendRequest, signInMember } from './support/apiClient.js';
+import { runEntry } from './support/commands.js';
+import { waitUntil } from './support/recordings.js';
+import { useTestServer } from './support/useTestServer.js';
+
+// An empty variable gives the default limit.
+const settings = { GUEST_REQUESTS_PER_HOUR: '', CODE_REQUESTS_PER_HOUR: '' };
+const server = useTestServer({ hasWorker: false, settings });
+
+const getPath = (path) => sendRequest(server, 'GET', path);
+
+/** Sends `count` requests as the reverse proxy would forward them from `address`. */
+function postFromAddress(address, count, path, createBody) {
+  const headers = { 'x-forwarded-for': address };
+  const sendOneRequest = () => sendRequest(server, 'POST', path, { body: createBody(), headers });
+  return Promise.all(Array.from({ length: count }, sendOneRequest));
+}
+
+const createGuestBody = () => ({ deviceId: randomUUID() });
+
+describe('operation', () => {
+  test.each(['/health', '/ready', '/docs', '/docs/static/swagger-ui-bundle.js'])(
+    '%s needs no token',
+    async (path) => {
+      expect((await getPath(path)).status).toBe(200);
+    },
+  );
+
+  test('/ready fails while the storage is missing', async () => {
+    const directory = server.environment.STORAGE_DIRECTORY;
+    await rename(directory, `${directory}-unmounted`);
+    const { status } = await getPath('/ready');
+    await rename(`${directory}-unmounted`, directory);
+    expect(status).toBe(503);
+  });
+
+  test('the OpenAPI document describes request bodies', async () => {
+    const { paths } = (await getPath('/docs/json')).body;
+    const { schema } = paths['/minutes/{id}/send'].post.requestBody.content['application/json'];
+    expect(schema.required).toEqual(['id', 'fields']);
+  });
+
+  test('production has no route for unpaid credit', async () => {
+    const member = await signInMember(server);
+    expect(
+      (await member.request('POST', '/dev/credit', { productId: 'credit_120' })).errorCode,
+    ).toBe('NOT_FOUND');
+  });
+
+  test('without store keys, nobody can pay', async () => {
+    const member = await signInMember(server);
+    const receipt = { platform: 'ios', productId: 'credit_120', transactionId: '1' };
+    expect((await getPath('/capabilities')).body.billing.platforms).toEqual([]);
+    expect((await member.request('POST', '/credit/purchases', receipt)).errorCode).toBe(
+      'BILLING_UNAVAILABLE',
+    );
+  });
+
+  test.each(['server', 'worker'])('the %s refuses to start without a secret', async (entryName) => {
+    const result = await runEntry(entryName, [], { ...server.environment, TOKEN_SECRET: '' });
+    expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('TOKEN_SECRET') });
+  });
+
+  test('the log holds no code, token, address or typed text', async () => {
+    const member = await signInMember(server);
+    const { accessToken, refreshToken, user } = member.session;
+    const { minutesId } = await createMinutes(member);
+    await server.runQuery("alter table minutes add check (title <> 'Confidential')");
+    await getPath(`/recordings/${randomUUID()}/audio?token=${refreshToken}`);
+    const { body } = await member.patchRecord('minutes', minutesId, { title: 'Confidential' });
+
+    const log = await waitUntil(async () => {
+      const text = await server.readLog();
+      return new RegExp(`${body.error.requestId}.*request failed`).test(text) && text;
+    });
+    expect(log).not.toMatch(new RegExp(`[" ]${server.listMails().at(-1).code}\\b`));
+    for (const secret of [accessToken, refreshToken, member.deviceId, user.email, 'Confidential']) {
+      expect(log).not.toContain(secret);
+    }
+  });
+
+  test('the API stops cleanly', async () => {
+    await server.startProcess('api2');
+    expect(await server.stopProcess('api2')).toBe(0);
+  });
+});
+
+describe('rate limits', () => {
+  test.each([
+    ['/auth/guest', createGuestBody],
+    ['/auth/email', () => ({ email: createEmail() })],
+  ])('twenty phones behind one router can each call %s twice', async (path, createBody) => {
+    const responses = await postFromAddress('192.0.2.1', 40, path, createBody);
+    expect(responses.filter(({ status }) => status !== 200)).toEqual([]);
+  });
+
+  test('one address gets at most 100 guests an hour', async () => {
+    const responses = await postFromAddress('192.0.2.2', 101, '/auth/guest', createGuestBody);
+    expect(responses.filter(({ errorCode }) => errorCode === 'RATE_LIMITED')).toHaveLength(1);
+  });
+});
