@@ -68,11 +68,18 @@ export default [
   restrictImports(['mobile/*.{js,jsx}', 'mobile/{src,billing}/**/*.{js,jsx}'], SERVER_PACKAGES),
   restrictImports(
     ['mobile/src/{screens,components,navigation}/**/*.{js,jsx}'],
-    [...SERVER_PACKAGES, '../**/db/*', '../**/sync/*', '../**/recording/*', '../**/device/*'],
+    [
+      ...SERVER_PACKAGES,
+      '../**/db/*',
+      '../**/sync/*',
+      '../**/recording/*',
+      '../**/pictures/*',
+      '../**/device/*',
+    ],
   ),
   restrictImports(['mobile/src/store/**/*.{js,jsx}'], [...SERVER_PACKAGES, ...MOBILE_UI]),
   restrictImports(
-    ['mobile/src/{sync,recording}/**/*.js'],
+    ['mobile/src/{sync,recording,pictures}/**/*.js'],
     [...SERVER_PACKAGES, ...MOBILE_UI, '**/store/**'],
   ),
   restrictImports(

@@ -1,39 +1,75 @@
+import { readFileSync } from 'node:fs';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { Platform } from 'react-native';
 import { createCachePath } from './cacheFiles.js';
 
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' };
 
-async function renderImage(uri, size) {
-  // Loaded on demand, because most tests handle no picture.
-  const sharp = require('sharp');
-  const { data, info } = await sharp(fileURLToPath(uri))
-    .autoOrient()
-    .resize(size)
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const { width, height, channels } = info;
+// Loaded on demand, because most tests handle no picture.
+const loadCodecs = () => require('./imageCodecs.js');
 
-  async function saveAsync({ format, compress = 1 }) {
-    const outputPath = createCachePath(`.${format}`);
-    await sharp(data, { raw: { width, height, channels } })
-      .toFormat(format, { quality: Math.round(compress * 100) })
-      .toFile(outputPath);
-    return { uri: pathToFileURL(outputPath).href, width, height };
+class ImageRef {
+  constructor(bitmap) {
+    this.bitmap = bitmap;
+    this.width = bitmap.info.width;
+    this.height = bitmap.info.height;
   }
 
-  return { width, height, saveAsync, release() {} };
+  async saveAsync({ format, compress = 1 }) {
+    const outputPath = createCachePath(`.${format}`);
+    const pipeline = loadCodecs().openBitmap(this.bitmap);
+    if (format === SaveFormat.JPEG) {
+      // Bitmap.compress drops the alpha of premultiplied pixels, where UIKit draws them on white.
+      pipeline.flatten({ background: Platform.OS === 'android' ? 'black' : 'white' });
+      pipeline.jpeg({ quality: Math.round(compress * 100) });
+    }
+    await pipeline.toFile(outputPath);
+    return { uri: pathToFileURL(outputPath).href, width: this.width, height: this.height };
+  }
+
+  release() {
+    this.bitmap = null;
+  }
 }
 
-export const ImageManipulator = {
-  manipulate(uri) {
-    let size = null;
-    return {
-      resize(nextSize) {
-        size = nextSize;
-        return this;
-      },
-      renderAsync: () => renderImage(uri, size),
-      release() {},
-    };
-  },
-};
+class ManipulatorContext {
+  constructor(source) {
+    this.source = source;
+    this.transforms = [];
+  }
+
+  addTransform(transform) {
+    this.transforms.push(transform);
+    return this;
+  }
+
+  resize(size) {
+    return this.addTransform((pipeline) => pipeline.resize({ ...size, fit: 'fill' }));
+  }
+
+  crop({ originX: left, originY: top, width, height }) {
+    return this.addTransform((pipeline) => pipeline.extract({ left, top, width, height }));
+  }
+
+  rotate(degrees) {
+    return this.addTransform((pipeline) => pipeline.rotate(degrees));
+  }
+
+  async renderAsync() {
+    const { decodeImage, openBitmap, readBitmap } = loadCodecs();
+    let bitmap =
+      this.source instanceof ImageRef
+        ? this.source.bitmap
+        : await decodeImage(readFileSync(fileURLToPath(this.source)));
+    for (const transform of this.transforms) {
+      bitmap = await readBitmap(transform(openBitmap(bitmap)));
+    }
+    return new ImageRef(bitmap);
+  }
+
+  release() {
+    this.source = null;
+  }
+}
+
+export const ImageManipulator = { manipulate: (source) => new ManipulatorContext(source) };

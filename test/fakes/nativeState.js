@@ -29,6 +29,8 @@ export function createNativeState() {
     coordinates: { latitude: 51.5072, longitude: -0.1276 },
     contacts: [],
     pickerPaths: [],
+    onPickerOpen: () => {},
+    pendingPickerResult: null,
     isCallActive: false,
     isMicrophoneMuted: false,
     isRecorderStalled: false,

@@ -1,8 +1,11 @@
+import { SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { resizePicture } from './resizePicture.js';
+import { decodeInStrips, withTransformedImage } from './nativeImages.js';
 
-const isDenied = ({ status }) => status === ImagePicker.PermissionStatus.DENIED;
-const getPickedUris = ({ assets }) => (assets ?? []).map((asset) => asset.uri);
+// Android also reports "denied" for a one-time permission that has lapsed, but can ask again.
+const isDenied = ({ status, canAskAgain }) =>
+  status === ImagePicker.PermissionStatus.DENIED && !canAskAgain;
+const getPickedUris = (result) => (result?.assets ?? []).map((asset) => asset.uri);
 
 export const pictures = {
   async getAvailableSources() {
@@ -18,12 +21,32 @@ export const pictures = {
     return granted ? getPickedUris(await ImagePicker.launchCameraAsync()) : [];
   },
 
-  async pickFromLibrary() {
+  async pickFromLibrary({ isMultiple = true } = {}) {
     return getPickedUris(
-      await ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: true }),
+      await ImagePicker.launchImageLibraryAsync({
+        allowsMultipleSelection: isMultiple,
+        orderedSelection: isMultiple,
+      }),
     );
   },
 
-  /** Returns `{ uri, width, height }` of an upright JPEG without metadata, within `maxEdgePixels`. */
-  createJpeg: (uri, options) => resizePicture(uri, { ...options, format: 'jpeg' }),
+  /** Returns, once, the URIs that were picked after Android had killed the app behind the picker. */
+  async takePendingUris() {
+    return getPickedUris(await ImagePicker.getPendingResultAsync());
+  },
+
+  /**
+   * Returns `{ uri, width, height }` of an upright JPEG without metadata. Both systems decode by
+   * content, HEIC and CMYK included. Android turns transparent pixels black.
+   */
+  createJpeg(uri, { quality, ...transforms }) {
+    return withTransformedImage(uri, transforms, (image) =>
+      image.saveAsync({ format: SaveFormat.JPEG, compress: quality }),
+    );
+  },
+
+  /** Returns the upright `{ width, height, data }`, where `data` holds RGBA bytes. */
+  readPixels(uri, { maxEdgePixels }) {
+    return withTransformedImage(uri, { maxEdgePixels }, decodeInStrips);
+  },
 };

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { BottomBarHeightContext } from '../components/screenInsets.js';
+import { usePhotoRecovery } from '../screens/attachments/usePhotoRecovery.js';
 import { BottomBars } from './BottomBars.jsx';
 import { ROUTES } from './routes.js';
 import { renderScreens, SCREEN_OPTIONS, Stack } from './Stack.jsx';
@@ -14,6 +15,7 @@ const Tabs = createBottomTabNavigator();
 export function MainTabs() {
   const [tabBarHeight, setTabBarHeight] = useState(ESTIMATED_TAB_BAR_HEIGHT);
   const [recordingBarHeight, setRecordingBarHeight] = useState(0);
+  usePhotoRecovery();
 
   const renderBottomBars = (barProps) => (
     <BottomBars

@@ -15,6 +15,8 @@ import { useSheet } from '../../components/useSheet.js';
 import { useDiscardRecordingMutation } from '../../store/recorder.js';
 import { selectGaps, selectRecorderStatus } from '../../store/recorderSlice.js';
 import { useGetRecordQuery } from '../../store/records.js';
+import { AttachmentTiles } from '../attachments/AttachmentTiles.jsx';
+import { CarriedItemsChecklist } from '../series/CarriedItemsChecklist.jsx';
 import { CreditOverrunBanner, CreditPill } from './CreditStatus.jsx';
 import { ElapsedTime } from './ElapsedTime.jsx';
 import { LowStorageBanner } from './LowStorageBanner.jsx';
@@ -45,7 +47,7 @@ export function ActiveRecorder({ minutesId }) {
       headerActions={
         <IconButton icon={Trash} label={t('recorder.discard.action')} onPress={discardSheet.open} />
       }
-      footer={<RecorderControls isRecording={isRecording} />}
+      footer={<RecorderControls minutes={minutes} isRecording={isRecording} />}
     >
       <RecorderAlerts />
       <CreditOverrunBanner />
@@ -62,7 +64,9 @@ export function ActiveRecorder({ minutesId }) {
         </View>
       </View>
       <RecordingTimeline minutesId={minutesId} gaps={gaps} className="justify-center" />
+      <AttachmentTiles where={{ minutesId }} />
       <OfflineNotice message={t('recorder.offline')} />
+      <CarriedItemsChecklist minutesId={minutesId} />
       {minutes && <SpokenCommands language={minutes.language} />}
       <ConfirmSheet
         {...discardSheet.props}

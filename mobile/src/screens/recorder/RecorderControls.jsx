@@ -4,6 +4,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'react-redux';
 import { Button } from '../../components/Button.jsx';
 import { useMessages } from '../../components/useMessages.js';
 import { useDevice } from '../../store/deviceContext.js';
@@ -13,8 +14,11 @@ import {
   useResumeRecordingMutation,
   useStopRecordingMutation,
 } from '../../store/recorder.js';
+import { selectElapsedSec } from '../../store/recorderSlice.js';
+import { RecorderPhotoButton } from '../attachments/RecorderPhotoButton.jsx';
 
-export function RecorderControls({ isRecording }) {
+export function RecorderControls({ minutes, isRecording }) {
+  const store = useStore();
   const { t } = useTranslation();
   const { haptics } = useDevice();
   const { showError } = useMessages();
@@ -36,15 +40,23 @@ export function RecorderControls({ isRecording }) {
 
   return (
     <>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row gap-2">
         <Button
           label={t('recorder.mark')}
           icon={Bookmark}
           variant="secondary"
           size="large"
-          className="flex-1"
+          className="min-w-[48%] shrink grow"
           onPress={() => runCommand(addMarker)}
         />
+        {minutes && (
+          <RecorderPhotoButton
+            projectId={minutes.projectId}
+            minutesId={minutes.id}
+            getOffsetSec={() => selectElapsedSec(store.getState())}
+            className="min-w-[48%] grow"
+          />
+        )}
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Button

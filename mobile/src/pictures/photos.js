@@ -1,0 +1,62 @@
+import { getCachedValue, setCachedValue } from '../db/cachedValues.js';
+import { enqueueFileUpload } from '../db/files.js';
+import { createRecord } from '../db/records.js';
+import { importPicture } from './pictureFiles.js';
+
+// A `target` holds the fields that place an attachment: projectId and, where they apply,
+// minutesId, agendaItemId, openItemId and offsetSec.
+const PICKER_TARGET_KEY = 'pickerTarget';
+
+async function addPhoto(context, uri, target) {
+  const picture = await importPicture(context, uri);
+  return context.database.write(async (transaction) => {
+    await enqueueFileUpload(transaction, { key: picture.displayKey, kind: 'picture' });
+    await enqueueFileUpload(transaction, { key: picture.storageKey, kind: 'picture' });
+    const createdAt = new Date().toISOString();
+    return createRecord(transaction, 'attachment', {
+      ...target,
+      ...picture,
+      kind: 'photo',
+      createdAt,
+    });
+  });
+}
+
+/** Returns `{ attachmentIds, errorCodes }`. A file that fails does not hold up the others. */
+export async function addPhotos(context, { uris, target }) {
+  const attachmentIds = [];
+  const errorCodes = [];
+  // One at a time, since a decoded photo takes 50 MB or more.
+  for (const uri of uris) {
+    try {
+      attachmentIds.push(await addPhoto(context, uri, target));
+    } catch (error) {
+      errorCodes.push(error.name === 'AppError' ? error.code : 'INTERNAL_ERROR');
+    }
+  }
+  return { attachmentIds, errorCodes };
+}
+
+function setPickerTarget({ database }, target) {
+  return database.write((transaction) => setCachedValue(transaction, PICKER_TARGET_KEY, target));
+}
+
+/** Returns the URIs picked from `source`. Android may kill the app meanwhile, so `target` is stored. */
+export async function pickPhotos(context, { source, isMultiple, target }) {
+  const { pictures } = context.device;
+  await setPickerTarget(context, target);
+  try {
+    return await (source === 'camera'
+      ? pictures.pickFromCamera()
+      : pictures.pickFromLibrary({ isMultiple }));
+  } finally {
+    await setPickerTarget(context, null);
+  }
+}
+
+/** Adds the photos of a picker that outlived the app's previous process. */
+export async function recoverPickedPhotos(context) {
+  const target = await getCachedValue(context.database, PICKER_TARGET_KEY);
+  const uris = target ? await context.device.pictures.takePendingUris() : [];
+  return addPhotos(context, { uris, target });
+}

@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMessages } from '../../components/useMessages.js';
+import { useDevice } from '../../store/deviceContext.js';
+import { useRecoverPickedPhotosMutation } from '../../store/pictures.js';
+import { useReportPhotoErrors } from './useReportPhotoErrors.js';
+
+const MUTATION_OPTIONS = { selectFromResult: () => ({}) };
+
+/** Adds a photo that was taken while Android killed the app to free memory for the camera. */
+export function usePhotoRecovery() {
+  const { t } = useTranslation();
+  const { lifecycle } = useDevice();
+  const { showSuccess } = useMessages();
+  const reportPhotoErrors = useReportPhotoErrors();
+  const [recoverPickedPhotos] = useRecoverPickedPhotosMutation(MUTATION_OPTIONS);
+
+  useEffect(() => {
+    async function recoverPhotos() {
+      const { data } = await recoverPickedPhotos();
+      if (!data) return;
+      const count = data.attachmentIds.length;
+      if (count > 0) showSuccess(t('attachments.recovered', { count }));
+      reportPhotoErrors(data);
+    }
+    recoverPhotos();
+    // The picker's result can arrive after the first screen has mounted.
+    return lifecycle.subscribe((isActive) => isActive && recoverPhotos());
+  }, [lifecycle, recoverPickedPhotos, reportPhotoErrors, showSuccess, t]);
+}
