@@ -117,6 +117,7 @@ create table projects (
   glossary text,
   "standingAgenda" text,
   "objectionPeriodDays" integer,
+  "firstSequenceNumbers" json not null,
   "createdAt" timestamptz not null,
   "deletedAt" timestamptz
 );

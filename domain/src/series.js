@@ -16,8 +16,10 @@ export function isRecurringType(type) {
  * The main series has the project's standing agenda, and carries the items that no minutes raised.
  * Other series stay apart from it, so that a talk with the client does not reach every contractor.
  */
+export const MAIN_SERIES_TYPE = 'site_meeting';
+
 export function isMainSeries(type) {
-  return type === 'site_meeting';
+  return type === MAIN_SERIES_TYPE;
 }
 
 /** Splits a standing agenda or a glossary into its entries. */

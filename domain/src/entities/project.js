@@ -1,7 +1,18 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../languages.js';
 import { MAX_BODY_LENGTH, MAX_LINE_LENGTH, MAX_NAME_LENGTH } from '../limits.js';
-import { defineEnum, defineNumber, defineText, defineTimestamp, makeOptional } from './fields.js';
+import {
+  defineEnum,
+  defineJson,
+  defineNumber,
+  defineText,
+  defineTimestamp,
+  makeOptional,
+  withDefault,
+} from './fields.js';
+import { minutes } from './minutes.js';
+
+const { type, sequenceNumber } = minutes.fields;
 
 export const project = {
   name: 'project',
@@ -19,6 +30,11 @@ export const project = {
     glossary: makeOptional(defineText(MAX_BODY_LENGTH)),
     standingAgenda: makeOptional(defineText(MAX_BODY_LENGTH)),
     objectionPeriodDays: makeOptional(defineNumber(z.int().min(1).max(365))),
+    // For each type of minutes, the number at which counting starts.
+    firstSequenceNumbers: withDefault(
+      defineJson(z.partialRecord(type.schema, sequenceNumber.schema)),
+      {},
+    ),
     createdAt: defineTimestamp(),
   },
   serverFields: {},

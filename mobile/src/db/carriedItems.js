@@ -1,5 +1,5 @@
 import { getItemStateAtMeeting } from '@chalkline/domain/itemHistory';
-import { isMainSeries, isRecurringType } from '@chalkline/domain/series';
+import { isRecurringType, MAIN_SERIES_TYPE } from '@chalkline/domain/series';
 import { getCachedValue, setCachedValue } from './cachedValues.js';
 import { loadEntriesByItemId, saveMeetingEntry } from './itemEntries.js';
 import { listItemsOfMinutes } from './meetingItems.js';
@@ -7,27 +7,23 @@ import { findPreviousMinutes, hasEarlierUnprocessedMinutes } from './series.js';
 
 const PENDING_MINUTES_KEY = 'minutesAwaitingItems';
 
+// An item belongs to the series that raised it, or, once those minutes are deleted, to the one
+// that first carried it. Its one parameter is the type for an item that no minutes list.
+const SERIES_TYPE_OF_ITEM = `COALESCE(
+  (SELECT type FROM minutes WHERE id = openItems.minutesId),
+  (SELECT type FROM openItemEntries AS entries JOIN minutes ON minutes.id = entries.minutesId
+   WHERE openItemId = openItems.id AND entries.deletedAt IS NULL ORDER BY heldAt LIMIT 1),
+  ?)`;
+
 /** Lists the earlier items of the series that `minutes` neither carry nor have had removed. */
-function listCandidateItems(reader, minutes, previousItemIds) {
-  const { id, projectId, type, heldAt } = minutes;
+function listCandidateItems(reader, { id, projectId, type, heldAt }, previousItemIds) {
   return reader.getAll(
-    `SELECT openItems.* FROM openItems LEFT JOIN minutes ON minutes.id = minutesId
-     WHERE openItems.projectId = ? AND openItems.deletedAt IS NULL
-       AND createdAt <= ? AND minutesId IS NOT ?
-       AND (openItems.id IN (SELECT value FROM json_each(?))
-         OR ((doneAt IS NULL OR doneAt > ?) AND (type = ? OR (minutesId IS NULL AND ?))))
-       AND NOT EXISTS (SELECT 1 FROM openItemEntries AS entries
-         WHERE openItemId = openItems.id AND entries.minutesId = ? AND kind = 'carried')`,
-    [
-      projectId,
-      heldAt,
-      id,
-      JSON.stringify(previousItemIds),
-      heldAt,
-      type,
-      Number(isMainSeries(type)),
-      id,
-    ],
+    `SELECT * FROM openItems
+     WHERE projectId = ? AND deletedAt IS NULL AND createdAt <= ? AND minutesId IS NOT ?
+       AND id NOT IN (SELECT openItemId FROM openItemEntries WHERE minutesId = ? AND kind = 'carried')
+       AND (id IN (SELECT value FROM json_each(?))
+         OR ((doneAt IS NULL OR doneAt > ?) AND ${SERIES_TYPE_OF_ITEM} = ?))`,
+    [projectId, heldAt, id, id, JSON.stringify(previousItemIds), heldAt, MAIN_SERIES_TYPE, type],
   );
 }
 

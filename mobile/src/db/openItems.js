@@ -1,4 +1,5 @@
 import { getComparisonKey, suggestItemNumber } from '@chalkline/domain/openItems';
+import { MAIN_SERIES_TYPE } from '@chalkline/domain/series';
 import { carryOpenItems } from './carriedItems.js';
 import { createRecord, getRecord } from './records.js';
 import { getNextSequenceNumber, listLaterDrafts } from './series.js';
@@ -19,7 +20,7 @@ export async function getNextItemNumber(reader, { projectId, minutesId }) {
     return suggestItemNumber(sequenceNumber, usedNumbers);
   }
   const project = await getRecord(reader, 'project', projectId);
-  const nextNumber = await getNextSequenceNumber(reader, project, 'site_meeting');
+  const nextNumber = await getNextSequenceNumber(reader, project, MAIN_SERIES_TYPE);
   const prefix = `${String(Math.max(nextNumber - 1, 0)).padStart(2, '0')}.S`;
   const usedKeys = new Set(usedNumbers.map(getComparisonKey));
   let itemCount = 1;

@@ -35,7 +35,7 @@ async function getSeriesNumbers(reader, project, type) {
     [project.id, type],
   );
   const minNumber = highestNumber === null ? 0 : highestNumber + 1;
-  const nextNumber = Math.max(minNumber, project.firstSequenceNumbers?.[type] ?? 1);
+  const nextNumber = Math.max(minNumber, project.firstSequenceNumbers[type] ?? 1);
   return { type, minNumber, nextNumber };
 }
 

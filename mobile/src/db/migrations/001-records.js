@@ -27,6 +27,7 @@ CREATE TABLE projects (
   glossary TEXT,
   standingAgenda TEXT,
   objectionPeriodDays INTEGER,
+  firstSequenceNumbers TEXT NOT NULL,
   createdAt TEXT NOT NULL,
   deletedAt TEXT
 );
