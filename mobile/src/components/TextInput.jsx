@@ -2,9 +2,10 @@ import { clsx } from 'clsx';
 import { TextInput as NativeTextInput } from 'react-native';
 import { useTheme } from '../theme/useTheme.js';
 
-// Only "field" suits a single-line input, since the others set a line height.
+// Only "field" and "label" suit a single-line input, since the others set a line height.
 const TEXT_VARIANTS = {
   field: 'font-regular text-field',
+  label: 'font-semibold text-field',
   body: 'font-regular text-body',
   heading: 'font-semibold text-heading',
   subtitle: 'font-bold text-subtitle',

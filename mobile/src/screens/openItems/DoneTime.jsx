@@ -18,7 +18,7 @@ function useDoneTime(openItemId) {
   };
 }
 
-export function DoneTimeField({ openItem }) {
+export function DoneTimeField({ openItem, className }) {
   const { t } = useTranslation();
   const { setDoneAt, errorText } = useDoneTime(openItem.id);
   return (
@@ -27,6 +27,7 @@ export function DoneTimeField({ openItem }) {
       value={openItem.doneAt}
       onValueChange={setDoneAt}
       error={errorText}
+      className={className}
     />
   );
 }

@@ -17,12 +17,13 @@ import { useListFilterOptionsQuery } from '../../store/openItems.js';
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
 function OptionRow({ option: { value, name, itemCount }, selectedValue, onSelect }) {
+  const { t } = useTranslation();
   const isSelected = getComparisonKey(value ?? '') === getComparisonKey(selectedValue ?? '');
   const count = <Text color="muted">{itemCount}</Text>;
   return (
     <Row
       label={name}
-      aria-label={name}
+      aria-label={itemCount ? `${name}, ${t('openItems.itemCount', { count: itemCount })}` : name}
       aria-selected={isSelected}
       trailing={isSelected ? <Icon icon={Check} color="accentText" /> : count}
       onPress={() => onSelect(value)}

@@ -1,84 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AutosaveField } from '../../components/AutosaveField.jsx';
-import { Button } from '../../components/Button.jsx';
 import { Card } from '../../components/Card.jsx';
-import { DateField } from '../../components/DateFields.jsx';
-import { Detail } from '../../components/Detail.jsx';
-import { IconButton } from '../../components/IconButton.jsx';
 import { useListMeetingItemsQuery } from '../../store/openItems.js';
+import { SourceButton } from '../minutes/SourceButton.jsx';
 import { DoneCheckbox } from './DoneCheckbox.jsx';
 import { DoneTimeField } from './DoneTime.jsx';
-import { ItemField, ItemNumberField, ItemOwnerField } from './ItemFields.jsx';
-import { DueDateChip, OwnerChip } from './MeetingItemChips.jsx';
+import { ItemField, ItemNumberField } from './ItemFields.jsx';
+import { MeetingItemProperties } from './MeetingItemProperties.jsx';
 import { MeetingItemStatus } from './MeetingItemStatus.jsx';
 import { useItemActions } from './useItemActions.js';
 
-/** Owner, date and location: as chips for a quick check, or as fields. */
-function ItemProperties({ openItem, onDueDateChange }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [view, setView] = useState('chips');
-  const { id: openItemId, state, location, duePhrase, isCarried } = openItem;
-
-  if (view === 'chips') {
-    return (
-      <View className="-my-1">
-        <View className="flex-row items-start">
-          <View className="flex-1 flex-row flex-wrap gap-x-2">
-            <OwnerChip openItem={openItem} onTypeName={() => setView('ownerField')} />
-            <DueDateChip openItem={openItem} onValueChange={onDueDateChange} />
-          </View>
-          <IconButton
-            icon={ChevronDown}
-            color="muted"
-            label={t('openItems.showFields')}
-            className="-mr-2"
-            onPress={() => setView('fields')}
-          />
-        </View>
-        {Boolean(location) && (
-          <View className="p-1">
-            <Detail icon={MapPin} text={location} />
-          </View>
-        )}
-      </View>
-    );
-  }
-  return (
-    <View className="gap-3">
-      <ItemOwnerField openItem={openItem} autoFocus={view === 'ownerField'} />
-      <DateField
-        label={t('openItems.fields.dueDate')}
-        hint={duePhrase && !isCarried && t('openItems.spokenAs', { duePhrase })}
-        value={state.dueDate}
-        onValueChange={onDueDateChange}
-        isClearable
-      />
-      <ItemField openItem={openItem} fieldName="location" />
-      <View className="-mx-2 -my-1 flex-row items-center justify-between">
-        <Button
-          variant="plain"
-          size="small"
-          className="shrink"
-          label={t('openItems.photosAndHistory')}
-          onPress={() => navigation.navigate('OpenItemDetail', { openItemId })}
-        />
-        <IconButton
-          icon={ChevronUp}
-          color="muted"
-          label={t('openItems.hideFields')}
-          onPress={() => setView('chips')}
-        />
-      </View>
-    </View>
-  );
-}
+const INLINE_TEXT_PROPS = {
+  isInline: true,
+  isLabelHidden: true,
+  textVariant: 'body',
+  multiline: true,
+};
 
 function MeetingItem({ openItem, minutesId, trailing, autoFocus, isHighlighted }) {
   const { t } = useTranslation();
@@ -88,37 +27,43 @@ function MeetingItem({ openItem, minutesId, trailing, autoFocus, isHighlighted }
   const handleDoneChange = (isDone) => setDone(isDone, hasLaterEntries ? null : minutesId);
 
   return (
-    <Card isHighlighted={isHighlighted} contentClassName="gap-2.5 p-3">
-      <MeetingItemStatus openItem={openItem} />
-      <View className="-mx-2 flex-row items-start">
+    <Card isHighlighted={isHighlighted} contentClassName="px-4 pb-2 pt-1">
+      <View className="-mx-3 flex-row items-start">
         <DoneCheckbox openItem={openItem} onValueChange={handleDoneChange} />
-        <ItemNumberField openItem={openItem} isLabelHidden className="mr-2 flex-1" />
+        <ItemNumberField
+          openItem={openItem}
+          isInline
+          isLabelHidden
+          textVariant="label"
+          className="mx-1 flex-1"
+        />
+        <SourceButton segmentIds={openItem.segmentIds} />
         {trailing}
       </View>
+      <MeetingItemStatus openItem={openItem} />
       <ItemField
+        {...INLINE_TEXT_PROPS}
         openItem={openItem}
         fieldName="title"
-        isLabelHidden
         placeholder={t('openItems.titlePlaceholder')}
         autoFocus={autoFocus}
-        multiline
       />
-      <ItemProperties
+      <MeetingItemProperties
         openItem={openItem}
         onDueDateChange={(dueDate) => setDueDate(dueDate, minutesId)}
       />
       {carriedEntryId && (
         <AutosaveField
+          {...INLINE_TEXT_PROPS}
           entityName="openItemEntry"
           record={{ id: carriedEntryId, note: state.note }}
           fieldName="note"
           label={t('openItems.fields.note')}
-          placeholder={t('openItems.fields.note')}
-          isLabelHidden
-          multiline
+          placeholder={t('openItems.notePlaceholder')}
+          className="-mb-1 mt-2 border-t border-border pt-1"
         />
       )}
-      {openItem.doneAt && <DoneTimeField openItem={openItem} />}
+      {openItem.doneAt && <DoneTimeField openItem={openItem} className="my-2" />}
     </Card>
   );
 }

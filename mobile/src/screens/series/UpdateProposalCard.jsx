@@ -12,6 +12,7 @@ import { useSheet } from '../../components/useSheet.js';
 import { getToday } from '../../i18n/dates.js';
 import { useDateFormatters } from '../../i18n/useDateFormatters.js';
 import { useGetOpenItemDetailQuery } from '../../store/openItems.js';
+import { SourceButton } from '../minutes/SourceButton.jsx';
 import { useProposalActions } from './useProposalActions.js';
 
 /** Offers a change to an earlier item that the engine heard. Nothing changes until it is accepted. */
@@ -41,6 +42,7 @@ export function UpdateProposalCard({ suggestion }) {
         <Text variant="label" color="accentText" className="flex-1">
           {title}
         </Text>
+        <SourceButton segmentIds={suggestion.segmentIds} />
       </View>
       <Text>{openItem.displayTitle}</Text>
       {facts.length > 0 && (
