@@ -37,6 +37,7 @@ export const ERROR_STATUS = {
   NETWORK_UNAVAILABLE: null,
   SERVER_URL_MISSING: null,
   DEVICE_STORAGE_FULL: null,
+  STORE_UNAVAILABLE: null,
 };
 
 export class AppError extends Error {

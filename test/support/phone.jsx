@@ -2,6 +2,7 @@ import { readdirSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
+import { localBilling } from '../../dev/localBilling.js';
 import { createApp } from '../../mobile/App.jsx';
 import * as records from '../../mobile/src/db/records.js';
 import { device } from '../../mobile/src/device/index.js';
@@ -10,7 +11,6 @@ import { activateNativeState, createNativeState } from '../fakes/nativeState.js'
 import { killAppProcess, startAppProcess } from './appProcess.js';
 import { createMicrophoneControls } from './microphoneControls.js';
 
-const EMPTY_BILLING = { getProducts: async () => [], restore: async () => [] };
 const rootDirectories = [];
 let unmountApp = null;
 
@@ -52,7 +52,7 @@ const DATABASE_ACCESS = {
  * Returns a phone with the app newly installed. Its storage lasts until the test file ends.
  * One app runs at a time, and it is force-quit after each test.
  */
-export function createPhone({ serverUrl, billing = EMPTY_BILLING, hasSeenTour = true } = {}) {
+export function createPhone({ serverUrl, billing = localBilling, hasSeenTour = true } = {}) {
   const native = createNativeState();
   if (hasSeenTour) native.preferences.set('preferences', JSON.stringify({ hasSeenTour }));
   rootDirectories.push(native.rootDirectory);

@@ -10,6 +10,7 @@ export const sessionSlice = createSlice({
 
 export const { setSession } = sessionSlice.actions;
 export const selectSession = (state) => state.session;
+export const selectIsMember = ({ session }) => session.status === 'active' && !session.isGuest;
 
 export const {
   useRequestCodeMutation,
