@@ -1,12 +1,16 @@
 import { joinParts, renderLines, renderRow } from './blocks.js';
 import { html } from './html.js';
 
-function renderNextMeeting({ nextMeetingDate, nextMeetingTime }, labels) {
+export function formatNextMeeting({ nextMeetingDate, nextMeetingTime }, labels) {
   if (!nextMeetingDate) return null;
-  const text = nextMeetingTime
+  return nextMeetingTime
     ? labels.formatWeekdayDateTime(`${nextMeetingDate}T${nextMeetingTime}`)
     : labels.formatWeekdayDate(nextMeetingDate);
-  return renderRow(labels.nextMeeting, html`<strong>${text}</strong>`, 'spaced');
+}
+
+function renderNextMeeting(snapshot, labels) {
+  const text = formatNextMeeting(snapshot, labels);
+  return text && renderRow(labels.nextMeeting, html`<strong>${text}</strong>`, 'spaced');
 }
 
 function renderAnnexList(scans, labels) {

@@ -7,13 +7,17 @@ export const ACCENT_COLORS = {
   green: '#2F6B45',
   ochre: '#D99A1E',
   orange: '#E2581F',
-  red: '#B3261E',
-  plum: '#6B3A78',
   graphite: '#24292E',
 };
 
 const MIN_TEXT_CONTRAST = 4.5;
 const PAPER_COLOR = Color('#FFFFFF');
+
+/** Returns "#1D4E9E" for a typed code of three or six digits, or else null. */
+export function parseColorCode(text) {
+  const [, digits] = text.trim().match(/^#?\s*([\da-f]{3}|[\da-f]{6})$/i) ?? [];
+  return digits ? Color(`#${digits}`).hex() : null;
+}
 
 /** Returns `accentColor`, darkened as far as text on white paper needs. */
 export function getAccentTextColor(accentColor) {

@@ -1,7 +1,7 @@
 import { splitLines } from '../series.js';
 
 // All lengths are in points.
-const PAPER_SIZES = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
+export const PAPER_SIZES = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
 
 // A multiple of 3, which makes it a whole number of CSS pixels.
 export const CONTENT_WIDTH = 486;

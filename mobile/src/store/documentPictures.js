@@ -1,6 +1,6 @@
 import { createDataUri } from '@chalkline/domain/pdf/document';
 
-const LOGO_OPTIONS = { maxEdgePixels: 800, quality: 1, format: 'png' };
+export const LOGO_OPTIONS = { maxEdgePixels: 800, quality: 1, format: 'png' };
 const SCAN_OPTIONS = { maxEdgePixels: 2000, quality: 0.6, format: 'jpeg' };
 const PHOTO_QUALITY = 0.6;
 const MAX_PHOTO_EDGE_PIXELS = 1600;

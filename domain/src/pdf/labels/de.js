@@ -29,6 +29,7 @@ export const de = {
   openItems: 'Offene Punkte',
   itemColumns: { number: 'Nr.', title: 'Punkt', owner: 'Zuständig', dueDate: 'Termin' },
   itemStatuses: { overdue: 'Überfällig', carried: 'Übernommen', new: 'Neu', done: 'Erledigt' },
+  attachmentKinds: { photo: 'Foto', scan: 'Scan' },
   photos: 'Fotos',
   annexes: 'Anlagen',
   nextMeeting: 'Nächster Termin',

@@ -29,6 +29,7 @@ export const en = {
   openItems: 'Open items',
   itemColumns: { number: 'No.', title: 'Item', owner: 'Action by', dueDate: 'Due' },
   itemStatuses: { overdue: 'Overdue', carried: 'Carried over', new: 'New', done: 'Done' },
+  attachmentKinds: { photo: 'Photo', scan: 'Scan' },
   photos: 'Photos',
   annexes: 'Annexes',
   nextMeeting: 'Next meeting',

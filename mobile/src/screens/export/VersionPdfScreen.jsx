@@ -1,0 +1,38 @@
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.jsx';
+import { QueryView } from '../../components/QueryView.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { useMessages } from '../../components/useMessages.js';
+import { useDateFormatters } from '../../i18n/useDateFormatters.js';
+import { useGetRecordQuery } from '../../store/records.js';
+import { useShareVersionMutation } from '../../store/versions.js';
+import { PdfPreview } from './PdfPreview.jsx';
+import { useExclusiveAction } from './useExclusiveAction.js';
+
+export function VersionPdfScreen({ route }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useDateFormatters();
+  const { reportFailure } = useMessages();
+  const versionQuery = useGetRecordQuery({ entityName: 'sentVersion', id: route.params.versionId });
+  const version = versionQuery.data;
+  const [shareVersion, { isLoading }] = useShareVersionMutation();
+  const sharePdf = useExclusiveAction(() => reportFailure(shareVersion(version)));
+
+  return (
+    <Screen
+      title={version && t('export.issue', { revision: version.revision })}
+      subtitle={version && formatDateTime(version.sentAt)}
+      layout="fixed"
+      footer={
+        version && (
+          <Button icon={Share} label={t('export.share')} isLoading={isLoading} onPress={sharePdf} />
+        )
+      }
+    >
+      <QueryView query={versionQuery}>
+        {({ pdfKey }) => <PdfPreview pdfKey={pdfKey} loadingText={t('common.loading')} />}
+      </QueryView>
+    </Screen>
+  );
+}

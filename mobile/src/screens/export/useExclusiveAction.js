@@ -1,0 +1,15 @@
+import { useRef } from 'react';
+
+/** Ignores calls while `action` runs. A disabled button alone misses a tap before the next render. */
+export function useExclusiveAction(action) {
+  const isRunningRef = useRef(false);
+  return async function runAction() {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    try {
+      await action();
+    } finally {
+      isRunningRef.current = false;
+    }
+  };
+}

@@ -1,0 +1,4 @@
+import { buffer } from 'node:stream/consumers';
+import { readPdfPages } from './pdfPages.js';
+
+process.send(await readPdfPages(await buffer(process.stdin)));
