@@ -7,6 +7,7 @@ import { files } from './files.js';
 import { microphone } from './microphone.js';
 import { notifications } from './notifications.js';
 import { createPdfViewer } from './createPdfViewer.jsx';
+import { createPictures } from './pictures.js';
 import { createPrinter } from './printer.js';
 import { sharing } from './sharing.js';
 import { SingleTabGuard } from './SingleTabGuard.jsx';
@@ -23,6 +24,7 @@ export function createPreviewApp({ billing, serverUrl }) {
     microphone,
     notifications,
     PdfViewer: createPdfViewer(serverUrl),
+    pictures: createPictures(serverUrl),
     printer: createPrinter(serverUrl),
     secrets: phoneDevice.preferences,
     sharing,

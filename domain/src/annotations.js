@@ -1,5 +1,3 @@
-export const MAX_ANNOTATION_COUNT = 200;
-
 // Sizes are fractions of the picture's longer edge, so that they look alike at every scale.
 const ARROWHEAD_LENGTH = 0.045;
 const ARROWHEAD_ANGLE = Math.PI / 6;

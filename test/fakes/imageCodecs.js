@@ -1,4 +1,5 @@
-import decodeHeic from 'heic-decode';
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
 import sharp from 'sharp';
 
 // A bitmap is sharp's raw output: `{ data, info: { width, height, channels } }`.
@@ -26,15 +27,17 @@ function decodeBmp(bytes) {
   return { data, info: { width, height, channels: 3 } };
 }
 
+function convertHeic(input) {
+  const scriptPath = path.join(__dirname, 'heicProcess.js');
+  return execFileSync(process.execPath, [scriptPath], { input, maxBuffer: Infinity });
+}
+
 /**
  * Like UIImage and Glide, it goes by content, applies the orientation and converts CMYK.
  * They also read HEIC and BMP, which sharp's prebuilt binary does not.
  */
 export async function decodeImage(bytes) {
   if (bytes.toString('latin1', 0, 2) === 'BM') return decodeBmp(bytes);
-  if (bytes.toString('latin1', 4, 11) === 'ftyphei') {
-    const { data, width, height } = await decodeHeic({ buffer: bytes });
-    return { data: Buffer.from(data.buffer), info: { width, height, channels: 4 } };
-  }
-  return readBitmap(sharp(bytes).autoOrient());
+  const isHeic = bytes.toString('latin1', 4, 11) === 'ftyphei';
+  return readBitmap(sharp(isHeic ? convertHeic(bytes) : bytes).autoOrient());
 }

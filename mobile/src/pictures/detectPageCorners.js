@@ -1,4 +1,4 @@
-import { FULL_FRAME_CORNERS, isConvex } from './perspective.js';
+import { FULL_FRAME_CORNERS, isConvex } from '@chalkline/domain/pageCorners';
 
 const MIN_PAGE_COVERAGE = 0.1;
 const THRESHOLD_ITERATION_COUNT = 4;

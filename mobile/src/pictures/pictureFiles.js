@@ -12,8 +12,9 @@ const UPLOADABLE_FORMATS = [...OPAQUE_FORMATS, 'mif1', 'avif', 'png', 'webp', 'g
 function readHeader(bytes) {
   try {
     return imageSize(bytes);
-  } catch (error) {
-    throw new AppError('IMAGE_UNREADABLE', `the file has no picture header: ${error.message}`);
+  } catch {
+    // The system's decoder knows more formats, so the file is not rejected here.
+    return { type: null, width: 0, height: 0 };
   }
 }
 
