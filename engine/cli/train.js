@@ -1,35 +1,50 @@
-import { parseArgs } from 'node:util';
-import { writeClassifier } from '../src/minutes/classifier/classifierFile.js';
+import { writeClassifier, writeReferentWeights } from '../src/minutes/classifier/classifierFile.js';
 import { LANGUAGE_CODES } from '../src/minutes/createContext.js';
-import { createExamples } from '../src/training/createExamples.js';
 import { crossValidate } from '../src/training/crossValidate.js';
+import { createExamples, parseDocument } from '../src/training/parseDocument.js';
 import { readCorpus } from '../src/training/readCorpus.js';
 import { trainClassifier } from '../src/training/trainClassifier.js';
+import {
+  createReferentExamples,
+  trainReferentRanker,
+} from '../src/training/trainReferentRanker.js';
 
-const USAGE = `Usage: npm run train -- [${LANGUAGE_CODES.join('|')}] [--cross-validate]`;
+const USAGE = 'Usage: npm run train [-- --cross-validate]';
 
-async function trainLanguage(languageCode, options) {
+async function loadDocuments(languageCode) {
   const corpus = await readCorpus(languageCode);
-  const documents = await Promise.all(
-    corpus.map((document) => createExamples(document, languageCode)),
+  console.log(
+    `${languageCode}: ${corpus.flatMap(({ lines }) => lines).length} sentences in ${corpus.length} files`,
   );
-  console.log(`${languageCode}: ${documents.flat().length} sentences in ${documents.length} files`);
-  if (options['cross-validate']) {
-    for (const [name, value] of Object.entries(crossValidate(documents))) {
-      console.log(`  ${name} ${value.toFixed(3)}`);
-    }
-  } else await writeClassifier(languageCode, trainClassifier(documents));
+  return Promise.all(corpus.map((document) => parseDocument(document, languageCode)));
 }
 
-const { values, positionals } = parseArgs({
-  allowPositionals: true,
-  options: { 'cross-validate': { type: 'boolean' } },
-});
-if (positionals.every((languageCode) => LANGUAGE_CODES.includes(languageCode))) {
-  for (const languageCode of positionals.length > 0 ? positionals : LANGUAGE_CODES) {
-    await trainLanguage(languageCode, values);
+async function trainModels() {
+  const referentExamples = [];
+  for (const languageCode of LANGUAGE_CODES) {
+    const documents = await loadDocuments(languageCode);
+    const classifier = trainClassifier(documents.map(createExamples));
+    await writeClassifier(languageCode, classifier);
+    referentExamples.push(
+      ...documents.flatMap((document) => createReferentExamples(document, classifier)),
+    );
   }
-} else {
+  console.log(`referents: ${referentExamples.length} sentences`);
+  await writeReferentWeights(trainReferentRanker(referentExamples));
+}
+
+async function printCrossValidation() {
+  for (const languageCode of LANGUAGE_CODES) {
+    const figures = crossValidate((await loadDocuments(languageCode)).map(createExamples));
+    for (const [name, value] of Object.entries(figures))
+      console.log(`  ${name} ${value.toFixed(2)}`);
+  }
+}
+
+const option = process.argv.slice(2).join(' ');
+if (option === '') await trainModels();
+else if (option === '--cross-validate') await printCrossValidation();
+else {
   console.error(USAGE);
-  process.exitCode = 2;
+  process.exitCode = 1;
 }

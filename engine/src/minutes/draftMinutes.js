@@ -1,6 +1,6 @@
+import { analyzeTranscript } from './analyzeTranscript.js';
 import { readClassifier } from './classifier/classifierFile.js';
-import { classifySentences } from './classifier/classifySentences.js';
-import { createContext, loadLanguage } from './createContext.js';
+import { loadLanguage } from './createContext.js';
 import { findNextMeeting } from './dates/findNextMeeting.js';
 import { findDecisions } from './decisions/findDecisions.js';
 import { formatDraft } from './formatDraft.js';
@@ -9,10 +9,8 @@ import { mergeDuplicates } from './lines/mergeDuplicates.js';
 import { readCommands } from './lines/readCommands.js';
 import { removeReversed } from './lines/removeReversed.js';
 import { selectSuggestions } from './lines/selectSuggestions.js';
-import { parseSentences } from './sentences/parseSentences.js';
 import { findTasks } from './tasks/findTasks.js';
 import { findTopics } from './topics/findTopics.js';
-import { markTopicOpenings } from './topics/markTopicOpenings.js';
 import { findUpdates } from './updates/findUpdates.js';
 import { validateDraft } from './validateDraft.js';
 
@@ -23,33 +21,21 @@ export async function preloadDrafting(languageCode) {
 
 /** Drafts the minutes of a transcript. docs/drafting.md describes the steps, input and output. */
 export async function draftMinutes({ transcript, meeting }) {
-  const context = await createContext(meeting);
-  const classifier = await readClassifier(meeting.language);
-  const sentences = markTopicOpenings(
-    classifySentences(parseSentences(transcript, context), classifier),
-  );
+  const context = await analyzeTranscript(transcript, meeting);
 
-  const commands = readCommands(sentences, context);
-  const updates = findUpdates(sentences, context);
-  const nextMeeting = findNextMeeting(sentences, context);
+  const commands = readCommands(context);
+  const updates = findUpdates(context);
+  const nextMeeting = findNextMeeting(context);
   const usedSentences = new Set(
-    [...commands, ...updates, nextMeeting].flatMap((line) => line.sentences),
+    [...commands, ...updates, nextMeeting].flatMap(({ sentences }) => sentences),
   );
-  const tasks = findTasks(sentences, usedSentences, context);
-  const decisions = findDecisions(sentences, usedSentences, context);
+  const tasks = findTasks(usedSentences, context);
+  const decisions = findDecisions(usedSentences, context);
 
-  const corrected = applyCorrections(
-    [...commands, ...updates, ...tasks, ...decisions],
-    sentences,
-    context,
-  );
-  const lines = mergeDuplicates(removeReversed(corrected, sentences), sentences);
-  const suggestions = selectSuggestions(lines, { ...context, sentences, transcript });
-  const topics = findTopics(sentences, { lines, nextMeeting }, context);
+  const corrected = applyCorrections([...commands, ...updates, ...tasks, ...decisions], context);
+  const lines = mergeDuplicates(removeReversed(corrected, context), context);
+  const suggestions = selectSuggestions(lines, context);
+  const topics = findTopics(lines, nextMeeting, context);
 
-  return validateDraft(
-    formatDraft({ topics, lines, suggestions, nextMeeting }, context),
-    sentences,
-    context,
-  );
+  return validateDraft(formatDraft({ topics, lines, suggestions, nextMeeting }, context), context);
 }

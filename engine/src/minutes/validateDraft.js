@@ -48,7 +48,7 @@ function validateLine(line, cited, { parties, nextMeeting }) {
  * The last step: drops a line that cites no speech, and leaves out any owner, date or figure that
  * the cited segments do not support.
  */
-export function validateDraft(draft, sentences, { parties }) {
+export function validateDraft(draft, { sentences, parties }) {
   const validateLines = (lines) =>
     lines.flatMap((line) => {
       const cited = sentences.filter(({ segmentIndexes }) =>

@@ -1,14 +1,22 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { LABELS } from '../minutes/classifier/labels.js';
 
+/** Reads the optional fourth field, `OBJECT;SUBJECT`: earlier words that the sentence leaves unsaid. */
+function parseReferents(field) {
+  const [objectWords, subjectWords = []] = field
+    .split(';')
+    .map((words) => words.split(',').filter(Boolean));
+  return { objectWords, subjectWords };
+}
+
 function parseLine(line, location) {
-  const [speaker, label, text] = line.split('|');
+  const [speaker, label, text, referents] = line.split('|');
   if (!LABELS.includes(label) || !text) {
     throw new Error(
       `${location}: line (${line}) must be SPEAKER|label|sentence with a known label`,
     );
   }
-  return { speaker, label, text };
+  return { speaker, label, text, referents: referents && parseReferents(referents) };
 }
 
 /** Reads engine/corpus/LANGUAGE/ as one document for each file: `{ name, lines }`. */

@@ -6,12 +6,12 @@ import { LABELS } from '../minutes/classifier/labels.js';
 import { splitBefore } from '../minutes/text/tokens.js';
 
 const DEFAULT_OPTIONS = {
-  epochCount: 14,
-  learningRate: 0.08,
+  epochCount: 10,
+  learningRate: 0.12,
   // Hiding features at random regularizes, and stands in for misheard words.
   dropoutRate: 0.4,
   minFeatureCount: 2,
-  minWeight: 0.06,
+  minWeight: 0.05,
   chainLength: 25,
 };
 const MIN_GRADIENT = 0.002;

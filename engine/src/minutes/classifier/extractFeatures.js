@@ -1,6 +1,7 @@
 import { listUnique } from '../text/collections.js';
 import { getCoverage } from '../text/terms.js';
 import { countWords, isVerb, isWord, trimTokens } from '../text/tokens.js';
+import { listTraits } from './listTraits.js';
 
 const LENGTH_BUCKETS = [1, 2, 3, 5, 8, 12, 18, 28];
 const COHESION_WINDOW = 4;
@@ -42,20 +43,10 @@ function listWordPairs(tokens) {
   );
 }
 
-function listTraits(sentence) {
-  const { tokens, cues, isQuestion, isCutOff, dueDate, nounTerms } = sentence;
-  const wordCount = countWords(tokens);
-  const shape = [tokens.some(isVerb), nounTerms.length > 0, Boolean(dueDate), isQuestion]
-    .map(Number)
-    .join('');
-  return [
-    `length ${LENGTH_BUCKETS.findIndex((limit) => wordCount <= limit)}`,
-    `shape ${shape}`,
-    ...(isQuestion ? ['question'] : []),
-    ...(isCutOff ? ['cutOff'] : []),
-    ...(dueDate ? ['dueDate'] : []),
-    ...cues.map(({ name }) => `cue ${name}`),
-  ];
+function listTraitPairs(traits) {
+  return traits.flatMap((trait, index) =>
+    traits.slice(index).map((other) => `traits ${trait} ${other}`),
+  );
 }
 
 function listOwnFeatures({ tokens }) {
@@ -120,7 +111,8 @@ export function extractFeatures(sentences) {
       'bias',
       `turn ${Number(startsTurn)}${Number(endsTurn)}`,
       describeCohesion(sentence, index, sentences),
-      ...traits[index],
+      `length ${LENGTH_BUCKETS.findIndex((limit) => countWords(sentence.tokens) <= limit)}`,
+      ...listTraitPairs([...traits[index], startsTurn ? 'startsTurn' : 'continuesTurn']),
       ...listOwnFeatures(sentence),
       ...listNeighbourFeatures('previous', -1),
       ...listNeighbourFeatures(endsTurn ? 'reply' : 'following', 1),

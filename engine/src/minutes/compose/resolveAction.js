@@ -1,11 +1,12 @@
-import { findBest } from '../text/collections.js';
+import { getProbability } from '../classifier/labels.js';
 import { countSharedTerms, getNounTerms } from '../text/terms.js';
 import { isNoun, isVerb } from '../text/tokens.js';
 import { isAnaphor } from './cleanTokens.js';
-import { rankPhrases } from './rankPhrases.js';
+import { rankReferents } from './rankReferents.js';
 
-const MIN_ANTECEDENT_SCORE = 0.06;
-const NUMBER_MISMATCH_FACTOR = 0.45;
+const MIN_SCORE_LEAD = 1;
+const MAX_ACTION_LOOKBACK = 3;
+const MAX_EXPANSION_LOOKBACK = 10;
 
 /** Where the complement leaves its object out: "a new one", "die richtigen", "fix it", or nothing. */
 function findGap(complement, lexicon) {
@@ -31,37 +32,106 @@ function findGap(complement, lexicon) {
   if (adjectiveIndex > 0) return { index: adjectiveIndex + 1, length: 0, isHeadOnly: true };
   if (complement[0]?.pos === 'NUM' && !isNoun(complement[1]))
     return { index: 1, length: 0, isHeadOnly: true };
-  const isBare = !complement.some((token) => isNoun(token) || token.party || isVerb(token));
+  const firstStep = complement.slice(0, complement.findIndex(isVerb) + 1 || undefined);
+  const isBare = !firstStep.some((token) => isNoun(token) || token.party || token.pos === 'PRON');
   return isBare ? { index: 0, length: 0 } : undefined;
 }
 
-/** Fills in the object that an action only refers to, and records its `antecedent`. */
-export function resolveAction(action, sentence, { sentences, language, isBoundary }) {
-  const gap = findGap(action.complement, language.lexicon);
-  if (!gap) return action;
-  const clauseStart = sentence.tokens.findIndex(
-    ({ clauseIndex }) => clauseIndex === action.clauseIndex,
+/** The query with which `rankReferents` finds an action's missing object, if one is missing. */
+export function createObjectQuery({ complement, clauseIndex }, sentence, lexicon) {
+  const gap = findGap(complement, lexicon);
+  const tokenIndex = sentence.tokens.findIndex((token) => token.clauseIndex === clauseIndex);
+  return (
+    gap && { ...gap, lineTokens: complement, tokenIndex: tokenIndex < 0 ? Infinity : tokenIndex }
   );
-  const ownTerms = getNounTerms(action.complement);
-  const isPluralAnaphor = gap.anaphor && language.lexicon.words.pluralAnaphor.has(gap.anaphor.norm);
-  const antecedent = findBest(
-    rankPhrases(sentences, sentence, {
-      tokenIndex: clauseStart < 0 ? Infinity : clauseStart,
-      isBoundary,
-    }).filter(({ terms }) => countSharedTerms(terms, ownTerms) === 0),
-    ({ tokens, score }) =>
-      score *
-      (gap.anaphor && language.isPlural(tokens) === !isPluralAnaphor ? NUMBER_MISMATCH_FACTOR : 1),
-    MIN_ANTECEDENT_SCORE,
-  );
+}
+
+/** What "I'll do that" stands for: an action that was spelled out just before. */
+function findEarlierAction(anchor, { sentences, language }) {
+  for (const sentence of sentences
+    .slice(Math.max(0, anchor.index - MAX_ACTION_LOOKBACK), anchor.index)
+    .reverse()) {
+    const action = getProbability(sentence, 'chat', 'reject') < 0.6 && sentence.action;
+    const isSpelledOut =
+      action?.isLed &&
+      !language.lexicon.words.proVerb.has(action.verb) &&
+      getNounTerms(action.complement).length > 0;
+    if (isSpelledOut) return { ...action, antecedent: { sentence } };
+    if (
+      sentence.opensTopic ||
+      sentence.dueDate ||
+      sentence.tokens.some(({ isSiteNoun }) => isSiteNoun)
+    )
+      break;
+  }
+  return undefined;
+}
+
+/** Gives a shortened noun its full form again: "the heap" was "the spoil heap by the gate". */
+function expandObject(action, anchor, { sentences }) {
+  const { complement } = action;
+  const index = complement.findIndex(({ isSubjectNoun }) => isSubjectNoun);
+  if (index < 0 || isNoun(complement[index + 1]) || complement[index + 1]?.pos === 'NUM')
+    return action;
+  const isLast = !complement.slice(index + 1).some(isNoun);
+  for (const sentence of sentences
+    .slice(Math.max(0, anchor.index - MAX_EXPANSION_LOOKBACK), anchor.index)
+    .reverse()) {
+    const phrase = sentence.phrases.find(({ tokens }) =>
+      tokens.at(-1).norm.endsWith(complement[index].norm),
+    );
+    const tokens =
+      phrase &&
+      (isLast ? phrase.extendedTokens : phrase.tokens).slice(
+        phrase.tokens.findIndex(({ isSubjectNoun }) => isSubjectNoun),
+      );
+    if (tokens && (tokens.length > 1 || tokens[0].norm !== complement[index].norm)) {
+      return { ...action, source: sentence, complement: complement.toSpliced(index, 1, ...tokens) };
+    }
+    if (sentence.opensTopic) break;
+  }
+  return action;
+}
+
+/** Fills in what an action only refers to. `source` is the sentence that it was taken from. */
+export function resolveAction(action, sentence, context) {
+  const { language, referentWeights } = context;
+  const query = createObjectQuery(action, sentence, language.lexicon);
+  if (!query) return expandObject(action, sentence, context);
+  const isProVerb =
+    language.lexicon.words.proVerb.has(action.verb) &&
+    action.complement.every(({ terms }) => !terms?.length);
+  const earlierAction = isProVerb && findEarlierAction(sentence, context);
+  if (earlierAction)
+    return { ...earlierAction, agent: action.agent, source: earlierAction.antecedent.sentence };
+  const [antecedent, ...others] = rankReferents(sentence, query, referentWeights.object, context);
   if (!antecedent) return action;
+  const verb =
+    isProVerb && action.complement.length <= 1
+      ? language.lexicon.maps.wording.get('resolve')
+      : action.verb;
+  const rival = others.find(
+    ({ terms }) => countSharedTerms(terms, getNounTerms(antecedent.extendedTokens)) === 0,
+  );
+  // A wrong object would put words in the speaker's mouth, so a close call names both as context.
+  if (rival && antecedent.score - rival.score < MIN_SCORE_LEAD) {
+    return {
+      ...action,
+      verb,
+      antecedent,
+      source: antecedent.sentence,
+      candidates: [antecedent, rival],
+    };
+  }
   const { extendedTokens, preposition } = antecedent;
-  const object = gap.isHeadOnly
+  const object = query.isHeadOnly
     ? extendedTokens.slice(extendedTokens.findIndex(isNoun))
     : language.toObjectPhrase(extendedTokens, Boolean(preposition));
   return {
     ...action,
+    verb,
     antecedent,
-    complement: action.complement.toSpliced(gap.index, gap.length, ...object),
+    source: antecedent.sentence,
+    complement: action.complement.toSpliced(query.index, query.length, ...object),
   };
 }

@@ -2,13 +2,19 @@ import { findBest } from '../text/collections.js';
 import { getNounTerms } from '../text/terms.js';
 import { isWord } from '../text/tokens.js';
 
+/** Whether a verb, with or without a prefix, is one of building or office work. */
+export function isTaskVerb(verb, { words }) {
+  const [mainVerb] = verb.split(' ');
+  return [...mainVerb].some((_, start) => start !== 1 && words.taskVerb.has(mainVerb.slice(start)));
+}
+
 /** How well an action would read as a line of its own. */
 export function scoreAction(action, { words }) {
   const nounCount = getNounTerms(action.complement).length;
   return (
     Math.min(nounCount, 1) * 1.5 +
     Math.min(nounCount, 4) * 0.25 +
-    (words.lightVerb.has(action.verb) ? 0 : 1.6) -
+    (words.lightVerb.has(action.verb) ? 0 : 0.6 + Number(isTaskVerb(action.verb, { words }))) -
     (action.isImplied ? 0.3 : 0)
   );
 }
@@ -23,7 +29,12 @@ function isRuledOut(action, { tokens, cues }, { words }) {
       clause.includes(tokens[start]) &&
       !action.complement.includes(tokens[start]),
   );
-  return isNegated || words.nonTaskVerb.has(action.verb);
+  const isDenial =
+    action.complement.every(({ terms }) => !terms?.length) &&
+    cues.some(
+      ({ name, start }) => name === 'negation' && action.complement.includes(tokens[start]),
+    );
+  return isNegated || isDenial || words.nonTaskVerb.has(action.verb);
 }
 
 /** The action of a sentence that most likely is its task, if it has one. */
@@ -38,7 +49,7 @@ export function selectAction(sentence, { listActions, lexicon }) {
     listActions(sentence).filter((action) => !isRuledOut(action, sentence, lexicon)),
     (action, index) =>
       scoreAction(action, lexicon) +
-      (action.isLed ? 1.5 : 0) -
+      (action.isLed ? 2.2 : 0) -
       (isDependent(action) ? 3 : 0) -
       index * 0.2,
   );

@@ -6,7 +6,7 @@ const MIN_SCORE = 0.6;
 const EXCHANGE_LENGTH = 6;
 
 /** Finds the date of the next meeting, with the sentences that fix it. */
-export function findNextMeeting(sentences, { meetingDay }) {
+export function findNextMeeting({ sentences, meetingDay }) {
   const isAhead = ({ dueDate }) => dueDate?.date > meetingDay;
   const readExchange = (opening) => {
     const window = sentences.slice(opening.index, opening.index + EXCHANGE_LENGTH);

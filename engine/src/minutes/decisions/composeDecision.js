@@ -1,11 +1,10 @@
 import { cleanTokens, isPersonalPronoun } from '../compose/cleanTokens.js';
-import { findSubject, formatLabel } from '../compose/findSubject.js';
-import { countTextWords, limitWords, MAX_LINE_WORDS } from '../compose/limitWords.js';
+import { findSubject } from '../compose/findSubject.js';
+import { limitWords } from '../compose/limitWords.js';
 import { resolveAction } from '../compose/resolveAction.js';
-import { selectAction } from '../compose/selectAction.js';
 import { writeStatement } from '../compose/writeStatement.js';
 import { findCue, removeMatches } from '../text/patterns.js';
-import { getNounTerms, getTerms } from '../text/terms.js';
+import { getTerms } from '../text/terms.js';
 import { capitalizeText, isDate, isWord, splitClauses } from '../text/tokens.js';
 
 const hasContent = (tokens) =>
@@ -13,8 +12,13 @@ const hasContent = (tokens) =>
 
 /** The words of a sentence that say what was decided, without "agreed" and "that's final". */
 export function readDecisionTokens({ tokens }, lexicon) {
+  const isFormula = (token) =>
+    lexicon.words.decisionWord.has(token.lemma) || lexicon.words.decisionWord.has(token.norm);
   const clauses = splitClauses(removeMatches(tokens, lexicon.patterns.decisionPreamble));
-  return cleanTokens(clauses.filter(hasContent).flat(), lexicon);
+  return cleanTokens(
+    clauses.filter((clause) => hasContent(clause.filter((token) => !isFormula(token)))).flat(),
+    lexicon,
+  );
 }
 
 /** "We're going with the grey" names only the choice. */
@@ -44,7 +48,7 @@ function writeChoice(sentence, tokens, { language }) {
 /** "We'll box the pipes in" becomes an instruction, since "we" is the whole meeting. */
 function writeInstruction(sentence, tokens, context) {
   const { language } = context;
-  const spokenAction = selectAction(sentence, language);
+  const spokenAction = sentence.action;
   const isJoint = spokenAction?.agent
     ? isPersonalPronoun(spokenAction.agent, language.lexicon)
     : tokens[0]?.form === 'base';
@@ -59,25 +63,29 @@ function writeInstruction(sentence, tokens, context) {
   );
   return dropsQualifier
     ? undefined
-    : { tokens: kept, text: language.formatAction(action), source: action.antecedent?.sentence };
+    : {
+        tokens: kept,
+        text: language.formatAction(action),
+        source: action.source,
+        candidates: action.candidates,
+      };
 }
 
 /** Writes the line of a decision, led by what it is about where the sentence leaves that unsaid. */
 export function composeDecision(sentence, context) {
   const { language } = context;
   const spokenTokens = readDecisionTokens(sentence, language.lexicon);
-  const { tokens, text, source } = writeChoice(sentence, spokenTokens, context) ??
+  const { tokens, text, source, candidates } = writeChoice(sentence, spokenTokens, context) ??
     writeInstruction(sentence, spokenTokens, context) ?? {
       tokens: spokenTokens,
       text: writeStatement(spokenTokens, sentence.speaker, context),
     };
-  const subject = findSubject(tokens, sentence, context);
-  const fullText = subject && `${formatLabel(subject.tokens, language)}: ${capitalizeText(text)}`;
-  const hasSubject = subject && countTextWords(fullText) <= MAX_LINE_WORDS;
+  const subject = findSubject({ tokens, text, candidates }, sentence, context);
+  const label = subject.labels.join(', ');
   return {
-    text: capitalizeText(limitWords(hasSubject ? fullText : text)),
+    text: capitalizeText(limitWords(label ? `${label}: ${capitalizeText(text)}` : text)),
     terms: getTerms(tokens),
-    subjectTerms: getNounTerms(subject?.tokens ?? []),
-    sources: [source, hasSubject && subject.sentence].filter(Boolean),
+    subjectTerms: subject.terms,
+    sources: [source, ...subject.sentences].filter(Boolean),
   };
 }

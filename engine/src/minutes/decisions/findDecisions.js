@@ -1,11 +1,13 @@
 import { getProbability } from '../classifier/labels.js';
-import { findBest, getMaximum, listUnique } from '../text/collections.js';
+import { findBest, listUnique } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { countSharedTerms, getTerms } from '../text/terms.js';
+import { isVerb } from '../text/tokens.js';
 import { composeDecision, readDecisionTokens } from './composeDecision.js';
-import { describeDecision, scoreDecision } from './scoreDecision.js';
+import { scoreDecision } from './scoreDecision.js';
 
 const MIN_PROBABILITY = 0.15;
+const MIN_CUED_PROBABILITY = 0.05;
 const MAX_LOOKBACK = 6;
 
 /** The sentence that "agreed" or "let's do that" refers to. */
@@ -24,6 +26,7 @@ function findProposal(assent, sentences, getContent) {
     candidates,
     (sentence, index) =>
       (getProbability(sentence, 'propose', 'decide') +
+        (hasCue(sentence, 'preference') ? 0.3 : 0) +
         (isSettling ? 0.3 * (1 - getProbability(sentence, 'chat')) : 0)) *
       0.75 ** (candidates.length - 1 - index),
     MIN_PROBABILITY,
@@ -34,7 +37,9 @@ function findProposal(assent, sentences, getContent) {
 function linkExchanges(sentences, usedSentences, getContent) {
   const exchanges = [];
   for (const sentence of sentences) {
-    const isDecision = getProbability(sentence, 'decide') >= MIN_PROBABILITY;
+    const isDecision =
+      getProbability(sentence, 'decide') >=
+      (hasCue(sentence, 'jointPlan', 'settled') ? MIN_CUED_PROBABILITY : MIN_PROBABILITY);
     if (
       usedSentences.has(sentence) ||
       !(isDecision || getProbability(sentence, 'agree') >= 2 * MIN_PROBABILITY)
@@ -48,13 +53,27 @@ function linkExchanges(sentences, usedSentences, getContent) {
       !usedSentences.has(proposal) &&
       (!isStatement || countSharedTerms(content, proposal.terms) > 0);
     if (!isStatement && !isLinked) continue;
-    const members = isLinked ? [proposal, sentence] : [sentence];
+    const next = sentences[sentence.index + 1];
+    // "On the canopy, we've decided. Glass." announces a decision before it states it.
+    const isAnnouncement =
+      hasCue(sentence, 'settled') &&
+      content.length <= 1 &&
+      next?.speaker === sentence.speaker &&
+      !next.tokens.some(isVerb) &&
+      next.nounTerms.length > 0 &&
+      !isLinked;
+    const members = [isLinked && proposal, sentence, isAnnouncement && next].filter(Boolean);
     const previous = exchanges.at(-1);
     const isRestatement =
       previous &&
       sentence.index - previous.at(-1).index <= MAX_LOOKBACK / 2 &&
       countSharedTerms(content, previous.flatMap(getContent)) >= Math.max(1, content.length / 2);
-    if (previous?.includes(members[0]) || isRestatement)
+    const isAfterthought =
+      previous?.at(-1).index === sentence.index - 1 &&
+      previous.at(-1).speaker === sentence.speaker &&
+      content.length <= 2 &&
+      sentence.siteNounCount <= Number(!sentence.tokens.some(isVerb));
+    if (previous?.includes(members[0]) || isRestatement || isAfterthought)
       exchanges.splice(
         -1,
         1,
@@ -66,7 +85,8 @@ function linkExchanges(sentences, usedSentences, getContent) {
 }
 
 /** Finds every candidate for a decision, each with its line and confidence. */
-export function findDecisions(sentences, usedSentences, context) {
+export function findDecisions(usedSentences, context) {
+  const { sentences } = context;
   const contents = new Map();
   const getContent = (sentence) => {
     if (!contents.has(sentence))
@@ -74,30 +94,21 @@ export function findDecisions(sentences, usedSentences, context) {
     return contents.get(sentence);
   };
   const exchanges = linkExchanges(sentences, usedSentences, getContent);
-  const exchangeEnds = new Set(
-    exchanges
-      .filter(
-        (members) => getMaximum(members, (sentence) => getProbability(sentence, 'decide')) > 0.6,
-      )
-      .map((members) => members.at(-1)),
-  );
   return exchanges.map((members) => {
     const statement = findBest(
       members.filter((sentence) => getContent(sentence).length > 0),
       (sentence) =>
         getProbability(sentence, 'decide') +
         0.4 * getProbability(sentence, 'propose') +
-        0.2 * Math.min(getContent(sentence).length, 4),
+        0.3 * Math.min(getContent(sentence).length, 4) -
+        Number(sentence.isQuestion) * 0.2,
     );
-    const isBoundary = (sentence) =>
-      exchangeEnds.has(sentence) && sentence.index < members[0].index;
-    const line = composeDecision(statement, { ...context, sentences, isBoundary });
-    const evidence = describeDecision({ members, statement, line }, sentences);
+    const line = composeDecision(statement, context);
     return {
       ...line,
       kind: 'decision',
-      evidence,
-      confidence: scoreDecision(evidence),
+      spokenTerms: members.flatMap(getContent),
+      confidence: scoreDecision({ members, statement }, context),
       sentences: members,
       statement,
     };

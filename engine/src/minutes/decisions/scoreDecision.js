@@ -1,6 +1,8 @@
 import { getProbability } from '../classifier/labels.js';
-import { getMaximum, sumBy } from '../text/collections.js';
+import { toConfidence, toLogOdds } from '../lines/confidence.js';
+import { getMaximum } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
+import { isVerb } from '../text/tokens.js';
 
 const REPLY_WINDOW = 4;
 
@@ -13,11 +15,10 @@ const WEIGHTS = {
   dissent: -3,
   isLeftOpen: -2.5,
   isHedged: -0.8,
+  isHistory: -2,
 };
 
-const toLogOdds = (probability) => Math.log((probability + 0.02) / (1.02 - probability));
-
-export function describeDecision({ members, statement }, sentences) {
+function describeDecision({ members, statement }, { sentences, musing, isAboutSite }) {
   const last = members.at(-1);
   const window = sentences.slice(last.index + 1, last.index + 1 + REPLY_WINDOW);
   const topicIndex = window.findIndex(({ opensTopic }) => opensTopic);
@@ -49,12 +50,27 @@ export function describeDecision({ members, statement }, sentences) {
     isLeftOpen: Number(
       [...members, ...following].some((sentence) => hasCue(sentence, 'undecided')),
     ),
+    isHistory: members.every((sentence) => hasCue(sentence, 'anecdote', 'pastDecision')),
+    namesNothing: members.every(({ nounTerms }) => nounTerms.length === 0),
+    isAside:
+      isAboutSite &&
+      sentences
+        .slice(Math.max(0, members[0].index - REPLY_WINDOW), last.index + 1)
+        .every(({ siteNounCount }) => siteNounCount === 0),
+    musing,
+    musingAssent: musing * assent,
+    musingJointPlan: musing * members.some((sentence) => hasCue(sentence, 'jointPlan')),
+    musingFragment: musing * !statement.tokens.some(isVerb),
+    musingNegation: musing * hasCue(statement, 'negation'),
+    musingOnTheSpot: musing * hasCue(statement, 'immediate', 'topicLead', 'deferral'),
+    musingNouns: musing * Math.min(statement.nounTerms.length, 3),
+    musingPosition: (musing * statement.index) / sentences.length,
+    musingFigure: musing * statement.tokens.some(({ value }) => value > 1),
     isHedged: Number(hasCue(statement, 'hedge') && members.length === 1),
   };
 }
 
 /** The confidence, from 0 to 1, that an exchange settled something. */
-export function scoreDecision(evidence) {
-  const logOdds = sumBy(Object.entries(WEIGHTS), ([name, weight]) => weight * evidence[name]);
-  return 1 / (1 + Math.exp(-logOdds));
+export function scoreDecision(exchange, context) {
+  return toConfidence(describeDecision(exchange, context), WEIGHTS);
 }

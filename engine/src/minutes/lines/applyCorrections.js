@@ -2,86 +2,122 @@ import { getProbability } from '../classifier/labels.js';
 import { getSpeakerParty, isSameParty } from '../sentences/attendees.js';
 import { findBest, getMaximum } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
-import { countSharedTerms } from '../text/terms.js';
-import { isConfident } from './confidence.js';
+import { countSharedTerms, getCoverage } from '../text/terms.js';
 
 const LEAD_IN_LENGTH = 3;
-const MIN_TARGET_SCORE = 1.9;
+const MIN_EVIDENCE = 0.2;
+const MIN_TARGET_CONFIDENCE = 0.3;
+const MIN_SCORE = 2.6;
 const NEARBY_DISTANCE = 5;
 
-/** The sentence with those of its turn that lead up to it: "That drawing. I said Monday. Make it Friday." */
-export function readLeadIn(sentence, sentences) {
-  return sentences
+/** The sentence with those that lead up to it: "That drawing. I said Monday. Make it Friday." */
+function readLeadIn(sentence, sentences) {
+  const turn = sentences
     .slice(Math.max(0, sentence.index - LEAD_IN_LENGTH), sentence.index + 1)
-    .filter(({ turnIndex }) => turnIndex >= sentence.turnIndex - 1);
-}
-
-function scoreTarget(line, sentence, leadIn, parties) {
-  const remarks = leadIn.filter((other) => other.index > line.sentences.at(-1).index);
-  const terms = remarks.flatMap((other) => other.terms);
-  const tokens = remarks.flatMap((other) => other.tokens);
-  const repeatsOldDate =
-    line.dueDate &&
-    tokens.some((token) => token !== sentence.dueDate && token.date === line.dueDate.date);
-  const isByOwner =
-    isSameParty(getSpeakerParty(sentence.speaker, parties), line.owner) ||
-    line.owner?.sentence?.speaker === sentence.speaker;
-  const isNearby = sentence.index - line.sentences.at(-1).index <= NEARBY_DISTANCE;
-  return (
-    1.5 * Math.min(countSharedTerms([...line.terms, ...(line.verbTerms ?? [])], terms), 2) +
-    0.7 * Math.min(countSharedTerms(line.subjectTerms, terms), 1) +
-    Number(Boolean(repeatsOldDate)) +
-    Number(tokens.some(({ party }) => isSameParty(party, line.owner))) * 0.7 +
-    Number(isByOwner) * 0.7 +
-    Number(isNearby) * 1.3
+    .filter(({ turnIndex }) => turnIndex === sentence.turnIndex);
+  return turn.slice(
+    Math.max(
+      0,
+      turn.findLastIndex((other) => hasCue(other, 'interruption')),
+    ),
   );
 }
 
+/** How clearly the lead-in says that a date changes, from 0 to 1. */
+function measureEvidence(leadIn) {
+  const sentence = leadIn.at(-1);
+  if (
+    hasCue(sentence, 'nextMeeting') ||
+    getProbability(sentence, 'next', 'hypothetical', 'done') > 0.6
+  )
+    return 0;
+  const hasCorrectionCue = leadIn.some((other) =>
+    hasCue(other, 'correction', 'interruption', 'absence'),
+  );
+  return Math.min(
+    1,
+    getMaximum(leadIn, (other) => getProbability(other, 'correct', 'moved')) +
+      (hasCorrectionCue ? 0.45 : 0),
+  );
+}
+
+function scoreTarget(line, leadIn, parties) {
+  const sentence = leadIn.at(-1);
+  const lastIndex = Math.max(line.sentences.at(-1).index, line.correction?.index ?? 0);
+  const remarks = leadIn.filter(({ index }) => index > lastIndex);
+  const terms = remarks.flatMap((remark) => remark.terms);
+  const tokens = remarks.flatMap((remark) => remark.tokens);
+  const spokenTerms = [...line.sentences, ...line.sources].flatMap(({ nounTerms }) => nounTerms);
+  const features = [
+    [1.5, Math.min(countSharedTerms([...line.terms, ...line.verbTerms], terms), 1.5)],
+    [0.7, Math.min(countSharedTerms([...line.subjectTerms, ...spokenTerms], terms), 1)],
+    [
+      1.2,
+      line.dueDate &&
+        tokens.some((token) => token !== sentence.dueDate && token.date === line.dueDate.date),
+    ],
+    [0.7, tokens.some(({ party }) => isSameParty(party, line.owner))],
+    [
+      0.7,
+      isSameParty(getSpeakerParty(sentence.speaker, parties), line.owner) ||
+        line.sentences.find(({ dueDate }) => dueDate)?.speaker === sentence.speaker,
+    ],
+    [
+      1.1,
+      sentence.index - lastIndex <= NEARBY_DISTANCE &&
+        remarks.every(({ siteNounCount }) => siteNounCount === 0),
+    ],
+    [-0.5, !line.dueDate],
+  ];
+  return features.reduce((sum, [weight, value]) => sum + weight * Number(value ?? 0), 0);
+}
+
+/** Whether `host`, the line that a dated sentence already belongs to, is a matter of its own. */
+function isDistinct(host, target, leadIn) {
+  if (!host || host.confidence < MIN_TARGET_CONFIDENCE) return false;
+  if (host.kind === 'update' || host.isCommand || !leadIn.includes(host.sentences[0])) return true;
+  const hasOtherVerb =
+    host.verbTerms.length > 0 &&
+    countSharedTerms(host.verbTerms, [...target.verbTerms, ...target.terms]) === 0;
+  return host.hasOwnObject && hasOtherVerb && getCoverage(host.terms, target.terms) < 1;
+}
+
 /** Gives a task or an earlier item the date that a later remark corrects it to. */
-export function applyCorrections(spokenLines, sentences, { parties }) {
+export function applyCorrections(spokenLines, { sentences, parties }) {
   let lines = spokenLines;
   for (const sentence of sentences.filter(({ dueDate }) => dueDate)) {
     const leadIn = readLeadIn(sentence, sentences);
-    const ownTurn = leadIn.filter(({ turnIndex }) => turnIndex === sentence.turnIndex);
-    const evidence = getMaximum(
-      ownTurn,
-      (other) =>
-        getProbability(other, 'correct', 'moved') + (hasCue(other, 'correction') ? 0.35 : 0),
-    );
-    if (
-      evidence < 0.35 ||
-      hasCue(sentence, 'nextMeeting') ||
-      getProbability(sentence, 'next') > 0.6
-    )
-      continue;
-    const host = lines.find(
-      (line) => line.kind !== 'decision' && line.sentences.includes(sentence),
-    );
-    const candidates = lines.filter(
+    const evidence = measureEvidence(leadIn);
+    if (evidence < MIN_EVIDENCE) continue;
+    const dated = lines.filter(({ kind }) => kind !== 'decision');
+    const host = dated.find((line) => line.sentences.includes(sentence));
+    const candidates = dated.filter(
       (line) =>
-        line.kind !== 'decision' &&
-        isConfident(line) &&
-        line.sentences.at(-1).index < sentence.index,
+        line.confidence >= MIN_TARGET_CONFIDENCE && line.sentences.at(-1).index < sentence.index,
     );
-    const isHostDistinct =
-      host &&
-      isConfident(host) &&
-      (host.kind === 'update' || host.hasOwnObject || !leadIn.includes(host.sentences[0]));
-    if (isHostDistinct) continue;
     const target = findBest(
       candidates.reverse(),
-      (line) => scoreTarget(line, sentence, leadIn, parties),
-      MIN_TARGET_SCORE,
+      (line) => scoreTarget(line, leadIn, parties) + 1.5 * evidence + line.confidence - 1,
+      MIN_SCORE,
     );
-    if (!target) continue;
+    if (!target || isDistinct(host, target, leadIn)) continue;
     const corrected = {
       ...target,
-      dueDate: sentence.dueDate,
-      sources: [...target.sources, sentence],
       ...(target.item && { change: 'moved' }),
+      dueDate: sentence.dueDate,
+      correction: sentence,
+      // Nobody corrects the date of something that was no task.
+      confidence: Math.sqrt(target.confidence),
+      sources: [...target.sources, sentence],
     };
+    const isAbsorbed = (line) =>
+      line === host ||
+      (line !== target &&
+        line.kind !== 'update' &&
+        line.confidence < 0.8 &&
+        leadIn.includes(line.statement));
     lines = lines
-      .filter((line) => line !== host)
+      .filter((line) => !isAbsorbed(line))
       .map((line) => (line === target ? corrected : line));
   }
   return lines;

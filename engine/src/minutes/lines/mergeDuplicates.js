@@ -5,6 +5,7 @@ import { countSharedTerms, getCoverage } from '../text/terms.js';
 import { compareByPosition, isConfident } from './confidence.js';
 
 const MIN_SIMILARITY = 0.95;
+const MIN_CITED_CONFIDENCE = 0.3;
 const RECAP_LENGTH = 14;
 
 const getAllTerms = (line) => [...line.terms, ...line.subjectTerms];
@@ -43,12 +44,19 @@ function measureSimilarity(earlier, later, isRecap) {
 }
 
 function mergeLines(earlier, later) {
-  const base =
-    isConfident(earlier) || !isConfident(later)
-      ? earlier
-      : { ...later, sentences: earlier.sentences };
+  if (!isConfident(earlier) && later.confidence > earlier.confidence)
+    return {
+      ...later,
+      dueDate:
+        later.dueDate ?? (earlier.confidence > MIN_CITED_CONFIDENCE ? earlier.dueDate : undefined),
+      sources: [
+        ...later.sources,
+        ...(earlier.confidence > MIN_CITED_CONFIDENCE ? earlier.sentences : []),
+      ],
+    };
+  if (later.confidence < MIN_CITED_CONFIDENCE) return earlier;
   return {
-    ...base,
+    ...earlier,
     owner: earlier.owner ?? later.owner,
     dueDate: isConfident(later) ? (later.dueDate ?? earlier.dueDate) : earlier.dueDate,
     confidence: Math.max(earlier.confidence, later.confidence),
@@ -68,7 +76,7 @@ function isOutranked(line, lines) {
 }
 
 /** Folds a recap or a repetition into the line that it repeats. A task can repeat an earlier item. */
-export function mergeDuplicates(lines, sentences) {
+export function mergeDuplicates(lines, { sentences }) {
   const recapIndexes = sentences
     .filter((sentence) => hasCue(sentence, 'recap'))
     .map(({ index }) => index);

@@ -4,7 +4,7 @@ import { composeDecision } from '../decisions/composeDecision.js';
 import { getSpeakerParty } from '../sentences/attendees.js';
 import { sliceSentence } from '../sentences/parseSentences.js';
 import { composeTitle } from '../tasks/composeTitle.js';
-import { findStatementOwner, resolveActor } from '../tasks/findOwner.js';
+import { findStatementOwner, resolveActor } from '../tasks/findStatementOwner.js';
 import { readStatement } from '../tasks/readStatement.js';
 import { findCue, hasCue } from '../text/patterns.js';
 import { capitalizeText, isDate, isVerb, isWord, joinTokens, trimTokens } from '../text/tokens.js';
@@ -89,14 +89,11 @@ function readDecision(sentence, context) {
 }
 
 /** Reads "Decision: …" and "Action for Gary: …", which yield a line whatever the classifier says. */
-export function readCommands(sentences, context) {
-  return sentences
+export function readCommands(context) {
+  return context.sentences
     .filter((sentence) => hasCue(sentence, 'decisionCommand', 'taskCommand'))
     .flatMap((sentence) =>
-      (hasCue(sentence, 'taskCommand') ? readTask : readDecision)(sentence, {
-        ...context,
-        sentences,
-      }),
+      (hasCue(sentence, 'taskCommand') ? readTask : readDecision)(sentence, context),
     )
     .map((line) => ({ ...line, statement: undefined, isCommand: true, confidence: 1 }));
 }

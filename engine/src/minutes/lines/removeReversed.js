@@ -1,7 +1,8 @@
 import { getProbability } from '../classifier/labels.js';
-import { findBest } from '../text/collections.js';
+import { findBest, listUnique } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { countSharedTerms } from '../text/terms.js';
+import { isConfident } from './confidence.js';
 
 const LEAD_IN_LENGTH = 8;
 const FOLLOW_UP_LENGTH = 2;
@@ -19,7 +20,7 @@ function scoreTarget(line, reversal, sentences) {
     Math.max(lastIndex + 1, reversal.index - LEAD_IN_LENGTH),
     reversal.index + FOLLOW_UP_LENGTH + 1,
   );
-  const terms = [...line.terms, ...line.subjectTerms];
+  const terms = listUnique([...line.terms, ...line.subjectTerms, ...(line.spokenTerms ?? [])]);
   const isDirect =
     surroundings.filter(({ index, nounTerms }) => index <= reversal.index && nounTerms.length > 0)
       .length === 0 && reversal.index - lastIndex <= 3;
@@ -49,8 +50,29 @@ function scoreTarget(line, reversal, sentences) {
   );
 }
 
+/** Whether the meeting came back to a decision's subject, found fault with it, and decided anew. */
+function isSuperseded(line, lines, sentences) {
+  if (line.kind !== 'decision' || line.isCommand) return false;
+  const ownTerms = listUnique([...line.terms, ...line.subjectTerms, ...line.spokenTerms]);
+  return lines.some((later) => {
+    const start = later.sentences[0].index - LEAD_IN_LENGTH;
+    if (later.kind !== 'decision' || !isConfident(later) || start <= line.sentences.at(-1).index)
+      return false;
+    const leadIn = sentences.slice(start, later.sentences.at(-1).index + 1);
+    const isReopened = leadIn.some(
+      (sentence) => hasCue(sentence, 'reversal') || getProbability(sentence, 'reject') > 0.5,
+    );
+    const isSameSubject = countSharedTerms(ownTerms, [...later.terms, ...later.subjectTerms]) > 0;
+    return (
+      isReopened &&
+      isSameSubject &&
+      leadIn.filter(({ terms }) => countSharedTerms(ownTerms, terms) > 0).length > 1
+    );
+  });
+}
+
 /** Drops each decision or task that a later "scrap that" takes back. */
-export function removeReversed(lines, sentences) {
+export function removeReversed(lines, { sentences }) {
   const reversed = new Set();
   for (const reversal of sentences.filter(isReversal)) {
     const candidates = lines.filter(
@@ -67,5 +89,5 @@ export function removeReversed(lines, sentences) {
       ),
     );
   }
-  return lines.filter((line) => !reversed.has(line));
+  return lines.filter((line) => !reversed.has(line) && !isSuperseded(line, lines, sentences));
 }

@@ -1,6 +1,7 @@
 import { isNoun, isVerb, isWord } from '../text/tokens.js';
 
 const MIN_TERM_LENGTH = 2;
+const MIN_PART_LENGTH = 3;
 
 export function markCalendarWords(tokens, { maps }) {
   return tokens.map((token) => {
@@ -13,6 +14,17 @@ export function markCalendarWords(tokens, { maps }) {
 function isTrade({ lemma, norm }, { words }) {
   if (words.trade.has(lemma) || words.trade.has(norm.replace(/s$/, ''))) return true;
   return [...(words.tradeSuffix ?? [])].some((suffix) => norm.endsWith(suffix) && norm !== suffix);
+}
+
+/** Whether a noun, or the last part of a compound, belongs to building work. */
+function isSiteWord({ terms }, { siteStems }) {
+  return terms.some((term) =>
+    [...term].some(
+      (_, start) =>
+        (start === 0 || (start >= MIN_PART_LENGTH && term.length - start >= MIN_PART_LENGTH)) &&
+        siteStems.has(term.slice(start)),
+    ),
+  );
 }
 
 function isContentWord(token, { words }) {
@@ -30,7 +42,8 @@ function isClauseBoundary(tokens, index, { words }) {
 }
 
 /** Adds what later steps ask of a token: its clause, its stems, and whether it names a thing. */
-export function annotateTokens(tokens, { lexicon, stemWord }) {
+export function annotateTokens(tokens, language) {
+  const { lexicon, stemWord } = language;
   let clauseIndex = 0;
   return tokens.map((spokenToken, index) => {
     if (index > 0 && isWord(tokens[index - 1]) && isClauseBoundary(tokens, index, lexicon))
@@ -44,6 +57,7 @@ export function annotateTokens(tokens, { lexicon, stemWord }) {
       .map(stemWord);
     token.isSubjectNoun = isNoun(token) && !token.kind && token.terms.length > 0;
     token.isGenericNoun = token.isSubjectNoun && lexicon.words.genericNoun.has(token.lemma);
+    token.isSiteNoun = token.isSubjectNoun && isSiteWord(token, language);
     token.isPlaceNoun = lexicon.words.placeWord.has(token.lemma);
     return token;
   });

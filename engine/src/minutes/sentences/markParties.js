@@ -59,7 +59,9 @@ function discoverParties(sentences, { lexicon, findNames }) {
     const keywords = words.filter((word) => !honorific.has(word) && !firmWord.has(word));
     if (keywords.length === 0 || parties.has(keywords[0])) continue;
     parties.set(keywords[0], {
-      name: joinTokens(tokens).replace(/^Herrn /, 'Herr '),
+      name: joinTokens(tokens)
+        .replace(/^Herrn /, 'Herr ')
+        .replace(/^(?:Firma|Fa\.) /, ''),
       words,
       keywords,
     });

@@ -1,3 +1,4 @@
+import { selectAction } from '../compose/selectAction.js';
 import { markDates } from '../dates/markDates.js';
 import { selectDueDate } from '../dates/selectDueDate.js';
 import { listUnique } from '../text/collections.js';
@@ -13,6 +14,7 @@ import { splitSentences } from './splitSentences.js';
 function annotateSentence(sentence, language) {
   const tokens = annotateTokens(sentence.tokens, language);
   const cues = findMatches(tokens, language.lexicon.cues);
+  const dueDate = selectDueDate({ tokens, cues }, language);
   return {
     ...sentence,
     tokens,
@@ -20,7 +22,10 @@ function annotateSentence(sentence, language) {
     terms: getTerms(tokens),
     nounTerms: getNounTerms(tokens),
     phrases: findNounPhrases(tokens, language.lexicon),
-    dueDate: selectDueDate({ tokens, cues }, language),
+    siteNounCount: tokens.filter(({ isSiteNoun }) => isSiteNoun).length,
+    isPast: language.isPastTense(tokens),
+    dueDate,
+    action: selectAction({ tokens, cues, dueDate }, language),
     segmentIndexes: listUnique(tokens.map(({ segmentIndex }) => segmentIndex)),
   };
 }

@@ -1,6 +1,6 @@
 import { cleanTokens, isPersonalPronoun, trimPhrase } from '../compose/cleanTokens.js';
-import { findSubject, formatLabel } from '../compose/findSubject.js';
-import { countTextWords, limitWords, MAX_LINE_WORDS } from '../compose/limitWords.js';
+import { findSubject } from '../compose/findSubject.js';
+import { limitWords } from '../compose/limitWords.js';
 import { scoreAction } from '../compose/selectAction.js';
 import { writeStatement } from '../compose/writeStatement.js';
 import { findBest } from '../text/collections.js';
@@ -10,11 +10,11 @@ import { capitalizeText, isDate, isWord, splitClauses } from '../text/tokens.js'
 /** The sentence of a thread that says best what is to be done. */
 function selectStatement({ statements }, lexicon) {
   return findBest(statements, ({ action, spokenAction, probability }) => {
-    if (!action) return probability + 1;
+    if (!action) return probability * 2;
     const hasPronoun = action.complement.some((token) => isPersonalPronoun(token, lexicon));
     return (
       (scoreAction(action, lexicon) + scoreAction(spokenAction, lexicon)) / 2 +
-      probability * 1.5 -
+      probability * 3 -
       Number(hasPronoun) * 0.5
     );
   });
@@ -49,20 +49,24 @@ function writeFragment({ tokens: spokenTokens, speaker }, context) {
 export function composeTitle(thread, context) {
   const { action, sentence } = selectStatement(thread, context.language.lexicon);
   const { tokens, text } = action ? writeAction(action, context) : writeFragment(sentence, context);
-  const subject = findSubject(tokens, sentence, context);
-  const fullText = subject && `${text} (${formatLabel(subject.tokens, context.language)})`;
-  const hasSubject = subject && countTextWords(fullText) <= MAX_LINE_WORDS;
+  const subject = findSubject({ tokens, text, candidates: action?.candidates }, sentence, context);
+  const label = subject.labels.join(', ');
+  const labelledText =
+    getNounTerms(tokens).length > 0 && !action?.candidates
+      ? `${text} (${label})`
+      : `${label}: ${text}`;
   return {
-    text: capitalizeText(limitWords(hasSubject ? fullText : text)),
+    text: capitalizeText(limitWords(label ? labelledText : text)),
     statement: sentence,
+    action,
     hasOwnObject:
       Boolean(action) && !action.antecedent && !action.isMissing && getNounTerms(tokens).length > 0,
     verbTerms:
       action && !context.language.lexicon.words.lightVerb.has(action.verb)
         ? action.verb.split('-').map(context.language.stemWord)
         : [],
-    terms: getNounTerms(tokens),
-    subjectTerms: getNounTerms(subject?.tokens ?? []),
-    sources: [action?.antecedent?.sentence, hasSubject && subject.sentence].filter(Boolean),
+    terms: [...getNounTerms(tokens), ...(action?.candidates ? subject.terms : [])],
+    subjectTerms: subject.terms,
+    sources: [action?.source, ...subject.sentences].filter(Boolean),
   };
 }

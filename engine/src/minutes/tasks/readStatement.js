@@ -1,6 +1,5 @@
 import { getProbability, TASK_LABELS } from '../classifier/labels.js';
 import { resolveAction } from '../compose/resolveAction.js';
-import { selectAction } from '../compose/selectAction.js';
 import { isDate, isVerb } from '../text/tokens.js';
 
 /** A deadline has its own field. Any other date ("the test on Friday") stays in the line. */
@@ -15,7 +14,7 @@ function removeDueDate(action, { dueDate }) {
 export function readStatement(sentence, context) {
   const { language } = context;
   const probability = getProbability(sentence, ...TASK_LABELS);
-  const selected = selectAction(sentence, language);
+  const selected = sentence.action;
   const isFragment =
     sentence.nounTerms.length > 0 &&
     (probability > 0.5 || !sentence.tokens.some(isVerb)) &&

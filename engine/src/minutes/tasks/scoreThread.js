@@ -1,24 +1,34 @@
 import { getProbability } from '../classifier/labels.js';
+import { isTaskVerb } from '../compose/selectAction.js';
+import { toConfidence, toLogOdds } from '../lines/confidence.js';
 import { getMaximum, sumBy } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 
 const REPLY_WINDOW = 4;
 const CONTEXT_WINDOW = 3;
+const DEFERRAL_WINDOW = 8;
+const CLOSING_SHARE = 0.15;
 
 const WEIGHTS = {
-  bias: -1.2,
+  bias: -1.4,
   statementLogOdds: 0.75,
   acceptance: 1.2,
   hasDueDate: 1.6,
-  hasOwner: 0.5,
-  hasAction: 0.6,
+  hasOwner: 0.3,
+  hasLedAction: 0.6,
+  hasTaskVerb: 0.9,
+  followsDefect: 0.6,
   namesNothing: -2,
   rejection: -4,
   isHedged: -0.8,
+  isAside: -1,
+  isOnTheSpot: -3,
   smallTalk: -0.8,
+  musing: -6,
+  musingExplicit: 2,
+  musingDeferred: 2,
+  musingClosing: 2.5,
 };
-
-const toLogOdds = (probability) => Math.log((probability + 0.02) / (1.02 - probability));
 
 /** How firmly the task is turned down right after it was last stated. */
 function measureRejection({ statements, replies }, sentences) {
@@ -34,32 +44,59 @@ function measureRejection({ statements, replies }, sentences) {
   );
 }
 
-export function describeThread(thread, { title, owner, dueDate }, sentences) {
+/** Where people think aloud, a task without a date has to be spelled out, and meant for later. */
+function describeMusing({ statements }, musing, sentences) {
+  const { index } = statements[0].sentence;
+  const leadIn = sentences.slice(
+    Math.max(0, index - DEFERRAL_WINDOW),
+    statements.at(-1).sentence.index + 2,
+  );
+  return {
+    musing,
+    musingExplicit: musing * statements.some(({ sentence }) => hasCue(sentence, 'explicitFuture')),
+    musingDeferred: musing * leadIn.some((sentence) => hasCue(sentence, 'deferral')),
+    musingClosing: musing * (index > (1 - CLOSING_SHARE) * sentences.length),
+  };
+}
+
+function describeThread(
+  thread,
+  { title, owner, dueDate },
+  { sentences, isAboutSite, musing, language },
+) {
   const { statements, replies } = thread;
   const [first] = thread.sentences;
   const surroundings = sentences.slice(
     Math.max(0, first.index - CONTEXT_WINDOW),
     thread.sentences.at(-1).index + CONTEXT_WINDOW + 1,
   );
+  const cited = [...thread.sentences, ...title.sources];
   return {
     bias: 1,
     statementLogOdds: toLogOdds(getMaximum(statements, ({ probability }) => probability)),
-    acceptance: getMaximum(replies, (reply) => getProbability(reply, 'accept', 'commit')),
-    hasDueDate: Number(Boolean(dueDate)),
-    hasOwner: Number(
-      Boolean(owner) || thread.sentences.some((sentence) => hasCue(sentence, 'ownerless')),
-    ),
-    hasAction: Number(statements.some(({ action }) => action?.isLed)),
-    namesNothing: Number(title.terms.length + title.subjectTerms.length === 0),
+    acceptance:
+      (1 - musing) * getMaximum(replies, (reply) => getProbability(reply, 'accept', 'commit')),
+    hasDueDate: Boolean(dueDate),
+    hasOwner: Boolean(owner) || thread.sentences.some((sentence) => hasCue(sentence, 'ownerless')),
+    hasLedAction: statements.some(({ action }) => action?.isLed),
+    hasTaskVerb:
+      Boolean(title.action) &&
+      !title.action.isMissing &&
+      isTaskVerb(title.action.verb, language.lexicon),
+    followsDefect: cited.some((sentence) => hasCue(sentence, 'defect')),
+    namesNothing: title.terms.length + title.subjectTerms.length === 0,
     rejection: measureRejection(thread, sentences),
-    isHedged: Number(statements.every(({ sentence }) => hasCue(sentence, 'hedge'))),
+    isHedged: statements.every(({ sentence }) => hasCue(sentence, 'hedge')),
+    isAside: isAboutSite && cited.every(({ siteNounCount }) => siteNounCount === 0),
+    isOnTheSpot:
+      hasCue(title.statement, 'anecdote') || (hasCue(title.statement, 'immediate') && !dueDate),
     smallTalk:
       sumBy(surroundings, (sentence) => getProbability(sentence, 'chat')) / surroundings.length,
+    ...describeMusing(thread, dueDate?.date && dueDate.rule !== 'today' ? 0 : musing, sentences),
   };
 }
 
 /** The confidence, from 0 to 1, that a thread is a real task. */
-export function scoreThread(evidence) {
-  const logOdds = sumBy(Object.entries(WEIGHTS), ([name, weight]) => weight * evidence[name]);
-  return 1 / (1 + Math.exp(-logOdds));
+export function scoreThread(thread, task, context) {
+  return toConfidence(describeThread(thread, task, context), WEIGHTS);
 }

@@ -28,3 +28,8 @@ export function sortByDescending(elements, getScore) {
 export function listUnique(elements) {
   return [...new Set(elements)];
 }
+
+/** The sum of each feature's value, a number or a boolean, times its weight. */
+export function weighFeatures(features, weights) {
+  return sumBy(Object.keys(features), (name) => Number(features[name]) * (weights[name] ?? 0));
+}

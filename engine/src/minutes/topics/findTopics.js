@@ -46,11 +46,12 @@ function isSameTopic(first, second) {
 }
 
 /** Divides a meeting into agenda items. Small talk is left out, and a topic that returns is joined. */
-export function findTopics(sentences, { lines, nextMeeting }, context) {
+export function findTopics(lines, nextMeeting, context) {
+  const { sentences } = context;
   const draftLines = lines.filter(isConfident);
   const topics = [];
   for (const passageSentences of splitPassages(sentences, draftLines)) {
-    const passage = describePassage(passageSentences, draftLines, { ...context, sentences });
+    const passage = describePassage(passageSentences, draftLines, context);
     if (isSmallTalk(passage)) continue;
     const topic = topics.find((earlier) => isSameTopic(earlier, passage));
     if (topic)

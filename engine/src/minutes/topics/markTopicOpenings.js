@@ -16,11 +16,19 @@ function scoreOpening(sentence, sentences) {
     previous.speaker !== sentence.speaker &&
     getProbability(previous, 'question', 'propose', 'request') > 0.5;
   const isAnnounced = hasCue(sentence, 'topicLead', 'otherBusiness');
-  if (sentence.terms.length === 0 && !isAnnounced) return 0;
+  if ((sentence.nounTerms.length === 0 || sentence.dueDate?.kind === 'deadline') && !isAnnounced)
+    return 0;
+  // A fragment that follows a statement in the same breath adds to it: "The gate's stuck. The big one."
+  const isApposition =
+    previous?.segmentIndexes.at(-1) === sentence.segmentIndexes[0] &&
+    previous.nounTerms.length > 0 &&
+    getProbability(previous, 'report', 'question', 'request') > 0.5 &&
+    !sentence.tokens[0].isDiscourseMarker &&
+    !sentence.tokens.some(({ isPlaceNoun }) => isPlaceNoun);
   return (
     getProbability(sentence, 'topic') +
     (isAnnounced ? 0.25 : 0) -
-    (isAnswer ? 0.3 : 0) -
+    (isAnswer || isApposition ? 0.35 : 0) -
     0.3 * getCoverage(sentence.nounTerms, earlierTerms)
   );
 }

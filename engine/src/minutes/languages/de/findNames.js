@@ -9,6 +9,9 @@ const COMMON_NOUN_SUFFIX =
 const NOUN_PHRASE_TAGS = ['DET', 'ADJ', 'NUM', 'ADP'];
 const LEGAL_FORMS = ['gmbh', 'ag', 'kg', 'bau'];
 
+const isFirmPrefix = ({ norm }) =>
+  [...words.firmPrefix].some((ending) => norm.endsWith(ending)) && !words.buildingWork.has(norm);
+
 /** Whether a noun without an article is the subject of a verb that has an object besides. */
 function isBareSubject(run, clause) {
   const start = clause.indexOf(run[0]);
@@ -45,15 +48,13 @@ function extractName(run, clause, { tokens, isCommonNoun }) {
     return run.slice(titleIndex, titleIndex + (hasSecondPart ? 3 : 2));
   }
   const [first, second] = run;
-  if (second && words.firmPrefix.has(first.norm) && !isCommonNoun(second)) return [first, second];
-  if (
-    second &&
-    (LEGAL_FORMS.includes(second.norm) || words.firmPrefix.has(second.norm)) &&
-    !isCommonNoun(first)
-  )
+  if (second && isFirmPrefix(first) && !isCommonNoun(second)) return [first, second];
+  if (second && (LEGAL_FORMS.includes(second.norm) || isFirmPrefix(second)) && !isCommonNoun(first))
+    return [first, second];
+  if (second && words.trade.has(first.norm) && run.length > 2 && !isCommonNoun(second))
     return [first, second];
   if (run.length > 2 || isCommonNoun(run.at(-1))) return [];
-  if (second && words.trade.has(first.norm)) return [second];
+  if (second && words.trade.has(first.norm)) return run;
   const end = tokens.indexOf(run.at(-1)) + 1;
   const isAddressed =
     clause.length === 1 &&

@@ -36,15 +36,32 @@ export function toObjectPhrase(tokens, isPrepositional = false) {
   );
 }
 
-// German plurals cannot be told from the noun alone, but they share "die" with their pronoun.
-export function isPlural(phraseTokens) {
-  const [first] = phraseTokens;
-  return first.pos === 'DET' ? first.norm.endsWith('e') : undefined;
+/** Whether a pronoun can agree with a noun phrase, as far as its article and ending show. */
+export function canReferTo({ norm }, { tokens, preposition }) {
+  const [first] = tokens;
+  const hasArticle = first.pos === 'DET' && !preposition;
+  const isFeminineOrPlural =
+    first.pos === 'NUM' ||
+    (hasArticle
+      ? first.norm.endsWith('e')
+      : /(?:e|en|ung|ern|ln)$/.test(tokens.findLast(isNoun).norm));
+  if (words.pluralAnaphor.has(norm)) return isFeminineOrPlural;
+  return !(
+    words.masculineAnaphor.has(norm) &&
+    hasArticle &&
+    (isFeminineOrPlural || first.norm === 'das')
+  );
 }
 
 /** Writes an action as an instruction: infinitive last, and no article first. */
 export function formatAction({ verb, complement, dependentClause }) {
-  const neutral = complement.map(toMidSentence).flatMap(neutralizeDeterminer);
+  // An instruction needs no "das" or "die" for its object: "nachkleben".
+  const isPronounObject = (token, index) =>
+    index === 0 && token.pos === 'PRON' && words.anaphor.has(token.norm);
+  const neutral = complement
+    .filter((token, index) => !isPronounObject(token, index))
+    .map(toMidSentence)
+    .flatMap(neutralizeDeterminer);
   const object = verb === 'kümmern' ? neutral.filter(({ norm }) => norm !== 'um') : neutral;
   const tokens = words.negativeDeterminer.has(object[0]?.norm) ? object : toObjectPhrase(object);
   // "Neu machen" and "dicht machen" need their verb as it is.
@@ -62,5 +79,19 @@ export function formatChoice(chosen, matter) {
   return (
     formatAction({ verb: 'verwenden', complement }) +
     joinTokens(details.flat()).replace(/^(?=\p{L})/u, ' ')
+  );
+}
+
+/** Adjectives go with the article, since their endings would be wrong without it. */
+export function toLabelPhrase(tokens) {
+  const isInflected = tokens[0].pos === 'DET' || /e[mn]$/.test(tokens[0].norm);
+  const start = tokens.findIndex(
+    (token) => isNoun(token) || token.pos === 'NUM' || token.kind === 'ordinal',
+  );
+  const label = isInflected && start > 0 ? tokens.slice(start) : tokens;
+  return label.map((token, index) =>
+    index === 0 && token.kind === 'ordinal'
+      ? { ...token, text: `${token.value}.`, norm: `${token.value}.` }
+      : token,
   );
 }

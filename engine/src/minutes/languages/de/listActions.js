@@ -96,7 +96,7 @@ function joinConjuncts(conjuncts) {
   return { verb: steps.at(-1).verb, complement: [...earlier, ...steps.at(-1).complement] };
 }
 
-function readClause(clause, hasDueDate) {
+function readClause(clause, dueDate) {
   const finiteVerb = clause.find(isFinite);
   const { token: mainVerb } = readMainVerb(clause);
   const hasLemma = (lemma) =>
@@ -105,10 +105,11 @@ function readClause(clause, hasDueDate) {
   const isPassive =
     mainVerb.form === 'zuInfinitive'
       ? hasLemma('sein')
-      : isParticiple && (hasLemma('werden') || hasLemma('sein'));
-  const isPerfect = isParticiple && !hasLemma('werden') && !words.modal.has(finiteVerb?.lemma);
+      : isParticiple && ['werden', 'sein', 'gehören'].some(hasLemma);
+  const isPerfect =
+    isParticiple && !['werden', 'gehören'].some(hasLemma) && !words.modal.has(finiteVerb?.lemma);
   if (finiteVerb?.form === 'past' && finiteVerb.lemma !== 'sollen') return undefined;
-  if (isPerfect && !hasDueDate) return undefined;
+  if (isPerfect && !clause.includes(dueDate)) return undefined;
   const agentTokens = isPassive ? [] : findAgentTokens(clause, finiteVerb);
   const isConjunctStart = (token, index) =>
     token.norm === 'und' &&
@@ -151,7 +152,7 @@ export function listActions({ tokens, dueDate }) {
     const clause = trimClause(spokenClause.filter(isWord));
     const action =
       clause.some(isVerb) &&
-      readClause(clause[0].pos === 'SCONJ' ? clause.slice(1) : clause, Boolean(dueDate));
+      readClause(clause[0].pos === 'SCONJ' ? clause.slice(1) : clause, dueDate);
     return action
       ? { ...action, ...readContinuation(clauses[index + 1]), clauseIndex: clause[0].clauseIndex }
       : [];

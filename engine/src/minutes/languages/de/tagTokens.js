@@ -137,3 +137,5 @@ export function stemWord(word) {
   const folded = word.normalize('NFD').replace(/\p{M}/gu, '').replace(/ß/g, 'ss');
   return folded.replace(/(?<=.{3})(?:ungen|ung|ern|en|er|es|e|(?<=el)n|(?<!s)s)$/, '');
 }
+
+export const siteStems = new Set([...words.siteNoun].map(stemWord));

@@ -46,7 +46,8 @@ function indexVerbForms() {
   for (const lemma of [...commonLemmas, ...Object.keys(dictionary)]) {
     const entry = dictionary[lemma];
     // The dictionary spells some forms as before the reform: "muß".
-    const respell = (word) => (lemma.includes('ss') ? word?.replace('ß', 'ss') : word);
+    const respell = (word) =>
+      lemma.includes('ss') ? word?.replace(/(?<!ei|ie|a)ß|(?<=[fp]a)ß/, 'ss') : word;
     for (const [word, form, thirdPerson] of listForms(entry)) {
       if (typeof word !== 'string') continue;
       const known = verbsByWord.get(respell(word));

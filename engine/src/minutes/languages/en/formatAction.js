@@ -32,8 +32,10 @@ export function toObjectPhrase(tokens) {
   );
 }
 
-export function isPlural(phraseTokens) {
-  return /[^s]s$/.test(phraseTokens.findLast(({ isSubjectNoun }) => isSubjectNoun).norm);
+/** Whether a pronoun agrees in number with a noun phrase. */
+export function canReferTo(anaphor, { tokens }) {
+  const isPlural = /[^s]s$/.test(tokens.findLast(({ isSubjectNoun }) => isSubjectNoun).norm);
+  return isPlural === words.pluralAnaphor.has(anaphor.norm);
 }
 
 function findParticleIndex(complement) {
@@ -57,7 +59,10 @@ export function formatAction({ verb, complement }) {
     return `${maps.phrasalReplacement.get(phrasalVerb)} ${joinTokens(tokens.toSpliced(particleIndex, 1))}`.trim();
   }
   const ordered =
-    isMovable && particleIndex > 1 && !['get', 'have'].includes(verb)
+    isMovable &&
+    particleIndex > 1 &&
+    particleIndex !== tokens.length - 2 &&
+    !['get', 'have'].includes(verb)
       ? [tokens[particleIndex], ...tokens.toSpliced(particleIndex, 1)]
       : tokens;
   return `${maps.verbReplacement.get(verb) ?? verb} ${joinTokens(ordered)}`.trim();
@@ -67,4 +72,8 @@ export function formatAction({ verb, complement }) {
 export function formatChoice(chosen, matter) {
   const choice = `proceed with ${joinTokens(chosen.map(neutralizeDeterminer))}`;
   return matter.length > 0 ? `${joinTokens(matter)}, ${choice}` : choice;
+}
+
+export function toLabelPhrase(tokens) {
+  return tokens.slice(tokens.findIndex(({ pos }) => pos !== 'DET'));
 }

@@ -42,8 +42,10 @@ function readSubject(tokens, verbIndex) {
     (token) =>
       token.pos === 'AUX' || ['need', 'want', 'have', 'go', 'come', 'get'].includes(token.lemma),
   );
+  const start =
+    clause.slice(0, end).findLastIndex(({ lemma }) => words.reportingVerb.has(lemma)) + 1;
   return trimTokens(
-    clause.slice(0, end),
+    clause.slice(start, end),
     (token) => token.isDiscourseMarker || ['ADV', 'SCONJ', 'PART'].includes(token.pos),
   );
 }
@@ -95,7 +97,10 @@ function readCausative(verb, complement) {
 function readVerbPhrase(tokens, start, chains) {
   const index = skipAdverbs(tokens, start);
   const token = tokens[index];
-  if (!token || !(isVerb(token) || isNoun(token) || analyzeTaskVerb(token.norm))) return undefined;
+  const mayBeVerb =
+    isNoun(token) &&
+    (tokens[index - 1].norm !== 'to' || ['DET', 'PRON'].includes(tokens[index + 1]?.pos));
+  if (!token || !(isVerb(token) || mayBeVerb || analyzeTaskVerb(token.norm))) return undefined;
   const chain = chains.find((match) => match.start === index);
   const chained = chain && readVerbPhrase(tokens, chain.end, chains);
   if (chained) return chained;

@@ -139,3 +139,5 @@ export function tagTokens(untaggedTokens) {
 export function stemWord(word) {
   return model.addons.stem(word);
 }
+
+export const siteStems = new Set([...words.siteNoun].map(stemWord));

@@ -8,17 +8,25 @@ const HELD_AT = '2026-02-03T09:00:00Z';
 // Lines this far apart are never joined into one sentence.
 const LINE_INTERVAL_SEC = 60;
 
-/** Parses a corpus document as drafting parses a transcript, and labels each sentence's features. */
-export async function createExamples({ lines }, languageCode) {
+/** Parses a corpus document as drafting parses a transcript. Each sentence keeps its corpus `line`. */
+export async function parseDocument({ lines }, languageCode) {
   const context = await createContext({ language: languageCode, heldAt: HELD_AT });
   const transcript = lines.map((line, index) => ({
     ...line,
     startSec: index * LINE_INTERVAL_SEC,
     endSec: index * LINE_INTERVAL_SEC,
   }));
-  const sentences = parseSentences(transcript, context);
+  const sentences = parseSentences(transcript, context).map((sentence) => ({
+    ...sentence,
+    line: lines[sentence.segmentIndexes[0]],
+  }));
+  return { sentences, context };
+}
+
+/** The classifier's training examples: each sentence's features with its label. */
+export function createExamples({ sentences }) {
   return extractFeatures(sentences).map((example, index) => ({
     ...example,
-    labelIndex: LABELS.indexOf(lines[sentences[index].segmentIndexes[0]].label),
+    labelIndex: LABELS.indexOf(sentences[index].line.label),
   }));
 }

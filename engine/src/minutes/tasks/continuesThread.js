@@ -1,0 +1,95 @@
+import { getProbability } from '../classifier/labels.js';
+import { isSameParty } from '../sentences/attendees.js';
+import { hasCue } from '../text/patterns.js';
+import { countSharedTerms, getNounTerms } from '../text/terms.js';
+
+const MIN_FIRM_PROBABILITY = 0.45;
+
+export const isFirm = ({ probability }) => probability >= MIN_FIRM_PROBABILITY;
+
+const getSpokenTerms = ({ spokenAction, sentence }) =>
+  getNounTerms(spokenAction?.complement ?? sentence.tokens);
+const isAsking = ({ sentence }) =>
+  getProbability(sentence, 'request', 'assign') > getProbability(sentence, 'commit', 'accept');
+
+function getThreadTerms({ statements }) {
+  return statements.flatMap(({ action, sentence }) =>
+    getNounTerms([
+      ...(action?.complement ?? sentence.tokens),
+      ...(action?.antecedent?.tokens ?? []),
+    ]),
+  );
+}
+
+/** The sentences after a thread, up to and including `sentence`, that speak only of other things. */
+export function listForeignSentences(thread, sentence, sentences) {
+  const terms = [
+    ...getThreadTerms(thread),
+    ...thread.sentences.flatMap(({ nounTerms }) => nounTerms),
+  ];
+  return sentences
+    .slice(thread.sentences.at(-1).index + 1, sentence.index + 1)
+    .filter(({ nounTerms }) => nounTerms.length > 0 && countSharedTerms(nounTerms, terms) === 0);
+}
+
+/** Whether the statement is the first answer to the thread's request. */
+function answersRequest(thread, statement) {
+  const request = thread.statements.findLast(isAsking);
+  if (!request || isAsking(statement) || request.sentence.speaker === statement.sentence.speaker)
+    return false;
+  const lastAsked = thread.sentences.findLast(
+    ({ speaker }) => speaker !== statement.sentence.speaker,
+  );
+  return (
+    statement.sentence.turnIndex === lastAsked.turnIndex + 1 &&
+    !thread.replies.some(({ dueDate }) => dueDate)
+  );
+}
+
+/** Whether a statement says more about the thread's task, as opposed to starting another. */
+export function continuesThread(thread, statement, { sentences, language }) {
+  const { sentence, action, owner } = statement;
+  const hasOwnVerb = (candidate) =>
+    candidate.spokenAction && !language.lexicon.words.lightVerb.has(candidate.spokenAction.verb);
+  const firmStatements = thread.statements.filter(isFirm);
+  const isAnswer = answersRequest(thread, statement);
+  const hasOtherOwner =
+    owner && firmStatements.some((other) => other.owner && !isSameParty(other.owner, owner));
+  const hasOtherVerb =
+    hasOwnVerb(statement) &&
+    firmStatements.some(hasOwnVerb) &&
+    !firmStatements.some((other) => other.action?.verb === action.verb);
+  const hasOtherDate =
+    sentence.dueDate &&
+    thread.sentences.some(({ dueDate }) => dueDate && dueDate.date !== sentence.dueDate.date);
+  if (hasOtherOwner && hasOtherVerb && !isAnswer) return false;
+
+  const spokenTerms = getSpokenTerms(statement);
+  const foreignSentences = listForeignSentences(thread, sentence, sentences);
+  if (spokenTerms.length === 0) {
+    if (isAnswer) return true;
+    if (!isFirm(statement) && hasOtherDate && foreignSentences.length > 0) return false;
+    const isInterrupted =
+      foreignSentences.some((other) => other !== sentence) && (hasOtherOwner || hasOtherDate);
+    return !isInterrupted && !foreignSentences.includes(action?.source);
+  }
+  if (hasCue(sentence, 'addition') || (hasOtherDate && hasOtherVerb && !isAnswer)) return false;
+  if (isAnswer && isFirm(statement) && firmStatements.length > 0 && !hasCue(sentence, 'correction'))
+    return foreignSentences.length <= 2;
+  const previous = thread.sentences.at(-1);
+  const isSameBreath =
+    sentence.index === previous.index + 1 && sentence.speaker === previous.speaker;
+  // "With dimensions." adds to a request, and "I'll call them" spells out a "leave it with me".
+  if (isSameBreath && !action && !sentence.dueDate && !owner && sentence.tokens[0].pos === 'ADP')
+    return true;
+  if (
+    isSameBreath &&
+    thread.statements.every((other) => getSpokenTerms(other).length === 0 && !hasOwnVerb(other))
+  )
+    return true;
+  const threadTerms = getThreadTerms(thread);
+  return (
+    countSharedTerms(spokenTerms, threadTerms) >=
+    Math.min(spokenTerms.length, threadTerms.length || 1) / 2
+  );
+}
