@@ -14,8 +14,8 @@ const STATE_TEXT_PROPS = { variant: 'caption', weight: 'semibold', maxFontSizeMu
 
 export function AttachmentTile({ attachment, number, onOpen }) {
   const { t } = useTranslation();
-  const { uri, loadState, retryTransfer } = usePicture(attachment);
-  const stateText = loadState && loadState !== 'loaded' && t(`attachments.loadStates.${loadState}`);
+  const { uri, loadState = 'unknown', retryTransfer } = usePicture(attachment);
+  const stateText = loadState !== 'loaded' && t(`attachments.loadStates.${loadState}`);
   const name = `${t(`attachments.kinds.${attachment.kind}`)} ${number}`;
   const hasFailed = loadState === 'failed';
 
