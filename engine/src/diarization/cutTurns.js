@@ -1,12 +1,9 @@
 import { normalizeLoudness } from '../audio/normalizeLoudness.js';
 import { FRAME_LENGTH } from '../audio/samples.js';
-import { MFCC_STATISTICS } from '../models/selectModels.js';
 import { detectSpeech } from '../speech/detectSpeech.js';
-import { computeWithinCovariance } from './covariance.js';
 import { cutWindows } from './cutWindows.js';
-import { computeNeuralEmbedding } from './neuralEmbedding.js';
+import { getEmbedder } from './embedders.js';
 import { partitionSpans } from './partitionSpans.js';
-import { encodeVector } from './vectors.js';
 
 // Longer clips give the recognizer more context, and cost more time for each token.
 const MAX_TURN_FRAMES = 1500;
@@ -14,31 +11,8 @@ const MAX_PAUSE_FRAMES = 90;
 const LEADING_FRAMES = 30;
 const TRAILING_FRAMES = 40;
 
-// The cost of a cut in a long pause. Speakers seldom change without one, where it is doubled.
-const MFCC_CUT_COST = 0.11;
-const NEURAL_CUT_COST = 0.36;
+// Speakers seldom change without a pause, so a cut there costs twice as much.
 const CUT_COST_DECAY_FRAMES = 20;
-
-function embedWindows(windows, samples, model) {
-  return windows.map((window) => {
-    const clip = samples.slice(window.start * FRAME_LENGTH, window.end * FRAME_LENGTH);
-    return { ...window, vector: computeNeuralEmbedding(clip, model) };
-  });
-}
-
-function describeNeuralVoice(windows) {
-  return {
-    windows: windows.map(({ weight, vector }) => ({ weight, vector: encodeVector(vector) })),
-  };
-}
-
-/** Stores raw means, because this batch's whitening doesn't hold for the whole recording. */
-function describeMfccVoice(windows) {
-  return {
-    windows: windows.map(({ weight, mean }) => ({ weight, vector: encodeVector(mean) })),
-    covariance: encodeVector(computeWithinCovariance(windows.map(({ features }) => features))),
-  };
-}
 
 /**
  * The detector misses soft onsets and endings, so a turn reaches into the pauses around it: its
@@ -67,11 +41,11 @@ export function cutTurns({ samples, models }) {
   const regions = detectSpeech(normalized, models.voiceActivity);
   if (regions.length === 0) return [];
 
-  const isNeural = models.speakerEmbedding.id !== MFCC_STATISTICS.id;
-  const windows = cutWindows(normalized, regions);
-  const spans = isNeural ? embedWindows(windows, normalized, models.speakerEmbedding) : windows;
-  const cutCost = isNeural ? NEURAL_CUT_COST : MFCC_CUT_COST;
-  const groups = partitionSpans(spans, {
+  const { cutCost, embedWindow, describeVoice } = getEmbedder(models.speakerEmbedding);
+  const windows = cutWindows(normalized, regions).map((window) =>
+    embedWindow(window, normalized, models.speakerEmbedding),
+  );
+  const groups = partitionSpans(windows, {
     maxFrames: MAX_TURN_FRAMES,
     maxPauseFrames: MAX_PAUSE_FRAMES,
     getCutCost: (pauseFrames) => cutCost * (1 + Math.exp(-pauseFrames / CUT_COST_DECAY_FRAMES)),
@@ -80,6 +54,6 @@ export function cutTurns({ samples, models }) {
   const frameCount = Math.floor(samples.length / FRAME_LENGTH);
   return groups.map((group, index) => ({
     ...padTurn(groups, index, frameCount),
-    voice: isNeural ? describeNeuralVoice(group) : describeMfccVoice(group),
+    voice: describeVoice(group),
   }));
 }

@@ -13,6 +13,8 @@ const segmentationPool = new Piscina({
   minThreads: 1,
   maxThreads: concurrency,
   idleTimeout: Infinity,
+  // Waiting on atomics would block the event loop that frees the native streams.
+  atomics: 'disabled',
 });
 
 async function transcribeBatch(samples, models) {
