@@ -1,18 +1,30 @@
 // @date-fns/tz needs Intl polyfills on Hermes. Numeric formatting in a time zone does not.
 
+const FORMAT_OPTIONS = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+};
+
+// Creating a formatter costs far more than using it.
+const formattersByTimeZone = new Map();
+
+function getFormatter(timeZone) {
+  const formatter =
+    formattersByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', { ...FORMAT_OPTIONS, timeZone });
+  // The system's time zone can change while the app runs.
+  if (timeZone) formattersByTimeZone.set(timeZone, formatter);
+  return formatter;
+}
+
 /** Returns "YYYY-MM-DDTHH:mm" for `timestamp` in `timeZone`, which defaults to the system's. */
 export function convertToLocalDateTime(timestamp, timeZone) {
-  const [month, day, year, hour, minute] = new Date(timestamp)
-    .toLocaleString('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-    })
-    .match(/\d+/g);
+  const text = getFormatter(timeZone).format(new Date(timestamp));
+  const [month, day, year, hour, minute] = text.match(/\d+/g);
   return `${year.padStart(4, '0')}-${month}-${day}T${hour}:${minute}`;
 }
 
