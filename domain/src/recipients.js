@@ -2,12 +2,16 @@ import { emailSchema } from './email.js';
 
 // Outlook leaves a name unquoted even where it holds a comma: Weber, Anna <anna@example.com>.
 const NAMED_ADDRESS_PATTERN = /(?:"[^"]*"\s*|(?:^|[;,\s])[^@;\n<>]*)<([^<>]*)>/g;
+// Outlook repeats an address as a link: anna@example.com<mailto:anna@example.com>.
+const LINK_PATTERN = /\b<mailto:[^<>]*>/gi;
+// Keyboards add a space after a full stop, and "weber@example.com" may be a stranger.
+const SPLIT_ADDRESS_PATTERN = /(?:^|\s)[^\s@]+[._] +\S+@/;
 const COMMENT_PATTERN = /\([^@()]*\)|mailto:/gi;
 const OUTER_PUNCTUATION_PATTERN = /^["'(<[]+|["')>\].]+$/g;
 
 function listCandidates(entry) {
   const addresses = entry.split(/\s+/).filter((word) => word.includes('@'));
-  if (addresses.length === 0) return [entry];
+  if (addresses.length === 0 || SPLIT_ADDRESS_PATTERN.test(entry)) return [entry];
   return addresses.map((address) => address.replace(OUTER_PUNCTUATION_PATTERN, ''));
 }
 
@@ -16,6 +20,7 @@ export function parseRecipients(text) {
   const results = text
     .normalize()
     .replace(/\p{Cf}/gu, '')
+    .replace(LINK_PATTERN, '')
     .replace(NAMED_ADDRESS_PATTERN, ';$1;')
     .replace(COMMENT_PATTERN, '')
     .split(/[;,\n]/)

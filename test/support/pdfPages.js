@@ -4,7 +4,13 @@ async function readPage(page) {
   const { items } = await page.getTextContent();
   const { fnArray, argsArray } = await page.getOperatorList();
   const { width, height } = page.getViewport({ scale: 1 });
-  const text = items.map((item) => item.str + (item.hasEOL ? ' ' : '')).join('');
+  const getBaseline = (item) => item?.transform[5];
+  const text = items
+    .map((item, index) =>
+      getBaseline(item) === getBaseline(items[index + 1]) ? item.str : `${item.str} `,
+    )
+    .join('')
+    .trim();
   const images = argsArray
     .filter((_, index) => fnArray[index] === OPS.paintImageXObject)
     .map(([, imageWidth, imageHeight]) => ({ width: imageWidth, height: imageHeight }));

@@ -1,0 +1,13 @@
+import { expect, test } from 'vitest';
+import { createFileName } from '../src/fileNames.js';
+
+test('a file name holds no path', () => {
+  expect(createFileName(['../North\\South', null, 'List?'], 'pdf')).toBe('North South - List.pdf');
+});
+
+test('a long name fits a file system and keeps its short parts', () => {
+  const fileName = createFileName(['Ä'.repeat(120), '2026-03-10'], 'pdf');
+
+  expect(Buffer.byteLength(fileName.normalize('NFD'))).toBeLessThanOrEqual(255);
+  expect(fileName).toMatch(/^Ä+ - 2026-03-10\.pdf$/);
+});

@@ -1,0 +1,213 @@
+import { createHash } from 'node:crypto';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  createAddress,
+  enterRecipients,
+  launchMemberWithMinutes,
+  previewMinutes,
+  readShownPdf,
+  sendPreview,
+  sharePreview,
+} from '../support/exportFlows.js';
+import { createPhone } from '../support/phone.jsx';
+import { readPdfText } from '../support/readPdf.js';
+import { startTestServer } from '../support/testServer.js';
+import { enterText, pressButton, seedMinutes, signIn, waitForRoute } from '../support/userFlows.js';
+
+const computeChecksum = (bytes) => createHash('sha256').update(bytes).digest('hex');
+
+let server;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+
+afterAll(() => server.stop());
+
+describe('after minutes are sent and a decision is edited', () => {
+  const client = createAddress('client');
+  const unknownRecipient = createAddress('unknown');
+  let phone, projectId, minutesId, email, previewChecksum, mail;
+
+  beforeAll(async () => {
+    ({ phone, projectId, minutesId, email } = await launchMemberWithMinutes(server));
+    await server.setSmtpReply(unknownRecipient, 550);
+    await phone.updateRecord('minutes', minutesId, { nextMeetingDate: '2026-03-17' });
+    await phone.navigate('MinutesEditor', { minutesId });
+    await pressButton('Send');
+    previewChecksum = computeChecksum(await readShownPdf());
+    await enterRecipients(`Weber, Anna <${client}>; ${unknownRecipient}`);
+    await enterText('Message', 'Please read item 2.');
+    await pressButton('Send to 2 recipients');
+    await waitForRoute(phone, 'Versions');
+    mail = await server.waitForMail({ to: client });
+
+    await phone.goBack();
+    const input = await screen.findByDisplayValue('Use brown tiles');
+    fireEvent.changeText(input, 'Use slate');
+    fireEvent(input, 'blur');
+    await pressButton('Versions');
+    await screen.findByText('Changed since issue 1');
+  });
+
+  async function openScreen(name) {
+    await phone.launch();
+    await phone.navigate(name, { minutesId });
+  }
+
+  test('Versions opens the sent PDF with the old text', async () => {
+    await openScreen('Versions');
+    await pressButton('Open PDF');
+
+    expect(await readPdfText(await readShownPdf())).toContain('Use brown tiles');
+  });
+
+  test('the editor shows the new text', async () => {
+    await openScreen('MinutesEditor');
+
+    expect(await screen.findByDisplayValue('Use slate')).toBeOnTheScreen();
+  });
+
+  test('Versions shows the old text beside the new one', async () => {
+    await openScreen('Versions');
+
+    expect(await screen.findByText('Use brown tiles')).toBeOnTheScreen();
+    expect(screen.getByText('Use slate')).toBeOnTheScreen();
+  });
+
+  test('the mail carries the very PDF that was previewed', () => {
+    expect(computeChecksum(mail.attachments[0].content)).toBe(previewChecksum);
+  });
+
+  test('the mail has the subject of the minutes and the typed message', () => {
+    expect(mail.subject).toBe('Harbour School · Site meeting no. 1 · 10 March 2026');
+    expect(mail.text).toContain('Please read item 2.');
+  });
+
+  test('the sender receives a copy', async () => {
+    const copy = await server.waitForMail({ to: email, hasAttachment: true });
+
+    expect(computeChecksum(copy.attachments[0].content)).toBe(previewChecksum);
+  });
+
+  test('Versions shows the SHA-256 of the PDF', async () => {
+    await openScreen('Versions');
+
+    expect(await screen.findByText(previewChecksum)).toBeOnTheScreen();
+  });
+
+  test('Versions shows a mail that the mail server accepted', async () => {
+    await openScreen('Versions');
+
+    expect(await screen.findAllByText('Handed to the mail server')).not.toHaveLength(0);
+  });
+
+  test('Versions shows a refusal with the reply of the mail server', async () => {
+    await openScreen('Versions');
+
+    expect(await screen.findByText('Refused')).toBeOnTheScreen();
+    expect(screen.getByText(/^550 /)).toBeOnTheScreen();
+  });
+
+  test('the next minutes remember the recipients', async () => {
+    await phone.launch();
+    await previewMinutes(phone, await seedMinutes(phone, { projectId }));
+    await pressButton('Send');
+
+    expect(await screen.findByRole('checkbox', { name: client })).toBeChecked();
+  });
+
+  test('another phone opens the same PDF', async () => {
+    const otherPhone = createPhone({ serverUrl: server.url });
+    await otherPhone.launch();
+    await signIn(otherPhone, server, email);
+    await otherPhone.navigate('Versions', { minutesId });
+    await pressButton('Open PDF');
+
+    expect(computeChecksum(await readShownPdf())).toBe(previewChecksum);
+  });
+});
+
+async function openPreview() {
+  const fixture = await launchMemberWithMinutes(server);
+  return { ...fixture, previewBytes: await previewMinutes(fixture.phone, fixture.minutesId) };
+}
+
+test('sharing stores the previewed PDF as a version', async () => {
+  const { phone, minutesId, previewBytes } = await openPreview();
+
+  const { bytes } = await sharePreview(phone);
+
+  expect(computeChecksum(bytes)).toBe(computeChecksum(previewBytes));
+  expect(await phone.listRecords('sentVersion', { minutesId })).toMatchObject([
+    { kind: 'shared', revision: 1, pdfSha256: computeChecksum(bytes) },
+  ]);
+});
+
+test('changed minutes name the replaced issue in subject, file name and PDF', async () => {
+  const { phone, minutesId, decisionId } = await openPreview();
+  const client = createAddress('client');
+  await sharePreview(phone);
+  await phone.navigate('Versions', { minutesId });
+  await phone.updateRecord('decision', decisionId, { text: 'Use slate' });
+
+  await pressButton('Send issue 2');
+  await readShownPdf();
+  await sendPreview(phone, client);
+
+  const { subject, attachments } = await server.waitForMail({ to: client });
+  const notice = 'Issue 2, replaces issue 1 of ';
+  expect(subject).toContain(notice);
+  expect(attachments[0].filename).toContain(notice);
+  expect(await readPdfText(attachments[0].content)).toContain(notice);
+});
+
+test('a change that arrives while the mail is written is not sent unseen', async () => {
+  const { phone, decisionId, previewBytes } = await openPreview();
+  const client = createAddress('client');
+  await enterRecipients(client);
+
+  await phone.updateRecord('decision', decisionId, { text: 'Speaker 2 orders slate' });
+  await screen.findByText('Speaker 2 has no name yet.');
+  await readShownPdf();
+  await pressButton('Send to 1 recipient');
+
+  const { attachments } = await server.waitForMail({ to: client });
+  expect(computeChecksum(attachments[0].content)).toBe(computeChecksum(previewBytes));
+});
+
+test('a double tap creates one version', async () => {
+  const { phone, minutesId } = await openPreview();
+  await enterRecipients(createAddress('client'));
+
+  const sendButton = await screen.findByRole('button', { name: 'Send to 1 recipient' });
+  fireEvent.press(sendButton);
+  fireEvent.press(sendButton);
+
+  await waitForRoute(phone, 'Versions');
+  expect(await phone.listRecords('sentVersion', { minutesId })).toHaveLength(1);
+});
+
+test('a send made offline waits, and goes out after a restart online', async () => {
+  const { phone, minutesId } = await launchMemberWithMinutes(server);
+  const client = createAddress('client');
+  phone.setOnline(false);
+  await previewMinutes(phone, minutesId);
+  await sendPreview(phone, client);
+  await screen.findByText('Waiting to send');
+
+  phone.forceQuit();
+  phone.setOnline(true);
+  await phone.launch();
+
+  expect((await server.waitForMail({ to: client })).attachments).toHaveLength(1);
+});
+
+test('a mistyped address is named', async () => {
+  await openPreview();
+  await enterRecipients('anna@example.com, ben.example.com');
+
+  await pressButton('Send to 1 recipient');
+
+  expect(await screen.findByText('“ben.example.com” is not an e-mail address.')).toBeOnTheScreen();
+});
