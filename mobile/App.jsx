@@ -1,63 +1,37 @@
 import './global.css';
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider, useSelector } from 'react-redux';
 import { ErrorBoundary } from './src/components/ErrorBoundary.jsx';
-import { ErrorState } from './src/components/ErrorState.jsx';
 import { MessageProvider } from './src/components/messages/MessageProvider.jsx';
 import { LanguageProvider } from './src/i18n/LanguageProvider.jsx';
 import { RootNavigator } from './src/navigation/RootNavigator.jsx';
+import { PurchaseRestorer } from './src/screens/account/PurchaseRestorer.jsx';
+import { StartupError } from './src/startup/StartupError.jsx';
+import { useStartup } from './src/startup/useStartup.js';
 import { DeviceContext } from './src/store/deviceContext.js';
 import { selectPreferences } from './src/store/preferences.js';
 import { createServices } from './src/store/services.js';
-import { selectSession } from './src/store/session.js';
-import { FONTS } from './src/theme/fonts.js';
 import { ThemeProvider } from './src/theme/ThemeProvider.jsx';
 
-/** Runs `services` while mounted, and holds the splash screen until stored state is read. */
-function useStartup(services) {
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const isSessionLoaded = useSelector((state) => selectSession(state).status !== 'loading');
-  const [startError, setStartError] = useState(null);
-
-  const startServices = useCallback(() => {
-    setStartError(null);
-    services.start().catch(setStartError);
-  }, [services]);
-
-  useEffect(() => {
-    startServices();
-    return () => {
-      services.stop();
-    };
-  }, [services, startServices]);
-
-  // If the fonts fail to load, the app still works in the system font.
-  const isReady = isSessionLoaded && (areFontsLoaded || Boolean(fontError));
-  useEffect(() => {
-    if (isReady || startError) SplashScreen.hide();
-  }, [isReady, startError]);
-
-  return { isReady, startError, startServices };
-}
-
-function AppContent({ services }) {
+function AppContent({ services, billing }) {
   const { language, theme } = useSelector(selectPreferences);
-  const { isReady, startError, startServices } = useStartup(services);
+  const { isReady, hasFailed, retryStartup } = useStartup(services);
   return (
     <LanguageProvider preference={language}>
       <ThemeProvider preference={theme}>
         <MessageProvider>
           <View className="flex-1 bg-background">
-            {startError ? (
-              <ErrorState error={startError} onRetry={startServices} />
+            {hasFailed ? (
+              <StartupError onRetry={retryStartup} />
             ) : (
-              <ErrorBoundary>{isReady && <RootNavigator />}</ErrorBoundary>
+              <ErrorBoundary>
+                {isReady && <RootNavigator />}
+                <PurchaseRestorer billing={billing} />
+              </ErrorBoundary>
             )}
           </View>
         </MessageProvider>
@@ -78,7 +52,7 @@ export function createApp({ billing, device, serverUrl }) {
           <KeyboardProvider>
             <StoreProvider store={services.store}>
               <DeviceContext value={device}>
-                <AppContent services={services} />
+                <AppContent services={services} billing={billing} />
               </DeviceContext>
             </StoreProvider>
           </KeyboardProvider>

@@ -5,19 +5,15 @@ export const CODE_DIGIT_COUNT = 6;
 export const RESEND_AFTER_SEC = 30;
 
 const INVISIBLE_CHARACTER_PATTERN = /\p{Cf}/gu;
-const ADDRESS_DELIMITER_PATTERN = /[\s<>()[\]"“”„,;:?]+/;
+const WRAPPED_ADDRESS_PATTERN = /^[^<]*<([^<>]+)>[^<@]*$|^mailto:([^?]+)/i;
+const OUTER_PUNCTUATION_PATTERN = /^[\s"“„([]+|[\s"“”)\].,;]+$/g;
 const WHOLE_CODE_PATTERN = new RegExp(`\\b\\d{${CODE_DIGIT_COUNT}}\\b`);
 
-/** Returns the address in "Name <address>", a mailto link or the like, or else `text`. */
+/** Returns the address in "Name <address>" or a mailto link, or `text` without outer punctuation. */
 function extractAddress(text) {
   const visibleText = text.normalize('NFKC').replace(INVISIBLE_CHARACTER_PATTERN, '').trim();
-  // In "anna berg@firm.com" the space is a typing error, and the last word is another's address.
-  const hasDelimitedAddress = !/\s/.test(visibleText) || /[<([:]/.test(visibleText);
-  const addresses = new Set(
-    visibleText.split(ADDRESS_DELIMITER_PATTERN).filter((word) => word.includes('@')),
-  );
-  if (!hasDelimitedAddress || addresses.size !== 1) return visibleText;
-  return [...addresses][0].replace(/\.$/, '');
+  const [, bracketedAddress, linkedAddress] = visibleText.match(WRAPPED_ADDRESS_PATTERN) ?? [];
+  return (bracketedAddress ?? linkedAddress ?? visibleText).replace(OUTER_PUNCTUATION_PATTERN, '');
 }
 
 /** An address as people type or paste it. */

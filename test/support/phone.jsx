@@ -64,6 +64,11 @@ export function createPhone({ serverUrl, billing = localBilling, hasSeenTour = t
     return createApp({ billing, device: startAppProcess(device, native), serverUrl });
   }
 
+  function mountApp() {
+    const App = loadApp('active');
+    unmountApp = render(<App />).unmount;
+  }
+
   function setAppState(appState) {
     native.appState = appState;
     native.events.emit('appState', appState);
@@ -84,9 +89,10 @@ export function createPhone({ serverUrl, billing = localBilling, hasSeenTour = t
     ...DATABASE_ACCESS,
     native,
     microphone: createMicrophoneControls(native),
+    /** Launches without waiting for a screen, for an app that cannot start. */
+    mountApp,
     async launch() {
-      const App = loadApp('active');
-      unmountApp = render(<App />).unmount;
+      mountApp();
       await waitFor(getFocusedScreen);
     },
     /** Starts the app without a screen, as the system does for a background task. */

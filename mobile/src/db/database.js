@@ -4,12 +4,22 @@ import { createSerialQueue } from './serialQueue.js';
 
 const DISK_FULL_PATTERN = /disk is full|SQLITE_FULL/i;
 
+async function openConnection(device, name) {
+  const connection = await device.database.open(name);
+  try {
+    // Transactions use a second connection, which would lock out readers in any other journal mode.
+    await connection.exec('PRAGMA journal_mode = WAL; PRAGMA busy_timeout = 5000');
+    await migrateDatabase(connection);
+    return connection;
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}
+
 /** Opens and migrates the SQLite file `name`. */
 export async function openDatabase(device, name) {
-  const connection = await device.database.open(name);
-  // Transactions use a second connection, which would lock out readers in any other journal mode.
-  await connection.exec('PRAGMA journal_mode = WAL; PRAGMA busy_timeout = 5000');
-  await migrateDatabase(connection);
+  const connection = await openConnection(device, name);
   const enqueueTask = createSerialQueue();
   const listeners = new Set();
 

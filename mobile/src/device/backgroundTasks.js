@@ -8,8 +8,13 @@ export const backgroundTasks = {
   /** Call this while the entry file loads: a background launch mounts no component. */
   async registerSync(handler) {
     defineTask(SYNC_TASK_NAME, async () => {
-      await handler();
-      return BackgroundTaskResult.Success;
+      try {
+        await handler();
+        return BackgroundTaskResult.Success;
+      } catch (error) {
+        console.warn('background sync failed', error);
+        return BackgroundTaskResult.Failed;
+      }
     });
     await registerTaskAsync(SYNC_TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES });
   },

@@ -13,10 +13,11 @@ function findRoutes(routeNames) {
 }
 
 /** The navigator shows the first route, and drops every screen that is no longer listed. */
-function getRootRoutes({ hasSeenTour, sessionStatus }) {
+function getRootRoutes({ hasSeenTour, session }) {
   if (!hasSeenTour) return findRoutes(['Tour']);
-  if (sessionStatus !== 'active') return findRoutes(['Welcome', 'SignIn', 'ServerAddress']);
-  return [{ name: 'Main', component: MainTabs }];
+  if (session.status !== 'active') return findRoutes(['Welcome', 'SignIn', 'ServerAddress']);
+  // Another account has other records, so it starts with new stacks.
+  return [{ name: 'Main', component: MainTabs, navigationKey: session.storageId }];
 }
 
 function createNavigationTheme({ colorScheme, colors }) {
@@ -31,12 +32,12 @@ export function RootNavigator() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const hasSeenTour = useSelector((state) => selectPreferences(state).hasSeenTour);
-  const sessionStatus = useSelector((state) => selectSession(state).status);
+  const session = useSelector(selectSession);
 
   return (
     <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        {renderScreens(getRootRoutes({ hasSeenTour, sessionStatus }))}
+        {renderScreens(getRootRoutes({ hasSeenTour, session }))}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -11,7 +11,7 @@ import {
 } from './preferences.js';
 import { recorderSlice, setRecorderState } from './recorderSlice.js';
 import { refetchMiddleware } from './refetchMiddleware.js';
-import { sessionSlice, setSession } from './session.js';
+import { closeSession, sessionSlice, setSession } from './session.js';
 import { mergeSyncStatus, syncStatusSlice } from './syncStatus.js';
 
 function createStore(getContext) {
@@ -76,6 +76,8 @@ export function createServices({ billing, device, serverUrl }) {
     if (referenceCount === 0) return;
     referenceCount -= 1;
     if (referenceCount > 0) return;
+    // A root component that mounts after a background run has to wait for the database again.
+    store.dispatch(closeSession());
     store.dispatch(baseApi.util.resetApiState());
     await enqueueTask(session.stop);
   }

@@ -5,10 +5,13 @@ import { baseApi } from './baseApi.js';
 export const sessionSlice = createSlice({
   name: 'session',
   initialState: { status: 'loading', isGuest: true, email: null, serverUrl: null },
-  reducers: { setSession: (state, { payload }) => payload },
+  reducers: {
+    setSession: (state, { payload }) => payload,
+    closeSession: (state) => ({ ...state, status: 'loading' }),
+  },
 });
 
-export const { setSession } = sessionSlice.actions;
+export const { setSession, closeSession } = sessionSlice.actions;
 export const selectSession = (state) => state.session;
 export const selectIsMember = ({ session }) => session.status === 'active' && !session.isGuest;
 

@@ -5,7 +5,7 @@ import { removeStorage } from './accountStorage.js';
 import { loadAccountStore } from './accountStore.js';
 import { assertNotAborted } from './httpClient.js';
 import { startRevocations } from './revocations.js';
-import { loadServerUrl, saveServerUrl } from './serverUrl.js';
+import { loadServerUrl, normalizeServerUrl, saveServerUrl } from './serverUrl.js';
 
 /**
  * Decides which account is open. `onOpen(storage)` and `onClose()` bracket each open database,
@@ -20,9 +20,15 @@ export function createSession(options) {
   let revocations = null;
 
   function getState() {
-    const { status, user } = accountStore.getAccount();
-    const { serverUrl } = accountStore;
-    return { status, isGuest: user?.isGuest ?? true, email: user?.email ?? null, serverUrl };
+    const { status, user, storageId = null } = accountStore.getAccount();
+    return {
+      status,
+      isGuest: user?.isGuest ?? true,
+      email: user?.email ?? null,
+      storageId,
+      serverUrl: accountStore.serverUrl,
+      defaultServerUrl: normalizeServerUrl(defaultServerUrl),
+    };
   }
 
   async function activateAccount() {

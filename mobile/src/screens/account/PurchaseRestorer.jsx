@@ -8,18 +8,21 @@ import { useRestorePurchasesMutation } from '../../store/purchases.js';
 import { selectIsMember } from '../../store/session.js';
 import { selectSyncStatus } from '../../store/syncStatus.js';
 
+const RETRY_DELAY_MS = 60_000;
+const RETRIED_ERROR_CODES = ['NETWORK_UNAVAILABLE', 'SERVICE_UNAVAILABLE'];
+
 const selectCanRestore = (state) => selectIsMember(state) && selectSyncStatus(state).isOnline;
 
 /**
  * Finishes a member's interrupted purchases: on launch, on reconnecting, on returning to the
- * foreground, and when the store reports a payment. A failure is left for the next of these.
+ * foreground, and when the store reports a payment. It keeps trying while the server is down.
  */
 export function PurchaseRestorer({ billing }) {
   const { t } = useTranslation();
   const { lifecycle } = useDevice();
   const { showSuccess } = useMessages();
   const canRestore = useSelector(selectCanRestore);
-  const [restorePurchases] = useRestorePurchasesMutation();
+  const [restorePurchases, { error }] = useRestorePurchasesMutation();
 
   const restoreAndReport = useLatestCallback(async () => {
     const { data } = await restorePurchases();
@@ -35,6 +38,12 @@ export function PurchaseRestorer({ billing }) {
     restoreAndReport();
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [billing, canRestore, lifecycle, restoreAndReport]);
+
+  useEffect(() => {
+    if (!canRestore || !RETRIED_ERROR_CODES.includes(error?.code)) return undefined;
+    const timer = setTimeout(restoreAndReport, RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [canRestore, error, restoreAndReport]);
 
   return null;
 }
