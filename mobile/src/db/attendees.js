@@ -1,5 +1,5 @@
 import { deriveId } from '@chalkline/domain/ids';
-import { getComparisonKey } from '@chalkline/domain/openItems';
+import { findOrCreatePerson } from './people.js';
 import { getNextOrder } from './recordChanges.js';
 import { createRecord, getRecord, listRecords } from './records.js';
 
@@ -11,18 +11,6 @@ export function listAttendees(reader, minutesId) {
      WHERE minutesId = ? AND attendees.deletedAt IS NULL ORDER BY "order", attendees.rowid`,
     [minutesId],
   );
-}
-
-/** Returns the id of the project's person with this `name`, and this `firm` if one is given. */
-export async function findOrCreatePerson(transaction, { projectId, name, firm, role, email }) {
-  const people = await listRecords(transaction, 'person', { projectId });
-  const existingPerson = people.find(
-    (person) =>
-      getComparisonKey(person.name) === getComparisonKey(name) &&
-      (!firm || getComparisonKey(person.firm ?? '') === getComparisonKey(firm)),
-  );
-  const fields = { projectId, name: name.trim(), firm, role, email };
-  return existingPerson?.id ?? createRecord(transaction, 'person', fields);
 }
 
 /** Adds the person with `personId`, or else the one called `name`. Returns the person's id. */

@@ -1,7 +1,7 @@
-import { findOrCreatePerson } from './attendees.js';
 import { carryOpenItems } from './carriedItems.js';
 import { describeDetachment, partitionRaisedItems } from './detachItems.js';
 import { findLatestVersion } from './objections.js';
+import { findOrCreatePerson } from './people.js';
 import { applyChanges } from './recordChanges.js';
 import {
   createRecord,

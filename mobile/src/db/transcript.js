@@ -33,14 +33,18 @@ export function listUnclearSegments(reader, minutesId) {
 
 /** Returns a function from a position in the audio to the id of the agenda item then discussed. */
 export async function createAgendaItemLocator(reader, minutesId) {
-  const citations = await reader.getAll(
-    `SELECT agendaItems.id AS agendaItemId, segments.startSec
-     FROM agendaItems, json_each(agendaItems.segmentIds) AS citation
-     JOIN transcriptSegments AS segments ON segments.id = citation.value
-     WHERE agendaItems.minutesId = ? AND agendaItems.deletedAt IS NULL ORDER BY segments.startSec`,
+  const topicChanges = await reader.getAll(
+    `SELECT agendaItemId, startSec FROM (
+       SELECT agendaItems.id AS agendaItemId, startSec,
+         LAG(agendaItems.id) OVER (ORDER BY startSec) AS previousId
+       FROM agendaItems, json_each(agendaItems.segmentIds) AS citation
+       JOIN transcriptSegments AS segments ON segments.id = citation.value
+       WHERE agendaItems.minutesId = ? AND agendaItems.deletedAt IS NULL
+     ) WHERE previousId IS NOT agendaItemId ORDER BY startSec`,
     [minutesId],
   );
-  return (positionSec) =>
-    (citations.findLast(({ startSec }) => startSec <= positionSec) ?? citations[0])?.agendaItemId ??
-    null;
+  return (positionSec) => {
+    const topicChange = topicChanges.findLast(({ startSec }) => startSec <= positionSec);
+    return (topicChange ?? topicChanges[0])?.agendaItemId ?? null;
+  };
 }

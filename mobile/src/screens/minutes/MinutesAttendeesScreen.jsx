@@ -12,7 +12,7 @@ export function MinutesAttendeesScreen({ navigation, route }) {
   return (
     <Screen
       title={minutes && getMinutesTitle(minutes, t)}
-      footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+      footer={<Button label={t('minutes.backToMinutes')} onPress={() => navigation.goBack()} />}
     >
       <AttendeeList minutesId={minutesId} />
     </Screen>

@@ -94,7 +94,7 @@ export function MinutesDetailsScreen({ navigation, route }) {
   return (
     <Screen
       title={t('minutes.details.title')}
-      footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+      footer={<Button label={t('minutes.backToMinutes')} onPress={() => navigation.goBack()} />}
     >
       <QueryView query={minutesQuery}>{(minutes) => <DetailFields minutes={minutes} />}</QueryView>
     </Screen>

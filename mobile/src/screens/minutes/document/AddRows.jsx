@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
 import { useMessages } from '../../../components/useMessages.js';
 import { useCreateLineMutation } from '../../../store/minutes.js';
+import { AddAttachmentButton } from '../../attachments/AddAttachmentButton.jsx';
+import { AttachmentTiles } from '../../attachments/AttachmentTiles.jsx';
 import { IGNORE_RESULT } from '../recordHooks.js';
 import { useDocument } from './documentContext.js';
 
@@ -21,20 +23,33 @@ function useAddLine() {
 /** Ends an agenda item, or the lines that have none. */
 export function AddLineRow({ agendaItemId }) {
   const { t } = useTranslation();
+  const { projectId, minutesId } = useDocument();
   const addLine = useAddLine();
   return (
-    <View className="-mx-3 -my-1 flex-row flex-wrap">
-      {['decision', 'openItem'].map((entityName) => (
-        <Button
-          key={entityName}
-          variant="plain"
-          size="small"
-          icon={Plus}
-          label={t(`minutes.lines.${entityName}`)}
-          aria-label={t(`minutes.lines.add.${entityName}`)}
-          onPress={() => addLine({ entityName, agendaItemId })}
-        />
-      ))}
+    <View className="gap-3">
+      {agendaItemId && <AttachmentTiles where={{ agendaItemId }} />}
+      <View className="-my-1 -ml-3 mr-[5px] flex-row flex-wrap">
+        {['decision', 'openItem'].map((entityName) => (
+          <Button
+            key={entityName}
+            variant="plain"
+            size="small"
+            icon={Plus}
+            label={t(`minutes.lines.${entityName}`)}
+            aria-label={t(`minutes.lines.add.${entityName}`)}
+            onPress={() => addLine({ entityName, agendaItemId })}
+          />
+        ))}
+        {agendaItemId && (
+          <View className="ml-auto">
+            <AddAttachmentButton
+              projectId={projectId}
+              minutesId={minutesId}
+              agendaItemId={agendaItemId}
+            />
+          </View>
+        )}{' '}
+      </View>
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import FileDown from 'lucide-react-native/icons/file-down';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
@@ -10,6 +9,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../../../components/Button.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Text } from '../../../components/Text.jsx';
+import { useRequireMember } from '../../../components/useRequireMember.js';
 import { SourceContext, usePlayback } from '../playback/playbackContext.js';
 import { SourcePanel } from '../playback/SourcePanel.jsx';
 import { useDocument, useReview } from './documentContext.js';
@@ -33,14 +33,14 @@ function ToolbarButton({ icon, label, onPress }) {
 /** The main action is "Next to check" while marks are unchecked, and Send after that. */
 export function DocumentFooter() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const requireMember = useRequireMember();
   const { minutesId } = useDocument();
   const { uncheckedCount, checkNext } = useReview();
   const playback = usePlayback();
   const source = useContext(SourceContext);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
-  const openExport = (intent) => navigation.navigate('Export', { minutesId, intent });
+  const openExport = (intent) => requireMember({ name: 'Export', params: { minutesId, intent } });
   const exportAction = {
     icon: FileDown,
     label: t('minutes.exportPdf'),

@@ -1,4 +1,8 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Section } from '../../../components/Section.jsx';
+import { AttachmentGrid } from '../../attachments/AttachmentGrid.jsx';
 import { MeetingItemCard } from '../../openItems/MeetingItemCard.jsx';
 import { ReportedObjections } from '../../series/ReportedObjections.jsx';
 import { UpdateProposalCard } from '../../series/UpdateProposalCard.jsx';
@@ -32,5 +36,13 @@ export function SectionsRow() {
 }
 
 export function AttachmentsRow() {
-  return null;
+  const { t } = useTranslation();
+  const { projectId, minutesId } = useDocument();
+  return (
+    <View className="border-t border-border pt-5">
+      <Section title={t('minutes.photos')}>
+        <AttachmentGrid projectId={projectId} minutesId={minutesId} />
+      </Section>
+    </View>
+  );
 }

@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card.jsx';
 import { Detail } from '../../../components/Detail.jsx';
 import { Pill } from '../../../components/Pill.jsx';
 import { Text } from '../../../components/Text.jsx';
-import { useMinutesRecord } from '../recordHooks.js';
+import { useMinutesFields, useMinutesRecord } from '../recordHooks.js';
 import { useSpeakerText } from '../useSpeakerText.js';
 import { useDocument, useReview } from './documentContext.js';
 
@@ -50,6 +50,20 @@ function AgendaLink({ number, group: { agendaItemId, lines } }) {
   );
 }
 
+function ReviewPill() {
+  const { t } = useTranslation();
+  const { uncheckedCount } = useReview();
+  const { isReady } = useMinutesFields(useDocument().minutesId, ({ status }) => ({
+    isReady: status === 'ready',
+  }));
+  if (uncheckedCount > 0) {
+    return (
+      <Pill tone="warning" label={t('minutes.summary.marks', { markCount: uncheckedCount })} />
+    );
+  }
+  return isReady ? <Pill tone="success" label={t('minutes.summary.checked')} /> : null;
+}
+
 /** The minutes at a glance. Each agenda item links to its text. */
 export function SummaryRow() {
   const { t } = useTranslation();
@@ -71,11 +85,7 @@ export function SummaryRow() {
         <Text variant="heading" role="heading">
           {t('minutes.summary.title')}
         </Text>
-        {uncheckedCount > 0 ? (
-          <Pill tone="warning" label={t('minutes.summary.marks', { markCount: uncheckedCount })} />
-        ) : (
-          <Pill tone="success" label={t('minutes.summary.checked')} />
-        )}
+        <ReviewPill />
       </View>
       <Text variant="caption" color="muted" className="mb-3 mt-1">
         {totals.join(' · ')}

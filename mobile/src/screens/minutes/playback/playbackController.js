@@ -1,4 +1,4 @@
-const LOAD_TIMEOUT_MS = 30_000;
+import { loadPlayer } from './loadPlayer.js';
 
 /**
  * Plays ranges of one recording, each `{ startSec, endSec }`. The player is created on first use.
@@ -7,9 +7,11 @@ const LOAD_TIMEOUT_MS = 30_000;
 export function createPlaybackController({ createPlayer, getAudioUrl, onError }) {
   const listeners = new Set();
   let state = { status: 'paused', positionSec: 0, rate: 1 };
-  // `{ player, loading }` from the first play until release.
-  let connection = null;
+  let abortController = null;
+  let playerPromise = null;
+  let player = null;
   let ranges = [];
+  let wasPlaying = false;
   // Each command supersedes the earlier ones that are still waiting.
   let commandId = 0;
 
@@ -18,39 +20,32 @@ export function createPlaybackController({ createPlayer, getAudioUrl, onError })
     listeners.forEach((listener) => listener());
   }
 
-  function handleStatus({ positionSec, isPlaying, hasFinished }) {
+  function handleStatus({ positionSec, isPlaying, isBuffering, hasFinished }) {
     if (state.status !== 'playing') return;
     if (hasFinished) {
       setState({ status: 'paused', positionSec: 0 });
     } else if (positionSec >= ranges[0].endSec) {
       if (ranges.length > 1) playRanges(ranges.slice(1));
       else pause();
-    } else {
+    } else if (wasPlaying && !isPlaying && !isBuffering) {
       // The system pauses the player for a call, or when headphones are removed.
-      const wasInterrupted = connection.hasStarted && !isPlaying;
-      connection.hasStarted = isPlaying;
+      pause();
+    } else {
+      wasPlaying = isPlaying;
       setState({ positionSec });
-      if (wasInterrupted) pause();
     }
   }
 
-  async function loadPlayer(ownConnection) {
+  function handleError(error) {
+    release();
+    onError(error);
+  }
+
+  async function openPlayer() {
+    abortController = new AbortController();
+    const { signal } = abortController;
     const url = await getAudioUrl();
-    if (connection !== ownConnection) return;
-    await new Promise((resolve, reject) => {
-      const timeoutError = new Error(`audio did not load within ${LOAD_TIMEOUT_MS} ms`);
-      ownConnection.timer = setTimeout(() => reject(timeoutError), LOAD_TIMEOUT_MS);
-      const creation = createPlayer(url, (status) => {
-        if (connection !== ownConnection) return;
-        if (status.error) return handleError(new Error(status.error));
-        if (status.isLoaded) resolve(creation);
-        if (!status.isBuffering) handleStatus(status);
-      }).then((player) => {
-        if (connection === ownConnection) ownConnection.player = player;
-        else player.release();
-      }, reject);
-    });
-    clearTimeout(ownConnection.timer);
+    return loadPlayer({ createPlayer, url, signal, onStatus: handleStatus, onError: handleError });
   }
 
   async function playRanges(nextRanges) {
@@ -58,40 +53,34 @@ export function createPlaybackController({ createPlayer, getAudioUrl, onError })
     ranges = nextRanges;
     setState({ status: 'loading', positionSec: ranges[0].startSec });
     try {
-      connection ??= {};
-      connection.loading ??= loadPlayer(connection);
-      await connection.loading;
+      playerPromise ??= openPlayer();
+      const loadedPlayer = await playerPromise;
       if (ownCommandId !== commandId) return;
-      await connection.player.seekTo(ranges[0].startSec);
+      player = loadedPlayer;
+      await player.seekTo(ranges[0].startSec);
       if (ownCommandId !== commandId) return;
-      connection.hasStarted = false;
-      connection.player.setRate(state.rate);
+      wasPlaying = false;
+      player.setRate(state.rate);
       setState({ status: 'playing' });
-      connection.player.play();
+      player.play();
     } catch (error) {
       if (ownCommandId === commandId) handleError(error);
     }
   }
 
   function pause() {
+    if (!player) return release();
     commandId += 1;
     setState({ status: 'paused' });
-    if (connection?.player) connection.player.pause();
-    else release();
+    player.pause();
   }
 
   function release() {
-    const releasedConnection = connection;
     commandId += 1;
-    connection = null;
+    playerPromise = null;
+    player = null;
     setState({ status: 'paused' });
-    clearTimeout(releasedConnection?.timer);
-    releasedConnection?.player?.release();
-  }
-
-  function handleError(error) {
-    release();
-    onError(error);
+    abortController?.abort();
   }
 
   return {
@@ -102,7 +91,7 @@ export function createPlaybackController({ createPlayer, getAudioUrl, onError })
     setPosition: (positionSec) => setState({ positionSec }),
     setRate(rate) {
       setState({ rate });
-      if (state.status === 'playing') connection.player.setRate(rate);
+      if (state.status === 'playing') player.setRate(rate);
     },
     subscribe(listener) {
       listeners.add(listener);

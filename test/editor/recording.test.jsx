@@ -1,0 +1,235 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { updateRow } from '../../mobile/src/db/rows.js';
+import { mergePreferences } from '../../mobile/src/store/preferences.js';
+import { startTestServer } from '../support/testServer.js';
+import {
+  pressButton,
+  recordMeeting,
+  startRecording,
+  waitForMinutesStatus,
+} from '../support/userFlows.js';
+import {
+  launchWithMinutes,
+  openDraftedMinutes,
+  openEditor,
+  pressButtonAt,
+  storeDraft,
+} from './editorSupport.js';
+
+// Indexes among the buttons named "Play what was said".
+const ROOF_SOURCE_INDEX = 0;
+const DECISION_SOURCE_INDEX = 1;
+
+let server;
+
+// Without a worker, uploaded minutes stay "processing".
+beforeAll(async () => {
+  server = await startTestServer({ hasWorker: false });
+});
+
+afterAll(() => server.stop());
+
+async function recordAndUpload() {
+  const { phone, projectId } = await launchWithMinutes(server);
+  const minutesId = await recordMeeting(phone, { projectId });
+  await waitForMinutesStatus(phone, minutesId, 'processing');
+  return { phone, minutesId };
+}
+
+describe('playback', () => {
+  async function openPlayableMinutes() {
+    const { phone, minutesId } = await recordAndUpload();
+    await storeDraft({ server, phone, minutesId });
+    await screen.findByDisplayValue('Use brown tiles');
+    await screen.findByDisplayValue('Roof');
+    const getPlayer = () => phone.native.players.at(-1);
+    return {
+      phone,
+      expectPlayer: (expected) => waitFor(() => expect({ ...getPlayer() }).toMatchObject(expected)),
+      updatePlayer: (status) => act(() => getPlayer().updateStatus(status)),
+    };
+  }
+
+  test('a line plays only the seconds that it came from', async () => {
+    const { expectPlayer, updatePlayer } = await openPlayableMinutes();
+    await pressButtonAt('Play what was said', DECISION_SOURCE_INDEX);
+    await expectPlayer({ playing: true, currentTime: 16 });
+    updatePlayer({ currentTime: 20.1 });
+    await expectPlayer({ playing: false });
+  });
+
+  test('the time between cited segments is skipped', async () => {
+    const { expectPlayer, updatePlayer } = await openPlayableMinutes();
+    await pressButtonAt('Play what was said', ROOF_SOURCE_INDEX);
+    await expectPlayer({ playing: true });
+    updatePlayer({ currentTime: 4.1 });
+    await expectPlayer({ playing: true, currentTime: 8 });
+  });
+
+  test("a speaker's sample is a segment that was understood", async () => {
+    const { expectPlayer } = await openPlayableMinutes();
+    await pressButton('Play a sample of Speaker 3');
+    await expectPlayer({ playing: true, currentTime: 48 });
+  });
+
+  test('the speed cycles through 1.5, 2 and 1', async () => {
+    const { expectPlayer } = await openPlayableMinutes();
+    await pressButton('Play the recording');
+    for (const playbackRate of [1.5, 2, 1]) {
+      await pressButton('Playback speed');
+      await expectPlayer({ playing: true, playbackRate });
+    }
+  });
+
+  test('leaving the editor releases the player', async () => {
+    const { phone, expectPlayer } = await openPlayableMinutes();
+    await pressButton('Play the recording');
+    await expectPlayer({ playing: true });
+    await phone.navigate('ProjectForm');
+    await expectPlayer({ playing: false, isRemoved: true });
+  });
+
+  test('a pause by the system shows Play again', async () => {
+    const { expectPlayer, updatePlayer } = await openPlayableMinutes();
+    await pressButton('Play the recording');
+    await expectPlayer({ playing: true });
+    updatePlayer({ playing: false });
+    expect(await screen.findByRole('button', { name: 'Play the recording' })).toBeOnTheScreen();
+  });
+
+  test('a player error is reported', async () => {
+    const { expectPlayer, updatePlayer } = await openPlayableMinutes();
+    await pressButton('Play the recording');
+    await expectPlayer({ playing: true });
+    updatePlayer({ error: 'connection reset' });
+    expect(await screen.findByText(/could not be played/)).toBeOnTheScreen();
+  });
+
+  test('offline, a line shows its words and says why it is silent', async () => {
+    const { phone } = await openDraftedMinutes(server);
+    phone.setOnline(false);
+    await screen.findByText(/^Offline/);
+    await pressButtonAt('Play what was said', DECISION_SOURCE_INDEX);
+    expect(await screen.findByText(/going with the brown tiles/)).toBeOnTheScreen();
+    expect(screen.getByText(/Listening needs a connection/)).toBeOnTheScreen();
+  });
+
+  test('no player is created during a recording', async () => {
+    const { phone, projectId, minutesId } = await openDraftedMinutes(server);
+    await phone.navigate('Recorder', { projectId, type: 'site_meeting' });
+    await startRecording(phone);
+    await openEditor(phone, minutesId);
+    await pressButton('Play the recording');
+    await screen.findByText(/while a recording is running/);
+    expect(phone.native.players).toHaveLength(0);
+  });
+});
+
+describe('status', () => {
+  async function openWithStatus(values) {
+    const context = await openDraftedMinutes(server);
+    await context.phone.writeDatabase((transaction) =>
+      updateRow(transaction, 'minutes', context.minutesId, values),
+    );
+    return context;
+  }
+
+  test('a recording made offline waits for signal, and then continues', async () => {
+    const { phone, projectId } = await launchWithMinutes(server);
+    phone.setOnline(false);
+    await recordMeeting(phone, { projectId });
+    await screen.findByText('Waiting for signal');
+    phone.setOnline(true);
+    expect(await screen.findByText('Processing the recording')).toBeOnTheScreen();
+  });
+
+  test('allowing mobile data ends the wait for Wi-Fi', async () => {
+    const { phone, projectId } = await launchWithMinutes(server);
+    act(() => {
+      phone.getStore().dispatch(mergePreferences({ isWifiOnly: true }));
+    });
+    phone.setNetworkType('CELLULAR');
+    await recordMeeting(phone, { projectId });
+    await screen.findByText('Waiting for Wi-Fi');
+    await pressButton('Allow mobile data');
+    expect(await screen.findByText('Processing the recording')).toBeOnTheScreen();
+  });
+
+  test('a guest who lacks credit sees the missing minutes and Sign in', async () => {
+    const { phone, projectId } = await launchWithMinutes(server);
+    await phone.syncNow();
+    await server.setCredit('all', 1);
+    await recordMeeting(phone, { projectId, durationSec: 150 });
+    expect(await screen.findByText(/^2 minutes of credit are missing/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Sign in to add credit' })).toBeOnTheScreen();
+  });
+
+  test('processing shows its step, progress and time left', async () => {
+    const { minutesId, phone } = await recordAndUpload();
+    await server.runQuery(
+      `update minutes set "processingStep" = 'diarizing', progress = 0.6, "remainingSec" = 170
+       where id = $1`,
+      [minutesId],
+    );
+    // An edit makes the server deliver the whole record again.
+    await phone.updateRecord('minutes', minutesId, { title: 'Week 12' });
+    expect(await screen.findByText('Telling the speakers apart')).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar', { value: { now: 60 } })).toBeOnTheScreen();
+    expect(screen.getByText('About 3 minutes left')).toBeOnTheScreen();
+  });
+
+  test('a failure shows its reason', async () => {
+    await openWithStatus({ status: 'failed', statusReason: 'NO_SPEECH' });
+    expect(await screen.findByText(/No speech was found/)).toBeOnTheScreen();
+  });
+
+  test('Retry asks the server to process again', async () => {
+    const { phone, minutesId } = await openWithStatus({
+      status: 'failed',
+      statusReason: 'PROCESSING_FAILED',
+    });
+    await pressButton('Retry');
+    await waitFor(() =>
+      expect(phone.native.requests.map(({ path }) => path)).toContain(
+        `/minutes/${minutesId}/process`,
+      ),
+    );
+  });
+
+  test('the stored consent is shown', async () => {
+    await recordAndUpload();
+    expect(await screen.findByText(/^Consent to record confirmed/)).toBeOnTheScreen();
+  });
+
+  test('an interruption is shown with its position', async () => {
+    const { phone, listValues } = await openDraftedMinutes(server);
+    const [recordingId] = await listValues('recording', 'id');
+    await phone.updateRecord('recording', recordingId, {
+      gaps: [{ offsetSec: 754, durationSec: 90 }],
+    });
+    expect(await screen.findByText(/12:34/)).toBeOnTheScreen();
+  });
+});
+
+describe('processing again in the other language', () => {
+  async function requestGerman() {
+    await pressButton('Minutes options');
+    await pressButton('Process again in German');
+    await pressButton('Process again');
+  }
+
+  test('waits where the server has no model for it', async () => {
+    const { phone, minutesId } = await recordAndUpload();
+    await storeDraft({ server, phone, minutesId });
+    await requestGerman();
+    expect(await screen.findByText('Waiting for this language')).toBeOnTheScreen();
+  });
+
+  test('keeps the language when the server cannot be reached', async () => {
+    const { phone, expectMinutes } = await openDraftedMinutes(server);
+    phone.setOnline(false);
+    await requestGerman();
+    await screen.findByText(/server cannot be reached/);
+    await expectMinutes({ language: 'en' });
+  });
+});
