@@ -1,5 +1,4 @@
 import { getComparisonKey } from './openItems.js';
-import { resolveSpeakerLabels } from './speakers.js';
 
 const FORMS_OF_ADDRESS = new Set(['mr', 'mrs', 'ms', 'dr', 'herr', 'frau', 'fa', 'firma']);
 
@@ -24,14 +23,4 @@ export function findOwnerFirm(owner, people) {
   const matches = exactMatches.length > 0 ? exactMatches : people.filter(isPartialMatch);
   const firmKeys = new Set(matches.map(({ firm }) => getComparisonKey(firm ?? '')));
   return firmKeys.size === 1 ? matches[0].firm?.trim() || null : null;
-}
-
-/** Returns the texts of `openItem` as they are shown: with names for speaker labels, and a firm. */
-export function resolveItemTexts({ title, owner }, { speakerNames, language, people }) {
-  const ownerName = resolveSpeakerLabels(owner ?? '', speakerNames, language).trim() || null;
-  return {
-    displayTitle: resolveSpeakerLabels(title, speakerNames, language),
-    ownerName,
-    firm: ownerName && findOwnerFirm(ownerName, people),
-  };
 }

@@ -2,7 +2,7 @@ import { ENTITIES } from '@chalkline/domain/entities';
 import { restoreSpeakerLabels } from '@chalkline/domain/speakerEdits';
 import { resolveSpeakerLabels } from '@chalkline/domain/speakers';
 import { clsx } from 'clsx';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTranslateError } from '../i18n/useTranslateError.js';
@@ -15,11 +15,13 @@ import { useAutosave } from './useAutosave.js';
 const NO_SPEAKERS = { speakerNames: {}, language: 'en' };
 const selectSpeakers = ({ data }) => data ?? NO_SPEAKERS;
 
-function RecordField({
+const RecordField = memo(function RecordField({
   as: Field = TextField,
   entityName,
-  record,
+  recordId,
+  minutesId,
   fieldName,
+  storedValue,
   error,
   warning,
   onBlur,
@@ -29,14 +31,13 @@ function RecordField({
   const { t } = useTranslation();
   const translateError = useTranslateError();
   const field = ENTITIES[entityName].fields[fieldName];
-  const storedValue = record[fieldName];
   const { scheduleSave, flushEdit, isSaved, saveError } = useAutosave({
     entityName,
-    id: record.id,
+    id: recordId,
     fieldName,
   });
-  const { speakerNames, language } = useGetSpeakerNamesQuery(record.minutesId, {
-    skip: !record.minutesId,
+  const { speakerNames, language } = useGetSpeakerNamesQuery(minutesId, {
+    skip: !minutesId,
     selectFromResult: selectSpeakers,
   });
   const formatValue = (value) => resolveSpeakerLabels(String(value ?? ''), speakerNames, language);
@@ -91,15 +92,25 @@ function RecordField({
         error={draft?.error || (saveError && translateError(saveError)) || error}
         warning={lengthWarning || warning}
       />
-      <FieldConflicts recordId={record.id} fieldName={fieldName} formatValue={formatValue} />
+      <FieldConflicts recordId={recordId} fieldName={fieldName} formatValue={formatValue} />
     </View>
   );
-}
+});
 
 /**
  * Edits the text or number `fieldName` of `record`, and saves it as it is typed. Speaker labels are
  * shown as names and stored as labels. Other props go to the field component `as`, a TextField.
  */
-export function AutosaveField(props) {
-  return <RecordField key={`${props.record.id}/${props.fieldName}`} {...props} />;
+export function AutosaveField({ record, fieldName, ...fieldProps }) {
+  // Only primitives are passed on, so that a save does not re-render the record's other fields.
+  return (
+    <RecordField
+      key={`${record.id}/${fieldName}`}
+      recordId={record.id}
+      minutesId={record.minutesId}
+      fieldName={fieldName}
+      storedValue={record[fieldName]}
+      {...fieldProps}
+    />
+  );
 }

@@ -20,7 +20,8 @@ export async function listItemsOfMinutes(reader, minutesId) {
   return rows.map((row) => decodeRow('openItem', row));
 }
 
-function findAgendaItem(agendaItems, openItem) {
+/** Returns the one of `agendaItems` under which an item of `listItemsOfMinutes` is filed. */
+export function findAgendaItem(agendaItems, openItem) {
   const ownAgendaItem = agendaItems.find(({ id }) => id === openItem.agendaItemId);
   if (ownAgendaItem || !openItem.heading) return ownAgendaItem;
   const headingKey = getComparisonKey(openItem.heading);

@@ -1,5 +1,6 @@
 import { getFirstDueDate, isMoveEntry } from '@chalkline/domain/itemHistory';
 import { listItemEntries } from './itemEntries.js';
+import { findLatestVersion } from './objections.js';
 import { getRecord, listRecords } from './records.js';
 import { addDisplayTexts } from './speakerNames.js';
 
@@ -36,8 +37,11 @@ export async function getOpenItemDetail(reader, openItemId) {
     dueDate: firstMove ? firstMove.previousDueDate : openItem.dueDate,
   };
   const liveMinutes = await listRecords(reader, 'minutes', { projectId: project.id });
+  const isDraft = entries.length === 0 && !(await findLatestVersion(reader, openItem.minutesId));
   return {
     ...openItem,
+    // A new photo joins the raising minutes only until they are sent or the item moves on.
+    draftMinutesId: isDraft ? openItem.minutesId : null,
     projectName: project.name,
     firstDueDate: getFirstDueDate(entries, openItem.dueDate),
     events: groupIntoEvents([raisedEntry, ...entries], liveMinutes),

@@ -1,4 +1,5 @@
-import { resolveItemTexts } from '@chalkline/domain/owners';
+import { findOwnerFirm } from '@chalkline/domain/owners';
+import { resolveSpeakerLabels } from '@chalkline/domain/speakers';
 
 const toJsonIds = (ids) => JSON.stringify([...new Set(ids)]);
 
@@ -39,11 +40,25 @@ export async function addDisplayTexts(reader, openItems) {
   const projectIds = openItems.map(({ projectId }) => projectId);
   const speakersByMinutesId = await loadSpeakerNames(reader, minutesIds);
   const peopleByProjectId = await loadPeople(reader, projectIds);
-  return openItems.map((openItem) => ({
-    ...openItem,
-    ...resolveItemTexts(openItem, {
-      ...(speakersByMinutesId.get(openItem.minutesId) ?? NO_SPEAKERS),
-      people: peopleByProjectId.get(openItem.projectId) ?? [],
-    }),
-  }));
+  const firmCache = new Map();
+
+  function getFirm(projectId, ownerName) {
+    const cacheKey = `${projectId}/${ownerName}`;
+    if (!firmCache.has(cacheKey)) {
+      firmCache.set(cacheKey, findOwnerFirm(ownerName, peopleByProjectId.get(projectId) ?? []));
+    }
+    return firmCache.get(cacheKey);
+  }
+
+  return openItems.map((openItem) => {
+    const { projectId, minutesId, title, owner } = openItem;
+    const { speakerNames, language } = speakersByMinutesId.get(minutesId) ?? NO_SPEAKERS;
+    const ownerName = resolveSpeakerLabels(owner ?? '', speakerNames, language).trim() || null;
+    return {
+      ...openItem,
+      displayTitle: resolveSpeakerLabels(title, speakerNames, language),
+      ownerName,
+      firm: ownerName && getFirm(projectId, ownerName),
+    };
+  });
 }

@@ -42,7 +42,7 @@ export const {
     }),
     getOpenItemDetail: build.query({
       query: (openItemId) => (context) => getOpenItemDetail(context.database, openItemId),
-      providesTags: HISTORY_TAGS,
+      providesTags: [...HISTORY_TAGS, 'sentVersion'],
     }),
     listMeetingItems: build.query({
       query: (minutesId) => (context) => listMeetingItems(context.database, minutesId),

@@ -8,9 +8,11 @@ import { DateField } from '../../components/DateFields.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
 import { QueryView } from '../../components/QueryView.jsx';
 import { Screen } from '../../components/Screen.jsx';
+import { Section } from '../../components/Section.jsx';
 import { useDateFormatters } from '../../i18n/useDateFormatters.js';
 import { useToday } from '../../i18n/useToday.js';
 import { useGetOpenItemDetailQuery } from '../../store/openItems.js';
+import { AttachmentGrid } from '../attachments/AttachmentGrid.jsx';
 import { DoneTimeField } from './DoneTime.jsx';
 import { ItemField, ItemNumberField, ItemOwnerField } from './ItemFields.jsx';
 import { ItemHistory } from './ItemHistory.jsx';
@@ -70,6 +72,13 @@ function ItemDetail({ openItem, navigation }) {
       />
       <ItemField openItem={openItem} fieldName="location" />
       <ItemNumberField openItem={openItem} />
+      <Section title={t('openItems.fields.photoUris')}>
+        <AttachmentGrid
+          projectId={openItem.projectId}
+          minutesId={openItem.draftMinutesId}
+          openItemId={openItem.id}
+        />
+      </Section>
       <ItemHistory events={events} />
     </Screen>
   );

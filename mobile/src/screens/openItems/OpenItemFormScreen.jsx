@@ -12,6 +12,7 @@ import { SelectField } from '../../components/SelectField.jsx';
 import { useToday } from '../../i18n/useToday.js';
 import { useListProjectsQuery } from '../../store/projects.js';
 import { OwnerField } from './OwnerField.jsx';
+import { PhotosField } from './PhotosField.jsx';
 import { useOpenItemForm } from './useOpenItemForm.js';
 
 function OpenItemForm({ projects, initialProjectId }) {
@@ -50,6 +51,7 @@ function OpenItemForm({ projects, initialProjectId }) {
         placeholder={t('openItems.form.locationPlaceholder')}
         isOptional
       />
+      <FormField as={PhotosField} {...getFieldProps('photoUris')} />
       <FormField as={OwnerField} {...getFieldProps('owner')} projectId={projectId} isOptional />
       <FormField as={DateField} {...getFieldProps('dueDate')} isOptional isClearable />
       <FormField

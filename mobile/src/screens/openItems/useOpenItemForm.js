@@ -12,6 +12,8 @@ import {
   useGetNextItemNumberQuery,
   useListNumberKeysQuery,
 } from '../../store/openItems.js';
+import { useAddPhotosMutation } from '../../store/pictures.js';
+import { useReportPhotoErrors } from '../attachments/useReportPhotoErrors.js';
 
 const { shape } = RECORD_SCHEMAS.openItem.create;
 
@@ -19,18 +21,28 @@ const formSchema = z.object({
   projectId: shape.projectId,
   title: trimText(shape.title),
   location: trimText(shape.location),
+  photoUris: z.array(z.string()),
   owner: trimText(shape.owner),
   dueDate: shape.dueDate,
   number: trimText(shape.number.nullable()),
 });
 
-const EMPTY_VALUES = { title: '', location: '', owner: '', dueDate: null, number: '' };
+const EMPTY_VALUES = {
+  title: '',
+  location: '',
+  photoUris: [],
+  owner: '',
+  dueDate: null,
+  number: '',
+};
 
 export function useOpenItemForm(initialProjectId) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { reportFailure, showSuccess } = useMessages();
   const [createOpenItem] = useCreateOpenItemMutation();
+  const [addPhotos] = useAddPhotosMutation();
+  const reportPhotoErrors = useReportPhotoErrors();
   const form = useZodForm(formSchema, {
     defaultValues: { ...EMPTY_VALUES, projectId: initialProjectId },
   });
@@ -38,10 +50,13 @@ export function useOpenItemForm(initialProjectId) {
   const { data: suggestedNumber } = useGetNextItemNumberQuery({ projectId }, { skip: !projectId });
   const { data: numberKeys } = useListNumberKeysQuery(projectId, { skip: !projectId });
 
-  const submitForm = form.handleSubmit(async (fields) => {
-    const { error } = await reportFailure(createOpenItem(fields));
+  const submitForm = form.handleSubmit(async ({ photoUris, ...fields }) => {
+    const { data: openItemId, error } = await reportFailure(createOpenItem(fields));
     if (error) return;
+    const target = { projectId, openItemId };
+    const { data: photoResult } = await reportFailure(addPhotos({ uris: photoUris, target }));
     showSuccess(t('openItems.form.added'));
+    if (photoResult) reportPhotoErrors(photoResult);
     navigation.goBack();
   });
   const isDuplicateNumber = numberKeys?.includes(getComparisonKey(number));
