@@ -70,6 +70,14 @@ describe('signing in', () => {
     ]);
   });
 
+  test("does not apply the guest's retention period to an existing member's audio", async () => {
+    const member = await signInMember(server);
+    const guest = await createGuest(server);
+    await guest.patchRecord('company', COMPANY_ID, { audioRetentionDays: 7 });
+    await mergeGuest(guest, member);
+    expect(await member.listRecords('company')).toMatchObject([{ audioRetentionDays: null }]);
+  });
+
   test('moves what is left of the trial into a new account', async () => {
     const guest = await createGuest(server);
     await server.setCredit(guest.userId, 12);

@@ -7,7 +7,7 @@ import {
   submitRecording,
   uploadRecording,
   waitForStatus,
-  waitUntil,
+  waitUntilQueueIsIdle,
 } from './support/recordings.js';
 import { useTestServer } from './support/useTestServer.js';
 
@@ -19,15 +19,6 @@ async function findTranscription(recordingId) {
     recordingId,
   ]);
   return row;
-}
-
-function waitUntilQueueIsIdle() {
-  return waitUntil(async () => {
-    const jobs = await server.runQuery(
-      "select id from graphile_worker.jobs where task_identifier = 'transcribeRecording'",
-    );
-    return jobs.length === 0;
-  });
 }
 
 describe('a spoken meeting', () => {
@@ -90,14 +81,14 @@ describe('silence', () => {
 describe('a meeting that is still running', () => {
   test('is transcribed as its chunks arrive', async () => {
     const { recordingId } = await uploadRecording(await createGuest(server), [speech]);
-    await waitUntilQueueIsIdle();
+    await waitUntilQueueIsIdle(server);
     expect((await findTranscription(recordingId)).processedSec).toBeGreaterThan(0);
   });
 
   test('shows nothing before it is paid for', async () => {
     const guest = await createGuest(server);
     const { minutesId } = await uploadRecording(guest, [speech]);
-    await waitUntilQueueIsIdle();
+    await waitUntilQueueIsIdle(server);
     expect(await guest.listRecords('transcriptSegment')).toEqual([]);
     expect(await guest.getMinutes(minutesId)).toMatchObject({ status: 'recorded', progress: null });
   });
@@ -107,7 +98,7 @@ describe('a meeting that is still running', () => {
     await server.setCredit(guest.userId, 1);
     const first = await uploadRecording(guest, [speech, speech]);
     const second = await uploadRecording(guest, [speech, speech]);
-    await waitUntilQueueIsIdle();
+    await waitUntilQueueIsIdle(server);
     const firstSec = (await findTranscription(first.recordingId)).processedSec;
     const secondSec = (await findTranscription(second.recordingId)).processedSec;
     expect(firstSec + secondSec).toBeLessThanOrEqual(60);

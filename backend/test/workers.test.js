@@ -70,7 +70,7 @@ test('a worker goes on after an outage of the database', async () => {
     () =>
       `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${databaseName}'`,
   );
-  await waitUntil(async () => (await server.readLog()).includes('Worker exited'));
+  await waitUntil(async () => (await server.readLog()).includes('queue runner failed'));
   await setConnectionsAllowed(true);
   const savedCount = (await listCheckpointIds()).length;
   expect((await waitForCheckpoints(savedCount + 2)).length).toBeGreaterThan(savedCount);

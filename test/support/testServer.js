@@ -7,6 +7,9 @@ import path from 'node:path';
 const SUPERVISOR_PATH = path.resolve('test/support/testServer/supervisor.js');
 const MAIL_TIMEOUT_MS = 60_000;
 
+/** Settings for benchmarks. An empty value selects the default instead of the tests' own value. */
+export const PRODUCTION_DEFAULTS = { DATABASE_POOL_SIZE: '', WORKER_NICENESS: '' };
+
 function connectSupervisor(onMail) {
   const child = fork(SUPERVISOR_PATH, { execArgv: [] });
   const pendingCalls = new Map();

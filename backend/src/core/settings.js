@@ -40,6 +40,7 @@ const environmentSchema = z.object({
   MODEL_DIRECTORY: optionalString,
   INSTALL_RECOMMENDED_MODELS: z.stringbool().default(true),
   ENGINE_CONCURRENCY: z.coerce.number().int().positive().optional(),
+  WORKER_NICENESS: z.coerce.number().int().min(0).max(19).default(10),
   JOB_LEASE_SEC: defineCount(30),
 
   ACCESS_TOKEN_TTL_SEC: defineCount(3600),

@@ -42,7 +42,7 @@ export async function findOrCreateGuest(transaction, deviceHash) {
 }
 
 /** The member's design stands. The guest's fills its gaps, and other text is kept as conflicts. */
-async function mergeCompanies(memberAccount, guestAccount) {
+async function mergeCompanies(memberAccount, guestAccount, { isNewMember }) {
   const memberCompany = await findRecord(memberAccount, 'company', COMPANY_ID);
   const guestCompany = await findRecord(guestAccount, 'company', COMPANY_ID);
   const addedFields = {};
@@ -53,6 +53,8 @@ async function mergeCompanies(memberAccount, guestAccount) {
     if (!memberCompany[fieldName]) addedFields[fieldName] = guestValue;
     else if (field.type === 'text') conflicts.push({ fieldName, text: guestValue });
   }
+  // A guest's retention period would erase an existing member's old audio unasked.
+  if (!isNewMember) delete addedFields.audioRetentionDays;
   await updateRecord(memberAccount, 'company', COMPANY_ID, addedFields);
   await storeConflicts(memberAccount, company, memberCompany, conflicts);
 }
@@ -70,7 +72,7 @@ export async function mergeGuestIntoMember(transaction, { deviceHash, email }) {
   await transferOwnership(memberAccount, guest.id);
   await copyChanges(memberAccount, guest.id);
   await copyIdempotencyKeys(memberAccount, guest.id);
-  await mergeCompanies(memberAccount, guestAccount);
+  await mergeCompanies(memberAccount, guestAccount, { isNewMember: !existingMember });
   const guestBalance = await getBalance(guestAccount);
   if (!existingMember && guestBalance > 0) {
     await insertCreditEntry(memberAccount, { kind: 'transfer', minutes: guestBalance });

@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { AppError } from '@chalkline/domain/errors';
+import { CODE_DIGIT_COUNT, RESEND_AFTER_SEC } from '@chalkline/domain/signIn';
 import { composeCodeMail } from '../core/codeMail.js';
 import { hashToken } from '../core/tokens.js';
 import {
@@ -12,9 +13,7 @@ import {
 import { mergeGuestIntoMember } from './accounts.js';
 import { createSession } from './sessions.js';
 
-const CODE_DIGIT_COUNT = 6;
 const CODE_TTL_SEC = 10 * 60;
-const RESEND_AFTER_SEC = 30;
 const MAX_ATTEMPT_COUNT = 5;
 const QUOTA_PERIOD_SEC = 6 * 60 * 60;
 const MAX_UNUSED_CODES_PER_PERIOD = 10;

@@ -1,17 +1,11 @@
+import { once } from 'node:events';
 import { run as runQueue } from 'graphile-worker';
 import { createQueueLogger } from '../core/logger.js';
+import { startPeriodicTask } from './periodicTask.js';
 
-// A queue worker exits when the database is unreachable as its job ends. By default the whole
-// runner then stops, and the process would live on without taking jobs.
-const replaceExitedWorkersPlugin = {
-  name: 'ReplaceExitedWorkers',
-  worker: {
-    middleware: { poolWorkerPrematureExit: (_next, event) => event.replaceWithNewWorker() },
-  },
-};
+const RESTART_DELAY_MS = 1000;
 
-/** Runs the jobs of `taskList`. Stopping the runner aborts their `abortSignal` at once. */
-export function startQueueRunner({ pool, logger }, { concurrency, taskList }) {
+function createRunner({ pool, logger }, { concurrency, taskList }) {
   return runQueue({
     pgPool: pool,
     logger: createQueueLogger(logger),
@@ -20,6 +14,31 @@ export function startQueueRunner({ pool, logger }, { concurrency, taskList }) {
     parsedCronItems: [],
     noHandleSignals: true,
     gracefulShutdownAbortTimeout: 1,
-    preset: { plugins: [replaceExitedWorkersPlugin] },
+    // Without batching, a failure to release a job is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
+}
+
+/**
+ * Runs the jobs of `options.taskList`. `stop` aborts their `abortSignal` at once.
+ * A runner ends when the database is unreachable as a job finishes, so it is then restarted.
+ */
+export function startQueueRunner(context, options) {
+  const stopController = new AbortController();
+  const stopRequest = once(stopController.signal, 'abort');
+  const periodicTask = startPeriodicTask(context, {
+    name: 'queue runner',
+    intervalMs: RESTART_DELAY_MS,
+    async task() {
+      const runner = await createRunner(context, options);
+      await Promise.race([runner.promise, stopRequest]);
+      if (stopController.signal.aborted) await runner.stop();
+    },
+  });
+  return {
+    stop() {
+      stopController.abort();
+      return periodicTask.stop();
+    },
+  };
 }

@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { MAX_CHUNK_BYTES } from '@chalkline/domain/limits';
 import { createMinutes, hashBytes } from './apiClient.js';
 
 export const SPEECH_PATH = 'test/fixtures/audio/site-meeting.opus';
@@ -7,7 +8,7 @@ export const SPEECH_PATH = 'test/fixtures/audio/site-meeting.opus';
 export const CHUNK_BYTES = 120_000;
 const POLL_INTERVAL_MS = 100;
 
-export function encodeAdts(inputArguments) {
+function encodeAdts(inputArguments) {
   const outputArguments = '-ac 1 -ar 16000 -aac_coder fast -b:a 32k -f adts -'.split(' ');
   const ffmpegArguments = ['-loglevel', 'error', ...inputArguments, ...outputArguments];
   return execFileSync(process.env.FFMPEG_PATH || 'ffmpeg', ffmpegArguments, {
@@ -36,12 +37,12 @@ export async function waitUntil(getValue) {
   }
 }
 
-export async function createRecording(client, minutesFields) {
-  const { projectId, minutesId } = await createMinutes(client, minutesFields);
+export async function createRecording(client, recordingFields) {
+  const { projectId, minutesId } = await createMinutes(client);
   return {
     projectId,
     minutesId,
-    recordingId: await client.createRecord('recording', { minutesId }),
+    recordingId: await client.createRecord('recording', { minutesId, ...recordingFields }),
   };
 }
 
@@ -54,12 +55,14 @@ export function uploadChunk(client, recordingId, bytes, { offset = 0, partIndex 
 }
 
 /** Creates minutes with a recording, and uploads the buffers `parts` as its audio. */
-export async function uploadRecording(client, parts, minutesFields) {
-  const recording = await createRecording(client, minutesFields);
+export async function uploadRecording(client, parts, recordingFields) {
+  const recording = await createRecording(client, recordingFields);
   let offset = 0;
   for (const [partIndex, part] of parts.entries()) {
-    for (let start = 0; start < part.length; start += CHUNK_BYTES) {
-      const bytes = part.subarray(start, start + CHUNK_BYTES);
+    // Long audio goes in the largest chunks, which keeps the tests quick.
+    const chunkBytes = part.length > MAX_CHUNK_BYTES ? MAX_CHUNK_BYTES : CHUNK_BYTES;
+    for (let start = 0; start < part.length; start += chunkBytes) {
+      const bytes = part.subarray(start, start + chunkBytes);
       await uploadChunk(client, recording.recordingId, bytes, { offset, partIndex });
       offset += bytes.length;
     }
@@ -72,8 +75,8 @@ export function requestProcessing(client, { minutesId, recordingId, parts }) {
 }
 
 /** Uploads `parts` and asks for processing. The result has the `response` to that request. */
-export async function submitRecording(client, parts, minutesFields) {
-  const recording = await uploadRecording(client, parts, minutesFields);
+export async function submitRecording(client, parts, recordingFields) {
+  const recording = await uploadRecording(client, parts, recordingFields);
   return { ...recording, response: await requestProcessing(client, recording) };
 }
 
@@ -82,4 +85,9 @@ export function waitForStatus(client, minutesId, status) {
     const minutes = await client.getMinutes(minutesId);
     return minutes.status === status && minutes;
   });
+}
+
+export function waitUntilQueueIsIdle(server) {
+  const query = "select id from graphile_worker.jobs where task_identifier = 'transcribeRecording'";
+  return waitUntil(async () => (await server.runQuery(query)).length === 0);
 }

@@ -36,6 +36,8 @@ async function start({ hasWorker, settings }) {
     TMPDIR: directory,
     // A developer's .env must not lead tests to real services.
     ...Object.fromEntries(SERVICE_VARIABLE_GROUPS.flat().map((name) => [name, ''])),
+    // Other test files compete for the cores.
+    WORKER_NICENESS: 0,
     // All of a test's phones share one address.
     GUEST_REQUESTS_PER_HOUR: 100_000,
     CODE_REQUESTS_PER_HOUR: 100_000,
