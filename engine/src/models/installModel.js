@@ -8,6 +8,8 @@ import { describeModel, findModelFiles } from './modelFiles.js';
 const LOCK_OPTIONS = {
   realpath: false,
   stale: 30_000,
+  // The default throws from a timer and ends the process. Releasing a lost lock rejects instead.
+  onCompromised: () => {},
   // Waits for up to two hours, since another process may be downloading a large model.
   retries: { retries: 14_400, factor: 1, minTimeout: 500 },
 };
@@ -24,20 +26,39 @@ async function runSelfTest(description) {
   }
 }
 
+async function activateModel(model, { modelDirectory, onProgress }) {
+  const relativePaths = await findModelFiles(model, modelDirectory);
+  if (!relativePaths) {
+    throw new Error(`${model.source.fileName} lacks one of ${Object.values(model.files)}`);
+  }
+  onProgress({ step: 'testing' });
+  await runSelfTest(describeModel(model, modelDirectory, relativePaths));
+  await markModelActive(model, modelDirectory, relativePaths);
+}
+
+/** Tries the files that are there. If they fail, a download may still replace them. */
+async function activateOrReplaceModel(model, options) {
+  try {
+    await activateModel(model, options);
+  } catch (selfTestError) {
+    if (!options.shouldDownload) throw selfTestError;
+    await fetchModel(model, options).catch(() => Promise.reject(selfTestError));
+    await activateModel(model, options);
+  }
+}
+
 /** Fetches the model unless its files are there, and activates it if it passes the self-test. */
 export async function installModel(model, options) {
-  const { modelDirectory, onProgress } = options;
+  const { modelDirectory } = options;
   const releaseLock = await lockfile.lock(path.join(modelDirectory, `.${model.id}`), LOCK_OPTIONS);
   try {
     if (await readActiveModel(model, modelDirectory)) return;
-    if (!(await findModelFiles(model, modelDirectory))) await fetchModel(model, options);
-    const relativePaths = await findModelFiles(model, modelDirectory);
-    if (!relativePaths) {
-      throw new Error(`${model.source.fileName} lacks one of ${Object.values(model.files)}`);
+    if (await findModelFiles(model, modelDirectory)) {
+      await activateOrReplaceModel(model, options);
+    } else {
+      await fetchModel(model, options);
+      await activateModel(model, options);
     }
-    onProgress({ step: 'testing' });
-    await runSelfTest(describeModel(model, modelDirectory, relativePaths));
-    await markModelActive(model, modelDirectory, relativePaths);
   } finally {
     await releaseLock();
   }

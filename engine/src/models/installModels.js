@@ -52,7 +52,12 @@ export async function installModels({
       await access(modelDirectory, constants.W_OK);
       // Loaded on demand: the archive and tokenizer libraries would slow every start.
       const { installModel } = await import('./installModel.js');
-      await installModel(model, { modelDirectory, releaseUrl, onProgress: reportProgress });
+      await installModel(model, {
+        modelDirectory,
+        releaseUrl,
+        shouldDownload,
+        onProgress: reportProgress,
+      });
       activeIds.push(model.id);
       reportProgress({ step: 'active' });
     } catch (error) {

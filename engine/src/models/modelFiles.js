@@ -11,9 +11,10 @@ export async function findModelFiles(model, modelDirectory) {
   const entries = await readdir(modelDirectory, { recursive: true });
   // Unfinished downloads are in hidden directories.
   const visiblePaths = entries.filter((entry) => !/(^|[\\/])\./.test(entry)).sort();
+  const downloadedPaths = visiblePaths.filter((entry) => path.dirname(entry) === model.id);
   const matches = Object.entries(model.files).map(([role, pattern]) => [
     role,
-    visiblePaths.find((entry) => pattern.test(entry)),
+    [...downloadedPaths, ...visiblePaths].find((entry) => pattern.test(entry)),
   ]);
   return matches.every(([, match]) => match) ? Object.fromEntries(matches) : null;
 }

@@ -1,5 +1,5 @@
 import { loadDictionary } from './dictionary.js';
-import { describePhrase, scoreNearMiss } from './scoreNearMiss.js';
+import { countEdits, describePhrase, isSameText, scoreNearMiss } from './scoreNearMiss.js';
 
 const MAX_PHRASE_WORDS = 3;
 const MIN_TERM_LETTERS = 4;
@@ -35,13 +35,22 @@ function listPhrases(text, dictionary) {
   });
 }
 
-function correctText(text, terms, dictionary) {
-  const phrases = listPhrases(text, dictionary);
+/** Replacing "no drainage" by "drainage" would delete a word: a part of the phrase is as near. */
+function hasExtraWord({ phrase, term }, phrases) {
+  return phrases
+    .filter((part) => part !== phrase && part.start >= phrase.start && part.end <= phrase.end)
+    .some((part) => countEdits(part, term) <= countEdits(phrase, term));
+}
+
+/** Returns the best `{ phrase, term }` matches that don't overlap. */
+function findMatches(phrases, terms) {
   const matches = phrases
     .flatMap((phrase) =>
-      terms.map((term) => ({ phrase, term, score: scoreNearMiss(phrase, term) })),
+      terms
+        .filter((term) => scoreNearMiss(phrase, term) > 0)
+        .map((term) => ({ phrase, term, score: scoreNearMiss(phrase, term) })),
     )
-    .filter(({ score }) => score > 0)
+    .filter((match) => !hasExtraWord(match, phrases))
     .sort((first, second) => second.score - first.score);
 
   const accepted = [];
@@ -51,10 +60,16 @@ function correctText(text, terms, dictionary) {
       accepted.push(match);
     }
   }
+  return accepted;
+}
+
+function correctText(text, terms, dictionary) {
+  const matches = findMatches(listPhrases(text, dictionary), terms);
   let corrected = text;
-  accepted.sort((first, second) => second.phrase.start - first.phrase.start);
-  for (const { phrase, term } of accepted) {
-    if (phrase.text.toLowerCase() === term.text.toLowerCase()) continue;
+  // From the end, so that a replacement leaves the earlier positions valid.
+  matches.sort((first, second) => second.phrase.start - first.phrase.start);
+  for (const { phrase, term } of matches) {
+    if (isSameText(phrase, term)) continue;
     const initial = /^\p{Lu}/u.test(phrase.text) ? term.text[0].toUpperCase() : term.text[0];
     const replacement = initial + term.text.slice(1);
     corrected = corrected.slice(0, phrase.start) + replacement + corrected.slice(phrase.end);

@@ -4,7 +4,7 @@ import { distance } from 'fastest-levenshtein';
 // The least share of matching letters, by what else speaks for a correction.
 const MIN_SIMILARITY = { nonWordSameSound: 0.6, nonWord: 0.75, sameSound: 0.8 };
 const MIN_SOUND_MATCH_LENGTH = 7;
-const MAX_ENDING_LENGTH = 2;
+const MAX_LENGTH_DIFFERENCE = 2;
 
 /** Returns what scoreNearMiss compares of a term or of recognized words. */
 export function describePhrase(text) {
@@ -13,12 +13,18 @@ export function describePhrase(text) {
   return { text, letters, sound: doubleMetaphone(unaccented)[0] };
 }
 
+export function isSameText(phrase, term) {
+  return phrase.text.toLowerCase() === term.text.toLowerCase();
+}
+
+export function countEdits(phrase, term) {
+  return distance(phrase.letters, term.letters);
+}
+
 function isInflection(first, second) {
   const [shorter, longer] = [first, second].sort((left, right) => left.length - right.length);
   const ending = longer.slice(shorter.length);
-  return (
-    longer.startsWith(shorter) && ending.length <= MAX_ENDING_LENGTH && /^e?[sndr]?$/.test(ending)
-  );
+  return longer.startsWith(shorter) && /^e?[sndr]?$/.test(ending);
 }
 
 /**
@@ -26,11 +32,12 @@ function isInflection(first, second) {
  * A single dictionary word is never one: "carry" must not become "Gary".
  */
 export function scoreNearMiss(phrase, term) {
-  if (phrase.isDictionaryWord) return 0;
-  if (phrase.letters === term.letters) return phrase.hasNonWord ? 1 : 0;
+  if (phrase.letters === term.letters) return phrase.hasNonWord || isSameText(phrase, term) ? 1 : 0;
+  const lengthDifference = Math.abs(phrase.letters.length - term.letters.length);
+  if (phrase.isDictionaryWord || lengthDifference > MAX_LENGTH_DIFFERENCE) return 0;
 
   const length = Math.max(phrase.letters.length, term.letters.length);
-  const similarity = 1 - distance(phrase.letters, term.letters) / length;
+  const similarity = 1 - countEdits(phrase, term) / length;
   const hasSameSound = phrase.sound === term.sound;
   const isNear = phrase.hasNonWord
     ? similarity >= (hasSameSound ? MIN_SIMILARITY.nonWordSameSound : MIN_SIMILARITY.nonWord)
