@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { upsertRows } from '../../mobile/src/db/rows.js';
 import { seedOpenItem, showOpenItemsTab } from '../support/openItemFlows.js';
 import { createPhone } from '../support/phone.jsx';
+import { queuePicture } from '../support/photoFlows.js';
 import { pickDateTime } from '../support/pickDateTime.js';
 import {
   enterText,
@@ -83,6 +84,17 @@ describe('a new item', () => {
     await pressButton('Add item');
 
     expect(await screen.findByText('Room 1.04')).toBeOnTheScreen();
+  });
+
+  test('keeps the photo that was taken for it', async () => {
+    await queuePicture(phone);
+    await enterText('Task', 'Crack in the lintel');
+    await pressButton('Camera');
+    await screen.findByRole('button', { name: 'Remove photo 1' });
+    await pressButton('Add item');
+    await pressButton('Crack in the lintel');
+
+    expect(await screen.findByRole('button', { name: /^Photo 1/ })).toBeOnTheScreen();
   });
 
   test('needs a task', async () => {
