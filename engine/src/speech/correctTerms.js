@@ -51,7 +51,11 @@ function findMatches(phrases, terms) {
         .map((term) => ({ phrase, term, score: scoreNearMiss(phrase, term) })),
     )
     .filter((match) => !hasExtraWord(match, phrases))
-    .sort((first, second) => second.score - first.score);
+    .sort(
+      (first, second) =>
+        second.score - first.score ||
+        countEdits(first.phrase, first.term) - countEdits(second.phrase, second.term),
+    );
 
   const accepted = [];
   for (const match of matches) {

@@ -5,28 +5,32 @@ const MIN_RMS = 1e-5;
 
 // Speech close to a microphone has about this brightness.
 const MIN_BRIGHTNESS = 0.4;
-const PRE_EMPHASIS_STEPS = [0.3, 0.5, 0.65, 0.75, 0.85, 0.9];
+const PRE_EMPHASIS_STEPS = [0, 0.3, 0.5, 0.65, 0.75, 0.85, 0.9];
 
-function applyPreEmphasis(samples, coefficient) {
-  const filtered = new Float32Array(samples.length);
+function applyPreEmphasis(samples, coefficient, output) {
   for (let index = 1; index < samples.length; index++) {
-    filtered[index] = samples[index] - coefficient * samples[index - 1];
+    output[index] = samples[index] - coefficient * samples[index - 1];
   }
-  return filtered;
 }
 
 /** The level of the first difference relative to the signal's, which grows with frequency. */
 function measureBrightness(samples) {
-  return computeRms(applyPreEmphasis(samples, 1)) / Math.max(computeRms(samples), MIN_RMS);
+  let sum = 0;
+  for (let index = 1; index < samples.length; index++) {
+    const difference = samples[index] - samples[index - 1];
+    sum += difference * difference;
+  }
+  return Math.sqrt(sum / samples.length) / Math.max(computeRms(samples), MIN_RMS);
 }
 
 /** Returns a copy at a standard level, with the treble of a far or muffled speaker restored. */
 export function prepareClip(samples) {
-  let equalized = samples;
+  const clip = new Float32Array(samples.length);
   for (const coefficient of PRE_EMPHASIS_STEPS) {
-    if (measureBrightness(equalized) >= MIN_BRIGHTNESS) break;
-    equalized = applyPreEmphasis(samples, coefficient);
+    applyPreEmphasis(samples, coefficient, clip);
+    if (measureBrightness(clip) >= MIN_BRIGHTNESS) break;
   }
-  const gain = TARGET_RMS / Math.max(computeRms(equalized), MIN_RMS);
-  return equalized.map((sample) => sample * gain);
+  const gain = TARGET_RMS / Math.max(computeRms(clip), MIN_RMS);
+  for (let index = 0; index < clip.length; index++) clip[index] *= gain;
+  return clip;
 }

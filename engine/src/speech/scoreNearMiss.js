@@ -28,11 +28,13 @@ function isInflection(first, second) {
 }
 
 /**
- * Returns the similarity (0 to 1) of a recognized `phrase` to `term`, or 0 if it is no near miss.
+ * Returns how many letters of `term` a recognized `phrase` matches, or 0 if it is no near miss.
  * A single dictionary word is never one: "carry" must not become "Gary".
  */
 export function scoreNearMiss(phrase, term) {
-  if (phrase.letters === term.letters) return phrase.hasNonWord || isSameText(phrase, term) ? 1 : 0;
+  if (phrase.letters === term.letters) {
+    return phrase.hasNonWord || isSameText(phrase, term) ? term.letters.length : 0;
+  }
   const lengthDifference = Math.abs(phrase.letters.length - term.letters.length);
   if (phrase.isDictionaryWord || lengthDifference > MAX_LENGTH_DIFFERENCE) return 0;
 
@@ -42,5 +44,7 @@ export function scoreNearMiss(phrase, term) {
   const isNear = phrase.hasNonWord
     ? similarity >= (hasSameSound ? MIN_SIMILARITY.nonWordSameSound : MIN_SIMILARITY.nonWord)
     : hasSameSound && length >= MIN_SOUND_MATCH_LENGTH && similarity >= MIN_SIMILARITY.sameSound;
-  return isNear && !isInflection(phrase.letters, term.letters) ? similarity : 0;
+  return isNear && !isInflection(phrase.letters, term.letters)
+    ? similarity * term.letters.length
+    : 0;
 }
