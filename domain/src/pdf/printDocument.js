@@ -1,4 +1,5 @@
-import { ParseSpeeds, PDFDocument } from 'pdf-lib';
+// Under Metro, the ES module build fails at import in its old tslib.
+import { ParseSpeeds, PDFDocument } from 'pdf-lib/cjs/index.js';
 import { renderHtmlDocument } from './document.js';
 import { renderFooters } from './footers.js';
 import { getPageLayout } from './layout.js';
