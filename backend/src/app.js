@@ -33,6 +33,10 @@ export async function createApp({ context, plugins = [] }) {
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
+  // A connection that stayed open after its last response would hold up the shutdown.
+  app.addHook('onResponse', async () => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+  });
   await app.register(helmet, {
     // No route relies on cookies, so another origin gains nothing by embedding a response.
     crossOriginResourcePolicy: { policy: 'cross-origin' },

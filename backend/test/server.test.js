@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { rename } from 'node:fs/promises';
+import http from 'node:http';
 import { describe, expect, test } from 'vitest';
 import { createEmail, createMinutes, sendRequest, signInMember } from './support/apiClient.js';
 import { runEntry } from './support/commands.js';
@@ -82,9 +84,19 @@ describe('operation', () => {
     }
   });
 
-  test('the API stops cleanly', async () => {
-    await server.startProcess('api2');
-    expect(await server.stopProcess('api2')).toBe(0);
+  test('a stopping API finishes the running request, and then exits cleanly', async () => {
+    const url = await server.startProcess('api2');
+    const headers = { 'content-type': 'application/json', expect: '100-continue' };
+    // This client never closes an idle connection by itself, like a reverse proxy.
+    const agent = new http.Agent({ keepAlive: true });
+    const request = http.request(`${url}/auth/guest`, { method: 'POST', headers, agent });
+    await once(request, 'continue');
+
+    const exitCode = server.stopProcess('api2');
+    await waitUntil(() => fetch(`${url}/health`).then(({ ok }) => !ok, Boolean));
+    const [response] = await once(request.end(JSON.stringify(createGuestBody())), 'response');
+    expect(response.resume().statusCode).toBe(200);
+    expect(await exitCode).toBe(0);
   });
 });
 
