@@ -7,7 +7,7 @@ import { splitBefore } from '../minutes/text/tokens.js';
 
 const DEFAULT_OPTIONS = {
   epochCount: 10,
-  learningRate: 0.12,
+  learningRate: 0.2,
   // Hiding features at random regularizes, and stands in for misheard words.
   dropoutRate: 0.4,
   minFeatureCount: 2,
@@ -105,7 +105,10 @@ export function trainClassifier(documents, overrides = {}) {
     const shuffled = chains
       .map((chain) => ({ chain, key: options.random() }))
       .sort((first, second) => first.key - second.key);
-    for (const { chain } of shuffled) trainOnChain(chain, parametersByFeature, options);
+    // The step shrinks towards the end, so that the last chains seen do not sway the result.
+    const learningRate = options.learningRate * (1 - epoch / options.epochCount);
+    for (const { chain } of shuffled)
+      trainOnChain(chain, parametersByFeature, { ...options, learningRate });
   }
   return exportWeights(parametersByFeature, options);
 }

@@ -1,8 +1,7 @@
-import { classifySentences } from '../minutes/classifier/classifySentences.js';
+import { analyzeSentences } from '../minutes/analyzeTranscript.js';
 import { describeCompleteLine, describeReferents } from '../minutes/compose/describeReferents.js';
 import { createObjectQuery } from '../minutes/compose/resolveAction.js';
 import { sumBy, weighFeatures } from '../minutes/text/collections.js';
-import { markTopicOpenings } from '../minutes/topics/markTopicOpenings.js';
 
 const ITERATION_COUNT = 150;
 const LEARNING_RATE = 0.8;
@@ -41,7 +40,7 @@ function createSentenceExamples(sentence, { objectWords, subjectWords }, context
 /** Lists the examples of a parsed corpus document, from the lines that name their referents. */
 export function createReferentExamples({ sentences: parsedSentences, context }, classifier) {
   if (!parsedSentences.some(({ line }) => line.referents)) return [];
-  const sentences = markTopicOpenings(classifySentences(parsedSentences, classifier));
+  const { sentences } = analyzeSentences(parsedSentences, classifier);
   return sentences
     .filter(({ line }) => line.referents)
     .map((sentence) =>

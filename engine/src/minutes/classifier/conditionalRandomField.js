@@ -1,6 +1,7 @@
 import { LABELS } from './labels.js';
 
 const LABEL_COUNT = LABELS.length;
+const TYPICAL_FEATURE_COUNT = 130;
 
 /** The feature that stands for the label of the sentence before, in the same turn or another. */
 export function getTransitionFeature(labelIndex, startsTurn) {
@@ -19,7 +20,9 @@ function computePotentials(weightVectors) {
     for (let label = 0; label < LABEL_COUNT; label++) scores[label] += weights[label];
   }
   const maximum = Math.max(...scores);
-  return scores.map((score) => Math.exp(score - maximum));
+  // A long sentence has many features that say the same, and would seem more certain than it is.
+  const scale = Math.min(1, TYPICAL_FEATURE_COUNT / weightVectors.length);
+  return scores.map((score) => Math.exp(scale * (score - maximum)));
 }
 
 /**

@@ -1,5 +1,5 @@
 import { removeMatches } from '../text/patterns.js';
-import { isWord, splitClauses, trimTokens } from '../text/tokens.js';
+import { isNoun, isVerb, isWord, splitClauses, trimTokens } from '../text/tokens.js';
 
 export function isPersonalPronoun(token, { words }) {
   return (
@@ -35,10 +35,15 @@ function isEmptyClause(clause) {
   );
 }
 
-export function trimPhrase(tokens, { words }) {
+/** Removes "so" and "right" from the start of a phrase, and a dangling "the" or "and" from its end. */
+export function trimPhrase(tokens, { words }, isLeading = (token) => token.isDiscourseMarker) {
+  // German keeps a first word that the verb follows: "Dann bleibt die Wand".
+  const isFronted = (token) =>
+    words.frontedAdverb?.has(token.norm) && isVerb(tokens[tokens.indexOf(token) + 1]);
+  const isAttribute = (token) => token.pos === 'ADJ' && isNoun(tokens[tokens.indexOf(token) + 1]);
   return trimTokens(
     tokens,
-    (token) => token.isDiscourseMarker && token.pos !== 'ADJ',
+    (token) => isLeading(token) && !isAttribute(token) && !isFronted(token),
     (token) => words.danglingWord.has(token.text) || token.pos === 'CCONJ',
   );
 }

@@ -1,5 +1,6 @@
 import { getProbability, TASK_LABELS } from '../classifier/labels.js';
 import { getMaximum, sumBy } from '../text/collections.js';
+import { hasCue } from '../text/patterns.js';
 import { countSharedTerms, getCoverage, getNounTerms, getTerms } from '../text/terms.js';
 import { isVerb, isWord } from '../text/tokens.js';
 import { isAnaphor } from './cleanTokens.js';
@@ -24,6 +25,8 @@ function describeDistance(sentence, anchor, window) {
     ),
     distance: between.length / MAX_LOOKBACK,
     crossesTopic: sentence !== anchor && [...between, anchor].some(({ opensTopic }) => opensTopic),
+    crossesMatter:
+      sentence !== anchor && [...between, anchor].some(({ opensMatter }) => opensMatter),
     crossesSettlement: getMaximum(between.slice(0, -2), (other) =>
       getProbability(other, 'accept', 'commit', 'decide', 'reject'),
     ),
@@ -33,6 +36,9 @@ function describeDistance(sentence, anchor, window) {
 function describeSentence(sentence) {
   return {
     opensTopic: sentence.opensTopic,
+    opensMatter: sentence.opensMatter,
+    isStandardHeading: hasCue(sentence, 'standardHeading') && sentence.phrases.length === 1,
+    posesChoice: hasCue(sentence, 'alternative'),
     chat: getProbability(sentence, 'chat', 'next'),
     report: getProbability(sentence, 'report'),
     question: getProbability(sentence, 'question'),

@@ -5,32 +5,49 @@ import { describeCompleteLine } from './describeReferents.js';
 import { countTextWords, MAX_LINE_WORDS } from './limitWords.js';
 import { rankReferents } from './rankReferents.js';
 
-// How far the first and second subject may score below "the line is complete". A line that lacks
-// its subject is useless, whereas one subject too many only makes it longer.
-const SCORE_MARGINS = [1.5, 0];
-const MAX_SCORE_GAP = 1.2;
+// How far a subject may score below "the line is complete", by how many things the line names.
+// A line that lacks its subject is useless, whereas one subject too many only makes it longer.
+const SCORE_MARGINS = [3, 1.8, 0.6];
+const SECOND_SUBJECT_PENALTY = 1.8;
+const MAX_SUBJECT_COUNT = 2;
 
 /** Writes a noun phrase as a label: "the gate on the ramp" becomes "gate on the ramp". */
 export function formatLabel(tokens, language) {
-  return joinTokens(
-    language
-      .toLabelPhrase(trimTokens(tokens, () => false))
-      .map(language.toMidSentence)
-      .flatMap(language.neutralizeDeterminer),
-  );
+  const phrase = language.toLabelPhrase(trimTokens(tokens, () => false));
+  return joinTokens(phrase.map(language.toMidSentence).flatMap(language.neutralizeDeterminer));
 }
 
-/** What is under discussion and left unsaid by a line, so that the line can stand alone. A line whose object is one of several `candidates` gets those. */
-export function findSubject({ tokens: lineTokens, text, candidates }, anchor, context) {
+/** The phrases that are likely enough to be a line's subject, each with the `margin` by which. */
+function listLikelySubjects(lineTokens, anchor, context) {
   const weights = context.referentWeights.subject;
-  const completeScore = weighFeatures(describeCompleteLine(lineTokens), weights);
+  const nounCount = getNounTerms(lineTokens.filter((token) => !token.isGenericNoun)).length;
+  const minScore =
+    weighFeatures(describeCompleteLine(lineTokens), weights) - (SCORE_MARGINS[nounCount] ?? 0);
+  const isPlausible = ({ features }) =>
+    nounCount === 0 ||
+    (!features.crossesMatter &&
+      (features.isSiteNoun ||
+        features.isPlace ||
+        features.mentions > 0 ||
+        features.opensTopic ||
+        !context.isAboutSite));
+  return rankReferents(anchor, { lineTokens }, weights, context)
+    .filter((referent) => isPlausible(referent) && !referent.features.isStandardHeading)
+    .map((referent) => ({ ...referent, margin: referent.score - minScore }));
+}
+
+/**
+ * What is under discussion and left unsaid by a line, so that the line can stand alone. A line whose
+ * object is one of several `candidates` gets those.
+ */
+export function findSubject({ tokens: lineTokens, text, candidates }, anchor, context) {
   const subject = { labels: [], terms: [], sentences: [] };
-  const referents = rankReferents(anchor, { lineTokens }, weights, context);
-  const isWorthAdding = ({ score }) =>
-    score > completeScore - SCORE_MARGINS[subject.labels.length] &&
-    score >= referents[0].score - MAX_SCORE_GAP;
-  for (const referent of candidates ?? referents) {
-    if (!candidates && !isWorthAdding(referent)) break;
+  for (const referent of candidates ?? listLikelySubjects(lineTokens, anchor, context)) {
+    if (
+      subject.labels.length === MAX_SUBJECT_COUNT ||
+      referent.margin < subject.labels.length * SECOND_SUBJECT_PENALTY
+    )
+      break;
     const attachedTerms = getNounTerms(referent.extendedTokens.slice(referent.tokens.length));
     const tokens =
       getCoverage(attachedTerms, [...getTerms(lineTokens), ...subject.terms]) > 0

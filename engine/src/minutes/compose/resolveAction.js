@@ -110,9 +110,11 @@ export function resolveAction(action, sentence, context) {
     isProVerb && action.complement.length <= 1
       ? language.lexicon.maps.wording.get('resolve')
       : action.verb;
-  const rival = others.find(
-    ({ terms }) => countSharedTerms(terms, getNounTerms(antecedent.extendedTokens)) === 0,
-  );
+  const isRival = ({ terms, features }) =>
+    countSharedTerms(terms, getNounTerms(antecedent.extendedTokens)) === 0 &&
+    !features.crossesMatter &&
+    features.isSiteNoun >= antecedent.features.isSiteNoun;
+  const rival = others.find(isRival);
   // A wrong object would put words in the speaker's mouth, so a close call names both as context.
   if (rival && antecedent.score - rival.score < MIN_SCORE_LEAD) {
     return {

@@ -34,12 +34,13 @@ function findProposal(assent, sentences, getContent) {
 }
 
 /** Groups proposal, assent and restatement into one exchange for each decision. */
-function linkExchanges(sentences, usedSentences, getContent) {
+function linkExchanges(usedSentences, getContent, { sentences, musing }) {
   const exchanges = [];
   for (const sentence of sentences) {
     const isDecision =
-      getProbability(sentence, 'decide') >=
-      (hasCue(sentence, 'jointPlan', 'settled') ? MIN_CUED_PROBABILITY : MIN_PROBABILITY);
+      getProbability(sentence, 'decide') >= MIN_PROBABILITY ||
+      (hasCue(sentence, 'jointPlan', 'settled') &&
+        getProbability(sentence, 'decide') + musing >= MIN_CUED_PROBABILITY);
     if (
       usedSentences.has(sentence) ||
       !(isDecision || getProbability(sentence, 'agree') >= 2 * MIN_PROBABILITY)
@@ -86,22 +87,22 @@ function linkExchanges(sentences, usedSentences, getContent) {
 
 /** Finds every candidate for a decision, each with its line and confidence. */
 export function findDecisions(usedSentences, context) {
-  const { sentences } = context;
   const contents = new Map();
   const getContent = (sentence) => {
     if (!contents.has(sentence))
       contents.set(sentence, getTerms(readDecisionTokens(sentence, context.language.lexicon)));
     return contents.get(sentence);
   };
-  const exchanges = linkExchanges(sentences, usedSentences, getContent);
+  const exchanges = linkExchanges(usedSentences, getContent, context);
   return exchanges.map((members) => {
     const statement = findBest(
       members.filter((sentence) => getContent(sentence).length > 0),
       (sentence) =>
         getProbability(sentence, 'decide') +
         0.4 * getProbability(sentence, 'propose') +
-        0.3 * Math.min(getContent(sentence).length, 4) -
-        Number(sentence.isQuestion) * 0.2,
+        0.25 * Math.min(getContent(sentence).length, 3) -
+        0.2 * sentence.isQuestion -
+        0.01 * sentence.tokens.length,
     );
     const line = composeDecision(statement, context);
     return {

@@ -1,76 +1,92 @@
 import { getProbability } from '../classifier/labels.js';
 import { toConfidence, toLogOdds } from '../lines/confidence.js';
-import { getMaximum } from '../text/collections.js';
+import { getMaximum, sumBy } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
-import { isVerb } from '../text/tokens.js';
 
 const REPLY_WINDOW = 4;
+const PLANNING_WINDOW = 15;
+const MAX_PLAN_COUNT = 4;
 
 const WEIGHTS = {
-  bias: -0.6,
+  bias: -0.2,
   statementLogOdds: 0.8,
-  assent: 1.0,
-  isSettled: 1.0,
-  isRestated: 0.6,
-  dissent: -3,
+  assent: 1,
+  isSettled: 1,
+  isRestated: 0.4,
+  dissent: -2.5,
   isLeftOpen: -2.5,
   isHedged: -0.8,
-  isHistory: -2,
+  isMinuting: -2,
+  isHistory: -3,
+  musing: -1.3,
+  musingLogOdds: -0.3,
+  musingSupport: -0.7,
+  musingJointPlan: 1.5,
+  musingPlanCount: 0.3,
+  musingNamesThing: 0.5,
+  musingAboutMeeting: -1,
 };
 
-function describeDecision({ members, statement }, { sentences, musing, isAboutSite }) {
-  const last = members.at(-1);
-  const window = sentences.slice(last.index + 1, last.index + 1 + REPLY_WINDOW);
-  const topicIndex = window.findIndex(({ opensTopic }) => opensTopic);
-  const following = topicIndex < 0 ? window : window.slice(0, topicIndex);
-  const assent = getMaximum(
-    members.filter(({ speaker }) => speaker !== members[0].speaker),
-    (sentence) => getProbability(sentence, 'agree', 'decide'),
+function measureDissent(statement, following) {
+  return getMaximum(
+    following.slice(0, 2).filter(({ speaker }) => speaker !== statement.speaker),
+    (sentence) =>
+      getProbability(sentence, 'reject') +
+      (hasCue(sentence, 'objection') ? 1 + getProbability(sentence, 'object') : 0),
   );
-  const proposal = getProbability(members[0], 'propose', 'decide');
+}
+
+/**
+ * Where people think aloud, wording and assent say little. Decisions then come in bursts, when the
+ * talk turns to "what we are going to do".
+ */
+function describeMusing({ members, statement }, evidence, { sentences, musing }) {
+  const surroundings = sentences.slice(
+    Math.max(0, statement.index - PLANNING_WINDOW),
+    statement.index + PLANNING_WINDOW,
+  );
+  const planCount = sumBy(
+    surroundings,
+    (sentence) =>
+      !members.includes(sentence) && sentence.nounTerms.length > 0 && hasCue(sentence, 'jointPlan'),
+  );
   return {
-    bias: 1,
-    statementLogOdds: toLogOdds(
-      Math.max(
-        getMaximum(members, (sentence) => getProbability(sentence, 'decide')),
-        0.7 * proposal * assent,
-      ),
-    ),
-    assent,
-    isSettled: Number(members.some((sentence) => hasCue(sentence, 'settled'))),
-    isRestated: Number(
-      members.filter((sentence) => getProbability(sentence, 'decide') > 0.15).length > 1,
-    ),
-    dissent: getMaximum(
-      following.slice(0, 2).filter(({ speaker }) => speaker !== statement.speaker),
-      (sentence) =>
-        getProbability(sentence, 'reject') +
-        getProbability(sentence, 'object') * (hasCue(sentence, 'objection') ? 1 : 0.3),
-    ),
-    isLeftOpen: Number(
-      [...members, ...following].some((sentence) => hasCue(sentence, 'undecided')),
-    ),
-    isHistory: members.every((sentence) => hasCue(sentence, 'anecdote', 'pastDecision')),
-    namesNothing: members.every(({ nounTerms }) => nounTerms.length === 0),
-    isAside:
-      isAboutSite &&
-      sentences
-        .slice(Math.max(0, members[0].index - REPLY_WINDOW), last.index + 1)
-        .every(({ siteNounCount }) => siteNounCount === 0),
     musing,
-    musingAssent: musing * assent,
+    musingLogOdds: musing * evidence.statementLogOdds,
+    musingSupport: musing * (evidence.assent + evidence.isSettled),
     musingJointPlan: musing * members.some((sentence) => hasCue(sentence, 'jointPlan')),
-    musingFragment: musing * !statement.tokens.some(isVerb),
-    musingNegation: musing * hasCue(statement, 'negation'),
-    musingOnTheSpot: musing * hasCue(statement, 'immediate', 'topicLead', 'deferral'),
-    musingNouns: musing * Math.min(statement.nounTerms.length, 3),
-    musingPosition: (musing * statement.index) / sentences.length,
-    musingFigure: musing * statement.tokens.some(({ value }) => value > 1),
-    isHedged: Number(hasCue(statement, 'hedge') && members.length === 1),
+    musingPlanCount: musing * Math.min(planCount, MAX_PLAN_COUNT),
+    musingNamesThing: musing * (statement.nounTerms.length > 0),
+    musingAboutMeeting: musing * hasCue(statement, 'immediate', 'topicLead', 'deferral'),
   };
 }
 
 /** The confidence, from 0 to 1, that an exchange settled something. */
 export function scoreDecision(exchange, context) {
-  return toConfidence(describeDecision(exchange, context), WEIGHTS);
+  const { members, statement } = exchange;
+  const start = members.at(-1).index + 1;
+  const window = context.sentences.slice(start, start + REPLY_WINDOW);
+  const topicIndex = window.findIndex(({ opensTopic }) => opensTopic);
+  const following = topicIndex < 0 ? window : window.slice(0, topicIndex);
+  const replies = members.filter(({ speaker }) => speaker !== members[0].speaker);
+  const assent = getMaximum(replies, (sentence) => getProbability(sentence, 'agree', 'decide'));
+  const acceptedProposal = 0.7 * getProbability(members[0], 'propose', 'decide') * assent;
+  const evidence = {
+    bias: 1,
+    statementLogOdds: toLogOdds(
+      Math.max(
+        getMaximum(members, (sentence) => getProbability(sentence, 'decide')),
+        acceptedProposal,
+      ),
+    ),
+    assent,
+    isSettled: members.some((sentence) => hasCue(sentence, 'settled')),
+    isRestated: members.filter((sentence) => getProbability(sentence, 'decide') > 0.15).length > 1,
+    dissent: measureDissent(statement, following),
+    isLeftOpen: [...members, ...following].some((sentence) => hasCue(sentence, 'undecided')),
+    isHedged: hasCue(statement, 'hedge') && members.length === 1,
+    isMinuting: hasCue(statement, 'minuting') && statement.siteNounCount === 0,
+    isHistory: hasCue(statement, 'anecdote') || hasCue(members.at(-1), 'pastDecision'),
+  };
+  return toConfidence({ ...evidence, ...describeMusing(exchange, evidence, context) }, WEIGHTS);
 }

@@ -1,8 +1,8 @@
 import { getProbability } from '../classifier/labels.js';
 import { getSpeakerParty, isSameParty } from '../sentences/attendees.js';
-import { findBest, getMaximum } from '../text/collections.js';
+import { findBest, getMaximum, sumBy } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
-import { countSharedTerms, getCoverage } from '../text/terms.js';
+import { countSharedTerms, getCoverage, getNounTerms } from '../text/terms.js';
 
 const LEAD_IN_LENGTH = 3;
 const MIN_EVIDENCE = 0.2;
@@ -31,13 +31,14 @@ function measureEvidence(leadIn) {
     getProbability(sentence, 'next', 'hypothetical', 'done') > 0.6
   )
     return 0;
+  const isNews = getProbability(sentence, 'report') > 0.7 && !hasCue(sentence, 'correction');
   const hasCorrectionCue = leadIn.some((other) =>
     hasCue(other, 'correction', 'interruption', 'absence'),
   );
   return Math.min(
     1,
     getMaximum(leadIn, (other) => getProbability(other, 'correct', 'moved')) +
-      (hasCorrectionCue ? 0.45 : 0),
+      (hasCorrectionCue && !isNews ? 0.45 : 0),
   );
 }
 
@@ -47,29 +48,34 @@ function scoreTarget(line, leadIn, parties) {
   const remarks = leadIn.filter(({ index }) => index > lastIndex);
   const terms = remarks.flatMap((remark) => remark.terms);
   const tokens = remarks.flatMap((remark) => remark.tokens);
-  const spokenTerms = [...line.sentences, ...line.sources].flatMap(({ nounTerms }) => nounTerms);
-  const features = [
-    [1.5, Math.min(countSharedTerms([...line.terms, ...line.verbTerms], terms), 1.5)],
-    [0.7, Math.min(countSharedTerms([...line.subjectTerms, ...spokenTerms], terms), 1)],
+  const spokenTerms = getNounTerms(
+    [...line.sentences, ...line.sources]
+      .flatMap((other) => other.tokens)
+      .filter((token) => !token.isPlaceNoun),
+  );
+  const reference = sumBy(
     [
-      1.2,
-      line.dueDate &&
-        tokens.some((token) => token !== sentence.dueDate && token.date === line.dueDate.date),
+      [1.5, Math.min(countSharedTerms([...line.terms, ...line.verbTerms], terms), 1.5)],
+      [1, Math.min(countSharedTerms([...line.subjectTerms, ...spokenTerms], terms), 1)],
+      [
+        1.2,
+        tokens.some(
+          (token) => token !== sentence.dueDate && token.date && token.date === line.dueDate?.date,
+        ),
+      ],
+      [0.7, tokens.some(({ party }) => isSameParty(party, line.owner))],
+      [
+        1.1,
+        sentence.index - lastIndex <= NEARBY_DISTANCE &&
+          remarks.every(({ siteNounCount }) => siteNounCount === 0),
+      ],
     ],
-    [0.7, tokens.some(({ party }) => isSameParty(party, line.owner))],
-    [
-      0.7,
-      isSameParty(getSpeakerParty(sentence.speaker, parties), line.owner) ||
-        line.sentences.find(({ dueDate }) => dueDate)?.speaker === sentence.speaker,
-    ],
-    [
-      1.1,
-      sentence.index - lastIndex <= NEARBY_DISTANCE &&
-        remarks.every(({ siteNounCount }) => siteNounCount === 0),
-    ],
-    [-0.5, !line.dueDate],
-  ];
-  return features.reduce((sum, [weight, value]) => sum + weight * Number(value ?? 0), 0);
+    ([weight, value]) => weight * value,
+  );
+  const isByPromiser =
+    line.sentences.find(({ dueDate }) => dueDate)?.speaker === sentence.speaker ||
+    isSameParty(getSpeakerParty(sentence.speaker, parties), line.owner);
+  return reference + (reference > 0 && isByPromiser ? 0.6 : 0) - (line.dueDate ? 0 : 0.5);
 }
 
 /** Whether `host`, the line that a dated sentence already belongs to, is a matter of its own. */

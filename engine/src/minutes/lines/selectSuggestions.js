@@ -5,9 +5,7 @@ import { getProbability } from '../classifier/labels.js';
 import { findBest, listUnique, sortByDescending } from '../text/collections.js';
 import { compareByPosition, isConfident } from './confidence.js';
 
-const MIN_SUGGESTION_CONFIDENCE = 0.08;
-// With no draft line to set the limit, a near miss is still worth a suggestion.
-const MIN_SOLE_SUGGESTION_CONFIDENCE = 0.35;
+const MIN_SUGGESTION_CONFIDENCE = 0.15;
 // People tap "mark this" after hearing something, so the words before a marker count for more.
 const MARKER_LOOKBACK_SEC = 12;
 const MARKER_LOOKAHEAD_SEC = 4;
@@ -58,12 +56,12 @@ function findMarkedLine(offsetSec, lines, { sentences, transcript, ...context })
 /** The likeliest uncertain lines, no more than the draft has lines, and one for each marked moment. */
 export function selectSuggestions(lines, context) {
   const draftLineCount = lines.filter((line) => line.kind !== 'update' && isConfident(line)).length;
-  const minConfidence =
-    draftLineCount > 0 ? MIN_SUGGESTION_CONFIDENCE : MIN_SOLE_SUGGESTION_CONFIDENCE;
-  const uncertain = lines.filter((line) => !isConfident(line) && line.confidence >= minConfidence);
+  const uncertain = lines.filter(
+    (line) => !isConfident(line) && line.confidence >= MIN_SUGGESTION_CONFIDENCE,
+  );
   const suggestions = sortByDescending(uncertain, ({ confidence }) => confidence).slice(
     0,
-    Math.max(draftLineCount, 1),
+    draftLineCount,
   );
   for (const offsetSec of context.meeting.markerOffsetsSec ?? []) {
     const line = findMarkedLine(offsetSec, [...lines, ...suggestions], context);

@@ -1,7 +1,6 @@
 import { isNoun, isVerb, isWord } from '../text/tokens.js';
 
 const MIN_TERM_LENGTH = 2;
-const MIN_PART_LENGTH = 3;
 
 export function markCalendarWords(tokens, { maps }) {
   return tokens.map((token) => {
@@ -14,17 +13,6 @@ export function markCalendarWords(tokens, { maps }) {
 function isTrade({ lemma, norm }, { words }) {
   if (words.trade.has(lemma) || words.trade.has(norm.replace(/s$/, ''))) return true;
   return [...(words.tradeSuffix ?? [])].some((suffix) => norm.endsWith(suffix) && norm !== suffix);
-}
-
-/** Whether a noun, or the last part of a compound, belongs to building work. */
-function isSiteWord({ terms }, { siteStems }) {
-  return terms.some((term) =>
-    [...term].some(
-      (_, start) =>
-        (start === 0 || (start >= MIN_PART_LENGTH && term.length - start >= MIN_PART_LENGTH)) &&
-        siteStems.has(term.slice(start)),
-    ),
-  );
 }
 
 function isContentWord(token, { words }) {
@@ -57,7 +45,7 @@ export function annotateTokens(tokens, language) {
       .map(stemWord);
     token.isSubjectNoun = isNoun(token) && !token.kind && token.terms.length > 0;
     token.isGenericNoun = token.isSubjectNoun && lexicon.words.genericNoun.has(token.lemma);
-    token.isSiteNoun = token.isSubjectNoun && isSiteWord(token, language);
+    token.isSiteNoun = token.isSubjectNoun && language.isSiteWord(token);
     token.isPlaceNoun = lexicon.words.placeWord.has(token.lemma);
     return token;
   });

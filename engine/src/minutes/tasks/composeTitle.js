@@ -22,7 +22,7 @@ function selectStatement({ statements }, lexicon) {
 
 function writeAction(action, { language }) {
   const { laterPronoun } = language.lexicon.maps;
-  const complement = trimPhrase(action.complement, language.lexicon).map((token) =>
+  const complement = trimPhrase(action.complement, language.lexicon, () => false).map((token) =>
     token.pos === 'PRON' && laterPronoun.has(token.norm)
       ? { ...token, text: laterPronoun.get(token.norm) }
       : token,

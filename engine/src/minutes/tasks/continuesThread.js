@@ -35,7 +35,11 @@ export function listForeignSentences(thread, sentence, sentences) {
 /** Whether the statement is the first answer to the thread's request. */
 function answersRequest(thread, statement) {
   const request = thread.statements.findLast(isAsking);
-  if (!request || isAsking(statement) || request.sentence.speaker === statement.sentence.speaker)
+  if (
+    !request ||
+    (isAsking(statement) && (isFirm(statement) || !statement.sentence.dueDate)) ||
+    request.sentence.speaker === statement.sentence.speaker
+  )
     return false;
   const lastAsked = thread.sentences.findLast(
     ({ speaker }) => speaker !== statement.sentence.speaker,
@@ -74,7 +78,12 @@ export function continuesThread(thread, statement, { sentences, language }) {
     return !isInterrupted && !foreignSentences.includes(action?.source);
   }
   if (hasCue(sentence, 'addition') || (hasOtherDate && hasOtherVerb && !isAnswer)) return false;
-  if (isAnswer && isFirm(statement) && firmStatements.length > 0 && !hasCue(sentence, 'correction'))
+  if (
+    isAnswer &&
+    (isFirm(statement) || sentence.dueDate) &&
+    firmStatements.length > 0 &&
+    !hasCue(sentence, 'correction')
+  )
     return foreignSentences.length <= 2;
   const previous = thread.sentences.at(-1);
   const isSameBreath =

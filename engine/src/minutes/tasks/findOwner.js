@@ -28,7 +28,7 @@ function findAddressee({ sentence }, { sentences, parties }) {
 function listAcceptors({ sentences, statements, replies }, { parties }) {
   const asker =
     sentences.findLast((sentence) => hasCue(sentence, 'whenQuestion')) ??
-    statements.findLast(isRequest)?.sentence ??
+    statements.find(isRequest)?.sentence ??
     sentences[0];
   const isAsked = asker.isQuestion || statements.some(isRequest);
   const answers = replies.filter(

@@ -7,6 +7,7 @@ import { hasCue } from '../text/patterns.js';
 const REPLY_WINDOW = 4;
 const CONTEXT_WINDOW = 3;
 const DEFERRAL_WINDOW = 8;
+const PREAMBLE_LENGTH = 12;
 const CLOSING_SHARE = 0.15;
 
 const WEIGHTS = {
@@ -20,14 +21,16 @@ const WEIGHTS = {
   followsDefect: 0.6,
   namesNothing: -2,
   rejection: -4,
+  isObjection: -1.5,
   isHedged: -0.8,
   isAside: -1,
   isOnTheSpot: -3,
+  isInPreamble: -1.5,
   smallTalk: -0.8,
-  musing: -6,
-  musingExplicit: 2,
+  musing: -5.5,
+  musingExplicit: 1.6,
   musingDeferred: 2,
-  musingClosing: 2.5,
+  musingClosing: 3,
 };
 
 /** How firmly the task is turned down right after it was last stated. */
@@ -70,6 +73,9 @@ function describeThread(
     Math.max(0, first.index - CONTEXT_WINDOW),
     thread.sentences.at(-1).index + CONTEXT_WINDOW + 1,
   );
+  const hasFirmDate =
+    dueDate?.date &&
+    (dueDate.kind === 'deadline' || !['today', 'bareOrdinal'].includes(dueDate.rule));
   const cited = [...thread.sentences, ...title.sources];
   return {
     bias: 1,
@@ -86,13 +92,20 @@ function describeThread(
     followsDefect: cited.some((sentence) => hasCue(sentence, 'defect')),
     namesNothing: title.terms.length + title.subjectTerms.length === 0,
     rejection: measureRejection(thread, sentences),
+    isObjection: hasCue(title.statement, 'objection') && !dueDate,
     isHedged: statements.every(({ sentence }) => hasCue(sentence, 'hedge')),
     isAside: isAboutSite && cited.every(({ siteNounCount }) => siteNounCount === 0),
     isOnTheSpot:
-      hasCue(title.statement, 'anecdote') || (hasCue(title.statement, 'immediate') && !dueDate),
+      hasCue(title.statement, 'anecdote') ||
+      (hasCue(title.statement, 'immediate') && !title.statement.dueDate),
+    isInPreamble:
+      first.index < PREAMBLE_LENGTH &&
+      !title.action?.agent?.party &&
+      first.index < sentences.findIndex(({ opensTopic }) => opensTopic) &&
+      getProbability(sentences[first.index + 1], 'chat') > 0.5,
     smallTalk:
       sumBy(surroundings, (sentence) => getProbability(sentence, 'chat')) / surroundings.length,
-    ...describeMusing(thread, dueDate?.date && dueDate.rule !== 'today' ? 0 : musing, sentences),
+    ...describeMusing(thread, hasFirmDate ? 0 : musing, sentences),
   };
 }
 

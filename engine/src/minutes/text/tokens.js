@@ -26,7 +26,8 @@ export function joinTokens(tokens) {
     .map(({ text }) => text)
     .join(' ')
     .replace(/ (?=[,.;:!?)])|(?<=\() /g, '')
-    .replace(/,+(?=[,.;:])/g, '');
+    .replace(/,+(?=[,.;:])/g, '')
+    .replace(/\bcan not\b/g, 'cannot');
 }
 
 /** Merges a name, date or number of several words into one token. */

@@ -1,12 +1,15 @@
+import { getProbability } from '../classifier/labels.js';
 import { isConfident } from '../lines/confidence.js';
+import { sumBy } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
-import { getCoverage } from '../text/terms.js';
 import { matchStandingAgenda } from './matchStandingAgenda.js';
-import { measureSubstance, splitPassages } from './splitPassages.js';
+import { measureSubstance } from './markTopicOpenings.js';
+import { splitPassages } from './splitPassages.js';
 import { writeHeading } from './writeHeading.js';
 import { writeReport } from './writeReport.js';
 
-const MIN_BUSINESS_SHARE = 0.3;
+const MAX_CHAT_SHARE = 0.6;
+const MAX_OFF_SITE_CHAT_SHARE = 0.25;
 
 function describePassage(sentences, lines, context) {
   const ownLines = lines.filter((line) => sentences.includes(line.sentences[0]));
@@ -27,11 +30,18 @@ function describePassage(sentences, lines, context) {
   return { ...passage, heading: matchStandingAgenda(passage, context) ?? passage.heading };
 }
 
-function isSmallTalk({ sentences, isRequired }) {
+function isSmallTalk({ sentences, isRequired }, { isAboutSite, musing }) {
+  if (isRequired || hasCue(sentences[0], 'standardHeading')) return false;
+  const spoken = sentences.filter(({ terms }) => terms.length > 0);
+  const isOffSite =
+    isAboutSite && measureSubstance(spoken.filter(({ siteNounCount }) => siteNounCount > 0)) < 1;
+  const chatShare = sumBy(spoken, (sentence) => getProbability(sentence, 'chat')) / spoken.length;
+  return chatShare > (isOffSite && musing === 0 ? MAX_OFF_SITE_CHAT_SHARE : MAX_CHAT_SHARE);
+}
+
+function isPartOfHeading(terms, otherTerms) {
   return (
-    !isRequired &&
-    measureSubstance(sentences) <
-      MIN_BUSINESS_SHARE * sentences.filter(({ nounTerms }) => nounTerms.length > 0).length
+    terms.length > 0 && terms.every((term) => otherTerms.some((other) => other.startsWith(term)))
   );
 }
 
@@ -40,19 +50,18 @@ function isSameTopic(first, second) {
   if (first.heading === second.heading) return true;
   if (first.hasLabel || second.hasLabel) return false;
   return (
-    getCoverage(first.headingTerms, second.headingTerms) === 1 ||
-    getCoverage(second.headingTerms, first.headingTerms) === 1
+    isPartOfHeading(first.headingTerms, second.headingTerms) ||
+    isPartOfHeading(second.headingTerms, first.headingTerms)
   );
 }
 
 /** Divides a meeting into agenda items. Small talk is left out, and a topic that returns is joined. */
 export function findTopics(lines, nextMeeting, context) {
-  const { sentences } = context;
   const draftLines = lines.filter(isConfident);
   const topics = [];
-  for (const passageSentences of splitPassages(sentences, draftLines)) {
+  for (const passageSentences of splitPassages(draftLines, context)) {
     const passage = describePassage(passageSentences, draftLines, context);
-    if (isSmallTalk(passage)) continue;
+    if (isSmallTalk(passage, context)) continue;
     const topic = topics.find((earlier) => isSameTopic(earlier, passage));
     if (topic)
       Object.assign(topic, {
@@ -61,11 +70,6 @@ export function findTopics(lines, nextMeeting, context) {
       });
     else topics.push(passage);
   }
-  const stated = new Set(
-    [...draftLines.filter(({ kind }) => kind !== 'update'), nextMeeting].flatMap(
-      (line) => line.sentences,
-    ),
-  );
   const agenda = context.meeting.standingAgenda ?? [];
   const getAgendaIndex = ({ heading }) =>
     agenda.includes(heading) ? agenda.indexOf(heading) : agenda.length;
@@ -73,7 +77,8 @@ export function findTopics(lines, nextMeeting, context) {
     .map((topic) => ({
       ...topic,
       body: writeReport(
-        topic.sentences.filter((sentence) => !stated.has(sentence)),
+        topic.sentences.filter((sentence) => !nextMeeting.sentences.includes(sentence)),
+        draftLines,
         context,
       ),
     }))

@@ -1,47 +1,148 @@
 import { getProbability } from '../classifier/labels.js';
-import { hasCue } from '../text/patterns.js';
-import { getCoverage } from '../text/terms.js';
+import { getMaximum, sumBy } from '../text/collections.js';
+import { findCue, hasCue } from '../text/patterns.js';
+import { countSharedTerms, getCoverage, getNounTerms } from '../text/terms.js';
 
-const MIN_OPENING_SCORE = 0.55;
-const LOOKBACK = 5;
+const MIN_ANNOUNCEMENT_SCORE = 0.55;
+const ECHO_WINDOW = 5;
+const COHESION_WINDOW = 10;
+const LOOKAHEAD = 3;
+const CLOSURE_WINDOW = 5;
+const MIN_SUBSTANCE = 1.5;
+// Where people think aloud, one subject takes this many more sentences.
+const MUSING_SUBSTANCE = 16;
 
-function scoreOpening(sentence, sentences) {
-  if (hasCue(sentence, 'topicCommand')) return 1;
-  const previous = sentences[sentence.index - 1];
-  const earlierTerms = sentences
-    .slice(Math.max(0, sentence.index - LOOKBACK), sentence.index)
-    .flatMap(({ terms }) => terms);
-  const isAnswer =
-    previous?.isQuestion &&
-    previous.speaker !== sentence.speaker &&
-    getProbability(previous, 'question', 'propose', 'request') > 0.5;
-  const isAnnounced = hasCue(sentence, 'topicLead', 'otherBusiness');
-  if ((sentence.nounTerms.length === 0 || sentence.dueDate?.kind === 'deadline') && !isAnnounced)
-    return 0;
-  // A fragment that follows a statement in the same breath adds to it: "The gate's stuck. The big one."
-  const isApposition =
-    previous?.segmentIndexes.at(-1) === sentence.segmentIndexes[0] &&
-    previous.nounTerms.length > 0 &&
-    getProbability(previous, 'report', 'question', 'request') > 0.5 &&
-    !sentence.tokens[0].isDiscourseMarker &&
-    !sentence.tokens.some(({ isPlaceNoun }) => isPlaceNoun);
-  return (
-    getProbability(sentence, 'topic') +
-    (isAnnounced ? 0.25 : 0) -
-    (isAnswer || isApposition ? 0.35 : 0) -
-    0.3 * getCoverage(sentence.nounTerms, earlierTerms)
+/** How much of a passage is business, in sentences that name a thing. */
+export function measureSubstance(sentences) {
+  return sumBy(sentences, (sentence) =>
+    sentence.nounTerms.length > 0 ? 1 - getProbability(sentence, 'chat', 'next', 'topic') : 0,
   );
 }
 
-/** Sets `opensTopic` on the sentences that announce a new subject. */
-export function markTopicOpenings(sentences) {
-  let previousOpening;
-  return sentences.map((sentence) => {
+function listThings(sentences) {
+  return getNounTerms(
+    sentences
+      .flatMap(({ tokens }) => tokens)
+      .filter((token) => !token.isPlaceNoun && !token.isGenericNoun),
+  );
+}
+
+/** How clearly a sentence announces a subject: "Right, the roof." */
+function scoreAnnouncement(sentence, passage, { isAboutSite }) {
+  const previous = passage.at(-1);
+  const isCued = hasCue(sentence, 'topicLead', 'otherBusiness', 'standardHeading');
+  if ((sentence.nounTerms.length === 0 || sentence.dueDate?.kind === 'deadline') && !isCued)
+    return 0;
+  const namesPlace =
+    findCue(sentence, 'placeHeading')?.start < 3 &&
+    !sentence.dueDate &&
+    !previous?.isQuestion &&
+    sentence.phrases[0]?.start < 3;
+  const isAnswer =
+    previous?.isQuestion &&
+    previous.speaker !== sentence.speaker &&
+    getProbability(previous, 'chat') < 0.85 &&
+    !hasCue(previous, 'otherBusiness');
+  // A fragment that follows a statement in the same breath adds to it: "The gate's stuck. The big one."
+  const isApposition =
+    passage
+      .slice(-2)
+      .some(
+        (other) =>
+          other.segmentIndexes.at(-1) === sentence.segmentIndexes[0] &&
+          other.nounTerms.length > 0 &&
+          getProbability(other, 'report', 'question', 'request', 'topic') > 0.5,
+      ) && !sentence.tokens[0].isDiscourseMarker;
+  const penalties = [
+    [0.35, isAnswer || isApposition],
+    [
+      0.3,
+      getCoverage(
+        sentence.nounTerms,
+        passage.slice(-ECHO_WINDOW).flatMap(({ terms }) => terms),
+      ),
+    ],
+    [0.2, isAboutSite && sentence.siteNounCount === 0],
+  ];
+  const bonus = (hasCue(sentence, 'standardHeading') ? 0.6 : 0.25 * isCued) + 0.35 * namesPlace;
+  return (
+    getProbability(sentence, 'topic') +
+    (bonus || -sumBy(penalties, ([weight, value]) => weight * value))
+  );
+}
+
+/** Whether someone raises a new matter unannounced, once the one before has been settled. */
+function raisesNewMatter(sentence, passage, upcoming, { isAboutSite, isMonologue }) {
+  const sameSegment = passage
+    .slice(-COHESION_WINDOW)
+    .filter(({ segmentIndexes }) => segmentIndexes.includes(sentence.segmentIndexes[0]));
+  if (
+    measureSubstance(sameSegment) > 0.5 ||
+    sentence.nounTerms.length === 0 ||
+    hasCue(sentence, 'consequence')
+  )
+    return false;
+  if (isAboutSite && upcoming.slice(0, 2).every(({ siteNounCount }) => siteNounCount === 0))
+    return false;
+  if (
+    getProbability(
+      sentence,
+      'chat',
+      'accept',
+      'reject',
+      'agree',
+      'commit',
+      'correct',
+      'hypothetical',
+    ) > 0.5
+  )
+    return false;
+  const closure = getMaximum(passage.slice(-CLOSURE_WINDOW), (other) =>
+    getProbability(
+      other,
+      'reject',
+      'accept',
+      'agree',
+      'commit',
+      'decide',
+      'assign',
+      'done',
+      'moved',
+    ),
+  );
+  if (closure < 0.5 && !(isMonologue && measureSubstance(passage) > COHESION_WINDOW)) return false;
+  return (
+    countSharedTerms(
+      listThings(upcoming),
+      listThings([passage[0], ...passage.slice(-COHESION_WINDOW)]),
+    ) === 0
+  );
+}
+
+/**
+ * Sets `opensTopic` on each sentence that announces a subject, and `opensMatter` on those and on
+ * each that turns to another subject without saying so.
+ */
+export function markTopicOpenings(sentences, talk) {
+  let passage = [];
+  let substance = 0;
+  return sentences.map((sentence, index) => {
     // "Next, the roof. The outlets." is one announcement.
     const isSubtitle =
-      previousOpening?.index === sentence.index - 1 && !hasCue(sentence, 'topicCommand');
-    const opensTopic = !isSubtitle && scoreOpening(sentence, sentences) >= MIN_OPENING_SCORE;
-    if (opensTopic) previousOpening = sentence;
-    return { ...sentence, opensTopic };
+      passage.length === 1 && passage[0].opensTopic && !hasCue(sentence, 'standardHeading');
+    const mayOpen = !isSubtitle && substance >= (talk.musing * MUSING_SUBSTANCE) / 2;
+    const opensTopic =
+      hasCue(sentence, 'topicCommand') ||
+      (mayOpen && scoreAnnouncement(sentence, passage, talk) >= MIN_ANNOUNCEMENT_SCORE);
+    const mayShift = substance >= MIN_SUBSTANCE + talk.musing * MUSING_SUBSTANCE;
+    const opensMatter =
+      opensTopic ||
+      (mayShift &&
+        raisesNewMatter(sentence, passage, sentences.slice(index, index + LOOKAHEAD), talk));
+    const marked = { ...sentence, opensTopic, opensMatter };
+    if (opensMatter) [passage, substance] = [[], 0];
+    passage.push(marked);
+    substance += measureSubstance([sentence]);
+    return marked;
   });
 }

@@ -4,7 +4,7 @@ import { formatLabel } from '../compose/findSubject.js';
 import { readArgument } from '../lines/readCommands.js';
 import { isLabel } from '../sentences/findNounPhrases.js';
 import { findBest } from '../text/collections.js';
-import { findCue, hasCue } from '../text/patterns.js';
+import { findCue } from '../text/patterns.js';
 import { countSharedTerms, getTerms } from '../text/terms.js';
 import { capitalizeText, isVerb, splitClauses } from '../text/tokens.js';
 
@@ -29,6 +29,7 @@ function findMainPhrase(passage) {
       const isAnnounced = sentence.opensTopic || (index === 1 && passage[0].phrases.length === 0);
       const score =
         (isAnnounced ? 4 : 1) *
+        (phrase.tokens.some((token) => token.isSiteNoun && !token.isGenericNoun) ? 2 : 1) *
         (1 - getProbability(sentence, 'chat', 'next')) *
         Math.sqrt(mentionCount) *
         (phrase.terms.length > 1 ? 1.3 : 1) *
@@ -46,8 +47,10 @@ function findMainPhrase(passage) {
   return findBest(candidates, ({ score }) => score)?.tokens;
 }
 
-function readCommandedHeading([opening], context) {
+function readSpokenHeading([opening], context) {
   const cue = findCue(opening, 'topicCommand');
+  const standard = findCue(opening, 'standardHeading');
+  if (standard && !cue) return opening.tokens.slice(standard.start, standard.end);
   const argument = cue && readArgument(opening, cue.end, context).argument;
   if (!argument) return undefined;
   const tokens = cleanTokens(argument.tokens, context.language.lexicon);
@@ -61,13 +64,11 @@ function readCommandedHeading([opening], context) {
 /** Names a passage by what was announced, or else by the thing most spoken of. */
 export function writeHeading(passage, context) {
   const { wording } = context.language.lexicon.maps;
-  if (hasCue(passage[0], 'otherBusiness') && passage[0].phrases.length === 0)
-    return { heading: wording.get('otherBusiness'), headingTerms: [] };
-  const tokens = readCommandedHeading(passage, context) ?? findMainPhrase(passage);
+  const tokens = readSpokenHeading(passage, context) ?? findMainPhrase(passage);
   if (!tokens) return { heading: wording.get('general'), headingTerms: [] };
   return {
     heading: capitalizeText(formatLabel(tokens, context.language)),
-    headingTerms: getTerms(tokens),
+    headingTerms: getTerms(tokens.filter(({ isPlaceNoun }) => !isPlaceNoun)),
     hasLabel: tokens.some(isLabel),
   };
 }

@@ -1,84 +1,91 @@
 import { getProbability } from '../classifier/labels.js';
-import { cleanTokens, isAnaphor, isListenerPronoun } from '../compose/cleanTokens.js';
+import { cleanTokens, isListenerPronoun } from '../compose/cleanTokens.js';
 import { writeStatement } from '../compose/writeStatement.js';
 import { getSpeakerParty } from '../sentences/attendees.js';
-import { sortByDescending } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
-import { capitalizeText, countWords, isVerb, joinTokens } from '../text/tokens.js';
+import { getNounTerms } from '../text/terms.js';
+import { capitalizeText, countWords, joinTokens } from '../text/tokens.js';
+import { readFactTokens, selectFacts } from './selectFacts.js';
 
-const MIN_REPORT_SCORE = 0.4;
-const MIN_SENTENCE_COUNT = 5;
-const SENTENCES_PER_REPORTED = 12;
-const MAX_WORD_COUNT = 40;
+const MIN_CUED_OBJECTION_PROBABILITY = 0.15;
+const MIN_OBJECTION_PROBABILITY = 0.65;
+const MAX_OBJECTION_WORDS = 45;
 
-function isObjection(sentence) {
-  const isExplicit = hasCue(sentence, 'objection', 'notice');
+function isObjection(sentence, { musing }) {
+  const probability = getProbability(sentence, 'object');
+  if (sentence.isQuestion) return false;
+  if (hasCue(sentence, 'objection', 'notice'))
+    return probability > MIN_CUED_OBJECTION_PROBABILITY + musing / 2;
   return (
-    !sentence.isQuestion &&
-    getProbability(sentence, 'object') > (isExplicit ? 0.25 : 0.6) &&
-    (isExplicit || sentence.terms.length > 1)
-  );
-}
-
-/** How much a sentence tells a reader who was not there. */
-function scoreSentence(sentence, lexicon) {
-  const tokens = cleanTokens(sentence.tokens, lexicon);
-  const hasFigure = tokens.some(
-    ({ pos, norm }) => (pos === 'NUM' && !lexicon.words.proForm.has(norm)) || pos === 'DATE',
-  );
-  if (
-    sentence.isQuestion ||
-    sentence.isCutOff ||
-    sentence.nounTerms.length === 0 ||
-    tokens.length < 2
-  )
-    return 0;
-  if (
-    countWords(tokens) > MAX_WORD_COUNT ||
-    tokens.some((token) => isListenerPronoun(token, lexicon))
-  )
-    return 0;
-  const isAnnouncement =
-    !hasFigure && (!tokens.some(isVerb) || hasCue(sentence, 'topicLead', 'topicCommand'));
-  return (
-    (getProbability(sentence, 'report', 'done', 'moved', 'object', 'decide', 'assign') +
-      getProbability(sentence, 'topic') * (isAnnouncement ? 0 : 0.5)) *
-    (0.55 +
-      0.15 * Math.min(sentence.nounTerms.length, 3) +
-      (hasFigure ? 0.3 : 0) +
-      (hasCue(sentence, 'defect') ? 0.2 : 0)) *
-    (isAnaphor(tokens, 0, lexicon) ? 0.55 : 1) *
-    (tokens.some(isVerb) || hasFigure || hasCue(sentence, 'negation') ? 1 : 0.5)
+    probability > MIN_OBJECTION_PROBABILITY + musing / 2 &&
+    sentence.terms.length > 1 &&
+    countWords(sentence.tokens) <= MAX_OBJECTION_WORDS
   );
 }
 
 /** An objection names who raised it. Words addressed to someone are quoted, since "you" is not known. */
-function writeObjection(sentence, tokens, context) {
+function writeObjection(sentence, context) {
   const { lexicon } = context.language;
+  const tokens = cleanTokens(sentence.tokens, lexicon);
   const { name } = getSpeakerParty(sentence.speaker, context.parties);
   const kind = ['objection', 'notice'].find((cueName) => hasCue(sentence, cueName)) ?? 'concern';
   const isAddressed = tokens.some((token) => isListenerPronoun(token, lexicon));
   const text = isAddressed
     ? `"${capitalizeText(joinTokens(tokens))}"`
     : writeStatement(tokens, sentence.speaker, context);
-  return !isAddressed && text.includes(name)
+  return !isAddressed && (text.includes(name) || context.isMonologue)
     ? text
     : `${name} ${lexicon.maps.wording.get(kind)}: ${text}`;
 }
 
-/** Writes a topic's facts and every objection in the third person, in the order spoken. */
-export function writeReport(sentences, context) {
-  const { lexicon } = context.language;
-  const scores = new Map(sentences.map((sentence) => [sentence, scoreSentence(sentence, lexicon)]));
-  const facts = sortByDescending(
-    sentences.filter((sentence) => scores.get(sentence) >= MIN_REPORT_SCORE),
-    (sentence) => scores.get(sentence),
-  ).slice(0, MIN_SENTENCE_COUNT + Math.floor(sentences.length / SENTENCES_PER_REPORTED));
+function isRejectedProposal(sentence, { sentences, musing }) {
+  const isProposal =
+    getProbability(sentence, 'propose') > 0.5 + musing / 2 &&
+    getNounTerms(sentence.action?.complement ?? []).length > 0;
+  const replies = sentences.slice(sentence.index + 1, sentence.index + 4);
+  return (
+    isProposal &&
+    !hasCue(sentence, 'negation') &&
+    replies.some((reply) => getProbability(reply, 'reject') > 0.6)
+  );
+}
+
+function writeUpdate({ item, change, dueDate }, wording) {
+  const status =
+    dueDate && change === 'moved'
+      ? `${wording.get('newDate')} ${dueDate.text}`
+      : wording.get(change);
+  return `${item.number} ${item.title.replace(/\.$/, '')}: ${status}`;
+}
+
+/** Writes a topic's report in the order spoken: earlier items, facts, objections, what was turned down. */
+export function writeReport(sentences, lines, context) {
+  const { lexicon, formatAction } = context.language;
+  const { wording } = lexicon.maps;
+  // What a line says is not repeated, but the facts that led to it are.
+  const isStated = (sentence) =>
+    lines.some(
+      (line) =>
+        [line.statement, line.correction].includes(sentence) ||
+        (line.sentences.includes(sentence) &&
+          (line.isCommand || getProbability(sentence, 'report') < 0.5)),
+    );
+  const facts = selectFacts(
+    sentences.filter((sentence) => !isStated(sentence)),
+    context,
+  );
   return sentences
-    .filter((sentence) => facts.includes(sentence) || isObjection(sentence))
-    .map((sentence) => {
-      const tokens = cleanTokens(sentence.tokens, lexicon);
-      return `${isObjection(sentence) ? writeObjection(sentence, tokens, context) : writeStatement(tokens, sentence.speaker, context)}.`;
+    .flatMap((sentence) => {
+      const texts = lines
+        .filter((line) => line.item && line.sentences[0] === sentence)
+        .map((update) => writeUpdate(update, wording));
+      if (isObjection(sentence, context)) texts.push(writeObjection(sentence, context));
+      else if (facts.includes(sentence))
+        texts.push(writeStatement(readFactTokens(sentence, lexicon), sentence.speaker, context));
+      else if (!isStated(sentence) && isRejectedProposal(sentence, context))
+        texts.push(`${wording.get('proposal')}: ${formatAction(sentence.action)}`);
+      return texts;
     })
+    .map((text) => (text.endsWith('.') ? text : `${text}.`))
     .join(' ');
 }

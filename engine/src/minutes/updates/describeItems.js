@@ -1,6 +1,6 @@
 import { parseSentences } from '../sentences/parseSentences.js';
 import { sumBy } from '../text/collections.js';
-import { includesTerm } from '../text/terms.js';
+import { getTerms, includesTerm } from '../text/terms.js';
 
 const ATTRIBUTE_WEIGHT = 0.45;
 const NUMBER_WEIGHT = 2;
@@ -58,8 +58,11 @@ function mentionsNumber({ tokens }, { numberParts }) {
 
 /** How clearly a sentence speaks of an earlier item. From about 1 it names the item. */
 export function scoreMention(sentence, item) {
+  const specificTerms = getTerms(
+    sentence.tokens.filter((token) => !token.isPlaceNoun && !token.isGenericNoun),
+  );
   const termScore = sumBy(item.weightedTerms, ({ term, weight }) =>
-    includesTerm(sentence.terms, term) ? weight : 0,
+    sentence.terms.includes(term) || includesTerm(specificTerms, term) ? weight : 0,
   );
   const namesOwner =
     termScore > 0 &&

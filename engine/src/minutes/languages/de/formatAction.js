@@ -19,6 +19,16 @@ export function neutralizeDeterminer(token) {
   return ending ? [{ ...token, text: ARTICLE_BY_ENDING[ending] }] : [];
 }
 
+/** Drops the words before `start`, and with "den" the ending of the dative plural: "den Bädern". */
+function removeArticle(tokens, start) {
+  const [noun, ...rest] = tokens.slice(start);
+  const isDativePlural =
+    tokens[0].norm === 'den' &&
+    noun.norm.endsWith('ern') &&
+    !/(?:leiter|mauer|nummer|ammer)n$/.test(noun.norm);
+  return [isDativePlural ? { ...noun, text: noun.text.slice(0, -1) } : noun, ...rest];
+}
+
 /** Fits a noun phrase from an earlier sentence into the position of an accusative object. */
 export function toObjectPhrase(tokens, isPrepositional = false) {
   const nounIndex = tokens.findIndex((token) => isNoun(token) || token.pos === 'NUM');
@@ -26,7 +36,7 @@ export function toObjectPhrase(tokens, isPrepositional = false) {
     isPrepositional ||
     (tokens[0]?.pos === 'DET' && nounIndex === 1 && !words.quantifier.has(tokens[0].norm))
   )
-    return tokens.slice(nounIndex);
+    return removeArticle(tokens, nounIndex);
   const isNominative =
     tokens[0]?.pos === 'DET' &&
     (tokens[0].norm === 'der' || (tokens[0].norm === 'ein' && tokens[1]?.norm.endsWith('er')));
@@ -88,7 +98,7 @@ export function toLabelPhrase(tokens) {
   const start = tokens.findIndex(
     (token) => isNoun(token) || token.pos === 'NUM' || token.kind === 'ordinal',
   );
-  const label = isInflected && start > 0 ? tokens.slice(start) : tokens;
+  const label = isInflected && start > 0 ? removeArticle(tokens, start) : tokens;
   return label.map((token, index) =>
     index === 0 && token.kind === 'ordinal'
       ? { ...token, text: `${token.value}.`, norm: `${token.value}.` }

@@ -15,6 +15,7 @@ const CLOSED_CLASSES = [
   ['SCONJ', words.clauseConjunction],
   ['ADV', words.particle],
 ];
+const MIN_PART_LENGTH = 3;
 const ADJECTIVE_ENDING = /e[mnrs]?$/;
 const ADJECTIVE_SUFFIX = /(?:ig|lich|isch|bar|los)(?:e[mnrs]?)?$/;
 
@@ -138,4 +139,19 @@ export function stemWord(word) {
   return folded.replace(/(?<=.{3})(?:ungen|ung|ern|en|er|es|e|(?<=el)n|(?<!s)s)$/, '');
 }
 
-export const siteStems = new Set([...words.siteNoun].map(stemWord));
+const siteStems = new Set([...words.siteNoun].map(stemWord));
+
+/** Whether a noun, or the first or last part of a compound, belongs to building work. */
+export function isSiteWord({ terms }) {
+  return terms.some((term) => {
+    const borders = [...term].map((_, index) => index).slice(MIN_PART_LENGTH, 1 - MIN_PART_LENGTH);
+    return (
+      siteStems.has(term) ||
+      borders.some(
+        (index) =>
+          siteStems.has(term.slice(index)) ||
+          (index > MIN_PART_LENGTH && siteStems.has(term.slice(0, index))),
+      )
+    );
+  });
+}

@@ -75,5 +75,14 @@ export function formatChoice(chosen, matter) {
 }
 
 export function toLabelPhrase(tokens) {
-  return tokens.slice(tokens.findIndex(({ pos }) => pos !== 'DET'));
+  return tokens.slice(
+    Math.max(
+      0,
+      tokens.findIndex(
+        ({ pos, norm }) =>
+          pos !== 'DET' &&
+          !(pos === 'ADJ' && words.stopAdjective.has(norm) && !maps.ordinal.has(norm)),
+      ),
+    ),
+  );
 }

@@ -102,7 +102,10 @@ function readVerbPhrase(tokens, start, chains) {
     (tokens[index - 1].norm !== 'to' || ['DET', 'PRON'].includes(tokens[index + 1]?.pos));
   if (!token || !(isVerb(token) || mayBeVerb || analyzeTaskVerb(token.norm))) return undefined;
   const chain = chains.find((match) => match.start === index);
-  const chained = chain && readVerbPhrase(tokens, chain.end, chains);
+  const chained =
+    chain &&
+    (chain.end > index + 1 || tokens[chain.end]?.form === 'base') &&
+    readVerbPhrase(tokens, chain.end, chains);
   if (chained) return chained;
   if (token.norm === 'do' && tokens[index + 1]?.norm === 'with')
     return { verb: 'provide', isImplied: true, complement: readComplement(tokens, index + 2) };

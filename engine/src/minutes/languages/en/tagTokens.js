@@ -1,12 +1,20 @@
 import model from 'wink-eng-lite-web-model';
 import winkNlp from 'wink-nlp';
-import { createToken, isNoun, isVerb, mergeTokens, splitBefore } from '../../text/tokens.js';
+import {
+  createToken,
+  isCapitalized,
+  isNoun,
+  isVerb,
+  mergeTokens,
+  splitBefore,
+} from '../../text/tokens.js';
 import { getAuxiliary } from './expandContractions.js';
 import { lexicon } from './lexicon.js';
 import { analyzeTaskVerb, analyzeVerb } from './verbForms.js';
 
 const { maps, words } = lexicon;
 const nlp = winkNlp(model, ['pos']);
+const isUnknownWord = nlp.readDoc('').isOOV;
 const OPEN_CLASSES = ['NOUN', 'PROPN', 'ADJ', 'VERB', 'X'];
 const MODALS = ['will', 'shall', 'must', 'should', 'can', 'could', 'would'];
 const POSSESSIVES = ['my', 'your', 'our', 'his', 'their', 'its'];
@@ -14,7 +22,13 @@ const OBJECT_PRONOUNS = ['it', 'them', 'me', 'us', 'him'];
 
 /** Tags with wink-nlp, which may split a token further: the last part's tag then counts. */
 function addPartsOfSpeech(tokens) {
-  const inputs = tokens.map(({ text }) => text.replace(/(?<=\p{L})-|'s$/gu, ''));
+  // A capital that only starts the sentence would make a name of "Lovely".
+  const inputs = tokens.map(({ text, norm }, index) =>
+    (index === 0 && norm !== 'i' && !isUnknownWord(norm) && !isCapitalized(tokens[1])
+      ? norm
+      : text
+    ).replace(/(?<=\p{L})-|'s$/gu, ''),
+  );
   const document = nlp.readDoc(inputs.join(' '));
   const [texts, tags, lemmas] = [nlp.its.value, nlp.its.pos, nlp.its.lemma].map((property) =>
     document.tokens().out(property),
@@ -29,7 +43,7 @@ function addPartsOfSpeech(tokens) {
       ...token,
       pos: token.pos ?? (tags[partIndex] === 'PUNCT' ? 'SYM' : tags[partIndex]),
       lemma: lemma?.toLowerCase() ?? token.norm,
-      isUnknownWord: document.isOOV(token.norm),
+      isUnknownWord: isUnknownWord(token.norm),
     };
   });
 }
@@ -43,10 +57,15 @@ function splitAuxiliary(token, index, tokens) {
   if (!next || next.pos === 'PUNCT' || isModifier || (isNoun(next) && !isParticiple)) {
     return [{ ...token, pos: 'ADJ', form: 'possessive' }];
   }
-  const { segmentIndex, isUnknownWord } = token;
+  const { segmentIndex } = token;
+  const host = token.text.slice(0, -2);
   const auxiliary = getAuxiliary([next]);
   return [
-    createToken(token.text.slice(0, -2), { pos: 'NOUN', segmentIndex, isUnknownWord }),
+    createToken(host, {
+      pos: 'NOUN',
+      segmentIndex,
+      isUnknownWord: isUnknownWord(host.toLowerCase()),
+    }),
     createToken(auxiliary, { pos: 'AUX', lemma: auxiliary === 'is' ? 'be' : 'have', segmentIndex }),
   ];
 }
@@ -99,6 +118,26 @@ function correctTag(token, index, tokens) {
   }
   if (token.pos === 'VERB' && words.nounLikeVerb.has(token.norm) && next?.pos !== 'DET')
     return 'NOUN';
+  // After a singular noun a verb would end in -s: "the scissor lift".
+  const continuesCompound =
+    previous?.pos === 'NOUN' &&
+    !previous.norm.endsWith('s') &&
+    taskVerb?.form === 'base' &&
+    !words.trade.has(previous.norm) &&
+    !words.vagueNoun.has(previous.norm);
+  if (
+    continuesCompound &&
+    !['DET', 'PRON', 'NUM'].includes(next?.pos) &&
+    (isSiteWord(token) || isNoun(next))
+  )
+    return 'NOUN';
+  if (
+    token.pos === 'ADJ' &&
+    isSiteWord(token) &&
+    !isNoun(next) &&
+    ['DET', 'NOUN', 'ADJ'].includes(previous?.pos)
+  )
+    return 'NOUN';
   const isSubject = token.pos === 'VERB' && ['is', 'are', 'needs'].includes(next?.norm);
   if (isSubject && taskVerb && previous?.pos !== 'PRON' && previous?.pos !== 'PART') return 'NOUN';
   return token.pos === 'X' ? 'NOUN' : token.pos;
@@ -140,4 +179,7 @@ export function stemWord(word) {
   return model.addons.stem(word);
 }
 
-export const siteStems = new Set([...words.siteNoun].map(stemWord));
+export function isSiteWord({ norm, lemma }) {
+  const forms = [lemma, norm.replace(/s$/, ''), norm.replace(/es$/, ''), ...norm.split('-')];
+  return forms.some((form) => words.siteNoun.has(form));
+}

@@ -1,0 +1,41 @@
+import { hasCue } from './text/patterns.js';
+
+const MIN_SITE_SHARE = 0.33;
+const MIN_MUSING_SHARE = 0.06;
+const MAX_MUSING_SHARE = 0.2;
+// Keeps one "I think" in a short recording from counting as a habit.
+const MUSING_PRIOR_COUNT = 30;
+// However loosely people talk on site, they have met to hand out work.
+const SITE_MUSING_FACTOR = 0.35;
+
+/** Whether the talk is about building work, so that a passage without a word of it is an aside. */
+function isAboutSite(sentences) {
+  const naming = sentences.filter(({ nounTerms }) => nounTerms.length > 0);
+  return (
+    naming.filter(({ siteNounCount }) => siteNounCount > 0).length >= MIN_SITE_SHARE * naming.length
+  );
+}
+
+/**
+ * How far the talk is thinking aloud (1) as opposed to getting through business (0). In the first
+ * kind, most of what sounds like a task or a decision is an idea, and "yeah" only means "go on".
+ */
+function measureMusing(sentences) {
+  const share =
+    sentences.filter((sentence) => hasCue(sentence, 'musing')).length /
+    (sentences.filter(({ terms }) => terms.length > 0).length + MUSING_PRIOR_COUNT);
+  return Math.min(
+    1,
+    Math.max(0, (share - MIN_MUSING_SHARE) / (MAX_MUSING_SHARE - MIN_MUSING_SHARE)),
+  );
+}
+
+/** Describes the meeting as a whole, which sets how much evidence a single line needs. */
+export function describeTalk(sentences) {
+  const isSiteTalk = isAboutSite(sentences);
+  return {
+    isAboutSite: isSiteTalk,
+    musing: measureMusing(sentences) * (isSiteTalk ? SITE_MUSING_FACTOR : 1),
+    isMonologue: sentences.every(({ turnIndex }) => turnIndex === 0),
+  };
+}
