@@ -1,49 +1,56 @@
-import { listMeetingItems } from './meetingItems.js';
+import { sortNaturally } from '@chalkline/domain/searchText';
+import { findAgendaItem, listItemsOfMinutes } from './meetingItems.js';
 import { listRecords } from './records.js';
 import { listSpeakers } from './speakers.js';
 import { createAgendaItemLocator, listUnclearSegments } from './transcript.js';
-
-function describeOpenItem({ id, agendaItemId, isCarried, carriedEntryId, owner, dueDate, doneAt }) {
-  const isIncomplete = !owner?.trim() || !dueDate;
-  return {
-    type: 'openItem',
-    id,
-    agendaItemId,
-    carriedEntryId: isCarried ? carriedEntryId : null,
-    // A carried item was checked in the minutes that raised it.
-    isMarked: isIncomplete && !isCarried && !doneAt,
-  };
-}
 
 function describeSuggestion({ id, kind, agendaItemId }) {
   return { type: kind === 'update' ? 'update' : 'suggestion', id, agendaItemId, isMarked: true };
 }
 
-/** Lists the open items, each followed by the updates proposed for it, then other suggestions. */
-async function listItemLines(reader, minutesId) {
-  const openItems = await listMeetingItems(reader, minutesId);
-  const suggestions = await listRecords(reader, 'suggestion', { minutesId, state: 'pending' });
-  const itemLines = openItems.flatMap((item) => [
-    describeOpenItem(item),
-    ...suggestions
-      .filter(({ openItemId }) => openItemId === item.id)
-      .map((update) => describeSuggestion({ ...update, agendaItemId: item.agendaItemId })),
-  ]);
-  const listedIds = new Set(itemLines.map(({ id }) => id));
-  const obsoleteIds = await listObsoleteSuggestionIds(reader, minutesId);
-  const otherSuggestions = suggestions.filter(
-    ({ id }) => !listedIds.has(id) && !obsoleteIds.includes(id),
-  );
-  return [...itemLines, ...otherSuggestions.map(describeSuggestion)];
-}
-
-async function listObsoleteSuggestionIds(reader, minutesId) {
-  const rows = await reader.getAll(
-    `SELECT suggestions.id FROM suggestions JOIN openItems ON openItems.id = openItemId
-     WHERE suggestions.minutesId = ? AND openItems.deletedAt IS NOT NULL`,
+/** Omits the updates proposed for an item that has been deleted since. */
+function listPendingSuggestions(reader, minutesId) {
+  return reader.getAll(
+    `SELECT suggestions.id, kind, suggestions.agendaItemId, openItemId
+     FROM suggestions LEFT JOIN openItems ON openItems.id = openItemId
+     WHERE suggestions.minutesId = ? AND state = 'pending'
+       AND suggestions.deletedAt IS NULL AND openItems.deletedAt IS NULL
+     ORDER BY suggestions."order"`,
     [minutesId],
   );
-  return rows.map(({ id }) => id);
+}
+
+/** Lists the carried items by number, then the raised ones. */
+async function listItemLines(reader, minutesId, agendaItems) {
+  const openItems = await listItemsOfMinutes(reader, minutesId);
+  const entries = await listRecords(reader, 'openItemEntry', { minutesId, kind: 'carried' });
+  const entryIds = new Map(entries.map(({ id, openItemId }) => [openItemId, id]));
+  const isRaised = (item) => item.minutesId === minutesId;
+  const carriedItems = openItems.filter((item) => !isRaised(item));
+
+  return [...sortNaturally(carriedItems, 'number'), ...openItems.filter(isRaised)].map((item) => ({
+    type: 'openItem',
+    id: item.id,
+    agendaItemId: findAgendaItem(agendaItems, item)?.id,
+    carriedEntryId: isRaised(item) ? null : entryIds.get(item.id),
+    // A carried item was checked in the minutes that raised it.
+    isMarked: isRaised(item) && !item.doneAt && (!item.owner || !item.dueDate),
+  }));
+}
+
+/** Puts each proposed update after its item, and all other suggestions at the end. */
+function insertSuggestions(itemLines, suggestions) {
+  const lines = [...itemLines];
+  for (const suggestion of suggestions) {
+    const itemIndex = lines.findIndex(({ id }) => id === suggestion.openItemId);
+    if (itemIndex === -1) {
+      lines.push(describeSuggestion(suggestion));
+    } else {
+      const { agendaItemId } = lines[itemIndex];
+      lines.splice(itemIndex + 1, 0, describeSuggestion({ ...suggestion, agendaItemId }));
+    }
+  }
+  return lines;
 }
 
 async function listUnclearLines(reader, minutesId) {
@@ -64,13 +71,13 @@ async function listUnclearLines(reader, minutesId) {
  * The last of `groups` has no `agendaItemId`, and holds the lines that have no live agenda item.
  */
 export async function getMinutesOutline(reader, minutesId) {
-  const agendaItemIds = (await listRecords(reader, 'agendaItem', { minutesId })).map(
-    ({ id }) => id,
-  );
+  const agendaItems = await listRecords(reader, 'agendaItem', { minutesId });
+  const agendaItemIds = agendaItems.map(({ id }) => id);
+  const itemLines = await listItemLines(reader, minutesId, agendaItems);
   const decisions = await listRecords(reader, 'decision', { minutesId });
   const lines = [
     ...decisions.map(({ id, agendaItemId }) => ({ type: 'decision', id, agendaItemId })),
-    ...(await listItemLines(reader, minutesId)),
+    ...insertSuggestions(itemLines, await listPendingSuggestions(reader, minutesId)),
     ...(await listUnclearLines(reader, minutesId)),
   ];
 
