@@ -4,7 +4,13 @@ import { TextInput } from '../../mobile/src/components/TextInput.jsx';
 import { MinutesEditorScreen } from '../../mobile/src/screens/minutes/MinutesEditorScreen.jsx';
 import { pickDateTime } from '../support/pickDateTime.js';
 import { startTestServer } from '../support/testServer.js';
-import { enterText, pressButton, seedProject, waitForRoute } from '../support/userFlows.js';
+import {
+  enterText,
+  pressButton,
+  seedMinutes,
+  seedProject,
+  waitForRoute,
+} from '../support/userFlows.js';
 import {
   launchWithMinutes,
   openDraftedMinutes,
@@ -103,6 +109,29 @@ describe('lines', () => {
     await expectValues('decision', 'text', ['Use brown tiles', 'Reseal the outlet']);
     await pressButton('Undo');
     await expectValues('openItem', 'owner', ['Speaker 2', null]);
+  });
+});
+
+describe('carried items', () => {
+  async function openNextMinutes() {
+    const context = await openDraftedMinutes(server);
+    const { phone, projectId } = context;
+    await phone.goBack();
+    await openEditor(phone, await seedMinutes(phone, { projectId }));
+    return context;
+  }
+
+  test('they stand under their earlier heading', async () => {
+    await openNextMinutes();
+    expect(await screen.findByRole('heading', { name: 'Façade' })).toBeOnTheScreen();
+  });
+
+  test('one that is left out stays an item of the project', async () => {
+    const { expectValues } = await openNextMinutes();
+    await pressButtonAt('Open item options', 0);
+    await pressButton('Leave out of these minutes');
+    await waitFor(() => expect(screen.getAllByLabelText('Task').length).toBe(1));
+    await expectValues('openItem', 'number', ['01.01', '01.02']);
   });
 });
 

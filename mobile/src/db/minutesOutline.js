@@ -33,6 +33,7 @@ async function listItemLines(reader, minutesId, agendaItems) {
     id: item.id,
     agendaItemId: findAgendaItem(agendaItems, item)?.id,
     carriedEntryId: isRaised(item) ? null : entryIds.get(item.id),
+    carriedHeading: isRaised(item) ? null : item.heading,
     // A carried item was checked in the minutes that raised it.
     isMarked: isRaised(item) && !item.doneAt && (!item.owner || !item.dueDate),
   }));

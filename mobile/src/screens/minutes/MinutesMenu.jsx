@@ -16,7 +16,7 @@ import { OptionSheet } from '../../components/OptionSheet.jsx';
 import { selectRecordingMinutesId } from '../../store/recorderSlice.js';
 import { useListRecordsQuery } from '../../store/records.js';
 import { useFindLatestVersionQuery } from '../../store/series.js';
-import { SELECT_DATA, useMinutesFields, useRecording } from './recordHooks.js';
+import { SELECT_DATA, useIsReady, useMinutesFields, useRecording } from './recordHooks.js';
 import { useMinutesActions } from './useMinutesActions.js';
 
 /** The editor's header buttons, and the sheets behind them. */
@@ -24,11 +24,11 @@ export function MinutesMenu({ minutesId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actions = useMinutesActions(minutesId);
-  const { projectId, language, isReady } = useMinutesFields(minutesId, (minutes) => ({
+  const { projectId, language } = useMinutesFields(minutesId, (minutes) => ({
     projectId: minutes.projectId,
     language: minutes.language,
-    isReady: minutes.status === 'ready',
   }));
+  const isReady = useIsReady(minutesId);
   const recording = useRecording(minutesId);
   const isRecording = useSelector(selectRecordingMinutesId) === minutesId;
   const { data: version } = useFindLatestVersionQuery(minutesId, SELECT_DATA);

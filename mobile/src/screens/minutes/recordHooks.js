@@ -31,3 +31,7 @@ export function useMinutesFields(minutesId, selector) {
     { selectFromResult: ({ data }) => (data ? selector(data) : {}) },
   );
 }
+
+export function useIsReady(minutesId) {
+  return useMinutesFields(minutesId, ({ status }) => ({ status })).status === 'ready';
+}

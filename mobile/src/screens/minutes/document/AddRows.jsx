@@ -35,7 +35,7 @@ export function AddLineRow({ agendaItemId }) {
             variant="plain"
             size="small"
             icon={Plus}
-            label={t(`minutes.lines.${entityName}`)}
+            label={t(`minutes.lines.short.${entityName}`)}
             aria-label={t(`minutes.lines.add.${entityName}`)}
             onPress={() => addLine({ entityName, agendaItemId })}
           />
@@ -48,7 +48,7 @@ export function AddLineRow({ agendaItemId }) {
               agendaItemId={agendaItemId}
             />
           </View>
-        )}{' '}
+        )}
       </View>
     </View>
   );

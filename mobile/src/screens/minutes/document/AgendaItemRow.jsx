@@ -15,7 +15,7 @@ export function AgendaItemRow({ id, number, isNew }) {
   const recordProps = { entityName: 'agendaItem', record: agendaItem };
   return (
     <View className="-mb-2 border-t border-border pt-2">
-      <View className="flex-row items-start">
+      <View className="z-10 flex-row items-start">
         <Text variant="heading" color="accentText" role="heading" className="mr-3 mt-[13px]">
           {number}
         </Text>
@@ -27,7 +27,7 @@ export function AgendaItemRow({ id, number, isNew }) {
           isNew={isNew}
           className="mr-2 flex-1"
         />
-        <View className="mr-[5px] flex-row">
+        <View className="mr-[5px] mt-0.5 flex-row">
           <SourceButton segmentIds={agendaItem.segmentIds} />
           <LineMenuButton entityName="agendaItem" id={id} />
         </View>
@@ -37,6 +37,7 @@ export function AgendaItemRow({ id, number, isNew }) {
         fieldName="body"
         label={t('minutes.fields.body')}
         hasParagraphs
+        className="-mt-2"
       />
     </View>
   );
@@ -48,6 +49,20 @@ export function OtherHeadingRow({ hasAgenda }) {
     <View className="border-t border-border pt-5">
       <Text variant="heading" role="heading">
         {t(hasAgenda ? 'minutes.lines.other' : 'minutes.lines.withoutAgenda')}
+      </Text>
+    </View>
+  );
+}
+
+export function CarriedHeadingRow({ heading }) {
+  const { t } = useTranslation();
+  return (
+    <View className="border-t border-border pt-5">
+      <Text variant="heading" role="heading">
+        {heading}
+      </Text>
+      <Text variant="caption" color="muted">
+        {t('minutes.lines.carriedHeading')}
       </Text>
     </View>
   );

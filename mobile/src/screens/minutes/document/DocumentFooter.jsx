@@ -1,4 +1,3 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import FileDown from 'lucide-react-native/icons/file-down';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import Send from 'lucide-react-native/icons/send';
@@ -12,6 +11,7 @@ import { Text } from '../../../components/Text.jsx';
 import { useRequireMember } from '../../../components/useRequireMember.js';
 import { SourceContext, usePlayback } from '../playback/playbackContext.js';
 import { SourcePanel } from '../playback/SourcePanel.jsx';
+import { useIsReady } from '../recordHooks.js';
 import { useDocument, useReview } from './documentContext.js';
 
 function ToolbarButton({ icon, label, onPress }) {
@@ -20,7 +20,7 @@ function ToolbarButton({ icon, label, onPress }) {
       role="button"
       aria-label={label}
       onPress={onPress}
-      className="min-h-12 min-w-12 items-center justify-center px-1 active:opacity-60"
+      className="min-h-12 min-w-12 items-center justify-center active:opacity-60"
     >
       <Icon icon={icon} />
       <Text variant="caption" weight="medium" maxFontSizeMultiplier={1.2}>
@@ -36,6 +36,7 @@ export function DocumentFooter() {
   const requireMember = useRequireMember();
   const { minutesId } = useDocument();
   const { uncheckedCount, checkNext } = useReview();
+  const isReady = useIsReady(minutesId);
   const playback = usePlayback();
   const source = useContext(SourceContext);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -70,7 +71,7 @@ export function DocumentFooter() {
           <Button
             size="small"
             className="flex-1"
-            icon={ArrowDown}
+
             label={t('minutes.nextToCheck', { markCount: uncheckedCount })}
             onPress={handleCheckNext}
           />
@@ -82,7 +83,12 @@ export function DocumentFooter() {
     return (
       <>
         <Button {...exportAction} variant="secondary" size="small" className="flex-1" />
-        <Button {...sendAction} size="small" className="flex-1" />
+        <Button
+          {...sendAction}
+          variant={isReady ? 'primary' : 'secondary'}
+          size="small"
+          className="flex-1"
+        />
       </>
     );
   }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { AddAgendaItemRow, AddLineRow } from './AddRows.jsx';
-import { AgendaItemRow, OtherHeadingRow } from './AgendaItemRow.jsx';
+import { AgendaItemRow, CarriedHeadingRow, OtherHeadingRow } from './AgendaItemRow.jsx';
 import { ClosingRow } from './ClosingRow.jsx';
 import { DecisionRow } from './DecisionRow.jsx';
 import { AttachmentsRow, OpenItemRow, SectionsRow, UpdateRow } from './FeatureRows.jsx';
@@ -17,6 +17,7 @@ const ROW_COMPONENTS = {
   speakers: SpeakersRow,
   sections: SectionsRow,
   agendaItem: AgendaItemRow,
+  carriedHeading: CarriedHeadingRow,
   otherHeading: OtherHeadingRow,
   decision: DecisionRow,
   openItem: OpenItemRow,

@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Detail } from '../../../components/Detail.jsx';
 import { Icon } from '../../../components/Icon.jsx';
-import { getMinutesTypeIcon, getMinutesTypeName } from '../../../components/minutesLabels.js';
 import { useDateFormatters } from '../../../i18n/useDateFormatters.js';
 import { useListAttendeesQuery } from '../../../store/attendees.js';
 import { SELECT_DATA, useRecord } from '../recordHooks.js';
@@ -53,7 +52,6 @@ function TitleAndFacts({ minutesId }) {
         className="mb-1"
       />
       <FactsButton hint={t('minutes.details.edit')} routeName="MinutesDetails">
-        <Detail icon={getMinutesTypeIcon(minutes.type)} text={getMinutesTypeName(minutes, t)} />
         <Detail icon={CalendarDays} text={formatDateTime(minutes.heldAt, minutes.timeZone)} />
         {Boolean(minutes.place) && <Detail icon={MapPin} text={minutes.place} />}
         <Detail icon={BookOpenText} text={t('minutes.details.cover', { coverTitle })} />

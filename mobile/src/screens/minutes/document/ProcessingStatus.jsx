@@ -20,7 +20,7 @@ import {
   useGetUploadProgressQuery,
   useRetryProcessingMutation,
 } from '../../../store/syncStatus.js';
-import { useMinutesFields, useRecord } from '../recordHooks.js';
+import { useIsReady, useRecord } from '../recordHooks.js';
 import { getProcessingState } from './processingState.js';
 import { ProgressCard } from './ProgressCard.jsx';
 import { useNeedsWifi } from './useNeedsWifi.js';
@@ -126,8 +126,6 @@ function UnfinishedStatus({ minutesId }) {
 
 /** Says what happens to the recording until the minutes are ready. */
 export function ProcessingStatus({ minutesId }) {
-  const { isReady } = useMinutesFields(minutesId, ({ status }) => ({
-    isReady: status === 'ready',
-  }));
+  const isReady = useIsReady(minutesId);
   return isReady ? <OfflineNotice /> : <UnfinishedStatus minutesId={minutesId} />;
 }

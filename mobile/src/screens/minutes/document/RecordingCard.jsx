@@ -38,14 +38,16 @@ export function RecordingCard({ minutesId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const recording = usePlayback()?.recording;
-  const { isReady, timeZone } = useMinutesFields(minutesId, (minutes) => ({
-    isReady: minutes.status === 'ready',
+  const { status, timeZone } = useMinutesFields(minutesId, (minutes) => ({
+    status: minutes.status,
     timeZone: minutes.timeZone,
   }));
   if (!recording) return null;
 
   const facts = <RecordingFacts recording={recording} timeZone={timeZone} />;
-  const isPlayable = isReady || recording.measuredDurationSec > 0;
+  const isReady = status === 'ready';
+  // Minutes that wait or have failed can still be written by ear, once the server has the audio.
+  const isPlayable = isReady || (status !== 'processing' && recording.measuredDurationSec > 0);
   if (!isPlayable) return facts;
   return (
     <Card contentClassName="gap-2 px-3 pb-1 pt-3">
@@ -55,6 +57,7 @@ export function RecordingCard({ minutesId }) {
             variant="plain"
             size="small"
             icon={ScrollText}
+            className="-mr-2"
             label={t('minutes.transcript.title')}
             onPress={() => navigation.navigate('Transcript', { minutesId })}
           />

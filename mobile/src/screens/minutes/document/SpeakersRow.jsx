@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Card } from '../../../components/Card.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Pill } from '../../../components/Pill.jsx';
+import { Row, RowGroup } from '../../../components/Rows.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { useListSpeakersQuery } from '../../../store/minutes.js';
 import { SELECT_DATA, useMinutesFields } from '../recordHooks.js';
@@ -59,12 +60,32 @@ export function SpeakersRow() {
   const { minutesId } = useDocument();
   const { language } = useMinutesFields(minutesId, (minutes) => ({ language: minutes.language }));
   const { data: storedSpeakers = [] } = useListSpeakersQuery(minutesId, SELECT_DATA);
+  const [isExpanded, setIsExpanded] = useState(false);
   const [selectedId, setSelectedId] = useState(null);
   const speakers = storedSpeakers.map((speaker) => ({
     ...speaker,
     label: resolveSpeakerLabels(speaker.label, {}, language),
   }));
 
+  function selectSpeaker(id) {
+    setIsExpanded(true);
+    setSelectedId(id);
+  }
+
+  if (!isExpanded && speakers.every(({ name }) => name)) {
+    const names = new Set(speakers.map(({ name }) => name));
+    return (
+      <RowGroup>
+        <Row
+          label={t('minutes.speakers.title')}
+          description={[...names].join(', ')}
+          aria-expanded={false}
+          trailing={<Icon icon={ChevronDown} color="muted" size={20} />}
+          onPress={() => setIsExpanded(true)}
+        />
+      </RowGroup>
+    );
+  }
   return (
     <Card contentClassName="px-4 pb-1 pt-4">
       <View className="mb-3 gap-1">
@@ -78,7 +99,7 @@ export function SpeakersRow() {
         )}
       </View>
       {speakers.map((speaker) => (
-        <SpeakerLine key={speaker.id} speaker={speaker} onPress={() => setSelectedId(speaker.id)} />
+        <SpeakerLine key={speaker.id} speaker={speaker} onPress={() => selectSpeaker(speaker.id)} />
       ))}
       <SpeakerSheet
         speaker={speakers.find(({ id }) => id === selectedId)}

@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card.jsx';
 import { Detail } from '../../../components/Detail.jsx';
 import { Pill } from '../../../components/Pill.jsx';
 import { Text } from '../../../components/Text.jsx';
-import { useMinutesFields, useMinutesRecord } from '../recordHooks.js';
+import { useIsReady, useMinutesRecord } from '../recordHooks.js';
 import { useSpeakerText } from '../useSpeakerText.js';
 import { useDocument, useReview } from './documentContext.js';
 
@@ -53,9 +53,7 @@ function AgendaLink({ number, group: { agendaItemId, lines } }) {
 function ReviewPill() {
   const { t } = useTranslation();
   const { uncheckedCount } = useReview();
-  const { isReady } = useMinutesFields(useDocument().minutesId, ({ status }) => ({
-    isReady: status === 'ready',
-  }));
+  const isReady = useIsReady(useDocument().minutesId);
   if (uncheckedCount > 0) {
     return (
       <Pill tone="warning" label={t('minutes.summary.marks', { markCount: uncheckedCount })} />

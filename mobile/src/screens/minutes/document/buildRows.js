@@ -1,7 +1,22 @@
+import { getComparisonKey } from '@chalkline/domain/openItems';
+
 // Rows hold only primitive values, so that a memoized row survives a change elsewhere in the list.
 
+const buildLineRow = (line) => ({ ...line, key: line.id });
+
+/** Carried items whose heading is not on this agenda are listed under their earlier heading. */
+function buildCarriedRows(lines) {
+  const rowsByKey = new Map();
+  for (const line of lines) {
+    const heading = line.carriedHeading;
+    const key = `carriedHeading/${getComparisonKey(heading)}`;
+    if (!rowsByKey.has(key)) rowsByKey.set(key, [{ type: 'carriedHeading', key, heading }]);
+    rowsByKey.get(key).push(buildLineRow(line));
+  }
+  return [...rowsByKey.values()].flat();
+}
+
 function buildGroupRows({ agendaItemId, lines }, groupIndex, groups) {
-  const lineRows = lines.map((line) => ({ ...line, key: line.id }));
   const addLineRow = { type: 'addLine', key: `addLine/${agendaItemId}`, agendaItemId };
   if (agendaItemId) {
     const headingRow = {
@@ -10,16 +25,20 @@ function buildGroupRows({ agendaItemId, lines }, groupIndex, groups) {
       id: agendaItemId,
       number: groupIndex + 1,
     };
-    return [headingRow, ...lineRows, addLineRow];
+    return [headingRow, ...lines.map(buildLineRow), addLineRow];
   }
 
-  const addAgendaItemRow = { type: 'addAgendaItem', key: 'addAgendaItem' };
+  const rows = [
+    { type: 'addAgendaItem', key: 'addAgendaItem' },
+    ...buildCarriedRows(lines.filter(({ carriedHeading }) => carriedHeading)),
+  ];
+  const otherRows = lines.filter(({ carriedHeading }) => !carriedHeading).map(buildLineRow);
   const hasAgenda = groups.length > 1;
-  if (hasAgenda && lines.length === 0) return [addAgendaItemRow];
+  if (hasAgenda && otherRows.length === 0) return rows;
   return [
-    addAgendaItemRow,
+    ...rows,
     { type: 'otherHeading', key: 'otherHeading', hasAgenda },
-    ...lineRows,
+    ...otherRows,
     addLineRow,
   ];
 }

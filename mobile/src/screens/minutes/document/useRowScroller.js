@@ -1,13 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 const RETRY_DELAY_MS = 100;
 const MAX_ATTEMPT_COUNT = 50;
-// Keeps the end of the previous row in view, as context.
-const VIEW_OFFSET = 56;
+// A row stops this far down the screen, where a thumb reaches it and the keyboard does not.
+const VIEW_OFFSET_RATIO = 0.2;
 
 /** `showRow(key)` scrolls to a row and makes it the active one, as soon as `rows` hold it. */
 export function useRowScroller(rows) {
+  const viewOffset = useWindowDimensions().height * VIEW_OFFSET_RATIO;
   const listRef = useRef(null);
   const retryRef = useRef({ timer: null, attemptCount: 0 });
   const [request, setRequest] = useState(null);
@@ -15,7 +17,7 @@ export function useRowScroller(rows) {
   const isRowListed = rowIndex !== -1;
 
   const scrollToRow = useLatestCallback(() => {
-    if (isRowListed) listRef.current?.scrollToIndex({ index: rowIndex, viewOffset: VIEW_OFFSET });
+    if (isRowListed) listRef.current?.scrollToIndex({ index: rowIndex, viewOffset });
   });
 
   useEffect(() => {

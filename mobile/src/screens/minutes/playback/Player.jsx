@@ -25,7 +25,7 @@ export function Player({ children }) {
 
   return (
     <View>
-      <View className="flex-row items-center gap-3 pr-1">
+      <View className="flex-row items-center gap-3">
         <IconButton
           variant="tinted"
           icon={isPaused ? Play : Pause}
@@ -39,23 +39,19 @@ export function Player({ children }) {
           durationSec={durationSec}
           onSeek={isPaused ? setPosition : playFrom}
         />
-      </View>
-      <View className="flex-row flex-wrap items-center gap-x-3">
         <Chip
           label={rateLabel}
           aria-label={t('minutes.player.rate')}
           aria-valuetext={rateLabel}
           onPress={() => setRate(RATES[(RATES.indexOf(rate) + 1) % RATES.length])}
         />
-        <View className="grow flex-row items-center gap-2">
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="flex-row items-center gap-2 pl-1">
           <Text variant="caption" color="muted" isTabular>
             {`${formatDuration(positionSec)} / ${formatDuration(durationSec)}`}
           </Text>
-          {status === 'loading' && (
-            <View className="absolute right-0">
-              <Spinner />
-            </View>
-          )}
+          {status === 'loading' && <Spinner />}
         </View>
         {children}
       </View>
