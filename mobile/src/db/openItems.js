@@ -21,7 +21,7 @@ export async function getNextItemNumber(reader, { projectId, minutesId }) {
   }
   const project = await getRecord(reader, 'project', projectId);
   const nextNumber = await getNextSequenceNumber(reader, project, MAIN_SERIES_TYPE);
-  const prefix = `${String(Math.max(nextNumber - 1, 0)).padStart(2, '0')}.S`;
+  const prefix = nextNumber > 1 ? `${String(nextNumber - 1).padStart(2, '0')}.S` : 'S';
   const usedKeys = new Set(usedNumbers.map(getComparisonKey));
   let itemCount = 1;
   while (usedKeys.has(getComparisonKey(prefix + itemCount))) itemCount += 1;

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Checkbox } from '../../components/Checkbox.jsx';
+import { useDoneToggle } from './useDoneToggle.js';
 
-export function DoneCheckbox({ openItem: { number, doneAt }, onValueChange }) {
+export function DoneCheckbox({ openItem, onValueChange }) {
   const { t } = useTranslation();
+  const { isDone, toggleDone } = useDoneToggle(openItem, onValueChange);
   return (
     <Checkbox
       isLabelHidden
-      label={t('openItems.itemDone', { number })}
-      value={Boolean(doneAt)}
-      onValueChange={onValueChange}
+      label={t('openItems.itemDone', { number: openItem.number })}
+      value={isDone}
+      onValueChange={toggleDone}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Chip } from '../../components/Chip.jsx';
 import { SearchBox } from '../../components/SearchBox.jsx';
 import { useGetRecordQuery } from '../../store/records.js';
@@ -20,22 +20,28 @@ export function FilterBar({ filters, onChange }) {
         value={searchText}
         onValueChange={(text) => onChange({ searchText: text })}
       />
-      <View className="flex-row flex-wrap gap-x-2">
-        <FilterChip {...chipProps} filterName="projectId" selectedName={project?.name ?? null} />
-        <FilterChip {...chipProps} filterName="owner" />
-        <FilterChip {...chipProps} filterName="firm" />
-        {/* A done item is never overdue, so these two exclude each other. */}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className="-mx-4"
+        contentContainerClassName="gap-2 px-4"
+      >
+        {/* A done item is never overdue, so the first and the last chip exclude each other. */}
         <Chip
           label={t('openItems.statuses.overdue')}
           isSelected={isOverdue}
           onPress={() => onChange({ isOverdue: !isOverdue, includesDone: false })}
         />
+        <FilterChip {...chipProps} filterName="projectId" selectedName={project?.name ?? null} />
+        <FilterChip {...chipProps} filterName="owner" />
+        <FilterChip {...chipProps} filterName="firm" />
         <Chip
           label={t('openItems.filters.showDone')}
           isSelected={includesDone}
           onPress={() => onChange({ includesDone: !includesDone, isOverdue: false })}
         />
-      </View>
+      </ScrollView>
     </View>
   );
 }

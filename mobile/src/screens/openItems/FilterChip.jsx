@@ -83,7 +83,7 @@ export function FilterChip({ filterName, filters, selectedName = filters[filterN
   }
 
   return (
-    <>
+    <View className="max-w-52">
       <Chip
         hasMenu
         label={selectedName ?? title}
@@ -94,6 +94,6 @@ export function FilterChip({ filterName, filters, selectedName = filters[filterN
       <BottomSheet {...sheet.props} title={title} isScrollable={false}>
         <FilterOptions filterName={filterName} filters={filters} onSelect={selectValue} />
       </BottomSheet>
-    </>
+    </View>
   );
 }

@@ -10,8 +10,8 @@ import { DoneTimeButton } from './DoneTime.jsx';
 import { ItemSummary } from './ItemSummary.jsx';
 import { useItemActions } from './useItemActions.js';
 
-/** The item that was ticked last offers to correct its done time right away. */
-export const OpenItemCard = memo(function OpenItemCard({ openItem, today, isLastTicked, onTick }) {
+/** An item that was just ticked offers to correct its done time right away. */
+export const OpenItemCard = memo(function OpenItemCard({ openItem, today, isJustTicked, onTick }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { setDone, deleteItem } = useItemActions(openItem);
@@ -19,7 +19,7 @@ export const OpenItemCard = memo(function OpenItemCard({ openItem, today, isLast
 
   function handleDoneChange(isDone) {
     if (isDone) onTick(openItemId);
-    setDone(isDone);
+    return setDone(isDone);
   }
 
   const minutesAction = {
@@ -44,7 +44,7 @@ export const OpenItemCard = memo(function OpenItemCard({ openItem, today, isLast
       >
         <ItemSummary openItem={openItem} today={today} />
       </SwipeableCard>
-      {isLastTicked && doneAt && <DoneTimeButton openItem={openItem} className="mt-2" />}
+      {isJustTicked && doneAt && <DoneTimeButton openItem={openItem} className="mt-2" />}
     </View>
   );
 });

@@ -3,6 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/Button.jsx';
 import { DateField } from '../../components/DateFields.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
@@ -70,8 +71,10 @@ function ItemDetail({ openItem, navigation }) {
         onValueChange={(pickedDate) => setDueDate(pickedDate)}
         isClearable
       />
-      <ItemField openItem={openItem} fieldName="location" />
-      <ItemNumberField openItem={openItem} />
+      <View className="flex-row gap-3">
+        <ItemField openItem={openItem} fieldName="location" className="flex-1" />
+        <ItemNumberField openItem={openItem} className="w-2/5" />
+      </View>
       <Section title={t('openItems.fields.photoUris')}>
         <AttachmentGrid
           projectId={openItem.projectId}

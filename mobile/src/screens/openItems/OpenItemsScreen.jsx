@@ -18,7 +18,7 @@ function ProjectHeading({ project }) {
   const { t } = useTranslation();
   return (
     <View className="mt-1 flex-row items-baseline justify-between gap-3 px-1">
-      <Text variant="heading" role="heading" numberOfLines={2} className="shrink">
+      <Text variant="heading" role="heading" numberOfLines={2} className="flex-1">
         {project.name}
       </Text>
       <Text variant="caption" color="muted">
@@ -40,7 +40,7 @@ export function OpenItemsScreen({ route, navigation }) {
       <OpenItemCard
         openItem={openItem}
         today={filters.today}
-        isLastTicked={openItem.id === list.lastTickedId}
+        isJustTicked={list.tickedIds.includes(openItem.id)}
         onTick={list.retainItem}
       />
     );

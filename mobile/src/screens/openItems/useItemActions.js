@@ -13,11 +13,13 @@ export function useItemActions({ id: openItemId, number, doneAt }) {
 
   async function setDone(isDone, minutesId) {
     const { error } = await reportFailure(setItemDone({ openItemId, minutesId, isDone }));
-    if (error || isDone) return;
-    // Ticking again would not bring back the done time.
-    showUndo(t('openItems.reopened', { number }), () =>
-      reportFailure(setItemDone({ openItemId, minutesId, isDone: true, doneAt })),
-    );
+    if (!error && !isDone) {
+      // Ticking again would not bring back the done time.
+      showUndo(t('openItems.reopened', { number }), () =>
+        reportFailure(setItemDone({ openItemId, minutesId, isDone: true, doneAt })),
+      );
+    }
+    return { error };
   }
 
   return {

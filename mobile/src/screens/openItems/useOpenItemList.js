@@ -68,7 +68,7 @@ export function useOpenItemList(requestedProjectId) {
     rows,
     filters: { ...selection, today },
     hasFilters: Object.values(selection).some(Boolean),
-    lastTickedId: tickedIds.at(-1),
+    tickedIds,
     changeFilters,
     clearFilters: () => changeFilters(NO_FILTERS),
     retainItem,

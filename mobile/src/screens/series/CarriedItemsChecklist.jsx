@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button.jsx';
 import { Card } from '../../components/Card.jsx';
+import { Checkbox } from '../../components/Checkbox.jsx';
 import { Section } from '../../components/Section.jsx';
 import { Text } from '../../components/Text.jsx';
 import { useToday } from '../../i18n/useToday.js';
 import { useDevice } from '../../store/deviceContext.js';
 import { useListMeetingItemsQuery } from '../../store/openItems.js';
-import { DoneCheckbox } from '../openItems/DoneCheckbox.jsx';
 import { ItemSummary } from '../openItems/ItemSummary.jsx';
+import { useDoneToggle } from '../openItems/useDoneToggle.js';
 import { useItemActions } from '../openItems/useItemActions.js';
 
 // Recorder is a scroll view, so a long list is mounted in pages.
@@ -19,22 +20,24 @@ const PAGE_SIZE = 30;
 const ChecklistItem = memo(function ChecklistItem({ openItem, minutesId, today }) {
   const { haptics } = useDevice();
   const { setDone } = useItemActions(openItem);
-  const isDone = Boolean(openItem.doneAt);
+  const { isDone, toggleDone } = useDoneToggle(openItem, (value) =>
+    setDone(value, openItem.hasLaterEntries ? null : minutesId),
+  );
 
-  function toggleDone() {
+  function handlePress() {
     haptics.playSelection();
-    setDone(!isDone, openItem.hasLaterEntries ? null : minutesId);
+    toggleDone();
   }
 
   return (
     <Card
       role="checkbox"
       aria-checked={isDone}
-      onPress={toggleDone}
+      onPress={handlePress}
       contentClassName="flex-row py-1 pl-1 pr-4"
     >
       <View aria-hidden pointerEvents="none">
-        <DoneCheckbox openItem={openItem} onValueChange={toggleDone} />
+        <Checkbox isLabelHidden value={isDone} onValueChange={toggleDone} />
       </View>
       <View className="flex-1 gap-1.5 py-2.5">
         <ItemSummary openItem={openItem} today={today} />

@@ -1,5 +1,4 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -61,7 +60,6 @@ export function UpdateProposalCard({ suggestion }) {
         <Button
           size="small"
           className="grow"
-          icon={Check}
           label={t(needsDate ? 'series.proposal.pickDate' : 'series.proposal.accept')}
           isLoading={isAccepting}
           onPress={needsDate ? datePrompt.open : () => acceptProposal()}
