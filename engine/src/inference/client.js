@@ -7,8 +7,13 @@ const LOG_TAIL_LENGTH = 300;
 
 function startServer(concurrency) {
   const child = fork(SERVER_PATH, [String(concurrency)], {
-    // The recognizer decodes on libuv's thread pool, one segment on each thread.
-    env: { ...process.env, UV_THREADPOOL_SIZE: String(concurrency) },
+    env: {
+      ...process.env,
+      // The recognizer decodes on libuv's thread pool, one segment on each thread.
+      UV_THREADPOOL_SIZE: String(concurrency),
+      // Otherwise glibc keeps freed audio buffers in each thread's arena, and memory creeps up.
+      MALLOC_MMAP_THRESHOLD_: String(256 * 1024),
+    },
     execArgv: [],
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'pipe', 'ipc'],

@@ -16,11 +16,11 @@ function listTerms({ attendees, glossary }) {
 }
 
 /** Lists each run of up to three words with no punctuation between them. */
-function listPhrases(text, dictionary) {
+function listPhrases(text, isKnownWord) {
   const words = [...text.matchAll(/\p{L}+/gu)].map(({ 0: word, index }) => ({
     start: index,
     end: index + word.length,
-    isInDictionary: dictionary?.has(word),
+    isInDictionary: isKnownWord(word),
   }));
   return words.flatMap(({ start, isInDictionary }, firstIndex) => {
     const run = words.slice(firstIndex, firstIndex + MAX_PHRASE_WORDS);
@@ -67,8 +67,8 @@ function findMatches(phrases, terms) {
   return accepted;
 }
 
-function correctText(text, terms, dictionary) {
-  const matches = findMatches(listPhrases(text, dictionary), terms);
+function correctText(text, terms, isKnownWord) {
+  const matches = findMatches(listPhrases(text, isKnownWord), terms);
   let corrected = text;
   // From the end, so that a replacement leaves the earlier positions valid.
   matches.sort((first, second) => second.phrase.start - first.phrase.start);
@@ -89,8 +89,11 @@ export async function correctTerms(segments, meeting) {
   const terms = listTerms(meeting);
   if (terms.length === 0) return segments;
   const dictionary = await loadDictionary(meeting.language);
+  const termWords = new Set(terms.flatMap(({ text }) => text.toLowerCase().split(/\P{L}+/u)));
+  // undefined where the language has no dictionary
+  const isKnownWord = (word) => termWords.has(word.toLowerCase()) || dictionary?.has(word);
   return segments.map((segment) => {
-    const text = correctText(segment.text, terms, dictionary);
+    const text = correctText(segment.text, terms, isKnownWord);
     return text === segment.text ? segment : { ...segment, text, recognizedText: segment.text };
   });
 }

@@ -3,7 +3,8 @@ import { distance } from 'fastest-levenshtein';
 
 // The least share of matching letters, by what else speaks for a correction.
 const MIN_SIMILARITY = { nonWordSameSound: 0.6, nonWord: 0.75, sameSound: 0.8 };
-const MIN_SOUND_MATCH_LENGTH = 7;
+// Shorter terms need both kinds of evidence: "Barry" is one letter from "Harry".
+const MIN_LONG_TERM_LENGTH = 7;
 const MAX_LENGTH_DIFFERENCE = 2;
 
 /** Returns what scoreNearMiss compares of a term or of recognized words. */
@@ -27,6 +28,14 @@ function isInflection(first, second) {
   return longer.startsWith(shorter) && /^e?[sndr]?$/.test(ending);
 }
 
+function getMinSimilarity(phrase, term) {
+  const hasSameSound = phrase.sound === term.sound;
+  if (phrase.hasNonWord && hasSameSound) return MIN_SIMILARITY.nonWordSameSound;
+  if (term.letters.length < MIN_LONG_TERM_LENGTH) return Infinity;
+  if (phrase.hasNonWord) return MIN_SIMILARITY.nonWord;
+  return hasSameSound ? MIN_SIMILARITY.sameSound : Infinity;
+}
+
 /**
  * Returns how many letters of `term` a recognized `phrase` matches, or 0 if it is no near miss.
  * A single dictionary word is never one: "carry" must not become "Gary".
@@ -40,10 +49,7 @@ export function scoreNearMiss(phrase, term) {
 
   const length = Math.max(phrase.letters.length, term.letters.length);
   const similarity = 1 - countEdits(phrase, term) / length;
-  const hasSameSound = phrase.sound === term.sound;
-  const isNear = phrase.hasNonWord
-    ? similarity >= (hasSameSound ? MIN_SIMILARITY.nonWordSameSound : MIN_SIMILARITY.nonWord)
-    : hasSameSound && length >= MIN_SOUND_MATCH_LENGTH && similarity >= MIN_SIMILARITY.sameSound;
+  const isNear = similarity >= getMinSimilarity(phrase, term);
   return isNear && !isInflection(phrase.letters, term.letters)
     ? similarity * term.letters.length
     : 0;

@@ -7,6 +7,7 @@ const MEETING = {
   attendees: [
     { name: 'Gary Walcott', company: 'Hale Roofing' },
     { name: 'Peter Lane', company: null },
+    { name: 'Harry' },
   ],
 };
 const GERMAN_MEETING = { language: 'de', glossary: ['Bewehrung', 'Dichtung', 'Estrich'] };
