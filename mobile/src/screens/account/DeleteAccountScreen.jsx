@@ -31,13 +31,20 @@ export function DeleteAccountScreen() {
   }
 
   const footer = (
-    <Button
-      label={t('account.delete.action')}
-      variant="danger"
-      disabled={!isConfirmed}
-      isLoading={isLoading}
-      onPress={deleteAndReport}
-    />
+    <>
+      <Checkbox
+        label={t('account.delete.confirmation')}
+        value={isConfirmed}
+        onValueChange={setIsConfirmed}
+      />
+      <Button
+        label={t('account.delete.action')}
+        variant="danger"
+        disabled={!isConfirmed}
+        isLoading={isLoading}
+        onPress={deleteAndReport}
+      />
+    </>
   );
 
   return (
@@ -56,11 +63,6 @@ export function DeleteAccountScreen() {
           />
         )}
       </RowGroup>
-      <Checkbox
-        label={t('account.delete.confirmation')}
-        value={isConfirmed}
-        onValueChange={setIsConfirmed}
-      />
     </Screen>
   );
 }

@@ -4,42 +4,21 @@ import Compass from 'lucide-react-native/icons/compass';
 import Palette from 'lucide-react-native/icons/palette';
 import Server from 'lucide-react-native/icons/server';
 import UserX from 'lucide-react-native/icons/user-x';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Row, RowGroup } from '../../components/Rows.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Text } from '../../components/Text.jsx';
-import { useRequireMember } from '../../components/useRequireMember.js';
 import { Wordmark } from '../../components/Wordmark.jsx';
-import { useGetCreditQuery } from '../../store/credit.js';
 import { selectSession } from '../../store/session.js';
-import { useFormatCredit } from '../account/useFormatCredit.js';
 import { AccountCard } from './AccountCard.jsx';
+import { CreditRow } from './CreditRow.jsx';
 import { DisplayGroup } from './DisplayGroup.jsx';
 import { formatServerUrl } from './formatServerUrl.js';
 import { RecordingsGroup } from './RecordingsGroup.jsx';
 import { SignOutRow } from './SignOutRow.jsx';
 import { useRecordingGuard } from './useRecordingGuard.js';
-
-function CreditRow() {
-  const { t } = useTranslation();
-  const { formatMinutes } = useFormatCredit();
-  const requireMember = useRequireMember();
-  const { isGuest } = useSelector(selectSession);
-  const { data: credit } = useGetCreditQuery();
-  return (
-    <Row
-      label={t('account.credit.title')}
-      description={t(isGuest ? 'settings.credit.guest' : 'settings.credit.member')}
-      value={credit && formatMinutes(credit.minutesRemaining)}
-      icon={Wallet}
-      tone={credit?.minutesRemaining === 0 ? 'warning' : 'accent'}
-      onPress={() => requireMember({ name: 'Credit' })}
-    />
-  );
-}
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
