@@ -1,4 +1,15 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { pictures as phonePictures } from '../../mobile/src/device/pictures.js';
+
+// In a browser, expo-image-picker rejects the whole pick for one file of an unknown media type.
+async function pickFiles({ isMultiple = true } = {}) {
+  const { assets } = await getDocumentAsync({
+    type: ['image/*', '.heic'],
+    multiple: isMultiple,
+    base64: false,
+  });
+  return (assets ?? []).map(({ uri }) => uri);
+}
 
 /** Adds what phones have and Chromium lacks: a HEIC decoder, and files to read pixels from. */
 export function createPictures(serverUrl) {
@@ -30,6 +41,8 @@ export function createPictures(serverUrl) {
     ...phonePictures,
     createJpeg: async (uri, options) =>
       phonePictures.createJpeg(await getDecodableUri(uri), options),
+    pickFromCamera: () => pickFiles({ isMultiple: false }),
+    pickFromLibrary: pickFiles,
     readPixels,
   };
 }
