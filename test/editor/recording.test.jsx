@@ -89,7 +89,7 @@ describe('playback', () => {
     await expectPlayer({ playing: false, isRemoved: true });
   });
 
-  test('a pause by the system shows Play again', async () => {
+  test('a pause by the system shows the play button', async () => {
     const { expectPlayer, updatePlayer } = await openPlayableMinutes();
     await pressButton('Play the recording');
     await expectPlayer({ playing: true });
@@ -178,6 +178,11 @@ describe('status', () => {
     expect(screen.getByText('About 3 minutes left')).toBeOnTheScreen();
   });
 
+  test('a missing language model is named as the reason for waiting', async () => {
+    await openWithStatus({ status: 'recorded', statusReason: 'LANGUAGE_UNAVAILABLE' });
+    expect(await screen.findByText('Waiting for this language')).toBeOnTheScreen();
+  });
+
   test('a failure shows its reason', async () => {
     await openWithStatus({ status: 'failed', statusReason: 'NO_SPEECH' });
     expect(await screen.findByText(/No speech was found/)).toBeOnTheScreen();
@@ -218,11 +223,17 @@ describe('processing again in the other language', () => {
     await pressButton('Process again');
   }
 
-  test('waits where the server has no model for it', async () => {
+  test('it costs no credit', async () => {
     const { phone, minutesId } = await recordAndUpload();
     await storeDraft({ server, phone, minutesId });
+    const { server: serverClient } = await phone.getContext();
+    const { minutesRemaining } = await serverClient.getCredit();
+
     await requestGerman();
-    expect(await screen.findByText('Waiting for this language')).toBeOnTheScreen();
+
+    // Which of the two shows depends on whether this machine has a German model.
+    await screen.findByText(/Processing the recording|Waiting for this language/);
+    expect(await serverClient.getCredit()).toMatchObject({ minutesRemaining });
   });
 
   test('keeps the language when the server cannot be reached', async () => {

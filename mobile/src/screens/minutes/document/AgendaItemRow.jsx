@@ -14,30 +14,34 @@ export function AgendaItemRow({ id, number, isNew }) {
 
   const recordProps = { entityName: 'agendaItem', record: agendaItem };
   return (
-    <View className="-mb-2 border-t border-border pt-2">
-      <View className="z-10 flex-row items-start">
-        <Text variant="heading" color="accentText" role="heading" className="mr-3 mt-[13px]">
-          {number}
+    <View className="-mb-2 border-t border-border pt-1">
+      <View className="mr-[5px] flex-row items-center">
+        <Text
+          variant="caption"
+          weight="semibold"
+          color="accentText"
+          role="heading"
+          className="flex-1"
+        >
+          {t('minutes.lines.agendaItemNumber', { number })}
         </Text>
-        <DocumentField
-          {...recordProps}
-          fieldName="heading"
-          label={t('minutes.fields.heading')}
-          textVariant="heading"
-          isNew={isNew}
-          className="mr-2 flex-1"
-        />
-        <View className="mr-[5px] mt-0.5 flex-row">
-          <SourceButton segmentIds={agendaItem.segmentIds} />
-          <LineMenuButton entityName="agendaItem" id={id} />
-        </View>
+        <SourceButton segmentIds={agendaItem.segmentIds} />
+        <LineMenuButton entityName="agendaItem" id={id} />
       </View>
+      <DocumentField
+        {...recordProps}
+        fieldName="heading"
+        label={t('minutes.fields.heading')}
+        textVariant="heading"
+        isNew={isNew}
+        className="-mt-2"
+      />
       <DocumentField
         {...recordProps}
         fieldName="body"
         label={t('minutes.fields.body')}
         hasParagraphs
-        className="-mt-2"
+        className="-mt-3"
       />
     </View>
   );

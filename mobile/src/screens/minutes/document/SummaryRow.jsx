@@ -41,7 +41,7 @@ function AgendaLink({ number, group: { agendaItemId, lines } }) {
       <Text variant="label" color="accentText" isTabular>
         {number}
       </Text>
-      <Text weight="medium" numberOfLines={2} className="flex-1">
+      <Text weight="medium" numberOfLines={2} className="w-0 flex-1">
         {heading}
       </Text>
       {decisionCount > 0 && <Detail icon={Gavel} text={decisionCount} />}

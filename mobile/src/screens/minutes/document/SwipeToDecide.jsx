@@ -23,8 +23,8 @@ export function SwipeToDecide({ onAccept, onDismiss, children }) {
 
   async function handleSwipe(direction) {
     haptics.playSelection();
-    await (direction === 'right' ? onAccept() : onDismiss());
-    swipeableRef.current?.close();
+    const { error } = await (direction === 'right' ? onAccept() : onDismiss());
+    if (error) swipeableRef.current?.close();
   }
 
   return (

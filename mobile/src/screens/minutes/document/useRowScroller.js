@@ -38,6 +38,13 @@ export function useRowScroller(rows) {
     retry.timer = setTimeout(scrollToRow, RETRY_DELAY_MS);
   });
 
+  // Once the user scrolls, a new row must not take the focus again when the list mounts it anew.
+  const onScrollBeginDrag = useLatestCallback(() => {
+    clearTimeout(retryRef.current.timer);
+    if (request?.isNew) setRequest(null);
+  });
+
   const showRow = useLatestCallback((key, { isNew = false } = {}) => setRequest({ key, isNew }));
-  return { activeRow: request, showRow, listProps: { ref: listRef, onScrollToIndexFailed } };
+  const listProps = { ref: listRef, onScrollToIndexFailed, onScrollBeginDrag };
+  return { activeRow: request, showRow, listProps };
 }
