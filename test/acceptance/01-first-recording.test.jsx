@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createPhone } from '../support/phone.jsx';
 import { startTestServer } from '../support/testServer.js';
 import {
@@ -61,13 +61,15 @@ describe('once the worker has run', () => {
   });
 
   test.each([
-    ['agendaItem', 'heading', /roof/i],
-    ['decision', 'text', /tiles/i],
-    ['openItem', 'title', /glass/i],
-  ])('the minutes hold the spoken %s', async (entityName, fieldName, spokenWord) => {
-    const records = await phone.listRecords(entityName, { minutesId });
-    const texts = records.map((record) => record[fieldName]);
+    ['agenda item', 'Agenda heading', /roof/i],
+    ['decision', 'What was decided', /tiles/i],
+    ['open item', 'Task', /repair/i],
+  ])('the editor shows the spoken %s', async (description, label, spokenWord) => {
+    await phone.navigate('MinutesEditor', { minutesId });
 
-    expect(texts).toContainEqual(expect.stringMatching(spokenWord));
+    await waitFor(() => {
+      const texts = screen.getAllByLabelText(label).map((input) => input.props.value);
+      expect(texts).toContainEqual(expect.stringMatching(spokenWord));
+    });
   });
 });
