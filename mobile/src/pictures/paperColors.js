@@ -39,6 +39,18 @@ function isPaper(color, paperColor) {
   return hasSameHue && brightness > paperBrightness * MIN_RELATIVE_BRIGHTNESS;
 }
 
+/** A grey spot in a printed picture looks like paper too, but its neighbours do not. */
+function selectPaperCells(cells) {
+  const paperColor = selectPaperColor(cells.map(({ color }) => color));
+  const looksLikePaper = ({ color }) => isPaper(color, paperColor);
+  const surroundedCells = cells.filter((cell, index) =>
+    [0, -1, 1, -GRID_SIZE, GRID_SIZE].every((offset) =>
+      looksLikePaper(cells[index + offset] ?? cell),
+    ),
+  );
+  return surroundedCells.length > 0 ? surroundedCells : cells.filter(looksLikePaper);
+}
+
 function findNearestCell(cells, { column, row }) {
   const getDistance = (cell) => Math.abs(cell.column - column) + Math.abs(cell.row - row);
   return cells.reduce((nearest, cell) =>
@@ -67,10 +79,9 @@ export function estimatePaperColors(pixels, homography) {
     const position = { column: index % GRID_SIZE, row: Math.floor(index / GRID_SIZE) };
     return { ...position, color: selectPaperColor(sampleCell(pixels, homography, position)) };
   });
-  const paperColor = selectPaperColor(cells.map(({ color }) => color));
-  const paperCells = cells.filter(({ color }) => isPaper(color, paperColor));
+  const paperCells = selectPaperCells(cells);
   const colors = cells.map((cell) =>
-    isPaper(cell.color, paperColor) ? cell.color : findNearestCell(paperCells, cell).color,
+    paperCells.includes(cell) ? cell.color : findNearestCell(paperCells, cell).color,
   );
 
   return function getPaperColor(pageX, pageY) {

@@ -62,6 +62,7 @@ export function AttachmentGallery({ attachmentIds, ...galleryProps }) {
               keyExtractor={(attachmentId) => attachmentId}
               renderItem={(attachmentId) => <GalleryPage attachmentId={attachmentId} area={area} />}
               windowSize={3}
+              maxScale={4}
               gap={16}
               tapOnEdgeToItem={false}
               {...galleryProps}

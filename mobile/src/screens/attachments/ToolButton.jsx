@@ -4,7 +4,7 @@ import { Icon } from '../../components/Icon.jsx';
 import { Text } from '../../components/Text.jsx';
 
 /** A toolbar's button. As in a tab bar, its label hardly grows with the text size. */
-export function ToolButton({ label, icon, color = 'foreground', disabled = false, onPress }) {
+export function ToolButton({ label, icon, disabled = false, onPress }) {
   return (
     <Pressable
       role="button"
@@ -16,11 +16,11 @@ export function ToolButton({ label, icon, color = 'foreground', disabled = false
         disabled && 'opacity-40',
       )}
     >
-      <Icon icon={icon} color={color} />
+      <Icon icon={icon} />
       <Text
         variant="caption"
         weight="medium"
-        color={color}
+
         numberOfLines={1}
         maxFontSizeMultiplier={1.1}
       >

@@ -15,7 +15,7 @@ const ALL_SOURCES = { camera: true, library: true };
 /** `pickAndAddPhotos({ source, isMultiple, target })` resolves to the ids of the new attachments. */
 export function usePhotoPicker() {
   const { t } = useTranslation();
-  const { lifecycle } = useDevice();
+  const { lifecycle, pictures } = useDevice();
   const { reportFailure, showError, showInfo } = useMessages();
   const reportPhotoErrors = useReportPhotoErrors();
   const { data: sources = ALL_SOURCES, refetch: refetchSources } = useGetPictureSourcesQuery();
@@ -26,8 +26,9 @@ export function usePhotoPicker() {
   useEffect(() => lifecycle.subscribe(refetchSources), [lifecycle, refetchSources]);
 
   async function reportDenial(source) {
-    const { data } = await refetchSources();
-    if (data?.[source] !== false) return;
+    const availableSources = await pictures.getAvailableSources();
+    if (availableSources[source]) return;
+    refetchSources();
     const action = { label: t('attachments.openSettings'), onPress: () => Linking.openSettings() };
     showInfo(t(`attachments.denied.${source}`), action);
   }
