@@ -8,7 +8,8 @@ const buildViewerHtml = (scriptDirectoryUrl, pdfUri) => `<!doctype html>
   const pdf = await getDocument({ data }).promise;
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
     const page = await pdf.getPage(pageNumber);
-    const viewport = page.getViewport({ scale: 2 });
+    const scale = (2 * devicePixelRatio * document.body.clientWidth) / page.view[2];
+    const viewport = page.getViewport({ scale });
     const canvas = document.createElement('canvas');
     Object.assign(canvas, { width: viewport.width, height: viewport.height, style: 'width: 100%' });
     await page.render({ canvasContext: canvas.getContext('2d'), viewport }).promise;

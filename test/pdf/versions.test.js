@@ -6,6 +6,7 @@ import { buildSnapshot } from '../../mobile/src/db/snapshot.js';
 import { listVersions } from '../../mobile/src/db/versions.js';
 import { createVersion } from '../../mobile/src/store/documents.js';
 import { createDocumentContext } from './support/context.js';
+import { createPlainPhoto } from './support/photos.js';
 
 let context;
 let minutesId;
@@ -126,4 +127,13 @@ test('changes list what was edited and what was added', async () => {
     { fieldName: 'decisions', before: 'Tiles', after: 'Slate' },
     { fieldName: 'openItems', before: '', after: '01.01 · Fence · New' },
   ]);
+});
+
+test("an item's photos from site appear only if they were taken before the meeting", async () => {
+  const openItemId = await context.addOpenItem({ minutesId, title: 'Fence' });
+  const photo = await createPlainPhoto();
+  const earlierId = await context.addAttachment(photo, { openItemId });
+  await context.addAttachment(photo, { openItemId, createdAt: '2026-03-11T08:00:00.000Z' });
+
+  expect((await getSnapshot()).attachments).toMatchObject([{ id: earlierId }]);
 });

@@ -1,5 +1,6 @@
 import { listMeetingItems } from './meetingItems.js';
 import { listRecords } from './records.js';
+import { decodeRow } from './rows.js';
 
 async function listAttendees(reader, minutesId, formatTexts) {
   const rows = await reader.getAll(
@@ -54,9 +55,17 @@ async function listOpenItems(reader, minutesId, formatTexts) {
   }));
 }
 
-async function listAttachments(reader, minutesId, formatTexts) {
-  const attachments = await listRecords(reader, 'attachment', { minutesId });
-  return attachments.map((attachment) => {
+/** Includes the photos that `openItems` received on site before the meeting. */
+async function listAttachments(reader, minutesId, formatTexts, openItems) {
+  const rows = await reader.getAll(
+    `SELECT * FROM attachments WHERE deletedAt IS NULL AND (minutesId = ? OR (
+       minutesId IS NULL AND openItemId IN (SELECT value FROM json_each(?))
+       AND createdAt <= (SELECT heldAt FROM minutes WHERE id = ?)))
+     ORDER BY createdAt, id`,
+    [minutesId, JSON.stringify(openItems.map(({ id }) => id)), minutesId],
+  );
+  return rows.map((row) => {
+    const attachment = decodeRow('attachment', row);
     const { id, agendaItemId, openItemId, kind, caption } = attachment;
     const { displayKey, width, height, annotations } = attachment;
     const picture = { displayKey, width, height, annotations };
@@ -74,11 +83,11 @@ async function listAgendaItems(reader, minutesId, formatTexts, children) {
 
 /** Returns the lists of a snapshot. `formatTexts` prepares an object of texts for printing. */
 export async function loadSnapshotLists(reader, minutesId, formatTexts) {
-  const [attendees, objections, decisions, openItems, attachments] = await Promise.all(
-    [listAttendees, listObjections, listDecisions, listOpenItems, listAttachments].map((listRows) =>
-      listRows(reader, minutesId, formatTexts),
-    ),
-  );
+  const attendees = await listAttendees(reader, minutesId, formatTexts);
+  const objections = await listObjections(reader, minutesId, formatTexts);
+  const decisions = await listDecisions(reader, minutesId, formatTexts);
+  const openItems = await listOpenItems(reader, minutesId, formatTexts);
+  const attachments = await listAttachments(reader, minutesId, formatTexts, openItems);
   const children = [...decisions, ...openItems, ...attachments];
   const agendaItems = await listAgendaItems(reader, minutesId, formatTexts, children);
   return { attendees, objections, agendaItems, decisions, openItems, attachments };

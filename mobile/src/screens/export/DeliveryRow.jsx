@@ -26,7 +26,7 @@ export function DeliveryRow({ delivery }) {
         <Text variant="caption" weight="medium" color={color}>
           {t(`export.versions.states.${state}`)}
         </Text>
-        {Boolean(serverReply) && (
+        {state !== 'accepted' && Boolean(serverReply) && (
           <Text variant="caption" color="muted" selectable>
             {serverReply}
           </Text>

@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { ErrorState } from '../../components/ErrorState.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
+import { MemberGate } from '../../components/MemberGate.jsx';
 import { QueryView } from '../../components/QueryView.jsx';
 import { Screen } from '../../components/Screen.jsx';
-import { selectSession } from '../../store/session.js';
+import { selectIsMember } from '../../store/session.js';
 import { useGetSnapshotQuery, useRenderPdfQuery } from '../../store/versions.js';
 import { ExportActions } from './ExportActions.jsx';
 import { ExportNotices } from './ExportNotices.jsx';
@@ -18,9 +19,9 @@ import { SendSheet } from './SendSheet.jsx';
 export function ExportScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { minutesId, intent } = route.params;
-  const { isGuest } = useSelector(selectSession);
+  const isMember = useSelector(selectIsMember);
   // Without the focus check, each keystroke in CompanyDesign would print a PDF.
-  const isActive = useIsFocused() && !isGuest;
+  const isActive = useIsFocused() && isMember;
   const snapshotQuery = useGetSnapshotQuery(isActive ? minutesId : skipToken);
   const snapshot = snapshotQuery.currentData;
   const pdfQuery = useRenderPdfQuery(snapshot ?? skipToken);
@@ -31,7 +32,7 @@ export function ExportScreen({ navigation, route }) {
   return (
     <Screen
       title={t('export.title')}
-      subtitle={rendered && t('export.pages', { count: rendered.pageCount })}
+      subtitle={rendered ? t('export.pages', { count: rendered.pageCount }) : 'PDF'}
       layout="fixed"
       headerActions={
         <IconButton
@@ -51,31 +52,33 @@ export function ExportScreen({ navigation, route }) {
         )
       }
     >
-      <QueryView query={snapshotQuery}>
-        {(shownSnapshot) => (
-          <>
-            <ExportNotices
-              snapshot={shownSnapshot}
-              rendered={rendered}
-              onRetry={pdfQuery.refetch}
-            />
-            {pdfQuery.isError ? (
-              <ErrorState error={pdfQuery.error} onRetry={pdfQuery.refetch} />
-            ) : (
-              <PdfPreview
-                pdfKey={rendered?.pdfKey}
-                bytes={rendered?.bytes}
-                loadingText={t('export.rendering')}
+      <MemberGate>
+        <QueryView query={snapshotQuery}>
+          {(shownSnapshot) => (
+            <>
+              <ExportNotices
+                snapshot={shownSnapshot}
+                rendered={rendered}
+                onRetry={pdfQuery.refetch}
               />
-            )}
-          </>
-        )}
-      </QueryView>
-      <SendSheet
-        minutesId={minutesId}
-        rendered={outgoingPdf}
-        onClose={() => setOutgoingPdf(null)}
-      />
+              {pdfQuery.isError ? (
+                <ErrorState error={pdfQuery.error} onRetry={pdfQuery.refetch} />
+              ) : (
+                <PdfPreview
+                  pdfKey={rendered?.pdfKey}
+                  bytes={rendered?.bytes}
+                  loadingText={t('export.rendering')}
+                />
+              )}
+            </>
+          )}
+        </QueryView>
+        <SendSheet
+          minutesId={minutesId}
+          rendered={outgoingPdf}
+          onClose={() => setOutgoingPdf(null)}
+        />
+      </MemberGate>
     </Screen>
   );
 }

@@ -31,7 +31,7 @@ export function PdfPreview({ pdfKey, bytes, loadingText }) {
     );
   }
   return (
-    <View className="-mx-2 flex-1">
+    <View className="flex-1">
       <PdfViewer
         uri={uriQuery.currentData}
         backgroundColor={colors.background}

@@ -1,11 +1,14 @@
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button.jsx';
+import { MemberGate } from '../../components/MemberGate.jsx';
 import { QueryView } from '../../components/QueryView.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { useMessages } from '../../components/useMessages.js';
 import { useDateFormatters } from '../../i18n/useDateFormatters.js';
 import { useGetRecordQuery } from '../../store/records.js';
+import { selectIsMember } from '../../store/session.js';
 import { useShareVersionMutation } from '../../store/versions.js';
 import { PdfPreview } from './PdfPreview.jsx';
 import { useExclusiveAction } from './useExclusiveAction.js';
@@ -13,6 +16,7 @@ import { useExclusiveAction } from './useExclusiveAction.js';
 export function VersionPdfScreen({ route }) {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormatters();
+  const isMember = useSelector(selectIsMember);
   const { reportFailure } = useMessages();
   const versionQuery = useGetRecordQuery({ entityName: 'sentVersion', id: route.params.versionId });
   const version = versionQuery.data;
@@ -25,14 +29,17 @@ export function VersionPdfScreen({ route }) {
       subtitle={version && formatDateTime(version.sentAt)}
       layout="fixed"
       footer={
-        version && (
+        version &&
+        isMember && (
           <Button icon={Share} label={t('export.share')} isLoading={isLoading} onPress={sharePdf} />
         )
       }
     >
-      <QueryView query={versionQuery}>
-        {({ pdfKey }) => <PdfPreview pdfKey={pdfKey} loadingText={t('common.loading')} />}
-      </QueryView>
+      <MemberGate>
+        <QueryView query={versionQuery}>
+          {({ pdfKey }) => <PdfPreview pdfKey={pdfKey} loadingText={t('common.loading')} />}
+        </QueryView>
+      </MemberGate>
     </Screen>
   );
 }
