@@ -11,38 +11,55 @@ async function pickFiles({ isMultiple = true } = {}) {
   return (assets ?? []).map(({ uri }) => uri);
 }
 
-/** Adds what phones have and Chromium lacks: a HEIC decoder, and files to read pixels from. */
+function drawOnCanvas(image, { region, maxEdgePixels, rotationDegrees = 0 }) {
+  const { originX = 0, originY = 0, width, height } = region ?? image;
+  const scale = Math.min(1, maxEdgePixels / Math.max(width, height));
+  const [scaledWidth, scaledHeight] = [width, height].map((length) =>
+    Math.max(1, Math.round(length * scale)),
+  );
+  const canvas =
+    rotationDegrees % 180 === 0
+      ? new OffscreenCanvas(scaledWidth, scaledHeight)
+      : new OffscreenCanvas(scaledHeight, scaledWidth);
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  context.imageSmoothingQuality = 'high';
+  context.translate(canvas.width / 2, canvas.height / 2);
+  context.rotate((rotationDegrees * Math.PI) / 180);
+  context.translate(-scaledWidth / 2, -scaledHeight / 2);
+  context.drawImage(image, originX, originY, width, height, 0, 0, scaledWidth, scaledHeight);
+  return canvas;
+}
+
+/** Works on a canvas. The development server decodes HEIC, which phones can and Chromium cannot. */
 export function createPictures(serverUrl) {
-  async function getDecodableUri(uri) {
-    const blob = await (await fetch(uri)).blob();
-    const isHeic = /^ftyp(hei|mif1)/.test(await blob.slice(4, 12).text());
-    if (!isHeic) return uri;
+  async function convertHeic(blob) {
     const response = await fetch(`${serverUrl}/dev/heic`, {
       method: 'POST',
       headers: { 'Content-Type': 'image/heic' },
       body: blob,
     });
     if (!response.ok) throw new Error(`POST /dev/heic returned status ${response.status}`);
-    return URL.createObjectURL(await response.blob());
+    return response.blob();
   }
 
-  async function readPixels(uri, { maxEdgePixels }) {
-    const response = await fetch(await getDecodableUri(uri));
-    const image = await createImageBitmap(await response.blob());
-    const scale = Math.min(1, maxEdgePixels / Math.max(image.width, image.height));
-    const [width, height] = [image.width, image.height].map((length) => Math.ceil(length * scale));
-    const context = new OffscreenCanvas(width, height).getContext('2d');
-    context.imageSmoothingQuality = 'high';
-    context.drawImage(image, 0, 0, width, height);
-    return context.getImageData(0, 0, width, height);
+  async function decodeImage(uri) {
+    const blob = await (await fetch(uri)).blob();
+    const isHeic = /^ftyp(hei|mif1)/.test(await blob.slice(4, 12).text());
+    return createImageBitmap(isHeic ? await convertHeic(blob) : blob);
   }
 
   return {
     ...phonePictures,
-    createJpeg: async (uri, options) =>
-      phonePictures.createJpeg(await getDecodableUri(uri), options),
     pickFromCamera: () => pickFiles({ isMultiple: false }),
     pickFromLibrary: pickFiles,
-    readPixels,
+    async createJpeg(uri, { quality, ...transforms }) {
+      const canvas = drawOnCanvas(await decodeImage(uri), transforms);
+      const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+      return { uri: URL.createObjectURL(blob), width: canvas.width, height: canvas.height };
+    },
+    async readPixels(uri, { maxEdgePixels }) {
+      const canvas = drawOnCanvas(await decodeImage(uri), { maxEdgePixels });
+      return canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+    },
   };
 }
