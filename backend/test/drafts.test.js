@@ -196,6 +196,12 @@ describe('the engine is given', () => {
     });
   });
 
+  test('no standing agenda for a diary', async () => {
+    await guest.patchRecord('project', projectId, { standingAgenda: 'Safety' });
+    await guest.patchRecord('minutes', minutesId, { type: 'site_diary' });
+    expect((await getMeeting()).standingAgenda).toEqual([]);
+  });
+
   test("the project's people, present ones first", async () => {
     await guest.createRecord('person', { projectId, name: 'Priya' });
     const personId = await guest.createRecord('person', {

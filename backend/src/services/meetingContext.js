@@ -1,11 +1,5 @@
+import { isMainSeries, splitLines } from '@chalkline/domain/series';
 import { findRecord, listLiveRecords } from '../repositories/records.js';
-
-function splitLines(text) {
-  return (text ?? '')
-    .split(/[\r\n]+/)
-    .map((line) => line.trim())
-    .filter(Boolean);
-}
 
 /** Lists the project's people, present ones first. A task can go to someone who is absent. */
 async function listPeople(account, minutes) {
@@ -52,7 +46,7 @@ export async function buildMeetingContext(account, minutesId) {
     sequenceNumber: minutes.sequenceNumber,
     attendees: await listPeople(account, minutes),
     glossary: splitLines(project.glossary),
-    standingAgenda: splitLines(project.standingAgenda),
+    standingAgenda: isMainSeries(minutes.type) ? splitLines(project.standingAgenda) : [],
     previousOpenItems: openItems.map(({ number, title, owner, dueDate }) => ({
       number,
       title,
