@@ -5,6 +5,7 @@ import { findNextMeeting } from './dates/findNextMeeting.js';
 import { findDecisions } from './decisions/findDecisions.js';
 import { formatDraft } from './formatDraft.js';
 import { applyCorrections } from './lines/applyCorrections.js';
+import { demoteStrayLines } from './lines/demoteStrayLines.js';
 import { mergeDuplicates } from './lines/mergeDuplicates.js';
 import { readCommands } from './lines/readCommands.js';
 import { removeReversed } from './lines/removeReversed.js';
@@ -33,7 +34,8 @@ export async function draftMinutes({ transcript, meeting }) {
   const decisions = findDecisions(usedSentences, context);
 
   const corrected = applyCorrections([...commands, ...updates, ...tasks, ...decisions], context);
-  const lines = mergeDuplicates(removeReversed(corrected, context), context);
+  const merged = mergeDuplicates(removeReversed(corrected, context), context);
+  const lines = demoteStrayLines(merged, context);
   const suggestions = selectSuggestions(lines, context);
   const topics = findTopics(lines, nextMeeting, context);
 

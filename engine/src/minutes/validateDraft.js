@@ -9,8 +9,10 @@ function isOwnerSupported(owner, cited, parties) {
     ({ speaker, tokens }) =>
       getSpeakerParty(speaker, parties).name === owner ||
       tokens.some(
-        ({ party, norm }) =>
-          party?.name === owner || ownerWords.includes(norm) || roleWords.includes(norm),
+        ({ party, firm, kind, norm }) =>
+          (party ?? firm)?.name === owner ||
+          ownerWords.includes(norm) ||
+          (kind === 'trade' && roleWords.some((word) => word.startsWith(norm))),
       ),
   );
 }

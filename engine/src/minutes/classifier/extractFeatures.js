@@ -6,6 +6,15 @@ import { listTraits } from './listTraits.js';
 const LENGTH_BUCKETS = [1, 2, 3, 5, 8, 12, 18, 28];
 const COHESION_WINDOW = 4;
 const SKIP_DISTANCE = 5;
+const NEIGHBOUR_TRAITS = [
+  'question',
+  'dueDate',
+  'assent',
+  'settled',
+  'consentQuestion',
+  'whenQuestion',
+  'unassigned',
+];
 
 /** A word, with dates, names and figures replaced by their kind. */
 function getWord({ kind, norm, pos }) {
@@ -40,12 +49,6 @@ function listWordPairs(tokens) {
     words
       .slice(index + 1, index + SKIP_DISTANCE)
       .map((other) => `pair ${[word, other].sort().join(' ')}`),
-  );
-}
-
-function listTraitPairs(traits) {
-  return traits.flatMap((trait, index) =>
-    traits.slice(index).map((other) => `traits ${trait} ${other}`),
   );
 }
 
@@ -99,12 +102,10 @@ export function extractFeatures(sentences) {
       (offset) => sentences[index + offset]?.speaker !== sentence.speaker,
     );
     const listNeighbourFeatures = (prefix, offset) => {
-      const words =
-        sentences[index + offset]?.tokens.filter(isWord).slice(0, 2).map(getFrameWord) ?? [];
+      const firstToken = sentences[index + offset]?.tokens[0];
       return [
-        ...(traits[index + offset] ?? []),
-        `first ${words[0]}`,
-        `start ${words.join(' ')}`,
+        ...NEIGHBOUR_TRAITS.filter((trait) => traits[index + offset]?.includes(trait)),
+        `first ${firstToken && getFrameWord(firstToken)}`,
       ].map((trait) => `${prefix} ${trait}`);
     };
     const features = listUnique([
@@ -112,7 +113,10 @@ export function extractFeatures(sentences) {
       `turn ${Number(startsTurn)}${Number(endsTurn)}`,
       describeCohesion(sentence, index, sentences),
       `length ${LENGTH_BUCKETS.findIndex((limit) => countWords(sentence.tokens) <= limit)}`,
-      ...listTraitPairs([...traits[index], startsTurn ? 'startsTurn' : 'continuesTurn']),
+      ...traits[index].flatMap((trait) => [
+        `trait ${trait}`,
+        `${sentence.isQuestion ? 'asks' : 'says'} ${trait}`,
+      ]),
       ...listOwnFeatures(sentence),
       ...listNeighbourFeatures('previous', -1),
       ...listNeighbourFeatures(endsTurn ? 'reply' : 'following', 1),

@@ -58,7 +58,9 @@ function describePhrase(phrase, sentence) {
       ({ name, start }) => names.includes(name) && clause.includes(sentence.tokens[start]),
     );
   return {
-    isPrepositional: Boolean(phrase.preposition),
+    isPrepositional:
+      Boolean(phrase.preposition) &&
+      !sentence.cues.some(({ name, end }) => name === 'objectLead' && end === phrase.start),
     isAttached: phrase.isAttached,
     hasAttachment: extendedTokens.length > tokens.length,
     isFirstPhrase: sentence.phrases[0] === phrase,
@@ -69,6 +71,9 @@ function describePhrase(phrase, sentence) {
     isInDependentClause: clause[0].pos === 'SCONJ',
     isDefective: hasClauseCue('defect', 'negation', 'needLead'),
     hasDeterminer: tokens[0].pos === 'DET',
+    isAlternative: [phrase.start - 1, phrase.end].some((index) =>
+      ['or', 'oder'].includes(sentence.tokens[index]?.norm),
+    ),
     isCounted: tokens[0].pos === 'NUM',
     isSiteNoun: tokens.some(({ isSiteNoun }) => isSiteNoun),
     isPlace: tokens.some(({ isPlaceNoun }) => isPlaceNoun),

@@ -7,7 +7,8 @@ import { rankReferents } from './rankReferents.js';
 
 // How far a subject may score below "the line is complete", by how many things the line names.
 // A line that lacks its subject is useless, whereas one subject too many only makes it longer.
-const SCORE_MARGINS = [3, 1.8, 0.6];
+const SCORE_MARGINS = [4, 2, 0.8];
+const CLAUSE_MARGIN = -1;
 const SECOND_SUBJECT_PENALTY = 1.8;
 const MAX_SUBJECT_COUNT = 2;
 
@@ -18,11 +19,12 @@ export function formatLabel(tokens, language) {
 }
 
 /** The phrases that are likely enough to be a line's subject, each with the `margin` by which. */
-function listLikelySubjects(lineTokens, anchor, context) {
+function listLikelySubjects({ tokens: lineTokens, isClause }, anchor, context) {
   const weights = context.referentWeights.subject;
   const nounCount = getNounTerms(lineTokens.filter((token) => !token.isGenericNoun)).length;
   const minScore =
-    weighFeatures(describeCompleteLine(lineTokens), weights) - (SCORE_MARGINS[nounCount] ?? 0);
+    weighFeatures(describeCompleteLine(lineTokens), weights) -
+    (isClause ? CLAUSE_MARGIN : (SCORE_MARGINS[nounCount] ?? 0));
   const isPlausible = ({ features }) =>
     nounCount === 0 ||
     (!features.crossesMatter &&
@@ -32,17 +34,26 @@ function listLikelySubjects(lineTokens, anchor, context) {
         features.opensTopic ||
         !context.isAboutSite));
   return rankReferents(anchor, { lineTokens }, weights, context)
-    .filter((referent) => isPlausible(referent) && !referent.features.isStandardHeading)
-    .map((referent) => ({ ...referent, margin: referent.score - minScore }));
+    .filter(
+      (referent) =>
+        isPlausible(referent) &&
+        !referent.features.isStandardHeading &&
+        !referent.features.isAlternative,
+    )
+    .map((referent, index) => ({
+      ...referent,
+      margin: referent.score - minScore - (index > 0 ? (SCORE_MARGINS[nounCount] ?? 0) / 3 : 0),
+    }));
 }
 
 /**
  * What is under discussion and left unsaid by a line, so that the line can stand alone. A line whose
  * object is one of several `candidates` gets those.
  */
-export function findSubject({ tokens: lineTokens, text, candidates }, anchor, context) {
+export function findSubject(line, anchor, context) {
+  const { tokens: lineTokens, text, candidates } = line;
   const subject = { labels: [], terms: [], sentences: [] };
-  for (const referent of candidates ?? listLikelySubjects(lineTokens, anchor, context)) {
+  for (const referent of candidates ?? listLikelySubjects(line, anchor, context)) {
     if (
       subject.labels.length === MAX_SUBJECT_COUNT ||
       referent.margin < subject.labels.length * SECOND_SUBJECT_PENALTY

@@ -4,14 +4,21 @@ import { isNoun, isVerb } from '../text/tokens.js';
 import { isAnaphor } from './cleanTokens.js';
 import { rankReferents } from './rankReferents.js';
 
-const MIN_SCORE_LEAD = 1;
+const MIN_SCORE_LEAD = 0.8;
 const MAX_ACTION_LOOKBACK = 3;
 const MAX_EXPANSION_LOOKBACK = 10;
 
 /** Where the complement leaves its object out: "a new one", "die richtigen", "fix it", or nothing. */
-function findGap(complement, lexicon) {
+function findGap({ verb, complement }, lexicon) {
   const nounIndex = complement.findIndex(({ isSubjectNoun }) => isSubjectNoun);
-  const anaphorIndex = complement.findIndex((_, index) => isAnaphor(complement, index, lexicon));
+  // In "ask them to fix it", "them" are people.
+  const isPerson = (norm, index) =>
+    index === 0 &&
+    norm === 'them' &&
+    (lexicon.words.addressingVerb.has(verb) || complement[1]?.pos === 'PART');
+  const anaphorIndex = complement.findIndex(
+    ({ norm }, index) => isAnaphor(complement, index, lexicon) && !isPerson(norm, index),
+  );
   const refersWithin =
     nounIndex >= 0 &&
     nounIndex < anaphorIndex &&
@@ -38,8 +45,9 @@ function findGap(complement, lexicon) {
 }
 
 /** The query with which `rankReferents` finds an action's missing object, if one is missing. */
-export function createObjectQuery({ complement, clauseIndex }, sentence, lexicon) {
-  const gap = findGap(complement, lexicon);
+export function createObjectQuery(action, sentence, lexicon) {
+  const { complement, clauseIndex } = action;
+  const gap = findGap(action, lexicon);
   const tokenIndex = sentence.tokens.findIndex((token) => token.clauseIndex === clauseIndex);
   return (
     gap && { ...gap, lineTokens: complement, tokenIndex: tokenIndex < 0 ? Infinity : tokenIndex }
@@ -106,8 +114,9 @@ export function resolveAction(action, sentence, context) {
     return { ...earlierAction, agent: action.agent, source: earlierAction.antecedent.sentence };
   const [antecedent, ...others] = rankReferents(sentence, query, referentWeights.object, context);
   if (!antecedent) return action;
+  const isVague = isProVerb && action.complement.length <= 2;
   const verb =
-    isProVerb && action.complement.length <= 1
+    isVague && action.complement.length <= 1
       ? language.lexicon.maps.wording.get('resolve')
       : action.verb;
   const isRival = ({ terms, features }) =>
@@ -120,6 +129,7 @@ export function resolveAction(action, sentence, context) {
     return {
       ...action,
       verb,
+      isVague,
       antecedent,
       source: antecedent.sentence,
       candidates: [antecedent, rival],
@@ -132,6 +142,7 @@ export function resolveAction(action, sentence, context) {
   return {
     ...action,
     verb,
+    isVague,
     antecedent,
     source: antecedent.sentence,
     complement: action.complement.toSpliced(query.index, query.length, ...object),

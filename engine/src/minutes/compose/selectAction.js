@@ -34,7 +34,13 @@ function isRuledOut(action, { tokens, cues }, { words }) {
     cues.some(
       ({ name, start }) => name === 'negation' && action.complement.includes(tokens[start]),
     );
-  return isNegated || isDenial || words.nonTaskVerb.has(action.verb);
+  const isFormula = cues.some(
+    ({ name, start }) =>
+      ['correction', 'interruption'].includes(name) &&
+      tokens[start].clauseIndex === action.clauseIndex &&
+      tokens[start].lemma === action.verb,
+  );
+  return isNegated || isDenial || isFormula || words.nonTaskVerb.has(action.verb);
 }
 
 /** The action of a sentence that most likely is its task, if it has one. */

@@ -1,11 +1,11 @@
-import { cleanTokens, isPersonalPronoun } from '../compose/cleanTokens.js';
+import { cleanTokens, isAnaphor, isPersonalPronoun } from '../compose/cleanTokens.js';
 import { findSubject } from '../compose/findSubject.js';
 import { limitWords } from '../compose/limitWords.js';
 import { resolveAction } from '../compose/resolveAction.js';
 import { writeStatement } from '../compose/writeStatement.js';
 import { findCue, removeMatches } from '../text/patterns.js';
 import { getTerms } from '../text/terms.js';
-import { capitalizeText, isDate, isWord, splitClauses } from '../text/tokens.js';
+import { capitalizeText, isDate, isVerb, isWord, splitClauses } from '../text/tokens.js';
 
 const hasContent = (tokens) =>
   tokens.some((token) => token.terms.length > 0 || token.pos === 'NUM' || isDate(token));
@@ -28,7 +28,14 @@ function writeChoice(sentence, tokens, { language }) {
     return undefined;
   const { clauseIndex } = sentence.tokens[lead.start];
   const chosen = tokens.filter((token) => sentence.tokens.indexOf(token) >= lead.end);
-  const before = tokens.filter((token) => !chosen.includes(token));
+  // A clause before the choice gives its reason. Only a bare noun phrase names its matter.
+  const isMatter = (clause) =>
+    clause.at(-1).clauseIndex === clauseIndex ||
+    !clause.some(isVerb) ||
+    clause.some(({ norm }) => language.lexicon.words.provisoWord.has(norm));
+  const before = splitClauses(tokens.filter((token) => !chosen.includes(token)))
+    .filter(isMatter)
+    .flat();
   const matter = before.slice(
     0,
     before.findLastIndex(
@@ -38,6 +45,7 @@ function writeChoice(sentence, tokens, { language }) {
   const kept = [...matter, ...chosen];
   if (
     !hasContent(chosen) ||
+    isAnaphor(chosen, 0, language.lexicon) ||
     chosen[0].clauseIndex !== clauseIndex ||
     kept.some((token) => isPersonalPronoun(token, language.lexicon))
   )
@@ -50,8 +58,9 @@ function writeInstruction(sentence, tokens, context) {
   const { language } = context;
   const spokenAction = sentence.action;
   const isJoint = spokenAction?.agent
-    ? isPersonalPronoun(spokenAction.agent, language.lexicon)
-    : tokens[0]?.form === 'base';
+    ? isPersonalPronoun(spokenAction.agent, language.lexicon) || spokenAction.agent.norm === 'man'
+    : tokens[0]?.form === 'base' ||
+      (sentence.isQuestion && spokenAction?.isPassive && spokenAction.complement.length > 0);
   if (!spokenAction || !isJoint) return undefined;
   const action = resolveAction(spokenAction, sentence, context);
   const kept = [...action.complement, ...(action.dependentClause ?? [])];
@@ -71,16 +80,29 @@ function writeInstruction(sentence, tokens, context) {
       };
 }
 
+/** Whether a statement says itself what it is about: "The slab goes in one pour". */
+function hasNounSubject(tokens) {
+  return tokens
+    .slice(0, Math.max(0, tokens.findIndex(isVerb)))
+    .some((token) => token.isSubjectNoun && !token.isGenericNoun);
+}
+
 /** Writes the line of a decision, led by what it is about where the sentence leaves that unsaid. */
 export function composeDecision(sentence, context) {
   const { language } = context;
-  const spokenTokens = readDecisionTokens(sentence, language.lexicon);
-  const { tokens, text, source, candidates } = writeChoice(sentence, spokenTokens, context) ??
+  const contentTokens = readDecisionTokens(sentence, language.lexicon);
+  const spokenTokens = sentence.isQuestion ? language.toAssertion(contentTokens) : contentTokens;
+  const { tokens, text, source, candidates, isClause } = writeChoice(
+    sentence,
+    spokenTokens,
+    context,
+  ) ??
     writeInstruction(sentence, spokenTokens, context) ?? {
       tokens: spokenTokens,
+      isClause: hasNounSubject(spokenTokens),
       text: writeStatement(spokenTokens, sentence.speaker, context),
     };
-  const subject = findSubject({ tokens, text, candidates }, sentence, context);
+  const subject = findSubject({ tokens, text, candidates, isClause }, sentence, context);
   const label = subject.labels.join(', ');
   return {
     text: capitalizeText(limitWords(label ? `${label}: ${capitalizeText(text)}` : text)),

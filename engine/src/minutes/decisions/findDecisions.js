@@ -4,7 +4,7 @@ import { hasCue } from '../text/patterns.js';
 import { countSharedTerms, getTerms } from '../text/terms.js';
 import { isVerb } from '../text/tokens.js';
 import { composeDecision, readDecisionTokens } from './composeDecision.js';
-import { scoreDecision } from './scoreDecision.js';
+import { drawsConclusion, scoreDecision } from './scoreDecision.js';
 
 const MIN_PROBABILITY = 0.15;
 const MIN_CUED_PROBABILITY = 0.05;
@@ -39,6 +39,8 @@ function linkExchanges(usedSentences, getContent, { sentences, musing }) {
   for (const sentence of sentences) {
     const isDecision =
       getProbability(sentence, 'decide') >= MIN_PROBABILITY ||
+      hasCue(sentence, 'resolution') ||
+      drawsConclusion(sentence, sentences) ||
       (hasCue(sentence, 'jointPlan', 'settled') &&
         getProbability(sentence, 'decide') + musing >= MIN_CUED_PROBABILITY);
     if (
@@ -71,7 +73,7 @@ function linkExchanges(usedSentences, getContent, { sentences, musing }) {
       countSharedTerms(content, previous.flatMap(getContent)) >= Math.max(1, content.length / 2);
     const isAfterthought =
       previous?.at(-1).index === sentence.index - 1 &&
-      previous.at(-1).speaker === sentence.speaker &&
+      !sentence.opensMatter &&
       content.length <= 2 &&
       sentence.siteNounCount <= Number(!sentence.tokens.some(isVerb));
     if (previous?.includes(members[0]) || isRestatement || isAfterthought)

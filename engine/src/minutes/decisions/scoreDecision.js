@@ -1,17 +1,23 @@
-import { getProbability } from '../classifier/labels.js';
+import { getProbability, TASK_LABELS } from '../classifier/labels.js';
 import { toConfidence, toLogOdds } from '../lines/confidence.js';
 import { getMaximum, sumBy } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
+import { countSharedTerms } from '../text/terms.js';
 
 const REPLY_WINDOW = 4;
+const DISCUSSION_WINDOW = 9;
 const PLANNING_WINDOW = 15;
 const MAX_PLAN_COUNT = 4;
 
 const WEIGHTS = {
-  bias: -0.2,
+  bias: -0.3,
   statementLogOdds: 0.8,
   assent: 1,
-  isSettled: 1,
+  isSettled: 0.7,
+  isResolved: 1,
+  isConcluded: 1.5,
+  smallTalk: -1.5,
+  isDefect: -1.5,
   isRestated: 0.4,
   dissent: -2.5,
   isLeftOpen: -2.5,
@@ -26,6 +32,26 @@ const WEIGHTS = {
   musingNamesThing: 0.5,
   musingAboutMeeting: -1,
 };
+
+/** "So, the grey one": the sentence closes a discussion by picking up one of its options. */
+export function drawsConclusion(sentence, sentences) {
+  if (
+    sentence.dueDate ||
+    sentence.isPast ||
+    !hasCue(sentence, 'conclusion', 'assent', 'standingRule')
+  )
+    return false;
+  if (getProbability(sentence, ...TASK_LABELS, 'hypothetical', 'object', 'question') > 0.5)
+    return false;
+  const before = sentences.slice(Math.max(0, sentence.index - DISCUSSION_WINDOW), sentence.index);
+  const isOption = (other) =>
+    hasCue(other, 'alternative', 'preference') ||
+    getProbability(other, 'propose') > 0.4 ||
+    (hasCue(sentence, 'standingRule') && hasCue(sentence, 'conclusion'));
+  return before.some(
+    (other) => isOption(other) && countSharedTerms(sentence.terms, other.terms) > 0,
+  );
+}
 
 function measureDissent(statement, following) {
   return getMaximum(
@@ -53,7 +79,7 @@ function describeMusing({ members, statement }, evidence, { sentences, musing })
   return {
     musing,
     musingLogOdds: musing * evidence.statementLogOdds,
-    musingSupport: musing * (evidence.assent + evidence.isSettled),
+    musingSupport: musing * (evidence.assent + evidence.isSettled + 2 * evidence.isConcluded),
     musingJointPlan: musing * members.some((sentence) => hasCue(sentence, 'jointPlan')),
     musingPlanCount: musing * Math.min(planCount, MAX_PLAN_COUNT),
     musingNamesThing: musing * (statement.nounTerms.length > 0),
@@ -81,6 +107,13 @@ export function scoreDecision(exchange, context) {
     ),
     assent,
     isSettled: members.some((sentence) => hasCue(sentence, 'settled')),
+    isResolved: members.some(
+      (sentence) =>
+        hasCue(sentence, 'resolution') && !hasCue(sentence, 'negation', 'condition', 'hedge'),
+    ),
+    isConcluded: members.some((sentence) => drawsConclusion(sentence, context.sentences)),
+    smallTalk: getProbability(statement, 'chat') + hasCue(statement, 'immediate'),
+    isDefect: hasCue(statement, 'defect') && members.length === 1 && !statement.action,
     isRestated: members.filter((sentence) => getProbability(sentence, 'decide') > 0.15).length > 1,
     dissent: measureDissent(statement, following),
     isLeftOpen: [...members, ...following].some((sentence) => hasCue(sentence, 'undecided')),

@@ -18,18 +18,28 @@ function mapValues(object, transform) {
 /**
  * Reads a lexicon.txt. Its sections are `[words.NAME]` (a set), `[map.NAME]` (`key = value`),
  * `[pattern.NAME]` (matched on demand), `[cue.NAME]` (matched on every sentence, and a feature of
- * the classifier) and `[date.RULE]` (resolved by that rule of dateRules.js).
+ * the classifier), `[date.RULE]` (resolved by that rule of dateRules.js) and `[misheard.WORD]` (the
+ * first word of a match is read as WORD).
  *
  * A pattern is a list of elements: `word`, `lemma~`, `{TAG}` (part of speech, verb form or token
  * kind), `a|b` (either), `a?` (optional), `*` (up to five words), `^` and `$` (clause borders).
+ * The elements before a `<` have to precede the match, and are not part of it.
  */
 export function readLexicon(url) {
-  const { words, map, pattern, cue, date } = parseSections(readFileSync(url, 'utf8'));
+  const {
+    words,
+    map,
+    pattern,
+    cue,
+    date,
+    misheard = {},
+  } = parseSections(readFileSync(url, 'utf8'));
   return {
     words: mapValues(words, (entries) => new Set(entries)),
     maps: mapValues(map, (entries) => new Map(entries.map((entry) => entry.split(' = ')))),
     patterns: mapValues(pattern, (entries) => compilePatterns({ match: entries })),
     cues: compilePatterns(cue),
     dates: compilePatterns(date),
+    mishearings: compilePatterns(misheard),
   };
 }

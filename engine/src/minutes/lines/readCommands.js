@@ -1,4 +1,4 @@
-import { cleanTokens } from '../compose/cleanTokens.js';
+import { cleanTokens, isPersonalPronoun } from '../compose/cleanTokens.js';
 import { limitWords } from '../compose/limitWords.js';
 import { composeDecision } from '../decisions/composeDecision.js';
 import { getSpeakerParty } from '../sentences/attendees.js';
@@ -7,7 +7,15 @@ import { composeTitle } from '../tasks/composeTitle.js';
 import { findStatementOwner, resolveActor } from '../tasks/findStatementOwner.js';
 import { readStatement } from '../tasks/readStatement.js';
 import { findCue, hasCue } from '../text/patterns.js';
-import { capitalizeText, isDate, isVerb, isWord, joinTokens, trimTokens } from '../text/tokens.js';
+import {
+  capitalizeText,
+  isCapitalized,
+  isDate,
+  isVerb,
+  isWord,
+  joinTokens,
+  trimTokens,
+} from '../text/tokens.js';
 
 const COMMAND_CUES = ['topicCommand', 'decisionCommand', 'taskCommand'];
 const MAX_OWNER_LENGTH = 4;
@@ -33,12 +41,15 @@ function readOwner(sentence, cue, { parties, language }) {
       (!isWord(token) ||
         isVerb(token) ||
         ['PART', 'DATE', 'DET'].includes(token.pos) ||
-        window[index - 1].party),
+        window[index - 1].party ||
+        (!isCapitalized(token) && language.lexicon.words.taskVerb.has(token.norm))),
   );
   const name = length < 0 ? window : window.slice(0, length);
   const end = cue.end + name.length;
   const actor = name.findLast(({ kind }) => kind === 'party' || kind === 'trade');
   if (actor) return { owner: resolveActor(actor, sentence, parties), end };
+  const party = parties.find(({ keywords }) => name.some(({ norm }) => keywords.includes(norm)));
+  if (party) return { owner: { ...party, sentence }, end };
   if (language.lexicon.maps.laterPronoun.has(name[0]?.norm))
     return { owner: { ...getSpeakerParty(sentence.speaker, parties), sentence }, end };
   return {
@@ -48,6 +59,10 @@ function readOwner(sentence, cue, { parties, language }) {
     },
     end,
   };
+}
+
+function quoteTokens(tokens) {
+  return { text: capitalizeText(limitWords(joinTokens(tokens))), sources: [] };
 }
 
 function readTask(sentence, context) {
@@ -73,7 +88,7 @@ function readTask(sentence, context) {
   const isInstruction = !statement.action?.agent && argument.nounTerms.length > 0;
   return {
     ...title,
-    ...(isInstruction && { text: capitalizeText(limitWords(joinTokens(dictated))), sources: [] }),
+    ...(isInstruction && quoteTokens(dictated)),
     kind: 'openItem',
     owner: owner ?? (statement.action?.agent && findStatementOwner(statement, context)),
     dueDate: dated?.dueDate,
@@ -85,7 +100,18 @@ function readDecision(sentence, context) {
   const { start } = findCue(sentence, 'decisionCommand');
   const { source, argument } = readArgument(sentence, start + 1, context);
   if (!argument || argument.terms.length === 0) return [];
-  return { ...composeDecision(argument, context), kind: 'decision', sentences: [sentence, source] };
+  const line = composeDecision(argument, context);
+  // What was dictated as a whole statement is kept word for word.
+  const isStatement =
+    argument.nounTerms.length > 0 &&
+    argument.tokens.some(isVerb) &&
+    !argument.tokens.some((token) => isPersonalPronoun(token, context.language.lexicon));
+  return {
+    ...line,
+    ...(isStatement && quoteTokens(argument.tokens)),
+    kind: 'decision',
+    sentences: [sentence, source],
+  };
 }
 
 /** Reads "Decision: …" and "Action for Gary: …", which yield a line whatever the classifier says. */

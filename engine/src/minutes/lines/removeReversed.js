@@ -7,6 +7,7 @@ import { isConfident } from './confidence.js';
 const LEAD_IN_LENGTH = 8;
 const FOLLOW_UP_LENGTH = 2;
 const MIN_TARGET_SCORE = 1.4;
+const MIN_CANCELLATION_PROBABILITY = 0.3;
 const MIN_TARGET_CONFIDENCE = 0.3;
 
 function isReversal(sentence) {
@@ -40,9 +41,14 @@ function scoreTarget(line, reversal, sentences) {
       ),
       2,
     );
-  if (!isDirect && countShared(surroundings) === 0) return 0;
+  if (!isDirect && countShared(isReplaced ? surroundings : [reversal]) === 0) return 0;
+  if (
+    line.kind === 'openItem' &&
+    getProbability(reversal, 'reject', 'decide', 'correct') < MIN_CANCELLATION_PROBABILITY
+  )
+    return 0;
   return (
-    0.6 * countShared([reversal]) +
+    0.7 * countShared([reversal]) +
     0.4 * countShared(close) +
     0.4 * countShared(surroundings) +
     Number(isDirect) * 1.5 +

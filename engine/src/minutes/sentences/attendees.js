@@ -53,7 +53,11 @@ export function getSpeakerParty(speaker, parties) {
 /** The one attendee whose role is called by these words: "the architect". */
 export function findPartyByRole(words, parties) {
   const matching = parties.filter(({ roleWords }) =>
-    words.every((word) => roleWords?.includes(word)),
+    words.every((word) =>
+      roleWords?.some(
+        (roleWord) => roleWord === word || (roleWord.startsWith(word) && !roleWord.endsWith("'s")),
+      ),
+    ),
   );
   return matching.length === 1 ? matching[0] : undefined;
 }

@@ -26,7 +26,7 @@ function findPartyAt(tokens, start, parties) {
   const isUnknownName =
     isCapitalized(token) &&
     isNoun(token) &&
-    (token.isUnknownWord || (token.pos === 'PROPN' && start > 0));
+    (token.isUnknownWord || (start > 0 ? token.pos === 'PROPN' : tokens[1]?.text === ','));
   const party = isUnknownName && parties.find((candidate) => isNameVariant(token.norm, candidate));
   return party ? { start, end: start + 1, party } : undefined;
 }

@@ -5,9 +5,11 @@ import { listUnique } from '../text/collections.js';
 import { findMatches } from '../text/patterns.js';
 import { getNounTerms, getTerms } from '../text/terms.js';
 import { trimTokens } from '../text/tokens.js';
-import { annotateTokens, markCalendarWords } from './annotateTokens.js';
+import { annotateTokens } from './annotateTokens.js';
 import { findNounPhrases } from './findNounPhrases.js';
+import { linkTrades } from './linkTrades.js';
 import { markParties } from './markParties.js';
+import { repairMishearings } from './repairMishearings.js';
 import { splitRunOns } from './splitRunOns.js';
 import { splitSentences } from './splitSentences.js';
 
@@ -42,13 +44,14 @@ export function parseSentences(transcript, context) {
   const { lexicon } = language;
   const dated = splitSentences(transcript, language).map((sentence) => ({
     ...sentence,
-    tokens: markDates(markCalendarWords(sentence.tokens, lexicon), { meetingDay, lexicon }),
+    tokens: markDates(repairMishearings(sentence.tokens, language), { meetingDay, lexicon }),
   }));
   let turnIndex = 0;
-  return markParties(dated, context)
+  const sentences = markParties(dated, context)
     .flatMap((sentence) => splitRunOns(sentence, lexicon))
-    .map((sentence, index, sentences) => {
-      if (index > 0 && sentence.speaker !== sentences[index - 1].speaker) turnIndex++;
+    .map((sentence, index, parts) => {
+      if (index > 0 && sentence.speaker !== parts[index - 1].speaker) turnIndex++;
       return annotateSentence({ ...sentence, index, turnIndex }, language);
     });
+  return linkTrades(sentences);
 }

@@ -2,13 +2,17 @@ import { findMatches } from '../text/patterns.js';
 import { isVerb, isWord, splitBefore, trimTokens } from '../text/tokens.js';
 
 const MIN_PART_LENGTH = 3;
-const MIN_UNPUNCTUATED_LENGTH = 14;
+const MIN_UNPUNCTUATED_LENGTH = 12;
+const MIN_SPLICE_COMMA_COUNT = 3;
 const LINKING_TAGS = ['SCONJ', 'CCONJ', 'DET', 'AUX'];
 
 /** Where a new sentence starts in speech that was recognised without punctuation. */
 function listSentenceStarts(tokens, { patterns, words }) {
-  if (tokens.length < MIN_UNPUNCTUATED_LENGTH || !tokens.every(isWord)) return [];
-  return findMatches(tokens, patterns.sentenceStart)
+  const isRunOn = tokens.length >= MIN_UNPUNCTUATED_LENGTH && tokens.every(isWord);
+  return [
+    ...findMatches(tokens, patterns.commandStart),
+    ...(isRunOn ? findMatches(tokens, patterns.sentenceStart) : []),
+  ]
     .map(({ start }) =>
       tokens[start - 1]?.party && tokens[start].pos === 'AUX' ? start - 1 : start,
     )
@@ -30,10 +34,22 @@ function listTaskStarts(tokens, { patterns }) {
     .filter((start) => tokens.slice(0, start).some(isVerb) && tokens[0].pos !== 'SCONJ');
 }
 
+/** Where recognition put only a comma between two sentences, in a chain of many clauses. */
+function listSplicedStarts(tokens, { patterns, words }) {
+  if (tokens.filter(({ text }) => text === ',').length < MIN_SPLICE_COMMA_COUNT) return [];
+  return findMatches(tokens, patterns.splicedStart)
+    .map(({ start }) => start)
+    .filter((start) => !tokens.slice(0, start).some(({ norm }) => words.provisoWord.has(norm)));
+}
+
 /** Splits a sentence that holds several, so that each gets its own label. */
 export function splitRunOns(sentence, lexicon) {
   const { tokens } = sentence;
-  const starts = [...listSentenceStarts(tokens, lexicon), ...listTaskStarts(tokens, lexicon)];
+  const starts = [
+    ...listSentenceStarts(tokens, lexicon),
+    ...listSplicedStarts(tokens, lexicon),
+    ...listTaskStarts(tokens, lexicon),
+  ];
   let previousStart = 0;
   const parts = splitBefore(tokens, (_, index) => {
     const isStart = starts.includes(index) && index - previousStart >= MIN_PART_LENGTH;

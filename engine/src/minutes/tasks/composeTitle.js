@@ -4,8 +4,12 @@ import { limitWords } from '../compose/limitWords.js';
 import { scoreAction } from '../compose/selectAction.js';
 import { writeStatement } from '../compose/writeStatement.js';
 import { findBest } from '../text/collections.js';
+import { hasCue } from '../text/patterns.js';
 import { getNounTerms } from '../text/terms.js';
-import { capitalizeText, isDate, isWord, splitClauses } from '../text/tokens.js';
+import { capitalizeText, countWords, isDate, isWord, splitClauses } from '../text/tokens.js';
+import { readFactTokens } from '../topics/selectFacts.js';
+
+const MAX_DEFECT_WORDS = 18;
 
 /** The sentence of a thread that says best what is to be done. */
 function selectStatement({ statements }, lexicon) {
@@ -20,6 +24,25 @@ function selectStatement({ statements }, lexicon) {
   });
 }
 
+/** "That's for the joiner" says no more than that the fault just described is to be put right. */
+function writeDefect({ source, isVague }, context) {
+  const { lexicon } = context.language;
+  const tokens =
+    isVague && source && hasCue(source, 'defect') && !source.isQuestion
+      ? readFactTokens(source, lexicon).filter((token) => token !== source.dueDate)
+      : [];
+  if (
+    tokens.length === 0 ||
+    countWords(tokens) > MAX_DEFECT_WORDS ||
+    tokens.some((token) => isPersonalPronoun(token, lexicon))
+  )
+    return undefined;
+  return {
+    tokens,
+    text: `${lexicon.maps.wording.get('rectify')}: ${writeStatement(tokens, source.speaker, context)}`,
+  };
+}
+
 function writeAction(action, { language }) {
   const { laterPronoun } = language.lexicon.maps;
   const complement = trimPhrase(action.complement, language.lexicon, () => false).map((token) =>
@@ -29,6 +52,7 @@ function writeAction(action, { language }) {
   );
   return {
     tokens: [...complement, ...(action.dependentClause ?? [])],
+    candidates: action.candidates,
     text: language.formatAction({ ...action, complement }),
   };
 }
@@ -48,13 +72,13 @@ function writeFragment({ tokens: spokenTokens, speaker }, context) {
 /** Writes the line of a task: verb, object and, in brackets, what it is about if that is unsaid. */
 export function composeTitle(thread, context) {
   const { action, sentence } = selectStatement(thread, context.language.lexicon);
-  const { tokens, text } = action ? writeAction(action, context) : writeFragment(sentence, context);
-  const subject = findSubject({ tokens, text, candidates: action?.candidates }, sentence, context);
+  const { tokens, text, candidates } = action
+    ? (writeDefect(action, context) ?? writeAction(action, context))
+    : writeFragment(sentence, context);
+  const subject = findSubject({ tokens, text, candidates }, sentence, context);
   const label = subject.labels.join(', ');
   const labelledText =
-    getNounTerms(tokens).length > 0 && !action?.candidates
-      ? `${text} (${label})`
-      : `${label}: ${text}`;
+    getNounTerms(tokens).length > 0 && !candidates ? `${text} (${label})` : `${label}: ${text}`;
   return {
     text: capitalizeText(limitWords(label ? labelledText : text)),
     statement: sentence,
@@ -65,7 +89,7 @@ export function composeTitle(thread, context) {
       action && !context.language.lexicon.words.lightVerb.has(action.verb)
         ? action.verb.split('-').map(context.language.stemWord)
         : [],
-    terms: [...getNounTerms(tokens), ...(action?.candidates ? subject.terms : [])],
+    terms: [...getNounTerms(tokens), ...(candidates ? subject.terms : [])],
     subjectTerms: subject.terms,
     sources: [action?.source, ...subject.sentences].filter(Boolean),
   };

@@ -81,7 +81,7 @@ export function continuesThread(thread, statement, { sentences, language }) {
   if (
     isAnswer &&
     (isFirm(statement) || sentence.dueDate) &&
-    firmStatements.length > 0 &&
+    (firmStatements.length > 0 || thread.sentences.some((other) => hasCue(other, 'requestForm'))) &&
     !hasCue(sentence, 'correction')
   )
     return foreignSentences.length <= 2;

@@ -40,17 +40,38 @@ function listAcceptors({ sentences, statements, replies }, { parties }) {
   return (dateAnswer ? [dateAnswer] : answers).map((reply) => ({
     owner: getSpeakerOwner(reply, parties),
     score:
-      getProbability(reply, 'accept', 'commit') + (reply.dueDate ? 0.3 : 0) - (isAsked ? 0 : 0.55),
+      getProbability(reply, 'accept', 'commit') +
+      (reply === sentences.find(({ dueDate }) => dueDate) ? 0.7 : 0) -
+      (isAsked ? 0 : 0.55),
   }));
+}
+
+/** The firm that is named right after its trade: "The tiler has to come back. That's Marino." */
+function findFirmNearby({ sentence }, { sentences, parties }) {
+  const next = sentences[sentence.index + 1];
+  const name =
+    next?.turnIndex === sentence.turnIndex &&
+    next.nounTerms.length === 0 &&
+    next.tokens.find(({ party }) => party && !party.isPerson);
+  return name ? resolveActor(name, next, parties) : undefined;
 }
 
 /** The owner of a task, with the `sentence` that shows it, or undefined if nobody was named. */
 export function findOwner(thread, context) {
   const { statements, sentences } = thread;
   const request = statements.find(isRequest);
-  const isOwnerless = sentences.some((sentence) => hasCue(sentence, 'ownerless'));
+  const previous = context.sentences[sentences[0].index - 1];
+  const isOwnerless = sentences.some((sentence) => hasCue(sentence, 'unassigned'));
   const candidates = [
-    ...sentences
+    // "That's down to Hale" often comes just before the task is spelled out.
+    ...[
+      ...(previous?.turnIndex === sentences[0].turnIndex &&
+      hasCue(previous, 'partyAssignment') &&
+      !previous.dueDate
+        ? [previous]
+        : []),
+      ...sentences,
+    ]
       .filter(
         (sentence) =>
           hasCue(sentence, 'selfAssignment', 'partyAssignment') ||
@@ -79,6 +100,7 @@ export function findOwner(thread, context) {
     ({ score }) => score,
     0.1,
   )?.owner;
+  if (owner?.isTrade) return findFirmNearby(owner, context) ?? owner;
   // In a recording the one who accepts is only "Speaker 2", unless the request called them by name.
   const isUnnamed =
     !owner || (owner.name === owner.speaker && owner.speaker !== request?.sentence.speaker);

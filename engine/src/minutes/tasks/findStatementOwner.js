@@ -19,7 +19,7 @@ export function getSpeakerOwner(sentence, parties) {
 /** The party that a name or a trade ("the structural engineer") in `sentence` stands for. */
 export function resolveActor(token, sentence, parties) {
   const end = sentence.tokens.indexOf(token);
-  const party = token.party ?? sentence.tokens[end + 1]?.party;
+  const party = token.party ?? token.firm;
   if (party) return { ...party, sentence };
   const start = sentence.tokens
     .slice(0, end)
@@ -75,9 +75,10 @@ function findAgentOwner(agent, sentence, context) {
   const { lexicon } = context.language;
   const { words } = lexicon;
   if (isActor(agent)) {
-    const determiner = agent.party
-      ? undefined
-      : sentence.tokens[sentence.tokens.indexOf(agent) - 1]?.norm;
+    const determiner =
+      agent.party || agent.firm
+        ? undefined
+        : sentence.tokens[sentence.tokens.indexOf(agent) - 1]?.norm;
     if (words.speakerPronoun.has(determiner) || words.groupPronoun.has(determiner))
       return getSpeakerOwner(sentence, context.parties);
     const firm =

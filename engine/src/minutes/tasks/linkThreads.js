@@ -1,10 +1,13 @@
 import { getProbability, TASK_LABELS } from '../classifier/labels.js';
+import { isTaskVerb } from '../compose/selectAction.js';
 import { hasCue } from '../text/patterns.js';
+import { getNounTerms } from '../text/terms.js';
 import { continuesThread, isFirm, listForeignSentences } from './continuesThread.js';
 import { findStatementOwner, isBareActor } from './findStatementOwner.js';
 import { readStatement } from './readStatement.js';
 
 const MIN_STATEMENT_PROBABILITY = 0.15;
+const MIN_LED_STATEMENT_PROBABILITY = 0.05;
 const MIN_REPLY_PROBABILITY = 0.3;
 const MAX_SENTENCE_GAP = 6;
 const MAX_TURN_GAP = 2;
@@ -29,6 +32,23 @@ function isWithinExchange(thread, sentence, sentences) {
     );
 }
 
+/** A date belongs to another line if the talk has gone back to that line's subject. */
+function returnsToEarlierLine(thread, sentence, earlierSentences, sentences) {
+  if (!sentence.dueDate) return false;
+  const terms = getNounTerms(
+    listForeignSentences(thread, sentence, sentences)
+      .flatMap(({ tokens }) => tokens)
+      .filter((token) => !token.isPlaceNoun && !token.isGenericNoun),
+  );
+  return (
+    terms.length > 0 &&
+    earlierSentences.some(
+      (other) =>
+        other.index < thread.sentences[0].index && terms.some((term) => other.terms.includes(term)),
+    )
+  );
+}
+
 /** A date given in answer to a question or a complaint is a promise, even with no task verb. */
 function isBarePromise(sentence) {
   return sentence.dueDate
@@ -41,7 +61,9 @@ function isReply(thread, sentence, sentences) {
   if (!sentence.dueDate)
     return (
       foreignCount <= 1 &&
-      getProbability(sentence, 'accept', 'agree', 'correct') > MIN_REPLY_PROBABILITY
+      getProbability(sentence, 'accept', 'agree') +
+        (foreignCount === 0) * getProbability(sentence, 'correct') >
+        MIN_REPLY_PROBABILITY
     );
   if (getProbability(sentence, 'next', 'hypothetical', 'done') > 0.5 || hasCue(sentence, 'absence'))
     return false;
@@ -59,7 +81,7 @@ function addRemark(thread, sentence, sentences) {
   if (isReply(thread, sentence, sentences)) thread.replies.push(sentence);
   else {
     const isAboutTask =
-      hasCue(sentence, 'selfAssignment', 'partyAssignment', 'ownerless', 'whenQuestion') ||
+      hasCue(sentence, 'selfAssignment', 'partyAssignment', 'unassigned', 'whenQuestion') ||
       (isBareActor(sentence) && sentence.index === thread.sentences.at(-1).index + 1);
     if (!isAboutTask || listForeignSentences(thread, sentence, sentences).length > 1) return false;
   }
@@ -71,13 +93,21 @@ function addRemark(thread, sentence, sentences) {
 export function linkThreads(usedSentences, context) {
   const { sentences } = context;
   const threads = [];
+  const lineSentences = [...usedSentences];
   for (const sentence of sentences.filter((candidate) => !usedSentences.has(candidate))) {
     const openThreads = threads
       .slice(-OPEN_THREAD_COUNT)
       .filter((thread) => isWithinExchange(thread, sentence, sentences))
+      .filter((thread) => !returnsToEarlierLine(thread, sentence, lineSentences, sentences))
       .reverse()
       .sort((first, second) => second.statements.some(isFirm) - first.statements.some(isFirm));
-    const isStatement = getProbability(sentence, ...TASK_LABELS) >= MIN_STATEMENT_PROBABILITY;
+    const minProbability =
+      sentence.action?.isLed &&
+      (hasCue(sentence, 'requestForm') ||
+        isTaskVerb(sentence.action.verb, context.language.lexicon))
+        ? MIN_LED_STATEMENT_PROBABILITY
+        : MIN_STATEMENT_PROBABILITY;
+    const isStatement = getProbability(sentence, ...TASK_LABELS) >= minProbability;
     if (
       !isStatement &&
       (openThreads.some((thread) => addRemark(thread, sentence, sentences)) ||
@@ -87,6 +117,7 @@ export function linkThreads(usedSentences, context) {
     const statement = readStatement(sentence, context);
     statement.owner = findStatementOwner(statement, context);
     const thread = openThreads.find((candidate) => continuesThread(candidate, statement, context));
+    if (isFirm(statement)) lineSentences.push(sentence, statement.action?.source ?? sentence);
     if (thread) {
       if (sentence.speaker !== thread.sentences[0].speaker) thread.replies.push(sentence);
       thread.statements.push(statement);

@@ -1,13 +1,32 @@
 import { getProbability, TASK_LABELS } from '../classifier/labels.js';
+import { cleanTokens } from '../compose/cleanTokens.js';
 import { resolveAction } from '../compose/resolveAction.js';
-import { isDate, isVerb } from '../text/tokens.js';
+import { getTerms } from '../text/terms.js';
+import { isDate, isVerb, splitClauses } from '../text/tokens.js';
 
 /** A deadline has its own field. Any other date ("the test on Friday") stays in the line. */
 function removeDueDate(action, { dueDate }) {
   const isDeadline = (token) =>
     isDate(token) &&
-    (token === dueDate || token.kind === 'deadline' || token.date === dueDate?.date);
+    (token === dueDate ||
+      token.kind === 'deadline' ||
+      (token.rule === 'vague' && !token.weekday) ||
+      token.date === dueDate?.date);
   return { ...action, complement: action.complement.filter((token) => !isDeadline(token)) };
+}
+
+/** "If the cubes pass, I'll strike it" keeps its condition, wherever in the sentence that stands. */
+function addCondition(action, { tokens }, lexicon) {
+  const condition = splitClauses(tokens)
+    .map((clause) => cleanTokens(clause, lexicon))
+    .find(
+      (clause) =>
+        lexicon.words.provisoWord.has(clause[0]?.norm) &&
+        clause[0].clauseIndex !== action.clauseIndex &&
+        getTerms(clause).length > 0 &&
+        !action.complement.includes(clause[0]),
+    );
+  return condition ? { ...action, dependentClause: condition } : action;
 }
 
 /** Reads what one sentence says about a task: its action as spoken, and with the object filled in. */
@@ -26,7 +45,11 @@ export function readStatement(sentence, context) {
     isImplied: true,
     isMissing: true,
   };
-  const spokenAction = removeDueDate(selected ?? impliedAction, sentence);
+  const spokenAction = addCondition(
+    removeDueDate(selected ?? impliedAction, sentence),
+    sentence,
+    language.lexicon,
+  );
   return {
     sentence,
     probability,

@@ -1,4 +1,5 @@
 import { getProbability } from '../classifier/labels.js';
+import { isListenerPronoun } from '../compose/cleanTokens.js';
 import { isTaskVerb } from '../compose/selectAction.js';
 import { toConfidence, toLogOdds } from '../lines/confidence.js';
 import { getMaximum, sumBy } from '../text/collections.js';
@@ -11,19 +12,26 @@ const PREAMBLE_LENGTH = 12;
 const CLOSING_SHARE = 0.15;
 
 const WEIGHTS = {
-  bias: -1.4,
+  bias: -1.6,
   statementLogOdds: 0.75,
   acceptance: 1.2,
   hasDueDate: 1.6,
   hasOwner: 0.3,
+  isListed: 2,
+  hasVagueAgent: -1,
+  isDictated: 0.7,
   hasLedAction: 0.6,
   hasTaskVerb: 0.9,
   followsDefect: 0.6,
   namesNothing: -2,
   rejection: -4,
-  isObjection: -1.5,
+  isObjection: -3,
+  hasRemoteObject: -1.5,
+  isPast: -2,
+  isObligation: 0.5,
+  isPromise: 0.8,
   isHedged: -0.8,
-  isAside: -1,
+  isAside: -0.7,
   isOnTheSpot: -3,
   isInPreamble: -1.5,
   smallTalk: -0.8,
@@ -65,7 +73,7 @@ function describeMusing({ statements }, musing, sentences) {
 function describeThread(
   thread,
   { title, owner, dueDate },
-  { sentences, isAboutSite, musing, language },
+  { sentences, isAboutSite, isMonologue, musing, language },
 ) {
   const { statements, replies } = thread;
   const [first] = thread.sentences;
@@ -76,6 +84,11 @@ function describeThread(
   const hasFirmDate =
     dueDate?.date &&
     (dueDate.kind === 'deadline' || !['today', 'bareOrdinal'].includes(dueDate.rule));
+  const agent = title.action?.agent;
+  const hasTaskVerb =
+    Boolean(title.action) &&
+    !title.action.isMissing &&
+    isTaskVerb(title.action.verb, language.lexicon);
   const cited = [...thread.sentences, ...title.sources];
   return {
     bias: 1,
@@ -83,16 +96,29 @@ function describeThread(
     acceptance:
       (1 - musing) * getMaximum(replies, (reply) => getProbability(reply, 'accept', 'commit')),
     hasDueDate: Boolean(dueDate),
-    hasOwner: Boolean(owner) || thread.sentences.some((sentence) => hasCue(sentence, 'ownerless')),
+    hasOwner: Boolean(owner),
+    isListed: sentences
+      .slice(first.index + 1, first.index + CONTEXT_WINDOW)
+      .some((sentence) => hasCue(sentence, 'unassigned', 'minuting')),
+    hasVagueAgent:
+      (!owner || owner.isTrade || owner.speaker === title.statement.speaker) &&
+      language.lexicon.words.thirdPersonPronoun.has(agent?.norm) &&
+      !isListenerPronoun(agent, language.lexicon),
+    isDictated: isMonologue,
     hasLedAction: statements.some(({ action }) => action?.isLed),
-    hasTaskVerb:
-      Boolean(title.action) &&
-      !title.action.isMissing &&
-      isTaskVerb(title.action.verb, language.lexicon),
+    hasTaskVerb,
     followsDefect: cited.some((sentence) => hasCue(sentence, 'defect')),
     namesNothing: title.terms.length + title.subjectTerms.length === 0,
     rejection: measureRejection(thread, sentences),
     isObjection: hasCue(title.statement, 'objection') && !dueDate,
+    hasRemoteObject: Boolean(title.action?.antecedent?.features?.crossesMatter),
+    isPast: title.statement.isPast && !title.action,
+    isObligation: hasCue(title.statement, 'obligation', 'requestForm'),
+    isPromise:
+      hasTaskVerb &&
+      !musing &&
+      hasCue(title.statement, 'explicitFuture') &&
+      cited.some(({ siteNounCount }) => siteNounCount > 0),
     isHedged: statements.every(({ sentence }) => hasCue(sentence, 'hedge')),
     isAside: isAboutSite && cited.every(({ siteNounCount }) => siteNounCount === 0),
     isOnTheSpot:

@@ -20,11 +20,13 @@ export function compilePatterns(sourcesByName) {
   for (const [name, sources] of Object.entries(sourcesByName)) {
     for (const source of sources) {
       const isAnchored = source.startsWith('^ ');
-      const elements = source.replace('^ ', '').split(' ').map(parseElement);
+      const parts = source.replace('^ ', '').split(' ');
+      const contextLength = Math.max(0, parts.indexOf('<'));
+      const elements = parts.filter((part) => part !== '<').map(parseElement);
       const leading = elements.slice(0, elements.findIndex(({ isOptional }) => !isOptional) + 1);
       for (const key of new Set(leading.flatMap(({ keys }) => [...keys]))) {
         if (!patternsByKey.has(key)) patternsByKey.set(key, []);
-        patternsByKey.get(key).push({ name, isAnchored, elements });
+        patternsByKey.get(key).push({ name, isAnchored, contextLength, elements });
       }
     }
   }
@@ -61,10 +63,10 @@ export function findMatches(tokens, patternsByKey) {
   const matches = [];
   input.keys.forEach((keys, start) => {
     for (const key of keys) {
-      for (const { name, isAnchored, elements } of patternsByKey.get(key) ?? []) {
+      for (const { name, isAnchored, contextLength, elements } of patternsByKey.get(key) ?? []) {
         if (isAnchored && !isClauseStart(tokens, start)) continue;
         const end = matchElements(input, elements, 0, start);
-        if (end > start) matches.push({ name, start, end });
+        if (end > start) matches.push({ name, start: start + contextLength, end });
       }
     }
   });

@@ -1,6 +1,6 @@
 const WORD = String.raw`[\p{L}\p{N}]+(?:(?:[-'&/]|(?<=\d)[.,:](?=\d))[\p{L}\p{N}]+)*`;
 const TOKEN = new RegExp(
-  String.raw`\b(?:[ap]\.m|e\.g|i\.e|z\. ?B|d\. ?h)\.|(?:(?<!\S)[-+±£$€](?=\d))?${WORD}(?:%|°C?|-(?= ))?|\.{3}|\S`,
+  String.raw`\b(?:[ap][. ]m|e\.g|i\.e|z\. ?B|d\. ?h)\.|(?:(?<!\S)[-+±£$€](?=\d))?${WORD}(?:%|°C?|-(?= ))?|\.{3}|\S`,
   'gu',
 );
 const PUNCTUATION = /^(?:[,.;:!?()–—…-]|\.{3})$/;

@@ -64,7 +64,9 @@ function scoreAnnouncement(sentence, passage, { isAboutSite }) {
     ],
     [0.2, isAboutSite && sentence.siteNounCount === 0],
   ];
-  const bonus = (hasCue(sentence, 'standardHeading') ? 0.6 : 0.25 * isCued) + 0.35 * namesPlace;
+  const bonus =
+    (hasCue(sentence, 'standardHeading') ? 0.6 : 0.25 * isCued) +
+    namesPlace * (previous?.segmentIndexes.at(-1) === sentence.segmentIndexes[0] ? 0.35 : 0.55);
   return (
     getProbability(sentence, 'topic') +
     (bonus || -sumBy(penalties, ([weight, value]) => weight * value))

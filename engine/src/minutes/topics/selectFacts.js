@@ -96,7 +96,7 @@ function scoreFact(sentence, { language: { lexicon }, isAboutSite, musing }) {
     0.3 * hasFigure +
     0.4 * hasCue(sentence, 'defect', 'incident');
   const probability =
-    getProbability(sentence, 'report', 'done', 'moved', 'object', 'decide', 'assign') +
+    getProbability(sentence, 'report', 'done', 'moved', 'object', 'decide', 'assign', 'commit') +
     (isAnnouncement ? 0 : 0.7 * getProbability(sentence, 'topic'));
   return factors.reduce(
     (score, [factor, applies]) => (applies ? score * factor : score),

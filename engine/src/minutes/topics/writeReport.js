@@ -14,6 +14,7 @@ const MAX_OBJECTION_WORDS = 45;
 function isObjection(sentence, { musing }) {
   const probability = getProbability(sentence, 'object');
   if (sentence.isQuestion) return false;
+  if (hasCue(sentence, 'formalObjection')) return true;
   if (hasCue(sentence, 'objection', 'notice'))
     return probability > MIN_CUED_OBJECTION_PROBABILITY + musing / 2;
   return (

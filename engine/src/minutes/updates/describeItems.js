@@ -1,9 +1,12 @@
+import { distance } from 'fastest-levenshtein';
 import { parseSentences } from '../sentences/parseSentences.js';
 import { sumBy } from '../text/collections.js';
 import { getTerms, includesTerm } from '../text/terms.js';
 
 const ATTRIBUTE_WEIGHT = 0.45;
 const NUMBER_WEIGHT = 2;
+const MISHEARD_FACTOR = 0.75;
+const MIN_MISHEARD_LENGTH = 4;
 const OWNER_WEIGHT = 0.3;
 
 /** The thing that an item is about counts fully. Its verb and its place are shared by many items. */
@@ -15,7 +18,7 @@ function weighTerms({ tokens, phrases }) {
       (isObject ? 1 : ATTRIBUTE_WEIGHT) *
       (token.isGenericNoun ? 0.7 : 1) *
       (token.isSubjectNoun && !isObject && !token.isPlaceNoun ? 1.5 : 1);
-    return token.terms.map((term) => ({ term, weight }));
+    return token.terms.map((term) => ({ term, weight, isGeneric: token.isGenericNoun }));
   });
 }
 
@@ -32,9 +35,9 @@ export function describeItems(context) {
   return items.map((item) => ({
     ...item,
     terms: item.weightedTerms.map(({ term }) => term),
-    weightedTerms: item.weightedTerms.map(({ term, weight }) => ({
-      term,
-      weight: weight / Math.sqrt(countItemsWith(term)),
+    weightedTerms: item.weightedTerms.map((entry) => ({
+      ...entry,
+      weight: entry.weight / Math.sqrt(countItemsWith(entry.term)),
     })),
   }));
 }
@@ -56,14 +59,32 @@ function mentionsNumber({ tokens }, { numberParts }) {
   return `- ${spoken.join(' ')} -`.includes(`- ${numberParts} -`);
 }
 
+function isMisheard(spoken, term) {
+  return (
+    term.length >= MIN_MISHEARD_LENGTH &&
+    spoken.slice(0, 2) === term.slice(0, 2) &&
+    distance(spoken, term) <= (term.length > 6 ? 2 : 1)
+  );
+}
+
 /** How clearly a sentence speaks of an earlier item. From about 1 it names the item. */
 export function scoreMention(sentence, item) {
   const specificTerms = getTerms(
     sentence.tokens.filter((token) => !token.isPlaceNoun && !token.isGenericNoun),
   );
-  const termScore = sumBy(item.weightedTerms, ({ term, weight }) =>
-    sentence.terms.includes(term) || includesTerm(specificTerms, term) ? weight : 0,
+  const oddTerms = getTerms(
+    sentence.tokens.filter(
+      (token) => !token.isSiteNoun && !token.isGenericNoun && !token.isPlaceNoun,
+    ),
   );
+  const termScore = sumBy(item.weightedTerms, ({ term, weight, isGeneric }) => {
+    if (
+      sentence.terms.includes(term) ||
+      includesTerm(isGeneric ? sentence.terms : specificTerms, term)
+    )
+      return weight;
+    return oddTerms.some((spoken) => isMisheard(spoken, term)) ? MISHEARD_FACTOR * weight : 0;
+  });
   const namesOwner =
     termScore > 0 &&
     item.party &&

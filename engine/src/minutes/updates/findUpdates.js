@@ -31,7 +31,7 @@ function readPassage(anchor, item, { sentences, mentionedItems }) {
     return (
       mentioned.length > 0 ||
       (isAnswered && (isNewMatter || sentence.opensTopic)) ||
-      (sentence.opensTopic && index > 1)
+      (index > 1 && (sentence.opensMatter || getProbability(sentence, 'topic') > 0.8))
     );
   });
   return end < 0 ? window : window.slice(0, end);

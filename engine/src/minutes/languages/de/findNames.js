@@ -1,6 +1,7 @@
 import { findMatches } from '../../text/patterns.js';
 import { isNoun, isWord, splitBefore } from '../../text/tokens.js';
 import { lexicon } from './lexicon.js';
+import { isSiteWord, siteStems, stemWord } from './tagTokens.js';
 
 const { words, patterns } = lexicon;
 const COMMON_WORDS = [words.vagueNoun, words.genericNoun, words.placeWord, words.trade];
@@ -43,7 +44,7 @@ function extractName(run, clause, { tokens, isCommonNoun }) {
   if (titleIndex >= 0) {
     const hasSecondPart =
       words.firmWord.has(run[titleIndex + 2]?.norm) ||
-      words.firmWord.has(run[titleIndex + 1]?.norm) ||
+      (run.length > titleIndex + 2 && isFirmPrefix(run[titleIndex + 1])) ||
       words.honorific.has(run[titleIndex + 1]?.norm);
     return run.slice(titleIndex, titleIndex + (hasSecondPart ? 3 : 2));
   }
@@ -59,7 +60,11 @@ function extractName(run, clause, { tokens, isCommonNoun }) {
   const isAddressed =
     clause.length === 1 &&
     findMatches(tokens, patterns.afterName).some(({ start }) => start === end);
-  return isAddressed || isBareSubject(run, clause) ? run : [];
+  const isThing = isSiteWord({ terms: [stemWord(run.at(-1).norm)] });
+  const isAssigned =
+    !isThing &&
+    findMatches(tokens, patterns.assignedName).some(({ start }) => tokens[start] === first);
+  return isAddressed || isAssigned || isBareSubject(run, clause) ? run : [];
 }
 
 /** Lists the token runs that name a person or firm. Every noun has a capital, so titles and grammar tell. */
@@ -77,7 +82,8 @@ export function findNames(sentences) {
   );
   const isCommonNoun = ({ norm, kind }) =>
     Boolean(kind) ||
-    norm.length < 3 ||
+    siteStems.has(stemWord(norm)) ||
+    norm.length < 2 ||
     nounsWithArticle.has(norm) ||
     COMMON_NOUN_SUFFIX.test(norm) ||
     COMMON_WORDS.some((list) => list.has(norm));

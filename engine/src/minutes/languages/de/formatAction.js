@@ -1,5 +1,5 @@
 import { removeMatches } from '../../text/patterns.js';
-import { isNoun, joinTokens, splitClauses } from '../../text/tokens.js';
+import { isNoun, isVerb, joinTokens, splitClauses } from '../../text/tokens.js';
 import { lexicon } from './lexicon.js';
 
 const { maps, patterns, words } = lexicon;
@@ -104,4 +104,11 @@ export function toLabelPhrase(tokens) {
       ? { ...token, text: `${token.value}.`, norm: `${token.value}.` }
       : token,
   );
+}
+
+/** Turns "kann das Rohr hier laufen" into "das Rohr kann hier laufen". */
+export function toAssertion(tokens) {
+  const subjectEnd = tokens.findIndex((token) => isNoun(token) || token.pos === 'PRON') + 1;
+  if (!isVerb(tokens[0]) || subjectEnd === 0) return tokens;
+  return [...tokens.slice(1, subjectEnd), toMidSentence(tokens[0]), ...tokens.slice(subjectEnd)];
 }

@@ -1,4 +1,4 @@
-import { isPersonalPronoun } from '../../compose/cleanTokens.js';
+import { isListenerPronoun, isPersonalPronoun } from '../../compose/cleanTokens.js';
 import { removeMatches } from '../../text/patterns.js';
 import {
   createToken,
@@ -90,8 +90,7 @@ function joinConjuncts(conjuncts) {
     .slice(0, -1)
     .flatMap(({ verb, complement }) => [
       ...complement,
-      createToken(verb, { pos: 'VERB' }),
-      createToken('und'),
+      createToken(`${verb} und`, { pos: 'VERB' }),
     ]);
   return { verb: steps.at(-1).verb, complement: [...earlier, ...steps.at(-1).complement] };
 }
@@ -122,9 +121,15 @@ function readClause(clause, dueDate) {
   // "Sie bekommen den Plan" and "ich brauche den Plan" both mean that someone else supplies it.
   if (words.receivingVerb.has(action.verb) || words.needingVerb.has(action.verb)) {
     const isSupplier = action.verb === 'schulden';
+    const isOwedToSpeaker = clause.some((token) => isPersonalPronoun(token, lexicon));
+    const isPossession =
+      action.verb === 'haben' &&
+      finiteVerb?.form !== 'subjunctive' &&
+      !(agent && isListenerPronoun(agent, lexicon));
+    if (isPossession && !words.questionWord.has(clause[0].norm)) return undefined;
     return {
       ...action,
-      verb: 'liefern',
+      verb: action.verb === 'fehlen' && !isOwedToSpeaker ? 'ergänzen' : 'liefern',
       isImplied: true,
       isLed: action.verb !== 'haben',
       agent: isSupplier ? agent : undefined,

@@ -94,7 +94,8 @@ function analyzeLowerCaseWord(token, previousTokens, next) {
 function analyzeWord(token, previousTokens, next) {
   const isFirst = previousTokens.length === 0 || previousTokens.at(-1).text === ':';
   const isNoun = isCapitalized(token) && !isFirst && !words.listenerPronoun.has(token.text);
-  const number = analyzeNumber(token);
+  const isLabel = token.norm === 'eins' && previousTokens.at(-1)?.pos === 'NOUN';
+  const number = analyzeNumber(isLabel ? { norm: '1' } : token);
   if (number || isNoun) return number ?? { pos: 'NOUN' };
   const pos = CLOSED_CLASSES.find(([, list]) => list.has(token.norm))?.[0];
   if (pos) return { pos, kind: token.norm === 'morgen' ? 'tomorrow' : undefined };
@@ -139,7 +140,7 @@ export function stemWord(word) {
   return folded.replace(/(?<=.{3})(?:ungen|ung|ern|en|er|es|e|(?<=el)n|(?<!s)s)$/, '');
 }
 
-const siteStems = new Set([...words.siteNoun].map(stemWord));
+export const siteStems = new Set([...words.siteNoun].map(stemWord));
 
 /** Whether a noun, or the first or last part of a compound, belongs to building work. */
 export function isSiteWord({ terms }) {

@@ -13,6 +13,8 @@ export function getAuxiliary(followingTokens) {
 
 function expandToken({ text, norm }, followingTokens) {
   if (maps.contraction.has(norm)) return maps.contraction.get(norm).split(' ');
+  // Recognition writes "roof-light" and "man-hole".
+  if (words.siteNoun.has(norm.replace('-', '').replace(/s$/, ''))) return [text.replace('-', '')];
   const [, host, clitic] = text.match(CLITIC) ?? [];
   if (!host) return [text];
   if (clitic.toLowerCase() !== "'s") return [host, maps.clitic.get(clitic.toLowerCase())];

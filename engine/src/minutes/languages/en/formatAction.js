@@ -1,13 +1,14 @@
 import { isAnaphor } from '../../compose/cleanTokens.js';
-import { joinTokens } from '../../text/tokens.js';
+import { createToken, isCapitalized, isNoun, isVerb, joinTokens } from '../../text/tokens.js';
 import { lexicon } from './lexicon.js';
 
 const { maps, words } = lexicon;
 
 /** Lower-cases a word that only had its capital from starting a sentence. */
-export function toMidSentence(token) {
+export function toMidSentence(token, index, tokens) {
   const isName =
     token.party ||
+    (isCapitalized(tokens[index + 1]) && isNoun(token) && isNoun(tokens[index + 1])) ||
     /^\p{Lu}(?:$|.*[\p{Lu}\d])/u.test(token.text) ||
     token.pos === 'DATE' ||
     ['weekday', 'month'].includes(token.kind);
@@ -48,8 +49,8 @@ function findParticleIndex(complement) {
 }
 
 /** Writes an action as an instruction: verb first. */
-export function formatAction({ verb, complement }) {
-  const tokens = complement.map(toMidSentence).map(neutralizeDeterminer);
+export function formatAction({ verb, complement, dependentClause = [] }) {
+  const tokens = [...complement, ...dependentClause].map(toMidSentence).map(neutralizeDeterminer);
   const particleIndex = findParticleIndex(tokens);
   const phrasalVerb = `${verb} ${tokens[particleIndex]?.norm}`;
   const isMovable =
@@ -85,4 +86,24 @@ export function toLabelPhrase(tokens) {
       ),
     ),
   );
+}
+
+/** Turns "could the pipe run here" into "the pipe is to run here". */
+export function toAssertion(tokens) {
+  if (tokens[0]?.pos !== 'AUX') return tokens;
+  const verbIndex = tokens.findIndex(
+    (token, index) =>
+      index > 1 &&
+      (isVerb(token) ||
+        (index > 2 &&
+          words.taskVerb.has(token.norm) &&
+          !isNoun(tokens[index + 1]) &&
+          !isVerb(tokens[index + 1]))),
+  );
+  if (verbIndex < 0) return tokens;
+  const isModal = words.modal.has(tokens[0].norm);
+  const link = isModal
+    ? `${/[^s]s$|^they$/.test(tokens[verbIndex - 1].norm) ? 'are' : 'is'} to`
+    : tokens[0].norm;
+  return [...tokens.slice(1, verbIndex), createToken(link), ...tokens.slice(verbIndex)];
 }

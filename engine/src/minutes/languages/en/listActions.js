@@ -132,7 +132,9 @@ function readVerbPhrase(tokens, start, chains) {
       verb: 'provide',
       isImplied: true,
       complement:
-        purpose.length > 1 && complement.every(isWord) ? [...complement, ...purpose] : complement,
+        purpose.some(({ isSubjectNoun }) => isSubjectNoun) && complement.every(isWord)
+          ? [...complement, ...purpose]
+          : complement,
     };
   }
   if (['have', 'get', 'need', 'want'].includes(verb)) {

@@ -16,7 +16,6 @@ const { maps, words } = lexicon;
 const nlp = winkNlp(model, ['pos']);
 const isUnknownWord = nlp.readDoc('').isOOV;
 const OPEN_CLASSES = ['NOUN', 'PROPN', 'ADJ', 'VERB', 'X'];
-const MODALS = ['will', 'shall', 'must', 'should', 'can', 'could', 'would'];
 const POSSESSIVES = ['my', 'your', 'our', 'his', 'their', 'its'];
 const OBJECT_PRONOUNS = ['it', 'them', 'me', 'us', 'him'];
 
@@ -35,10 +34,13 @@ function addPartsOfSpeech(tokens) {
   );
   let partIndex = -1;
   return tokens.map((token, index) => {
-    for (let length = 0; length < inputs[index].length && partIndex < texts.length - 1;) {
+    for (
+      let length = 0;
+      length < inputs[index].replaceAll(' ', '').length && partIndex < texts.length - 1;
+    ) {
       length += texts[++partIndex].length;
     }
-    const lemma = texts[partIndex] === token.text ? lemmas[partIndex] : undefined;
+    const lemma = texts[partIndex]?.toLowerCase() === token.norm ? lemmas[partIndex] : undefined;
     return {
       ...token,
       pos: token.pos ?? (tags[partIndex] === 'PUNCT' ? 'SYM' : tags[partIndex]),
@@ -75,8 +77,8 @@ function isInVerbPosition({ form }, before, next) {
   const hasObject = words.article.has(next?.norm) || OBJECT_PRONOUNS.includes(next?.norm);
   if (form !== 'base')
     return form !== 'thirdPerson' && ['be', 'need', 'want'].includes(previous?.lemma);
-  if (['i', 'we', 'they', 'please', ...MODALS].includes(previous?.norm)) return true;
-  if (previous?.norm === 'you' && MODALS.includes(beforePrevious?.norm)) return true;
+  if (['i', 'we', 'they', 'please', ...words.modal].includes(previous?.norm)) return true;
+  if (previous?.norm === 'you' && words.modal.has(beforePrevious?.norm)) return true;
   return (
     hasObject && (!previous || previous.pos === 'PUNCT' || ['to', 'and'].includes(previous.norm))
   );
@@ -106,11 +108,12 @@ function correctTag(token, index, tokens) {
     (OBJECT_PRONOUNS.includes(next?.norm) || next?.norm === 'the') &&
     !isVerb(tokens[2]) &&
     !words.discourseMarker.has(token.norm) &&
-    token.pos !== 'ADJ' &&
+    (token.pos !== 'ADJ' || taskVerb) &&
     !words.vagueNoun.has(token.norm) &&
     !maps.weekday.has(token.norm)
   )
     return 'VERB';
+  if (/-.+ed$/.test(token.norm) && isNoun(token)) return 'ADJ';
   if (isInNounPhrase(before)) {
     const isLast = !OPEN_CLASSES.includes(next?.pos) && !['CCONJ', 'NUM'].includes(next?.pos);
     if (token.pos === 'VERB') return token.norm.endsWith('ed') ? 'ADJ' : 'NOUN';
