@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { COMPANY_ID } from '@chalkline/domain/entities/company';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { TextInput } from '../../mobile/src/components/TextInput.jsx';
@@ -400,6 +401,39 @@ describe('options', () => {
     await pressButton('Delete for good');
     await expectValues('transcriptSegment', 'text', []);
     expect(screen.getByDisplayValue('Use brown tiles')).toBeOnTheScreen();
+  });
+});
+
+describe('sent minutes', () => {
+  async function openSentMinutes() {
+    const context = await openEmptyMinutes();
+    const { phone, minutesId } = context;
+    phone.setOnline(false);
+    await phone.createRecord('sentVersion', {
+      minutesId,
+      kind: 'shared',
+      revision: 1,
+      contentSha256: 'a'.repeat(64),
+      pdfKey: randomUUID(),
+      pdfSha256: 'b'.repeat(64),
+      fileName: 'minutes.pdf',
+      sentAt: '2026-03-10T12:00:00.000Z',
+      snapshot: {},
+    });
+    await screen.findByText(/^Issue 1 of/);
+    return context;
+  }
+
+  test('they lead to their objections', async () => {
+    const { phone, minutesId } = await openSentMinutes();
+    await pressButton('Objections');
+    expect(await waitForRoute(phone, 'Objections')).toEqual({ minutesId });
+  });
+
+  test('they cannot be deleted', async () => {
+    await openSentMinutes();
+    await pressButton('Minutes options');
+    expect(await screen.findByRole('button', { name: 'Delete minutes' })).toBeDisabled();
   });
 });
 
