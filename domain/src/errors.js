@@ -38,6 +38,8 @@ export const ERROR_STATUS = {
   SERVER_URL_MISSING: null,
   DEVICE_STORAGE_FULL: null,
   STORE_UNAVAILABLE: null,
+  CONFIRMATION_REQUIRED: null,
+  WORDING_CHANGED: null,
 };
 
 export class AppError extends Error {

@@ -1,15 +1,13 @@
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
+import { getMinutesType } from './minutesTypes.js';
 
 // A series is the minutes of one project and type.
 
-// A diary records one day, and an acceptance one contractor's work, so neither continues the last.
-const RECURRING_TYPES = ['site_meeting', 'meeting', 'other'];
-
 /** Minutes of a recurring type take over attendees, open items and objections from the last ones. */
 export function isRecurringType(type) {
-  return RECURRING_TYPES.includes(type);
+  return getMinutesType(type).isRecurring;
 }
 
 /**

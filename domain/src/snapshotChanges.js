@@ -26,6 +26,7 @@ const ENTRY_FORMATTERS = {
     joinParts(name, firm, role, labels.presences[presence]),
   objections: ({ raisedBy, raisedOn, point, text, outcome }, labels) =>
     joinParts(raisedBy, labels.formatShortDate(raisedOn), point, text, outcome),
+  sections: ({ label, rows }) => [label, ...rows.map((texts) => joinParts(...texts))].join('\n'),
   agendaItems: ({ heading, body }) => `${heading}\n${body}`.trim(),
   decisions: ({ text }) => text,
   openItems({ number, title, owner, location, dueDate, status, note }, labels) {
@@ -42,7 +43,10 @@ function describeSnapshot(snapshot, language) {
     ([fieldName, text]) => [fieldName, { fieldName, text }],
   );
   const entries = Object.entries(ENTRY_FORMATTERS).flatMap(([fieldName, formatEntry]) =>
-    snapshot[fieldName].map((entry) => [entry.id, { fieldName, text: formatEntry(entry, labels) }]),
+    (snapshot[fieldName] ?? []).map((entry) => [
+      entry.id,
+      { fieldName, text: formatEntry(entry, labels) },
+    ]),
   );
   return new Map([...fields, ...entries]);
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../languages.js';
 import { MAX_LINE_LENGTH, MAX_NAME_LENGTH } from '../limits.js';
+import { MINUTES_TYPES } from '../minutesTypes.js';
 import {
   defineDate,
   defineEnum,
@@ -12,8 +13,6 @@ import {
   makeOptional,
   withDefault,
 } from './fields.js';
-
-export const MINUTES_TYPES = ['site_meeting', 'site_diary', 'acceptance', 'meeting', 'other'];
 
 function isTimeZone(timeZone) {
   try {

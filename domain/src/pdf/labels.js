@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { formatDuration } from 'date-fns/formatDuration';
 import { parseISO } from 'date-fns/parseISO';
 import { de } from './labels/de.js';
 import { en } from './labels/en.js';
@@ -7,6 +8,8 @@ function addDateFormatters({ locale, datePattern, shortDatePattern, timePattern,
   const createFormatter = (pattern) => (value) => format(parseISO(value), pattern, { locale });
   return {
     ...labels,
+    formatMonths: (months) =>
+      formatDuration(months % 12 === 0 ? { years: months / 12 } : { months }, { locale }),
     formatDate: createFormatter(datePattern),
     formatShortDate: createFormatter(shortDatePattern),
     formatWeekdayDate: createFormatter(`EEEE, ${datePattern}`),

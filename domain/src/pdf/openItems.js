@@ -54,7 +54,7 @@ function renderItemRow(openItem, labels) {
 }
 
 /** Renders all `openItems`, grouped by their status at the meeting. */
-export function renderOpenItemTable(openItems, labels) {
+export function renderOpenItemTable(openItems, labels, heading = labels.openItems) {
   if (openItems.length === 0) return null;
   const { number, title, owner, dueDate } = labels.itemColumns;
   const columns = [
@@ -69,7 +69,8 @@ export function renderOpenItemTable(openItems, labels) {
       .sort((first, second) => compareItemNumbers(first.number, second.number))
       .map((openItem) => renderItemRow(openItem, labels));
     if (itemRows.length === 0) return null;
+    if (status === 'new' && itemRows.length === openItems.length) return itemRows;
     return [renderGroupRow(labels.itemStatuses[status], columns.length, status), itemRows];
   });
-  return [renderHeading(labels.openItems), renderTable(columns, rows)];
+  return [renderHeading(heading), renderTable(columns, rows)];
 }

@@ -1,5 +1,7 @@
 import { CONTENT_WIDTH, FOOTER_LINE_HEIGHT, LABEL_COLUMN_WIDTH } from './layout.js';
 import { KEEP_WITH_NEXT_SELECTOR, KEEP_WITH_PREVIOUS_SELECTOR } from './pagination.js';
+import { SECTION_STYLES } from './sections.js';
+import { SIGNATURE_STYLES } from './signatures.js';
 
 export const FONT_FAMILY = 'Document Sans';
 
@@ -86,4 +88,11 @@ figcaption strong { margin-right: 3pt; color: var(--ink) }
 .footer strong { margin-left: 18pt; color: var(--ink) }
 `;
 
-export const STYLES = [PAGE_STYLES, TEXT_STYLES, TABLE_STYLES, BLOCK_STYLES].join('');
+export const STYLES = [
+  PAGE_STYLES,
+  TEXT_STYLES,
+  TABLE_STYLES,
+  BLOCK_STYLES,
+  SECTION_STYLES,
+  SIGNATURE_STYLES,
+].join('');

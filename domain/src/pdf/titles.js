@@ -1,15 +1,16 @@
 import { createFileName } from '../fileNames.js';
 import { convertToLocalDateTime } from '../localDateTime.js';
+import { getMinutesType } from '../minutesTypes.js';
 import { joinParts } from './blocks.js';
 import { getLabels } from './labels.js';
 
-const getMeetingDate = ({ heldAt, timeZone }) =>
+export const getMeetingDate = ({ heldAt, timeZone }) =>
   convertToLocalDateTime(heldAt, timeZone).split('T')[0];
 
 /** Returns "Site meeting no. 7". */
 export function formatMinutesName({ type, typeName, sequenceNumber, language }) {
-  const labels = getLabels(language);
-  return `${typeName || labels.minutesTypes[type]} ${labels.formatSequenceNumber(sequenceNumber)}`;
+  const name = typeName || getMinutesType(type).printedName[language];
+  return `${name} ${getLabels(language).formatSequenceNumber(sequenceNumber)}`;
 }
 
 /** Returns "Issue 2, replaces issue 1 of 10 March 2026", or null for a first issue. */

@@ -1,3 +1,4 @@
+import { getMinutesType } from '@chalkline/domain/minutesTypes';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import HardHat from 'lucide-react-native/icons/hard-hat';
@@ -5,19 +6,19 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 
 const TYPE_ICONS = {
-  site_meeting: HardHat,
-  site_diary: NotebookPen,
-  acceptance: ClipboardCheck,
-  meeting: MessagesSquare,
+  hardHat: HardHat,
+  notebook: NotebookPen,
+  checklist: ClipboardCheck,
+  conversation: MessagesSquare,
 };
 
 export function getMinutesTypeIcon(type) {
-  return TYPE_ICONS[type] ?? FileText;
+  return TYPE_ICONS[getMinutesType(type).icon] ?? FileText;
 }
 
 /** Returns the user's own name for the type, or else the translated one. */
 export function getMinutesTypeName({ type, typeName }, t) {
-  return typeName || t(`common.minutesTypes.${type}`);
+  return typeName || t(`minutesTypes.${type}.name`);
 }
 
 /** Returns the title, or "Site meeting no. 7" for minutes without one. */

@@ -1,4 +1,4 @@
-import { MINUTES_TYPES } from '@chalkline/domain/entities/minutes';
+import { MINUTES_TYPES } from '@chalkline/domain/minutesTypes';
 import { getRecord } from './records.js';
 
 // Its parameters are projectId and type.

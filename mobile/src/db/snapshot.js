@@ -2,9 +2,10 @@ import { COMPANY_ID } from '@chalkline/domain/entities/company';
 import { getDesign } from '@chalkline/domain/pdf/design';
 import { getLabels } from '@chalkline/domain/pdf/labels';
 import { getObjectionDeadline, isRecurringType } from '@chalkline/domain/series';
-import { getIssue } from '@chalkline/domain/snapshots';
+import { computeContentSha256, getIssue } from '@chalkline/domain/snapshots';
 import { resolveSpeakerLabels } from '@chalkline/domain/speakers';
 import { getRecord } from './records.js';
+import { buildSectionSnapshot, listValidSignatures } from './sectionSnapshot.js';
 import { loadSnapshotLists } from './snapshotLists.js';
 import { getSpeakerNames } from './speakerNames.js';
 import { listVersions } from './versions.js';
@@ -54,6 +55,7 @@ export async function buildSnapshot(reader, minutesId) {
     nextMeetingTime: minutes.nextMeetingDate && minutes.nextMeetingTime,
     ...formatTexts(getHeaderTexts({ minutes, project, company })),
     ...(await loadSnapshotLists(reader, minutesId, formatTexts)),
+    sections: await buildSectionSnapshot(reader, minutes),
   };
   const issue = getIssue(wording, await listVersions(reader, minutesId), new Date().toISOString());
   const periodDays = isRecurringType(minutes.type) ? project.objectionPeriodDays : null;
@@ -61,6 +63,7 @@ export async function buildSnapshot(reader, minutesId) {
     formatVersion: 1,
     ...wording,
     design: getDesign(company),
+    signatures: await listValidSignatures(reader, minutesId, computeContentSha256(wording)),
     issue,
     objectionDeadline: getObjectionDeadline(issue.issuedOn, periodDays),
   };

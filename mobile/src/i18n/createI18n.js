@@ -1,4 +1,5 @@
 import { LANGUAGES } from '@chalkline/domain/languages';
+import { getMinutesType, MINUTES_TYPES } from '@chalkline/domain/minutesTypes';
 import { createInstance } from 'i18next';
 import de from './de/index.js';
 import en from './en/index.js';
@@ -11,10 +12,19 @@ export function resolveLanguage(preference, locales) {
   return candidates.find((language) => LANGUAGES.includes(language)) ?? FALLBACK_LANGUAGE;
 }
 
+/** Adds the name and hint of each type of minutes, which come from its description. */
+function createResource(texts, language) {
+  const typeTexts = MINUTES_TYPES.map(getMinutesType).map(({ key, name, hint }) => [
+    key,
+    { name: name[language], hint: hint[language] },
+  ]);
+  return { translation: { ...texts, minutesTypes: Object.fromEntries(typeTexts) } };
+}
+
 export function createI18n(language) {
   const i18n = createInstance();
   i18n.init({
-    resources: { en: { translation: en }, de: { translation: de } },
+    resources: { en: createResource(en, 'en'), de: createResource(de, 'de') },
     lng: language,
     fallbackLng: FALLBACK_LANGUAGE,
     initAsync: false,

@@ -7,13 +7,6 @@ export const de = {
   timePattern: "HH:mm 'Uhr'",
 
   coverTitle: 'Protokoll',
-  minutesTypes: {
-    site_meeting: 'Baubesprechung',
-    site_diary: 'Bautagebuch',
-    acceptance: 'Abnahme',
-    meeting: 'Besprechung',
-    other: 'Vermerk',
-  },
   project: 'Projekt',
   client: 'Bauherr',
   date: 'Datum',
@@ -33,6 +26,9 @@ export const de = {
   photos: 'Fotos',
   annexes: 'Anlagen',
   nextMeeting: 'Nächster Termin',
+  declinedToSign: 'Unterschrift verweigert',
+  overview: 'Übersicht',
+  noEntry: 'Kein Eintrag',
   missingPicture: 'Dieses Bild lag beim Erstellen des Dokuments nicht vor.',
 
   formatSequenceNumber: (number) => `Nr. ${number}`,
@@ -40,6 +36,7 @@ export const de = {
   formatReplacement: (revision, date) => `ersetzt Fassung ${revision} vom ${date}`,
   formatDueDate: (date) => `bis ${date}`,
   formatFirstDueDate: (date) => `urspr. ${date}`,
+  formatTotal: (label) => `${label} insgesamt`,
   formatPhotoNumber: (number) => `Foto ${number}`,
   formatAnnexNumber: (number) => `Anlage ${number}`,
   formatObjectionDeadline: (date) => `Einwände können bis zum ${date} erhoben werden.`,

@@ -7,13 +7,6 @@ export const en = {
   timePattern: 'HH:mm',
 
   coverTitle: 'Minutes',
-  minutesTypes: {
-    site_meeting: 'Site meeting',
-    site_diary: 'Site diary',
-    acceptance: 'Acceptance inspection',
-    meeting: 'General meeting',
-    other: 'Record',
-  },
   project: 'Project',
   client: 'Client',
   date: 'Date',
@@ -33,6 +26,9 @@ export const en = {
   photos: 'Photos',
   annexes: 'Annexes',
   nextMeeting: 'Next meeting',
+  declinedToSign: 'Declined to sign',
+  overview: 'Overview',
+  noEntry: 'No entry',
   missingPicture: 'This picture was not available when the document was made.',
 
   formatSequenceNumber: (number) => `no. ${number}`,
@@ -40,6 +36,7 @@ export const en = {
   formatReplacement: (revision, date) => `replaces issue ${revision} of ${date}`,
   formatDueDate: (date) => `due ${date}`,
   formatFirstDueDate: (date) => `first due ${date}`,
+  formatTotal: (label) => `${label} in total`,
   formatPhotoNumber: (number) => `Photo ${number}`,
   formatAnnexNumber: (number) => `Annex ${number}`,
   formatObjectionDeadline: (date) => `Objections may be raised until ${date}.`,

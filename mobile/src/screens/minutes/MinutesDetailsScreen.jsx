@@ -1,4 +1,4 @@
-import { MINUTES_TYPES } from '@chalkline/domain/entities/minutes';
+import { getMinutesType, MINUTES_TYPES } from '@chalkline/domain/minutesTypes';
 import { LANGUAGES } from '@chalkline/domain/languages';
 import { useTranslation } from 'react-i18next';
 import { AutosaveField } from '../../components/AutosaveField.jsx';
@@ -15,8 +15,6 @@ import { useGetRecordQuery } from '../../store/records.js';
 import { useRecording } from './recordHooks.js';
 import { useCompanyDefaults } from './useCompanyDefaults.js';
 import { useRecordChanges } from './useRecordChanges.js';
-
-const NAMEABLE_TYPES = ['meeting', 'other'];
 
 function DetailFields({ minutes }) {
   const { t } = useTranslation();
@@ -36,7 +34,7 @@ function DetailFields({ minutes }) {
     updateFields(
       'minutes',
       minutes.id,
-      NAMEABLE_TYPES.includes(type) ? { type } : { type, typeName: null },
+      getMinutesType(type).isNameable ? { type } : { type, typeName: null },
     );
   }
 
@@ -53,7 +51,7 @@ function DetailFields({ minutes }) {
         value={minutes.type}
         onValueChange={changeType}
       />
-      {NAMEABLE_TYPES.includes(minutes.type) && (
+      {getMinutesType(minutes.type).isNameable && (
         <AutosaveField {...getFieldProps('typeName')} isOptional />
       )}
       <AutosaveField {...getFieldProps('sequenceNumber')} />

@@ -1,4 +1,4 @@
-import { MINUTES_TYPES } from '@chalkline/domain/entities/minutes';
+import { MINUTES_TYPES } from '@chalkline/domain/minutesTypes';
 import { useNavigation } from '@react-navigation/native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Mic from 'lucide-react-native/icons/mic';
@@ -31,7 +31,7 @@ export function NewMinutesSheet({ projectId, isOpen, onClose }) {
   const typeOptions = MINUTES_TYPES.map((optionType) => ({
     icon: getMinutesTypeIcon(optionType),
     label: getMinutesTypeName({ type: optionType }, t),
-    description: t(`projects.typeHints.${optionType}`),
+    description: t(`minutesTypes.${optionType}.hint`),
     hasSubmenu: true,
     onPress: () => setType(optionType),
   }));

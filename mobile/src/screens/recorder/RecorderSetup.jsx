@@ -60,7 +60,7 @@ export function RecorderSetup({ projectId, type }) {
   );
 
   return (
-    <Screen title={t(`common.minutesTypes.${type}`)} subtitle={project?.name} footer={footer}>
+    <Screen title={t(`minutesTypes.${type}.name`)} subtitle={project?.name} footer={footer}>
       {isDenied && (
         <Banner
           tone="warning"

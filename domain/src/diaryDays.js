@@ -1,0 +1,17 @@
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { formatISO } from 'date-fns/formatISO';
+import { isWeekend } from 'date-fns/isWeekend';
+import { parseISO } from 'date-fns/parseISO';
+
+/**
+ * Lists the days from `fromDate` to `toDate` that lack a diary: Monday to Friday, after the first
+ * of all `diaryDates`, and before `today`.
+ */
+export function listMissingDays(diaryDates, { fromDate, toDate, today }) {
+  const [firstDate] = [...diaryDates].sort();
+  if (!firstDate || fromDate > toDate) return [];
+  return eachDayOfInterval({ start: parseISO(fromDate), end: parseISO(toDate) })
+    .filter((day) => !isWeekend(day))
+    .map((day) => formatISO(day, { representation: 'date' }))
+    .filter((date) => date > firstDate && date < today && !diaryDates.includes(date));
+}
