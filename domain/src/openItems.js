@@ -1,20 +1,18 @@
 import { AppError } from './errors.js';
 
-const naturalCollator = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
-
 /** Returns the key by which item numbers, owners and firms are compared: "Müller" is " müller". */
 export function getComparisonKey(text) {
   return text.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
 }
 
-/** Sorts item numbers naturally: 2 before 10. */
-export function compareItemNumbers(first, second) {
-  return naturalCollator.compare(first.trim(), second.trim());
-}
-
 /** Returns "07.03" for the third item of meeting 7. */
 export function formatItemNumber(sequenceNumber, itemCount) {
   return [sequenceNumber, itemCount].map((part) => String(part).padStart(2, '0')).join('.');
+}
+
+/** True for the format of `formatItemNumber`. */
+export function isSuggestedItemNumber(number) {
+  return /^\d{2,}\.\d{2,}$/.test(number);
 }
 
 /** Returns the first number of meeting `sequenceNumber` that is not among `usedNumbers`. */

@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import {
   assertValidDoneAt,
-  compareItemNumbers,
   getComparisonKey,
   isOverdue,
   suggestItemNumber,
 } from '../src/openItems.js';
+import { sortNaturally } from '../src/searchText.js';
 
 const createdAt = '2026-03-10T09:00:00.000Z';
 const now = '2026-03-12T09:00:00.000Z';
@@ -15,7 +15,9 @@ test('owners that differ in case, outer spaces or Unicode form have one key', ()
 });
 
 test('item numbers sort naturally', () => {
-  expect(['A-10', 'a-2', '10', '2'].sort(compareItemNumbers)).toEqual(['2', '10', 'a-2', 'A-10']);
+  const openItems = ['A-10', 'a-2', '10', '2'].map((number) => ({ number }));
+  const actual = sortNaturally(openItems, 'number').map(({ number }) => number);
+  expect(actual).toEqual(['2', '10', 'a-2', 'A-10']);
 });
 
 test('a suggested number skips the numbers in use', () => {

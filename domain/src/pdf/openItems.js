@@ -1,4 +1,4 @@
-import { compareItemNumbers } from '../openItems.js';
+import { sortNaturally } from '../searchText.js';
 import {
   joinParts,
   renderGroupRow,
@@ -63,10 +63,10 @@ export function renderOpenItemTable(openItems, labels, heading = labels.openItem
     { label: owner, width: 99 },
     { label: dueDate, width: 84 },
   ];
+  const sortedItems = sortNaturally(openItems, 'number');
   const rows = STATUSES.map((status) => {
-    const itemRows = openItems
+    const itemRows = sortedItems
       .filter((openItem) => openItem.status === status)
-      .sort((first, second) => compareItemNumbers(first.number, second.number))
       .map((openItem) => renderItemRow(openItem, labels));
     if (itemRows.length === 0) return null;
     if (status === 'new' && itemRows.length === openItems.length) return itemRows;

@@ -3,6 +3,7 @@ import { isRecurringType, MAIN_SERIES_TYPE } from '@chalkline/domain/series';
 import { getCachedValue, setCachedValue } from './cachedValues.js';
 import { loadEntriesByItemId, saveMeetingEntry } from './itemEntries.js';
 import { listItemsOfMinutes } from './meetingItems.js';
+import { deleteRecord, restoreRecord } from './records.js';
 import { findPreviousMinutes, hasEarlierUnprocessedMinutes } from './series.js';
 
 const PENDING_MINUTES_KEY = 'minutesAwaitingItems';
@@ -49,6 +50,29 @@ export async function carryOpenItems(transaction, minutes) {
     if (wasLeftOpen || wasOpenAt(minutes)) {
       await saveMeetingEntry(transaction, minutes, { openItemId: openItem.id, kind: 'carried' });
     }
+  }
+}
+
+/**
+ * Prepares `minutesId` for the series of `projectId` and `type`: drops the entries that carry items
+ * of another series, and restores those of this one with their notes. An item that the meeting
+ * noted, moved or ticked stays as long as the project does. Call it before the minutes are updated.
+ */
+export async function switchCarriedEntries(transaction, minutesId, { projectId, type }) {
+  const entries = await transaction.getAll(
+    `SELECT carried.id, projectId, ${SERIES_TYPE_OF_ITEM} AS seriesType,
+       EXISTS (SELECT 1 FROM openItemEntries
+         WHERE minutesId = carried.minutesId AND openItemId = openItems.id AND deletedAt IS NULL
+           AND (kind != 'carried' OR note IS NOT NULL)) AS isDiscussed
+     FROM openItemEntries AS carried JOIN openItems ON openItems.id = carried.openItemId
+     WHERE carried.minutesId = ? AND carried.kind = 'carried' AND openItems.deletedAt IS NULL`,
+    [MAIN_SERIES_TYPE, minutesId],
+  );
+  for (const entry of entries) {
+    const isKept =
+      entry.projectId === projectId && (entry.seriesType === type || entry.isDiscussed);
+    if (isKept) await restoreRecord(transaction, 'openItemEntry', entry.id);
+    else await deleteRecord(transaction, 'openItemEntry', entry.id);
   }
 }
 

@@ -1,5 +1,6 @@
 import { AppError } from '@chalkline/domain/errors';
 import { describeDetachment, partitionRaisedItems } from './detachItems.js';
+import { listItemsOfMinutes } from './meetingItems.js';
 import { applyChanges, describeDelete, describeUpdate } from './recordChanges.js';
 import { listRecords } from './records.js';
 
@@ -14,15 +15,19 @@ export async function deleteMinutes(transaction, minutesId) {
   }
   const { carriedItems, uncarriedItems } = await partitionRaisedItems(transaction, minutesId);
   const attachments = await listRecords(transaction, 'attachment', { minutesId });
+  const uncarriedIds = uncarriedItems.map(({ id }) => id);
+  const remainingIds = (await listItemsOfMinutes(transaction, minutesId))
+    .map(({ id }) => id)
+    .filter((id) => !uncarriedIds.includes(id));
   const attachmentChanges = attachments.map(({ id, openItemId }) =>
-    carriedItems.some((item) => item.id === openItemId)
+    remainingIds.includes(openItemId)
       ? describeUpdate('attachment', id, { minutesId: null })
       : describeDelete('attachment', id),
   );
   return applyChanges(transaction, [
     ...(await describeDetachment(transaction, minutesId, carriedItems)),
     ...attachmentChanges,
-    ...uncarriedItems.map(({ id }) => describeDelete('openItem', id)),
+    ...uncarriedIds.map((id) => describeDelete('openItem', id)),
     describeDelete('minutes', minutesId),
   ]);
 }

@@ -1,23 +1,30 @@
 import { getItemStateAtMeeting, splitEntriesAtMeeting } from '@chalkline/domain/itemHistory';
-import { compareItemNumbers, getComparisonKey } from '@chalkline/domain/openItems';
+import { getComparisonKey } from '@chalkline/domain/openItems';
+import { sortNaturally } from '@chalkline/domain/searchText';
 import { loadEntriesByItemId } from './itemEntries.js';
 import { getRecord, listRecords } from './records.js';
 import { decodeRow } from './rows.js';
 import { addDisplayTexts } from './speakerNames.js';
 
-/** Lists the live items that `minutesId` raised or carries, each with its original `heading`. */
+/**
+ * Lists the live items of `minutesId`, each with its original `heading`: the carried ones by
+ * number, then the raised ones in their order.
+ */
 export async function listItemsOfMinutes(reader, minutesId) {
-  // The agenda item may be a tombstone, or belong to deleted minutes.
+  // The agenda item may belong to deleted minutes.
   const rows = await reader.getAll(
     `SELECT openItems.*, NULLIF(agendaItems.heading, '') AS heading FROM openItems
-     LEFT JOIN agendaItems ON agendaItems.id = agendaItemId
+     LEFT JOIN agendaItems ON agendaItems.id = agendaItemId AND agendaItems.deletedAt IS NULL
      WHERE openItems.deletedAt IS NULL AND (openItems.minutesId = ? OR openItems.id IN (
        SELECT openItemId FROM openItemEntries
        WHERE minutesId = ? AND kind = 'carried' AND deletedAt IS NULL))
      ORDER BY openItems."order", openItems.rowid`,
     [minutesId, minutesId],
   );
-  return rows.map((row) => decodeRow('openItem', row));
+  const openItems = rows.map((row) => decodeRow('openItem', row));
+  const carriedItems = openItems.filter((openItem) => openItem.minutesId !== minutesId);
+  const raisedItems = openItems.filter((openItem) => openItem.minutesId === minutesId);
+  return [...sortNaturally(carriedItems, 'number'), ...raisedItems];
 }
 
 /** Returns the one of `agendaItems` under which an item of `listItemsOfMinutes` is filed. */
@@ -29,7 +36,7 @@ export function findAgendaItem(agendaItems, openItem) {
 }
 
 /**
- * Lists the items of a meeting: the carried ones by number, then the raised ones in their order.
+ * Lists the items of `listItemsOfMinutes` as they stood at the meeting.
  * Each is its record with `displayTitle`, `ownerName`, `firm`, `isCarried`, `heading`, the
  * `agendaItemId` of these minutes (or null), its `state` at the meeting, the `carriedEntryId` that
  * holds the note, and `hasLaterEntries`.
@@ -41,7 +48,7 @@ export async function listMeetingItems(reader, minutesId) {
   const openItems = await addDisplayTexts(reader, await listItemsOfMinutes(reader, minutesId));
   const entriesByItemId = await loadEntriesByItemId(reader, openItems);
 
-  const meetingItems = openItems.map((openItem) => {
+  return openItems.map((openItem) => {
     const entries = entriesByItemId.get(openItem.id);
     const meetingEntries = entries.filter((entry) => entry.minutesId === minutesId);
     const isCarried = openItem.minutesId !== minutesId;
@@ -58,8 +65,4 @@ export async function listMeetingItems(reader, minutesId) {
         : openItem.segmentIds,
     };
   });
-  const carriedItems = meetingItems
-    .filter(({ isCarried }) => isCarried)
-    .sort((first, second) => compareItemNumbers(first.number, second.number));
-  return [...carriedItems, ...meetingItems.filter(({ isCarried }) => !isCarried)];
 }

@@ -1,9 +1,10 @@
 import { deriveId } from '@chalkline/domain/ids';
 import { MAX_LINE_LENGTH } from '@chalkline/domain/limits';
+import { removeRaisedItem } from './itemRemoval.js';
 import { createOpenItem } from './openItems.js';
 import { applyChanges, describeDelete, describeUpdate, getNextOrder } from './recordChanges.js';
 import { createRecord, getRecord, listRecords } from './records.js';
-import { createAgendaItemLocator } from './transcript.js';
+import { mapSegmentsToAgendaItems } from './transcript.js';
 
 // A line is an agenda item, a decision or an open item.
 
@@ -37,15 +38,20 @@ export async function convertLine(transaction, { entityName, id }) {
   const content = { minutesId, agendaItemId, segmentIds, text: text ?? title };
   const undoCreation = await createLineWithText(transaction, targetEntityName, content);
 
-  // A decision has no photos of its own, so those of the item go to its agenda item.
-  const attachments = await listRecords(transaction, 'attachment', { openItemId: id });
-  const undoChanges = await applyChanges(transaction, [
-    ...attachments.map((attachment) =>
-      describeUpdate('attachment', attachment.id, { openItemId: null, minutesId, agendaItemId }),
-    ),
-    describeDelete(entityName, id),
-  ]);
-  return [...undoChanges, undoCreation];
+  if (entityName === 'decision') {
+    return [...(await applyChanges(transaction, [describeDelete(entityName, id)])), undoCreation];
+  }
+
+  const undoRemoval = await removeRaisedItem(transaction, id);
+  // A decision has no photos of its own, so those of a deleted item go to its agenda item.
+  const { deletedAt } = await getRecord(transaction, 'openItem', id);
+  const photos = deletedAt ? await listRecords(transaction, 'attachment', { openItemId: id }) : [];
+  const link = { openItemId: null, minutesId, agendaItemId };
+  const undoLinks = await applyChanges(
+    transaction,
+    photos.map((photo) => describeUpdate('attachment', photo.id, link)),
+  );
+  return [...undoRemoval, ...undoLinks, undoCreation];
 }
 
 export async function acceptSuggestion(transaction, suggestionId) {
@@ -63,15 +69,12 @@ export async function acceptSuggestion(transaction, suggestionId) {
 
 /** The new line cites the segment, and lands under the agenda item that was being discussed. */
 export async function createLineFromSegment(transaction, { entityName, segmentId }) {
-  const { minutesId, startSec, text } = await getRecord(
-    transaction,
-    'transcriptSegment',
-    segmentId,
-  );
-  const locateAgendaItem = await createAgendaItemLocator(transaction, minutesId);
+  const { minutesId, text } = await getRecord(transaction, 'transcriptSegment', segmentId);
+  const agendaItems = await listRecords(transaction, 'agendaItem', { minutesId });
+  const agendaItemIds = await mapSegmentsToAgendaItems(transaction, minutesId, agendaItems);
   const content = {
     minutesId,
-    agendaItemId: locateAgendaItem(startSec),
+    agendaItemId: agendaItemIds.get(segmentId),
     segmentIds: [segmentId],
     text,
   };

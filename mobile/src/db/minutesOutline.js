@@ -1,8 +1,7 @@
-import { sortNaturally } from '@chalkline/domain/searchText';
 import { findAgendaItem, listItemsOfMinutes } from './meetingItems.js';
 import { listRecords } from './records.js';
 import { listSpeakers } from './speakers.js';
-import { createAgendaItemLocator, listUnclearSegments } from './transcript.js';
+import { listUnclearSegments, mapSegmentsToAgendaItems } from './transcript.js';
 
 function describeSuggestion({ id, kind, agendaItemId }) {
   return { type: kind === 'update' ? 'update' : 'suggestion', id, agendaItemId, isMarked: true };
@@ -20,15 +19,13 @@ function listPendingSuggestions(reader, minutesId) {
   );
 }
 
-/** Lists the carried items by number, then the raised ones. */
 async function listItemLines(reader, minutesId, agendaItems) {
   const openItems = await listItemsOfMinutes(reader, minutesId);
   const entries = await listRecords(reader, 'openItemEntry', { minutesId, kind: 'carried' });
   const entryIds = new Map(entries.map(({ id, openItemId }) => [openItemId, id]));
   const isRaised = (item) => item.minutesId === minutesId;
-  const carriedItems = openItems.filter((item) => !isRaised(item));
 
-  return [...sortNaturally(carriedItems, 'number'), ...openItems.filter(isRaised)].map((item) => ({
+  return openItems.map((item) => ({
     type: 'openItem',
     id: item.id,
     agendaItemId: findAgendaItem(agendaItems, item)?.id,
@@ -54,15 +51,15 @@ function insertSuggestions(itemLines, suggestions) {
   return lines;
 }
 
-async function listUnclearLines(reader, minutesId) {
+async function listUnclearLines(reader, minutesId, agendaItems) {
   const segments = await listUnclearSegments(reader, minutesId);
   if (segments.length === 0) return [];
-  const locateAgendaItem = await createAgendaItemLocator(reader, minutesId);
+  const agendaItemIds = await mapSegmentsToAgendaItems(reader, minutesId, agendaItems);
   return segments.map(({ id, startSec }) => ({
     type: 'unclearSegment',
     id,
     startSec,
-    agendaItemId: locateAgendaItem(startSec),
+    agendaItemId: agendaItemIds.get(id),
     isMarked: true,
   }));
 }
@@ -79,7 +76,7 @@ export async function getMinutesOutline(reader, minutesId) {
   const lines = [
     ...decisions.map(({ id, agendaItemId }) => ({ type: 'decision', id, agendaItemId })),
     ...insertSuggestions(itemLines, await listPendingSuggestions(reader, minutesId)),
-    ...(await listUnclearLines(reader, minutesId)),
+    ...(await listUnclearLines(reader, minutesId, agendaItems)),
   ];
 
   const groups = new Map(

@@ -54,8 +54,9 @@ export async function createOpenItem(transaction, { projectId, minutesId = null,
     order: fields.order ?? (await getNextOrder(transaction, minutesId)),
     createdAt: fields.doneAt && fields.doneAt < raisedAt ? fields.doneAt : raisedAt,
   });
-  // Last week's minutes are often checked after this week's were started.
-  for (const laterMinutes of minutes ? await listLaterDrafts(transaction, minutes) : []) {
+  // Later minutes may exist already: prepared ahead, or started before these were checked.
+  const origin = minutes ?? { projectId, type: MAIN_SERIES_TYPE, heldAt: new Date().toISOString() };
+  for (const laterMinutes of await listLaterDrafts(transaction, origin)) {
     await carryOpenItems(transaction, laterMinutes);
   }
   return openItemId;

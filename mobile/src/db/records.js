@@ -61,6 +61,12 @@ export async function updateRecord(transaction, entityName, id, input, seenValue
   await enqueueMutation(transaction, mutation);
 }
 
+export async function updateMatchingRecords(transaction, entityName, where, fields) {
+  for (const { id } of await listRecords(transaction, entityName, where)) {
+    await updateRecord(transaction, entityName, id, fields);
+  }
+}
+
 export async function deleteRecord(transaction, entityName, id) {
   const record = await requireRecord(transaction, entityName, id);
   if (record.deletedAt) return;

@@ -1,16 +1,8 @@
+import { isSuggestedItemNumber } from '@chalkline/domain/openItems';
+import { listAttendees } from './attendees.js';
 import { listMeetingItems } from './meetingItems.js';
 import { listRecords } from './records.js';
 import { decodeRow } from './rows.js';
-
-async function listAttendees(reader, minutesId, formatTexts) {
-  const rows = await reader.getAll(
-    `SELECT attendees.id, presence, name, firm, role FROM attendees
-     JOIN people ON people.id = personId
-     WHERE minutesId = ? AND attendees.deletedAt IS NULL ORDER BY "order", attendees.rowid`,
-    [minutesId],
-  );
-  return rows.map(({ id, presence, ...texts }) => ({ id, presence, ...formatTexts(texts) }));
-}
 
 async function listObjections(reader, minutesId, formatTexts) {
   const rows = await reader.getAll(
@@ -55,13 +47,14 @@ async function listOpenItems(reader, minutesId, formatTexts) {
   }));
 }
 
-/** Includes the photos that `openItems` received on site before the meeting. */
+/** Includes the pictures that `openItems` received before the meeting, on site or in minutes. */
 async function listAttachments(reader, minutesId, formatTexts, openItems) {
   const rows = await reader.getAll(
-    `SELECT * FROM attachments WHERE deletedAt IS NULL AND (minutesId = ? OR (
-       minutesId IS NULL AND openItemId IN (SELECT value FROM json_each(?))
-       AND createdAt <= (SELECT heldAt FROM minutes WHERE id = ?)))
-     ORDER BY createdAt, id`,
+    `SELECT attachments.* FROM attachments LEFT JOIN minutes ON minutes.id = minutesId
+     WHERE attachments.deletedAt IS NULL AND (minutesId = ? OR (
+       openItemId IN (SELECT value FROM json_each(?))
+       AND COALESCE(heldAt, createdAt) <= (SELECT heldAt FROM minutes WHERE id = ?)))
+     ORDER BY createdAt, attachments.id`,
     [minutesId, JSON.stringify(openItems.map(({ id }) => id)), minutesId],
   );
   return rows.map((row) => {
@@ -71,6 +64,13 @@ async function listAttachments(reader, minutesId, formatTexts, openItems) {
     const picture = { displayKey, width, height, annotations };
     return { id, agendaItemId, openItemId, kind, ...picture, ...formatTexts({ caption }) };
   });
+}
+
+/** False for an item that was added and left empty, with only its suggested number. */
+function hasContent({ id, number, title, owner, dueDate, location, note }, attachments) {
+  const hasPicture = attachments.some(({ openItemId }) => openItemId === id);
+  const isNamed = !isSuggestedItemNumber(number);
+  return hasPicture || isNamed || [title, owner, dueDate, location, note].some(Boolean);
 }
 
 async function listAgendaItems(reader, minutesId, formatTexts, children) {
@@ -83,11 +83,18 @@ async function listAgendaItems(reader, minutesId, formatTexts, children) {
 
 /** Returns the lists of a snapshot. `formatTexts` prepares an object of texts for printing. */
 export async function loadSnapshotLists(reader, minutesId, formatTexts) {
-  const attendees = await listAttendees(reader, minutesId, formatTexts);
+  const attendees = (await listAttendees(reader, minutesId)).map(
+    ({ id, presence, name, firm, role }) => ({
+      id,
+      presence,
+      ...formatTexts({ name, firm, role }),
+    }),
+  );
   const objections = await listObjections(reader, minutesId, formatTexts);
   const decisions = await listDecisions(reader, minutesId, formatTexts);
-  const openItems = await listOpenItems(reader, minutesId, formatTexts);
-  const attachments = await listAttachments(reader, minutesId, formatTexts, openItems);
+  const allItems = await listOpenItems(reader, minutesId, formatTexts);
+  const attachments = await listAttachments(reader, minutesId, formatTexts, allItems);
+  const openItems = allItems.filter((openItem) => hasContent(openItem, attachments));
   const children = [...decisions, ...openItems, ...attachments];
   const agendaItems = await listAgendaItems(reader, minutesId, formatTexts, children);
   return { attendees, objections, agendaItems, decisions, openItems, attachments };

@@ -1,6 +1,6 @@
 import { sortNaturally } from '@chalkline/domain/searchText';
 import { addAttendee } from './attendees.js';
-import { updateRecord } from './records.js';
+import { updateMatchingRecords, updateRecord } from './records.js';
 
 // Long enough to recognize a voice, and short enough to hold only that voice.
 const IDEAL_SAMPLE_SEC = 8;
@@ -29,8 +29,10 @@ export async function listSpeakers(reader, minutesId) {
   return sortNaturally(speakers, 'label');
 }
 
-/** Names a speaker by `personId` or `name`. Whoever spoke attended, so they become an attendee. */
+/** Names a speaker by `personId` or `name`. Whoever spoke was present, whatever the last minutes said. */
 export async function assignSpeaker(transaction, { speakerId, ...attendee }) {
   const personId = await addAttendee(transaction, attendee);
+  const where = { minutesId: attendee.minutesId, personId };
+  await updateMatchingRecords(transaction, 'attendee', where, { presence: 'present' });
   await updateRecord(transaction, 'speaker', speakerId, { personId });
 }

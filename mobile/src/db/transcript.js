@@ -31,20 +31,26 @@ export function listUnclearSegments(reader, minutesId) {
   return listSegmentsWhere(reader, condition, [minutesId]);
 }
 
-/** Returns a function from a position in the audio to the id of the agenda item then discussed. */
-export async function createAgendaItemLocator(reader, minutesId) {
-  const topicChanges = await reader.getAll(
-    `SELECT agendaItemId, startSec FROM (
-       SELECT agendaItems.id AS agendaItemId, startSec,
-         LAG(agendaItems.id) OVER (ORDER BY startSec) AS previousId
-       FROM agendaItems, json_each(agendaItems.segmentIds) AS citation
-       JOIN transcriptSegments AS segments ON segments.id = citation.value
-       WHERE agendaItems.minutesId = ? AND agendaItems.deletedAt IS NULL
-     ) WHERE previousId IS NOT agendaItemId ORDER BY startSec`,
+/**
+ * Returns a Map from each segment's id to the id of the one of `agendaItems` then discussed.
+ * A segment that none cites belongs to the agenda item before it, or else to the first.
+ */
+export async function mapSegmentsToAgendaItems(reader, minutesId, agendaItems) {
+  const agendaItemIds = new Map();
+  for (const { id, segmentIds } of agendaItems) {
+    for (const segmentId of segmentIds) agendaItemIds.set(segmentId, id);
+  }
+  // One row crosses the native bridge far faster than thousands.
+  const { segmentIdsJson } = await reader.getFirst(
+    `SELECT json_group_array(id) AS segmentIdsJson
+     FROM (SELECT id FROM transcriptSegments WHERE minutesId = ? ORDER BY startSec)`,
     [minutesId],
   );
-  return (positionSec) => {
-    const topicChange = topicChanges.findLast(({ startSec }) => startSec <= positionSec);
-    return (topicChange ?? topicChanges[0])?.agendaItemId ?? null;
-  };
+  const segmentIds = JSON.parse(segmentIdsJson);
+  let currentId = agendaItemIds.get(segmentIds.find((id) => agendaItemIds.has(id))) ?? null;
+  for (const segmentId of segmentIds) {
+    currentId = agendaItemIds.get(segmentId) ?? currentId;
+    agendaItemIds.set(segmentId, currentId);
+  }
+  return agendaItemIds;
 }

@@ -1,4 +1,5 @@
 import { getCachedValue, setCachedValue } from '../db/cachedValues.js';
+import { changeMinutesType } from '../db/changeSeries.js';
 import { deleteMinutes } from '../db/deleteMinutes.js';
 import {
   acceptSuggestion,
@@ -34,6 +35,7 @@ export const {
   useCreateLineFromSegmentMutation,
   useConvertLineMutation,
   useAcceptSuggestionMutation,
+  useChangeMinutesTypeMutation,
   useMoveMinutesMutation,
   useDeleteMinutesMutation,
 } = baseApi.enhanceEndpoints({ addTagTypes: ['checkedMark'] }).injectEndpoints({
@@ -63,6 +65,7 @@ export const {
     createLineFromSegment: build.mutation({ query: runInTransaction(createLineFromSegment) }),
     convertLine: build.mutation({ query: runInTransaction(convertLine) }),
     acceptSuggestion: build.mutation({ query: runInTransaction(acceptSuggestion) }),
+    changeMinutesType: build.mutation({ query: runInTransaction(changeMinutesType) }),
     moveMinutes: build.mutation({ query: runInTransaction(moveMinutes) }),
     deleteMinutes: build.mutation({ query: runInTransaction(deleteMinutes) }),
   }),

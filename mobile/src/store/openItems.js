@@ -1,3 +1,4 @@
+import { deleteOpenItem, removeRaisedItem } from '../db/itemRemoval.js';
 import { listMeetingItems } from '../db/meetingItems.js';
 import { getOpenItemDetail } from '../db/openItemDetail.js';
 import { getOpenItemPage, listFilterOptions } from '../db/openItemList.js';
@@ -24,6 +25,8 @@ export const {
   useListNumberKeysQuery,
   useGetNextItemNumberQuery,
   useCreateOpenItemMutation,
+  useDeleteOpenItemMutation,
+  useRemoveRaisedItemMutation,
   useSetItemDoneMutation,
   useSetItemDoneAtMutation,
   useSetItemDueDateMutation,
@@ -57,6 +60,8 @@ export const {
       providesTags: ['openItem', 'minutes', 'project'],
     }),
     createOpenItem: build.mutation({ query: runInTransaction(createOpenItem) }),
+    deleteOpenItem: build.mutation({ query: runInTransaction(deleteOpenItem) }),
+    removeRaisedItem: build.mutation({ query: runInTransaction(removeRaisedItem) }),
     setItemDone: build.mutation({ query: runInTransaction(setItemDone) }),
     setItemDoneAt: build.mutation({ query: runInTransaction(setItemDoneAt) }),
     setItemDueDate: build.mutation({ query: runInTransaction(setItemDueDate) }),

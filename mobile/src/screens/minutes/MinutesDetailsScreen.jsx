@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen.jsx';
 import { SegmentedControl } from '../../components/SegmentedControl.jsx';
 import { SelectField } from '../../components/SelectField.jsx';
 import { useMessages } from '../../components/useMessages.js';
+import { useChangeMinutesTypeMutation } from '../../store/minutes.js';
 import { useChangeHeldAtMutation } from '../../store/openItems.js';
 import { useGetRecordQuery } from '../../store/records.js';
 import { useRecording } from './recordHooks.js';
@@ -21,6 +22,7 @@ function DetailFields({ minutes }) {
   const { reportFailure } = useMessages();
   const { updateFields } = useRecordChanges();
   const [changeHeldAt] = useChangeHeldAtMutation();
+  const [changeMinutesType] = useChangeMinutesTypeMutation();
   const recording = useRecording(minutes.id);
   const defaults = useCompanyDefaults(minutes);
   const getFieldProps = (fieldName) => ({
@@ -29,14 +31,6 @@ function DetailFields({ minutes }) {
     fieldName,
     label: t(`minutes.fields.${fieldName}`),
   });
-
-  function changeType(type) {
-    updateFields(
-      'minutes',
-      minutes.id,
-      getMinutesType(type).isNameable ? { type } : { type, typeName: null },
-    );
-  }
 
   return (
     <>
@@ -49,7 +43,7 @@ function DetailFields({ minutes }) {
           icon: getMinutesTypeIcon(type),
         }))}
         value={minutes.type}
-        onValueChange={changeType}
+        onValueChange={(type) => reportFailure(changeMinutesType({ minutesId: minutes.id, type }))}
       />
       {getMinutesType(minutes.type).isNameable && (
         <AutosaveField {...getFieldProps('typeName')} isOptional />

@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useDeleteWithUndo } from '../../components/useDeleteWithUndo.js';
 import { useMessages } from '../../components/useMessages.js';
-import { useSetItemDoneMutation, useSetItemDueDateMutation } from '../../store/openItems.js';
+import {
+  useDeleteOpenItemMutation,
+  useSetItemDoneMutation,
+  useSetItemDueDateMutation,
+} from '../../store/openItems.js';
+import { useRestoreRecordMutation } from '../../store/records.js';
 
 /** Returns the changes to `openItem`. With a `minutesId` they count as made at that meeting. */
 export function useItemActions({ id: openItemId, number, doneAt }) {
@@ -9,7 +13,8 @@ export function useItemActions({ id: openItemId, number, doneAt }) {
   const { reportFailure, showUndo } = useMessages();
   const [setItemDone] = useSetItemDoneMutation();
   const [setItemDueDate] = useSetItemDueDateMutation();
-  const deleteWithUndo = useDeleteWithUndo();
+  const [deleteOpenItem] = useDeleteOpenItemMutation();
+  const [restoreRecord] = useRestoreRecordMutation();
 
   async function setDone(isDone, minutesId) {
     const { error } = await reportFailure(setItemDone({ openItemId, minutesId, isDone }));
@@ -22,14 +27,20 @@ export function useItemActions({ id: openItemId, number, doneAt }) {
     return { error };
   }
 
+  async function deleteItem() {
+    const { error } = await reportFailure(deleteOpenItem(openItemId));
+    if (!error) {
+      showUndo(t('openItems.deleted', { number }), () =>
+        reportFailure(restoreRecord({ entityName: 'openItem', id: openItemId })),
+      );
+    }
+    return { error };
+  }
+
   return {
     setDone,
     setDueDate: (dueDate, minutesId) =>
       reportFailure(setItemDueDate({ openItemId, minutesId, dueDate })),
-    deleteItem: () =>
-      deleteWithUndo(
-        { entityName: 'openItem', id: openItemId },
-        t('openItems.deleted', { number }),
-      ),
+    deleteItem,
   };
 }

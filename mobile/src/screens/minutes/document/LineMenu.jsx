@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../../../components/OptionSheet.jsx';
 import { useConvertLineMutation } from '../../../store/minutes.js';
+import { useRemoveRaisedItemMutation } from '../../../store/openItems.js';
 import { useListRecordsQuery } from '../../../store/records.js';
 import { IGNORE_RESULT } from '../recordHooks.js';
 import { useRecordChanges } from '../useRecordChanges.js';
@@ -19,6 +20,7 @@ export function LineMenu({ row, onClose }) {
   const { groups } = useReview();
   const { offerUndo, removeWithUndo, updateWithUndo, getReorderActions } = useRecordChanges();
   const [convertLine] = useConvertLineMutation(IGNORE_RESULT);
+  const [removeRaisedItem] = useRemoveRaisedItemMutation(IGNORE_RESULT);
   const resolveSpeakers = useSpeakerText(minutesId);
   const [isChoosingTarget, setIsChoosingTarget] = useState(false);
   const { data: agendaItems = [] } = useListRecordsQuery(
@@ -28,11 +30,17 @@ export function LineMenu({ row, onClose }) {
   const { type: entityName, id, carriedEntryId } = row ?? {};
   const group = groups.find(({ lines }) => lines.some((line) => line.id === id));
 
+  function removeLine() {
+    const message = t(`minutes.lines.removed.${entityName}`);
+    if (entityName === 'openItem') offerUndo(removeRaisedItem(id), message);
+    else removeWithUndo(entityName, id, message);
+  }
+
   const removeOption = {
     icon: Trash,
     tone: 'danger',
     label: t('common.remove'),
-    onPress: () => removeWithUndo(entityName, id, t(`minutes.lines.removed.${entityName}`)),
+    onPress: removeLine,
   };
 
   function getAgendaItemOptions() {

@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, expect, test } from 'vitest';
+import { deleteMinutes } from '../../mobile/src/db/deleteMinutes.js';
+import { createRecord, deleteRecord } from '../../mobile/src/db/records.js';
+import { buildSnapshot } from '../../mobile/src/db/snapshot.js';
+import { assignSpeaker } from '../../mobile/src/db/speakers.js';
+import { getHeldAt, useProjectDatabase } from '../openItems/useProjectDatabase.js';
+
+const project = useProjectDatabase();
+let minutesId;
+
+const getSnapshot = (id) => project.read(buildSnapshot, id);
+
+function addPhoto(fields) {
+  const key = randomUUID();
+  const picture = { kind: 'photo', storageKey: key, displayKey: key, width: 4, height: 3 };
+  const createdAt = new Date().toISOString();
+  const attachment = { ...picture, projectId: project.id, createdAt, ...fields };
+  return project.write(createRecord, 'attachment', attachment);
+}
+
+beforeEach(async () => {
+  minutesId = await project.addMinutes(1);
+});
+
+test('the heading of a removed agenda item is not printed with its items', async () => {
+  const agendaItem = { minutesId, heading: 'Internal fee dispute' };
+  const agendaItemId = await project.write(createRecord, 'agendaItem', agendaItem);
+  await project.addItem({ minutesId, agendaItemId, title: 'Send the invoice' });
+  await project.write(deleteRecord, 'agendaItem', agendaItemId);
+  expect((await getSnapshot(minutesId)).openItems).toMatchObject([{ heading: '' }]);
+});
+
+test('an item that was left empty is not printed', async () => {
+  await project.addItem({ minutesId });
+  expect((await getSnapshot(minutesId)).openItems).toEqual([]);
+});
+
+test('an item that has only a typed number is printed', async () => {
+  await project.addItem({ minutesId, number: 'A-17 Façade' });
+  expect((await getSnapshot(minutesId)).openItems).toHaveLength(1);
+});
+
+test('a carried item brings the photo of the minutes that raised it', async () => {
+  const openItemId = await project.addItem({ minutesId, title: 'Crack' });
+  const id = await addPhoto({ minutesId, openItemId });
+  const laterId = await project.addMinutes(2);
+  expect((await getSnapshot(laterId)).attachments).toMatchObject([{ id }]);
+});
+
+test("a later meeting's photo of an item stays out of earlier minutes", async () => {
+  const openItemId = await project.addItem({ minutesId, title: 'Crack' });
+  await addPhoto({ minutesId: await project.addMinutes(2), openItemId });
+  expect((await getSnapshot(minutesId)).attachments).toEqual([]);
+});
+
+test('an item keeps its photo when the minutes that only carried it are deleted', async () => {
+  const openItemId = await project.addItem({ minutesId, title: 'Crack' });
+  const deletedId = await project.addMinutes(2);
+  const id = await addPhoto({ minutesId: deletedId, openItemId, createdAt: getHeldAt(2) });
+  await project.write(deleteMinutes, deletedId);
+  expect((await getSnapshot(await project.addMinutes(3))).attachments).toMatchObject([{ id }]);
+});
+
+test('an attendee who was excused last time is present once named as a speaker', async () => {
+  const personId = await project.addPerson({ name: 'Helen Marsh' });
+  await project.write(createRecord, 'attendee', { minutesId, personId, presence: 'excused' });
+  const laterId = await project.addMinutes(2);
+  const speaker = { minutesId: laterId, label: 'Speaker 1' };
+  const speakerId = await project.addServerRecord('speaker', speaker);
+  await project.write(assignSpeaker, { speakerId, minutesId: laterId, personId });
+  expect((await getSnapshot(laterId)).attendees).toMatchObject([{ presence: 'present' }]);
+});
