@@ -11,8 +11,11 @@ import {
 
 const USAGE = 'Usage: npm run train [-- --cross-validate]';
 
-async function loadDocuments(languageCode) {
-  const corpus = await readCorpus(languageCode);
+// A recognised copy would leak its original from one fold into another.
+const isOriginal = ({ name }) => !name.startsWith('recognized-');
+
+async function loadDocuments(languageCode, isIncluded = () => true) {
+  const corpus = (await readCorpus(languageCode)).filter(isIncluded);
   console.log(
     `${languageCode}: ${corpus.flatMap(({ lines }) => lines).length} sentences in ${corpus.length} files`,
   );
@@ -35,7 +38,9 @@ async function trainModels() {
 
 async function printCrossValidation() {
   for (const languageCode of LANGUAGE_CODES) {
-    const figures = crossValidate((await loadDocuments(languageCode)).map(createExamples));
+    const figures = crossValidate(
+      (await loadDocuments(languageCode, isOriginal)).map(createExamples),
+    );
     for (const [name, value] of Object.entries(figures))
       console.log(`  ${name} ${value.toFixed(2)}`);
   }

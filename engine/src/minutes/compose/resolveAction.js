@@ -117,7 +117,9 @@ export function resolveAction(action, sentence, context) {
   const isVague = isProVerb && action.complement.length <= 2;
   const verb =
     isVague && action.complement.length <= 1
-      ? language.lexicon.maps.wording.get('resolve')
+      ? language.lexicon.maps.wording.get(
+          antecedent.tokens.at(-1).isGenericNoun ? 'provide' : 'resolve',
+        )
       : action.verb;
   const isRival = ({ terms, features }) =>
     countSharedTerms(terms, getNounTerms(antecedent.extendedTokens)) === 0 &&

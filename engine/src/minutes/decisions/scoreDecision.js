@@ -14,7 +14,8 @@ const WEIGHTS = {
   statementLogOdds: 0.8,
   assent: 1,
   isSettled: 0.7,
-  isResolved: 1,
+  isResolved: 1.5,
+  isReplacement: 1,
   isConcluded: 1.5,
   smallTalk: -1.5,
   isDefect: -1.5,
@@ -111,6 +112,10 @@ export function scoreDecision(exchange, context) {
       (sentence) =>
         hasCue(sentence, 'resolution') && !hasCue(sentence, 'negation', 'condition', 'hedge'),
     ),
+    isReplacement:
+      hasCue(statement, 'reversal') &&
+      statement.siteNounCount > 0 &&
+      statement.tokens.at(-1).clauseIndex > 0,
     isConcluded: members.some((sentence) => drawsConclusion(sentence, context.sentences)),
     smallTalk: getProbability(statement, 'chat') + hasCue(statement, 'immediate'),
     isDefect: hasCue(statement, 'defect') && members.length === 1 && !statement.action,

@@ -34,13 +34,10 @@ function measureSimilarity(earlier, later, isRecap) {
     later.verbTerms?.[0],
     (first, second) => first === second,
   );
-  return (
-    coverage +
-    recapBonus +
-    (sameOwner < 0 ? -0.5 : 0.15 * sameOwner) +
-    0.15 * sameDate +
-    0.25 * sameVerb
-  );
+  // Two tasks can concern one thing. They are one task only if something else agrees as well.
+  if (!isRecap && isConfident(later) && Math.max(sameOwner, sameDate, sameVerb) <= 0) return 0;
+  const ownerScore = sameOwner < 0 ? -0.5 : 0.15 * sameOwner;
+  return coverage + recapBonus + ownerScore + 0.15 * sameDate + 0.25 * sameVerb;
 }
 
 function mergeLines(earlier, later) {
@@ -58,7 +55,9 @@ function mergeLines(earlier, later) {
   return {
     ...earlier,
     owner: earlier.owner ?? later.owner,
-    dueDate: isConfident(later) ? (later.dueDate ?? earlier.dueDate) : earlier.dueDate,
+    dueDate:
+      (isConfident(later) && (later.hasOwnObject || !earlier.dueDate) && later.dueDate) ||
+      earlier.dueDate,
     confidence: Math.max(earlier.confidence, later.confidence),
     sources: [...earlier.sources, ...later.sources, ...later.sentences],
   };

@@ -42,6 +42,13 @@ function scoreTarget(line, reversal, sentences) {
       2,
     );
   if (!isDirect && countShared(isReplaced ? surroundings : [reversal]) === 0) return 0;
+  const previous = sentences[reversal.index - 1];
+  const answersProposal =
+    previous.index > lastIndex &&
+    previous.isQuestion &&
+    previous.speaker !== reversal.speaker &&
+    countShared([previous]) === 0;
+  if (answersProposal) return 0;
   if (
     line.kind === 'openItem' &&
     getProbability(reversal, 'reject', 'decide', 'correct') < MIN_CANCELLATION_PROBABILITY

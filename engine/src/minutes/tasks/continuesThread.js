@@ -71,11 +71,15 @@ export function continuesThread(thread, statement, { sentences, language }) {
   const spokenTerms = getSpokenTerms(statement);
   const foreignSentences = listForeignSentences(thread, sentence, sentences);
   if (spokenTerms.length === 0) {
-    if (isAnswer) return true;
+    const takesUpNewMatter = foreignSentences.includes(action?.source);
+    if (isAnswer)
+      return (
+        !takesUpNewMatter || action.source.speaker === sentence.speaker || !hasOwnVerb(statement)
+      );
     if (!isFirm(statement) && hasOtherDate && foreignSentences.length > 0) return false;
     const isInterrupted =
       foreignSentences.some((other) => other !== sentence) && (hasOtherOwner || hasOtherDate);
-    return !isInterrupted && !foreignSentences.includes(action?.source);
+    return !isInterrupted && !takesUpNewMatter;
   }
   if (hasCue(sentence, 'addition') || (hasOtherDate && hasOtherVerb && !isAnswer)) return false;
   if (

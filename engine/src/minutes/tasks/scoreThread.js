@@ -16,6 +16,7 @@ const WEIGHTS = {
   statementLogOdds: 0.75,
   acceptance: 1.2,
   hasDueDate: 1.6,
+  answersWhen: 0.6,
   hasOwner: 0.3,
   isListed: 2,
   hasVagueAgent: -1,
@@ -92,10 +93,20 @@ function describeThread(
   const cited = [...thread.sentences, ...title.sources];
   return {
     bias: 1,
-    statementLogOdds: toLogOdds(getMaximum(statements, ({ probability }) => probability)),
+    statementLogOdds: toLogOdds(
+      getMaximum(
+        statements,
+        ({ probability, action }) => (action?.isMissing ? 0.85 : 1) * probability,
+      ),
+    ),
     acceptance:
       (1 - musing) * getMaximum(replies, (reply) => getProbability(reply, 'accept', 'commit')),
     hasDueDate: Boolean(dueDate),
+    answersWhen:
+      Boolean(dueDate) &&
+      sentences
+        .slice(Math.max(0, first.index - 1), thread.sentences.at(-1).index)
+        .some((sentence) => hasCue(sentence, 'whenQuestion')),
     hasOwner: Boolean(owner),
     isListed: sentences
       .slice(first.index + 1, first.index + CONTEXT_WINDOW)

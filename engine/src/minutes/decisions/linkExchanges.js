@@ -1,0 +1,118 @@
+import { getProbability } from '../classifier/labels.js';
+import { findBest, listUnique } from '../text/collections.js';
+import { hasCue } from '../text/patterns.js';
+import { countSharedTerms } from '../text/terms.js';
+import { isVerb } from '../text/tokens.js';
+import { drawsConclusion } from './scoreDecision.js';
+
+const MIN_PROBABILITY = 0.15;
+const MIN_CUED_PROBABILITY = 0.05;
+const MIN_ASSENT_PROBABILITY = 0.3;
+const MAX_LOOKBACK = 6;
+const MAX_RESTATEMENT_DISTANCE = 3;
+
+function mayDecide(sentence, { sentences, musing }) {
+  const probability = getProbability(sentence, 'decide');
+  const isCued =
+    hasCue(sentence, 'jointPlan', 'settled') && probability + musing >= MIN_CUED_PROBABILITY;
+  return (
+    probability >= MIN_PROBABILITY ||
+    isCued ||
+    hasCue(sentence, 'resolution') ||
+    drawsConclusion(sentence, sentences)
+  );
+}
+
+/** The sentence that "agreed" or "let's do that" refers to. */
+function findProposal(assent, { sentences, getContent }) {
+  const window = sentences.slice(Math.max(0, assent.index - MAX_LOOKBACK), assent.index);
+  const candidates = window
+    .slice(
+      Math.max(
+        0,
+        window.findLastIndex(({ opensTopic }) => opensTopic),
+      ),
+    )
+    .filter((sentence) => getContent(sentence).length > 0);
+  const isSettling = getProbability(assent, 'decide') > 0.4 || hasCue(assent, 'settled');
+  const scoreProposal = (sentence) =>
+    getProbability(sentence, 'propose', 'decide') +
+    0.4 * hasCue(sentence, 'preference') +
+    0.3 * isSettling * (1 - getProbability(sentence, 'chat'));
+  return findBest(
+    candidates,
+    (sentence, index) => scoreProposal(sentence) * 0.8 ** (candidates.length - 1 - index),
+    MIN_PROBABILITY,
+  );
+}
+
+/** A deciding sentence with the proposal before it, or with the choice that it announces. */
+function listMembers(sentence, isDecision, usedSentences, context) {
+  const content = context.getContent(sentence);
+  const proposal = findProposal(sentence, context);
+  const isStatement = isDecision && content.length > 0;
+  if (
+    proposal &&
+    !usedSentences.has(proposal) &&
+    (!isStatement || countSharedTerms(content, proposal.terms) > 0)
+  )
+    return [proposal, sentence];
+  // "On the canopy, we've decided. Glass."
+  const next = context.sentences[sentence.index + 1];
+  const announcesNext =
+    hasCue(sentence, 'settled') &&
+    content.length <= 1 &&
+    next?.speaker === sentence.speaker &&
+    next.nounTerms.length > 0 &&
+    !next.tokens.some(isVerb);
+  if (isDecision && announcesNext) return [sentence, next];
+  return isStatement ? [sentence] : [];
+}
+
+function restatesExchange(exchange, sentence, { getContent }) {
+  const [content, earlierContent] = [getContent(sentence), exchange.flatMap(getContent)];
+  const minSharedCount = Math.max(1, Math.min(content.length, earlierContent.length) / 2);
+  return (
+    sentence.index - exchange.at(-1).index <= MAX_RESTATEMENT_DISTANCE &&
+    countSharedTerms(content, earlierContent) >= minSharedCount
+  );
+}
+
+/** "Oak. Top to bottom." is one decision. */
+function isAfterthought(exchange, sentence, { getContent }) {
+  const isBrief =
+    getContent(sentence).length <= 2 &&
+    sentence.siteNounCount <= Number(!sentence.tokens.some(isVerb));
+  return isBrief && exchange.at(-1).index === sentence.index - 1 && !sentence.opensMatter;
+}
+
+/** Groups proposal, assent and restatement into one exchange, a list of sentences, for each decision. */
+export function linkExchanges(usedSentences, context) {
+  const exchanges = [];
+  for (const sentence of context.sentences.filter((candidate) => !usedSentences.has(candidate))) {
+    const previous = exchanges.at(-1);
+    const isDecision = mayDecide(sentence, context);
+    if (!isDecision && getProbability(sentence, 'agree') < MIN_ASSENT_PROBABILITY) {
+      const isReadBack =
+        previous?.at(-1).turnIndex === sentence.turnIndex - 1 &&
+        !sentence.isQuestion &&
+        getProbability(sentence, 'report', 'topic', 'agree') > 0.5 &&
+        !hasCue(sentence, 'negation');
+      if (isReadBack && restatesExchange(previous, sentence, context)) previous.push(sentence);
+      continue;
+    }
+    const members = listMembers(sentence, isDecision, usedSentences, context);
+    if (members.length === 0) continue;
+    const continues =
+      previous &&
+      (previous.includes(members[0]) ||
+        restatesExchange(previous, sentence, context) ||
+        isAfterthought(previous, sentence, context));
+    exchanges.push(
+      listUnique([...(continues ? exchanges.pop() : []), ...members]).sort(
+        (first, second) => first.index - second.index,
+      ),
+    );
+  }
+  return exchanges;
+}
