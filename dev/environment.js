@@ -3,6 +3,12 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
+export const DATABASE_NAME_PREFIX = 'chalkline_';
+
+export function getDataDirectory(instanceName) {
+  return path.join(import.meta.dirname, '..', '.data', instanceName);
+}
+
 function loadTokenSecret(dataDirectory) {
   const secretPath = path.join(dataDirectory, 'token-secret');
   if (!existsSync(secretPath)) {
@@ -24,7 +30,7 @@ function getDatabaseUrl(variables, databaseName) {
 /** Returns `variables` with the development defaults. Each DEV_INSTANCE has its own data. */
 export function createDevEnvironment(variables) {
   const instanceName = variables.DEV_INSTANCE || 'dev';
-  const dataDirectory = path.join(import.meta.dirname, '..', '.data', instanceName);
+  const dataDirectory = getDataDirectory(instanceName);
   return {
     // A phone reaches the API over the local network.
     HOST: '0.0.0.0',
@@ -33,7 +39,7 @@ export function createDevEnvironment(variables) {
     INBOX_PORT: '1080',
     LOG_LEVEL: 'warn',
     ...variables,
-    DATABASE_URL: getDatabaseUrl(variables, `chalkline_${instanceName}`),
+    DATABASE_URL: getDatabaseUrl(variables, DATABASE_NAME_PREFIX + instanceName),
     STORAGE_DIRECTORY: path.join(dataDirectory, 'storage'),
     TOKEN_SECRET: loadTokenSecret(dataDirectory),
     MAIL_FROM: 'Chalkline <minutes@chalkline.test>',
