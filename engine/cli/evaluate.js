@@ -2,6 +2,10 @@ import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { evaluateMeetings } from '../src/evaluation/evaluateMeetings.js';
 import { listFigures, listMisses } from '../src/evaluation/formatReport.js';
+import {
+  listSectionFigures,
+  listSectionMisses,
+} from '../src/evaluation/sections/formatSectionReport.js';
 
 const USAGE = 'Usage: npm run eval -- DIRECTORY... [--summary]';
 
@@ -9,16 +13,28 @@ function printSection(heading, lines) {
   console.log([heading, ...lines.map((line) => `  ${line}`), ''].join('\n'));
 }
 
+// A file that labels only its sections says nothing about decisions and open items.
+const hasLineScores = ({ hasLineLabels, sections }) => hasLineLabels || !sections;
+
+function listAllMisses(score) {
+  return [...(hasLineScores(score) ? listMisses(score) : []), ...listSectionMisses(score)];
+}
+
+function listAllFigures(scores) {
+  const lineScores = scores.filter(hasLineScores);
+  return [...(lineScores.length > 0 ? listFigures(lineScores) : []), ...listSectionFigures(scores)];
+}
+
 function printMeetingScores(scores, isSummary) {
-  if (!isSummary) for (const score of scores) printSection(score.name, listMisses(score));
+  if (!isSummary) for (const score of scores) printSection(score.name, listAllMisses(score));
   const languages = [...new Set(scores.map(({ language }) => language))];
   for (const language of languages.length > 1 ? languages : []) {
     printSection(
       `Language ${language}`,
-      listFigures(scores.filter((score) => score.language === language)),
+      listAllFigures(scores.filter((score) => score.language === language)),
     );
   }
-  printSection(`All ${scores.length} meetings`, listFigures(scores));
+  printSection(`All ${scores.length} meetings`, listAllFigures(scores));
 }
 
 async function evaluatePaths(paths, isSummary) {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deriveId } from '@chalkline/domain/ids';
+import { getMinutesType } from '@chalkline/domain/minutesTypes';
 import { findRecord, insertRecords, updateRecord } from '../repositories/records.js';
 import { updateTranscription } from '../repositories/transcriptions.js';
 import { linkRecordedPhotos } from './attachments.js';
@@ -48,12 +49,15 @@ export async function storeDraft(account, { recordingId, minutesId }, draft) {
     ...line,
     segmentIds: line.segmentIndexes.map((segmentIndex) => segmentIds[segmentIndex]),
   });
-  const agendaItemIds = await storeAgendaItems(target, draft.agendaItems.map(resolveSegments));
+  const agendaItems = getMinutesType(minutes.type).hasAgenda ? draft.agendaItems : [];
+  const agendaItemIds = await storeAgendaItems(target, agendaItems.map(resolveSegments));
   const resolveLines = (lines = []) =>
-    lines.map((line) => ({
-      ...resolveSegments(line),
-      agendaItemId: agendaItemIds[line.agendaItemIndex],
-    }));
+    lines
+      .filter(({ isInSection }) => !isInSection)
+      .map((line) => ({
+        ...resolveSegments(line),
+        agendaItemId: agendaItemIds[line.agendaItemIndex],
+      }));
 
   await storeDecisions(target, resolveLines(draft.decisions));
   await storeOpenItems(target, resolveLines(draft.openItems));

@@ -40,6 +40,7 @@ const outcomes = [
   },
   {
     value: 'acceptedWithDefects',
+    refines: 'accepted',
     label: {
       en: 'The work is accepted, subject to the listed defects.',
       de: 'Die Leistung wird mit den aufgeführten Mängeln abgenommen.',
@@ -74,7 +75,10 @@ const outcomes = [
 const result = {
   key: 'result',
   label: { en: 'Result', de: 'Ergebnis' },
-  speech: { extractor: 'choices' },
+  speech: {
+    extractor: 'choices',
+    legalTerms: { en: ['acceptance|accepted|practical completion'], de: ['abnahme|abgenommen'] },
+  },
   fields: [
     {
       key: 'outcome',
@@ -117,7 +121,10 @@ const reservations = {
   label: { en: 'Rights reserved', de: 'Vorbehalte' },
   isOptional: true,
   omitWhen: REFUSAL,
-  speech: { extractor: 'choices' },
+  speech: {
+    extractor: 'choices',
+    legalTerms: { en: ['reserv~|damages|penalty'], de: ['vorbehalt~|vertragsstrafe'] },
+  },
   fields: [
     defineReservation({
       key: 'knownDefects',
@@ -155,7 +162,10 @@ const warranty = {
   key: 'warranty',
   label: { en: 'Defects liability period', de: 'Gewährleistung' },
   omitWhen: REFUSAL,
-  speech: { extractor: 'warranty' },
+  speech: {
+    extractor: 'warranty',
+    legalTerms: { en: ['warranty|(liability|rectification) period'], de: ['gewährleistung~'] },
+  },
   fields: [
     { key: 'startDate', kind: 'date', label: { en: 'Starts', de: 'Beginn' }, hasLegalForce: true },
     {

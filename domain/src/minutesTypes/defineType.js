@@ -4,10 +4,12 @@
 //   isList       It has any number of rows, each named by its first field, and an `addRowLabel`.
 //   isOptional   The PDF omits it while it is empty.
 //   omitWhen     `{ sectionKey, fieldKey, value }`: a choice with which it does not apply.
-//   speech       `{ extractor, ...options }`: how engine/src/sections/ fills it.
+//   speech       `{ extractor, ...options }`: how engine/src/sections/ fills it. A drafted decision
+//                with one of its `legalTerms` is dropped, since the user has not confirmed it.
 //
 // A field has a `key`, a `kind` of fieldKinds.js and, beside other fields, a `label`. It may have:
 //   options        For a choice: `{ value, label, cues }`. In one sentence, the last match wins.
+//                  An option that `refines` another outlasts a later mention of that one.
 //   hasLegalForce  The engine only proposes a value, and the user confirms it.
 //   requiredIn     The languages in which minutes cannot be signed without it.
 //   compute        Derives the value from the other values of its row.
@@ -36,7 +38,11 @@ export function defineType(description) {
   return { ...DEFAULTS, printedName: description.name, ...description };
 }
 
-/** A section of free text, which collects the sentences that `speech` selects. */
+/**
+ * A section of free text. It collects the sentences after one of the `headings` of `speech`, and
+ * those with one of its `cues`, where the highest `priority` wins. `isExceptional` takes them from
+ * any context. Of the others, `isDefault` takes those about building work, and `isFallback` the rest.
+ */
 export function defineTextSection({ speech, ...section }) {
   return {
     ...section,

@@ -99,6 +99,7 @@ const obstructions = defineTextSection({
   label: { en: 'Delays and obstructions', de: 'Behinderungen' },
   speech: {
     priority: 3,
+    isExceptional: true,
     headings: {
       en: ['delays|obstructions|hold[- ]?ups|problems'],
       de: ['behinderungen|störungen'],
@@ -124,6 +125,7 @@ const instructions = defineTextSection({
   label: { en: 'Instructions', de: 'Anordnungen' },
   speech: {
     priority: 4,
+    isExceptional: true,
     headings: { en: ['instructions'], de: ['anordnungen|anweisungen'] },
     cues: {
       en: ['instruct~|(told|asked|directed|ordered) … to|variation|change order'],
@@ -137,6 +139,7 @@ const incidents = defineTextSection({
   label: { en: 'Incidents', de: 'Besondere Vorkommnisse' },
   speech: {
     priority: 5,
+    isExceptional: true,
     headings: {
       en: ['incidents|accidents|(health and )?safety'],
       de: ['(besondere )?vorkommnisse|unfälle'],

@@ -3,6 +3,7 @@ import { basename, join } from 'node:path';
 import { draftMinutes } from '../minutes/draftMinutes.js';
 import { readMeetingFile } from '../minutes/readMeetingFile.js';
 import { scoreDraft } from './scoreDraft.js';
+import { scoreSections } from './sections/scoreSections.js';
 
 async function listMeetingFiles(path) {
   if ((await stat(path)).isFile()) return [path];
@@ -22,6 +23,8 @@ export async function evaluateMeetings(path) {
       name: basename(filePath, '.json'),
       language: meeting.language,
       ...scoreDraft(draft, expected),
+      hasLineLabels: Object.keys(expected).some((name) => name !== 'sections'),
+      sections: expected.sections && scoreSections(draft, expected.sections, meeting.type),
     });
   }
   return scores;

@@ -1,0 +1,33 @@
+const KIND_NAMES = {
+  temperature: 'temperatures',
+  count: 'head counts',
+  time: 'working hours',
+  choice: 'choices',
+  date: 'section dates',
+  months: 'periods',
+  text: 'section texts',
+};
+
+const isCorrect = ({ expected, actual }) => expected === actual;
+
+export function listSectionMisses({ sections = [] }) {
+  return sections
+    .filter((comparison) => !isCorrect(comparison))
+    .map(({ name, expected, actual }) => `${name} ${actual ?? null}, expected ${expected ?? null}`);
+}
+
+/** A figure is "wrong" in a field that has another label, and "invented" in one that has none. */
+export function listSectionFigures(scores) {
+  const allComparisons = scores.flatMap(({ sections = [] }) => sections);
+  return Object.entries(KIND_NAMES).flatMap(([kind, name]) => {
+    const comparisons = allComparisons.filter((comparison) => comparison.kind === kind);
+    if (comparisons.length === 0) return [];
+    const labelled = comparisons.filter(({ expected }) => expected);
+    const correctText = `${name.padEnd(14)} ${labelled.filter(isCorrect).length} of ${labelled.length} in the right field`;
+    if (kind === 'text') return correctText;
+    const wrongCount = labelled.filter(
+      (comparison) => comparison.actual && !isCorrect(comparison),
+    ).length;
+    return `${correctText}  wrong ${wrongCount}  invented ${comparisons.length - labelled.length}`;
+  });
+}

@@ -1,0 +1,71 @@
+import { containsCue, endsWithCue, equalsCue, listCueMatches } from '../text/cues.js';
+import { MASK } from '../text/otherDays.js';
+import { findClause, isContentWord, isSeparator, splitWords } from '../text/words.js';
+
+const NEARBY_WORD_COUNT = 7;
+
+/** Reads "men", "steel fixers" or "of our own lads" after a number. */
+function readCountedNoun(words, start, vocabulary) {
+  const { person, trade, ownStaff } = vocabulary;
+  const cue = `^((?:of )?(?:(?:${ownStaff}) )+|\\p{L}+ )??(?:(${trade.join('|')})|${person})`;
+  const [match] = listCueMatches(words.slice(start, start + NEARBY_WORD_COUNT).join(' '), cue);
+  if (!match) return null;
+  const [text, qualifier, tradeName] = match;
+  const isQualified =
+    !qualifier || containsCue(qualifier, ownStaff) || isContentWord(qualifier.trim(), vocabulary);
+  const isMeasure = equalsCue(qualifier?.trim(), [vocabulary.degreeUnit, vocabulary.measure]);
+  return isQualified && !isMeasure
+    ? { length: splitWords(text).length, trade: tradeName && text }
+    : null;
+}
+
+/** Whether a number without a noun could count people, as in "Voltec had 3" or "3 from Voltec". */
+function isBareCount(words, index, vocabulary) {
+  const { countPrefix, timeSuffix, rangeWord, degreeUnit } = vocabulary;
+  const [previousWord, nextWord] = [words[index - 1], words[index + 1]];
+  if (equalsCue(nextWord, [timeSuffix, rangeWord, degreeUnit, 'of'])) return false;
+  if (isContentWord(nextWord, vocabulary) && !nextWord.endsWith('ing')) return false;
+  return (
+    index === 0 ||
+    isSeparator(previousWord) ||
+    isContentWord(previousWord, vocabulary) ||
+    endsWithCue(words.slice(0, index).join(' '), countPrefix)
+  );
+}
+
+function getNearbyText(words, index, { conjunction }) {
+  const { start, end } = findClause(
+    words,
+    index,
+    (word) => isSeparator(word) || equalsCue(word, conjunction),
+  );
+  return words
+    .slice(Math.max(start, index - NEARBY_WORD_COUNT), Math.min(end, index + NEARBY_WORD_COUNT + 1))
+    .join(' ');
+}
+
+/**
+ * Lists the numbers among `words` that may count people, as `{ start, end, count, trade, hasNoun,
+ * nearbyText }`. `count` is null for the figure of another day.
+ */
+export function listCountMentions(words, vocabulary) {
+  const mentions = [];
+  words.forEach((word, index) => {
+    // "And a labourer" is a count only where it continues a list, or follows "with".
+    const isArticle =
+      equalsCue(word, vocabulary.singleArticle) &&
+      (mentions.length > 0 || equalsCue(words[index - 1], vocabulary.countPrefix));
+    if (!isArticle && word !== MASK && !/^[1-9]\d{0,2}$/.test(word)) return;
+    const noun = readCountedNoun(words, index + 1, vocabulary);
+    if (!noun && (isArticle || !isBareCount(words, index, vocabulary))) return;
+    mentions.push({
+      start: index,
+      end: index + 1 + (noun?.length ?? 0),
+      count: isArticle ? 1 : Number(word) || null,
+      trade: noun?.trade,
+      hasNoun: Boolean(noun),
+      nearbyText: getNearbyText(words, index, vocabulary),
+    });
+  });
+  return mentions;
+}

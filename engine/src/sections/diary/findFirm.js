@@ -1,0 +1,84 @@
+import { endsWithCue, equalsCue, listCueMatches } from '../text/cues.js';
+import { findKnownFirm, formatFirmName, isFirmWord, readName } from '../text/firmNames.js';
+import { isContentWord, splitWords, startsWithCapital } from '../text/words.js';
+
+/** A name `isCertain` to be a firm's or a trade's by its words. Any other name needs its context. */
+function describeName(words, start, context) {
+  const { vocabulary, language } = context;
+  const nameWords = readName(words, start, context);
+  if (nameWords.length === 0) return null;
+  const isCertain =
+    equalsCue(words[start - 1], vocabulary.firmPrefix) ||
+    nameWords.some((word) => isFirmWord(word, context)) ||
+    Boolean(findKnownFirm(nameWords, context));
+  const isThing = nameWords.some(
+    (word) =>
+      [language.lexicon.words.placeWord, language.lexicon.maps.month].some((list) =>
+        list.has(word.toLowerCase()),
+      ) ||
+      equalsCue(word, [
+        vocabulary.temperatureTopic,
+        vocabulary.degreeUnit,
+        vocabulary.condition,
+        vocabulary.total,
+      ]),
+  );
+  return {
+    name: formatFirmName(nameWords, context),
+    start,
+    end: start + nameWords.length,
+    isCertain,
+    isThing: isThing && !isCertain,
+  };
+}
+
+/** Finds the firm in "4 men from Voltec". */
+export function findFirmAfter(words, mention, context) {
+  const [match] = listCueMatches(
+    words.slice(mention.end).join(' '),
+    `^${context.vocabulary.firmPreposition}`,
+  );
+  const firm = match && describeName(words, mention.end + splitWords(match[0]).length, context);
+  return firm && !firm.isThing ? firm : null;
+}
+
+export function listNames(words, { start, end }, context) {
+  const names = [];
+  for (let index = start; index < end; index += 1) {
+    const name = describeName(words.slice(0, end), index, context);
+    if (!name) continue;
+    const isPlace = endsWithCue(
+      words.slice(start, index).join(' '),
+      `(?:${context.vocabulary.placePreposition})$`,
+    );
+    if (!isPlace && !name.isThing) names.push(name);
+    index = name.end - 1;
+  }
+  return names;
+}
+
+/** Finds the firm in "Voltec were on the roof with 4 men", among the words from `start`. */
+export function findFirmBefore(words, start, mention, context) {
+  const { vocabulary } = context;
+  const isVerbAt = (index) => equalsCue(words[index], vocabulary.presenceVerb);
+  const listWordsBetween = (name) => words.slice(name.end, mention.start);
+  const isAdjacent = (name) =>
+    !listWordsBetween(name).some((word) => isContentWord(word, vocabulary));
+  const isListed = (name) =>
+    startsWithCapital(words[name.start]) &&
+    !listWordsBetween(name).some((word) => /\p{L}/u.test(word));
+  const isSubject = (name) =>
+    startsWithCapital(words[name.start])
+      ? isVerbAt(name.end) || isVerbAt(mention.start - 1)
+      : isVerbAt(name.end) && isAdjacent(name);
+
+  const names = listNames(words, { start, end: mention.start }, context).filter(
+    (name) => mention.hasNoun || isAdjacent(name) || isVerbAt(mention.start - 1),
+  );
+  const isNamed = (name) => name.isCertain || isSubject(name) || isListed(name);
+  return (
+    names.findLast((name) => isAdjacent(name) && isNamed(name)) ??
+    names.findLast(({ isCertain }) => isCertain) ??
+    names.find(isSubject)
+  );
+}

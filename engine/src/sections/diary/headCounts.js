@@ -1,0 +1,101 @@
+import { deriveRowKey } from '@chalkline/domain/sections';
+import { capitalizeText } from '../../minutes/text/tokens.js';
+import { containsCue } from '../text/cues.js';
+import { listContentWords, splitWords } from '../text/words.js';
+import { listCountMentions } from './countMentions.js';
+import { findFirmAfter, findFirmBefore, listNames } from './findFirm.js';
+
+/** "Voltec had 2 fitters and 1 apprentice", or "Voltec had 6 yesterday, but only 3 today". */
+function continuesFirm(previous, mention, words, vocabulary) {
+  if (!previous?.firm || previous.firm.start > previous.start) return false;
+  const linkWords = words.slice(previous.end, mention.start);
+  if (previous.count === null)
+    return listContentWords(linkWords.join(' '), vocabulary).length === 0;
+  return Boolean(previous.trade && mention.trade) && linkWords.length <= 1;
+}
+
+function assignFirms(sentence, context) {
+  const words = splitWords(sentence.figureText);
+  const mentions = [];
+  for (const mention of listCountMentions(words, context.vocabulary)) {
+    const previous = mentions.findLast(({ firm, hasNoun }) => firm || hasNoun);
+    const start = Math.max(previous?.end ?? 0, previous?.firm?.end ?? 0);
+    const continuedFirm = continuesFirm(previous, mention, words, context.vocabulary)
+      ? previous.firm
+      : null;
+    const firm =
+      findFirmAfter(words, mention, context) ??
+      findFirmBefore(words, start, mention, context) ??
+      continuedFirm;
+    mentions.push({ ...mention, firm, sentence });
+  }
+  return mentions;
+}
+
+/** "Voltec were here. They had 4 men." */
+function findFirmInSentence({ todayText }, context) {
+  const words = splitWords(todayText);
+  const names = listNames(words, { start: 0, end: words.length }, context);
+  const firms = names.filter(
+    ({ isCertain, start, end }) => isCertain || end - start === words.length,
+  );
+  return firms.length === 1 ? firms[0] : null;
+}
+
+function listHeadCounts(context) {
+  const { sentences, vocabulary } = context;
+  const headCounts = [];
+  for (const sentence of sentences.filter(({ isQuestion }) => !isQuestion)) {
+    const previousSentence = sentences[sentence.index - 1];
+    const followsCount =
+      Boolean(previousSentence) && headCounts.at(-1)?.sentence === previousSentence;
+    const mentions = assignFirms(sentence, context);
+    const isAboutWorkforce =
+      followsCount ||
+      mentions.some(({ hasNoun }) => hasNoun) ||
+      containsCue(sentence.text, vocabulary.workforceTopic);
+    const [first] = mentions;
+    if (first?.hasNoun && !first.trade && previousSentence && !followsCount) {
+      first.firm ??= findFirmInSentence(previousSentence, context);
+    }
+    const isHeadCount = ({ count, hasNoun, firm, nearbyText }) =>
+      count !== null &&
+      (hasNoun || firm?.isCertain || (firm && isAboutWorkforce)) &&
+      !containsCue(nearbyText, vocabulary.notAttendance);
+    headCounts.push(...mentions.filter(isHeadCount));
+  }
+  return headCounts;
+}
+
+/** Returns '' for the count of the whole site. */
+function getRowName({ firm, trade, nearbyText }, headCounts, vocabulary) {
+  if (firm) {
+    const hasOtherTrade = headCounts.some(
+      (other) => other.firm?.name === firm.name && other.trade && other.trade !== trade,
+    );
+    return trade && hasOtherTrade ? `${firm.name} (${trade})` : firm.name;
+  }
+  if (containsCue(nearbyText, vocabulary.total)) return '';
+  if (trade) return capitalizeText(trade.replace(/^of /, ''));
+  return containsCue(nearbyText, vocabulary.ownStaff) ? vocabulary.ownStaffName : '';
+}
+
+/** Gives each firm or trade one row. A later count for the same firm replaces the earlier one. */
+export function extractHeadCounts({ fields: [nameField, countField] }, context) {
+  const headCounts = listHeadCounts(context);
+  const rows = new Map(
+    headCounts.map((headCount) => [
+      getRowName(headCount, headCounts, context.vocabulary),
+      headCount,
+    ]),
+  );
+  // Beside the firms' counts, the site's total would be counted twice.
+  if (rows.size > 1) rows.delete('');
+  return [...rows].flatMap(([name, { count, sentence }], order) => {
+    const row = { rowKey: deriveRowKey(name), order, sentences: [sentence] };
+    return [
+      { ...row, fieldKey: nameField.key, value: name },
+      { ...row, fieldKey: countField.key, value: String(count) },
+    ];
+  });
+}

@@ -1,0 +1,52 @@
+import { findBest, listUnique } from '../../minutes/text/collections.js';
+import { capitalizeText } from '../../minutes/text/tokens.js';
+import { containsCue, listCueMatches, replaceCues } from '../text/cues.js';
+import { listContentWords } from '../text/words.js';
+import { listTemperatures } from './temperatures.js';
+
+const MAX_OTHER_WORDS = 2;
+
+function listConditions({ todayText, siteNounCount }, hasTemperature, vocabulary) {
+  const { condition, ambiguousCondition, conditionPrefix, conditionSuffix } = vocabulary;
+  const phrase = `(?:(?:${conditionPrefix}) )*(?:${condition}|${ambiguousCondition})(?: (?:${condition}|${conditionSuffix}))*`;
+  const otherWordCount = listContentWords(replaceCues(todayText, phrase, ''), vocabulary).length;
+  const isAboutWeather =
+    hasTemperature ||
+    otherWordCount === 0 ||
+    containsCue(todayText, vocabulary.weatherTopic) ||
+    (containsCue(todayText, condition) &&
+      (otherWordCount < MAX_OTHER_WORDS || siteNounCount === 0));
+  return isAboutWeather ? listCueMatches(todayText, phrase).map(([text]) => text) : [];
+}
+
+/** A single reading is the day's high, unless it was taken at night or in the morning. */
+function selectExtremes(temperatures) {
+  const lowest = findBest(temperatures, ({ degrees }) => -degrees);
+  const highest = findBest(temperatures, ({ degrees }) => degrees);
+  if (!lowest) return {};
+  if (lowest !== highest) return { minTemperature: lowest, maxTemperature: highest };
+  return lowest.isLow ? { minTemperature: lowest } : { maxTemperature: highest };
+}
+
+export function extractWeather(section, { sentences, vocabulary }) {
+  const temperatures = sentences.flatMap((sentence) => listTemperatures(sentence, vocabulary));
+  const conditions = sentences.flatMap((sentence) => {
+    const hasTemperature = temperatures.some((reading) => reading.sentence === sentence);
+    return listConditions(sentence, hasTemperature, vocabulary).map((text) => ({ text, sentence }));
+  });
+  const phrases = conditions.map(({ text }) =>
+    vocabulary.hasCapitalNouns ? text : text.toLowerCase(),
+  );
+  return [
+    {
+      fieldKey: 'conditions',
+      value: capitalizeText(listUnique(phrases).join(', ')),
+      sentences: conditions.map(({ sentence }) => sentence),
+    },
+    ...Object.entries(selectExtremes(temperatures)).map(([fieldKey, { value, sentence }]) => ({
+      fieldKey,
+      value,
+      sentences: [sentence],
+    })),
+  ];
+}

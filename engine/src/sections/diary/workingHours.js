@@ -1,0 +1,67 @@
+import { containsCue, equalsCue, getTextAround, listCueMatches } from '../text/cues.js';
+import { isContentWord, listContentWords, splitWords } from '../text/words.js';
+
+const TIME = String.raw`(?:[01]?\d|2[0-3])(?:[:.]?[0-5]\d)?(?![:.]?\d)`;
+const FEW_WORDS = String.raw`(?<gap>(?:[,:]? \p{L}+\.?){0,4}?)[,:]? `;
+// Without a start to compare with, "finished at 5" means the afternoon.
+const DEFAULT_START_TIME = '09:00';
+
+function formatTime(spokenTime, earliestTime = '') {
+  const [, hourText, minute = '00'] = spokenTime.match(/^(\d\d??)[:.]?(\d\d)?(?![\d:]|\.\d)/);
+  const hour = Number(hourText);
+  const format = (hourOfDay) => `${String(hourOfDay).padStart(2, '0')}:${minute}`;
+  const isImpliedAfternoon =
+    !/^0|a\.?m/i.test(spokenTime) &&
+    format(hour) <= earliestTime &&
+    format(hour + 12) > earliestTime;
+  return format(hour < 12 && (/p\.?m/i.test(spokenTime) || isImpliedAfternoon) ? hour + 12 : hour);
+}
+
+/** "We started at 7" gives the site's hours, and "the pour started at 9" does not. */
+function concernsWholeSite(match, vocabulary) {
+  const { before, after } = getTextAround(match);
+  const { generalSubject, person, degreeUnit, trade } = vocabulary;
+  if (equalsCue(splitWords(after)[0], [person, degreeUnit, ...trade])) return false;
+  if (listContentWords(match.groups.gap ?? '', vocabulary).length > 0) return false;
+  const subject = [...splitWords(before.split(',').at(-1)), splitWords(match[0])[0]].findLast(
+    (word) => isContentWord(word, vocabulary) || equalsCue(word, generalSubject),
+  );
+  return !subject || equalsCue(subject, generalSubject);
+}
+
+/** "Finished 4 walls" has a count where "finished at 4" has a time. */
+function isCount(match, vocabulary) {
+  const [nextWord] = splitWords(getTextAround(match).after);
+  return (
+    / \d+$/.test(match[0]) &&
+    isContentWord(nextWord, vocabulary) &&
+    !containsCue(match[0], [vocabulary.timePrefix, vocabulary.rangeWord])
+  );
+}
+
+function listTimeMatches(sentence, vocabulary) {
+  const { workingTime, workStart, workEnd, rangeWord, timeSuffix, timePrefix } = vocabulary;
+  const captureTime = (name) => `(?<${name}>${TIME}(?: ?(?:${timeSuffix}))?)`;
+  const listCues = (name, verb) => [
+    `(?:${verb})${FEW_WORDS}${captureTime(name)}`,
+    `(?:${timePrefix}) ${captureTime(name)}(?<gap>(?: (?!${vocabulary.conjunction})\\p{L}+){0,3}?) (?:${verb})`,
+  ];
+  const range = `${captureTime('startTime')}(?<gap>(?: \\p{L}+){0,3}?)(?: (?:${rangeWord}) (?:\\p{L}+ )?| ?[-–] ?)${captureTime('endTime')}`;
+  if (!containsCue(sentence.figureText, [workingTime, workStart, workEnd])) return [];
+  return [range, ...listCues('startTime', workStart), ...listCues('endTime', workEnd)]
+    .flatMap((cue) => listCueMatches(sentence.figureText, cue))
+    .filter((match) => concernsWholeSite(match, vocabulary) && !isCount(match, vocabulary))
+    .map(({ groups }) => ({ ...groups, sentences: [sentence] }));
+}
+
+export function extractWorkingHours(section, { sentences, vocabulary }) {
+  const matches = sentences.flatMap((sentence) => listTimeMatches(sentence, vocabulary));
+  const start = matches.find(({ startTime }) => startTime);
+  const end = matches.find(({ endTime }) => endTime);
+  const startTime = start && formatTime(start.startTime);
+  const endTime = end && formatTime(end.endTime, startTime ?? DEFAULT_START_TIME);
+  return [
+    { fieldKey: 'startTime', value: startTime, sentences: start?.sentences },
+    { fieldKey: 'endTime', value: endTime, sentences: end?.sentences },
+  ];
+}

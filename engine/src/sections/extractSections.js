@@ -1,0 +1,113 @@
+import { getMinutesType } from '@chalkline/domain/minutesTypes';
+import { isSectionOmitted } from '@chalkline/domain/sections';
+import { extractChoices } from './choices.js';
+import { extractHeadCounts } from './diary/headCounts.js';
+import { extractWeather } from './diary/weather.js';
+import { extractWorkingHours } from './diary/workingHours.js';
+import { listDefects } from './inspection/defects.js';
+import { extractScope } from './inspection/scope.js';
+import { extractWarranty } from './inspection/warranty.js';
+import * as de from './languages/de/index.js';
+import * as en from './languages/en/index.js';
+import { extractStatements } from './statements.js';
+import { containsCue } from './text/cues.js';
+import { prepareSentences } from './text/prepareSentences.js';
+import { findSourceSentence, mergeSegmentIndexes } from './text/sources.js';
+
+const VOCABULARIES = { en, de };
+
+// Each takes a section and the context, and returns findings: `{ fieldKey, value, sentences }`.
+const FIELD_EXTRACTORS = {
+  choices: extractChoices,
+  headCounts: extractHeadCounts,
+  scope: extractScope,
+  warranty: extractWarranty,
+  weather: extractWeather,
+  workingHours: extractWorkingHours,
+};
+
+function hasLegalForce({ section, fieldKey }) {
+  return Boolean(section.fields.find(({ key }) => key === fieldKey).hasLegalForce);
+}
+
+function extractFields(sections, context) {
+  return sections
+    .filter(({ speech }) => speech?.extractor in FIELD_EXTRACTORS)
+    .flatMap((section) =>
+      FIELD_EXTRACTORS[section.speech.extractor](section, context).map((finding) => ({
+        ...finding,
+        section,
+      })),
+    )
+    .filter(({ value }) => value);
+}
+
+function extractTexts(sections, fieldFindings, context) {
+  const valuesBySentence = new Map();
+  for (const { sentences, value } of fieldFindings) {
+    for (const sentence of sentences) {
+      valuesBySentence.set(sentence, [...(valuesBySentence.get(sentence) ?? []), value]);
+    }
+  }
+  // As free text, a legal statement would be printed without the user's confirmation.
+  const legalSentences = fieldFindings.filter(hasLegalForce).flatMap(({ sentences }) => sentences);
+  const sentences = context.sentences.filter((sentence) => !legalSentences.includes(sentence));
+  const textSections = sections.filter(({ speech }) => speech?.extractor === 'statements');
+  return extractStatements(textSections, valuesBySentence, { ...context, sentences }).filter(
+    ({ value }) => value,
+  );
+}
+
+function formatSectionValues(findings) {
+  const sectionValues = findings.map((finding) => ({
+    sectionKey: finding.section.key,
+    rowKey: finding.rowKey ?? '',
+    fieldKey: finding.fieldKey,
+    order: finding.order ?? 0,
+    value: finding.value,
+    isProposed: hasLegalForce(finding),
+    segmentIndexes: mergeSegmentIndexes(finding.sentences),
+  }));
+  return sectionValues.filter(
+    (value, index) => !isSectionOmitted(findings[index].section, sectionValues),
+  );
+}
+
+/**
+ * Adds the `sectionValues` of the meeting's type to `draft`. A decision or suggestion that only
+ * repeats a section gets `isInSection`. `draftingContext` is the result of `analyzeTranscript`.
+ */
+export function extractSections(draft, draftingContext) {
+  const { type, language } = draftingContext.meeting;
+  const { sections, defectsLabel } = getMinutesType(type);
+  if (sections.length === 0) return draft;
+
+  const vocabulary = VOCABULARIES[language];
+  const context = {
+    ...draftingContext,
+    vocabulary,
+    sentences: prepareSentences(draftingContext, vocabulary),
+  };
+  const fieldFindings = extractFields(sections, context);
+  const findings = [...fieldFindings, ...extractTexts(sections, fieldFindings, context)];
+  const sectionSentences = new Set(findings.flatMap(({ sentences }) => sentences));
+  const legalTerms = sections.flatMap(({ speech }) => speech?.legalTerms?.[language] ?? []);
+  const markDecision = (line) => ({
+    ...line,
+    isInSection:
+      sectionSentences.has(findSourceSentence(line, context)) ||
+      legalTerms.some((cue) => containsCue(line.text, cue)),
+  });
+
+  return {
+    ...draft,
+    decisions: draft.decisions.map(markDecision),
+    suggestions: draft.suggestions.map((line) =>
+      line.kind === 'decision' ? markDecision(line) : line,
+    ),
+    openItems: defectsLabel
+      ? listDefects(draft.openItems, { ...context, sectionSentences })
+      : draft.openItems,
+    sectionValues: formatSectionValues(findings),
+  };
+}

@@ -1,0 +1,46 @@
+export const weatherTopic = '~wetter|witterung';
+export const condition =
+  'sonn(?:ig|e|enschein)|heiter|bedeckt|bewölkt|wolk(?:ig|en|enlos)|~regen|regnerisch|geregnet|~schauern?|schnee~|geschneit|hagel|graupel|~nebel|neblig|~frost|frostig|windig|windstill|böen|böig|sturm~|stürmisch|gewitter|wechselhaft|niesel~';
+// These also describe materials and work, so they count only in a sentence about the weather.
+export const ambiguousCondition =
+  'trocken|nass|feucht|trüb|~kalt|kühl|eisig|mild|warm|heiß|schwül|~wind';
+export const conditionPrefix =
+  'kein|nicht|(?:leicht|stark|streng|kräftig|dicht|einzeln|vereinzelt|anhaltend)(?:e[rnms]?)?|teils|teilweise|zeitweise|überwiegend|meist|sehr|später|danach|morgens|vormittags|mittags|nachmittags';
+export const conditionSuffix =
+  'am (?:morgen|vormittag|nachmittag)|(?:bis|ab) (?:\\d+(?::\\d+)? uhr|mittag)';
+
+export const degreeUnit = 'grad|celsius';
+export const temperatureTopic =
+  '(?:außen|luft|tages|höchst|tiefst)?temperatur(?:en)?|thermometer|(?:höchst|tiefst)werte?|minimum|maximum';
+export const otherMeasure =
+  '~(?:beton|wasser|vorlauf|estrich|asphalt|mischgut|raum|flächen|bauteil|innen)temperatur|innen|drinnen|~b[oö]gen|~winkel|~neigung|gefälle|gedreht|ebene|geschoss';
+export const timePrefix = 'um|gegen|ab|seit|windstärke';
+export const temperatureSuffix =
+  'tagsüber|nachts|später|maximal|minimal|gestiegen|gefallen|hoch|rauf|runter';
+export const lowMarker = 'tiefst~|minim~|morgens?|früh|nachts?';
+export const temperatureLimit = 'brauch~|benötig~|mindestens|erst ab|angesagt|gemeldet';
+
+export const workingTime =
+  'arbeitszeit~|gearbeitet|arbeiten|besetzt|baustelle|vor ort|~betrieb|schicht';
+export const generalSubject =
+  'wir|alle|arbeits(?:zeit|beginn|ende)~|feierabend|gearbeitet|~betrieb|schicht';
+export const rangeWord = 'bis';
+export const timeSuffix = 'uhr';
+export const workStart = '(?:arbeits)?beginn|angefangen|begonnen|start|los';
+export const workEnd = '(?:arbeits)?ende|feierabend|schluss|aufgehört|beendet|gearbeitet bis';
+
+export const measure = 'stunden?|tage?|tonnen?|meter|paletten?';
+export const singleArticle = 'ein(?:e[mnr]?)?';
+export const firmPreposition =
+  '(?:(?:vor ort|da|hier|heute) )*(?:vo[nm](?: de[rmn])?(?: firma| fa\\.)?|der firma)';
+export const presenceVerb = 'hatten?|hat|mit|waren?|ist|sind|kam(?:en)?';
+export const placePreposition =
+  'im|am|beim|zum|zur|(?:in|an|auf|über|unter|für)(?: de[rmn]| die| das)?';
+export const countPrefix =
+  'hatten?|hat|mit|nur|noch|und|plus|waren|auch|heute|ort|dazu|sowie|sondern|es';
+export const workforceTopic = 'personal~|arbeitskräfte|anwesend|vor ort|firmen|firma';
+export const ownStaff = 'eigene~|unsere~|von uns';
+export const ownStaffName = 'Eigenes Personal';
+export const total = 'insgesamt|gesamt~|zusammen|summe|macht';
+export const notAttendance =
+  'brauch~|benötig~|soll~|müss~|erwart~|~gefordert|angekündigt|krank~|fehl(?:t|en|ten?)|zu wenig|~verletz~|geschnitten|gestürzt|umgeknickt|nach hause|unterwiesen|ohne|besuch~|ermahnt';

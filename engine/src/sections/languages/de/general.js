@@ -1,0 +1,67 @@
+import { createWordSet } from '../../text/words.js';
+
+export const commonWords = createWordSet(`
+  der die das den dem des ein eine einen einem einer eines kein keine keinen nicht nichts alle alles
+  ich wir du er sie es ihr man uns sich unser unsere unseren unserer eigene eigenen eigenes seine
+  seinen ihre ihren ist sind war waren gewesen hat habe haben hatte hatten wird werden wurde wurden
+  gab gibt und oder aber sowie so also dann dazu außerdem auch noch nur wieder weiter plus mit ohne
+  von vom bis ab um gegen für bei beim in im an am auf aus zu zum zur vor nach über zwischen etwa
+  circa ca. ungefähr rund als wie weil dass da hier dort jetzt schon ganz ganzen sehr ja nein nee
+  gut okay genau danke korrektur sondern statt anstatt zugesagten geplanten jeweils
+  heute gestern morgen früh morgens mittag mittags vormittag nachmittag nachmittags abend abends
+  tag uhr montag dienstag mittwoch donnerstag freitag samstag sonntag
+  baustelle ort einsatz anwesend vertreten besetzt kam kamen kommt kommen gekommen gemacht ging los
+  arbeit arbeiten gearbeitet arbeitszeit arbeitsbeginn arbeitsende beginn ende angefangen begonnen
+  aufgehört beendet feierabend schluss firma fa. firmen personal personalstärke kolonne trupp
+  mann männer männern leute leuten person personen arbeiter arbeitern mitarbeiter mitarbeitern
+  arbeitskräfte arbeitskräften
+`);
+
+export const conjunction = 'und|aber|sondern';
+export const unfinishedEnding = 'de[rmns]|die|das|von|mit|und|bis|um|minus|firma';
+export const correction =
+  'nein|nee|ne|ach|quatsch|sorry|entschuldigung|pardon|korrektur|korrigiere|ich meine|halt|moment|stimmt nicht|falsch|doch';
+export const correctionLeadIn = 'es|das|war|waren|sind|mit|bis|um|ab|nur|sogar';
+
+export const weekdays = [
+  'sonntag',
+  'montag',
+  'dienstag',
+  'mittwoch',
+  'donnerstag',
+  'freitag',
+  'samstag',
+];
+export const today = 'heute|heutigen?';
+// "Morgen" is also the morning.
+export const otherDay =
+  '~gestern|übermorgen|(?<!(?:heute|am|guten|den|ganzen|frühen|zum|vom) )morgen|vortag|(?:nächste|letzte|kommende|vorige)n? woche|wochenende|~vorhersage';
+export const comparison = 'als|wie|seit|von|vom|wie am|als am';
+export const statementOpener = 'waren|war|hatten?|soll(?:en)?|wird|werden|komm(?:t|en)|sind|ist';
+export const exclusion =
+  '(?:nicht|statt|anstatt|davon|darunter|gefühlte?)(?: mit| der)?(?: zugesagten| geplanten| üblichen)?';
+
+export const opener = 'also|gut|ja|okay|und|ach|genau|so,';
+export const headingSuffix = 'heute|im einsatz|vor ort';
+export const afterSubject =
+  'waren?|ist|sind|wurden?|gab|hat|haben|kam(?:en)?|de[rs]|vo[nm]|durch|für';
+export const denial = '(?:gab es )?keine|nichts|entfällt|fehlanzeige';
+export const anaphor = 'er|sie|das (?:ist|war|hat)|dadurch|deshalb';
+export const framing =
+  '~tagebuch|~tagesbericht|der bericht|das war es|ende des (?:eintrags|berichts)';
+export const hypothetical = 'wenn|falls|ob|würden?|könnten?|sobald|sofern|bevor';
+export const negation = 'kein~|nicht|nichts|ohne';
+
+export const hasCapitalNouns = true;
+export const isTradeFirst = true;
+export const firmPrefix = 'firma|fa\\.';
+export const firmPartner = 'söhne|sohn|partner|co';
+export const firmWord = '~(?:tiefbau|hochbau|technik)|abbruch|rohbau|erdbau|lüftung|bauunternehm~';
+export const trade = [
+  '~(?:bauer|leger|decker|maurer|maler|putzer|elektriker|schlosser|schreiner|tischler|zimmerer)n?',
+  '~(?:helfer|fahrer|führer|flechter|facharbeiter|hilfsarbeiter|klempner|spengler|glaser|vermesser|schweißer|gärtner|gipser)n?',
+  '~(?:monteur|installateur|stuckateur|polier|lehrling|maschinist|gesell)(?:en?)?',
+  'zimmerleuten?|azubis?|auszubildende[nr]?|vorarbeitern?',
+];
+export const person =
+  'mann|männern?|leuten?|person(?:en)?|(?:mit)?arbeitern?|~kräften?|beschäftigten?|kollegen|von uns';

@@ -1,0 +1,45 @@
+export const weatherTopic = 'weather|conditions';
+export const condition =
+  'sunny|sunshine|overcast|cloudy?|rain(?:y|ing|ed)?|drizzl~|shower[sy]|snow(?:y|ing|ed)?|sleet|hail|fog(?:gy)?|misty?|frosty?|windy|breezy|gust[sy]|gales?|~storm[sy]?';
+// These also describe materials and work, so they count only in a sentence about the weather.
+export const ambiguousCondition =
+  '(?:dry|wet|damp|clear|bright|fine|dull|grey|cold|chilly|freezing|icy|mild|warm|hot|humid|calm|sun|winds?|shower)(?! works?| lining| water)';
+export const conditionPrefix =
+  'no|not|light|heavy|hard|strong|high|thick|steady|persistent|scattered|occasional|odd|some|partly|mostly|mainly|very|bitterly|then';
+export const conditionSuffix =
+  'spells|later|at first|all day|on and off|overnight|(?:in the|this|all) (?:morning|afternoon)|(?:until|till|after|from) (?:\\d+(?::\\d+)?(?! degrees| to)|lunch|noon|midday)';
+
+export const degreeUnit = 'degrees?|deg|celsius|centigrade|fahrenheit';
+export const temperatureTopic =
+  'temp|temperatures?|thermometer|(?:low|high)s? (?:of|was|-?\\d+)|minimum|maximum';
+export const otherMeasure =
+  '(?:concrete|mix|water|flow|screed|asphalt|tarmac|room|surface|slab)(?: temperature| was| at| came)|inside|indoors|bends?|elbows?|angles?|pitch|slope|rotated|out of (?:plumb|square)|level|floor';
+export const timePrefix =
+  '(?<!(?:peak|peaked|peaking|out|sat) )at(?: about| around)?|by|until|till|after|before|since|force';
+export const temperatureSuffix =
+  'first|overnight|rising|climbing|dropping|falling|later|early|max|min|high|low|tops';
+export const lowMarker =
+  'lows?|lowest|min|minimum|morning|overnight|night|first thing|dawn|early|down to';
+export const temperatureLimit = 'needs?|requires?|must|at least|unless|if it';
+
+export const workingTime = 'hours|work~|on(?: site)?|open|shift';
+export const generalSubject = 'we|everyone|lads|hours|shift|gates?';
+export const rangeWord = 'to|till|until|through';
+export const timeSuffix = "[ap]\\.?m\\.?|o'clock|hours";
+export const workStart = 'start~|began|open(?:ed)?|on site (?:at|from)';
+export const workEnd =
+  'finish~|end(?:ed)?|closed|shut|locked|knocked off|packed up|(?:left|off) site|home|(?:worked|working) (?:till|until)';
+
+export const measure = 'hours?|days?|tons?|tonnes?|met(?:re|er)s?|pallets?|loads?';
+export const singleArticle = 'an?';
+export const firmPreposition = '(?:(?:on site|here|in|today) )*from(?: the)?';
+export const presenceVerb = 'had|has|have|with|sent|brought|were|was';
+export const placePreposition = '(?:on|in|at|to|for|of|along|behind)(?: the)?';
+export const countPrefix =
+  '(?:gang|crew|team) of|(?:down|up) to|had|has|have|with|sent|brought|only|just|and|plus|were|also|today|site|another';
+export const workforceTopic = 'labou?r|workforce|manpower|head ?count|attendance|on site';
+export const ownStaff = 'our|ours|own|of us';
+export const ownStaffName = 'Own staff';
+export const total = 'total|altogether|in all|all told|overall|that (?:is|makes)';
+export const notAttendance =
+  'need~|want~|should|will|would|expect~|promised \\d+|asked|told|of them|short|sick|ill|absent|missing|injur~|cut (?:his|her)|hurt|tripped|slipped|fell|sent home|induct~|without|visit~|warned';

@@ -1,0 +1,65 @@
+import { createWordSet } from '../../text/words.js';
+
+export const commonWords = createWordSet(`
+  a an the this that these those some any all both each no not none nothing other another own
+  i we you he she it they me us him them my our your his her its their there here who which what
+  is are was were be been being am has have had having do does did will would can cannot could got
+  and or but so then also too as well plus with without of for from to till until through by at on
+  in out up down off over about around roughly approximately between just only still again back
+  when while after before because if than though very quite really pretty bit more now yes yeah
+  right okay no sorry actually anyway please thanks correction mean make full usual normal same
+  today yesterday tomorrow morning afternoon evening day noon midday lunch lunchtime o'clock
+  monday tuesday wednesday thursday friday saturday sunday pm a.m. p.m. time hours
+  site work worked working start started starting began finish finished end ended open opened
+  closed shut locked knocked packed left went home came come turned sent brought present
+  man men lad lads guy guys blokes people person operative operatives worker workers staff
+  everyone labour labor workforce manpower headcount attendance crew gang team strong firm company
+`);
+
+export const conjunction = 'and|but|whereas|so';
+export const unfinishedEnding = 'the|a|of|to|from|with|and|had|was|were|at|minus|until';
+export const correction =
+  'no|sorry|i mean|i tell a lie|make (?:that|it)|correction|actually|or rather|wait|hang on|scratch that';
+export const correctionLeadIn = 'it|there|that|is|was|were|with|to|till|until|at|about|only';
+
+export const weekdays = [
+  'sunday',
+  'monday',
+  'tuesday',
+  'wednesday',
+  'thursday',
+  'friday',
+  'saturday',
+];
+export const today = 'today|this (?:morning|afternoon)';
+export const otherDay =
+  'yesterday|to ?morrow|tonight|(?:next|last) (?:week|month)|weekend|forecast';
+export const comparison = 'than|like|as|since|from|to|as on';
+export const statementOpener = 'it|we|they|there|was|is|will|should|looks|says|for';
+export const exclusion =
+  '(?:not|instead of|rather than|(?:down|up) from|including|felt like|feels like|wind chill(?: of)?)(?: the)?(?: usual| promised| planned)?';
+
+export const opener = 'right|okay|so|well|and|oh|also|anyway|yeah|then';
+export const headingSuffix = 'today|on site|wise';
+export const afterSubject = 'were|was|are|is|has|have|had|of|on|from|with|room|[a-z]+ed';
+export const denial = 'none|nothing(?: to report)?|nil|no';
+export const anaphor = 'it|he|she|that|which|so';
+export const framing =
+  '(?:site |daily )?(?:diary|log)|daily report|that is (?:it|all)|end of (?:report|entry)';
+export const hypothetical = 'if|unless|whether|would|might|once|as soon as|before we';
+export const negation = 'no|not|nothing|without|never';
+
+export const hasCapitalNouns = false;
+export const isTradeFirst = false;
+export const firmPrefix = 'firm|company|subcontractor';
+export const firmPartner = 'sons?|co|partners|daughters';
+export const firmWord =
+  'brickwork|carpentry|demolition|piling|plastering|decorating|tiling|cladding|formwork|brothers|electrics?';
+export const trade = [
+  '(?:roof|plumb|join|carpent|plaster|paint|scaffold|~lay|til|glazi|dry ?lin|fitt|~fix|weld)ers?',
+  '(?:(?:ground|steel|iron)work|labou?r|install|landscap|screed|render|cladd|clean|driv|rigg|engine|lagg)ers?',
+  '(?:decorat|survey|erect|operat|supervis)ors?|(?:electrician|mason|apprentice|mate)s?',
+  '(?:banks|fore|trades)m[ae]n|(?:brick|chipp|spark)(?:y|ies?)|sparks',
+];
+export const person =
+  'm[ae]n|lads?|guys?|blokes?|people|persons?|operatives?|workers?|staff|hands|strong|of (?:us|ours|our own)';

@@ -1,0 +1,38 @@
+import { applyRules } from '../../text/cues.js';
+
+const HOUR = String.raw`([01]?\d|2[0-3])`;
+const PRONOUN_ONE = String.raw`(?<=\b(?:no|the|this|that|which|other|cold|hot|wet|warm|good|quiet|busy) )one|one(?= of)`;
+
+const FIGURE_RULES = [
+  ['zero|nought', '0'],
+  ['half a dozen', '6'],
+  ['a dozen', '12'],
+  ['a pair of', '2'],
+  ['([2-9])0[ -]([1-9])(?![:.]\\d)', '$1$2'],
+  [
+    '(\\d) hundred(?: and)?(?: (\\d\\d?))?',
+    (text, hundreds, rest = 0) => hundreds * 100 + Number(rest),
+  ],
+  ['(\\d+) point (\\d)', '$1.$2'],
+  ['(?:minus|negative) (\\d+)', '-$1'],
+  [
+    '(\\d+) (?:degrees? )?below(?: zero| freezing|(?=,|$| at| this| first| when| in))',
+    '-$1 degrees',
+  ],
+  [`half (?:past )?${HOUR}`, '$1:30'],
+  [`(?:a )?quarter past ${HOUR}`, '$1:15'],
+  [`(?:a )?quarter to ${HOUR}`, (text, hour) => `${hour - 1}:45`],
+  [`(5|10|20|25) past ${HOUR}`, (text, minute, hour) => `${hour}:${minute.padStart(2, '0')}`],
+  ['(\\d+) (\\d+[ -](?:tons?|tonnes?|met(?:re|er)s?|yards?|foot|mil))', '$1 × $2'],
+  [`(?<![-:.])${HOUR} ([1-5][05])(?! degrees| men)`, '$1:$2'],
+  ['to day', 'today'],
+];
+
+/** Writes numbers, signs and times of day as digits. `numbers` maps number words to digits. */
+export function writeFigures(text, numbers) {
+  const numberRule = [
+    `${PRONOUN_ONE}|(${[...numbers.keys()].join('|')})`,
+    (word, numberWord) => (numberWord ? numbers.get(word.toLowerCase()) : word),
+  ];
+  return applyRules(text, [numberRule, ...FIGURE_RULES]);
+}

@@ -1,0 +1,33 @@
+import { findBest, listUnique } from '../../minutes/text/collections.js';
+import { listContentWords } from './words.js';
+
+const STEM_LENGTH = 5;
+
+function listStems(text, vocabulary) {
+  const words = listContentWords(text.replace(/[()]/g, ''), vocabulary);
+  return listUnique(words.map((word) => word.toLowerCase().slice(0, STEM_LENGTH)));
+}
+
+export function countSharedWords(firstText, secondText, vocabulary) {
+  const stems = listStems(firstText, vocabulary);
+  return listStems(secondText, vocabulary).filter((stem) => stems.includes(stem)).length;
+}
+
+export function listCitedSentences(line, sentences) {
+  return sentences.filter(({ segmentIndexes }) =>
+    segmentIndexes.some((index) => line.segmentIndexes.includes(index)),
+  );
+}
+
+/** A drafted line cites whole segments. This finds the sentence that its wording comes from. */
+export function findSourceSentence(line, { sentences, vocabulary }) {
+  return findBest(listCitedSentences(line, sentences), ({ text }) =>
+    countSharedWords(line.title ?? line.text, text, vocabulary),
+  );
+}
+
+/** `sources` are sentences or lines. */
+export function mergeSegmentIndexes(sources) {
+  const indexes = sources.flatMap(({ segmentIndexes }) => segmentIndexes);
+  return listUnique(indexes).sort((first, second) => first - second);
+}
