@@ -1,3 +1,4 @@
+import { buildCalendarEvent } from '@chalkline/domain/calendarEvent';
 import { AppError } from '@chalkline/domain/errors';
 import { deriveId } from '@chalkline/domain/ids';
 import { MAX_PDF_BYTES } from '@chalkline/domain/limits';
@@ -70,10 +71,22 @@ async function storePdf({ device, mediaDirectory }, transaction, { pdfKey, bytes
  * Stores the bytes and the snapshot of `rendered` as a version of `kind`, and returns its record.
  * The id is derived from the arguments, so a repeated call creates no second version.
  */
-export function createVersion(context, { rendered, kind, sentTo = [], message = null }) {
+export function createVersion(context, request) {
+  const {
+    rendered,
+    kind,
+    sentTo = [],
+    message = null,
+    sentAt = new Date().toISOString(),
+  } = request;
   const { snapshot, pdfKey, bytes, fileName } = rendered;
   const id = deriveId(pdfKey, kind, sentTo, message);
-  const mailFields = kind === 'sent' && { sentTo, message, subject: formatSubject(snapshot) };
+  const mailFields = kind === 'sent' && {
+    sentTo,
+    message,
+    subject: formatSubject(snapshot),
+    calendarEvent: buildCalendarEvent(snapshot, sentAt),
+  };
   const fields = {
     minutesId: snapshot.minutesId,
     kind,
@@ -82,7 +95,7 @@ export function createVersion(context, { rendered, kind, sentTo = [], message = 
     pdfKey,
     pdfSha256: computeSha256(bytes),
     fileName,
-    sentAt: new Date().toISOString(),
+    sentAt,
     snapshot,
     ...mailFields,
   };
