@@ -1,5 +1,8 @@
 import { getComparisonKey } from './openItems.js';
 
+const MIN_SEARCH_LENGTH = 2;
+const MAX_SEARCH_WORD_COUNT = 20;
+
 /** Folds case, spaces and accents, so that "facade" is found in "Façade". */
 export function normalizeSearchText(text) {
   return getComparisonKey(text).normalize('NFD').replace(/\p{M}/gu, '').replaceAll('ß', 'ss');
@@ -7,6 +10,20 @@ export function normalizeSearchText(text) {
 
 export function splitSearchWords(searchText) {
   return normalizeSearchText(searchText).split(' ').filter(Boolean);
+}
+
+/** Lists the folded words of a long `text`. Repeats are dropped first, since folding is slow. */
+export function listDistinctWords(text) {
+  const words = new Set(text.toLowerCase().split(/[.,;:!?]?\s+/));
+  return splitSearchWords([...words].join(' '));
+}
+
+/** Returns the words of typed or pasted `searchText`, or none while it is too short to search. */
+export function parseSearchText(searchText) {
+  const words = splitSearchWords(searchText)
+    .map((word) => word.replace(/^\p{P}+|\p{P}+$/gu, ''))
+    .filter(Boolean);
+  return words.join('').length < MIN_SEARCH_LENGTH ? [] : words.slice(0, MAX_SEARCH_WORD_COUNT);
 }
 
 /** Keeps the `records` whose `fieldNames` together hold every word of `searchText`. */

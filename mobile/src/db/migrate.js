@@ -2,6 +2,7 @@ import { CREATE_RECORD_TABLES } from './migrations/001-records.js';
 import { CREATE_SYNC_TABLES } from './migrations/002-sync.js';
 import { CREATE_RECORDER_TABLES } from './migrations/003-recorder.js';
 import { CREATE_OPEN_ITEM_INDEX } from './migrations/004-open-item-index.js';
+import { CREATE_SEARCH_INDEX } from './migrations/005-search-index.js';
 
 // Append only: SQLite's user_version counts the migrations that have run.
 const MIGRATIONS = [
@@ -9,6 +10,7 @@ const MIGRATIONS = [
   CREATE_SYNC_TABLES,
   CREATE_RECORDER_TABLES,
   CREATE_OPEN_ITEM_INDEX,
+  CREATE_SEARCH_INDEX,
 ];
 
 export async function migrateDatabase(connection) {

@@ -4,7 +4,7 @@ import { resolveSpeakerLabels } from '@chalkline/domain/speakers';
 const toJsonIds = (ids) => JSON.stringify([...new Set(ids)]);
 
 /** Returns a Map from each of `minutesIds` to `{ language, speakerNames }`. */
-async function loadSpeakerNames(reader, minutesIds) {
+export async function loadSpeakerNames(reader, minutesIds) {
   const rows = await reader.getAll(
     `SELECT id, language,
        (SELECT json_group_object(label, name) FROM speakers JOIN people ON people.id = personId

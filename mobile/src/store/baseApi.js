@@ -9,6 +9,7 @@ const DEVICE_TAGS = [
   'recordingChunk',
   'credit',
   'capabilities',
+  'searchIndex',
 ];
 
 export const TAG_TYPES = [...Object.keys(ENTITIES), ...DEVICE_TAGS];

@@ -8,7 +8,7 @@ import { MinutesDocument } from './document/MinutesDocument.jsx';
 import { PlaybackProvider } from './playback/PlaybackProvider.jsx';
 import { SELECT_DATA } from './recordHooks.js';
 
-function MinutesEditor({ minutesId }) {
+function MinutesEditor({ minutesId, lineId }) {
   const { t } = useTranslation();
   const outlineQuery = useGetMinutesOutlineQuery(minutesId, SELECT_DATA);
   const { name, projectId, isMissing } = useGetRecordQuery(
@@ -38,6 +38,7 @@ function MinutesEditor({ minutesId }) {
     <PlaybackProvider minutesId={minutesId}>
       <MinutesDocument
         minutesId={minutesId}
+        lineId={lineId}
         name={name}
         project={project}
         outline={outlineQuery.data}
@@ -47,6 +48,6 @@ function MinutesEditor({ minutesId }) {
 }
 
 export function MinutesEditorScreen({ route }) {
-  const { minutesId } = route.params;
-  return <MinutesEditor key={minutesId} minutesId={minutesId} />;
+  const { minutesId, lineId } = route.params;
+  return <MinutesEditor key={minutesId} minutesId={minutesId} lineId={lineId} />;
 }

@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useLatestData } from '../../components/useLatestData.js';
 import { useToday } from '../../i18n/useToday.js';
 import { useGetOpenItemPageQuery } from '../../store/openItems.js';
 
@@ -55,8 +56,7 @@ export function useOpenItemList(requestedProjectId) {
     { filters: { ...useDeferredValue(selection), today, retainedIds: tickedIds }, limit },
     { skip: !useIsFocused() },
   );
-  const [page, setPage] = useState(query.data);
-  if (query.data && query.data !== page) setPage(query.data);
+  const page = useLatestData(query);
   const rows = useMemo(() => page && buildRows(page), [page]);
 
   function loadMore() {

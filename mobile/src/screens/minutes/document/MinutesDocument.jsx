@@ -16,9 +16,9 @@ import { useRowScroller } from './useRowScroller.js';
 const WINDOW_SIZE = 9;
 const INITIAL_ROW_COUNT = 20;
 
-export function MinutesDocument({ minutesId, name, project, outline }) {
+export function MinutesDocument({ minutesId, lineId, name, project, outline }) {
   const rows = useMemo(() => buildRows(outline), [outline]);
-  const { activeRow, showRow, listProps } = useRowScroller(rows);
+  const { activeRow, showRow, listProps } = useRowScroller(rows, lineId);
   const marks = useMarks({ minutesId, rows, showRow });
   const [menuRowKey, setMenuRowKey] = useState(null);
   const [segmentId, setSegmentId] = useState(null);

@@ -8,11 +8,11 @@ const MAX_ATTEMPT_COUNT = 50;
 const VIEW_OFFSET_RATIO = 0.2;
 
 /** `showRow(key)` scrolls to a row and makes it the active one, as soon as `rows` hold it. */
-export function useRowScroller(rows) {
+export function useRowScroller(rows, initialKey) {
   const viewOffset = useWindowDimensions().height * VIEW_OFFSET_RATIO;
   const listRef = useRef(null);
   const retryRef = useRef({ timer: null, attemptCount: 0 });
-  const [request, setRequest] = useState(null);
+  const [request, setRequest] = useState(initialKey ? { key: initialKey, isNew: false } : null);
   const rowIndex = rows.findIndex(({ key }) => key === request?.key);
   const isRowListed = rowIndex !== -1;
 

@@ -1,27 +1,11 @@
-import { normalizeSearchText } from '@chalkline/domain/searchText';
 import { clsx } from 'clsx';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { HighlightedText } from '../../../components/HighlightedText.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { formatDuration } from '../../../i18n/dates.js';
 import { SegmentPlayButton } from '../playback/SegmentPlayButton.jsx';
-
-function highlightWords(text, searchWords) {
-  if (searchWords.length === 0) return text;
-  return text.split(/(\s+)/).map((word, wordIndex) => {
-    const isMatch = searchWords.some((searchWord) =>
-      normalizeSearchText(word).includes(searchWord),
-    );
-    return isMatch ? (
-      <Text key={wordIndex} weight="bold" color="accentText">
-        {word}
-      </Text>
-    ) : (
-      word
-    );
-  });
-}
 
 export const SegmentRow = memo(function SegmentRow({
   segment,
@@ -55,7 +39,7 @@ export const SegmentRow = memo(function SegmentRow({
           </Text>
         </View>
         {text ? (
-          <Text>{highlightWords(text, searchWords)}</Text>
+          <HighlightedText text={text} searchWords={searchWords} />
         ) : (
           <Text color="warning">{t('minutes.transcript.notUnderstood')}</Text>
         )}
