@@ -5,6 +5,7 @@ import {
   mergeClusters,
   reassignVoices,
 } from './clusters.js';
+import { discountRepeats } from './discountRepeats.js';
 import { measureSeparation } from './measureSeparation.js';
 import { computeSquaredDistance, sumBy, sumWeights } from './vectors.js';
 
@@ -33,7 +34,7 @@ function splitIntoSections(voices) {
 /** Starts from too many clusters, and merges them until every two are different speakers. */
 function clusterSection(voices) {
   let clusters = agglomerate(
-    voices.map((voice) => createCluster([voice])),
+    discountRepeats(voices).map((voice) => createCluster([voice])),
     { measureDistance: measureWardDistance, mergeClusters, maxCount: INITIAL_CLUSTER_COUNT },
   );
   while (clusters.length > 1) {

@@ -18,17 +18,15 @@ function poolCovariances(voices) {
 /** Summarizes the voices of several turns. Only MFCC voices have a covariance. */
 export function createCluster(voices) {
   const vector = computeCentroid(voices);
-  const windows = voices.flatMap((voice) => voice.windows);
+  const computeScatter = ({ windows }) =>
+    sumBy(windows, (window) => window.weight * computeSquaredDistance(window.vector, vector));
   return {
     voices,
     vector,
     weight: sumWeights(voices),
-    speechSec: sumWeights(windows),
-    windowCount: windows.length,
-    scatter: sumBy(
-      windows,
-      (window) => window.weight * computeSquaredDistance(window.vector, vector),
-    ),
+    speechSec: sumBy(voices, (voice) => voice.speechSec),
+    windowCount: sumBy(voices, (voice) => voice.share * voice.windows.length),
+    scatter: sumBy(voices, (voice) => voice.share * computeScatter(voice)),
     ...(voices[0].covariance && poolCovariances(voices)),
   };
 }

@@ -31,3 +31,12 @@ test('one person dictating is one speaker', async () => {
   ]);
   expect(new Set(transcript.map(({ speaker }) => speaker))).toEqual(new Set(['Speaker 1']));
 });
+
+test('audio that is played four times adds no speaker', async () => {
+  const filePath = await convertMeeting('looped.wav', [
+    '-af',
+    'aloop=loop=3:size=1100000,atrim=end=91',
+  ]);
+  const { transcript } = await transcribeFiles([filePath]);
+  expect(new Set(transcript.map(({ speaker }) => speaker)).size).toBe(3);
+});
