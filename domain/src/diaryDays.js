@@ -1,7 +1,16 @@
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
 import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+
+const formatDay = (day) => formatISO(day, { representation: 'date' });
+
+export function getMonthRange(date) {
+  const day = parseISO(date);
+  return { fromDate: formatDay(startOfMonth(day)), toDate: formatDay(endOfMonth(day)) };
+}
 
 /**
  * Lists the days from `fromDate` to `toDate` that lack a diary: Monday to Friday, after the first
@@ -12,6 +21,6 @@ export function listMissingDays(diaryDates, { fromDate, toDate, today }) {
   if (!firstDate || fromDate > toDate) return [];
   return eachDayOfInterval({ start: parseISO(fromDate), end: parseISO(toDate) })
     .filter((day) => !isWeekend(day))
-    .map((day) => formatISO(day, { representation: 'date' }))
+    .map(formatDay)
     .filter((date) => date > firstDate && date < today && !diaryDates.includes(date));
 }

@@ -8,7 +8,7 @@ import { MAX_RECORDING_SEC } from '@chalkline/domain/limits';
 import { assertValidDoneAt } from '@chalkline/domain/openItems';
 import { isSameMinute } from 'date-fns/isSameMinute';
 import { listItemEntries, saveMeetingEntry } from './itemEntries.js';
-import { createRecord, deleteRecord, getRecord, updateRecord } from './records.js';
+import { createRecord, deleteRecord, getRecord, listRecords, updateRecord } from './records.js';
 
 // A change that is reverted within this time was a slip, and leaves no history.
 const UNDO_WINDOW_MS = 10 * 60 * 1000;
@@ -52,7 +52,14 @@ function getDefaultDoneAt(minutes) {
  * unticked after that meeting keeps its present state. `doneAt` restores an earlier done time.
  */
 export async function setItemDone(transaction, { isDone, doneAt, segmentIds, ...ids }) {
-  const context = await loadChangeContext(transaction, ids);
+  // Signed minutes are closed, so a tick in them is news of today and keeps the signatures valid.
+  const signatures = await listRecords(transaction, 'signature', {
+    minutesId: ids.minutesId ?? null,
+  });
+  const context = await loadChangeContext(
+    transaction,
+    signatures.length > 0 ? { ...ids, minutesId: null } : ids,
+  );
   const { openItem, minutes, laterEntries } = context;
   const isLatestChange = !laterEntries.some(isCompletionEntry);
   if (isLatestChange && isDone === Boolean(openItem.doneAt)) return;

@@ -1,14 +1,18 @@
 import { MAX_RECORDING_SEC } from '@chalkline/domain/limits';
 import { deleteCheckpoint, saveCheckpoint } from '../db/activeRecordings.js';
 import { createMinutes } from '../db/createMinutes.js';
+import { deleteMinutes } from '../db/deleteMinutes.js';
 import { finishRecordingUpload } from '../db/recordingChunks.js';
-import { createRecord, deleteRecord, updateRecord } from '../db/records.js';
+import { createRecord, deleteRecord, listRecords, updateRecord } from '../db/records.js';
 import { getRecordingDirectory } from './recordingPaths.js';
 
 /** Creates the minutes and their recording, and returns the first checkpoint. */
-export function createRecording({ database }, { projectId, type, language, consentConfirmedAt }) {
+export function createRecording(
+  { database },
+  { projectId, type, language, heldAt, consentConfirmedAt },
+) {
   return database.write(async (transaction) => {
-    const minutesId = await createMinutes(transaction, { projectId, type, language });
+    const minutesId = await createMinutes(transaction, { projectId, type, language, heldAt });
     const recordingId = await createRecord(transaction, 'recording', {
       minutesId,
       consentConfirmedAt,
@@ -43,11 +47,19 @@ export function enqueueRecording({ database }, { recordingId, sizeBytes, gaps },
   });
 }
 
+async function isSentOrSigned(reader, minutesId) {
+  const versions = await listRecords(reader, 'sentVersion', { minutesId });
+  const signatures = await listRecords(reader, 'signature', { minutesId });
+  return versions.length + signatures.length > 0;
+}
+
+/** Deletes the recording with its minutes, unless those were sent or signed meanwhile. */
 export async function deleteRecording({ database, mediaDirectory, device }, checkpoint) {
   const { recordingId, minutesId, sourcePath } = checkpoint;
   await database.write(async (transaction) => {
     await deleteRecord(transaction, 'recording', recordingId);
-    await deleteRecord(transaction, 'minutes', minutesId);
+    if (!(await isSentOrSigned(transaction, minutesId)))
+      await deleteMinutes(transaction, minutesId);
     await deleteCheckpoint(transaction, recordingId);
   });
   await device.files.removeDirectory(getRecordingDirectory(mediaDirectory, recordingId));

@@ -80,7 +80,7 @@ export function createVersion(context, request) {
     sentAt = new Date().toISOString(),
   } = request;
   const { snapshot, pdfKey, bytes, fileName } = rendered;
-  const id = deriveId(pdfKey, kind, sentTo, message);
+  const id = deriveId(pdfKey, snapshot.minutesId, kind, sentTo, message);
   const mailFields = kind === 'sent' && {
     sentTo,
     message,

@@ -14,7 +14,7 @@ async function prepareViewerFile({ device, mediaDirectory, sync }, { pdfKey, byt
   return device.files.getUri(path);
 }
 
-async function shareVersion({ device, sync }, { pdfKey, fileName }) {
+export async function shareVersion({ device, sync }, { pdfKey, fileName }) {
   const path = await sync.ensureLocalFile(pdfKey);
   await device.sharing.shareFile(path, { fileName, mimeType: 'application/pdf' });
 }

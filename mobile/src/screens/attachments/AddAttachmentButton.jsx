@@ -7,8 +7,14 @@ import { useSheet } from '../../components/useSheet.js';
 import { SourceSheet } from './SourceSheet.jsx';
 import { usePhotoPicker } from './usePhotoPicker.js';
 
-/** Adds photos and scans. Under an agenda item it is an icon, which shares a row with others. */
-export function AddAttachmentButton({ projectId, minutesId, agendaItemId, openItemId }) {
+/** Adds photos and scans. If it `isCompact`, it is an icon, which shares a row with others. */
+export function AddAttachmentButton({
+  projectId,
+  minutesId,
+  agendaItemId,
+  openItemId,
+  isCompact = Boolean(agendaItemId),
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheet = useSheet();
@@ -22,7 +28,7 @@ export function AddAttachmentButton({ projectId, minutesId, agendaItemId, openIt
 
   return (
     <>
-      {agendaItemId ? (
+      {isCompact ? (
         <IconButton
           label={t('attachments.addPhoto')}
           icon={Camera}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text.jsx';
+import { useDefectsLabel } from '../../sections/useDefectsLabel.js';
 import { useMinutesRecord } from '../recordHooks.js';
 import { SourceButton } from '../SourceButton.jsx';
 import { useDocument } from './documentContext.js';
@@ -49,10 +50,11 @@ export function AgendaItemRow({ id, number, isNew }) {
 
 export function OtherHeadingRow({ hasAgenda }) {
   const { t } = useTranslation();
+  const defectsLabel = useDefectsLabel(useDocument().minutesId);
   return (
     <View className="border-t border-border pt-5">
       <Text variant="heading" role="heading">
-        {t(hasAgenda ? 'minutes.lines.other' : 'minutes.lines.withoutAgenda')}
+        {defectsLabel ?? t(hasAgenda ? 'minutes.lines.other' : 'minutes.lines.withoutAgenda')}
       </Text>
     </View>
   );

@@ -2,8 +2,12 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Section } from '../../../components/Section.jsx';
+import { AddAttachmentButton } from '../../attachments/AddAttachmentButton.jsx';
 import { AttachmentGrid } from '../../attachments/AttachmentGrid.jsx';
+import { AttachmentTiles } from '../../attachments/AttachmentTiles.jsx';
 import { MeetingItemCard } from '../../openItems/MeetingItemCard.jsx';
+import { MinutesSections } from '../../sections/MinutesSections.jsx';
+import { useDefectsLabel } from '../../sections/useDefectsLabel.js';
 import { ReportedObjections } from '../../series/ReportedObjections.jsx';
 import { UpdateProposalCard } from '../../series/UpdateProposalCard.jsx';
 import { useMinutesRecord } from '../recordHooks.js';
@@ -13,15 +17,29 @@ import { LineMenuButton } from './LineMenuButton.jsx';
 // Rows whose content belongs to another feature.
 
 export function OpenItemRow({ id, isNew }) {
-  const { minutesId } = useDocument();
-  const menuButton = useMemo(() => <LineMenuButton entityName="openItem" id={id} />, [id]);
+  const { projectId, minutesId } = useDocument();
+  const isDefect = Boolean(useDefectsLabel(minutesId));
+  const buttons = useMemo(
+    () => (
+      <>
+        {isDefect && (
+          <AddAttachmentButton
+            projectId={projectId}
+            minutesId={minutesId}
+            openItemId={id}
+            isCompact
+          />
+        )}
+        <LineMenuButton entityName="openItem" id={id} />
+      </>
+    ),
+    [id, isDefect, minutesId, projectId],
+  );
   return (
-    <MeetingItemCard
-      openItemId={id}
-      minutesId={minutesId}
-      autoFocus={isNew}
-      trailing={menuButton}
-    />
+    <View className="gap-3">
+      <MeetingItemCard openItemId={id} minutesId={minutesId} autoFocus={isNew} trailing={buttons} />
+      {isDefect && <AttachmentTiles where={{ openItemId: id }} />}
+    </View>
   );
 }
 
@@ -32,7 +50,12 @@ export function UpdateRow({ id }) {
 
 export function SectionsRow() {
   const { minutesId } = useDocument();
-  return <ReportedObjections minutesId={minutesId} />;
+  return (
+    <>
+      <ReportedObjections minutesId={minutesId} />
+      <MinutesSections minutesId={minutesId} />
+    </>
+  );
 }
 
 export function AttachmentsRow() {

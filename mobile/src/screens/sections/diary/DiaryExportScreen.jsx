@@ -1,0 +1,70 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Button } from '../../../components/Button.jsx';
+import { DateField } from '../../../components/DateFields.jsx';
+import { MemberGate } from '../../../components/MemberGate.jsx';
+import { Screen } from '../../../components/Screen.jsx';
+import { useMessages } from '../../../components/useMessages.js';
+import { useToday } from '../../../i18n/useToday.js';
+import { useRenderDiaryPdfQuery, useShareDiaryPdfMutation } from '../../../store/diaries.js';
+import { selectIsMember } from '../../../store/session.js';
+import { useExclusiveAction } from '../../export/useExclusiveAction.js';
+import { RangePreview } from './RangePreview.jsx';
+
+export function DiaryExportScreen({ route }) {
+  const { t } = useTranslation();
+  const { reportFailure } = useMessages();
+  const isMember = useSelector(selectIsMember);
+  const today = useToday();
+  const [range, setRange] = useState(route.params);
+  const pdfQuery = useRenderDiaryPdfQuery(isMember ? { ...range, today } : skipToken);
+  const rendered = pdfQuery.isFetching ? null : pdfQuery.currentData;
+  const [shareDiaryPdf, { isLoading }] = useShareDiaryPdfMutation();
+  const sharePdf = useExclusiveAction(() => reportFailure(shareDiaryPdf(rendered)));
+
+  /** A date beyond the other end of the range takes that end along. */
+  function changeDate(fieldName, date) {
+    const changedRange = { ...range, [fieldName]: date };
+    const isOrdered = changedRange.fromDate <= changedRange.toDate;
+    setRange(isOrdered ? changedRange : { ...range, fromDate: date, toDate: date });
+  }
+
+  return (
+    <Screen
+      title={t('sections.range.title')}
+      subtitle={
+        rendered ? t('sections.range.entries', { count: rendered.snapshots.length }) : 'PDF'
+      }
+      layout="fixed"
+      footer={
+        <Button
+          icon={Share}
+          label={t('export.share')}
+          disabled={!rendered}
+          isLoading={isLoading}
+          onPress={sharePdf}
+        />
+      }
+    >
+      <MemberGate>
+        <View className="flex-row flex-wrap gap-3">
+          {['fromDate', 'toDate'].map((fieldName) => (
+            <DateField
+              key={fieldName}
+              label={t(`sections.range.${fieldName}`)}
+              icon={null}
+              className="min-w-32 flex-1"
+              value={range[fieldName]}
+              onValueChange={(date) => changeDate(fieldName, date)}
+            />
+          ))}
+        </View>
+        <RangePreview pdfQuery={pdfQuery} />
+      </MemberGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button.jsx';
+import { FieldFrame } from '../../../components/FieldFrame.jsx';
+import { Text } from '../../../components/Text.jsx';
+
+/** A value with legal force that the engine heard. It is not printed until it is confirmed. */
+export function Proposal({ label, isLabelHidden, text, onConfirm, onReject }) {
+  const { t } = useTranslation();
+  return (
+    <FieldFrame label={label} isLabelHidden={isLabelHidden}>
+      <View className="gap-1 rounded-control border border-warning bg-warning-soft p-3">
+        <Text variant="caption" weight="semibold" color="warning">
+          {t('sections.proposal.title')}
+        </Text>
+        <Text weight="medium">{text}</Text>
+        <View className="mt-2 flex-row flex-wrap gap-2">
+          <Button
+            variant="secondary"
+            size="small"
+            className="grow"
+            label={t('sections.proposal.reject')}
+            aria-label={`${t('sections.proposal.reject')}: ${label}`}
+            onPress={onReject}
+          />
+          <Button
+            size="small"
+            className="grow"
+            icon={Check}
+            label={t('sections.proposal.confirm')}
+            aria-label={`${t('sections.proposal.confirm')}: ${label}`}
+            onPress={onConfirm}
+          />
+        </View>
+      </View>
+    </FieldFrame>
+  );
+}
