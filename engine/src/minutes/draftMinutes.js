@@ -1,4 +1,3 @@
-import { extractSections } from '../sections/extractSections.js';
 import { analyzeTranscript } from './analyzeTranscript.js';
 import { readClassifier } from './classifier/classifierFile.js';
 import { loadLanguage } from './createContext.js';
@@ -40,6 +39,5 @@ export async function draftMinutes({ transcript, meeting }) {
   const suggestions = selectSuggestions(lines, context);
   const topics = findTopics(lines, nextMeeting, context);
 
-  const draft = formatDraft({ topics, lines, suggestions, nextMeeting }, context);
-  return extractSections(validateDraft(draft, context), context);
+  return validateDraft(formatDraft({ topics, lines, suggestions, nextMeeting }, context), context);
 }

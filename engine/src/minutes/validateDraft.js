@@ -51,11 +51,13 @@ function validateLine(line, cited, { parties, nextMeeting }) {
  * the cited segments do not support.
  */
 export function validateDraft(draft, { sentences, parties }) {
+  const sentencesBySegment = [];
+  for (const sentence of sentences) {
+    for (const index of sentence.segmentIndexes) (sentencesBySegment[index] ??= []).push(sentence);
+  }
   const validateLines = (lines) =>
     lines.flatMap((line) => {
-      const cited = sentences.filter(({ segmentIndexes }) =>
-        segmentIndexes.some((index) => line.segmentIndexes.includes(index)),
-      );
+      const cited = line.segmentIndexes.flatMap((index) => sentencesBySegment[index] ?? []);
       return validateLine(line, cited, { parties, nextMeeting: draft.nextMeeting });
     });
   const { decisions, openItems, updates, suggestions } = draft;

@@ -40,7 +40,7 @@ function describeSentence(sentence) {
     isStandardHeading: hasCue(sentence, 'standardHeading') && sentence.phrases.length === 1,
     posesChoice: hasCue(sentence, 'alternative'),
     chat: getProbability(sentence, 'chat', 'next'),
-    report: getProbability(sentence, 'report'),
+    report: getProbability(sentence, 'report', 'moved'),
     question: getProbability(sentence, 'question'),
     task: getProbability(sentence, ...TASK_LABELS),
     choice: getProbability(sentence, 'propose', 'decide'),

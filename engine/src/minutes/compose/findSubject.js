@@ -10,6 +10,7 @@ import { rankReferents } from './rankReferents.js';
 const SCORE_MARGINS = [4, 2, 0.8];
 const CLAUSE_MARGIN = -1;
 const SECOND_SUBJECT_PENALTY = 1.8;
+const MAX_SETTLEMENT = 0.85;
 const MAX_SUBJECT_COUNT = 2;
 
 /** Writes a noun phrase as a label: "the gate on the ramp" becomes "gate on the ramp". */
@@ -28,6 +29,7 @@ function listLikelySubjects({ tokens: lineTokens, isClause }, anchor, context) {
   const isPlausible = ({ features }) =>
     nounCount === 0 ||
     (!features.crossesMatter &&
+      (features.opensTopic || features.crossesSettlement < MAX_SETTLEMENT) &&
       (features.isSiteNoun ||
         features.isPlace ||
         features.mentions > 0 ||

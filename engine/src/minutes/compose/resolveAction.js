@@ -121,9 +121,10 @@ export function resolveAction(action, sentence, context) {
           antecedent.tokens.at(-1).isGenericNoun ? 'provide' : 'resolve',
         )
       : action.verb;
-  const isRival = ({ terms, features }) =>
+  const isRival = ({ terms, features, sentence: other }) =>
     countSharedTerms(terms, getNounTerms(antecedent.extendedTokens)) === 0 &&
     !features.crossesMatter &&
+    (other === antecedent.sentence || (!other.dueDate && features.task < 0.5)) &&
     features.isSiteNoun >= antecedent.features.isSiteNoun;
   const rival = others.find(isRival);
   // A wrong object would put words in the speaker's mouth, so a close call names both as context.

@@ -1,6 +1,7 @@
-import { findBest } from '../text/collections.js';
-import { getNounTerms } from '../text/terms.js';
+import { findBest, sumBy } from '../text/collections.js';
 import { isWord } from '../text/tokens.js';
+
+const GENERIC_NOUN_WEIGHT = 0.6;
 
 /** Whether a verb, with or without a prefix, is one of building or office work. */
 export function isTaskVerb(verb, { words }) {
@@ -10,7 +11,9 @@ export function isTaskVerb(verb, { words }) {
 
 /** How well an action would read as a line of its own. */
 export function scoreAction(action, { words }) {
-  const nounCount = getNounTerms(action.complement).length;
+  const nounCount = sumBy(action.complement, (token) =>
+    token.isGenericNoun ? GENERIC_NOUN_WEIGHT : Number(Boolean(token.isSubjectNoun)),
+  );
   return (
     Math.min(nounCount, 1) * 1.5 +
     Math.min(nounCount, 4) * 0.25 +

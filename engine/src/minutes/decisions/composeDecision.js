@@ -14,9 +14,20 @@ const hasContent = (tokens) =>
 export function readDecisionTokens({ tokens }, lexicon) {
   const isFormula = (token) =>
     lexicon.words.decisionWord.has(token.lemma) || lexicon.words.decisionWord.has(token.norm);
+  const isQualifier = (clause) =>
+    clause.some(
+      ({ lemma, norm }) =>
+        lexicon.words.qualifier.has(lemma) || lexicon.words.provisoWord.has(norm),
+    );
   const clauses = splitClauses(removeMatches(tokens, lexicon.patterns.decisionPreamble));
   return cleanTokens(
-    clauses.filter((clause) => hasContent(clause.filter((token) => !isFormula(token)))).flat(),
+    clauses
+      .filter(
+        (clause, index) =>
+          hasContent(clause.filter((token) => !isFormula(token))) ||
+          (index > 0 && isQualifier(clause)),
+      )
+      .flat(),
     lexicon,
   );
 }

@@ -1,5 +1,6 @@
 import { getProbability } from '../classifier/labels.js';
 import { findBest } from '../text/collections.js';
+import { hasCue } from '../text/patterns.js';
 import { getTerms } from '../text/terms.js';
 import { composeDecision, readDecisionTokens } from './composeDecision.js';
 import { linkExchanges } from './linkExchanges.js';
@@ -16,6 +17,7 @@ function selectStatement(members, getContent) {
       0.3 * Math.min(sentence.nounTerms.length, 1) +
       0.2 * Math.min(sentence.siteNounCount, 1) -
       0.2 * sentence.isQuestion -
+      0.7 * hasCue(sentence, 'drawback') -
       0.015 * sentence.tokens.length,
   );
 }

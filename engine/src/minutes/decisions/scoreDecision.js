@@ -5,6 +5,7 @@ import { hasCue } from '../text/patterns.js';
 import { countSharedTerms } from '../text/terms.js';
 
 const REPLY_WINDOW = 4;
+const MAX_BARE_CHOICE_LENGTH = 3;
 const DISCUSSION_WINDOW = 9;
 const PLANNING_WINDOW = 15;
 const MAX_PLAN_COUNT = 4;
@@ -36,10 +37,14 @@ const WEIGHTS = {
 
 /** "So, the grey one": the sentence closes a discussion by picking up one of its options. */
 export function drawsConclusion(sentence, sentences) {
+  const isBareChoice =
+    !sentence.isQuestion &&
+    sentence.tokens.length <= MAX_BARE_CHOICE_LENGTH &&
+    !hasCue(sentence, 'negation');
   if (
     sentence.dueDate ||
     sentence.isPast ||
-    !hasCue(sentence, 'conclusion', 'assent', 'standingRule')
+    !(isBareChoice || hasCue(sentence, 'conclusion', 'assent', 'standingRule'))
   )
     return false;
   if (getProbability(sentence, ...TASK_LABELS, 'hypothetical', 'object', 'question') > 0.5)
@@ -118,7 +123,7 @@ export function scoreDecision(exchange, context) {
       statement.tokens.at(-1).clauseIndex > 0,
     isConcluded: members.some((sentence) => drawsConclusion(sentence, context.sentences)),
     smallTalk: getProbability(statement, 'chat') + hasCue(statement, 'immediate'),
-    isDefect: hasCue(statement, 'defect') && members.length === 1 && !statement.action,
+    isDefect: hasCue(statement, 'defect', 'drawback') && members.length === 1 && !statement.action,
     isRestated: members.filter((sentence) => getProbability(sentence, 'decide') > 0.15).length > 1,
     dissent: measureDissent(statement, following),
     isLeftOpen: [...members, ...following].some((sentence) => hasCue(sentence, 'undecided')),

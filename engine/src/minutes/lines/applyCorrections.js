@@ -2,7 +2,7 @@ import { getProbability } from '../classifier/labels.js';
 import { getSpeakerParty, isSameParty } from '../sentences/attendees.js';
 import { findBest, getMaximum, sumBy } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
-import { countSharedTerms, getCoverage, getNounTerms } from '../text/terms.js';
+import { countSharedTerms, getCoverage, getNounTerms, includesTerm } from '../text/terms.js';
 
 const LEAD_IN_LENGTH = 3;
 const MIN_EVIDENCE = 0.2;
@@ -42,28 +42,35 @@ function measureEvidence(leadIn) {
   );
 }
 
+function addRelatedTerms(line) {
+  const tokens = [...line.sentences, ...line.sources].flatMap((sentence) => sentence.tokens);
+  return {
+    ...line,
+    relatedTerms: [
+      ...line.subjectTerms,
+      ...getNounTerms(tokens.filter((token) => !token.isPlaceNoun)),
+    ],
+  };
+}
+
 function scoreTarget(line, leadIn, parties) {
   const sentence = leadIn.at(-1);
   const lastIndex = Math.max(line.sentences.at(-1).index, line.correction?.index ?? 0);
   const remarks = leadIn.filter(({ index }) => index > lastIndex);
-  const terms = remarks.flatMap((remark) => remark.terms);
-  const tokens = remarks.flatMap((remark) => remark.tokens);
-  const spokenTerms = getNounTerms(
-    [...line.sentences, ...line.sources]
-      .flatMap((other) => other.tokens)
-      .filter((token) => !token.isPlaceNoun),
-  );
+  const countShared = (terms) =>
+    terms.filter((term) => remarks.some((remark) => includesTerm(remark.terms, term))).length;
+  const hasToken = (isMatch) => remarks.some(({ tokens }) => tokens.some(isMatch));
   const reference = sumBy(
     [
-      [1.5, Math.min(countSharedTerms([...line.terms, ...line.verbTerms], terms), 1.5)],
-      [1, Math.min(countSharedTerms([...line.subjectTerms, ...spokenTerms], terms), 1)],
+      [1.5, Math.min(countShared(line.terms) + countShared(line.verbTerms), 1.5)],
+      [1, Math.min(countShared(line.relatedTerms), 1)],
       [
         1.2,
-        tokens.some(
+        hasToken(
           (token) => token !== sentence.dueDate && token.date && token.date === line.dueDate?.date,
         ),
       ],
-      [0.7, tokens.some(({ party }) => isSameParty(party, line.owner))],
+      [0.7, hasToken(({ party }) => isSameParty(party, line.owner))],
       [
         1.1,
         sentence.index - lastIndex <= NEARBY_DISTANCE &&
@@ -90,7 +97,7 @@ function isDistinct(host, target, leadIn) {
 
 /** Gives a task or an earlier item the date that a later remark corrects it to. */
 export function applyCorrections(spokenLines, { sentences, parties }) {
-  let lines = spokenLines;
+  let lines = spokenLines.map(addRelatedTerms);
   for (const sentence of sentences.filter(({ dueDate }) => dueDate)) {
     const leadIn = readLeadIn(sentence, sentences);
     const evidence = measureEvidence(leadIn);

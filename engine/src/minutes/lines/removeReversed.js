@@ -71,15 +71,17 @@ function isSuperseded(line, lines, sentences) {
     const start = later.sentences[0].index - LEAD_IN_LENGTH;
     if (later.kind !== 'decision' || !isConfident(later) || start <= line.sentences.at(-1).index)
       return false;
+    if (
+      countSharedTerms(ownTerms, later.terms) + countSharedTerms(ownTerms, later.subjectTerms) ===
+      0
+    )
+      return false;
     const leadIn = sentences.slice(start, later.sentences.at(-1).index + 1);
     const isReopened = leadIn.some(
       (sentence) => hasCue(sentence, 'reversal') || getProbability(sentence, 'reject') > 0.5,
     );
-    const isSameSubject = countSharedTerms(ownTerms, [...later.terms, ...later.subjectTerms]) > 0;
     return (
-      isReopened &&
-      isSameSubject &&
-      leadIn.filter(({ terms }) => countSharedTerms(ownTerms, terms) > 0).length > 1
+      isReopened && leadIn.filter(({ terms }) => countSharedTerms(ownTerms, terms) > 0).length > 1
     );
   });
 }

@@ -56,8 +56,15 @@ function findMarkedLine(offsetSec, lines, { sentences, transcript, ...context })
 /** The likeliest uncertain lines, no more than the draft has lines, and one for each marked moment. */
 export function selectSuggestions(lines, context) {
   const draftLineCount = lines.filter((line) => line.kind !== 'update' && isConfident(line)).length;
+  const covered = new Set(
+    lines.filter(isConfident).flatMap((line) => [line.statement, line.action?.source]),
+  );
   const uncertain = lines.filter(
-    (line) => !isConfident(line) && line.confidence >= MIN_SUGGESTION_CONFIDENCE,
+    (line) =>
+      !isConfident(line) &&
+      line.confidence >= MIN_SUGGESTION_CONFIDENCE &&
+      line.terms.length + line.subjectTerms.length > 0 &&
+      !covered.has(line.statement),
   );
   const suggestions = sortByDescending(uncertain, ({ confidence }) => confidence).slice(
     0,

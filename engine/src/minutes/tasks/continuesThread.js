@@ -81,6 +81,11 @@ export function continuesThread(thread, statement, { sentences, language }) {
       foreignSentences.some((other) => other !== sentence) && (hasOtherOwner || hasOtherDate);
     return !isInterrupted && !takesUpNewMatter;
   }
+  if (
+    hasOtherDate &&
+    foreignSentences.some((other) => other !== sentence && other.siteNounCount > 0)
+  )
+    return false;
   if (hasCue(sentence, 'addition') || (hasOtherDate && hasOtherVerb && !isAnswer)) return false;
   if (
     isAnswer &&

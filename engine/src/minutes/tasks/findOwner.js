@@ -13,8 +13,12 @@ import {
 
 const MAX_LOOKBACK = 4;
 
-const isRequest = ({ sentence }) =>
-  getProbability(sentence, 'request') > getProbability(sentence, 'commit', 'assign');
+function isRequest({ sentence, action, owner }) {
+  const isOffer = Boolean(action?.agent) && owner?.speaker === sentence.speaker;
+  return (
+    !isOffer && getProbability(sentence, 'request') > getProbability(sentence, 'commit', 'assign')
+  );
+}
 
 /** Who was called by name earlier in the turn of a request. */
 function findAddressee({ sentence }, { sentences, parties }) {
@@ -32,7 +36,8 @@ function listAcceptors({ sentences, statements, replies }, { parties }) {
     sentences[0];
   const isAsked = asker.isQuestion || statements.some(isRequest);
   const answers = replies.filter(
-    ({ speaker, index }) => speaker !== asker.speaker && index > asker.index,
+    (reply) =>
+      reply.speaker !== asker.speaker && reply.index > asker.index && !hasCue(reply, 'minuting'),
   );
   const dateAnswer =
     hasCue(asker, 'whenQuestion') &&
@@ -60,18 +65,9 @@ function findFirmNearby({ sentence }, { sentences, parties }) {
 export function findOwner(thread, context) {
   const { statements, sentences } = thread;
   const request = statements.find(isRequest);
-  const previous = context.sentences[sentences[0].index - 1];
   const isOwnerless = sentences.some((sentence) => hasCue(sentence, 'unassigned'));
   const candidates = [
-    // "That's down to Hale" often comes just before the task is spelled out.
-    ...[
-      ...(previous?.turnIndex === sentences[0].turnIndex &&
-      hasCue(previous, 'partyAssignment') &&
-      !previous.dueDate
-        ? [previous]
-        : []),
-      ...sentences,
-    ]
+    ...sentences
       .filter(
         (sentence) =>
           hasCue(sentence, 'selfAssignment', 'partyAssignment') ||

@@ -115,5 +115,13 @@ export function findStatementOwner({ sentence, action }, context) {
   const actor =
     findIsolatedActor(sentence) ??
     sentence.tokens.slice(0, action ? 2 : undefined).find(({ party }) => party);
-  return actor && resolveActor(actor, sentence, parties);
+  if (actor) return resolveActor(actor, sentence, parties);
+  // "That's down to Hale" often comes just before the task is spelled out.
+  const previous = context.sentences[sentence.index - 1];
+  const isAssignedBefore =
+    previous?.turnIndex === sentence.turnIndex &&
+    hasCue(previous, 'partyAssignment') &&
+    !previous.dueDate &&
+    !sentence.opensMatter;
+  return isAssignedBefore ? findStatementOwner({ sentence: previous }, context) : undefined;
 }

@@ -9,6 +9,7 @@ import { readStatement } from './readStatement.js';
 const MIN_STATEMENT_PROBABILITY = 0.15;
 const MIN_LED_STATEMENT_PROBABILITY = 0.05;
 const MIN_REPLY_PROBABILITY = 0.3;
+const MIN_ESTABLISHED_PROBABILITY = 0.45;
 const MAX_SENTENCE_GAP = 6;
 const MAX_TURN_GAP = 2;
 const OPEN_THREAD_COUNT = 3;
@@ -49,6 +50,14 @@ function returnsToEarlierLine(thread, sentence, earlierSentences, sentences) {
   );
 }
 
+/** Whether a thread is likely enough to be the one that a following "Friday" belongs to. */
+function isEstablished({ statements }) {
+  return statements.some(
+    ({ sentence }) =>
+      getProbability(sentence, 'accept', ...TASK_LABELS) >= MIN_ESTABLISHED_PROBABILITY,
+  );
+}
+
 /** A date given in answer to a question or a complaint is a promise, even with no task verb. */
 function isBarePromise(sentence) {
   return sentence.dueDate
@@ -58,9 +67,10 @@ function isBarePromise(sentence) {
 
 function isReply(thread, sentence, sentences) {
   const foreignCount = listForeignSentences(thread, sentence, sentences).length;
+  const isDated = thread.sentences.some(({ dueDate }) => dueDate);
   if (!sentence.dueDate)
     return (
-      foreignCount <= 1 &&
+      foreignCount <= Number(!isDated) &&
       getProbability(sentence, 'accept', 'agree') +
         (foreignCount === 0) * getProbability(sentence, 'correct') >
         MIN_REPLY_PROBABILITY
@@ -68,7 +78,7 @@ function isReply(thread, sentence, sentences) {
   if (getProbability(sentence, 'next', 'hypothetical', 'done') > 0.5 || hasCue(sentence, 'absence'))
     return false;
   // Once a task has its date, only talk that stays on the task can change it.
-  if (thread.sentences.some(({ dueDate }) => dueDate))
+  if (isDated)
     return foreignCount === 0 || (foreignCount === 1 && getProbability(sentence, 'accept') > 0.5);
   return (
     foreignCount <= 1 &&
@@ -100,7 +110,7 @@ export function linkThreads(usedSentences, context) {
       .filter((thread) => isWithinExchange(thread, sentence, sentences))
       .filter((thread) => !returnsToEarlierLine(thread, sentence, lineSentences, sentences))
       .reverse()
-      .sort((first, second) => second.statements.some(isFirm) - first.statements.some(isFirm));
+      .sort((first, second) => isEstablished(second) - isEstablished(first));
     const minProbability =
       sentence.action?.isLed &&
       (hasCue(sentence, 'requestForm') ||

@@ -19,6 +19,7 @@ const WEIGHTS = {
   answersWhen: 0.6,
   hasOwner: 0.3,
   isListed: 2,
+  isMinuting: -2,
   hasVagueAgent: -1,
   isDictated: 0.7,
   hasLedAction: 0.6,
@@ -109,8 +110,13 @@ function describeThread(
         .some((sentence) => hasCue(sentence, 'whenQuestion')),
     hasOwner: Boolean(owner),
     isListed: sentences
-      .slice(first.index + 1, first.index + CONTEXT_WINDOW)
-      .some((sentence) => hasCue(sentence, 'unassigned', 'minuting')),
+      .slice(first.index + 1, first.index + 1 + REPLY_WINDOW)
+      .some(
+        (sentence, offset, following) =>
+          hasCue(sentence, 'unassigned', 'minuting') &&
+          following.slice(0, offset).every(({ siteNounCount }) => siteNounCount === 0),
+      ),
+    isMinuting: hasCue(title.statement, 'minuting') && !dueDate,
     hasVagueAgent:
       (!owner || owner.isTrade || owner.speaker === title.statement.speaker) &&
       language.lexicon.words.thirdPersonPronoun.has(agent?.norm) &&

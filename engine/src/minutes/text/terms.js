@@ -7,7 +7,9 @@ const MIN_FUZZY_LENGTH = 7;
 /** Whether two stems name the same thing: equal, part of a compound, or one letter apart. */
 export function isSameTerm(first, second) {
   if (first === second) return true;
-  const [shorter, longer] = first.length < second.length ? [first, second] : [second, first];
+  if (first[0] !== second[0] && first.at(-1) !== second.at(-1)) return false;
+  const shorter = first.length < second.length ? first : second;
+  const longer = shorter === first ? second : first;
   if (shorter.length < MIN_COMPOUND_PART_LENGTH) return false;
   if (longer.startsWith(shorter) || longer.endsWith(shorter)) return true;
   const isFuzzy = shorter.length >= MIN_FUZZY_LENGTH && longer.length - shorter.length <= 1;

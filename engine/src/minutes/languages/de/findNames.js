@@ -20,10 +20,13 @@ function isBareSubject(run, clause) {
   const verb = [clause[start - 1], clause[start + run.length]].find(
     (token) => token?.form === 'thirdPerson',
   );
+  const isArrival =
+    verb?.lemma === 'kommen' && clause.filter(({ pos }) => pos === 'VERB').length === 1;
   if (
     !verb ||
+    isArrival ||
     words.nonTaskVerb.has(verb.lemma) ||
-    ['kommen', 'geben', 'haben'].includes(verb.lemma)
+    ['geben', 'haben'].includes(verb.lemma)
   )
     return false;
   if (
@@ -64,7 +67,12 @@ function extractName(run, clause, { tokens, isCommonNoun }) {
   const isAssigned =
     !isThing &&
     findMatches(tokens, patterns.assignedName).some(({ start }) => tokens[start] === first);
-  return isAddressed || isAssigned || isBareSubject(run, clause) ? run : [];
+  const followsTrade =
+    second &&
+    !isThing &&
+    clause.length === 2 &&
+    tokens.slice(0, tokens.indexOf(first)).some(({ norm }) => words.trade.has(norm));
+  return isAddressed || isAssigned || followsTrade || isBareSubject(run, clause) ? run : [];
 }
 
 /** Lists the token runs that name a person or firm. Every noun has a capital, so titles and grammar tell. */

@@ -128,6 +128,11 @@ export function tagTokens(untaggedTokens) {
         : token,
     );
   });
+  // "Weiß" is a colour where nobody is there to know anything.
+  const colour =
+    !tokens.some(({ pos, norm }) => pos === 'PRON' || norm === 'der') &&
+    tokens.find(({ norm }) => norm === 'weiß');
+  if (colour) Object.assign(colour, { pos: 'ADJ', lemma: 'weiß', form: undefined });
   return tokens.map((token, index) =>
     token.pos === 'DET' && isStandalone(tokens.slice(index + 1, index + 6))
       ? { ...token, pos: 'PRON' }

@@ -113,6 +113,8 @@ function correctTag(token, index, tokens) {
     !maps.weekday.has(token.norm)
   )
     return 'VERB';
+  if (index === 0 && tokens.length === 2 && token.norm.endsWith('ing') && isNoun(next))
+    return 'NOUN';
   if (/-.+ed$/.test(token.norm) && isNoun(token)) return 'ADJ';
   if (isInNounPhrase(before)) {
     const isLast = !OPEN_CLASSES.includes(next?.pos) && !['CCONJ', 'NUM'].includes(next?.pos);
