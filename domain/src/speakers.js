@@ -11,7 +11,3 @@ export function resolveSpeakerLabels(text, speakerNames, language) {
     (label, speakerNumber) => speakerNames[label] ?? `${SPEAKER_NOUNS[language]} ${speakerNumber}`,
   );
 }
-
-export function findSpeakerLabels(text) {
-  return [...new Set(text.match(SPEAKER_LABEL_PATTERN))];
-}

@@ -90,12 +90,12 @@ export async function withImportedFiles({ device, mediaDirectory }, writeFiles) 
 }
 
 /** Copies the picked file at `uri`, adds its JPEG for display, and returns an attachment's fields. */
-export function importPicture(context, uri, { keepsOriginal = true } = {}) {
+export function importPicture(context, uri) {
   return withImportedFiles(context, async (importFile) => {
     const original = await importFile(uri);
     const jpeg = await createOpaqueJpeg(context, original.path, DISPLAY_OPTIONS);
     const { key: displayKey } = await importFile(jpeg.uri);
-    const isOriginalKept = keepsOriginal && UPLOADABLE_FORMATS.includes(jpeg.sourceFormat);
+    const isOriginalKept = UPLOADABLE_FORMATS.includes(jpeg.sourceFormat);
     if (!isOriginalKept) await context.device.files.removeFile(original.path);
     const storageKey = isOriginalKept ? original.key : displayKey;
     return { storageKey, displayKey, width: jpeg.width, height: jpeg.height };

@@ -1,17 +1,7 @@
-import { enqueueFileUpload, getFileTransfer } from '../db/files.js';
+import { getFileTransfer } from '../db/files.js';
 import { addPhotos, pickPhotos, recoverPickedPhotos } from '../pictures/photos.js';
-import { importPicture } from '../pictures/pictureFiles.js';
 import { prepareScan, restorePhoto, saveScan } from '../pictures/scans.js';
 import { baseApi } from './baseApi.js';
-
-/** Stores and uploads only the JPEG of the picked `uri`, and returns `{ displayKey, width, height }`. */
-export async function storePicture(context, uri) {
-  const { displayKey, width, height } = await importPicture(context, uri, { keepsOriginal: false });
-  await context.database.write((transaction) =>
-    enqueueFileUpload(transaction, { key: displayKey, kind: 'picture' }),
-  );
-  return { displayKey, width, height };
-}
 
 /** Returns the state of the displayed file, which is "loaded" only once the original has uploaded too. */
 async function getPicture({ database, sync }, { displayKey, storageKey }) {

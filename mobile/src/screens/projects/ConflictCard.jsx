@@ -5,12 +5,14 @@ import { Card } from '../../components/Card.jsx';
 import { Pill } from '../../components/Pill.jsx';
 import { Text } from '../../components/Text.jsx';
 import { useConflictActions } from '../../components/useConflictActions.js';
+import { useSpeakerText } from '../minutes/useSpeakerText.js';
 import { QuotedText } from './QuotedText.jsx';
 
 /** Offers back a text that an edit on another device overwrote. Either choice can be undone. */
 export function ConflictCard({ conflict }) {
   const { t } = useTranslation();
   const { keepCurrentText, restoreText } = useConflictActions(conflict);
+  const resolveSpeakers = useSpeakerText(conflict.minutesId);
 
   return (
     <Card contentClassName="gap-3 p-4">
@@ -22,9 +24,12 @@ export function ConflictCard({ conflict }) {
       </Text>
       <QuotedText
         label={t('projects.conflict.currentText')}
-        text={conflict.currentText || t('projects.conflict.emptyText')}
+        text={resolveSpeakers(conflict.currentText ?? '') || t('projects.conflict.emptyText')}
       />
-      <QuotedText label={t('projects.conflict.overwrittenText')} text={conflict.text} />
+      <QuotedText
+        label={t('projects.conflict.overwrittenText')}
+        text={resolveSpeakers(conflict.text)}
+      />
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"

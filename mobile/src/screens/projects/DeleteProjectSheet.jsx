@@ -2,13 +2,10 @@ import { PURGE_AFTER_DAYS } from '@chalkline/domain/limits';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { ConfirmSheet } from '../../components/ConfirmSheet.jsx';
+import { useDeleteWithUndo } from '../../components/useDeleteWithUndo.js';
 import { useMessages } from '../../components/useMessages.js';
 import { selectRecordingMinutesId } from '../../store/recorderSlice.js';
-import {
-  useDeleteRecordMutation,
-  useGetRecordQuery,
-  useRestoreRecordMutation,
-} from '../../store/records.js';
+import { useGetRecordQuery } from '../../store/records.js';
 
 function useRecordingProjectId() {
   const id = useSelector(selectRecordingMinutesId);
@@ -17,10 +14,9 @@ function useRecordingProjectId() {
 
 export function DeleteProjectSheet({ project, onDeleted, ...sheetProps }) {
   const { t } = useTranslation();
-  const { reportFailure, showUndo, showWarning } = useMessages();
+  const { showWarning } = useMessages();
   const recordingProjectId = useRecordingProjectId();
-  const [deleteRecord] = useDeleteRecordMutation();
-  const [restoreRecord] = useRestoreRecordMutation();
+  const deleteWithUndo = useDeleteWithUndo();
 
   async function deleteProject() {
     if (project.id === recordingProjectId) {
@@ -28,10 +24,8 @@ export function DeleteProjectSheet({ project, onDeleted, ...sheetProps }) {
       return;
     }
     const record = { entityName: 'project', id: project.id };
-    const { error } = await reportFailure(deleteRecord(record));
-    if (error) return;
-    onDeleted?.();
-    showUndo(t('projects.delete.success'), () => reportFailure(restoreRecord(record)));
+    const { error } = await deleteWithUndo(record, t('projects.delete.success'));
+    if (!error) onDeleted?.();
   }
 
   return (
