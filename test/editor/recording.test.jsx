@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { updateUpload } from '../../mobile/src/db/recordingUploads.js';
 import { updateRow } from '../../mobile/src/db/rows.js';
 import { mergePreferences } from '../../mobile/src/store/preferences.js';
 import { startTestServer } from '../support/testServer.js';
@@ -141,6 +142,39 @@ describe('status', () => {
     await screen.findByText('Waiting for signal');
     phone.setOnline(true);
     expect(await screen.findByText('Processing the recording')).toBeOnTheScreen();
+  });
+
+  test('an upload that is under way shows its progress', async () => {
+    const { phone, projectId } = await launchWithMinutes(server);
+    phone.native.shouldDropResponse = ({ path }) => path.startsWith('/recordings');
+    await recordMeeting(phone, { projectId });
+    expect(
+      await screen.findByRole('progressbar', { name: 'Uploading the recording' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('a refused upload shows its reason', async () => {
+    const { phone, projectId } = await launchWithMinutes(server);
+    phone.setOnline(false);
+    await recordMeeting(phone, { projectId });
+    const [recording] = await phone.listRecords('recording');
+    await phone.writeDatabase((transaction) =>
+      updateUpload(transaction, recording.id, { errorCode: 'LIMIT_EXCEEDED' }),
+    );
+    expect(await screen.findByText('The upload failed')).toBeOnTheScreen();
+    expect(screen.getByText(/A limit of your account was reached/)).toBeOnTheScreen();
+  });
+
+  test('without a server, a recording asks for its address', async () => {
+    const { phone, projectId } = await launchWithMinutes({ url: null });
+    await recordMeeting(phone, { projectId });
+    await pressButton('Enter the address');
+    expect(await screen.findByLabelText('Address')).toBeOnTheScreen();
+  });
+
+  test('audio that is still on another phone is named as the reason for waiting', async () => {
+    await openWithStatus({ status: 'recorded' });
+    expect(await screen.findByText(/still on the phone that made it/)).toBeOnTheScreen();
   });
 
   test('allowing mobile data ends the wait for Wi-Fi', async () => {
