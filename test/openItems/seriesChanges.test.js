@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { carryLateItems } from '../../mobile/src/db/carriedItems.js';
 import { changeHeldAt } from '../../mobile/src/db/changeHeldAt.js';
 import { changeMinutesType } from '../../mobile/src/db/changeSeries.js';
 import { createMinutes } from '../../mobile/src/db/createMinutes.js';
@@ -132,4 +133,13 @@ test('an item added on site reaches minutes that were prepared ahead', async () 
   const minutesId = await project.write(createMinutes, request);
   const siteItemId = await project.addItem({ title: 'Crack in the lintel' });
   expect(await listItemIds(minutesId)).toContain(siteItemId);
+});
+
+test('the drafted items of a meeting that is imported late reach a later draft', async () => {
+  await project.write(carryLateItems);
+  const minutesId = await project.addMinutes(2);
+  const item = { projectId: project.id, minutesId, number: '03.01', createdAt: getHeldAt(2) };
+  const draftedItemId = await project.addServerRecord('openItem', item);
+  await project.write(carryLateItems);
+  expect(await listItemIds(secondId)).toContain(draftedItemId);
 });

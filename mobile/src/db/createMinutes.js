@@ -4,7 +4,7 @@ import { isMainSeries, isRecurringType, splitLines } from '@chalkline/domain/ser
 import { carryOpenItems, markAsAwaitingItems } from './carriedItems.js';
 import { assignUnreportedObjections } from './objections.js';
 import { createRecord, getRecord } from './records.js';
-import { findPreviousMinutes, getNextSequenceNumber } from './series.js';
+import { findPreviousMinutes, getNextSequenceNumber, listLaterDrafts } from './series.js';
 
 async function copyAttendees(transaction, sourceMinutesId, minutesId) {
   const attendees = await transaction.getAll(
@@ -54,7 +54,10 @@ export async function createMinutes(transaction, request) {
   if (isRecurring) {
     const minutes = await getRecord(transaction, 'minutes', minutesId);
     await carryOpenItems(transaction, minutes);
-    await markAsAwaitingItems(transaction, minutesId);
+    // An imported recording can predate drafts, which then wait for its items too.
+    for (const { id } of [minutes, ...(await listLaterDrafts(transaction, minutes))]) {
+      await markAsAwaitingItems(transaction, id);
+    }
     await assignUnreportedObjections(transaction, minutes);
   }
   return minutesId;
