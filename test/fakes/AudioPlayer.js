@@ -46,7 +46,10 @@ export class AudioPlayer extends globalThis.expo.SharedObject {
     this.updateStatus({ playbackRate });
   }
 
-  remove() {
+  // Only release() frees the native player.
+  remove() {}
+
+  release() {
     this.isRemoved = true;
   }
 }

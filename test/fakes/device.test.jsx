@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { rmSync } from 'node:fs';
+import { readdirSync, rmSync } from 'node:fs';
 import http from 'node:http';
 import path from 'node:path';
 import sharp from 'sharp';
@@ -38,6 +38,69 @@ test('a kill rolls an open transaction back', async () => {
   const reopenedConnection = await device.database.open('test.db');
 
   expect(await reopenedConnection.getAll('SELECT * FROM notes')).toEqual([]);
+});
+
+async function openNotesDatabase() {
+  const connection = await device.database.open('test.db');
+  await connection.exec('PRAGMA journal_mode = WAL; CREATE TABLE notes (text TEXT)');
+  return connection;
+}
+
+test('a query sees a commit that happened while an earlier query was open', async () => {
+  const connection = await openNotesDatabase();
+  let earlierQuery;
+  const finalizeEarlierQuery = await new Promise((resolve) => {
+    native.onQueryOpen = jest.fn().mockImplementationOnce(() => new Promise(resolve));
+    earlierQuery = connection.getAll('SELECT * FROM notes');
+  });
+  await connection.withTransaction((transaction) =>
+    transaction.run('INSERT INTO notes VALUES (?)', ['committed']),
+  );
+
+  const laterQuery = connection.getAll('SELECT * FROM notes');
+  setImmediate(finalizeEarlierQuery);
+
+  expect(await earlierQuery).toEqual([]);
+  expect(await laterQuery).toEqual([{ text: 'committed' }]);
+});
+
+test('a transaction that SQLite rolls back by itself reports the full disk', async () => {
+  const connection = await openNotesDatabase();
+
+  const write = connection.withTransaction(async (transaction) => {
+    await transaction.exec('PRAGMA max_page_count = 4');
+    await transaction.run('INSERT INTO notes VALUES (?)', ['x'.repeat(100_000)]);
+  });
+
+  await expect(write).rejects.toThrow('disk is full');
+});
+
+test('a lapsed one-time microphone permission is not a denial', async () => {
+  native.permissions.microphone = 'lapsed';
+
+  expect(await device.microphone.isPermissionDenied()).toBe(false);
+});
+
+test('Expo Go records in the foreground only', async () => {
+  native.isExpoGo = true;
+
+  expect(await device.microphone.requestPermission()).toEqual({
+    isGranted: true,
+    canRecordInBackground: false,
+  });
+});
+
+test('clearCache removes the copies of picked and resized files', async () => {
+  const iconPath = path.join(__dirname, '../../mobile/assets/notification-icon.png');
+  native.pickerPaths.push(iconPath);
+  await device.documents.pickFile(['*/*']);
+  native.pickerPaths.push(iconPath);
+  const [uri] = await device.pictures.pickFromLibrary();
+  await device.pictures.createJpeg(uri, { maxEdgePixels: 10, quality: 0.8 });
+
+  await device.files.clearCache();
+
+  expect(readdirSync(native.cacheDirectory)).toHaveLength(0);
 });
 
 test('fetch carries binary bodies intact', async () => {

@@ -1,3 +1,3 @@
 import { takePickerResult } from './cacheFiles.js';
 
-export const getDocumentAsync = async () => takePickerResult();
+export const getDocumentAsync = async () => takePickerResult('DocumentPicker');

@@ -47,9 +47,9 @@ export class File extends Entry {
     return new Uint8Array(fs.readFileSync(this.path));
   }
 
-  write(content) {
+  write(content, { append = false } = {}) {
     assertFreeSpace(content.length);
-    fs.writeFileSync(this.path, content);
+    fs.writeFileSync(this.path, content, { flag: append ? 'a' : 'w' });
   }
 
   async copy(destination, { overwrite = false } = {}) {

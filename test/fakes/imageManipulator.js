@@ -16,7 +16,7 @@ class ImageRef {
   }
 
   async saveAsync({ format, compress = 1 }) {
-    const outputPath = createCachePath(`.${format}`);
+    const outputPath = createCachePath('ImageManipulator', `.${format}`);
     const pipeline = loadCodecs().openBitmap(this.bitmap);
     if (format === SaveFormat.JPEG) {
       // Bitmap.compress drops the alpha of premultiplied pixels, where UIKit draws them on white.

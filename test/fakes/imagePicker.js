@@ -8,7 +8,7 @@ export { PermissionStatus } from './permissions.js';
 /** Android keeps the result of a picker that outlives the app. On iOS the picker dies with it. */
 async function launchPicker() {
   const state = getNativeState();
-  const result = takePickerResult();
+  const result = takePickerResult('ImagePicker');
   const killListener = addNativeListener('kill', () => {
     if (Platform.OS === 'android' && !result.canceled) state.pendingPickerResult = result;
   });

@@ -22,7 +22,7 @@ jest.mock('expo-secure-store', () => require('./secureStore.js'));
 jest.mock('expo-sharing', () => require('./sharing.js'));
 jest.mock('expo-sqlite', () => require('./sqlite.js'));
 jest.mock('expo-task-manager', () => require('./backgroundTask.js'));
-jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
+jest.mock('expo/src/environment/ExpoGo', () => require('./expoGo.js'));
 jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => require('./fetchModule.js'));
 jest.mock('react-native/Libraries/AppState/AppState', () => require('./appState.js'));
 

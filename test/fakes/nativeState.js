@@ -31,6 +31,8 @@ export function createNativeState() {
     pickerPaths: [],
     onPickerOpen: () => {},
     pendingPickerResult: null,
+    onQueryOpen: () => {},
+    isExpoGo: false,
     isCallActive: false,
     isMicrophoneMuted: false,
     isRecorderStalled: false,

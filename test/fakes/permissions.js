@@ -6,8 +6,12 @@ export const PermissionStatus = {
   DENIED: 'denied',
 };
 
+// Android's report for a one-time permission that has expired, or for one that was refused once.
+const LAPSED_PERMISSION = { status: 'denied', granted: false, canAskAgain: true, expires: 'never' };
+
 export function getPermission(name) {
   const status = getNativeState().permissions[name] ?? PermissionStatus.UNDETERMINED;
+  if (status === 'lapsed') return LAPSED_PERMISSION;
   return {
     status,
     granted: status === PermissionStatus.GRANTED,
@@ -19,6 +23,7 @@ export function getPermission(name) {
 /** The system prompts once. The user grants access unless `permissionResponses` says otherwise. */
 export function requestPermission(name) {
   const { permissions, permissionResponses } = getNativeState();
+  if (permissions[name] === 'lapsed') delete permissions[name];
   permissions[name] ??= permissionResponses[name] ?? PermissionStatus.GRANTED;
   return getPermission(name);
 }

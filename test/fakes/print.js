@@ -10,7 +10,7 @@ const SCRIPT_PATH = path.join(__dirname, 'printProcess.js');
 
 /** Prints in a child process, because Playwright needs Node's globals and not React Native's. */
 export async function printToFileAsync(options) {
-  const outputPath = createCachePath('.pdf');
+  const outputPath = createCachePath('Print', '.pdf');
   getNativeState().printJobs.push(options);
   const execution = promisify(execFile)(process.execPath, [SCRIPT_PATH, outputPath]);
   execution.child.stdin.end(JSON.stringify({ ...options, platform: Platform.OS }));

@@ -30,14 +30,27 @@ function openConnection(databasePath) {
     return rows.map((row) => ({ ...row }));
   }
 
+  // expo-sqlite steps and finalizes a statement in separate native calls. Until the last open one
+  // is finalized, the connection keeps its snapshot. The savepoint has the same effect.
+  async function runQuery(sql, params) {
+    await runOperation(() => sqlite.exec('SAVEPOINT openQuery'));
+    try {
+      const rows = await runOperation(() => selectRows(sql, params));
+      await getNativeState().onQueryOpen();
+      return rows;
+    } finally {
+      await runOperation(() => sqlite.exec('RELEASE openQuery'));
+    }
+  }
+
   function runStatement(sql, params = []) {
     const { changes, lastInsertRowid } = sqlite.prepare(sql).run(params.map(encodeParam));
     return { changes, lastInsertRowId: lastInsertRowid };
   }
 
   return {
-    getAllAsync: (sql, params) => runOperation(() => selectRows(sql, params)),
-    getFirstAsync: (sql, params) => runOperation(() => selectRows(sql, params)[0] ?? null),
+    getAllAsync: runQuery,
+    getFirstAsync: async (sql, params) => (await runQuery(sql, params))[0] ?? null,
     runAsync: (sql, params) => runOperation(() => runStatement(sql, params)),
     async execAsync(sql) {
       await runOperation(() => sqlite.exec(sql));
@@ -45,18 +58,6 @@ function openConnection(databasePath) {
     async closeAsync() {
       killSubscription.remove();
       sqlite.close();
-    },
-    // As in expo-sqlite, the transaction has a connection of its own.
-    async withExclusiveTransactionAsync(task) {
-      const transaction = openConnection(databasePath);
-      try {
-        await transaction.execAsync('BEGIN');
-        await task(transaction);
-        await transaction.execAsync('COMMIT');
-      } finally {
-        // Closing rolls an uncommitted transaction back.
-        await transaction.closeAsync();
-      }
     },
   };
 }

@@ -1,5 +1,8 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+// Expo's modules leave a copy of each picked, resized or printed file in these.
+const CACHE_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
+
 // Paths are relative to the document directory, because iOS moves that directory on an update.
 const getFile = (path) => new File(Paths.document, path);
 
@@ -7,6 +10,10 @@ function prepareDestination(path) {
   const file = getFile(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
+}
+
+function deleteIfPresent(entry) {
+  if (entry.exists) entry.delete();
 }
 
 export const files = {
@@ -25,6 +32,11 @@ export const files = {
     prepareDestination(path).write(bytes);
   },
 
+  /** Adds `bytes` to the existing file at `path`. */
+  async appendBytes(path, bytes) {
+    getFile(path).write(bytes, { append: true });
+  },
+
   /** Returns null if `path` does not exist. */
   async getSize(path) {
     const file = getFile(path);
@@ -40,13 +52,15 @@ export const files = {
   },
 
   async removeFile(path) {
-    const file = getFile(path);
-    if (file.exists) file.delete();
+    deleteIfPresent(getFile(path));
   },
 
   async removeDirectory(path) {
-    const directory = new Directory(Paths.document, path);
-    if (directory.exists) directory.delete();
+    deleteIfPresent(new Directory(Paths.document, path));
+  },
+
+  async clearCache() {
+    CACHE_DIRECTORY_NAMES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name)));
   },
 
   async getFreeBytes() {

@@ -1,15 +1,16 @@
+import { isRunningInExpoGo } from 'expo';
 import {
   AudioModule,
   AudioQuality,
   getRecordingPermissionsAsync,
   IOSOutputFormat,
-  PermissionStatus,
   requestNotificationPermissionsAsync,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
+import { isPermissionBlocked } from './permissions.js';
 
 const KEEP_AWAKE_TAG = 'recording';
 const ANDROID_13_API_LEVEL = 33;
@@ -30,6 +31,8 @@ const RECORDING_OPTIONS = {
 const getRelativePath = (uri) => uri.split('/').slice(-2).join('/');
 
 async function requestBackgroundPermission() {
+  // Expo Go ignores the config plugin that declares the recording service and the background mode.
+  if (isRunningInExpoGo()) return false;
   if (Platform.OS !== 'android' || Platform.Version < ANDROID_13_API_LEVEL) return true;
   const { granted } = await requestNotificationPermissionsAsync();
   return granted;
@@ -68,10 +71,7 @@ function createCapture(recorder, onEnd) {
 export const microphone = {
   bytesPerSecond: RECORDING_OPTIONS.bitRate / 8,
 
-  async isPermissionDenied() {
-    const { status } = await getRecordingPermissionsAsync();
-    return status === PermissionStatus.DENIED;
-  },
+  isPermissionDenied: async () => isPermissionBlocked(await getRecordingPermissionsAsync()),
 
   /** From Android 13, recording in the background also requires the notification permission. */
   async requestPermission() {

@@ -1,17 +1,15 @@
-import { SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { decodeInStrips, withTransformedImage } from './nativeImages.js';
+import { isPermissionBlocked } from './permissions.js';
+import { resizePicture } from './resizePicture.js';
 
-// Android also reports "denied" for a one-time permission that has lapsed, but can ask again.
-const isDenied = ({ status, canAskAgain }) =>
-  status === ImagePicker.PermissionStatus.DENIED && !canAskAgain;
 const getPickedUris = (result) => (result?.assets ?? []).map((asset) => asset.uri);
 
 export const pictures = {
   async getAvailableSources() {
     return {
-      camera: !isDenied(await ImagePicker.getCameraPermissionsAsync()),
-      library: !isDenied(await ImagePicker.getMediaLibraryPermissionsAsync()),
+      camera: !isPermissionBlocked(await ImagePicker.getCameraPermissionsAsync()),
+      library: !isPermissionBlocked(await ImagePicker.getMediaLibraryPermissionsAsync()),
     };
   },
 
@@ -39,11 +37,7 @@ export const pictures = {
    * Returns `{ uri, width, height }` of an upright JPEG without metadata. Both systems decode by
    * content, HEIC and CMYK included. Android turns transparent pixels black.
    */
-  createJpeg(uri, { quality, ...transforms }) {
-    return withTransformedImage(uri, transforms, (image) =>
-      image.saveAsync({ format: SaveFormat.JPEG, compress: quality }),
-    );
-  },
+  createJpeg: (uri, options) => resizePicture(uri, { ...options, format: 'jpeg' }),
 
   /** Returns the upright `{ width, height, data }`, where `data` holds RGBA bytes. */
   readPixels(uri, { maxEdgePixels }) {

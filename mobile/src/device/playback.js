@@ -25,7 +25,9 @@ export const playback = {
       release() {
         subscription.remove();
         player.pause();
+        // remove() only unregisters the player. release() frees its decoder and its connection.
         player.remove();
+        player.release();
       },
     };
   },

@@ -1,0 +1,3 @@
+import { getNativeState, hasNativeState } from './nativeState.js';
+
+export const isRunningInExpoGo = () => hasNativeState() && getNativeState().isExpoGo;
