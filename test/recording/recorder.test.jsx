@@ -38,11 +38,13 @@ async function pauseRecording() {
 }
 
 describe('before Start', () => {
-  test('Start is disabled until consent is confirmed', async () => {
-    await openRecorder();
-    await screen.findByText('Spoken language');
+  test('Start without consent asks for it instead of recording', async () => {
+    const { phone } = await openRecorder();
 
-    expect(await findStartButton()).toBeDisabled();
+    await pressButton('Start recording');
+
+    await screen.findByText('Ask everyone, and tick this to start.');
+    expect(await phone.listRecords('recording')).toEqual([]);
   });
 
   test('the time of consent is stored', async () => {
@@ -117,6 +119,15 @@ describe('while recording', () => {
     await recordTenSeconds();
 
     expect(screen.getByRole('meter')).toHaveAccessibilityValue({ now: 67 });
+  });
+
+  test('recording goes on when Android recreates the activity', async () => {
+    const { phone } = await recordTenSeconds();
+
+    await phone.recreateActivity();
+    phone.microphone.advanceClock(5);
+
+    expect(await findTimer('00:15')).toBeOnTheScreen();
   });
 
   test('the screen stays awake until Stop', async () => {

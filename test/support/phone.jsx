@@ -56,6 +56,7 @@ export function createPhone({ serverUrl, billing = localBilling, hasSeenTour = t
   const native = createNativeState();
   if (hasSeenTour) native.preferences.set('preferences', JSON.stringify({ hasSeenTour }));
   rootDirectories.push(native.rootDirectory);
+  let App = null;
 
   function loadApp(appState) {
     forceQuit();
@@ -65,7 +66,7 @@ export function createPhone({ serverUrl, billing = localBilling, hasSeenTour = t
   }
 
   function mountApp() {
-    const App = loadApp('active');
+    App = loadApp('active');
     unmountApp = render(<App />).unmount;
   }
 
@@ -99,6 +100,12 @@ export function createPhone({ serverUrl, billing = localBilling, hasSeenTour = t
     async launchInBackground() {
       loadApp('background');
       await runBackgroundTasks();
+    },
+    /** Mounts the app anew in the same process, as Android does when it recreates the activity. */
+    async recreateActivity() {
+      unmountApp();
+      unmountApp = render(<App />).unmount;
+      await waitFor(getFocusedScreen);
     },
     forceQuit,
     lockScreen: () => setAppState('background'),

@@ -9,7 +9,7 @@ import {
   preferencesSlice,
   selectPreferences,
 } from './preferences.js';
-import { recorderSlice, setRecorderState } from './recorderSlice.js';
+import { recorderSlice, selectIsRecordingActive, setRecorderState } from './recorderSlice.js';
 import { refetchMiddleware } from './refetchMiddleware.js';
 import { closeSession, sessionSlice, setSession } from './session.js';
 import { mergeSyncStatus, syncStatusSlice } from './syncStatus.js';
@@ -45,8 +45,12 @@ export function createServices({ billing, device, serverUrl }) {
     async onOpen({ database, mediaDirectory }) {
       database.subscribe(invalidateTags);
       invalidateTags(TAG_TYPES);
-      const onChange = (state) => store.dispatch(setRecorderState(state));
-      recorder = createRecorder({ database, mediaDirectory, device, onChange });
+      recorder = createRecorder({
+        database,
+        mediaDirectory,
+        device,
+        onChange: handleRecorderState,
+      });
       // On a full disk the app still has to open. The next launch recovers the recording.
       await recorder.recover().catch((error) => console.warn('recorder.recover failed', error));
     },
@@ -61,7 +65,16 @@ export function createServices({ billing, device, serverUrl }) {
     return { ...(await session.getAccountContext()), session, recorder, device, billing };
   }
 
-  // The root component and the background task can each keep the session open.
+  // Android unmounts the root component whenever it destroys the activity, even while recording.
+  function handleRecorderState(state) {
+    const wasRecording = selectIsRecordingActive(store.getState());
+    store.dispatch(setRecorderState(state));
+    const isRecording = selectIsRecordingActive(store.getState());
+    if (isRecording && !wasRecording) start();
+    if (wasRecording && !isRecording) stop();
+  }
+
+  // The root component, the background task and a recording can each keep the session open.
   function start() {
     referenceCount += 1;
     if (referenceCount > 1) return startup;
