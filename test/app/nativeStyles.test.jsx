@@ -3,7 +3,7 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { act, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, RefreshControl } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { mergePreferences } from '../../mobile/src/store/preferences.js';
 import { createPhone } from '../support/phone.jsx';
@@ -45,4 +45,9 @@ test('switching to Daylight recolours the text on screen', async () => {
   expect(title).toHaveStyle({ color: 'rgba(248, 250, 252, 1)' });
   await act(async () => phone.getStore().dispatch(mergePreferences({ theme: 'daylight' })));
   expect(title).toHaveStyle({ color: 'rgba(10, 20, 28, 1)' });
+});
+
+test('the list of projects has a native pull-to-refresh control', async () => {
+  await screen.findByRole('heading', { name: 'Projects' });
+  expect(screen.UNSAFE_getAllByType(RefreshControl)).toHaveLength(1);
 });

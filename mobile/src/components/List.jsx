@@ -1,4 +1,4 @@
-import { FlatList, View } from 'react-native';
+import { FlatList, RefreshControl, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { EmptyState } from './EmptyState.jsx';
 import { QueryView } from './QueryView.jsx';
@@ -12,13 +12,23 @@ const renderScrollView = (scrollProps) => <KeyboardAwareScrollView {...scrollPro
  * The virtualized list of a `<Screen layout="list">`. `query`, the result of a query hook, gives the
  * loading and error states. `empty` holds the props of an EmptyState.
  */
-export function List({ query, data = query.data, header, empty, ...listProps }) {
+export function List({
+  query,
+  data = query.data,
+  header,
+  empty,
+  refreshing,
+  onRefresh,
+  ...listProps
+}) {
   const scrollProps = useScrollProps(ITEM_GAP);
   const emptyState = empty ? <EmptyState {...empty} /> : null;
   return (
     <FlatList
       {...scrollProps}
       renderScrollComponent={renderScrollView}
+      // FlatList makes a control from `onRefresh` only for its default scroll component.
+      refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />}
       // Clipping, which is Android's default, takes the focus from a text field in a row.
       removeClippedSubviews={false}
       data={query?.error ? [] : data}
