@@ -4,7 +4,7 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 const MAX_NAME_BYTES = 200;
 const SEPARATOR = ' - ';
 // Reserved by Windows, or by the file URIs of the share sheet.
-const RESERVED_CHARACTERS = /[\p{Cc}\p{Cf}\s<>:"/\\|?*#%[\]]+/gu;
+const RESERVED_CHARACTERS = /[\p{Cc}\p{Cf}\s<>:"/\\|?*#%^[\]]+/gu;
 
 const countBytes = (text) => utf8ToBytes(text.normalize('NFD')).length;
 

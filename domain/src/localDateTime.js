@@ -25,7 +25,9 @@ function getFormatter(timeZone) {
 export function convertToLocalDateTime(timestamp, timeZone) {
   const text = getFormatter(timeZone).format(new Date(timestamp));
   const [month, day, year, hour, minute] = text.match(/\d+/g);
-  return `${year.padStart(4, '0')}-${month}-${day}T${hour}:${minute}`;
+  // Hermes on Android counts the hours from 1 to 24, whatever `hourCycle` says.
+  const time = `${hour === '24' ? '00' : hour}:${minute}`;
+  return `${year.padStart(4, '0')}-${month}-${day}T${time}`;
 }
 
 /** Returns the ISO timestamp at which the clocks of `timeZone` show `localDateTime`. */

@@ -11,3 +11,7 @@ test('a long name fits a file system and keeps its short parts', () => {
   expect(Buffer.byteLength(fileName.normalize('NFD'))).toBeLessThanOrEqual(255);
   expect(fileName).toMatch(/^Ä+ - 2026-03-10\.pdf$/);
 });
+
+test('a file name holds no character that java.net.URI rejects', () => {
+  expect(createFileName(['Hall [2] | 400 m^2'], 'pdf')).toBe('Hall 2 400 m 2.pdf');
+});

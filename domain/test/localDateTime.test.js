@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { convertToLocalDateTime, convertToTimestamp } from '../src/localDateTime.js';
 
 describe.each([
@@ -20,4 +20,14 @@ describe.each([
   test('converts back to the timestamp', () => {
     expect(convertToTimestamp(localDateTime, timeZone)).toBe(timestamp);
   });
+});
+
+test('the hour 24 of Hermes on Android is the first hour of the same day', () => {
+  const { DateTimeFormat } = Intl;
+  const spy = vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (locale, options) {
+    return new DateTimeFormat(locale, { ...options, timeZone: 'UTC', hourCycle: 'h24' });
+  });
+  onTestFinished(() => spy.mockRestore());
+
+  expect(convertToLocalDateTime('2026-03-10T00:30:00.000Z')).toBe('2026-03-10T00:30');
 });
