@@ -10,6 +10,8 @@ export async function openPreview(
   { width = 390, height = 844, deviceScaleFactor = 1, preferences, microphonePath } = {},
 ) {
   const browser = await launchChromium([
+    // Phones do not hint glyphs.
+    '--font-render-hinting=none',
     '--use-fake-device-for-media-stream',
     '--use-fake-ui-for-media-stream',
     ...(microphonePath ? [`--use-file-for-fake-audio-capture=${microphonePath}%noloop`] : []),

@@ -47,6 +47,7 @@ export function createUser(page, inbox) {
     requestCode,
     signIn: async (email) => enterText('6-digit code', await requestCode(email)),
     selectTab: (name) => getControl(name, 'tab').click(),
+    selectOption: (name) => getControl(name, 'radio').click(),
     getPdfPages: () => page.frameLocator('iframe:visible').locator('canvas'),
     async startRecording() {
       await getControl('Everyone present agreed', 'checkbox').click();

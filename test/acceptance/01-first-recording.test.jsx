@@ -27,7 +27,6 @@ async function recordFirstMeeting() {
   await pressButton('Create project');
   await pressButton('New minutes');
   await pressButton('Site meeting');
-  await pressButton('Record');
   const minutesId = await startRecording(phone);
   phone.microphone.advanceClock(60);
   await stopRecording(phone);

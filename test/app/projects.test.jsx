@@ -174,17 +174,18 @@ describe('an existing project', () => {
 
   test.each([
     ['Record', 'Recorder'],
-    ['From an audio file', 'ImportAudio'],
+    ['Audio file', 'ImportAudio'],
   ])('passes the type of new minutes from "%s" to %s', async (source, routeName) => {
-    for (const name of ['Harbour School', 'New minutes', 'Site diary', source])
-      await pressButton(name);
+    for (const name of ['Harbour School', 'New minutes']) await pressButton(name);
+    await pressButton(source, 'radio');
+    await pressButton('Site diary');
     expect(await waitForRoute(phone, routeName)).toEqual({ projectId, type: 'site_diary' });
   });
 
   test('gets minutes that are written without a recording', async () => {
-    for (const name of ['Harbour School', 'New minutes', 'General meeting'])
-      await pressButton(name);
-    await pressButton('Write without recording');
+    for (const name of ['Harbour School', 'New minutes']) await pressButton(name);
+    await pressButton('Write', 'radio');
+    await pressButton('General meeting');
     await waitFor(async () =>
       expect(await phone.listRecords('minutes', { projectId })).toMatchObject([
         { type: 'meeting', status: 'ready' },

@@ -72,7 +72,7 @@ describe('from the tour to the mail', () => {
   });
 
   test('a minute of microphone input is saved', async () => {
-    await user.pressButtons('New minutes', 'Site meeting', 'Record');
+    await user.pressButtons('New minutes', 'Site meeting');
     await user.startRecording();
     await user.getText(/^0[1-9]:\d\d$/).waitFor();
     await user.pressButtons('Stop');

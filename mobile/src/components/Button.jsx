@@ -29,7 +29,9 @@ export function Button({
   className,
   ...pressableProps
 }) {
-  const { surface, color } = VARIANTS[variant];
+  // A faded accent fill would look like another colour.
+  const { surface, color } =
+    VARIANTS[disabled && VARIANTS[variant].surface ? 'secondary' : variant];
   return (
     <Pressable
       role="button"
@@ -41,7 +43,7 @@ export function Button({
         isPill ? 'rounded-full' : 'rounded-control',
         SIZES[size],
         surface,
-        disabled && 'opacity-40',
+        disabled && 'opacity-50',
         className,
       )}
       {...pressableProps}

@@ -10,7 +10,7 @@ import { useActionAfterClose } from './useActionAfterClose.js';
  * Falsy options are skipped. `onPress` runs once the sheet has closed, unless the option
  * `hasSubmenu`, which leaves it open.
  */
-export function OptionSheet({ options, onClose, ...sheetProps }) {
+export function OptionSheet({ header, options, onClose, ...sheetProps }) {
   const { closeAndRun, runPendingAction } = useActionAfterClose(onClose);
 
   function renderOption({ item: { isSelected, hasSubmenu, onPress, ...rowProps } }) {
@@ -30,6 +30,7 @@ export function OptionSheet({ options, onClose, ...sheetProps }) {
       <FlatList
         data={options.filter(Boolean)}
         renderItem={renderOption}
+        ListHeaderComponent={header}
         initialNumToRender={20}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"

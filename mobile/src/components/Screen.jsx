@@ -12,6 +12,10 @@ import { BottomBarHeightContext, ScreenInsetsContext, useScrollProps } from './s
 
 const OVERLAY_STYLE = { position: 'absolute', left: 0, right: 0, bottom: 0 };
 
+const FADE_STYLE = { height: 8 };
+// The header's fade lies over the padding at the top of the body.
+const HEADER_FADE_STYLE = { ...FADE_STYLE, marginBottom: -FADE_STYLE.height, zIndex: 1 };
+
 function ScreenBody({ layout, scrollRef, children }) {
   const scrollProps = useScrollProps();
   if (layout === 'list') return <View className="flex-1">{children}</View>;
@@ -45,6 +49,7 @@ export function Screen({
   children,
 }) {
   const { background } = useTheme().colors;
+  const transparent = `${background}00`;
   const safeArea = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const bottomInset = safeArea.bottom + useContext(BottomBarHeightContext);
@@ -58,6 +63,11 @@ export function Screen({
     >
       <View className="w-full max-w-content flex-1 self-center">
         {hasHeader && <ScreenHeader title={title} subtitle={subtitle} actions={headerActions} />}
+        <LinearGradient
+          pointerEvents="none"
+          colors={[background, transparent]}
+          style={HEADER_FADE_STYLE}
+        />
         <ScreenInsetsContext value={screenInsets}>
           <ScreenBody layout={layout} scrollRef={scrollRef}>
             {children}
@@ -74,11 +84,20 @@ export function Screen({
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {floatingAction && <Button isPill className="mx-4 mb-3 self-end" {...floatingAction} />}
-            {footer && <View className="gap-2 bg-background px-4 py-3">{footer}</View>}
+            {footer && (
+              <>
+                <LinearGradient
+                  pointerEvents="none"
+                  colors={[transparent, background]}
+                  style={FADE_STYLE}
+                />
+                <View className="gap-2 bg-background px-4 pb-3 pt-2">{footer}</View>
+              </>
+            )}
           </View>
           <LinearGradient
             pointerEvents="none"
-            colors={[footer ? background : `${background}00`, background]}
+            colors={[footer ? background : transparent, background]}
             locations={[0, 0.6]}
             style={{ height: bottomInset }}
           />

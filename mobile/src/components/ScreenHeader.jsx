@@ -3,9 +3,11 @@ import { clsx } from 'clsx';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { IconButton } from './IconButton.jsx';
 import { Text } from './Text.jsx';
+
+const NARROW_WINDOW_WIDTH = 360;
 
 /** The first screen of a stack has a large title, and every other one a back button. */
 export function ScreenHeader({ title, subtitle, actions }) {
@@ -13,6 +15,7 @@ export function ScreenHeader({ title, subtitle, actions }) {
   const navigation = useNavigation();
   const { key: routeKey } = useRoute();
   const isStackRoot = useNavigationState((state) => state.routes[0].key === routeKey);
+  const titleVariant = useWindowDimensions().width <= NARROW_WINDOW_WIDTH ? 'label' : 'heading';
 
   return (
     <View
@@ -31,7 +34,7 @@ export function ScreenHeader({ title, subtitle, actions }) {
       <View className="flex-1">
         {Boolean(title) && (
           <Text
-            variant={isStackRoot ? 'title' : 'heading'}
+            variant={isStackRoot ? 'title' : titleVariant}
             role="heading"
             numberOfLines={2}
             maxFontSizeMultiplier={1.25}

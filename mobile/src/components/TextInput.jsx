@@ -8,7 +8,6 @@ const TEXT_VARIANTS = {
   label: 'font-semibold text-field',
   body: 'font-regular text-body',
   heading: 'font-semibold text-heading',
-  subtitle: 'font-bold text-subtitle',
 };
 
 /** An input in the theme's font and colours, without a frame. */

@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@chalkline/domain/languages';
 import { sortNaturally } from '@chalkline/domain/searchText';
 import { useNavigation } from '@react-navigation/native';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import Languages from 'lucide-react-native/icons/languages';
@@ -87,7 +87,7 @@ export function MinutesMenu({ minutesId }) {
         onPress={() => navigation.navigate('Versions', { minutesId })}
       />
       <IconButton
-        icon={EllipsisVertical}
+        icon={Ellipsis}
         label={t('minutes.menu.label')}
         onPress={() => setSheetName('menu')}
       />

@@ -52,6 +52,7 @@ function ProjectForm({ project }) {
         control={control}
         name="name"
         label={t('projects.form.name')}
+        placeholder={t('projects.form.namePlaceholder')}
         autoFocus={!project}
         autoCapitalize="words"
         {...getNextFieldProps(form, 'clientName')}

@@ -1,10 +1,11 @@
 import Building from 'lucide-react-native/icons/building-2';
+import FileSearch from 'lucide-react-native/icons/file-search';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import TextSearch from 'lucide-react-native/icons/text-search';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button.jsx';
 import { CreditBanner } from '../../components/CreditBanner.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
@@ -14,6 +15,7 @@ import { SearchBox } from '../../components/SearchBox.jsx';
 import { usePullToSync } from '../../components/usePullToSync.js';
 import { useToday } from '../../i18n/useToday.js';
 import { useListDeletedProjectsQuery, useListProjectsQuery } from '../../store/projects.js';
+import { selectSession } from '../../store/session.js';
 import { DeleteProjectSheet } from './DeleteProjectSheet.jsx';
 import { filterProjects } from './filterProjects.js';
 import { ProjectCard } from './ProjectCard.jsx';
@@ -23,6 +25,7 @@ export function ProjectsScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useListProjectsQuery({ today: useToday() });
   const { data: deletedProjects } = useListDeletedProjectsQuery();
+  const { isGuest } = useSelector(selectSession);
   const refreshProps = usePullToSync();
   const [searchText, setSearchText] = useState('');
   const [projectToDelete, setProjectToDelete] = useState(null);
@@ -37,6 +40,11 @@ export function ProjectsScreen({ navigation }) {
     icon: Building,
     title: t('projects.empty.title'),
     message: t('projects.empty.message'),
+    action: isGuest && {
+      variant: 'plain',
+      label: t('projects.empty.signIn'),
+      onPress: () => navigation.navigate('SignIn'),
+    },
   };
   const noMatches = {
     icon: SearchX,
@@ -50,7 +58,13 @@ export function ProjectsScreen({ navigation }) {
       title={t('common.tabs.projects')}
       layout="list"
       headerActions={
-        <IconButton icon={TextSearch} label={t('projects.searchEverything')} onPress={openSearch} />
+        hasProjects && (
+          <IconButton
+            icon={FileSearch}
+            label={t('projects.searchEverything')}
+            onPress={openSearch}
+          />
+        )
       }
       floatingAction={{
         icon: Plus,

@@ -1,5 +1,3 @@
-import Mic from 'lucide-react-native/icons/mic';
-import MicOff from 'lucide-react-native/icons/mic-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +14,7 @@ import { useDiscardRecordingMutation } from '../../store/recorder.js';
 import { selectGaps, selectRecorderStatus } from '../../store/recorderSlice.js';
 import { useGetRecordQuery } from '../../store/records.js';
 import { AttachmentTiles } from '../attachments/AttachmentTiles.jsx';
+import { DictationPrompts } from '../sections/DictationPrompts.jsx';
 import { CarriedItemsChecklist } from '../series/CarriedItemsChecklist.jsx';
 import { CreditOverrunBanner, CreditPill } from './CreditStatus.jsx';
 import { ElapsedTime } from './ElapsedTime.jsx';
@@ -53,7 +52,7 @@ export function ActiveRecorder({ minutesId }) {
       <CreditOverrunBanner />
       <LowStorageBanner />
       <View className="items-center gap-1">
-        <MicrophoneOrb icon={isRecording ? Mic : MicOff} isDimmed={!isRecording} />
+        <MicrophoneOrb state={isRecording ? 'recording' : 'off'} />
         <ElapsedTime variant="display" />
         <View className="flex-row flex-wrap justify-center gap-2">
           <Pill
@@ -64,6 +63,7 @@ export function ActiveRecorder({ minutesId }) {
         </View>
       </View>
       <RecordingTimeline minutesId={minutesId} gaps={gaps} className="justify-center" />
+      {minutes && <DictationPrompts type={minutes.type} language={minutes.language} />}
       <AttachmentTiles where={{ minutesId }} />
       <OfflineNotice message={t('recorder.offline')} />
       <CarriedItemsChecklist minutesId={minutesId} />

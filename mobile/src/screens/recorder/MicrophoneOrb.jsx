@@ -1,4 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -21,6 +23,13 @@ const RINGS = [
   { minScale: 0.58, maxScale: 0.67, opacity: 0.75 },
 ];
 
+// Only a running recording lights the core, so that its state can be seen from across the table.
+const CORES = {
+  ready: { icon: Mic, iconColor: 'accentText', gradient: ['highlight', 'highlight'] },
+  recording: { icon: Mic, iconColor: 'onAccent', gradient: ['accent', 'accentDeep'] },
+  off: { icon: MicOff, iconColor: 'muted', gradient: ['subtle', 'border'] },
+};
+
 const getCircleStyle = (size) => ({ width: size, height: size, borderRadius: size / 2 });
 
 function LevelRing({ animatedLevel, size, minScale, maxScale, opacity }) {
@@ -39,7 +48,8 @@ function LevelRing({ animatedLevel, size, minScale, maxScale, opacity }) {
 }
 
 /** The level meter: its rings widen with the microphone's level. */
-export function MicrophoneOrb({ icon, isDimmed = false }) {
+export function MicrophoneOrb({ state }) {
+  const { icon, iconColor, gradient } = CORES[state];
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
@@ -67,12 +77,12 @@ export function MicrophoneOrb({ icon, isDimmed = false }) {
         <LevelRing key={ring.maxScale} animatedLevel={animatedLevel} size={size} {...ring} />
       ))}
       <LinearGradient
-        colors={isDimmed ? [colors.subtle, colors.border] : [colors.accent, colors.accentDeep]}
+        colors={gradient.map((tokenName) => colors[tokenName])}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 1 }}
         style={[getCircleStyle(coreSize), { alignItems: 'center', justifyContent: 'center' }]}
       >
-        <Icon icon={icon} color={isDimmed ? 'muted' : 'onAccent'} size={coreSize * 0.4} />
+        <Icon icon={icon} color={iconColor} size={coreSize * 0.4} />
       </LinearGradient>
     </View>
   );

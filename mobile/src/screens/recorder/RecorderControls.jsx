@@ -1,7 +1,7 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
+import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'react-redux';
@@ -69,7 +69,7 @@ export function RecorderControls({ minutes, isRecording }) {
         />
         <Button
           label={t('recorder.stop')}
-          icon={CircleStop}
+          icon={Square}
           size="large"
           className="min-w-[48%] grow"
           isLoading={isStopping}

@@ -48,8 +48,7 @@ function TitleAndFacts({ minutesId }) {
         fieldName="title"
         label={t('minutes.fields.title')}
         placeholder={t('minutes.fields.addTitle')}
-        textVariant="subtitle"
-        className="mb-1"
+        textVariant="heading"
       />
       <FactsButton hint={t('minutes.details.edit')} routeName="MinutesDetails">
         <Detail icon={CalendarDays} text={formatDateTime(minutes.heldAt, minutes.timeZone)} />
@@ -81,7 +80,7 @@ function AttendeeNames({ minutesId }) {
 export function HeaderRow() {
   const { minutesId } = useDocument();
   return (
-    <View className="-mt-2 gap-3">
+    <View className="gap-3">
       <View className="-mb-1">
         <TitleAndFacts minutesId={minutesId} />
         <AttendeeNames minutesId={minutesId} />
