@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { createMinutes } from '../../mobile/src/db/createMinutes.js';
 import { upsertRows } from '../../mobile/src/db/rows.js';
 import { seedOpenItem, showOpenItemsTab } from '../support/openItemFlows.js';
 import { createPhone } from '../support/phone.jsx';
-import { queuePicture } from '../support/photoFlows.js';
+import { chooseSource, queuePicture } from '../support/photoFlows.js';
 import { pickDateTime } from '../support/pickDateTime.js';
 import {
   enterText,
@@ -97,11 +99,44 @@ describe('a new item', () => {
     expect(await screen.findByRole('button', { name: /^Photo 1/ })).toBeOnTheScreen();
   });
 
+  // On iOS the camera runs inside the app's own process.
+  if (Platform.OS === 'android') {
+    test('keeps its text and photo when Android kills the app behind the camera', async () => {
+      await queuePicture(phone);
+      await enterText('Task', 'Crack in the lintel');
+      const appKill = new Promise((resolve) => {
+        phone.native.onPickerOpen = () => resolve(phone.forceQuit());
+      });
+      await pressButton('Camera');
+      await appKill;
+
+      await phone.launch();
+
+      expect(await screen.findByDisplayValue('Crack in the lintel')).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
+    });
+  }
+
   test('needs a task', async () => {
     await pressButton('Add item');
 
     expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
   });
+});
+
+test('a photo of a carried item joins the minutes in which it was added', async () => {
+  await seedOpenItem(phone, { projectId, title: 'Crack', createdAt: '2025-01-06T09:00:00.000Z' });
+  const minutesId = await phone.writeDatabase((transaction) =>
+    createMinutes(transaction, { projectId, type: 'site_meeting' }),
+  );
+  await queuePicture(phone);
+  await phone.navigate('MinutesEditor', { minutesId });
+  await pressButton('Show all fields');
+  await pressButton('Photos and history');
+  await screen.findByText('History');
+  await chooseSource('Take a photo');
+
+  await expectRecords('attachment', [{ minutesId }]);
 });
 
 describe('an item’s detail', () => {

@@ -4,7 +4,8 @@ import { createRecord } from '../db/records.js';
 import { importPicture } from './pictureFiles.js';
 
 // A `target` holds the fields that place an attachment: projectId and, where they apply,
-// minutesId, agendaItemId, openItemId and offsetSec.
+// minutesId, agendaItemId, openItemId and offsetSec. For an open item that is not saved yet, the
+// target is `{ formValues }`.
 const PICKER_TARGET_KEY = 'pickerTarget';
 
 async function addPhoto(context, uri, target) {
@@ -54,9 +55,16 @@ export async function pickPhotos(context, { source, isMultiple, target }) {
   }
 }
 
-/** Adds the photos of a picker that outlived the app's previous process. */
+/**
+ * Adds the photos of a picker that outlived the app's previous process. For a form it returns
+ * `{ formValues }` instead, with those photos included.
+ */
 export async function recoverPickedPhotos(context) {
   const target = await getCachedValue(context.database, PICKER_TARGET_KEY);
   const uris = target ? await context.device.pictures.takePendingUris() : [];
+  if (uris.length > 0 && target.formValues) {
+    const photoUris = [...new Set([...target.formValues.photoUris, ...uris])];
+    return { formValues: { ...target.formValues, photoUris } };
+  }
   return addPhotos(context, { uris, target });
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMessages } from '../../components/useMessages.js';
@@ -10,15 +11,22 @@ const MUTATION_OPTIONS = { selectFromResult: () => ({}) };
 /** Adds a photo that was taken while Android killed the app to free memory for the camera. */
 export function usePhotoRecovery() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { lifecycle } = useDevice();
   const { showSuccess } = useMessages();
   const reportPhotoErrors = useReportPhotoErrors();
   const [recoverPickedPhotos] = useRecoverPickedPhotosMutation(MUTATION_OPTIONS);
 
   useEffect(() => {
+    function reopenItemForm(formValues) {
+      const params = { screen: 'OpenItemForm', params: { formValues }, initial: false };
+      navigation.navigate('Main', { screen: 'OpenItemsTab', params });
+    }
+
     async function recoverPhotos() {
       const { data } = await recoverPickedPhotos();
       if (!data) return;
+      if (data.formValues) return reopenItemForm(data.formValues);
       const count = data.attachmentIds.length;
       if (count > 0) showSuccess(t('attachments.recovered', { count }));
       reportPhotoErrors(data);
@@ -26,5 +34,5 @@ export function usePhotoRecovery() {
     recoverPhotos();
     // The picker's result can arrive after the first screen has mounted.
     return lifecycle.subscribe((isActive) => isActive && recoverPhotos());
-  }, [lifecycle, recoverPickedPhotos, reportPhotoErrors, showSuccess, t]);
+  }, [lifecycle, navigation, recoverPickedPhotos, reportPhotoErrors, showSuccess, t]);
 }

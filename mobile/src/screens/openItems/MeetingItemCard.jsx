@@ -49,6 +49,7 @@ function MeetingItem({ openItem, minutesId, trailing, autoFocus, isHighlighted }
         autoFocus={autoFocus}
       />
       <MeetingItemProperties
+        minutesId={minutesId}
         openItem={openItem}
         onDueDateChange={(dueDate) => setDueDate(dueDate, minutesId)}
       />

@@ -20,7 +20,7 @@ import { ItemHistory } from './ItemHistory.jsx';
 import { ItemStatusPill } from './ItemSummary.jsx';
 import { useItemActions } from './useItemActions.js';
 
-function ItemDetail({ openItem, navigation }) {
+function ItemDetail({ openItem, photoMinutesId, navigation }) {
   const { t } = useTranslation();
   const today = useToday();
   const { formatDate } = useDateFormatters();
@@ -78,7 +78,7 @@ function ItemDetail({ openItem, navigation }) {
       <Section title={t('openItems.fields.photoUris')}>
         <AttachmentGrid
           projectId={openItem.projectId}
-          minutesId={openItem.draftMinutesId}
+          minutesId={photoMinutesId}
           openItemId={openItem.id}
         />
       </Section>
@@ -87,6 +87,7 @@ function ItemDetail({ openItem, navigation }) {
   );
 }
 
+/** New photos join the minutes of the `minutesId` param, from whose editor the item was opened. */
 export function OpenItemDetailScreen({ route, navigation }) {
   const query = useGetOpenItemDetailQuery(route.params.openItemId);
   if (!query.data) {
@@ -96,5 +97,8 @@ export function OpenItemDetailScreen({ route, navigation }) {
       </Screen>
     );
   }
-  return <ItemDetail openItem={query.data} navigation={navigation} />;
+  const photoMinutesId = route.params.minutesId ?? query.data.draftMinutesId;
+  return (
+    <ItemDetail openItem={query.data} photoMinutesId={photoMinutesId} navigation={navigation} />
+  );
 }

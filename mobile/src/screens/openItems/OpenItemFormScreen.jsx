@@ -15,10 +15,12 @@ import { OwnerField } from './OwnerField.jsx';
 import { PhotosField } from './PhotosField.jsx';
 import { useOpenItemForm } from './useOpenItemForm.js';
 
-function OpenItemForm({ projects, initialProjectId }) {
+function OpenItemForm({ projects, initialProjectId, recoveredValues }) {
   const { t } = useTranslation();
-  const { form, submitForm, projectId, suggestedNumber, isDuplicateNumber } =
-    useOpenItemForm(initialProjectId);
+  const { form, submitForm, projectId, suggestedNumber, isDuplicateNumber } = useOpenItemForm(
+    initialProjectId,
+    recoveredValues,
+  );
   const { isDirty, isSubmitting } = form.formState;
   const getFieldProps = (name) => ({
     control: form.control,
@@ -51,7 +53,7 @@ function OpenItemForm({ projects, initialProjectId }) {
         placeholder={t('openItems.form.locationPlaceholder')}
         isOptional
       />
-      <FormField as={PhotosField} {...getFieldProps('photoUris')} />
+      <FormField as={PhotosField} {...getFieldProps('photoUris')} getFormValues={form.getValues} />
       <FormField as={OwnerField} {...getFieldProps('owner')} projectId={projectId} isOptional />
       <FormField as={DateField} {...getFieldProps('dueDate')} isOptional isClearable />
       <FormField
@@ -91,6 +93,10 @@ export function OpenItemFormScreen({ route, navigation }) {
   const onlyProjectId = projects.length === 1 ? projects[0].id : null;
   const requestedProject = projects.find(({ id }) => id === route.params?.projectId);
   return (
-    <OpenItemForm projects={projects} initialProjectId={requestedProject?.id ?? onlyProjectId} />
+    <OpenItemForm
+      projects={projects}
+      initialProjectId={requestedProject?.id ?? onlyProjectId}
+      recoveredValues={route.params?.formValues}
+    />
   );
 }

@@ -33,7 +33,7 @@ function PickedPhoto({ uri, position, onRemove }) {
 }
 
 /** Holds the URIs of photos for a record that does not exist yet. A denied source is hidden. */
-export function PhotosField({ label, value: uris, onValueChange }) {
+export function PhotosField({ label, value: uris, onValueChange, getFormValues }) {
   const { t } = useTranslation();
   const { showError } = useMessages();
   const { sources } = usePhotoPicker();
@@ -45,7 +45,8 @@ export function PhotosField({ label, value: uris, onValueChange }) {
     .join(' ');
 
   async function addFromSource(source) {
-    const { data: pickedUris, error } = await pickPhotos({ source, target: null });
+    const target = { formValues: getFormValues() };
+    const { data: pickedUris, error } = await pickPhotos({ source, target });
     if (error) showError(t(`attachments.pickerFailed.${source}`));
     else onValueChange([...new Set([...uris, ...pickedUris])]);
   }

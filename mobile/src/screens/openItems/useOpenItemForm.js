@@ -1,6 +1,7 @@
 import { getComparisonKey } from '@chalkline/domain/openItems';
 import { RECORD_SCHEMAS } from '@chalkline/domain/recordSchemas';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -36,7 +37,8 @@ const EMPTY_VALUES = {
   number: '',
 };
 
-export function useOpenItemForm(initialProjectId) {
+/** `recoveredValues` are those of a form that was open when the system killed the app. */
+export function useOpenItemForm(initialProjectId, recoveredValues) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { reportFailure, showSuccess } = useMessages();
@@ -46,6 +48,9 @@ export function useOpenItemForm(initialProjectId) {
   const form = useZodForm(formSchema, {
     defaultValues: { ...EMPTY_VALUES, projectId: initialProjectId },
   });
+  useEffect(() => {
+    if (recoveredValues) form.reset(recoveredValues, { keepDefaultValues: true });
+  }, [form, recoveredValues]);
   const [projectId, number] = useWatch({ control: form.control, name: ['projectId', 'number'] });
   const { data: suggestedNumber } = useGetNextItemNumberQuery({ projectId }, { skip: !projectId });
   const { data: numberKeys } = useListNumberKeysQuery(projectId, { skip: !projectId });
