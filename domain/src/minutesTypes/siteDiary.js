@@ -146,7 +146,7 @@ const incidents = defineTextSection({
     },
     cues: {
       en: [
-        'accidents?|incidents?|injur~|near[- ]miss(es)?|first aid~|ambulance|tripped|slipped',
+        'accidents?|incidents?|injur~|near[- ]miss(es)?|first aid~|an ambulance|tripped|slipped',
         '(cut|hurt|twisted|burnt) (his|her|their)|theft|stolen|break-in|vandal~|spill~|damaged',
       ],
       de: [

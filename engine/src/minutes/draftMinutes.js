@@ -1,3 +1,4 @@
+import { extractSections } from '../sections/extractSections.js';
 import { analyzeTranscript } from './analyzeTranscript.js';
 import { readClassifier } from './classifier/classifierFile.js';
 import { loadLanguage } from './createContext.js';
@@ -39,5 +40,6 @@ export async function draftMinutes({ transcript, meeting }) {
   const suggestions = selectSuggestions(lines, context);
   const topics = findTopics(lines, nextMeeting, context);
 
-  return validateDraft(formatDraft({ topics, lines, suggestions, nextMeeting }, context), context);
+  const draft = formatDraft({ topics, lines, suggestions, nextMeeting }, context);
+  return extractSections(validateDraft(draft, context), context);
 }

@@ -8,7 +8,7 @@ function listSegmentIndexes(sentences) {
 }
 
 /** Numbers items "07.03" within a series of meetings, and else "2.1" by agenda item. */
-function numberOpenItems(openItems, sequenceNumber) {
+export function numberOpenItems(openItems, sequenceNumber) {
   const pad = (number) => String(number).padStart(2, '0');
   return openItems.map((item, index) => {
     if (Number.isInteger(sequenceNumber))

@@ -42,7 +42,7 @@ function extractFields(sections, context) {
     .filter(({ value }) => value);
 }
 
-function extractTexts(sections, fieldFindings, context) {
+function extractTexts(sections, { fieldFindings, draft }, context) {
   const valuesBySentence = new Map();
   for (const { sentences, value } of fieldFindings) {
     for (const sentence of sentences) {
@@ -52,10 +52,15 @@ function extractTexts(sections, fieldFindings, context) {
   // As free text, a legal statement would be printed without the user's confirmation.
   const legalSentences = fieldFindings.filter(hasLegalForce).flatMap(({ sentences }) => sentences);
   const sentences = context.sentences.filter((sentence) => !legalSentences.includes(sentence));
-  const textSections = sections.filter(({ speech }) => speech?.extractor === 'statements');
-  return extractStatements(textSections, valuesBySentence, { ...context, sentences }).filter(
-    ({ value }) => value,
+  const lineSentences = new Set(
+    [...draft.decisions, ...draft.openItems].map((line) => findSourceSentence(line, context)),
   );
+  const textSections = sections.filter(({ speech }) => speech?.extractor === 'statements');
+  return extractStatements(textSections, valuesBySentence, {
+    ...context,
+    sentences,
+    lineSentences,
+  }).filter(({ value }) => value);
 }
 
 function formatSectionValues(findings) {
@@ -89,7 +94,7 @@ export function extractSections(draft, draftingContext) {
     sentences: prepareSentences(draftingContext, vocabulary),
   };
   const fieldFindings = extractFields(sections, context);
-  const findings = [...fieldFindings, ...extractTexts(sections, fieldFindings, context)];
+  const findings = [...fieldFindings, ...extractTexts(sections, { fieldFindings, draft }, context)];
   const sectionSentences = new Set(findings.flatMap(({ sentences }) => sentences));
   const legalTerms = sections.flatMap(({ speech }) => speech?.legalTerms?.[language] ?? []);
   const markDecision = (line) => ({

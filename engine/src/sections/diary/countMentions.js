@@ -1,6 +1,6 @@
 import { containsCue, endsWithCue, equalsCue, listCueMatches } from '../text/cues.js';
 import { MASK } from '../text/otherDays.js';
-import { findClause, isContentWord, isSeparator, splitWords } from '../text/words.js';
+import { findClause, hasFigure, isContentWord, isSeparator, splitWords } from '../text/words.js';
 
 const NEARBY_WORD_COUNT = 7;
 
@@ -51,10 +51,12 @@ function getNearbyText(words, index, { conjunction }) {
 export function listCountMentions(words, vocabulary) {
   const mentions = [];
   words.forEach((word, index) => {
-    // "And a labourer" is a count only where it continues a list, or follows "with".
+    // "A labourer" is a count only in a list of counts, or after a word such as "with".
     const isArticle =
       equalsCue(word, vocabulary.singleArticle) &&
-      (mentions.length > 0 || equalsCue(words[index - 1], vocabulary.countPrefix));
+      (mentions.length > 0 ||
+        (equalsCue(words[index + 2], vocabulary.conjunction) && hasFigure(words[index + 3])) ||
+        equalsCue(words[index - 1], vocabulary.countPrefix));
     if (!isArticle && word !== MASK && !/^[1-9]\d{0,2}$/.test(word)) return;
     const noun = readCountedNoun(words, index + 1, vocabulary);
     if (!noun && (isArticle || !isBareCount(words, index, vocabulary))) return;

@@ -57,6 +57,15 @@ export function listNames(words, { start, end }, context) {
   return names;
 }
 
+/** "Voltec, the electricians". */
+function isExplainedByTrade(words, name, nextName, { definiteArticle, trade }) {
+  const text = words.slice(name.end, nextName.end).join(' ');
+  return (
+    startsWithCapital(words[name.start]) &&
+    equalsCue(text.replace(/^, /, ''), `(?:${definiteArticle}) (?:${trade.join('|')})`)
+  );
+}
+
 /** Finds the firm in "Voltec were on the roof with 4 men", among the words from `start`. */
 export function findFirmBefore(words, start, mention, context) {
   const { vocabulary } = context;
@@ -76,9 +85,12 @@ export function findFirmBefore(words, start, mention, context) {
     (name) => mention.hasNoun || isAdjacent(name) || isVerbAt(mention.start - 1),
   );
   const isNamed = (name) => name.isCertain || isSubject(name) || isListed(name);
-  return (
+  const firm =
     names.findLast((name) => isAdjacent(name) && isNamed(name)) ??
     names.findLast(({ isCertain }) => isCertain) ??
-    names.find(isSubject)
-  );
+    names.find(isSubject);
+  const previousName = names[names.indexOf(firm) - 1];
+  return previousName && isExplainedByTrade(words, previousName, firm, vocabulary)
+    ? { ...previousName, isCertain: true }
+    : firm;
 }

@@ -1,6 +1,6 @@
 import { deriveRowKey } from '@chalkline/domain/sections';
 import { capitalizeText } from '../../minutes/text/tokens.js';
-import { containsCue } from '../text/cues.js';
+import { containsCue, equalsCue } from '../text/cues.js';
 import { listContentWords, splitWords } from '../text/words.js';
 import { listCountMentions } from './countMentions.js';
 import { findFirmAfter, findFirmBefore, listNames } from './findFirm.js';
@@ -8,26 +8,30 @@ import { findFirmAfter, findFirmBefore, listNames } from './findFirm.js';
 /** "Voltec had 2 fitters and 1 apprentice", or "Voltec had 6 yesterday, but only 3 today". */
 function continuesFirm(previous, mention, words, vocabulary) {
   if (!previous?.firm || previous.firm.start > previous.start) return false;
-  const linkWords = words.slice(previous.end, mention.start);
-  if (previous.count === null)
-    return listContentWords(linkWords.join(' '), vocabulary).length === 0;
-  return Boolean(previous.trade && mention.trade) && linkWords.length <= 1;
+  const linkText = words.slice(previous.end, mention.start).join(' ');
+  if (previous.count === null) return listContentWords(linkText, vocabulary).length === 0;
+  return (
+    (linkText === ',' || equalsCue(linkText, [vocabulary.conjunction, 'plus'])) &&
+    [previous, mention].some(({ trade }) => containsCue(trade ?? '', vocabulary.supportingRole))
+  );
+}
+
+function findOwnStaff({ nearbyText }, { ownStaff, ownStaffName }) {
+  return containsCue(nearbyText, ownStaff) ? { name: ownStaffName } : null;
 }
 
 function assignFirms(sentence, context) {
+  const { vocabulary } = context;
   const words = splitWords(sentence.figureText);
   const mentions = [];
-  for (const mention of listCountMentions(words, context.vocabulary)) {
+  for (const mention of listCountMentions(words, vocabulary)) {
     const previous = mentions.findLast(({ firm, hasNoun }) => firm || hasNoun);
     const start = Math.max(previous?.end ?? 0, previous?.firm?.end ?? 0);
-    const continuedFirm = continuesFirm(previous, mention, words, context.vocabulary)
-      ? previous.firm
-      : null;
-    const firm =
-      findFirmAfter(words, mention, context) ??
-      findFirmBefore(words, start, mention, context) ??
-      continuedFirm;
-    mentions.push({ ...mention, firm, sentence });
+    const namedFirm =
+      findFirmAfter(words, mention, context) ?? findFirmBefore(words, start, mention, context);
+    const isAddition = !namedFirm && continuesFirm(previous, mention, words, vocabulary);
+    const firm = isAddition ? previous.firm : (namedFirm ?? findOwnStaff(mention, vocabulary));
+    mentions.push({ ...mention, firm, isAddition, sentence });
   }
   return mentions;
 }
@@ -68,27 +72,21 @@ function listHeadCounts(context) {
 }
 
 /** Returns '' for the count of the whole site. */
-function getRowName({ firm, trade, nearbyText }, headCounts, vocabulary) {
-  if (firm) {
-    const hasOtherTrade = headCounts.some(
-      (other) => other.firm?.name === firm.name && other.trade && other.trade !== trade,
-    );
-    return trade && hasOtherTrade ? `${firm.name} (${trade})` : firm.name;
-  }
-  if (containsCue(nearbyText, vocabulary.total)) return '';
-  if (trade) return capitalizeText(trade.replace(/^of /, ''));
-  return containsCue(nearbyText, vocabulary.ownStaff) ? vocabulary.ownStaffName : '';
+function getRowName({ firm, trade, nearbyText }, { total }) {
+  if (firm) return firm.name;
+  return trade && !containsCue(nearbyText, total) ? capitalizeText(trade) : '';
 }
 
 /** Gives each firm or trade one row. A later count for the same firm replaces the earlier one. */
 export function extractHeadCounts({ fields: [nameField, countField] }, context) {
-  const headCounts = listHeadCounts(context);
-  const rows = new Map(
-    headCounts.map((headCount) => [
-      getRowName(headCount, headCounts, context.vocabulary),
-      headCount,
-    ]),
-  );
+  const rows = new Map();
+  for (const headCount of listHeadCounts(context)) {
+    const { count, isAddition, sentence } = headCount;
+    const name = getRowName(headCount, context.vocabulary);
+    const earlierCount =
+      isAddition && rows.get(name)?.sentence === sentence ? rows.get(name).count : 0;
+    rows.set(name, { count: earlierCount + count, sentence });
+  }
   // Beside the firms' counts, the site's total would be counted twice.
   if (rows.size > 1) rows.delete('');
   return [...rows].flatMap(([name, { count, sentence }], order) => {

@@ -1,7 +1,6 @@
 import { numberOpenItems } from '../../minutes/formatDraft.js';
-import { listUnique } from '../../minutes/text/collections.js';
 import { capitalizeText } from '../../minutes/text/tokens.js';
-import { containsCue, listCueMatches } from '../text/cues.js';
+import { containsCue, startsWithCue } from '../text/cues.js';
 import {
   countSharedWords,
   findSourceSentence,
@@ -9,26 +8,11 @@ import {
   mergeSegmentIndexes,
 } from '../text/sources.js';
 import { listContentWords, removeOpeners } from '../text/words.js';
+import { addLocation, findLocationSentence, readLocation } from './locations.js';
 
-// In sentences: how long a named room stays the location, and how soon a reply follows a defect.
-const LOCATION_RANGE = 12;
+// How many sentences after a defect still reply to it.
 const REPLY_RANGE = 4;
 const MIN_SHARED_WORDS = 3;
-
-function readLocation(text, vocabulary) {
-  const names = listCueMatches(text, vocabulary.location).map(([name]) => capitalizeText(name));
-  return listUnique(names).slice(0, 2).join(', ');
-}
-
-/** Finds the place that `sentence` names, or else the last one named on the way to it. */
-function findLocationSentence(sentence, { sentences, sectionSentences, vocabulary }) {
-  const nearest = sentences
-    .slice(Math.max(0, sentence.index - LOCATION_RANGE), sentence.index + 1)
-    .findLast(
-      (candidate) => sectionSentences.has(candidate) || readLocation(candidate.text, vocabulary),
-    );
-  return sectionSentences.has(nearest) ? undefined : nearest;
-}
 
 function statesDefect({ text, isQuestion }, { defect, malfunction, negation, hypothetical }) {
   if (isQuestion || containsCue(text, hypothetical)) return false;
@@ -40,7 +24,7 @@ function statesDefect({ text, isQuestion }, { defect, malfunction, negation, hyp
 function isDefect(item, { sentences, vocabulary }) {
   if (containsCue(item.title, [vocabulary.paperwork, vocabulary.allDefects])) return false;
   return (
-    containsCue(item.title, vocabulary.remedy) ||
+    containsCue(item.title, [vocabulary.remedy, ...vocabulary.location]) ||
     listCitedSentences(item, sentences).some((sentence) => statesDefect(sentence, vocabulary))
   );
 }
@@ -54,6 +38,29 @@ function listDiscussion(sentence, { sentences, vocabulary }) {
   return [sentence, ...(endIndex < 0 ? replies : replies.slice(0, endIndex))];
 }
 
+/** "It is loose" needs the sentence before it. The deadline is the first one given in reply. */
+function describeDefect([sentence, ...replies], { sentences, vocabulary }) {
+  const previous = sentences[sentence.index - 1];
+  const statement = removeOpeners(sentence.text, vocabulary);
+  const needsSubject =
+    previous?.speaker === sentence.speaker && startsWithCue(statement, vocabulary.pronounSubject);
+  const reply = replies.find(
+    ({ dueDate, isQuestion }) => dueDate?.kind === 'deadline' && !isQuestion,
+  );
+  return {
+    title: capitalizeText(
+      needsSubject ? `${removeOpeners(previous.text, vocabulary)}: ${statement}` : statement,
+    ),
+    owner: null,
+    dueDate: reply?.dueDate.date ?? null,
+    duePhrase: reply?.dueDate.text ?? null,
+    agendaItemIndex: null,
+    segmentIndexes: mergeSegmentIndexes(
+      [needsSubject && previous, sentence, reply].filter(Boolean),
+    ),
+  };
+}
+
 /** Adds the defects that were pointed out without anyone being asked to remedy them. */
 function addStatedDefects(taskEntries, context) {
   const { sentences, sectionSentences, vocabulary } = context;
@@ -64,26 +71,23 @@ function addStatedDefects(taskEntries, context) {
     const isListed = entries.some(({ item, source }) => {
       const sharedWordCount = countSharedWords(item.title, sentence.text, vocabulary);
       const isSamePlace = findLocationSentence(source, context) === locationSentence;
-      return discussion.includes(source) || sharedWordCount >= (isSamePlace ? 1 : MIN_SHARED_WORDS);
+      const isReply =
+        isSamePlace &&
+        source.speaker !== sentence.speaker &&
+        listDiscussion(source, context).includes(sentence) &&
+        statesDefect(source, vocabulary);
+      return (
+        isReply ||
+        discussion.includes(source) ||
+        sharedWordCount >= (isSamePlace ? 1 : MIN_SHARED_WORDS)
+      );
     });
     const isDismissed = discussion.some(({ text }) => containsCue(text, vocabulary.dismissal));
     const namesSubject = listContentWords(sentence.text, vocabulary).length > 1;
     if (isListed || isDismissed || !namesSubject || sectionSentences.has(sentence)) continue;
-    const title = capitalizeText(removeOpeners(sentence.text, vocabulary));
-    const details = { owner: null, dueDate: null, duePhrase: null, agendaItemIndex: null };
-    entries.push({
-      item: { title, ...details, segmentIndexes: sentence.segmentIndexes },
-      source: sentence,
-    });
+    entries.push({ item: describeDefect(discussion, context), source: sentence });
   }
   return entries.sort((first, second) => first.source.index - second.source.index);
-}
-
-function addLocation(item, source, context) {
-  const sentence = findLocationSentence(source, context);
-  if (!sentence) return item;
-  const location = readLocation(sentence.text, context.vocabulary);
-  return { ...item, location, segmentIndexes: mergeSegmentIndexes([item, sentence]) };
 }
 
 /** A deadline that was set for all defects applies to each that has none of its own. */

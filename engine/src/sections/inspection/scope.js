@@ -44,10 +44,12 @@ function findAttendingContractor(context) {
   const { meeting, sentences, vocabulary } = context;
   const { company } =
     meeting.attendees?.find(({ role }) => containsCue(role ?? '', vocabulary.contractorRole)) ?? {};
-  const keyword = splitWords(company ?? '').find(
+  const keywords = splitWords(company ?? '').filter(
     (word) => isContentWord(word, vocabulary) && !isFirmWord(word, context),
   );
-  const sentence = sentences.find(({ text }) => splitWords(text).includes(keyword));
+  const sentence = sentences.find(({ text }) =>
+    splitWords(text).some((word) => keywords.includes(word)),
+  );
   return sentence && { value: company, sentences: [sentence] };
 }
 

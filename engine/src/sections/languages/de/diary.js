@@ -30,6 +30,7 @@ export const workStart = '(?:arbeits)?beginn|angefangen|begonnen|start|los';
 export const workEnd = '(?:arbeits)?ende|feierabend|schluss|aufgehört|beendet|gearbeitet bis';
 
 export const measure = 'stunden?|tage?|tonnen?|meter|paletten?';
+export const definiteArticle = 'der|die|unsere?';
 export const singleArticle = 'ein(?:e[mnr]?)?';
 export const firmPreposition =
   '(?:(?:vor ort|da|hier|heute) )*(?:vo[nm](?: de[rmn])?(?: firma| fa\\.)?|der firma)';
@@ -39,6 +40,8 @@ export const placePreposition =
 export const countPrefix =
   'hatten?|hat|mit|nur|noch|und|plus|waren|auch|heute|ort|dazu|sowie|sondern|es';
 export const workforceTopic = 'personal~|arbeitskräfte|anwesend|vor ort|firmen|firma';
+export const supportingRole =
+  '~(?:helfer|polier|lehrling|azubi|auszubildende|vorarbeiter|hilfsarbeiter|fahrer)~';
 export const ownStaff = 'eigene~|unsere~|von uns';
 export const ownStaffName = 'Eigenes Personal';
 export const total = 'insgesamt|gesamt~|zusammen|summe|macht';

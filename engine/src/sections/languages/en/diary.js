@@ -28,9 +28,10 @@ export const rangeWord = 'to|till|until|through';
 export const timeSuffix = "[ap]\\.?m\\.?|o'clock|hours";
 export const workStart = 'start~|began|open(?:ed)?|on site (?:at|from)';
 export const workEnd =
-  'finish~|end(?:ed)?|closed|shut|locked|knocked off|packed up|(?:left|off) site|home|(?:worked|working) (?:till|until)';
+  'finish~|end(?:ed)?|closed|shut|locked|knocked off|packed up|(?:left|off) site|home|(?:off|out|gone) by|(?:worked|working) (?:till|until)';
 
 export const measure = 'hours?|days?|tons?|tonnes?|met(?:re|er)s?|pallets?|loads?';
+export const definiteArticle = 'the|our';
 export const singleArticle = 'an?';
 export const firmPreposition = '(?:(?:on site|here|in|today) )*from(?: the)?';
 export const presenceVerb = 'had|has|have|with|sent|brought|were|was';
@@ -38,6 +39,8 @@ export const placePreposition = '(?:on|in|at|to|for|of|along|behind)(?: the)?';
 export const countPrefix =
   '(?:gang|crew|team) of|(?:down|up) to|had|has|have|with|sent|brought|only|just|and|plus|were|also|today|site|another';
 export const workforceTopic = 'labou?r|workforce|manpower|head ?count|attendance|on site';
+export const supportingRole =
+  'labou?rers?|apprentices?|mates?|forem[ae]n|supervisors?|banksm[ae]n|drivers?';
 export const ownStaff = 'our|ours|own|of us';
 export const ownStaffName = 'Own staff';
 export const total = 'total|altogether|in all|all told|overall|that (?:is|makes)';

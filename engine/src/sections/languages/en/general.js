@@ -19,7 +19,7 @@ export const commonWords = createWordSet(`
 export const conjunction = 'and|but|whereas|so';
 export const unfinishedEnding = 'the|a|of|to|from|with|and|had|was|were|at|minus|until';
 export const correction =
-  'no|sorry|i mean|i tell a lie|make (?:that|it)|correction|actually|or rather|wait|hang on|scratch that';
+  'no|sorry|i mean|(?:i )?tell a lie|make (?:that|it)|correction|actually|or rather|wait|hang on|scratch that';
 export const correctionLeadIn = 'it|there|that|is|was|were|with|to|till|until|at|about|only';
 
 export const weekdays = [

@@ -34,3 +34,4 @@ export const paperwork =
   'send|submit|email|manuals?|certificates?|drawings?|invoice|documents?|report|minutes';
 export const allDefects =
   '(?:all|the|these) (?:\\p{L}+ )?(?:defects|snags)|everything|whole list|all of (?:it|them|these)';
+export const pronounSubject = 'it|they|(?:that|this)(?: one)? (?:is|has|does)';

@@ -2,6 +2,7 @@ import { applyRules } from '../../text/cues.js';
 
 const HOUR = String.raw`([01]?\d|2[0-3])`;
 const PRONOUN_ONE = String.raw`(?<=\b(?:no|the|this|that|which|other|cold|hot|wet|warm|good|quiet|busy) )one|one(?= of)`;
+const COMPOUND_ORDINAL = '~ty[ -](?:first|second|third|(?:four|fif|six|seven|eigh|nin)th)';
 
 const FIGURE_RULES = [
   ['zero|nought', '0'],
@@ -31,7 +32,7 @@ const FIGURE_RULES = [
 /** Writes numbers, signs and times of day as digits. `numbers` maps number words to digits. */
 export function writeFigures(text, numbers) {
   const numberRule = [
-    `${PRONOUN_ONE}|(${[...numbers.keys()].join('|')})`,
+    `${PRONOUN_ONE}|${COMPOUND_ORDINAL}|(${[...numbers.keys()].join('|')})`,
     (word, numberWord) => (numberWord ? numbers.get(word.toLowerCase()) : word),
   ];
   return applyRules(text, [numberRule, ...FIGURE_RULES]);
