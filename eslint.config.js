@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { PHONE_RULES } from './eslint.phone.js';
 
 const DEVELOPMENT_ONLY = ['**/dev/**', '**/test/**', '@chalkline/dev*'];
 const SERVER_PACKAGES = ['@chalkline/backend*', '@chalkline/engine*'];
@@ -42,16 +43,8 @@ export default [
   { files: ['**/*.jsx'], ...react.configs.flat['jsx-runtime'] },
   { files: ['**/*.jsx'], rules: { 'react/prop-types': 'off' } },
   { files: ['{mobile,dev}/**/*.{js,jsx}'], ...reactHooks.configs['recommended-latest'] },
-  {
-    files: ['mobile/**/*.{js,jsx}'],
-    languageOptions: { globals: globals['shared-node-browser'] },
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        { selector: "Literal[value='web']", message: 'Browser adapters belong in dev/preview/.' },
-      ],
-    },
-  },
+  { files: ['mobile/**/*.{js,jsx}'], languageOptions: { globals: globals['shared-node-browser'] } },
+  { files: ['mobile/**/*.{js,jsx}', 'domain/src/**/*.js'], rules: PHONE_RULES },
   {
     files: ['dev/{preview,screenshots}/**/*.{js,jsx}', 'test/preview/**/*.js'],
     languageOptions: { globals: globals.browser },
@@ -74,12 +67,13 @@ export default [
       '../**/sync/*',
       '../**/recording/*',
       '../**/pictures/*',
+      '../**/archive/*',
       '../**/device/*',
     ],
   ),
   restrictImports(['mobile/src/store/**/*.{js,jsx}'], [...SERVER_PACKAGES, ...MOBILE_UI]),
   restrictImports(
-    ['mobile/src/{sync,recording,pictures}/**/*.js'],
+    ['mobile/src/{sync,recording,pictures,spreadsheets,archive}/**/*.js'],
     [...SERVER_PACKAGES, ...MOBILE_UI, '**/store/**'],
   ),
   restrictImports(

@@ -19,6 +19,7 @@ export const files = {
     return new Uint8Array(await slice.arrayBuffer());
   },
   writeBytes: (path, bytes) => set(path, new Blob([bytes])),
+  appendBytes,
   getSize: async (path) => (await get(path))?.size ?? null,
   async importFile(uri, path) {
     const response = await fetch(uri);
@@ -30,6 +31,8 @@ export const files = {
     const paths = await keys();
     await delMany(paths.filter((filePath) => filePath.startsWith(`${path}/`)));
   },
+  // The browser holds picked files in memory only.
+  async clearCache() {},
   async getFreeBytes() {
     const { quota, usage } = await navigator.storage.estimate();
     return quota - usage;

@@ -29,6 +29,18 @@ export function getFirstDueDate(entries, dueDate) {
   return firstMove ? firstMove.previousDueDate : dueDate;
 }
 
+/** Returns the raising of `openItem` in the form of its sorted `entries`, with the date it had then. */
+export function createRaisedEntry({ id, minutesId, createdAt, dueDate }, entries) {
+  const firstMove = entries.find(isMoveEntry);
+  return {
+    id,
+    kind: 'raised',
+    minutesId,
+    createdAt,
+    dueDate: firstMove ? firstMove.previousDueDate : dueDate,
+  };
+}
+
 function wasDoneAtMeeting({ doneAt }, { knownEntries, laterEntries }, minutes) {
   const wasReportedDone = knownEntries.findLast(isCompletionEntry)?.kind === 'done';
   if (laterEntries.some(isCompletionEntry)) return wasReportedDone;

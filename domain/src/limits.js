@@ -16,6 +16,10 @@ export const MAX_PICTURE_BYTES = 50 * MEGABYTE;
 export const MAX_PICTURE_PIXELS = 250_000_000;
 export const MAX_PDF_BYTES = 50 * MEGABYTE;
 
+export const MAX_IMPORT_BYTES = 10 * MEGABYTE;
+export const MAX_IMPORT_ROW_COUNT = 1_000;
+export const MAX_PDF_ITEM_COUNT = 2_000;
+
 export const MAX_ITEM_NUMBER_LENGTH = 20;
 export const MAX_NAME_LENGTH = 120;
 export const MAX_LINE_LENGTH = 2_000;

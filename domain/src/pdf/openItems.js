@@ -35,7 +35,7 @@ export function renderOpenItem(openItem, labels) {
   return renderRow(number, content, `item spaced ${status}`);
 }
 
-function renderItemRow(openItem, labels) {
+export function renderItemRow(openItem, labels) {
   const { number, title, heading, owner, location, dueDate, status, note } = openItem;
   // An item without an agenda item appears nowhere else.
   const isListedOnce = !openItem.agendaItemId;
@@ -53,16 +53,19 @@ function renderItemRow(openItem, labels) {
   return renderTableRow(cells, status);
 }
 
-/** Renders all `openItems`, grouped by their status at the meeting. */
-export function renderOpenItemTable(openItems, labels, heading = labels.openItems) {
-  if (openItems.length === 0) return null;
-  const { number, title, owner, dueDate } = labels.itemColumns;
-  const columns = [
+export function listItemColumns({ itemColumns: { number, title, owner, dueDate } }) {
+  return [
     { label: number, width: LABEL_COLUMN_WIDTH },
     { label: title },
     { label: owner, width: 99 },
     { label: dueDate, width: 84 },
   ];
+}
+
+/** Renders all `openItems`, grouped by their status at the meeting. */
+export function renderOpenItemTable(openItems, labels, heading = labels.openItems) {
+  if (openItems.length === 0) return null;
+  const columns = listItemColumns(labels);
   const sortedItems = sortNaturally(openItems, 'number');
   const rows = STATUSES.map((status) => {
     const itemRows = sortedItems

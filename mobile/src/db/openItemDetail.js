@@ -1,4 +1,4 @@
-import { getFirstDueDate, isMoveEntry } from '@chalkline/domain/itemHistory';
+import { createRaisedEntry, getFirstDueDate } from '@chalkline/domain/itemHistory';
 import { listItemEntries } from './itemEntries.js';
 import { findLatestVersion } from './objections.js';
 import { getRecord, listRecords } from './records.js';
@@ -28,14 +28,7 @@ export async function getOpenItemDetail(reader, openItemId) {
 
   const [openItem] = await addDisplayTexts(reader, [record]);
   const entries = await listItemEntries(reader, openItemId);
-  const firstMove = entries.find(isMoveEntry);
-  const raisedEntry = {
-    id: openItemId,
-    kind: 'raised',
-    minutesId: openItem.minutesId,
-    createdAt: openItem.createdAt,
-    dueDate: firstMove ? firstMove.previousDueDate : openItem.dueDate,
-  };
+  const raisedEntry = createRaisedEntry(openItem, entries);
   const liveMinutes = await listRecords(reader, 'minutes', { projectId: project.id });
   const isDraft = entries.length === 0 && !(await findLatestVersion(reader, openItem.minutesId));
   return {

@@ -8,7 +8,7 @@ import { getSpeakerNames } from './speakerNames.js';
 export const LINE_QUERIES = {
   minutes: `SELECT id, id AS minutesId, title AS heading, concat_ws(char(10), place,
       (SELECT group_concat(value, char(10)) FROM sectionValues
-       WHERE minutesId = minutes.id AND deletedAt IS NULL)) AS text
+       WHERE minutesId = minutes.id AND deletedAt IS NULL AND NOT isProposed)) AS text
     FROM minutes`,
   agendaItem:
     'SELECT id, minutesId, heading, body AS text FROM agendaItems WHERE deletedAt IS NULL',

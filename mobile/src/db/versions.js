@@ -4,7 +4,7 @@ import { decodeRow } from './rows.js';
 /** Lists the versions of `minutesId` without their snapshots, oldest first. */
 export async function listVersions(reader, minutesId) {
   const rows = await reader.getAll(
-    `SELECT id, kind, revision, contentSha256, pdfSha256, sentTo, sentAt, receivedAt
+    `SELECT id, kind, revision, contentSha256, pdfKey, pdfSha256, sentTo, sentAt, receivedAt
      FROM sentVersions WHERE minutesId = ? ORDER BY revision, sentAt`,
     [minutesId],
   );
