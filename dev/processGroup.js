@@ -18,7 +18,8 @@ export function createProcessGroup(environment) {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopAll(0));
   process.on('exit', () => children.forEach((child) => child.kill()));
 
-  function startProcess(name, args) {
+  /** A process with `isTask` may end, or fail, without stopping the others. */
+  function startProcess(name, args, { isTask = false } = {}) {
     // Detached, a child gets one signal from this process, and none from the terminal.
     const child = spawn(process.execPath, args, {
       cwd: import.meta.dirname,
@@ -29,8 +30,9 @@ export function createProcessGroup(environment) {
     children.add(child);
     child.on('exit', (code, signal) => {
       children.delete(child);
+      if (isTask && code === 0) return;
       if (!isStopping) console.error(`The ${name} exited (${signal ?? `code ${code}`}).`);
-      stopAll(1);
+      if (!isTask) stopAll(1);
     });
   }
 

@@ -9,6 +9,7 @@ import qrcode from 'qrcode-terminal';
 import { createDevEnvironment } from './environment.js';
 import { listMissingPrerequisites } from './prerequisites.js';
 import { createProcessGroup } from './processGroup.js';
+import { SAMPLE_EMAIL } from './sample/project.js';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 const POLL_INTERVAL_MS = 250;
@@ -45,6 +46,7 @@ function printAddresses({ PORT, APP_PORT, INBOX_PORT }) {
   Browser preview  http://localhost:${APP_PORT}
   Mail inbox       http://localhost:${INBOX_PORT}  (sign-in codes and sent minutes)
   API reference    http://localhost:${PORT}/docs
+  Sample project   Sign in as ${SAMPLE_EMAIL}, with the code from the inbox
 `);
 }
 
@@ -72,3 +74,4 @@ startProcess('bundler', [expoCliPath, 'start', '--port', environment.APP_PORT]);
 await waitUntilListening(`http://${LOOPBACK_ADDRESS}:${environment.PORT}/health`);
 await waitUntilListening(`http://${LOOPBACK_ADDRESS}:${environment.APP_PORT}/status`);
 printAddresses(environment);
+startProcess('sample project script', ['sample/run.js'], { isTask: true });

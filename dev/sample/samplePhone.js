@@ -1,0 +1,40 @@
+import { sendSignInCode } from '@chalkline/backend/services/signInCodes';
+import { createSession } from '../../mobile/src/sync/session.js';
+import { createNodeDevice } from '../../test/support/nodeDevice.js';
+import { createNodePrinter } from '../../test/support/nodePrinter.js';
+import { closePrintBrowser } from '../printPdf.js';
+import { SAMPLE_EMAIL } from './project.js';
+
+/** The code is not mailed, so that the inbox holds no used code for a developer to try. */
+async function createSignInCode(serverContext) {
+  const mails = [];
+  const mailer = { sendMail: async (mail) => mails.push(mail) };
+  await sendSignInCode(
+    { ...serverContext, mailer },
+    { email: SAMPLE_EMAIL, language: 'en', ip: '127.0.0.1' },
+  );
+  return mails[0].text.match(/\d{6}/)[0];
+}
+
+/** Runs `callback(phone)` with the app's data layer on Node, signed in as the sample member. */
+export async function withSamplePhone({ serverContext, serverUrl }, callback) {
+  const device = { ...createNodeDevice(), printer: createNodePrinter() };
+  const session = createSession({
+    device,
+    defaultServerUrl: serverUrl,
+    isWifiOnly: () => false,
+    onChange() {},
+    onSyncStatus() {},
+    onOpen() {},
+    onClose() {},
+  });
+  try {
+    await session.start();
+    await session.signIn({ email: SAMPLE_EMAIL, code: await createSignInCode(serverContext) });
+    return await callback({ ...(await session.getAccountContext()), device });
+  } finally {
+    await session.stop();
+    await closePrintBrowser();
+    device.dispose();
+  }
+}
