@@ -10,6 +10,7 @@ const PERMISSION_TEXTS = {
     NSLocationWhenInUseUsageDescription:
       'Chalkline uses your position to fill in the site location.',
     NSContactsUsageDescription: 'Chalkline adds the contact that you choose to a project.',
+    NSLocalNetworkUsageDescription: 'Chalkline connects to your server, if it is on this network.',
   },
   de: {
     NSMicrophoneUsageDescription:
@@ -21,6 +22,8 @@ const PERMISSION_TEXTS = {
     NSLocationWhenInUseUsageDescription:
       'Chalkline trägt mit Ihrer Position den Standort der Baustelle ein.',
     NSContactsUsageDescription: 'Chalkline übernimmt den gewählten Kontakt in ein Projekt.',
+    NSLocalNetworkUsageDescription:
+      'Chalkline verbindet sich mit Ihrem Server, wenn er in diesem Netzwerk steht.',
   },
 };
 
@@ -41,10 +44,16 @@ export function createAppConfig(assetDirectory) {
       bundleIdentifier: APP_IDENTIFIER,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { CFBundleAllowMixedLocalizations: true },
+      infoPlist: { ...texts, CFBundleAllowMixedLocalizations: true },
     },
     android: {
       package: APP_IDENTIFIER,
+      // Without it, the warning before the recording limit is an inexact alarm that can come late.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      blockedPermissions: [
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_CONTACTS',
+      ],
       adaptiveIcon: {
         foregroundImage: `${assetDirectory}/adaptive-icon.png`,
         monochromeImage: `${assetDirectory}/monochrome-icon.png`,
@@ -84,7 +93,7 @@ export function createAppConfig(assetDirectory) {
         'expo-notifications',
         { icon: `${assetDirectory}/notification-icon.png`, color: ACCENT_COLOR },
       ],
-      'expo-secure-store',
+      ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-splash-screen',
         {
