@@ -57,12 +57,14 @@ function createFiles(resolvePath) {
         ? readRange(resolvePath(path), range)
         : new Uint8Array(fs.readFileSync(resolvePath(path))),
     writeBytes: async (path, bytes) => fs.writeFileSync(prepareDestination(path), bytes),
+    appendBytes: async (path, bytes) => fs.appendFileSync(resolvePath(path), bytes),
     getSize: async (path) =>
       fs.statSync(resolvePath(path), { throwIfNoEntry: false })?.size ?? null,
     importFile: async (uri, path) => fs.copyFileSync(fileURLToPath(uri), prepareDestination(path)),
     getUri: async (path) => pathToFileURL(resolvePath(path)).href,
     removeFile: async (path) => fs.rmSync(resolvePath(path), { force: true }),
     removeDirectory: async (path) => fs.rmSync(resolvePath(path), { force: true, recursive: true }),
+    async clearCache() {},
     async getFreeBytes() {
       const { bavail, bsize } = fs.statfsSync(resolvePath('.'));
       return bavail * bsize;
@@ -100,8 +102,10 @@ function createObservable(initialState) {
  * The parts of `device` that db/ and sync/ use, on real SQLite and files in a temporary directory.
  * Tests call `network.setState`, `lifecycle.setState`, `backgroundTasks.runSync` and `dispose`.
  */
-export function createNodeDevice({ isDurable = false } = {}) {
-  const directory = fs.mkdtempSync(join(tmpdir(), 'chalkline-device-'));
+export function createNodeDevice({
+  isDurable = false,
+  directory = fs.mkdtempSync(join(tmpdir(), 'chalkline-device-')),
+} = {}) {
   const resolvePath = (path) => join(directory, path);
   const backgroundTasks = {
     async registerSync(handler) {

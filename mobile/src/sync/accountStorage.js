@@ -12,6 +12,7 @@ export async function openStorage(device, storageId) {
 /** Removes a closed storage. It can be repeated after an interruption. */
 export async function removeStorage(device, storageId) {
   await device.files.removeDirectory(getMediaDirectory(storageId));
+  await device.files.clearCache();
   // Removal fails for a missing file, and leaves the write-ahead log that closing deletes.
   const connection = await device.database.open(getDatabaseName(storageId));
   await connection.getFirst('PRAGMA user_version', []);

@@ -11,7 +11,15 @@ const SMALL_PRINT_STYLE = { fontSize: 11, lineHeight: 15 };
 
 function Logo({ logoKey }) {
   const uri = useGetFileQuery(logoKey).currentData?.uri;
-  return <Image source={uri} style={LOGO_STYLE} contentFit="contain" contentPosition="right" />;
+  return (
+    <Image
+      source={uri}
+      cachePolicy="memory"
+      style={LOGO_STYLE}
+      contentFit="contain"
+      contentPosition="right"
+    />
+  );
 }
 
 function SmallPrint({ children, ...textProps }) {
