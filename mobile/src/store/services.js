@@ -91,8 +91,12 @@ export function createServices({ billing, device, serverUrl }) {
     if (referenceCount > 0) return;
     // A root component that mounts after a background run has to wait for the database again.
     store.dispatch(closeSession());
-    store.dispatch(baseApi.util.resetApiState());
     await enqueueTask(session.stop);
+  }
+
+  function clearQueriesAndStop() {
+    store.dispatch(baseApi.util.resetApiState());
+    return stop();
   }
 
   async function syncInBackground() {
@@ -109,5 +113,5 @@ export function createServices({ billing, device, serverUrl }) {
     .registerSync(syncInBackground)
     .catch((error) => console.warn('backgroundTasks.registerSync failed', error));
 
-  return { store, start, stop };
+  return { store, start, stop: clearQueriesAndStop };
 }
