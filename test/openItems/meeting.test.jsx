@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { listMeetingItems } from '../../mobile/src/db/meetingItems.js';
 import { seedOpenItem } from '../support/openItemFlows.js';
@@ -11,6 +12,7 @@ import {
   seedProject,
   startRecording,
 } from '../support/userFlows.js';
+import { buildSentVersion } from '../sync/support/records.js';
 
 let server;
 let phone;
@@ -49,6 +51,19 @@ test('Recorder ticks a carried item at the running meeting', async () => {
   await pressButton('Seal the roof', 'checkbox');
 
   await expectItemInMinutes(minutesId, { state: { status: 'done' } });
+});
+
+test('a tick in the editor of issued minutes does not rewrite them', async () => {
+  phone.setOnline(false);
+  await phone.createRecord('sentVersion', buildSentVersion(firstMinutesId, randomUUID()));
+  await phone.navigate('MinutesEditor', { minutesId: firstMinutesId });
+  await screen.findByText(/It stays as it was issued/);
+  await pressButton('01.01 done', 'checkbox');
+
+  await expectItemInMinutes(firstMinutesId, {
+    doneAt: expect.any(String),
+    state: { status: 'new' },
+  });
 });
 
 describe('with next week’s minutes', () => {

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { AutosaveField } from '../../components/AutosaveField.jsx';
 import { Card } from '../../components/Card.jsx';
 import { useListMeetingItemsQuery } from '../../store/openItems.js';
+import { useFindLatestVersionQuery } from '../../store/series.js';
+import { SELECT_DATA } from '../minutes/recordHooks.js';
 import { SourceButton } from '../minutes/SourceButton.jsx';
 import { DoneCheckbox } from './DoneCheckbox.jsx';
 import { DoneTimeField } from './DoneTime.jsx';
@@ -23,8 +25,14 @@ function MeetingItem({ openItem, minutesId, trailing, autoFocus, isHighlighted }
   const { t } = useTranslation();
   const { setDone, setDueDate } = useItemActions(openItem);
   const { carriedEntryId, hasLaterEntries, state } = openItem;
-  // Once the item's history has gone on, a tick is news of today and not of this meeting.
-  const handleDoneChange = (isDone) => setDone(isDone, hasLaterEntries ? null : minutesId);
+  const isIssued = Boolean(useFindLatestVersionQuery(minutesId, SELECT_DATA).data);
+
+  // A tick dates from now, and not from the meeting, once the minutes were issued or the item has
+  // later entries. Otherwise it would rewrite those minutes, and void their signatures.
+  function handleDoneChange(isDone) {
+    const isAfterMeeting = hasLaterEntries || (isDone && isIssued);
+    return setDone(isDone, isAfterMeeting ? null : minutesId);
+  }
 
   return (
     <Card isHighlighted={isHighlighted} contentClassName="px-4 pb-2 pt-1">
@@ -49,7 +57,7 @@ function MeetingItem({ openItem, minutesId, trailing, autoFocus, isHighlighted }
         autoFocus={autoFocus}
       />
       <MeetingItemProperties
-        minutesId={minutesId}
+        draftMinutesId={isIssued ? null : minutesId}
         openItem={openItem}
         onDueDateChange={(dueDate) => setDueDate(dueDate, minutesId)}
       />

@@ -13,7 +13,7 @@ import { ItemField, ItemOwnerField } from './ItemFields.jsx';
 import { DueDateChip, OwnerChip } from './MeetingItemChips.jsx';
 
 /** Owner, date and location: as chips for a quick check, or as fields. */
-export function MeetingItemProperties({ openItem, minutesId, onDueDateChange }) {
+export function MeetingItemProperties({ openItem, draftMinutesId, onDueDateChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [view, setView] = useState('chips');
@@ -60,7 +60,7 @@ export function MeetingItemProperties({ openItem, minutesId, onDueDateChange }) 
           size="small"
           className="shrink"
           label={t('openItems.photosAndHistory')}
-          onPress={() => navigation.navigate('OpenItemDetail', { openItemId, minutesId })}
+          onPress={() => navigation.navigate('OpenItemDetail', { openItemId, draftMinutesId })}
         />
         <IconButton
           icon={ChevronUp}

@@ -87,7 +87,7 @@ function ItemDetail({ openItem, photoMinutesId, navigation }) {
   );
 }
 
-/** New photos join the minutes of the `minutesId` param, from whose editor the item was opened. */
+/** New photos join `draftMinutesId`, the unsent minutes from whose editor the item was opened. */
 export function OpenItemDetailScreen({ route, navigation }) {
   const query = useGetOpenItemDetailQuery(route.params.openItemId);
   if (!query.data) {
@@ -97,7 +97,7 @@ export function OpenItemDetailScreen({ route, navigation }) {
       </Screen>
     );
   }
-  const photoMinutesId = route.params.minutesId ?? query.data.draftMinutesId;
+  const photoMinutesId = route.params.draftMinutesId ?? query.data.draftMinutesId;
   return (
     <ItemDetail openItem={query.data} photoMinutesId={photoMinutesId} navigation={navigation} />
   );
