@@ -456,7 +456,7 @@ describe('after Stop', () => {
     const { phone, minutesId } = await recordTenSeconds();
     await stopRecording(phone);
 
-    await enterText('Title', 'Roof walk ');
+    await enterText('Title', 'Roof walk');
     await phone.goBack();
 
     await waitFor(async () =>

@@ -1,45 +1,28 @@
-import { MAX_LINE_LENGTH } from '@chalkline/domain/limits';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AutosaveField } from '../../components/AutosaveField.jsx';
 import { Banner } from '../../components/Banner.jsx';
 import { Button } from '../../components/Button.jsx';
 import { getMinutesTitle } from '../../components/minutesLabels.js';
 import { OfflineNotice } from '../../components/OfflineNotice.jsx';
 import { QueryView } from '../../components/QueryView.jsx';
 import { Screen } from '../../components/Screen.jsx';
-import { TextField } from '../../components/TextField.jsx';
-import { useMessages } from '../../components/useMessages.js';
+import { Section } from '../../components/Section.jsx';
 import { formatDuration } from '../../i18n/dates.js';
-import {
-  useGetRecordQuery,
-  useListRecordsQuery,
-  useUpdateRecordMutation,
-} from '../../store/records.js';
+import { useGetRecordQuery, useListRecordsQuery } from '../../store/records.js';
 import { AttendeeList } from '../minutes/AttendeeList.jsx';
 import { RecordingTimeline } from './RecordingTimeline.jsx';
 
-/** Saves each change, because the user may leave this screen at any moment. */
 function TitleField({ minutes }) {
   const { t } = useTranslation();
-  const { reportFailure } = useMessages();
-  const [updateRecord] = useUpdateRecordMutation();
-  const [title, setTitle] = useState(minutes.title);
-
-  function saveTitle(nextTitle) {
-    setTitle(nextTitle);
-    const fields = { title: nextTitle.trim() };
-    reportFailure(updateRecord({ entityName: 'minutes', id: minutes.id, fields }));
-  }
-
   return (
-    <TextField
+    <AutosaveField
+      entityName="minutes"
+      record={minutes}
+      fieldName="title"
       label={t('recorder.details.titleLabel')}
       isOptional
       placeholder={getMinutesTitle({ ...minutes, title: '' }, t)}
-      maxLength={MAX_LINE_LENGTH}
-      returnKeyType="done"
-      value={title}
-      onValueChange={saveTitle}
+      enterKeyHint="done"
     />
   );
 }
@@ -72,7 +55,9 @@ export function RecordingDetailsScreen({ navigation, route }) {
       )}
       <OfflineNotice message={t('recorder.offline')} />
       <QueryView query={minutesQuery}>{(minutes) => <TitleField minutes={minutes} />}</QueryView>
-      <AttendeeList minutesId={minutesId} />
+      <Section title={t('minutes.attendees.title')}>
+        <AttendeeList minutesId={minutesId} />
+      </Section>
     </Screen>
   );
 }
