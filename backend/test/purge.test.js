@@ -19,7 +19,12 @@ async function createProject() {
 }
 
 async function advanceClock(dayCount) {
-  const columns = { projects: 'deletedAt', files: 'createdAt', transcriptions: 'draftedAt' };
+  const columns = {
+    projects: 'deletedAt',
+    minutes: 'deletedAt',
+    files: 'createdAt',
+    transcriptions: 'draftedAt',
+  };
   for (const [table, column] of Object.entries(columns)) {
     await server.runQuery(
       `update ${table} set "${column}" = "${column}" - make_interval(days => $1)`,
@@ -137,5 +142,47 @@ describe('deleting a recording', () => {
     expect((await project.member.restoreRecord('recording', project.recordingId)).errorCode).toBe(
       'AUDIO_DELETED',
     );
+  });
+});
+
+describe('minutes that were deleted 31 days ago', () => {
+  let member;
+  let objectIds;
+  let agendaItemId;
+
+  beforeAll(async () => {
+    member = await signInMember(server);
+    const { projectId, minutesId, recordingId } = await uploadRecording(member, [
+      Buffer.alloc(100),
+    ]);
+    await storeDraft(server, minutesId);
+    const [uncarriedItem] = await member.listRecords('openItem');
+    await member.deleteRecord('openItem', uncarriedItem.id);
+    agendaItemId = await member.createRecord('agendaItem', {
+      minutesId,
+      heading: 'Lift',
+      body: 'Late',
+    });
+    await member.createRecord('openItem', { projectId, agendaItemId });
+    const photo = await createPhoto(member, { projectId, minutesId });
+    objectIds = [recordingId, photo.key];
+    await member.deleteRecord('attachment', photo.id);
+    await member.deleteRecord('minutes', minutesId);
+    await advanceClock(31);
+    await runScheduledPurge();
+  });
+
+  test('lose their audio and photos', async () => {
+    expect(await checkObjects({ objectIds })).toEqual([false, false]);
+  });
+
+  test.each(['decision', 'transcriptSegment'])('lose each %s', async (entityName) => {
+    expect(await member.listRecords(entityName)).toEqual([]);
+  });
+
+  test('keep only the heading that a carried item stands under', async () => {
+    expect(await member.listRecords('agendaItem')).toMatchObject([
+      { id: agendaItemId, heading: 'Lift', body: '' },
+    ]);
   });
 });

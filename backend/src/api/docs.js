@@ -4,22 +4,28 @@ import swaggerUi from '@fastify/swagger-ui';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-const errorSchema = z
-  .object({
-    error: z.object({
-      code: z.enum(Object.keys(ERROR_STATUS).filter((code) => ERROR_STATUS[code])),
-      message: z.string(),
-      details: z.record(z.string(), z.unknown()),
-      requestId: z.string(),
-    }),
-  })
-  .describe('An error');
+const errorSchema = z.object({
+  error: z.object({
+    code: z.enum(Object.keys(ERROR_STATUS).filter((code) => ERROR_STATUS[code])),
+    message: z.string(),
+    details: z.record(z.string(), z.unknown()),
+    requestId: z.string(),
+  }),
+});
 
 function describeRoute(document) {
   const { schema = {}, route } = document;
   const security = route.config?.access === 'public' ? [] : [{ accessToken: [] }];
-  const response = { ...schema.response, default: errorSchema };
-  return jsonSchemaTransform({ ...document, schema: { ...schema, security, response } });
+  return jsonSchemaTransform({ ...document, schema: { ...schema, security } });
+}
+
+function addErrorResponses({ openapiObject }) {
+  const content = { 'application/json': { schema: z.toJSONSchema(errorSchema) } };
+  openapiObject.components.responses = { Error: { description: 'An error', content } };
+  for (const operation of Object.values(openapiObject.paths).flatMap(Object.values)) {
+    operation.responses.default = { $ref: '#/components/responses/Error' };
+  }
+  return openapiObject;
 }
 
 /** Serves the API reference at /docs, and the OpenAPI document at /docs/json. */
@@ -33,6 +39,7 @@ export async function registerDocs(app) {
       },
     },
     transform: describeRoute,
+    transformObject: addErrorResponses,
   });
   await app.register(async (docsApp) => {
     docsApp.addHook('onRoute', (route) => {

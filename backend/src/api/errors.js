@@ -1,8 +1,7 @@
 import { AppError } from '@chalkline/domain/errors';
+import { isConnectionError, isStorageFullError } from '../core/outages.js';
 
-// Codes of Node and of PostgreSQL.
-const STORAGE_FULL_PATTERN = /^(ENOSPC|EDQUOT|53100)$/;
-const UNAVAILABLE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|57P0.|53300)$/;
+// PostgreSQL's class of data exceptions.
 const INVALID_VALUE_PATTERN = /^22...$/;
 
 function convertToAppError(error) {
@@ -10,14 +9,14 @@ function convertToAppError(error) {
   const { code, statusCode, message } = error;
   if (statusCode === 413) return new AppError('PAYLOAD_TOO_LARGE', message);
   // An interrupted request has the status 400, and is no refusal.
-  if (UNAVAILABLE_PATTERN.test(code)) {
-    return new AppError('SERVICE_UNAVAILABLE', `a connection failed (${code})`);
+  if (isConnectionError(error)) {
+    return new AppError('SERVICE_UNAVAILABLE', `a connection failed (${code ?? message})`);
   }
   if (statusCode >= 400 && statusCode < 500) return new AppError('VALIDATION_FAILED', message);
   if (INVALID_VALUE_PATTERN.test(code)) {
     return new AppError('VALIDATION_FAILED', `the database cannot store a value (${code})`);
   }
-  if (STORAGE_FULL_PATTERN.test(code)) {
+  if (isStorageFullError(error)) {
     return new AppError('SERVER_STORAGE_FULL', `the server has no free storage (${code})`);
   }
   return new AppError('INTERNAL_ERROR', 'the log has the error, under requestId');

@@ -17,21 +17,21 @@ export async function registerFileRoutes(app, { context }) {
   // The body stays a stream, so that memory use does not grow with the size of a file.
   app.addContentTypeParser(OCTET_STREAM, async (_request, stream) => stream);
 
+  async function handleUpload({ account, body, headers }, reply, key, format) {
+    const declaredBytes = Number(headers['content-length'] ?? 0);
+    await uploadFile(context, account, { key, format, stream: body, declaredBytes });
+    return reply.status(204).send();
+  }
+
   app.post('/attachments', {
     schema: { ...uploadSchema, summary: 'Upload a photo, scan or logo', querystring: keySchema },
-    async handler({ account, query, body }, reply) {
-      await uploadFile(context, account, { key: query.key, format: PICTURE_FORMAT, stream: body });
-      return reply.status(204).send();
-    },
+    handler: (request, reply) => handleUpload(request, reply, request.query.key, PICTURE_FORMAT),
   });
 
   app.put('/pdfs/:key', {
     config: { access: 'member' },
     schema: { ...uploadSchema, summary: 'Upload the PDF of a version', params: keySchema },
-    async handler({ account, params, body }, reply) {
-      await uploadFile(context, account, { key: params.key, format: PDF_FORMAT, stream: body });
-      return reply.status(204).send();
-    },
+    handler: (request, reply) => handleUpload(request, reply, request.params.key, PDF_FORMAT),
   });
 
   app.get('/files/:key', {

@@ -21,10 +21,15 @@ export async function registerSignInCodeRoutes(app, { context }) {
     schema: {
       tags,
       summary: 'Mail a sign-in code',
-      body: z.object({ email: emailSchema, language: z.enum(LANGUAGES).default('en') }),
+      description: 'With `deviceId`, no other device can use the code, replace it or mistype it.',
+      body: z.object({
+        email: emailSchema,
+        language: z.enum(LANGUAGES).default('en'),
+        deviceId: deviceIdSchema.optional(),
+      }),
       response: { 200: z.object({ expiresInSec: z.int(), resendAfterSec: z.int() }) },
     },
-    handler: ({ body }) => sendSignInCode(context, body),
+    handler: ({ body, ip }) => sendSignInCode(context, { ...body, ip }),
   });
 
   app.post('/auth/verify', {

@@ -22,6 +22,8 @@ export function connectDatabase(settings, logger) {
     max: settings.databasePoolSize,
     connectionTimeoutMillis: 30_000,
     keepAlive: true,
+    // The system's default would notice a silently dropped connection only after two hours.
+    keepAliveInitialDelayMillis: 10_000,
     // Frees an account's lock when the machine that holds it disappears without closing its socket.
     idle_in_transaction_session_timeout: 60_000,
     types: createTypeParsers(),
@@ -38,7 +40,7 @@ export function getDatabaseTime(offsetSec = 0) {
   return sql`statement_timestamp() + make_interval(secs => ${offsetSec})`;
 }
 
-async function runStatement(databaseUrl, statement) {
+export async function runStatement(databaseUrl, statement) {
   const client = new pg.Client({ connectionString: databaseUrl });
   await client.connect();
   try {

@@ -19,6 +19,19 @@ async function getMigrations() {
   return Object.fromEntries(fileNames.map((fileName) => [fileName, createMigration(fileName)]));
 }
 
+/**
+ * Moves the sequence of changes up to a number that grows with the clock. A database that was
+ * restored from a backup would otherwise issue numbers that devices have passed, and so skip.
+ */
+async function advanceChangeSequence(database) {
+  await sql`
+    select setval('"changeSequence"', "clockValue")
+    from "changeSequence",
+      cast(extract(epoch from date_trunc('second', clock_timestamp())) * 100000 as bigint) as "clockValue"
+    where last_value < "clockValue"
+  `.execute(database);
+}
+
 /** Migrates the tables and the job queue. An advisory lock serializes concurrent processes. */
 export async function migrateDatabase({ database, pool, logger }) {
   await database.transaction().execute(async (lockTransaction) => {
@@ -28,5 +41,6 @@ export async function migrateDatabase({ database, pool, logger }) {
     const migrator = new Migrator({ db: database, provider: { getMigrations } });
     const { error } = await migrator.migrateToLatest();
     if (error) throw error;
+    await advanceChangeSequence(database);
   });
 }

@@ -3,6 +3,7 @@ import closeWithGrace from 'close-with-grace';
 import { loadProductionSettings } from './settings.js';
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM'];
 
 /** Calls `command({ settings })`. On failure, prints the reason and exits with status 1. */
 export async function runCommand(command) {
@@ -19,9 +20,17 @@ export async function runCommand(command) {
 /** Runs the service that `start` returns until a signal or an uncaught error stops it. */
 export async function runService(start) {
   const { context, url, stop } = await runCommand(start);
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: context.logger }, async ({ err: error }) => {
+  const options = { delay: SHUTDOWN_TIMEOUT_MS, logger: context.logger, skip: STOP_SIGNALS };
+  const { close } = closeWithGrace(options, async ({ err: error }) => {
     if (error) context.logger.fatal({ error }, 'uncaught error');
     await stop();
+    context.logger.info('stopped');
   });
+  // Ctrl-C arrives twice, from the terminal and from npm. The library would exit at the second one.
+  for (const signal of STOP_SIGNALS) {
+    process.on(signal, () => {
+      if (!closeWithGrace.closing) close();
+    });
+  }
   context.logger.info({ url }, 'started');
 }

@@ -26,3 +26,12 @@ export async function deleteExhaustedJobs(database) {
     )
   `.execute(database);
 }
+
+/** Frees the jobs of each worker that has held a job of `taskNames` for `minLockSec`. */
+export async function unlockStaleJobs(database, taskNames, minLockSec) {
+  await sql`
+    select graphile_worker.force_unlock_workers(array_agg(locked_by)) from graphile_worker.jobs
+    where task_identifier = any(${taskNames}) and locked_at < ${getDatabaseTime(-minLockSec)}
+    having count(*) > 0
+  `.execute(database);
+}

@@ -64,6 +64,15 @@ export function listLiveRecords(account, entityName, filter) {
   return listRecords(account, entityName, { ...filter, deletedAt: null });
 }
 
+/** Lists `{ id, sizeBytes }`, where the size is that of the row as text. */
+export function listRecordSizes(database, entityName, ids) {
+  return database
+    .selectFrom(`${ENTITIES[entityName].table} as record`)
+    .select(['id', sql`octet_length(record::text)`.as('sizeBytes')])
+    .where('id', '=', sql`any(${ids}::uuid[])`)
+    .execute();
+}
+
 export async function findRecord(account, entityName, id) {
   const [record] = await listRecords(account, entityName, { id });
   return record;

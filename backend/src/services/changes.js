@@ -1,6 +1,6 @@
 import { ENTITIES } from '@chalkline/domain/entities';
 import { getLatestSequence, listChanges } from '../repositories/changes.js';
-import { listRecords } from '../repositories/records.js';
+import { listRecords, listRecordSizes } from '../repositories/records.js';
 
 // A pull is a pass over the entities, parents first, for the changes after `since`. Between passes
 // the cursor is "since". Within one it is "since.until.entityName.afterSequence", where `until`
@@ -9,13 +9,12 @@ export const CURSOR_PATTERN = /^\d{1,15}(\.\d{1,15}\.[a-zA-Z]+\.\d{1,15})?$/;
 
 const ENTITY_NAMES = Object.keys(ENTITIES);
 const PAGE_SIZE = 2000;
-// Large records count as several, which bounds the size of a response.
+const MAX_PAGE_BYTES = 4 * 1024 * 1024;
+// Records that are usually large count as several, so that few are measured and then left out.
 const RECORD_WEIGHTS = { sentVersion: 50, signature: 10 };
 
 function parseCursor(cursor, latestSequence) {
   const [since, until, entityName, afterSequence] = cursor.split('.');
-  // A cursor from the future means that the server was restored from a backup.
-  if (Number(until ?? since) > latestSequence) return parseCursor('0', latestSequence);
   return {
     since: Number(since),
     until: Number(until ?? latestSequence),
@@ -24,22 +23,41 @@ function parseCursor(cursor, latestSequence) {
   };
 }
 
-function takePage(changes) {
-  let totalWeight = 0;
-  for (const [index, { entityName }] of changes.entries()) {
-    totalWeight += RECORD_WEIGHTS[entityName] ?? 1;
-    if (totalWeight >= PAGE_SIZE) return { page: changes.slice(0, index + 1), isFull: true };
+/** Returns the first of `changes`, up to the one with which their total cost reaches `limit`. */
+function takeChanges(changes, limit, getCost) {
+  let totalCost = 0;
+  for (const [index, change] of changes.entries()) {
+    totalCost += getCost(change);
+    if (totalCost >= limit) return changes.slice(0, index + 1);
   }
-  return { page: changes, isFull: false };
+  return changes;
+}
+
+function groupIdsByEntity(changes) {
+  const idsByEntity = new Map(changes.map(({ entityName }) => [entityName, []]));
+  for (const { entityName, recordId } of changes) idsByEntity.get(entityName).push(recordId);
+  return idsByEntity;
+}
+
+/** Measures records before loading them, so that no account's data can exhaust the memory. */
+async function takePage(account, changes) {
+  const getWeight = ({ entityName }) => RECORD_WEIGHTS[entityName] ?? 1;
+  const candidates = takeChanges(changes, PAGE_SIZE, getWeight);
+  const sizesById = new Map();
+  for (const [entityName, ids] of groupIdsByEntity(candidates)) {
+    // A single record of an entity adds at most the size of one request body.
+    if (ids.length === 1) continue;
+    for (const { id, sizeBytes } of await listRecordSizes(account.database, entityName, ids)) {
+      sizesById.set(id, sizeBytes + (sizesById.get(id) ?? 0));
+    }
+  }
+  return takeChanges(candidates, MAX_PAGE_BYTES, ({ recordId }) => sizesById.get(recordId) ?? 0);
 }
 
 async function loadRecords(account, page) {
   const changes = [];
   const removals = [];
-  for (const entityName of new Set(page.map((change) => change.entityName))) {
-    const ids = page
-      .filter((change) => change.entityName === entityName)
-      .map(({ recordId }) => recordId);
+  for (const [entityName, ids] of groupIdsByEntity(page)) {
     const records = await listRecords(account, entityName, { id: ids });
     const recordsById = new Map(records.map((record) => [record.id, record]));
     for (const id of ids) {
@@ -54,7 +72,9 @@ async function readPage(account, cursor) {
   const latestSequence = await getLatestSequence(account);
   const position = parseCursor(cursor, latestSequence);
   const { since, until } = position;
-  const { page, isFull } = takePage(await listChanges(account, { ...position, limit: PAGE_SIZE }));
+  const changes = await listChanges(account, { ...position, limit: PAGE_SIZE });
+  const page = await takePage(account, changes);
+  const isFull = changes.length === PAGE_SIZE || page.length < changes.length;
   const records = await loadRecords(account, page);
   if (!isFull) return { ...records, cursor: String(until), hasMore: latestSequence > until };
   const { entityName, sequence } = page.at(-1);

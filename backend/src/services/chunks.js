@@ -48,8 +48,8 @@ export async function uploadChunk(context, account, { recordingId, offset, partI
   const objectKey = `${getRecordingPrefix(recordingId)}${offset}-${randomUUID()}`;
   const chunk = { recordingId, offset, partIndex, sizeBytes, objectKey };
   assertAppendable(await authorizeAudioAccess(account, recordingId), chunk);
-  // A recording that has started is never cut off by the quota.
-  if (offset === 0) await assertStorageQuota(context.settings, account);
+  // The allowance lets a recording that has started run to its end.
+  await assertStorageQuota(context.settings, account, offset === 0 ? 0 : MAX_AUDIO_BYTES);
 
   await context.storage.writeObject(objectKey, { body: bytes, sizeBytes });
   try {

@@ -8,22 +8,26 @@ import { enqueueJob } from '../repositories/jobs.js';
 import { authorizeFileKey, createNotFoundError, withAccountLock } from './access.js';
 import { assertStorageQuota } from './quotas.js';
 
+function assertBodySize(byteCount, maxBytes) {
+  if (byteCount > maxBytes) {
+    const message = `the body exceeds maxBytes (${maxBytes})`;
+    throw new AppError('PAYLOAD_TOO_LARGE', message, { maxBytes });
+  }
+}
+
 async function* limitBytes(stream, maxBytes) {
   let byteCount = 0;
   // Destroying the request would close the connection before the refusal is sent.
   for await (const bytes of stream.iterator({ destroyOnReturn: false })) {
     byteCount += bytes.length;
-    if (byteCount > maxBytes) {
-      throw new AppError('PAYLOAD_TOO_LARGE', `the body exceeds maxBytes (${maxBytes})`, {
-        maxBytes,
-      });
-    }
+    assertBodySize(byteCount, maxBytes);
     yield bytes;
   }
 }
 
 /** Stores `stream` under `key`. A key's bytes never change, so a repeat has no effect. */
-export function uploadFile({ storage, settings }, account, { key, format, stream }) {
+export function uploadFile({ storage, settings }, account, { key, format, stream, declaredBytes }) {
+  assertBodySize(declaredBytes, format.maxBytes);
   return withTemporaryDirectory(async (directory) => {
     const storedFile = await authorizeFileKey(account, key);
     const filePath = path.join(directory, 'upload');

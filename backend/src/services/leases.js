@@ -64,16 +64,16 @@ export function withLease({ database }, lease, callback) {
 }
 
 /**
- * Ends a run that produced no draft, and enqueues the next one if work is left. A failed run has a
- * `retryDelaySec`, and keeps its attempt counted.
+ * Ends a run that produced no draft, and enqueues the next one if work is left. Only with
+ * `countsAsAttempt` does the run bring the recording closer to failing.
  */
-export function releaseLease(context, lease, { retryDelaySec = 0 } = {}) {
+export function releaseLease(context, lease, { retryDelaySec = 0, countsAsAttempt = false } = {}) {
   return withLease(context, lease, async ({ database }, transcription) => {
     const isPaid = transcription.status === 'processing';
     await updateTranscription(database, lease.recordingId, {
       leaseId: null,
       leaseExpiresAt: getDatabaseTime(),
-      attemptCount: retryDelaySec > 0 ? transcription.attemptCount : 0,
+      attemptCount: countsAsAttempt ? transcription.attemptCount : 0,
     });
     if (isPaid || transcription.uploadedBytes > lease.uploadedBytes) {
       await enqueueTranscription(database, transcription, retryDelaySec);

@@ -1,9 +1,16 @@
 import { ENTITIES, getAllFields } from '@chalkline/domain/entities';
 import { PURGE_AFTER_DAYS } from '@chalkline/domain/limits';
 import { deleteUnreferencedFiles } from '../repositories/files.js';
-import { deleteExhaustedJobs, enqueueJob } from '../repositories/jobs.js';
+import { deleteExhaustedJobs, enqueueJob, unlockStaleJobs } from '../repositories/jobs.js';
+import { listExpiredMinutes } from '../repositories/minutes.js';
 import { listExpiredProjects } from '../repositories/projects.js';
-import { eraseRecords, findRecord, listRecords } from '../repositories/records.js';
+import {
+  eraseRecords,
+  findRecord,
+  listLiveRecords,
+  listRecords,
+  updateRecord,
+} from '../repositories/records.js';
 import { allowVersionPurge } from '../repositories/sentVersions.js';
 import { listExpiredTranscriptions } from '../repositories/transcriptions.js';
 import { withOwnerLock } from './access.js';
@@ -14,6 +21,21 @@ import { purgeSignInCodes } from './signInCodes.js';
 
 const PURGE_AFTER_SEC = PURGE_AFTER_DAYS * 24 * 60 * 60;
 const PURGE_INTERVAL_SEC = 60 * 60;
+const REMOVAL_TIMEOUT_SEC = 2 * 60;
+// The transcript is erased with the recording.
+const MINUTES_CONTENT_ENTITY_NAMES = [
+  'attendee',
+  'speaker',
+  'marker',
+  'agendaItem',
+  'decision',
+  'openItem',
+  'suggestion',
+  'attachment',
+  'sectionValue',
+  'signature',
+  'conflict',
+];
 
 /** Erases children first, so that devices get a removal for each record, wherever they hold it. */
 async function eraseWithDescendants(account, entityName, ids) {
@@ -32,15 +54,48 @@ async function eraseWithDescendants(account, entityName, ids) {
   await eraseRecords(account, entityName, ids);
 }
 
-async function purgeProjects({ database }) {
-  for (const { id, deletedAt } of await listExpiredProjects(database, PURGE_AFTER_SEC)) {
-    await withOwnerLock(database, 'project', id, async (account) => {
-      const wasRestored = (await findRecord(account, 'project', id))?.deletedAt !== deletedAt;
-      if (wasRestored) return;
-      await allowVersionPurge(account.database);
-      await eraseWithDescendants(account, 'project', [id]);
+/** Calls `erase(account, id)` for each of `tombstones` that was not restored meanwhile. */
+async function purgeTombstones(database, entityName, tombstones, erase) {
+  for (const { id, deletedAt } of tombstones) {
+    await withOwnerLock(database, entityName, id, async (account) => {
+      const record = await findRecord(account, entityName, id);
+      if (record?.deletedAt === deletedAt) await erase(account, id);
     });
   }
+}
+
+async function purgeProjects({ database }) {
+  const projects = await listExpiredProjects(database, PURGE_AFTER_SEC);
+  await purgeTombstones(database, 'project', projects, async (account, id) => {
+    await allowVersionPurge(account.database);
+    await eraseWithDescendants(account, 'project', [id]);
+  });
+}
+
+/** Keeps the items and photos that live on, and the agenda items whose headings they stand under. */
+async function eraseMinutesContent(account, minutesId) {
+  async function isInUse(entityName, { id, deletedAt }) {
+    if (['openItem', 'attachment'].includes(entityName)) return !deletedAt;
+    if (entityName !== 'agendaItem') return false;
+    return (await listLiveRecords(account, 'openItem', { agendaItemId: id })).length > 0;
+  }
+
+  for (const entityName of MINUTES_CONTENT_ENTITY_NAMES) {
+    const unusedIds = [];
+    for (const record of await listRecords(account, entityName, { minutesId })) {
+      if (!(await isInUse(entityName, record))) unusedIds.push(record.id);
+    }
+    await eraseWithDescendants(account, entityName, unusedIds);
+  }
+  for (const { id } of await listRecords(account, 'agendaItem', { minutesId })) {
+    await updateRecord(account, 'agendaItem', id, { body: '', segmentIds: [] });
+  }
+  await updateRecord(account, 'minutes', minutesId, { purgedAt: new Date().toISOString() });
+}
+
+async function purgeMinutes({ database }) {
+  const expiredMinutes = await listExpiredMinutes(database, PURGE_AFTER_SEC);
+  await purgeTombstones(database, 'minutes', expiredMinutes, eraseMinutesContent);
 }
 
 async function purgeRecordings({ database }) {
@@ -62,6 +117,7 @@ function purgeFiles({ database }) {
 export async function purgeExpiredData(context) {
   await purgeProjects(context);
   await purgeRecordings(context);
+  await purgeMinutes(context);
   await purgeFiles(context);
   await purgeSignInCodes(context);
   await deleteExhaustedJobs(context.database);
@@ -70,4 +126,9 @@ export async function purgeExpiredData(context) {
 /** Schedules the next purge, unless one is scheduled. */
 export function schedulePurge({ database }) {
   return enqueueJob(database, 'purgeExpiredData', {}, { delaySec: PURGE_INTERVAL_SEC });
+}
+
+/** The queue would keep a killed worker's removals locked for hours. Running one twice is safe. */
+export function unlockAbandonedRemovals({ database }) {
+  return unlockStaleJobs(database, ['removeAudio', 'removeFile'], REMOVAL_TIMEOUT_SEC);
 }

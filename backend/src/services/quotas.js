@@ -19,11 +19,11 @@ export async function consumeRecordQuota(account) {
   assertWithinLimit('recordCount', await incrementRecordCount(account), MAX_ACCOUNT_RECORDS);
 }
 
-export async function assertStorageQuota(settings, account) {
+export async function assertStorageQuota(settings, account, allowanceBytes = 0) {
   const user = await findUser(account.database, account.userId);
   const megabytes = user?.email ? settings.memberStorageMegabytes : settings.guestStorageMegabytes;
   const storedBytes = await getStoredBytes(account);
-  assertWithinLimit('storedBytes', storedBytes, megabytes * BYTES_PER_MEGABYTE);
+  assertWithinLimit('storedBytes', storedBytes, megabytes * BYTES_PER_MEGABYTE + allowanceBytes);
 }
 
 export async function assertMailQuota(settings, account, addedMailCount) {

@@ -16,16 +16,20 @@ import { createSession } from './sessions.js';
 const CODE_TTL_SEC = 10 * 60;
 const MAX_ATTEMPT_COUNT = 5;
 const QUOTA_PERIOD_SEC = 6 * 60 * 60;
-const MAX_UNUSED_CODES_PER_PERIOD = 10;
+// The first limit keeps one network from using up the second, which bounds guessing.
+const MAX_UNUSED_CODES_PER_NETWORK = 10;
+const MAX_UNUSED_CODES_PER_EMAIL = 30;
 
 /** `codes` are those of one address, newest first. A code that was used counts for no limit. */
-function assertCodeQuota(codes) {
-  const unusedCodes = codes.filter(({ usedByDeviceHash }) => !usedByDeviceHash);
+function assertCodeQuota(codes, networkHash) {
+  const isUnused = ({ usedByDeviceHash }) => !usedByDeviceHash;
+  const networkCodes = codes.filter((code) => code.networkHash === networkHash);
   const getWaitSec = (code, periodSec) =>
-    code && !code.usedByDeviceHash ? Math.ceil(periodSec - code.ageSec) : 0;
+    code && isUnused(code) ? Math.ceil(periodSec - code.ageSec) : 0;
   const retryAfterSec = Math.max(
-    getWaitSec(codes[0], RESEND_AFTER_SEC),
-    getWaitSec(unusedCodes[MAX_UNUSED_CODES_PER_PERIOD - 1], QUOTA_PERIOD_SEC),
+    getWaitSec(networkCodes[0], RESEND_AFTER_SEC),
+    getWaitSec(networkCodes.filter(isUnused)[MAX_UNUSED_CODES_PER_NETWORK - 1], QUOTA_PERIOD_SEC),
+    getWaitSec(codes.filter(isUnused)[MAX_UNUSED_CODES_PER_EMAIL - 1], QUOTA_PERIOD_SEC),
   );
   if (retryAfterSec > 0) {
     throw new AppError('RATE_LIMITED', `no new code for ${retryAfterSec} s`, { retryAfterSec });
@@ -33,11 +37,20 @@ function assertCodeQuota(codes) {
 }
 
 /** Mails a code at once and not from the queue, so that it is never stored in plain text. */
-export async function sendSignInCode({ database, tokens, mailer }, { email, language }) {
+export async function sendSignInCode(
+  { database, tokens, mailer },
+  { email, language, deviceId, ip },
+) {
+  const networkHash = tokens.hashCode(email, ip);
   const code = String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');
   const { id } = await database.transaction().execute(async (transaction) => {
-    assertCodeQuota(await lockSignInCodes(transaction, email));
-    return insertSignInCode(transaction, { email, codeHash: tokens.hashCode(email, code) });
+    assertCodeQuota(await lockSignInCodes(transaction, email), networkHash);
+    return insertSignInCode(transaction, {
+      email,
+      codeHash: tokens.hashCode(email, code),
+      deviceHash: deviceId ? hashToken(deviceId) : null,
+      networkHash,
+    });
   });
   try {
     const content = composeCodeMail(language, { code, validMinutes: CODE_TTL_SEC / 60 });
@@ -68,7 +81,10 @@ export async function verifySignInCode(context, { email, code, deviceId }) {
   const codeHash = context.tokens.hashCode(email, code);
   // The error is thrown after the commit, so that the failed attempt counts.
   const { error, session } = await context.database.transaction().execute(async (transaction) => {
-    const [storedCode] = await lockSignInCodes(transaction, email);
+    const storedCodes = await lockSignInCodes(transaction, email);
+    const storedCode =
+      storedCodes.find((candidate) => candidate.deviceHash === deviceHash) ??
+      storedCodes.find((candidate) => candidate.deviceHash === null);
     const codeError = findCodeError(storedCode, { codeHash, deviceHash });
     if (codeError && storedCode) {
       await updateSignInCode(transaction, storedCode.id, {

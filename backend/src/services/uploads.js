@@ -31,7 +31,8 @@ function withUnchangedUpload(account, { recordingId, chunks }, callback) {
 
 async function findCorruptPart(parts, expectedParts) {
   for (const [partIndex, part] of parts.entries()) {
-    if ((await hashFile(part.path)) !== expectedParts[partIndex]?.sha256.toLowerCase()) return part;
+    const { sha256 } = expectedParts[partIndex] ?? {};
+    if (sha256 !== null && (await hashFile(part.path)) !== sha256?.toLowerCase()) return part;
   }
   return undefined;
 }

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { run as runQueue } from 'graphile-worker';
 import { createQueueLogger } from '../core/logger.js';
 import { startPeriodicTask } from './periodicTask.js';
@@ -20,6 +21,24 @@ function createRunner({ pool, logger }, { concurrency, taskList }) {
 }
 
 /**
+ * Returns the error of the runner's first request for a job, or null. graphile-worker caches a
+ * failure of that request, and would take no job for as long as the runner lives.
+ */
+async function getStartError({ events }) {
+  const eventNames = ['worker:getJob:error', 'worker:getJob:empty', 'job:start'];
+  const [{ error }] = await Promise.race(eventNames.map((eventName) => once(events, eventName)));
+  return error ?? null;
+}
+
+async function waitForDatabase({ pool }, signal) {
+  let result = null;
+  while (!result && !signal.aborted) {
+    await sleep(RESTART_DELAY_MS);
+    result = await pool.query('select 1').catch(() => null);
+  }
+}
+
+/**
  * Runs the jobs of `options.taskList`. `stop` aborts their `abortSignal` at once.
  * A runner ends when the database is unreachable as a job finishes, so it is then restarted.
  */
@@ -31,6 +50,13 @@ export function startQueueRunner(context, options) {
     intervalMs: RESTART_DELAY_MS,
     async task() {
       const runner = await createRunner(context, options);
+      const startError = await getStartError(runner);
+      if (startError) {
+        // A runner that stops while its listener fails releases that connection twice, and crashes.
+        await waitForDatabase(context, stopController.signal);
+        await runner.stop();
+        throw startError;
+      }
       await Promise.race([runner.promise, stopRequest]);
       if (stopController.signal.aborted) await runner.stop();
     },

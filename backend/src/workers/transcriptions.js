@@ -1,4 +1,5 @@
 import { AppError } from '@chalkline/domain/errors';
+import { isConnectionError, isStorageFullError } from '../core/outages.js';
 import { acquireLease, releaseLease, renewLease } from '../services/leases.js';
 import {
   completeTranscription,
@@ -46,7 +47,11 @@ async function handleFailure(context, lease, error) {
   }
   if (error instanceof AppError) return failTranscription(context, lease, error.code);
   context.logger.error({ error, recordingId, attemptCount }, 'transcription failed');
-  return releaseLease(context, lease, { retryDelaySec: 2 ** attemptCount });
+  // An outage is no fault of the recording, which waits for as long as it lasts.
+  if (isConnectionError(error) || isStorageFullError(error)) {
+    return releaseLease(context, lease, { retryDelaySec: context.settings.jobLeaseSec });
+  }
+  return releaseLease(context, lease, { retryDelaySec: 2 ** attemptCount, countsAsAttempt: true });
 }
 
 export async function transcribeRecording(context, recordingId, shutdownSignal) {

@@ -26,7 +26,7 @@ export async function sendRequest(server, method, path, { body, headers } = {}) 
     body: isBinary ? body : JSON.stringify(body),
   });
   const bytes = Buffer.from(await response.arrayBuffer());
-  const isJson = response.headers.get('content-type')?.includes('json');
+  const isJson = method !== 'HEAD' && response.headers.get('content-type')?.includes('json');
   const responseBody = isJson ? JSON.parse(bytes) : bytes;
   return {
     status: response.status,

@@ -10,9 +10,12 @@ import {
   withDefault,
 } from './fields.js';
 
-/** One stream of audio. An interruption starts a new part of the same recording. */
+/**
+ * A part is one stream of audio. An interruption starts a new part of the same recording.
+ * `sha256` is null where the device has lost some of the part, so that the server's copy stands.
+ */
 export const recordingPartsSchema = z
-  .array(z.object({ sizeBytes: z.int().min(0), sha256: z.hash('sha256') }))
+  .array(z.object({ sizeBytes: z.int().min(0), sha256: z.hash('sha256').nullable() }))
   .max(MAX_PART_COUNT);
 
 export const recording = {

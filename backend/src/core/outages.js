@@ -1,0 +1,18 @@
+// Codes of Node and of PostgreSQL.
+const STORAGE_FULL_PATTERN = /^(ENOSPC|EDQUOT|53100)$/;
+const CONNECTION_CODE_PATTERN =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|EAI_AGAIN|08...|57P0.|53300)$/;
+// The pg client gives these errors no code.
+const CONNECTION_MESSAGE_PATTERN =
+  /^(Connection terminated|timeout exceeded when trying to connect)|is not queryable$/;
+
+export const isStorageFullError = ({ code }) => STORAGE_FULL_PATTERN.test(code);
+
+/** `$metadata` is on the errors of the S3 client. */
+export function isConnectionError({ code, message, $metadata }) {
+  return (
+    CONNECTION_CODE_PATTERN.test(code) ||
+    CONNECTION_MESSAGE_PATTERN.test(message) ||
+    $metadata?.httpStatusCode >= 500
+  );
+}
