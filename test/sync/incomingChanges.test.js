@@ -106,3 +106,23 @@ test('entities and fields of a newer server are ignored', async ({ phone, meetin
   ]);
   expect(await phone.getRecord('project', meeting.projectId)).toEqual(expected);
 });
+
+test('an edit is sent before a long pull has ended', async ({
+  backend,
+  network,
+  phone,
+  tablet,
+  meeting: { minutesId, decisionId },
+}) => {
+  for (let index = 0; index < 9; index += 1) await tablet.createRecord('decision', { minutesId });
+  await tablet.syncNow();
+  network.injectFault(/^GET \/changes/, 'lateResponse');
+  const heldResponse = network.waitForHeldResponse();
+  const pull = phone.syncNow();
+  await heldResponse;
+
+  await phone.updateRecord('decision', decisionId, { text: 'White' });
+  await network.deliverLateMessages();
+  await pull;
+  expect(backend.getRecord(decisionId).text).toBe('White');
+});

@@ -16,7 +16,7 @@ function buildCreateMutation({ entityName, id, record }) {
   return { entityName, recordId: id, operation: 'create', fields };
 }
 
-function getCreatedIds(entries) {
+export function getCreatedIds(entries) {
   return new Set(
     entries.filter(({ operation }) => operation === 'create').map(({ recordId }) => recordId),
   );
@@ -42,7 +42,7 @@ function findIdsToKeep(items, entries, uploads) {
   return keptIds;
 }
 
-async function enqueueCreation(transaction, item) {
+export async function enqueueCreation(transaction, item) {
   const { entityName, id } = item;
   await updateRow(transaction, entityName, id, { deletedAt: null });
   await transaction.run('DELETE FROM serverRecords WHERE recordId = ?', [id]);

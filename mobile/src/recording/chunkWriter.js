@@ -76,8 +76,10 @@ export function createChunkWriter({ database, mediaDirectory, device }, initialC
     const { sourcePath } = checkpoint;
     if (!sourcePath) return;
     await readSource();
-    await endPart(null);
+    await flushBuffer();
+    // Only the checkpoint names the source, so a kill in the other order would leave it for good.
     await files.removeFile(sourcePath);
+    await endPart(null);
   }
 
   return {

@@ -2,8 +2,10 @@ import { listCheckpoints } from '../db/activeRecordings.js';
 import { createChunkWriter } from './chunkWriter.js';
 import { cancelNotifications } from './recordingNotifications.js';
 import { enqueueRecording, estimateDurationSec } from './recordingRecords.js';
+import { repairChunks } from './repairChunks.js';
 
 async function recoverRecording(context, storedCheckpoint) {
+  await repairChunks(context, storedCheckpoint);
   const chunkWriter = createChunkWriter(context, storedCheckpoint);
   await chunkWriter.closeSource();
   const checkpoint = chunkWriter.getCheckpoint();

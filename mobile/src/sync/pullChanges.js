@@ -1,8 +1,11 @@
 import { getCachedValue, setCachedValue } from '../db/cachedValues.js';
 import { carryLateItems } from '../db/carriedItems.js';
 import { applyChanges, applyServerRecords } from '../db/incomingChanges.js';
+import { recreateLostRecords } from '../db/lostRecords.js';
+import { hasSendableEntry } from '../db/outbox.js';
 import { applyRemovals } from '../db/removals.js';
 import { removeFiles } from './accountStorage.js';
+import { pushOutbox } from './pushOutbox.js';
 
 const CURSOR_KEY = 'changesCursor';
 
@@ -22,6 +25,22 @@ async function storePage({ database, device, mediaDirectory, accountStore }, pag
   await removeFiles(device, obsoletePaths);
 }
 
+/** Returns the next page, or null after the last one. */
+async function storePageAndFetchNext(context, page) {
+  const { database, server } = context;
+  // New edits and recordings go out between two pages, so that they need not wait for a long pull.
+  if (page.hasMore && (await hasSendableEntry(database))) {
+    await storePage(context, page);
+    await pushOutbox(context);
+    return server.getChanges(page.cursor);
+  }
+  const [nextPage] = await Promise.all([
+    page.hasMore ? server.getChanges(page.cursor) : null,
+    storePage(context, page),
+  ]);
+  return nextPage;
+}
+
 /**
  * Stores every change that the server committed before this call, and returns their count.
  * It must not overlap a push: a page read before an entry was applied would undo that entry here.
@@ -34,11 +53,10 @@ export async function pullChanges(context) {
   let changeCount = 0;
   while (page) {
     changeCount += page.changes.length + page.removals.length;
-    // The next page downloads while this one is stored.
-    const nextPage = page.hasMore ? server.getChanges(page.cursor) : null;
-    [page] = await Promise.all([nextPage, storePage(context, page)]);
+    page = await storePageAndFetchNext(context, page);
   }
   await database.write(applyServerRecords);
+  await database.write(recreateLostRecords);
   await database.write(carryLateItems);
   return changeCount;
 }

@@ -23,6 +23,14 @@ export async function readAudio({ database, device }, recordingId, { offset, max
   return { offset, partIndex: chunk.partIndex, bytes };
 }
 
+async function listDamagedPartIndexes({ database, device }, recordingId) {
+  const partIndexes = [];
+  for (const { partIndex, path, sizeBytes } of await listRecordingChunks(database, recordingId)) {
+    if (((await device.files.getSize(path)) ?? 0) < sizeBytes) partIndexes.push(partIndex);
+  }
+  return partIndexes;
+}
+
 /** Hashes the parts of a recording as it grows, so that Stop leaves only the last chunk. */
 export function createPartHasher(context, recordingId) {
   const enqueueTask = createSerialQueue();
@@ -46,9 +54,11 @@ export function createPartHasher(context, recordingId) {
 
   async function listParts() {
     await hashUntil(Infinity);
-    return parts.map(({ sizeBytes, hash }) => ({
+    const damagedIndexes = await listDamagedPartIndexes(context, recordingId);
+    return parts.map(({ sizeBytes, hash }, partIndex) => ({
       sizeBytes,
-      sha256: bytesToHex(hash.clone().digest()),
+      // A hash over zeros would make the server drop audio that it received before the damage.
+      sha256: damagedIndexes.includes(partIndex) ? null : bytesToHex(hash.clone().digest()),
     }));
   }
 

@@ -35,8 +35,10 @@ export function createServerClient({ accountStore, signal }) {
     callRoute,
 
     getCapabilities: () => sendRequest({ method: 'GET', path: '/capabilities' }),
-    requestCode: ({ email, language }) =>
-      sendRequest({ method: 'POST', path: '/auth/email', json: { email, language } }),
+    async requestCode({ email, language }) {
+      const json = { email, language, deviceId: await accountStore.getDeviceId() };
+      return sendRequest({ method: 'POST', path: '/auth/email', json });
+    },
     async verifyCode({ email, code }) {
       const json = { email, code, deviceId: await accountStore.getDeviceId() };
       return sendRequest({ method: 'POST', path: '/auth/verify', json });

@@ -92,7 +92,7 @@ function verifyParts(upload, parts) {
   }
   for (const [index, { sha256 }] of parts.entries()) {
     const bytes = joinChunks(upload.chunks.filter(({ partIndex }) => partIndex === index));
-    if (hash('sha256', bytes) === sha256) continue;
+    if (sha256 === null || hash('sha256', bytes) === sha256) continue;
     upload.chunks = upload.chunks.filter(({ partIndex }) => partIndex < index);
     throw new AppError('CHECKSUM_MISMATCH', `partIndex (${index}) does not match its sha256`, {
       uploadedBytes: joinChunks(upload.chunks).length,
