@@ -2,12 +2,15 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import getPort from 'get-port';
 import { createTestDatabase } from '../../test/support/testServer/database.js';
 import { DATABASE_NAME_PREFIX, getDataDirectory } from '../environment.js';
 
 const START_SCRIPT_PATH = path.join(import.meta.dirname, '..', 'start.js');
-const STARTED_MESSAGE = 'Chalkline is running';
+// The first start installs the built-in models.
+const OUTPUT_TIMEOUT_MS = 600_000;
+const POLL_INTERVAL_MS = 100;
 
 /** Runs `npm run dev` on free ports, with a database and storage that `remove` deletes again. */
 export async function spawnDevInstance(variables = {}) {
@@ -24,21 +27,29 @@ export async function spawnDevInstance(variables = {}) {
       DATABASE_URL: database.url,
       DEV_INSTANCE: instanceName,
       INSTALL_RECOMMENDED_MODELS: 'false',
+      // Otherwise Expo downloads its debugger.
+      EXPO_UNSTABLE_HEADLESS: 'true',
       ...variables,
     },
   });
   const closeEvent = once(child, 'close');
 
   let output = '';
-  const hasStarted = new Promise((resolve) => {
-    for (const stream of [child.stdout, child.stderr]) {
-      stream.setEncoding('utf8').on('data', (text) => {
-        output += text;
-        if (output.includes(STARTED_MESSAGE)) resolve(true);
-      });
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding('utf8').on('data', (text) => {
+      output += text;
+    });
+  }
+
+  async function waitForOutput(text) {
+    const deadlineMs = Date.now() + OUTPUT_TIMEOUT_MS;
+    while (!output.includes(text)) {
+      if (child.stderr.closed || Date.now() > deadlineMs) {
+        throw new Error(`dev/start.js did not print text (${text}). Its output:\n${output}`);
+      }
+      await sleep(POLL_INTERVAL_MS);
     }
-    child.on('close', () => resolve(false));
-  });
+  }
 
   async function waitForExitCode() {
     const [exitCode] = await closeEvent;
@@ -59,9 +70,8 @@ export async function spawnDevInstance(variables = {}) {
     readOutput: () => output,
     waitForExitCode,
     interrupt,
-    async waitUntilStarted() {
-      if (!(await hasStarted)) throw new Error(`dev/start.js exited during startup:\n${output}`);
-    },
+    waitUntilStarted: () => waitForOutput('Chalkline is running'),
+    waitForSample: () => waitForOutput('The sample project is ready'),
     async remove() {
       await interrupt();
       await database.drop();

@@ -9,7 +9,7 @@ const listPairs = (colors, surfaces) =>
 
 const TEXT_PAIRS = [
   ...listPairs(['foreground', 'muted', 'accentText'], [...SURFACES, ...TINTS]),
-  ...listPairs(['danger', 'success', 'warning'], SURFACES),
+  ...listPairs(['danger', 'success', 'warning', 'violet', 'lime', 'pink'], SURFACES),
   ...listPairs(['onAccent'], ['accent', 'accentDeep']),
   ['onDanger', 'danger'],
   ['danger', 'dangerSoft'],

@@ -28,6 +28,9 @@ const COLORS = {
   onDanger: 'text-on-danger',
   success: 'text-success',
   warning: 'text-warning',
+  violet: 'text-violet',
+  lime: 'text-lime',
+  pink: 'text-pink',
   paper: 'text-paper',
   ink: 'text-ink',
 };

@@ -35,7 +35,7 @@ function ConnectionNotice() {
   );
 }
 
-export function EmailStep({ defaultEmail, onSent }) {
+export function EmailStep({ defaultEmail, isForExport, onSent }) {
   const { t } = useTranslation();
   const { status } = useSelector(selectSession);
   const { control, handleSubmit, setError } = useZodForm(formSchema, {
@@ -53,7 +53,9 @@ export function EmailStep({ defaultEmail, onSent }) {
       footer={<Button label={t('account.email.send')} isLoading={isSending} onPress={submitForm} />}
     >
       <StepHeading title={t('account.email.title')}>
-        <Text color="muted">{t('account.email.message')}</Text>
+        <Text color="muted">
+          {t(isForExport ? 'account.email.exportMessage' : 'account.email.message')}
+        </Text>
       </StepHeading>
       <ConnectionNotice />
       <FormField

@@ -11,18 +11,25 @@ export function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { showSuccess } = useMessages();
   const session = useSelector(selectSession);
+  const returnTo = route.params?.returnTo;
   const [{ email, resendAtMs }, setCodeRequest] = useState({ email: session.email });
 
   function leaveScreen() {
     showSuccess(t('account.signedIn', { email }));
     // Coming from Welcome, the navigator replaces the whole stack by itself.
     if (session.status !== 'active' || !navigation.isFocused()) return;
-    const returnTo = route.params?.returnTo;
     if (returnTo) navigation.replace(returnTo.name, returnTo.params);
     else navigation.goBack();
   }
 
-  if (!resendAtMs) return <EmailStep defaultEmail={email} onSent={setCodeRequest} />;
+  if (!resendAtMs)
+    return (
+      <EmailStep
+        defaultEmail={email}
+        isForExport={returnTo?.name === 'Export'}
+        onSent={setCodeRequest}
+      />
+    );
   return (
     <CodeStep
       email={email}

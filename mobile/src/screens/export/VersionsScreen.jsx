@@ -30,14 +30,18 @@ export function VersionsScreen({ navigation, route }) {
             <>
               <OfflineNotice />
               <ChangesCard minutesId={minutesId} versionId={latestVersion.id} />
-              <RowGroup>
-                <Row
-                  icon={MessageSquareWarning}
-                  label={t('export.versions.objections')}
-                  onPress={() => navigation.navigate('Objections', { minutesId })}
-                />
-              </RowGroup>
             </>
+          )
+        }
+        ListFooterComponent={
+          latestVersion && (
+            <RowGroup>
+              <Row
+                icon={MessageSquareWarning}
+                label={t('export.versions.objections')}
+                onPress={() => navigation.navigate('Objections', { minutesId })}
+              />
+            </RowGroup>
           )
         }
         empty={{

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Pill } from '../../components/Pill.jsx';
 import { Row, RowGroup } from '../../components/Rows.jsx';
-import { Section } from '../../components/Section.jsx';
+import { Text } from '../../components/Text.jsx';
 import { useMessages } from '../../components/useMessages.js';
 import { useAddAttendeeMutation } from '../../store/attendees.js';
 import { AttendeeSheet } from './AttendeeSheet.jsx';
@@ -17,7 +18,12 @@ export function AttendeeList({ minutesId }) {
   const [selectedId, setSelectedId] = useState(null);
 
   return (
-    <Section title={t('minutes.attendees.title')}>
+    <View className="gap-3">
+      {attendees.length === 0 && (
+        <Text variant="caption" color="muted">
+          {t('minutes.attendees.hint')}
+        </Text>
+      )}
       {attendees.length > 0 && (
         <RowGroup>
           {attendees.map(({ id, name, firm, role, presence }) => (
@@ -47,6 +53,6 @@ export function AttendeeList({ minutesId }) {
         attendeeIds={attendees.map(({ id }) => id)}
         onClose={() => setSelectedId(null)}
       />
-    </Section>
+    </View>
   );
 }

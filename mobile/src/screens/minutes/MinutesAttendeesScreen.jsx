@@ -11,7 +11,8 @@ export function MinutesAttendeesScreen({ navigation, route }) {
   const minutes = useRecord('minutes', minutesId);
   return (
     <Screen
-      title={minutes && getMinutesTitle(minutes, t)}
+      title={t('minutes.attendees.title')}
+      subtitle={minutes && getMinutesTitle(minutes, t)}
       footer={<Button label={t('minutes.backToMinutes')} onPress={() => navigation.goBack()} />}
     >
       <AttendeeList minutesId={minutesId} />

@@ -7,6 +7,13 @@ import { Text } from '../../../components/Text.jsx';
 import { formatDuration } from '../../../i18n/dates.js';
 import { SegmentPlayButton } from '../playback/SegmentPlayButton.jsx';
 
+const SPEAKER_COLORS = ['accentText', 'violet', 'lime', 'pink'];
+
+function getSpeakerColor(speakerLabel) {
+  const speakerIndex = Number(speakerLabel.replace(/\D/g, '')) - 1;
+  return SPEAKER_COLORS.at(speakerIndex % SPEAKER_COLORS.length);
+}
+
 export const SegmentRow = memo(function SegmentRow({
   segment,
   speakerName,
@@ -31,7 +38,7 @@ export const SegmentRow = memo(function SegmentRow({
         className="flex-1 gap-0.5 px-2 py-1 active:opacity-60"
       >
         <View className="flex-row flex-wrap gap-x-2">
-          <Text variant="caption" weight="semibold" color="accentText">
+          <Text variant="caption" weight="semibold" color={getSpeakerColor(segment.speakerLabel)}>
             {speakerName}
           </Text>
           <Text variant="caption" color="muted" isTabular>

@@ -70,7 +70,7 @@ function Transcript({ minutesId, segmentId }) {
       footer={playback && segments.length > 0 && !isKeyboardVisible && <Player />}
     >
       {segments.length > 0 && (
-        <View className="px-4 pb-2">
+        <View className="px-4 py-2">
           <SearchBox
             label={t('minutes.transcript.search')}
             value={searchText}
