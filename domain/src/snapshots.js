@@ -17,13 +17,9 @@ export function getWording({
   return wording;
 }
 
-export function computeSha256(bytes) {
-  return bytesToHex(sha256(bytes));
-}
-
 // The keys are sorted, because the server's database reorders them.
 export function computeContentSha256(snapshot) {
-  return computeSha256(utf8ToBytes(stringifySorted(getWording(snapshot))));
+  return bytesToHex(sha256(utf8ToBytes(stringifySorted(getWording(snapshot)))));
 }
 
 /**

@@ -1,1 +1,9 @@
+import { createHash } from 'node:crypto';
+
 export { randomUUID } from 'node:crypto';
+
+export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
+
+export async function digest(algorithm, bytes) {
+  return new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer;
+}

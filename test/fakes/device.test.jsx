@@ -103,6 +103,12 @@ test('clearCache removes the copies of picked and resized files', async () => {
   expect(readdirSync(native.cacheDirectory)).toHaveLength(0);
 });
 
+test('hashing returns a SHA-256 digest in hexadecimal', async () => {
+  expect(await device.hashing.computeSha256(Uint8Array.of(97, 98, 99))).toBe(
+    'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+  );
+});
+
 test('fetch carries binary bodies intact', async () => {
   const server = http.createServer((request, response) => request.pipe(response));
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
@@ -123,6 +123,7 @@ export function createNodeDevice({
     lifecycle: createObservable(true),
     network: createObservable({ isConnected: true, isWifi: true }),
     preferences: createKeyValueStore(),
+    hashing: { computeSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex') },
     random: { createUuid: () => randomUUID() },
     secrets: createKeyValueStore(),
     dispose: () => fs.rmSync(directory, { force: true, recursive: true }),

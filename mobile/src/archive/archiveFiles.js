@@ -2,7 +2,6 @@ import { createFileName } from '@chalkline/domain/fileNames';
 import { getHandoverLabels } from '@chalkline/domain/handover/labels';
 import { getLabels } from '@chalkline/domain/pdf/labels';
 import { formatMinutesName, getMeetingDate } from '@chalkline/domain/pdf/titles';
-import { computeSha256 } from '@chalkline/domain/snapshots';
 
 const SIGNATURE_BYTE_COUNT = 12;
 const PICTURE_SIGNATURES = {
@@ -45,8 +44,9 @@ async function fetchFile({ sync }, key) {
 async function fetchPdf(context, { pdfKey, pdfSha256 }) {
   const file = await fetchFile(context, pdfKey);
   if (file.errorCode) return file;
+  const { files, hashing } = context.device;
   const isIntact =
-    computeSha256(await context.device.files.readBytes(file.localPath)) === pdfSha256;
+    (await hashing.computeSha256(await files.readBytes(file.localPath))) === pdfSha256;
   return isIntact ? file : { errorCode: 'CHECKSUM_MISMATCH' };
 }
 

@@ -7,6 +7,7 @@ import { DateTimePicker } from './DateTimePicker.jsx';
 import { documents } from './documents.js';
 import { files } from './files.js';
 import { haptics } from './haptics.js';
+import { hashing } from './hashing.js';
 import { lifecycle } from './lifecycle.js';
 import { location } from './location.js';
 import { microphone } from './microphone.js';
@@ -28,6 +29,7 @@ export const device = {
   documents,
   files,
   haptics,
+  hashing,
   lifecycle,
   location,
   microphone,

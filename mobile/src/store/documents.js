@@ -6,7 +6,7 @@ import { renderLetterhead } from '@chalkline/domain/pdf/blocks';
 import { renderMinutes } from '@chalkline/domain/pdf/minutes';
 import { printDocument } from '@chalkline/domain/pdf/printDocument';
 import { formatDocumentTitle, formatFileName, formatSubject } from '@chalkline/domain/pdf/titles';
-import { computeContentSha256, computeSha256 } from '@chalkline/domain/snapshots';
+import { computeContentSha256 } from '@chalkline/domain/snapshots';
 import { enqueueFileUpload, getFilePath } from '../db/files.js';
 import { createRecord, getRecord, listRecords } from '../db/records.js';
 import { buildSnapshot, loadDesign } from '../db/snapshot.js';
@@ -71,7 +71,7 @@ async function storePdf({ device, mediaDirectory }, transaction, { pdfKey, bytes
  * Stores the bytes and the snapshot of `rendered` as a version of `kind`, and returns its record.
  * The id is derived from the arguments, so a repeated call creates no second version.
  */
-export function createVersion(context, request) {
+export async function createVersion(context, request) {
   const {
     rendered,
     kind,
@@ -93,7 +93,7 @@ export function createVersion(context, request) {
     revision: snapshot.issue.revision,
     contentSha256: computeContentSha256(snapshot),
     pdfKey,
-    pdfSha256: computeSha256(bytes),
+    pdfSha256: await context.device.hashing.computeSha256(bytes),
     fileName,
     sentAt,
     snapshot,
