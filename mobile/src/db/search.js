@@ -82,8 +82,8 @@ async function findTranscripts(database, { words, limit }) {
     ARE_MINUTES_LIVE,
   ];
   const transcripts = await database.getAll(
-    `SELECT minutesId FROM searchTranscripts WHERE ${conditions.join(' AND ')}
-     ORDER BY heldAt DESC LIMIT ?`,
+    `SELECT minutesId FROM searchFilters CROSS JOIN searchTranscripts USING (minutesId)
+     WHERE ${conditions.join(' AND ')} ORDER BY heldAt DESC LIMIT ?`,
     [...words, limit],
   );
   const segments = await Promise.all(

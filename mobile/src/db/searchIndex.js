@@ -47,10 +47,13 @@ async function indexTranscript(transaction, minutes) {
   await transaction.run('DELETE FROM searchTranscripts WHERE minutesId = ?', [minutes.id]);
   if (!text) return;
   const words = listDistinctWords(text);
+  await transaction.run('INSERT INTO searchTranscripts (minutesId, words) VALUES (?, ?)', [
+    minutes.id,
+    words.join(' '),
+  ]);
   await transaction.run(
-    `INSERT INTO searchTranscripts (minutesId, heldAt, ngramFilter, words)
-     VALUES (?, ?, unhex(?), ?)`,
-    [minutes.id, minutes.heldAt, buildNgramFilter(words), words.join(' ')],
+    'INSERT INTO searchFilters (minutesId, heldAt, ngramFilter) VALUES (?, ?, unhex(?))',
+    [minutes.id, minutes.heldAt, buildNgramFilter(words)],
   );
 }
 

@@ -28,13 +28,18 @@ CREATE TABLE searchLines (
 ) WITHOUT ROWID;
 CREATE INDEX searchLinesByMinutesId ON searchLines (minutesId);
 
-CREATE TABLE searchTranscripts (
+CREATE TABLE searchTranscripts (minutesId TEXT PRIMARY KEY NOT NULL, words TEXT NOT NULL);
+
+-- Apart from its transcript's words, a filter fits into one page and is quick to read.
+CREATE TABLE searchFilters (
   minutesId TEXT PRIMARY KEY NOT NULL,
   heldAt TEXT NOT NULL,
-  ngramFilter BLOB NOT NULL,
-  words TEXT NOT NULL
+  ngramFilter BLOB NOT NULL
 );
-CREATE INDEX searchTranscriptsByHeldAt ON searchTranscripts (heldAt);
+CREATE INDEX searchFiltersByHeldAt ON searchFilters (heldAt);
+CREATE TRIGGER searchTranscriptsDelete AFTER DELETE ON searchTranscripts BEGIN
+  DELETE FROM searchFilters WHERE minutesId = old.minutesId;
+END;
 
 CREATE TABLE staleSearchParts (
   part TEXT NOT NULL,
@@ -59,7 +64,7 @@ CREATE TRIGGER minutesSearchInsert AFTER INSERT ON minutes BEGIN
 END;
 CREATE TRIGGER minutesSearchUpdate AFTER UPDATE ON minutes BEGIN
   ${markStale('lines', 'new.id')}
-  UPDATE searchTranscripts SET heldAt = new.heldAt
+  UPDATE searchFilters SET heldAt = new.heldAt
   WHERE minutesId = new.id AND heldAt != new.heldAt;
 END;
 CREATE TRIGGER minutesSearchErase AFTER DELETE ON minutes BEGIN
