@@ -30,12 +30,20 @@ function measureMusing(sentences) {
   );
 }
 
+function countSentencesByTerm(sentences) {
+  const counts = new Map();
+  for (const term of sentences.flatMap(({ terms }) => terms))
+    counts.set(term, (counts.get(term) ?? 0) + 1);
+  return counts;
+}
+
 /** Describes the meeting as a whole, which sets how much evidence a single line needs. */
 export function describeTalk(sentences) {
   const isSiteTalk = isAboutSite(sentences);
   return {
     isAboutSite: isSiteTalk,
     musing: measureMusing(sentences) * (isSiteTalk ? SITE_MUSING_FACTOR : 1),
+    sentenceCountsByTerm: countSentencesByTerm(sentences),
     isMonologue: sentences.every(({ turnIndex }) => turnIndex === 0),
   };
 }

@@ -5,7 +5,7 @@ import { countSharedTerms, getCoverage, getNounTerms, getTerms } from '../text/t
 import { isVerb, isWord } from '../text/tokens.js';
 import { isAnaphor } from './cleanTokens.js';
 
-const MAX_LOOKBACK = 14;
+const MAX_LOOKBACK = 12;
 const MAX_LOOKAHEAD = 3;
 
 const isSpecific = (token) => token.isSubjectNoun && !token.isGenericNoun;
@@ -101,10 +101,9 @@ export function describeReferents(
   ];
   const lineTerms = getTerms(lineTokens);
   return window.flatMap((sentence) => {
-    const sentenceFeatures = {
-      ...describeDistance(sentence, anchor, window),
-      ...describeSentence(sentence),
-    };
+    if (sentence.phrases.length === 0) return [];
+    const distanceFeatures = describeDistance(sentence, anchor, window);
+    const sentenceFeatures = describeSentence(sentence);
     return sentence.phrases
       .filter(
         ({ end, terms }) =>
@@ -113,28 +112,31 @@ export function describeReferents(
       .map((phrase) => ({
         ...phrase,
         sentence,
-        features: {
-          ...sentenceFeatures,
-          ...describePhrase(phrase, sentence),
-          followsAnaphor:
-            sentence !== anchor &&
-            sentence.tokens
-              .slice(0, phrase.start)
-              .some((_, index) => isAnaphor(sentence.tokens, index, language.lexicon)),
-          isLastPhrase: sentence.phrases.findLast(({ isAttached }) => !isAttached) === phrase,
-          isTaskObject:
-            sentence !== anchor &&
-            Boolean(
-              sentence.action?.isLed && sentence.action.complement.includes(phrase.tokens.at(-1)),
+        features: Object.assign(
+          describePhrase(phrase, sentence),
+          distanceFeatures,
+          sentenceFeatures,
+          {
+            followsAnaphor:
+              sentence !== anchor &&
+              sentence.tokens
+                .slice(0, phrase.start)
+                .some((_, index) => isAnaphor(sentence.tokens, index, language.lexicon)),
+            isLastPhrase: sentence.phrases.findLast(({ isAttached }) => !isAttached) === phrase,
+            isTaskObject:
+              sentence !== anchor &&
+              Boolean(
+                sentence.action?.isLed && sentence.action.complement.includes(phrase.tokens.at(-1)),
+              ),
+            mentions: Math.log(
+              surroundings.filter(({ terms }) => countSharedTerms(phrase.terms, terms) > 0).length,
             ),
-          mentions: Math.log(
-            surroundings.filter(({ terms }) => countSharedTerms(phrase.terms, terms) > 0).length,
-          ),
-          sharesSentenceWithLine:
-            sentence !== anchor && countSharedTerms(lineTerms, sentence.terms) > 0,
-          sharesPhraseWithLine: countSharedTerms(lineTerms, getTerms(phrase.extendedTokens)) > 0,
-          disagrees: Boolean(anaphor) && !language.canReferTo(anaphor, phrase),
-        },
+            sharesSentenceWithLine:
+              sentence !== anchor && countSharedTerms(lineTerms, sentence.terms) > 0,
+            sharesPhraseWithLine: countSharedTerms(lineTerms, getTerms(phrase.extendedTokens)) > 0,
+            disagrees: Boolean(anaphor) && !language.canReferTo(anaphor, phrase),
+          },
+        ),
       }));
   });
 }

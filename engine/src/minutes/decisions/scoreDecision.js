@@ -26,13 +26,13 @@ const WEIGHTS = {
   isHedged: -0.8,
   isMinuting: -2,
   isHistory: -3,
-  musing: -1.3,
+  musing: -1.4,
   musingLogOdds: -0.3,
   musingSupport: -0.7,
-  musingJointPlan: 1.5,
+  musingJointPlan: 1.6,
   musingPlanCount: 0.3,
   musingNamesThing: 0.5,
-  musingAboutMeeting: -1,
+  musingAboutMeeting: -2.5,
 };
 
 /** "So, the grey one": the sentence closes a discussion by picking up one of its options. */
@@ -89,7 +89,8 @@ function describeMusing({ members, statement }, evidence, { sentences, musing })
     musingJointPlan: musing * members.some((sentence) => hasCue(sentence, 'jointPlan')),
     musingPlanCount: musing * Math.min(planCount, MAX_PLAN_COUNT),
     musingNamesThing: musing * (statement.nounTerms.length > 0),
-    musingAboutMeeting: musing * hasCue(statement, 'immediate', 'topicLead', 'deferral'),
+    musingAboutMeeting:
+      musing * hasCue(statement, 'immediate', 'topicLead', 'deferral', 'procedure'),
   };
 }
 

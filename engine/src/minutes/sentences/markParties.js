@@ -21,7 +21,10 @@ function matchParty(tokens, start, party) {
 function findPartyAt(tokens, start, parties) {
   const token = tokens[start];
   if (!NAME_TAGS.includes(token.pos)) return undefined;
-  const matches = parties.map((party) => matchParty(tokens, start, party)).filter(Boolean);
+  const matches = parties
+    .filter(({ words }) => words.includes(token.norm))
+    .map((party) => matchParty(tokens, start, party))
+    .filter(Boolean);
   if (matches.length > 0) return findBest(matches, ({ end }) => end);
   const isUnknownName =
     isCapitalized(token) &&

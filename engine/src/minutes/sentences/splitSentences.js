@@ -6,12 +6,12 @@ import {
   tokenizeText,
   trimTokens,
 } from '../text/tokens.js';
+import { removeDisfluencies } from './removeDisfluencies.js';
 
 const TERMINATORS = ['.', '!', '?', ';', '…', '...'];
 const MAX_BACKCHANNEL_WORDS = 2;
 const MAX_INTERRUPTION_COUNT = 3;
 const MAX_PAUSE_SEC = 4;
-const MAX_REPEATED_WORDS = 3;
 const MAX_SENTENCE_TOKENS = 120;
 
 const isTerminator = (token) => TERMINATORS.includes(token?.text);
@@ -27,36 +27,6 @@ function joinAbbreviations(tokens, { words }) {
   });
 }
 
-/** Removes "um" with its comma, and the first of "we we" or "on the on the". */
-function removeDisfluencies(allTokens, { words }) {
-  const isFiller = (token) => words.filler.has(token?.norm) || /^[b-df-hj-ln-w]$/.test(token?.text);
-  const isUnit = (index) => /^\d/.test(allTokens[index - 1]?.text);
-  const isRemoved = (index) => isFiller(allTokens[index]) && !isUnit(index);
-  // The comma before a filler stays only where a new clause may follow.
-  const isPause = (index) =>
-    isRemoved(index + 1) &&
-    (words.stutterWord.has(allTokens[index - 1]?.norm) ||
-      !(
-        words.subjectPronoun.has(allTokens[index + 3]?.norm) || isCapitalized(allTokens[index + 3])
-      ));
-  const tokens = allTokens.filter(
-    (token, index) =>
-      !isRemoved(index) && !(token.text === ',' && (isRemoved(index - 1) || isPause(index))),
-  );
-  for (let index = 0; index < tokens.length; index++) {
-    for (let length = MAX_REPEATED_WORDS; length > 0; length--) {
-      const phrase = tokens.slice(index, index + length);
-      const isRepeated = phrase.every(
-        ({ norm }, offset) => norm === tokens[index + length + offset]?.norm,
-      );
-      // Repeated figures ("four four seven") are meant, so only function words start a stutter.
-      if (isRepeated && words.stutterWord.has(phrase[0]?.norm))
-        tokens.splice(index + length, length++);
-    }
-  }
-  return tokens;
-}
-
 /** Whether `tokens` go on with the sentence that a pause or an interjection cut off. */
 function isContinuation(passage, segment, tokens, { words }) {
   if (segment.startSec - passage.endSec > MAX_PAUSE_SEC) return false;
@@ -68,13 +38,14 @@ function isContinuation(passage, segment, tokens, { words }) {
 }
 
 /** Joins the segments over which one speaker's sentence is spread. */
-function collectPassages(transcript, { lexicon, expandContractions }) {
+function collectPassages(transcript, language) {
+  const { lexicon, expandContractions } = language;
   const passages = [];
   transcript.forEach((segment, segmentIndex) => {
     const spoken = tokenizeText(segment.text ?? '').map((token) => ({ ...token, segmentIndex }));
     const tokens = removeDisfluencies(
       expandContractions(joinAbbreviations(spoken, lexicon)),
-      lexicon,
+      language,
     );
     if (!tokens.some(isWord)) return;
     const { speaker, endSec } = segment;

@@ -29,7 +29,7 @@ function findAddressee({ sentence }, { sentences, parties }) {
 }
 
 /** Who answers "when?" with a date, or else who accepts what another asked. */
-function listAcceptors({ sentences, statements, replies }, { parties }) {
+function listAcceptors({ sentences, statements, replies }, { parties, musing }) {
   const asker =
     sentences.findLast((sentence) => hasCue(sentence, 'whenQuestion')) ??
     statements.find(isRequest)?.sentence ??
@@ -47,7 +47,8 @@ function listAcceptors({ sentences, statements, replies }, { parties }) {
     score:
       getProbability(reply, 'accept', 'commit') +
       (reply === sentences.find(({ dueDate }) => dueDate) ? 0.7 : 0) -
-      (isAsked ? 0 : 0.55),
+      (isAsked ? 0 : 0.55) -
+      (reply.tokens.length === 1 && !reply.dueDate ? musing : 0),
   }));
 }
 

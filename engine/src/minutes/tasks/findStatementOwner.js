@@ -38,7 +38,10 @@ export function findIsolatedActor({ tokens }) {
     .map((clause) =>
       clause.filter(
         (token) =>
-          isWord(token) && !token.isDiscourseMarker && !['DATE', 'DET'].includes(token.pos),
+          isWord(token) &&
+          !token.isDiscourseMarker &&
+          !['DATE', 'DET'].includes(token.pos) &&
+          token.norm !== 'as',
       ),
     )
     .find((clause) => clause.length === 1 && isActor(clause[0]))?.[0];

@@ -7,7 +7,7 @@ import { findStatementOwner, isBareActor } from './findStatementOwner.js';
 import { readStatement } from './readStatement.js';
 
 const MIN_STATEMENT_PROBABILITY = 0.15;
-const MIN_LED_STATEMENT_PROBABILITY = 0.05;
+const MIN_CUED_STATEMENT_PROBABILITY = 0.05;
 const MIN_REPLY_PROBABILITY = 0.3;
 const MIN_ESTABLISHED_PROBABILITY = 0.45;
 const MAX_SENTENCE_GAP = 6;
@@ -55,6 +55,18 @@ function isEstablished({ statements }) {
   return statements.some(
     ({ sentence }) =>
       getProbability(sentence, 'accept', ...TASK_LABELS) >= MIN_ESTABLISHED_PROBABILITY,
+  );
+}
+
+function mayStateTask(sentence, { language }) {
+  const { action } = sentence;
+  const isCued =
+    hasCue(sentence, 'rollCall') ||
+    (action?.isLed &&
+      (hasCue(sentence, 'requestForm') || isTaskVerb(action.verb, language.lexicon)));
+  return (
+    getProbability(sentence, ...TASK_LABELS) >=
+    (isCued ? MIN_CUED_STATEMENT_PROBABILITY : MIN_STATEMENT_PROBABILITY)
   );
 }
 
@@ -111,13 +123,7 @@ export function linkThreads(usedSentences, context) {
       .filter((thread) => !returnsToEarlierLine(thread, sentence, lineSentences, sentences))
       .reverse()
       .sort((first, second) => isEstablished(second) - isEstablished(first));
-    const minProbability =
-      sentence.action?.isLed &&
-      (hasCue(sentence, 'requestForm') ||
-        isTaskVerb(sentence.action.verb, context.language.lexicon))
-        ? MIN_LED_STATEMENT_PROBABILITY
-        : MIN_STATEMENT_PROBABILITY;
-    const isStatement = getProbability(sentence, ...TASK_LABELS) >= minProbability;
+    const isStatement = mayStateTask(sentence, context);
     if (
       !isStatement &&
       (openThreads.some((thread) => addRemark(thread, sentence, sentences)) ||

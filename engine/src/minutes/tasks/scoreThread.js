@@ -37,8 +37,9 @@ const WEIGHTS = {
   isOnTheSpot: -3,
   isInPreamble: -1.5,
   smallTalk: -0.8,
-  musing: -5.5,
+  musing: -5.1,
   musingExplicit: 1.6,
+  musingRollCall: 1.5,
   musingDeferred: 2,
   musingClosing: 3,
 };
@@ -67,6 +68,7 @@ function describeMusing({ statements }, musing, sentences) {
   return {
     musing,
     musingExplicit: musing * statements.some(({ sentence }) => hasCue(sentence, 'explicitFuture')),
+    musingRollCall: musing * statements.some(({ sentence }) => hasCue(sentence, 'rollCall')),
     musingDeferred: musing * leadIn.some((sentence) => hasCue(sentence, 'deferral')),
     musingClosing: musing * (index > (1 - CLOSING_SHARE) * sentences.length),
   };

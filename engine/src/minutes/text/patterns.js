@@ -1,22 +1,34 @@
 const MAX_GAP_LENGTH = 5;
 
-/** The pattern elements that a token satisfies: its word, lemma, part of speech, form and kind. */
-function getKeys(token) {
-  return [token.norm, `${token.lemma}~`, `{${token.pos}}`, `{${token.form}}`, `{${token.kind}}`];
+const TOKEN_FIELDS = ['norm', 'lemma', 'pos', 'form', 'kind'];
+
+/** Lists `[field, value]` for each token field that one alternative of an element may match. */
+function parseAlternative(source) {
+  if (source.startsWith('{'))
+    return ['pos', 'form', 'kind'].map((field) => [field, source.slice(1, -1)]);
+  return [source.endsWith('~') ? ['lemma', source.slice(0, -1)] : ['norm', source]];
 }
 
 function parseElement(source) {
-  const isOptional = source.length > 1 && source.endsWith('?');
-  return {
-    source,
-    isOptional,
-    keys: new Set((isOptional ? source.slice(0, -1) : source).split('|')),
-  };
+  const isOptional = source.endsWith('?');
+  const keys = source.replace(/\?$/, '').split('|').flatMap(parseAlternative);
+  const [norms, lemmas, tags] = ['norm', 'lemma', 'pos'].map(
+    (name) => new Set(keys.filter(([field]) => field === name).map(([, value]) => value)),
+  );
+  return { source, isOptional, keys, norms, lemmas, tags };
+}
+
+function matchesElement({ norm, lemma, pos, form, kind }, { norms, lemmas, tags }) {
+  return (
+    norms.has(norm) ||
+    lemmas.has(lemma) ||
+    (tags.size > 0 && (tags.has(pos) || tags.has(form) || tags.has(kind)))
+  );
 }
 
 /** Indexes named patterns by their first token. readLexicon.js describes the syntax. */
 export function compilePatterns(sourcesByName) {
-  const patternsByKey = new Map();
+  const index = TOKEN_FIELDS.map(() => new Map());
   for (const [name, sources] of Object.entries(sourcesByName)) {
     for (const source of sources) {
       const isAnchored = source.startsWith('^ ');
@@ -24,14 +36,19 @@ export function compilePatterns(sourcesByName) {
       const contextLength = Math.max(0, parts.indexOf('<'));
       const elements = parts.filter((part) => part !== '<').map(parseElement);
       const leading = elements.slice(0, elements.findIndex(({ isOptional }) => !isOptional) + 1);
-      for (const key of new Set(leading.flatMap(({ keys }) => [...keys]))) {
-        if (!patternsByKey.has(key)) patternsByKey.set(key, []);
-        patternsByKey.get(key).push({ name, isAnchored, contextLength, elements });
+      for (const [field, value] of leading.flatMap(({ keys }) => keys)) {
+        const patternsByValue = index[TOKEN_FIELDS.indexOf(field)];
+        patternsByValue.set(value, [
+          ...(patternsByValue.get(value) ?? []),
+          { name, isAnchored, contextLength, elements },
+        ]);
       }
     }
   }
-  return patternsByKey;
+  return index;
 }
+
+const isClauseEnd = (token) => !token || token.pos === 'PUNCT';
 
 export function isClauseStart(tokens, index) {
   const previous = tokens[index - 1];
@@ -40,35 +57,40 @@ export function isClauseStart(tokens, index) {
 }
 
 /** Returns the index after the match of `elements` from `elementIndex` at `index`, or -1. */
-function matchElements(input, elements, elementIndex, index) {
+function matchElements(tokens, elements, elementIndex, index) {
   const element = elements[elementIndex];
   if (!element) return index;
-  const matchRest = (nextIndex) => matchElements(input, elements, elementIndex + 1, nextIndex);
-  const isClauseEnd = (position) => (input.tokens[position]?.pos ?? 'PUNCT') === 'PUNCT';
-  if (element.source === '$') return isClauseEnd(index) ? matchRest(index) : -1;
+  if (element.source === '$')
+    return isClauseEnd(tokens[index])
+      ? matchElements(tokens, elements, elementIndex + 1, index)
+      : -1;
   if (element.source === '*') {
     for (let position = index; position <= index + MAX_GAP_LENGTH; position++) {
-      const end = matchRest(position);
-      if (end >= 0 || isClauseEnd(position)) return end;
+      const end = matchElements(tokens, elements, elementIndex + 1, position);
+      if (end >= 0 || isClauseEnd(tokens[position])) return end;
     }
     return -1;
   }
-  const end = input.keys[index]?.some((key) => element.keys.has(key)) ? matchRest(index + 1) : -1;
-  return end < 0 && element.isOptional ? matchRest(index) : end;
+  const isMatch = index < tokens.length && matchesElement(tokens[index], element);
+  const end = isMatch ? matchElements(tokens, elements, elementIndex + 1, index + 1) : -1;
+  return end < 0 && element.isOptional
+    ? matchElements(tokens, elements, elementIndex + 1, index)
+    : end;
 }
 
 /** Finds all matches as `{ name, start, end }`, ordered by start and then longest first. */
-export function findMatches(tokens, patternsByKey) {
-  const input = { tokens, keys: tokens.map(getKeys) };
+export function findMatches(tokens, patterns) {
   const matches = [];
-  input.keys.forEach((keys, start) => {
-    for (const key of keys) {
-      for (const { name, isAnchored, contextLength, elements } of patternsByKey.get(key) ?? []) {
-        if (isAnchored && !isClauseStart(tokens, start)) continue;
-        const end = matchElements(input, elements, 0, start);
-        if (end > start) matches.push({ name, start: start + contextLength, end });
-      }
-    }
+  tokens.forEach((token, start) => {
+    TOKEN_FIELDS.forEach((field, fieldIndex) => {
+      patterns[fieldIndex]
+        .get(token[field])
+        ?.forEach(({ name, isAnchored, contextLength, elements }) => {
+          if (isAnchored && !isClauseStart(tokens, start)) return;
+          const end = matchElements(tokens, elements, 0, start);
+          if (end > start) matches.push({ name, start: start + contextLength, end });
+        });
+    });
   });
   return matches.sort((first, second) => first.start - second.start || second.end - first.end);
 }
@@ -86,8 +108,8 @@ export function replaceMatches(tokens, matches, replace) {
   return [...result, ...tokens.slice(index)];
 }
 
-export function removeMatches(tokens, patternsByKey) {
-  return replaceMatches(tokens, findMatches(tokens, patternsByKey), () => []);
+export function removeMatches(tokens, patterns) {
+  return replaceMatches(tokens, findMatches(tokens, patterns), () => []);
 }
 
 export function findCue(sentence, name) {

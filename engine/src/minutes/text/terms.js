@@ -1,5 +1,4 @@
 import { distance } from 'fastest-levenshtein';
-import { listUnique } from './collections.js';
 
 const MIN_COMPOUND_PART_LENGTH = 4;
 const MIN_FUZZY_LENGTH = 7;
@@ -18,7 +17,9 @@ export function isSameTerm(first, second) {
 
 /** The stems of all content words. */
 export function getTerms(tokens) {
-  return listUnique(tokens.flatMap((token) => token.terms ?? []));
+  const terms = new Set();
+  for (const token of tokens) token.terms?.forEach((term) => terms.add(term));
+  return [...terms];
 }
 
 /** The stems of the nouns that name a thing, as opposed to a person, a time or a vague notion. */

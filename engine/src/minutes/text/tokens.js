@@ -6,10 +6,32 @@ const TOKEN = new RegExp(
 const PUNCTUATION = /^(?:[,.;:!?()–—…-]|\.{3})$/;
 const QUOTATION_MARKS = /["“”„«»]|(?<![\p{L}\p{N}])'|'(?![\p{L}\p{N}])/gu;
 
+/** Creates a token with every field that later steps fill in, since one object shape keeps them fast. */
 export function createToken(text, properties = {}) {
   const norm = text.toLowerCase();
-  const pos = PUNCTUATION.test(text) ? 'PUNCT' : undefined;
-  return { text, norm, lemma: norm, pos, form: undefined, kind: undefined, ...properties };
+  return Object.assign(
+    {
+      text,
+      norm,
+      lemma: norm,
+      pos: PUNCTUATION.test(text) ? 'PUNCT' : undefined,
+      form: undefined,
+      kind: undefined,
+      value: undefined,
+      party: undefined,
+      terms: undefined,
+      segmentIndex: undefined,
+      clauseIndex: undefined,
+      isUnknownWord: false,
+      isSentenceStart: false,
+      isDiscourseMarker: false,
+      isSubjectNoun: false,
+      isGenericNoun: false,
+      isSiteNoun: false,
+      isPlaceNoun: false,
+    },
+    properties,
+  );
 }
 
 export function tokenizeText(text) {

@@ -74,7 +74,7 @@ function scoreAnnouncement(sentence, passage, { isAboutSite }) {
 }
 
 /** Whether someone raises a new matter unannounced, once the one before has been settled. */
-function raisesNewMatter(sentence, passage, upcoming, { isAboutSite, isMonologue }) {
+function raisesNewMatter(sentence, passage, upcoming, { isAboutSite, isMonologue, musing }) {
   const sameSegment = passage
     .slice(-COHESION_WINDOW)
     .filter(({ segmentIndexes }) => segmentIndexes.includes(sentence.segmentIndexes[0]));
@@ -112,7 +112,11 @@ function raisesNewMatter(sentence, passage, upcoming, { isAboutSite, isMonologue
       'moved',
     ),
   );
-  if (closure < 0.5 && !(isMonologue && measureSubstance(passage) > COHESION_WINDOW)) return false;
+  if (
+    closure < 0.5 &&
+    !((isMonologue || musing > 0.5) && measureSubstance(passage) > COHESION_WINDOW)
+  )
+    return false;
   return (
     countSharedTerms(
       listThings(upcoming),

@@ -88,7 +88,14 @@ function scoreFact(sentence, { language: { lexicon }, isAboutSite, musing }) {
       0.65,
       isAboutSite && sentence.siteNounCount === 0 && !hasFigure && !hasCue(sentence, 'incident'),
     ],
-    [0.6, musing > 0.5 && (hasCue(sentence, 'musing') || !hasVerb)],
+    [
+      0.4,
+      musing > 0.5 &&
+        (hasCue(sentence, 'musing') ||
+          !hasVerb ||
+          tokens.some(({ norm }) => lexicon.words.speakerPronoun.has(norm))),
+    ],
+    [0.5, musing > 0.5 && !['DET', 'NOUN', 'PROPN', 'NUM', 'ADJ', 'PRON'].includes(tokens[0].pos)],
   ];
   const information =
     0.55 +

@@ -5,11 +5,11 @@ import { readArgument } from '../lines/readCommands.js';
 import { isLabel } from '../sentences/findNounPhrases.js';
 import { findBest } from '../text/collections.js';
 import { findCue } from '../text/patterns.js';
-import { countSharedTerms, getTerms } from '../text/terms.js';
+import { getTerms } from '../text/terms.js';
 import { capitalizeText, isVerb, splitClauses } from '../text/tokens.js';
 
 const MAX_HEADING_LENGTH = 6;
-const MAX_CANDIDATE_SENTENCES = 30;
+const MAX_CANDIDATE_SENTENCES = 100;
 
 /** A phrase with what is attached to it or joined by "and", as far as a heading has room. */
 function widenPhrase(phrase, { tokens, phrases }) {
@@ -20,31 +20,46 @@ function widenPhrase(phrase, { tokens, phrases }) {
   return widened.length <= MAX_HEADING_LENGTH ? widened : phrase.tokens;
 }
 
-function findMainPhrase(passage) {
-  const candidates = passage.slice(0, MAX_CANDIDATE_SENTENCES).flatMap((sentence, index) =>
-    sentence.phrases.map((phrase, phraseIndex) => {
-      const mentionCount = passage.filter(
-        ({ terms }) => countSharedTerms(phrase.terms, terms) > 0,
-      ).length;
-      const isAnnounced = sentence.opensTopic || (index === 1 && passage[0].phrases.length === 0);
-      const score =
-        (isAnnounced ? 4 : 1) *
-        (phrase.tokens.some((token) => token.isSiteNoun && !token.isGenericNoun) ? 2 : 1) *
-        (1 - getProbability(sentence, 'chat', 'next')) *
-        Math.sqrt(mentionCount) *
-        (phrase.terms.length > 1 ? 1.3 : 1) *
-        (phrase.isAttached ? 0.5 : 1) *
-        (phrase.tokens.some(
-          ({ pos }, position) => pos === 'NUM' && position < phrase.tokens.length - 1,
-        )
-          ? 0.4
-          : 1) *
-        0.93 ** index *
-        0.8 ** phraseIndex;
-      return { tokens: widenPhrase(phrase, sentence), score };
-    }),
+function scorePhrase(phrase, sentence, passage, { musing, sentenceCountsByTerm }) {
+  const position = sentence.index - passage[0].index;
+  const mentionCount = passage.filter(
+    ({ terms }) => terms.includes(phrase.terms.at(-1)) && terms.includes(phrase.terms[0]),
+  ).length;
+  const isAnnounced =
+    sentence.opensTopic ||
+    (position === 1 && passage[0].opensTopic && passage[0].phrases.length === 0);
+  const factors = [
+    [4 - 2.5 * musing, isAnnounced],
+    [2 - musing, phrase.tokens.some((token) => token.isSiteNoun && !token.isGenericNoun)],
+    [1.4, phrase.terms.length > 1],
+    [0.5, phrase.isAttached],
+    [0.4, phrase.tokens.slice(0, -1).some(({ pos }) => pos === 'NUM')],
+    [0.4, phrase.tokens.length === 1 && phrase.tokens[0].isPlaceNoun && sentence.tokens.length > 4],
+  ];
+  // What is spoken of all through the meeting does not tell one topic from another.
+  const distinctiveness =
+    mentionCount /
+    Math.sqrt(Math.min(...phrase.terms.map((term) => sentenceCountsByTerm.get(term))));
+  const earliness = (0.93 ** position * 0.8 ** sentence.phrases.indexOf(phrase)) ** (1 - musing);
+  const score =
+    (1 - getProbability(sentence, 'chat', 'next')) *
+    distinctiveness ** musing *
+    Math.sqrt(mentionCount) ** (1 - musing) *
+    earliness;
+  return factors.reduce(
+    (product, [factor, applies]) => (applies ? product * factor : product),
+    score,
   );
-  return findBest(candidates, ({ score }) => score)?.tokens;
+}
+
+function findMainPhrase(passage, context) {
+  const candidates = passage
+    .slice(0, MAX_CANDIDATE_SENTENCES)
+    .flatMap((sentence) => sentence.phrases.map((phrase) => ({ phrase, sentence })));
+  const best = findBest(candidates, ({ phrase, sentence }) =>
+    scorePhrase(phrase, sentence, passage.slice(0, MAX_CANDIDATE_SENTENCES), context),
+  );
+  return best && widenPhrase(best.phrase, best.sentence);
 }
 
 function readSpokenHeading([opening], context) {
@@ -64,7 +79,7 @@ function readSpokenHeading([opening], context) {
 /** Names a passage by what was announced, or else by the thing most spoken of. */
 export function writeHeading(passage, context) {
   const { wording } = context.language.lexicon.maps;
-  const tokens = readSpokenHeading(passage, context) ?? findMainPhrase(passage);
+  const tokens = readSpokenHeading(passage, context) ?? findMainPhrase(passage, context);
   if (!tokens) return { heading: wording.get('general'), headingTerms: [] };
   return {
     heading: capitalizeText(formatLabel(tokens, context.language)),

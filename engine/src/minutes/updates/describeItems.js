@@ -69,6 +69,7 @@ function isMisheard(spoken, term) {
 
 /** How clearly a sentence speaks of an earlier item. From about 1 it names the item. */
 export function scoreMention(sentence, item) {
+  if (sentence.terms.length === 0) return NUMBER_WEIGHT * mentionsNumber(sentence, item);
   const specificTerms = getTerms(
     sentence.tokens.filter((token) => !token.isPlaceNoun && !token.isGenericNoun),
   );

@@ -3,6 +3,6 @@ export { findNames } from './findNames.js';
 export * from './formatAction.js';
 export { lexicon } from './lexicon.js';
 export { listActions } from './listActions.js';
-export { isSiteWord, stemWord, tagTokens } from './tagTokens.js';
+export { isSiteWord, isUnknownWord, stemWord, tagTokens } from './tagTokens.js';
 export { toThirdPerson } from './toThirdPerson.js';
 export { isPastTense } from './verbForms.js';

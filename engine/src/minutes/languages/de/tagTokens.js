@@ -161,3 +161,6 @@ export function isSiteWord({ terms }) {
     );
   });
 }
+
+// There is no list of all German words, so none is taken for a broken-off one.
+export const isUnknownWord = () => false;

@@ -14,7 +14,7 @@ import { analyzeTaskVerb, analyzeVerb } from './verbForms.js';
 
 const { maps, words } = lexicon;
 const nlp = winkNlp(model, ['pos']);
-const isUnknownWord = nlp.readDoc('').isOOV;
+export const isUnknownWord = nlp.readDoc('').isOOV;
 const OPEN_CLASSES = ['NOUN', 'PROPN', 'ADJ', 'VERB', 'X'];
 const POSSESSIVES = ['my', 'your', 'our', 'his', 'their', 'its'];
 const OBJECT_PRONOUNS = ['it', 'them', 'me', 'us', 'him'];
