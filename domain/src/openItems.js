@@ -23,6 +23,17 @@ export function suggestItemNumber(sequenceNumber, usedNumbers) {
   return formatItemNumber(sequenceNumber, itemCount);
 }
 
+/** Groups `items` by their `heading` as `{ key, heading, items }`, in order of first appearance. */
+export function groupByHeading(items) {
+  const groupsByKey = new Map();
+  for (const item of items) {
+    const key = getComparisonKey(item.heading);
+    if (!groupsByKey.has(key)) groupsByKey.set(key, { key, heading: item.heading, items: [] });
+    groupsByKey.get(key).items.push(item);
+  }
+  return [...groupsByKey.values()];
+}
+
 /** `today` is a calendar day, "YYYY-MM-DD". */
 export function isOverdue({ dueDate, doneAt }, today) {
   return !doneAt && Boolean(dueDate) && dueDate < today;

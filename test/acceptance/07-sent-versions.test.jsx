@@ -109,12 +109,31 @@ describe('after minutes are sent and a decision is edited', () => {
     expect(screen.getByText(/^550 /)).toBeOnTheScreen();
   });
 
-  test('the next minutes remember the recipients', async () => {
+  test('the next minutes preselect the recipients', async () => {
     await phone.launch();
     await previewMinutes(phone, await seedMinutes(phone, { projectId }));
     await pressButton('Send');
 
     expect(await screen.findByRole('checkbox', { name: client })).toBeChecked();
+  });
+
+  describe('minutes of another type', () => {
+    beforeEach(async () => {
+      await phone.launch();
+      await previewMinutes(phone, await seedMinutes(phone, { projectId, type: 'meeting' }));
+      await pressButton('Send');
+    });
+
+    test('offer the recipients unchecked', async () => {
+      expect(await screen.findByRole('checkbox', { name: client })).not.toBeChecked();
+    });
+
+    test('are sent only to the offered recipient who is checked', async () => {
+      await pressButton(client, 'checkbox');
+      await pressButton('Send to 1 recipient');
+      const where = { minutesId: (await waitForRoute(phone, 'Versions')).minutesId };
+      expect(await phone.listRecords('sentVersion', where)).toMatchObject([{ sentTo: [client] }]);
+    });
   });
 
   test('another phone opens the same PDF', async () => {

@@ -11,6 +11,7 @@ import { moveMinutes } from '../../mobile/src/db/moveMinutes.js';
 import { applyChanges, reorderRecords } from '../../mobile/src/db/recordChanges.js';
 import { createRecord, getRecord, listRecords } from '../../mobile/src/db/records.js';
 import { upsertRows } from '../../mobile/src/db/rows.js';
+import { buildRows } from '../../mobile/src/screens/minutes/document/buildRows.js';
 import { createNodeDevice } from '../support/nodeDevice.js';
 
 const FIRST_HELD_AT = '2026-03-03T09:00:00.000Z';
@@ -185,4 +186,16 @@ test('the outline lists a proposed update right after its carried item', async (
   });
   const { groups } = await getMinutesOutline(database, laterMinutesId);
   expect(groups[0].lines.map(({ id }) => id)).toEqual([openItemId, updateId]);
+});
+
+test('a proposed update follows its item under a heading that the agenda lacks', async () => {
+  const laterMinutesId = await addMinutes();
+  await addServerRecord('suggestion', { minutesId: laterMinutesId, kind: 'update', openItemId });
+  const rows = buildRows(await getMinutesOutline(database, laterMinutesId));
+  const headingIndex = rows.findIndex(({ type }) => type === 'carriedHeading');
+  expect(rows.slice(headingIndex, headingIndex + 3)).toMatchObject([
+    { heading: 'Roof' },
+    { id: openItemId },
+    { type: 'update' },
+  ]);
 });

@@ -88,6 +88,16 @@ test('the table sets overdue, carried, new and done items apart', async () => {
   );
 });
 
+test('a carried item whose heading is not on the agenda is printed under that heading', async () => {
+  const agendaItemId = await context.createRecord('agendaItem', { minutesId, heading: 'Roof' });
+  await context.addOpenItem({ minutesId, agendaItemId, title: 'Reseal the outlet' });
+  const nextMinutesId = await context.addMinutes({ heldAt: '2026-03-17T08:30:00.000Z' });
+  await context.createRecord('agendaItem', { minutesId: nextMinutesId, heading: 'Safety' });
+  expect((await printMinutes(nextMinutesId)).text).toContain(
+    '1 Safety – 2 Roof 01.01 Reseal the outlet',
+  );
+});
+
 test('the period for objections is printed as a date', async () => {
   vi.setSystemTime('2026-03-11T12:00:00Z');
   await context.updateRecord('project', context.projectId, { objectionPeriodDays: 7 });

@@ -37,12 +37,12 @@ export function renderOpenItem(openItem, labels) {
 
 export function renderItemRow(openItem, labels) {
   const { number, title, heading, owner, location, dueDate, status, note } = openItem;
-  // An item without an agenda item appears nowhere else.
-  const isListedOnce = !openItem.agendaItemId;
+  // An item with neither an agenda item nor a heading appears nowhere else.
+  const isListedOnce = !openItem.agendaItemId && !heading;
   const cells = [
     html`<strong>${number}</strong>`,
     html`${renderLines(title)}
-      <small>${joinParts(isListedOnce && heading, location)}</small>
+      <small>${location}</small>
       <small>${isListedOnce && renderLines(note)}</small>`,
     owner || '–',
     html`<span class="${status === 'overdue' && 'alert'}">

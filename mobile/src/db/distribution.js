@@ -37,3 +37,18 @@ export async function listDistributionAddresses(reader, minutesId) {
   );
   return [...new Set([...addresses, ...addedAddresses])];
 }
+
+/** Lists the project's earlier recipients that `listDistributionAddresses` omits, sorted. */
+export async function listOtherProjectAddresses(reader, minutesId) {
+  const rows = await reader.getAll(
+    `SELECT DISTINCT value AS address
+     FROM minutes JOIN sentVersions ON minutesId = minutes.id JOIN json_each(sentTo)
+     WHERE projectId = (SELECT projectId FROM minutes WHERE id = ?)
+     ORDER BY address`,
+    [minutesId],
+  );
+  const distributionAddresses = await listDistributionAddresses(reader, minutesId);
+  return rows
+    .map(({ address }) => address)
+    .filter((address) => !distributionAddresses.includes(address));
+}

@@ -30,7 +30,7 @@ async function listItemLines(reader, minutesId, agendaItems) {
     id: item.id,
     agendaItemId: findAgendaItem(agendaItems, item)?.id,
     carriedEntryId: isRaised(item) ? null : entryIds.get(item.id),
-    carriedHeading: isRaised(item) ? null : item.heading,
+    heading: isRaised(item) ? null : item.heading,
     // A carried item was checked in the minutes that raised it.
     isMarked: isRaised(item) && !item.doneAt && (!item.owner || !item.dueDate),
   }));
@@ -44,8 +44,8 @@ function insertSuggestions(itemLines, suggestions) {
     if (itemIndex === -1) {
       lines.push(describeSuggestion(suggestion));
     } else {
-      const { agendaItemId } = lines[itemIndex];
-      lines.splice(itemIndex + 1, 0, describeSuggestion({ ...suggestion, agendaItemId }));
+      const { agendaItemId, heading } = lines[itemIndex];
+      lines.splice(itemIndex + 1, 0, { ...describeSuggestion(suggestion), agendaItemId, heading });
     }
   }
   return lines;

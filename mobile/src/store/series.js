@@ -1,4 +1,4 @@
-import { listDistributionAddresses } from '../db/distribution.js';
+import { listDistributionAddresses, listOtherProjectAddresses } from '../db/distribution.js';
 import { createObjection, findLatestVersion } from '../db/objections.js';
 import { importPeople } from '../db/people.js';
 import { listSeriesNumbers } from '../db/series.js';
@@ -6,8 +6,11 @@ import { acceptUpdateProposal, revertUpdateProposal } from '../db/updateProposal
 import { baseApi } from './baseApi.js';
 import { runInTransaction } from './records.js';
 
+const ADDRESS_TAGS = ['minutes', 'attendee', 'person', 'sentVersion'];
+
 export const {
   useListDistributionAddressesQuery,
+  useListOtherProjectAddressesQuery,
   useFindLatestVersionQuery,
   useListSeriesNumbersQuery,
   useImportPeopleMutation,
@@ -18,7 +21,11 @@ export const {
   endpoints: (build) => ({
     listDistributionAddresses: build.query({
       query: (minutesId) => (context) => listDistributionAddresses(context.database, minutesId),
-      providesTags: ['minutes', 'attendee', 'person', 'sentVersion'],
+      providesTags: ADDRESS_TAGS,
+    }),
+    listOtherProjectAddresses: build.query({
+      query: (minutesId) => (context) => listOtherProjectAddresses(context.database, minutesId),
+      providesTags: ADDRESS_TAGS,
     }),
     findLatestVersion: build.query({
       query: (minutesId) => (context) => findLatestVersion(context.database, minutesId),

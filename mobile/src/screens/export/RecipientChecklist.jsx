@@ -2,11 +2,22 @@ import { View } from 'react-native';
 import { Checkbox } from '../../components/Checkbox.jsx';
 import { FieldFrame } from '../../components/FieldFrame.jsx';
 
-/** Lists `addresses`, all ticked except those in `value`. */
-export function RecipientChecklist({ label, addresses, value: excludedAddresses, onValueChange }) {
-  function setIncluded(address, isIncluded) {
-    const otherAddresses = excludedAddresses.filter((excluded) => excluded !== address);
-    onValueChange(isIncluded ? otherAddresses : [...otherAddresses, address]);
+/** Lists `addresses` as checkboxes. `value` holds those that differ from `isCheckedByDefault`. */
+export function RecipientChecklist({
+  label,
+  addresses,
+  isCheckedByDefault = false,
+  value: toggledAddresses,
+  onValueChange,
+}) {
+  const isChecked = (address) =>
+    toggledAddresses.includes(address) ? !isCheckedByDefault : isCheckedByDefault;
+
+  function toggleAddress(address) {
+    const otherAddresses = toggledAddresses.filter((toggledAddress) => toggledAddress !== address);
+    onValueChange(
+      toggledAddresses.includes(address) ? otherAddresses : [...otherAddresses, address],
+    );
   }
 
   return (
@@ -16,8 +27,8 @@ export function RecipientChecklist({ label, addresses, value: excludedAddresses,
           <Checkbox
             key={address}
             label={address}
-            value={!excludedAddresses.includes(address)}
-            onValueChange={(isIncluded) => setIncluded(address, isIncluded)}
+            value={isChecked(address)}
+            onValueChange={() => toggleAddress(address)}
           />
         ))}
       </View>

@@ -28,7 +28,7 @@ export function SendSheet({ minutesId, rendered, onClose }) {
   const { showSuccess, reportFailure } = useMessages();
   const { closeAndRun, runPendingAction } = useActionAfterClose(onClose);
   const [sendMinutes, { isSuccess: isSent }] = useSendMinutesMutation();
-  const { form, knownAddresses, recipients } = useSendForm(minutesId);
+  const { form, knownAddresses, otherAddresses, recipients } = useSendForm(minutesId);
   const { isDirty, isSubmitting } = form.formState;
   const hasKnownAddresses = knownAddresses.length > 0;
 
@@ -69,6 +69,7 @@ export function SendSheet({ minutesId, rendered, onClose }) {
             name="excludedAddresses"
             label={t('export.form.recipients')}
             addresses={knownAddresses}
+            isCheckedByDefault
           />
         )}
         <FormField
@@ -81,6 +82,15 @@ export function SendSheet({ minutesId, rendered, onClose }) {
           autoCorrect={false}
           multiline
         />
+        {otherAddresses.length > 0 && (
+          <FormField
+            as={RecipientChecklist}
+            control={form.control}
+            name="addedAddresses"
+            label={t('export.form.otherRecipients')}
+            addresses={otherAddresses}
+          />
+        )}
         <FormField
           control={form.control}
           name="message"

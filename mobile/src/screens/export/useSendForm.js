@@ -6,18 +6,32 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { trimText } from '../../components/formValues.js';
 import { useZodForm } from '../../components/useZodForm.js';
-import { useListDistributionAddressesQuery } from '../../store/series.js';
+import {
+  useListDistributionAddressesQuery,
+  useListOtherProjectAddressesQuery,
+} from '../../store/series.js';
 
-const DEFAULT_VALUES = { excludedAddresses: [], typedRecipients: '', message: '' };
+const DEFAULT_VALUES = {
+  excludedAddresses: [],
+  addedAddresses: [],
+  typedRecipients: '',
+  message: '',
+};
 
-/** The mail's form. Its `recipients` are the ticked `knownAddresses` and the typed ones. */
+/**
+ * The mail's form. Its `recipients` are the checked and the typed addresses. `knownAddresses` start
+ * checked, and the project's `otherAddresses` unchecked.
+ */
 export function useSendForm(minutesId) {
   const { t } = useTranslation();
   const { data: knownAddresses = [] } = useListDistributionAddressesQuery(minutesId);
+  const { data: otherAddresses = [] } = useListOtherProjectAddressesQuery(minutesId);
 
-  function listRecipients({ excludedAddresses, typedRecipients }) {
+  function listRecipients({ excludedAddresses, addedAddresses, typedRecipients }) {
     const addresses = knownAddresses.filter((address) => !excludedAddresses.includes(address));
-    return [...new Set([...addresses, ...parseRecipients(typedRecipients).addresses])];
+    return [
+      ...new Set([...addresses, ...addedAddresses, ...parseRecipients(typedRecipients).addresses]),
+    ];
   }
 
   function getRecipientError(values) {
@@ -32,6 +46,7 @@ export function useSendForm(minutesId) {
   const schema = z
     .object({
       excludedAddresses: z.array(z.string()),
+      addedAddresses: z.array(z.string()),
       typedRecipients: z.string(),
       message: trimText(sentVersion.fields.message.schema),
     })
@@ -42,5 +57,10 @@ export function useSendForm(minutesId) {
     .transform((values) => ({ sentTo: listRecipients(values), message: values.message }));
 
   const form = useZodForm(schema, { defaultValues: DEFAULT_VALUES });
-  return { form, knownAddresses, recipients: listRecipients(useWatch({ control: form.control })) };
+  return {
+    form,
+    knownAddresses,
+    otherAddresses,
+    recipients: listRecipients(useWatch({ control: form.control })),
+  };
 }

@@ -1,4 +1,4 @@
-import { getComparisonKey } from '@chalkline/domain/openItems';
+import { groupByHeading } from '@chalkline/domain/openItems';
 
 // Rows hold only primitive values, so that a memoized row survives a change elsewhere in the list.
 
@@ -6,14 +6,10 @@ const buildLineRow = (line) => ({ ...line, key: line.id });
 
 /** Carried items whose heading is not on this agenda are listed under their earlier heading. */
 function buildCarriedRows(lines) {
-  const rowsByKey = new Map();
-  for (const line of lines) {
-    const heading = line.carriedHeading;
-    const key = `carriedHeading/${getComparisonKey(heading)}`;
-    if (!rowsByKey.has(key)) rowsByKey.set(key, [{ type: 'carriedHeading', key, heading }]);
-    rowsByKey.get(key).push(buildLineRow(line));
-  }
-  return [...rowsByKey.values()].flat();
+  return groupByHeading(lines).flatMap(({ key, heading, items }) => [
+    { type: 'carriedHeading', key: `carriedHeading/${key}`, heading },
+    ...items.map(buildLineRow),
+  ]);
 }
 
 function buildGroupRows({ agendaItemId, lines }, groupIndex, groups) {
@@ -30,9 +26,9 @@ function buildGroupRows({ agendaItemId, lines }, groupIndex, groups) {
 
   const rows = [
     { type: 'addAgendaItem', key: 'addAgendaItem' },
-    ...buildCarriedRows(lines.filter(({ carriedHeading }) => carriedHeading)),
+    ...buildCarriedRows(lines.filter(({ heading }) => heading)),
   ];
-  const otherRows = lines.filter(({ carriedHeading }) => !carriedHeading).map(buildLineRow);
+  const otherRows = lines.filter(({ heading }) => !heading).map(buildLineRow);
   const hasAgenda = groups.length > 1;
   if (hasAgenda && otherRows.length === 0) return rows;
   return [
