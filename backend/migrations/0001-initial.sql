@@ -255,6 +255,7 @@ create table "openItemEntries" (
   kind text not null,
   "previousDueDate" date,
   "dueDate" date,
+  "previousOwner" text,
   note text,
   "segmentIds" json not null,
   "createdAt" timestamptz not null,

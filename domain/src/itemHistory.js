@@ -4,10 +4,11 @@ import { isOverdue } from './openItems.js';
 // An entry that minutes made has their `heldAt` as its `createdAt`, however late it was typed.
 
 export const isMoveEntry = ({ kind }) => kind === 'moved';
+export const isReassignmentEntry = ({ kind }) => kind === 'reassigned';
 export const isCompletionEntry = ({ kind }) => kind === 'done' || kind === 'reopened';
 
 /** Returns the live `entries` of one item, the oldest first. */
-export function sortEntries(entries) {
+function sortEntries(entries) {
   return entries
     .filter(({ deletedAt }) => !deletedAt)
     .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
@@ -41,6 +42,16 @@ export function createRaisedEntry({ id, minutesId, createdAt, dueDate }, entries
   };
 }
 
+/** Returns the `dueDate` and `owner` that `openItem` had before its sorted `laterEntries`. */
+export function getFieldsBeforeEntries(openItem, laterEntries) {
+  const nextMove = laterEntries.find(isMoveEntry);
+  const nextReassignment = laterEntries.find(isReassignmentEntry);
+  return {
+    dueDate: nextMove ? nextMove.previousDueDate : openItem.dueDate,
+    owner: nextReassignment ? nextReassignment.previousOwner : openItem.owner,
+  };
+}
+
 function wasDoneAtMeeting({ doneAt }, { knownEntries, laterEntries }, minutes) {
   const wasReportedDone = knownEntries.findLast(isCompletionEntry)?.kind === 'done';
   if (laterEntries.some(isCompletionEntry)) return wasReportedDone;
@@ -60,14 +71,14 @@ function getOpenStatus(openItem, dueDate, minutes) {
  */
 export function getItemStateAtMeeting({ openItem, entries, minutes }) {
   const history = splitEntriesAtMeeting(entries, minutes);
-  const nextMove = history.laterEntries.find(isMoveEntry);
-  const dueDate = nextMove ? nextMove.previousDueDate : openItem.dueDate;
+  const { dueDate, owner } = getFieldsBeforeEntries(openItem, history.laterEntries);
   const carriedEntry = history.knownEntries.find(
     ({ kind, minutesId }) => kind === 'carried' && minutesId === minutes.id,
   );
   const isDone = wasDoneAtMeeting(openItem, history, minutes);
   return {
     status: isDone ? 'done' : getOpenStatus(openItem, dueDate, minutes),
+    owner,
     dueDate,
     firstDueDate: getFirstDueDate(history.knownEntries, dueDate),
     note: carriedEntry?.note ?? null,

@@ -1,12 +1,15 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { changeHeldAt } from '../../mobile/src/db/changeHeldAt.js';
+import { deleteMinutes } from '../../mobile/src/db/deleteMinutes.js';
 import { setItemDone, setItemDoneAt, setItemDueDate } from '../../mobile/src/db/itemChanges.js';
+import { setItemOwner } from '../../mobile/src/db/itemOwner.js';
 import { getOpenItemDetail } from '../../mobile/src/db/openItemDetail.js';
 import { getRecord } from '../../mobile/src/db/records.js';
 import { acceptUpdateProposal, revertUpdateProposal } from '../../mobile/src/db/updateProposals.js';
 import { getHeldAt, useProjectDatabase } from './useProjectDatabase.js';
 
-const { read, write, addMinutes, addItem, addServerRecord, listItems } = useProjectDatabase();
+const { read, write, addMinutes, addItem, addPerson, addServerRecord, listItems } =
+  useProjectDatabase();
 let minutesIds;
 let openItemId;
 
@@ -104,6 +107,64 @@ describe('a new due date', () => {
     await moveItem('2025-02-14', minutesIds[2]);
     await moveItem('2025-01-31', minutesIds[1]);
     expect(await listStates('dueDate')).toEqual(['2025-01-17', '2025-01-31', '2025-02-14']);
+  });
+});
+
+describe('a new owner', () => {
+  const assignItem = (owner, minutesId) => write(setItemOwner, { openItemId, owner, minutesId });
+
+  async function listOwnerNames(ids = minutesIds) {
+    const itemLists = await Promise.all(ids.map(listItems));
+    return itemLists.map(([{ ownerName }]) => ownerName);
+  }
+
+  beforeEach(async () => {
+    const personId = await addPerson({ name: 'Anna' });
+    await addServerRecord('speaker', { minutesId: minutesIds[0], label: 'Speaker 1', personId });
+    await assignItem('Speaker 1', minutesIds[0]);
+  });
+
+  test('in the raising minutes is a correction and no reassignment', async () => {
+    expect(await listChangeKinds()).toEqual(['raised']);
+  });
+
+  test('applies from its meeting on', async () => {
+    await assignItem('Ben', minutesIds[1]);
+    expect(await listOwnerNames()).toEqual(['Anna', 'Ben', 'Ben']);
+  });
+
+  test('between meetings changes no earlier minutes', async () => {
+    await assignItem('Ben');
+    expect(await listOwnerNames()).toEqual(['Anna', 'Anna', 'Anna']);
+  });
+
+  test('in earlier minutes leaves a later reassignment in force', async () => {
+    await assignItem('Cem', minutesIds[2]);
+    await assignItem('Ben', minutesIds[1]);
+    expect(await listOwnerNames()).toEqual(['Anna', 'Ben', 'Cem']);
+  });
+
+  test('that is saved at each keystroke is one reassignment', async () => {
+    for (const owner of [null, 'B', 'Ben']) await assignItem(owner);
+    expect(await listChangeKinds()).toEqual(['raised', 'reassigned']);
+  });
+
+  test('that is reverted at once leaves no history', async () => {
+    await assignItem('Ben');
+    await assignItem('Speaker 1');
+    expect(await listChangeKinds()).toEqual(['raised']);
+  });
+
+  test('leaves the earlier name in place when the raising minutes are deleted', async () => {
+    await assignItem('Ben', minutesIds[2]);
+    await write(deleteMinutes, minutesIds[0]);
+    expect(await listOwnerNames(minutesIds.slice(1))).toEqual(['Anna', 'Ben']);
+  });
+
+  test('of an item that only unsent minutes list corrects those minutes', async () => {
+    const minutesId = await addMinutes(4, 'meeting');
+    await write(setItemOwner, { openItemId: await addItem({ minutesId }), owner: 'Ben' });
+    expect(await listOwnerNames([minutesId])).toEqual(['Ben']);
   });
 });
 

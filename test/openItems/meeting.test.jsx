@@ -99,6 +99,13 @@ describe('with next week’s minutes', () => {
     await expectItemInMinutes(minutesId, { owner: 'Anna Weber' });
   });
 
+  test('a typed owner does not change last week’s minutes', async () => {
+    await pressButton('Show all fields');
+    await enterText('Owner', 'Ben Okafor');
+    await expectItemInMinutes(minutesId, { ownerName: 'Ben Okafor' });
+    await expectItemInMinutes(firstMinutesId, { ownerName: null });
+  });
+
   test('a moved item shows its first due date', async () => {
     await pickDateTime('13 Mar 2025', new Date(2025, 2, 20), ['date']);
 

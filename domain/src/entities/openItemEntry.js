@@ -1,4 +1,4 @@
-import { MAX_LINE_LENGTH } from '../limits.js';
+import { MAX_LINE_LENGTH, MAX_NAME_LENGTH } from '../limits.js';
 import {
   defineDate,
   defineEnum,
@@ -13,7 +13,8 @@ import {
 /**
  * One event in an open item's history.
  * "carried" lists the item in `minutesId`, with that meeting's `note`. "moved" changes the due date
- * from `previousDueDate` to `dueDate`. "done" and "reopened" record a tick and its removal.
+ * from `previousDueDate` to `dueDate`. "reassigned" replaces the `previousOwner`. "done" and
+ * "reopened" record a completion and its reversal.
  */
 export const openItemEntry = {
   name: 'openItemEntry',
@@ -24,9 +25,10 @@ export const openItemEntry = {
     openItemId: defineParent('openItem'),
     // Null for a change made between meetings.
     minutesId: makeOptional(defineReference('minutes')),
-    kind: defineEnum(['carried', 'moved', 'done', 'reopened']),
+    kind: defineEnum(['carried', 'moved', 'reassigned', 'done', 'reopened']),
     previousDueDate: makeOptional(defineDate()),
     dueDate: makeOptional(defineDate()),
+    previousOwner: makeOptional(defineText(MAX_NAME_LENGTH)),
     note: makeOptional(defineText(MAX_LINE_LENGTH)),
     createdAt: defineTimestamp(),
     segmentIds: defineSegmentIds(),

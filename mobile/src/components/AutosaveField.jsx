@@ -25,6 +25,7 @@ const RecordField = memo(function RecordField({
   error,
   warning,
   onBlur,
+  onSave,
   className,
   ...fieldProps
 }) {
@@ -35,6 +36,7 @@ const RecordField = memo(function RecordField({
     entityName,
     id: recordId,
     fieldName,
+    onSave,
   });
   const { speakerNames, language } = useGetSpeakerNamesQuery(minutesId, {
     skip: !minutesId,

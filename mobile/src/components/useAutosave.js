@@ -9,11 +9,13 @@ const SAVE_INTERVAL_MS = 500;
 /**
  * Writes one field of a record: at intervals while it changes, and at once when the component
  * unmounts or the app leaves the foreground. A value that fails to save stays pending.
+ * `onSave`, if given, replaces the `updateRecord` mutation and takes its argument.
  */
-export function useAutosave({ entityName, id, fieldName }) {
+export function useAutosave({ entityName, id, fieldName, onSave }) {
   const { lifecycle } = useDevice();
   const { showError } = useMessages();
   const [updateRecord] = useUpdateRecordMutation();
+  const saveEdit = onSave ?? updateRecord;
   const [saveError, setSaveError] = useState(null);
   const [isSaved, setIsSaved] = useState(true);
   const pendingEditRef = useRef(null);
@@ -25,7 +27,7 @@ export function useAutosave({ entityName, id, fieldName }) {
     const edit = pendingEditRef.current;
     if (!edit) return;
     pendingEditRef.current = null;
-    const { error } = await updateRecord({
+    const { error } = await saveEdit({
       entityName,
       id,
       fields: { [fieldName]: edit.value },

@@ -1,9 +1,10 @@
 import { getMinutesType } from '@chalkline/domain/minutesTypes';
 import { isRecurringType } from '@chalkline/domain/series';
 import { carryOpenItems, switchCarriedEntries } from './carriedItems.js';
-import { assignUnreportedObjections, findLatestVersion } from './objections.js';
+import { assignUnreportedObjections } from './objections.js';
 import { getRecord, updateMatchingRecords, updateRecord } from './records.js';
 import { getNextSequenceNumber, listLaterDrafts } from './series.js';
+import { findLatestVersion } from './versions.js';
 
 async function moveDraftToSeries(transaction, minutes, fields) {
   const project = await getRecord(transaction, 'project', minutes.projectId);

@@ -1,4 +1,6 @@
+import { isReassignmentEntry } from '@chalkline/domain/itemHistory';
 import { resolveSpeakerLabels } from '@chalkline/domain/speakers';
+import { loadEntriesByItemId } from './itemEntries.js';
 import { describeUpdate } from './recordChanges.js';
 import { listRecords } from './records.js';
 import { getSpeakerNames } from './speakerNames.js';
@@ -25,11 +27,18 @@ export async function partitionRaisedItems(reader, minutesId) {
 export async function describeDetachment(reader, minutesId, items) {
   const { speakerNames, language } = await getSpeakerNames(reader, minutesId);
   const resolveText = (text) => text && resolveSpeakerLabels(text, speakerNames, language);
-  return items.map(({ id, title, owner }) =>
+  const itemChanges = items.map(({ id, title, owner }) =>
     describeUpdate('openItem', id, {
       minutesId: null,
       title: resolveText(title),
       owner: resolveText(owner),
     }),
   );
+  const entries = [...(await loadEntriesByItemId(reader, items)).values()].flat();
+  const entryChanges = entries
+    .filter(isReassignmentEntry)
+    .map(({ id, previousOwner }) =>
+      describeUpdate('openItemEntry', id, { previousOwner: resolveText(previousOwner) }),
+    );
+  return [...itemChanges, ...entryChanges];
 }

@@ -1,44 +1,13 @@
-import { AppError } from '@chalkline/domain/errors';
 import {
+  getFieldsBeforeEntries,
   isCompletionEntry,
   isMoveEntry,
-  splitEntriesAtMeeting,
 } from '@chalkline/domain/itemHistory';
 import { MAX_RECORDING_SEC } from '@chalkline/domain/limits';
 import { assertValidDoneAt } from '@chalkline/domain/openItems';
 import { isSameMinute } from 'date-fns/isSameMinute';
-import { listItemEntries, saveMeetingEntry } from './itemEntries.js';
-import { createRecord, deleteRecord, getRecord, listRecords, updateRecord } from './records.js';
-
-// A change that is reverted within this time was a slip, and leaves no history.
-const UNDO_WINDOW_MS = 10 * 60 * 1000;
-
-/** Loads an item with its history as seen from `minutesId`, or from now where that is missing. */
-async function loadChangeContext(reader, { openItemId, minutesId }) {
-  const openItem = await getRecord(reader, 'openItem', openItemId);
-  if (!openItem) throw new AppError('NOT_FOUND', `openItemId (${openItemId}) does not exist`);
-  const entries = await listItemEntries(reader, openItemId);
-  if (!minutesId) return { openItem, minutes: null, knownEntries: entries, laterEntries: [] };
-  const minutes = await getRecord(reader, 'minutes', minutesId);
-  return { openItem, minutes, ...splitEntriesAtMeeting(entries, minutes) };
-}
-
-/** Returns the entry that a change replaces: that of the same meeting, or one made moments ago. */
-function findReplaceableEntry({ minutes, knownEntries }, hasSameSubject) {
-  if (minutes) {
-    return knownEntries.find((entry) => entry.minutesId === minutes.id && hasSameSubject(entry));
-  }
-  const lastEntry = knownEntries.at(-1);
-  if (!lastEntry || lastEntry.minutesId || !hasSameSubject(lastEntry)) return undefined;
-  return Date.now() - Date.parse(lastEntry.createdAt) < UNDO_WINDOW_MS ? lastEntry : undefined;
-}
-
-function addEntry(transaction, { openItem, minutes }, fields) {
-  const entry = { ...fields, openItemId: openItem.id };
-  if (minutes) return saveMeetingEntry(transaction, minutes, entry);
-  const createdAt = new Date().toISOString();
-  return createRecord(transaction, 'openItemEntry', { ...entry, createdAt });
-}
+import { addEntry, findReplaceableEntry, loadChangeContext } from './itemChangeContext.js';
+import { deleteRecord, listRecords, updateRecord } from './records.js';
 
 /** An item that minutes report as done was done by their meeting, however late they are edited. */
 function getDefaultDoneAt(minutes) {
@@ -52,7 +21,7 @@ function getDefaultDoneAt(minutes) {
  * unticked after that meeting keeps its present state. `doneAt` restores an earlier done time.
  */
 export async function setItemDone(transaction, { isDone, doneAt, segmentIds, ...ids }) {
-  // Signed minutes are closed, so a tick in them is news of today and keeps the signatures valid.
+  // A change in signed minutes is dated now, which keeps their wording and signatures valid.
   const signatures = await listRecords(transaction, 'signature', {
     minutesId: ids.minutesId ?? null,
   });
@@ -108,7 +77,7 @@ export async function setItemDueDate(transaction, { dueDate, segmentIds, ...ids 
   const context = await loadChangeContext(transaction, ids);
   const { openItem, minutes, laterEntries } = context;
   const nextMove = laterEntries.find(isMoveEntry);
-  const currentDueDate = nextMove ? nextMove.previousDueDate : openItem.dueDate;
+  const currentDueDate = getFieldsBeforeEntries(openItem, laterEntries).dueDate;
   if (dueDate === currentDueDate) return;
 
   const isCorrection = minutes !== null && minutes.id === openItem.minutesId;

@@ -39,24 +39,27 @@ export function findAgendaItem(agendaItems, openItem) {
  * Lists the items of `listItemsOfMinutes` as they stood at the meeting.
  * Each is its record with `displayTitle`, `ownerName`, `firm`, `isCarried`, `heading`, the
  * `agendaItemId` of these minutes (or null), its `state` at the meeting, the `carriedEntryId` that
- * holds the note, and `hasLaterEntries`.
+ * holds the note, `hasLaterEntries` and `isReassignedLater`.
  */
 export async function listMeetingItems(reader, minutesId) {
   const minutes = await getRecord(reader, 'minutes', minutesId);
   if (!minutes) return [];
   const agendaItems = await listRecords(reader, 'agendaItem', { minutesId });
-  const openItems = await addDisplayTexts(reader, await listItemsOfMinutes(reader, minutesId));
+  const openItems = await listItemsOfMinutes(reader, minutesId);
   const entriesByItemId = await loadEntriesByItemId(reader, openItems);
 
-  return openItems.map((openItem) => {
+  const meetingItems = openItems.map((openItem) => {
     const entries = entriesByItemId.get(openItem.id);
     const meetingEntries = entries.filter((entry) => entry.minutesId === minutesId);
     const isCarried = openItem.minutesId !== minutesId;
+    const state = getItemStateAtMeeting({ openItem, entries, minutes });
     return {
       ...openItem,
+      owner: state.owner,
+      isReassignedLater: state.owner !== openItem.owner,
       isCarried,
       agendaItemId: findAgendaItem(agendaItems, openItem)?.id ?? null,
-      state: getItemStateAtMeeting({ openItem, entries, minutes }),
+      state,
       carriedEntryId: meetingEntries.find(({ kind }) => kind === 'carried')?.id ?? null,
       hasLaterEntries: splitEntriesAtMeeting(entries, minutes).laterEntries.length > 0,
       // What this meeting said about the item.
@@ -65,4 +68,5 @@ export async function listMeetingItems(reader, minutesId) {
         : openItem.segmentIds,
     };
   });
+  return addDisplayTexts(reader, meetingItems);
 }

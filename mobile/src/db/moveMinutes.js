@@ -30,9 +30,9 @@ async function movePeople(transaction, { minutesId, projectId }) {
 async function copyItem(transaction, { id, deletedAt, ...openItem }, { minutesId, projectId }) {
   const minutes = await getRecord(transaction, 'minutes', minutesId);
   const entries = await listItemEntries(transaction, id);
-  const { status, dueDate } = getItemStateAtMeeting({ openItem, entries, minutes });
+  const { status, owner, dueDate } = getItemStateAtMeeting({ openItem, entries, minutes });
   const doneAt = status === 'done' ? minutes.heldAt : null;
-  return createRecord(transaction, 'openItem', { ...openItem, projectId, dueDate, doneAt });
+  return createRecord(transaction, 'openItem', { ...openItem, projectId, owner, dueDate, doneAt });
 }
 
 /** An item that other minutes carry stays in its project, and the moved minutes get a copy. */

@@ -2,15 +2,7 @@ import { AppError } from '@chalkline/domain/errors';
 import { isRecurringType } from '@chalkline/domain/series';
 import { createRecord, getRecord, updateRecord } from './records.js';
 import { listLaterDrafts } from './series.js';
-
-/** Returns the last version of `minutesId` without its snapshot, or null. */
-export function findLatestVersion(reader, minutesId) {
-  return reader.getFirst(
-    `SELECT id, revision, sentAt, snapshot ->> 'objectionDeadline' AS objectionDeadline
-     FROM sentVersions WHERE minutesId = ? ORDER BY sentAt DESC LIMIT 1`,
-    [minutesId],
-  );
-}
+import { findLatestVersion } from './versions.js';
 
 /** Records an objection to the last version of `minutesId`. The next unsent minutes report it. */
 export async function createObjection(transaction, { minutesId, ...fields }) {

@@ -1,8 +1,8 @@
 import { createRaisedEntry, getFirstDueDate } from '@chalkline/domain/itemHistory';
+import { isDraftItem } from './itemChangeContext.js';
 import { listItemEntries } from './itemEntries.js';
-import { findLatestVersion } from './objections.js';
 import { getRecord, listRecords } from './records.js';
-import { addDisplayTexts } from './speakerNames.js';
+import { addDisplayTexts, resolvePreviousOwners } from './speakerNames.js';
 
 /** Groups `entries` into one event for each meeting, and one for each change between meetings. */
 function groupIntoEvents(entries, liveMinutes) {
@@ -27,13 +27,14 @@ export async function getOpenItemDetail(reader, openItemId) {
   if (!project || project.deletedAt || record.deletedAt) return null;
 
   const [openItem] = await addDisplayTexts(reader, [record]);
-  const entries = await listItemEntries(reader, openItemId);
+  const storedEntries = await listItemEntries(reader, openItemId);
+  const entries = await resolvePreviousOwners(reader, openItem, storedEntries);
   const raisedEntry = createRaisedEntry(openItem, entries);
   const liveMinutes = await listRecords(reader, 'minutes', { projectId: project.id });
-  const isDraft = entries.length === 0 && !(await findLatestVersion(reader, openItem.minutesId));
+  const isDraft = await isDraftItem(reader, openItem, entries);
   return {
     ...openItem,
-    // A new photo joins the raising minutes only until they are sent or the item moves on.
+    // A new photo joins the raising minutes only while the item is a draft.
     draftMinutesId: isDraft ? openItem.minutesId : null,
     projectName: project.name,
     firstDueDate: getFirstDueDate(entries, openItem.dueDate),

@@ -2,6 +2,7 @@ import { listProjectDecisions } from './decisions.js';
 import { loadEntriesByItemId } from './itemEntries.js';
 import { listOpenItems } from './openItems.js';
 import { getRecord, listRecords } from './records.js';
+import { resolvePreviousOwners } from './speakerNames.js';
 import { listVersionsWithDeliveries } from './versions.js';
 
 const OF_LIVE_MINUTES = 'minutesId IN (SELECT id FROM liveMinutes)';
@@ -41,11 +42,16 @@ export async function loadArchiveRecords(database, projectId) {
     });
   }
   const openItems = await listOpenItems(database, { projectId, includesDone: true });
+  const entriesByItemId = await loadEntriesByItemId(database, openItems);
+  for (const openItem of openItems) {
+    const entries = entriesByItemId.get(openItem.id);
+    entriesByItemId.set(openItem.id, await resolvePreviousOwners(database, openItem, entries));
+  }
   return {
     project: await getRecord(database, 'project', projectId),
     allMinutes,
     openItems,
-    entriesByItemId: await loadEntriesByItemId(database, openItems),
+    entriesByItemId,
     decisions: await listProjectDecisions(database, projectId),
     attachments: await database.getAll(
       `${WITH_LIVE_MINUTES} SELECT * FROM ${LIVE_ATTACHMENTS} ORDER BY createdAt, id`,

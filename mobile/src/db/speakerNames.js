@@ -62,3 +62,13 @@ export async function addDisplayTexts(reader, openItems) {
     };
   });
 }
+
+/** Returns the `entries` of `openItem` with the speaker labels in `previousOwner` resolved. */
+export async function resolvePreviousOwners(reader, openItem, entries) {
+  if (!entries.some(({ previousOwner }) => previousOwner)) return entries;
+  const { speakerNames, language } = await getSpeakerNames(reader, openItem.minutesId);
+  return entries.map(({ previousOwner, ...entry }) => ({
+    ...entry,
+    previousOwner: previousOwner && resolveSpeakerLabels(previousOwner, speakerNames, language),
+  }));
+}

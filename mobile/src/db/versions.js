@@ -11,6 +11,15 @@ export async function listVersions(reader, minutesId) {
   return rows.map((row) => decodeRow('sentVersion', row));
 }
 
+/** Returns the last version of `minutesId` without its snapshot, or null. */
+export function findLatestVersion(reader, minutesId) {
+  return reader.getFirst(
+    `SELECT id, revision, sentAt, snapshot ->> 'objectionDeadline' AS objectionDeadline
+     FROM sentVersions WHERE minutesId = ? ORDER BY sentAt DESC LIMIT 1`,
+    [minutesId],
+  );
+}
+
 /** A recipient is "waiting" as long as the server has reported nothing else. */
 async function listDeliveries(reader, { id, sentTo }) {
   const deliveries = await listRecords(reader, 'delivery', { sentVersionId: id });

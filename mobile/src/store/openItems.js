@@ -1,3 +1,4 @@
+import { setItemOwner } from '../db/itemOwner.js';
 import { deleteOpenItem, removeRaisedItem } from '../db/itemRemoval.js';
 import { listMeetingItems } from '../db/meetingItems.js';
 import { getOpenItemDetail } from '../db/openItemDetail.js';
@@ -30,6 +31,7 @@ export const {
   useSetItemDoneMutation,
   useSetItemDoneAtMutation,
   useSetItemDueDateMutation,
+  useSetItemOwnerMutation,
   useChangeHeldAtMutation,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -65,6 +67,7 @@ export const {
     setItemDone: build.mutation({ query: runInTransaction(setItemDone) }),
     setItemDoneAt: build.mutation({ query: runInTransaction(setItemDoneAt) }),
     setItemDueDate: build.mutation({ query: runInTransaction(setItemDueDate) }),
+    setItemOwner: build.mutation({ query: runInTransaction(setItemOwner) }),
     changeHeldAt: build.mutation({
       query: runInTransaction((transaction, { minutesId, heldAt }) =>
         changeHeldAt(transaction, minutesId, heldAt),

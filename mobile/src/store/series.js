@@ -1,8 +1,9 @@
 import { listDistributionAddresses, listOtherProjectAddresses } from '../db/distribution.js';
-import { createObjection, findLatestVersion } from '../db/objections.js';
+import { createObjection } from '../db/objections.js';
 import { importPeople } from '../db/people.js';
 import { listSeriesNumbers } from '../db/series.js';
 import { acceptUpdateProposal, revertUpdateProposal } from '../db/updateProposals.js';
+import { findLatestVersion } from '../db/versions.js';
 import { baseApi } from './baseApi.js';
 import { runInTransaction } from './records.js';
 

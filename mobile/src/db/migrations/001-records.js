@@ -166,6 +166,7 @@ CREATE TABLE openItemEntries (
   kind TEXT NOT NULL,
   previousDueDate TEXT,
   dueDate TEXT,
+  previousOwner TEXT,
   note TEXT,
   createdAt TEXT NOT NULL,
   segmentIds TEXT NOT NULL,

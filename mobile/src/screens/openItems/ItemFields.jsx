@@ -1,7 +1,8 @@
 import { getComparisonKey } from '@chalkline/domain/openItems';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AutosaveField } from '../../components/AutosaveField.jsx';
-import { useListNumberKeysQuery } from '../../store/openItems.js';
+import { useListNumberKeysQuery, useSetItemOwnerMutation } from '../../store/openItems.js';
 import { OwnerField } from './OwnerField.jsx';
 
 export function ItemField({ openItem, fieldName, ...fieldProps }) {
@@ -36,13 +37,21 @@ export function ItemNumberField({ openItem, ...fieldProps }) {
   );
 }
 
-export function ItemOwnerField({ openItem, ...fieldProps }) {
+/** With a `minutesId`, a change counts as made at that meeting. */
+export function ItemOwnerField({ openItem, minutesId, ...fieldProps }) {
+  const [setItemOwner] = useSetItemOwnerMutation();
+  const saveOwner = useCallback(
+    ({ id, fields, seenValues }) =>
+      setItemOwner({ openItemId: id, minutesId, owner: fields.owner, seenValues }),
+    [setItemOwner, minutesId],
+  );
   return (
     <ItemField
       as={OwnerField}
       openItem={openItem}
       fieldName="owner"
       projectId={openItem.projectId}
+      onSave={saveOwner}
       {...fieldProps}
     />
   );

@@ -13,10 +13,11 @@ import { useDateFormatters } from '../../i18n/useDateFormatters.js';
 // An event takes the colour of the first of these kinds that it holds.
 const MARKER_CLASSES = { done: 'bg-success', moved: 'bg-warning', raised: 'bg-accent-text' };
 
-function getEntryKey({ kind, previousDueDate, dueDate }) {
+function getEntryKey({ kind, previousDueDate, dueDate, previousOwner }) {
   if (kind === 'raised' && dueDate) return 'raisedWithDate';
   if (kind === 'moved' && !previousDueDate) return 'dateSet';
   if (kind === 'moved' && !dueDate) return 'dateRemoved';
+  if (kind === 'reassigned' && !previousOwner) return 'ownerSet';
   return kind;
 }
 
@@ -29,6 +30,7 @@ function EventContent({ event: { minutes, createdAt, entries } }) {
     t(`openItems.history.${getEntryKey(entry)}`, {
       date: entry.dueDate && formatDate(entry.dueDate),
       previousDate: entry.previousDueDate && formatDate(entry.previousDueDate),
+      previousOwner: entry.previousOwner,
     });
   return (
     <View className="flex-1 gap-0.5 py-3">

@@ -57,6 +57,7 @@ function MeetingItem({ openItem, minutesId, trailing, autoFocus, isHighlighted }
         autoFocus={autoFocus}
       />
       <MeetingItemProperties
+        minutesId={minutesId}
         draftMinutesId={isIssued ? null : minutesId}
         openItem={openItem}
         onDueDateChange={(dueDate) => setDueDate(dueDate, minutesId)}

@@ -12,7 +12,7 @@ import { useMessages } from '../../components/useMessages.js';
 import { useSheet } from '../../components/useSheet.js';
 import { getToday } from '../../i18n/dates.js';
 import { useDateFormatters } from '../../i18n/useDateFormatters.js';
-import { useUpdateRecordMutation } from '../../store/records.js';
+import { useSetItemOwnerMutation } from '../../store/openItems.js';
 import { useOwnerOptions } from './OwnerField.jsx';
 
 /** Shows a field's `text`, and opens its picker. `isMarked` asks the user to fill it in. */
@@ -45,13 +45,17 @@ function ValueChip({ icon, text, hint, isMarked, onPress }) {
 }
 
 /** Picks the owner from the project's people. `onTypeName` opens the text field instead. */
-export function OwnerChip({ openItem: { id, projectId, ownerName, doneAt }, onTypeName }) {
+export function OwnerChip({
+  openItem: { id, projectId, ownerName, doneAt },
+  minutesId,
+  onTypeName,
+}) {
   const { t } = useTranslation();
   const { reportFailure } = useMessages();
-  const [updateRecord] = useUpdateRecordMutation();
+  const [setItemOwner] = useSetItemOwnerMutation();
   const sheet = useSheet();
   const options = useOwnerOptions(projectId, ownerName, (owner) =>
-    reportFailure(updateRecord({ entityName: 'openItem', id, fields: { owner } })),
+    reportFailure(setItemOwner({ openItemId: id, minutesId, owner })),
   );
   const typeOption = { icon: Pencil, label: t('openItems.typeName'), onPress: onTypeName };
   return (

@@ -13,7 +13,7 @@ import { ItemField, ItemOwnerField } from './ItemFields.jsx';
 import { DueDateChip, OwnerChip } from './MeetingItemChips.jsx';
 
 /** Owner, date and location: as chips for a quick check, or as fields. */
-export function MeetingItemProperties({ openItem, draftMinutesId, onDueDateChange }) {
+export function MeetingItemProperties({ openItem, minutesId, draftMinutesId, onDueDateChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [view, setView] = useState('chips');
@@ -24,7 +24,11 @@ export function MeetingItemProperties({ openItem, draftMinutesId, onDueDateChang
       <View>
         <View className="flex-row items-start">
           <View className="flex-1 flex-row flex-wrap gap-x-2">
-            <OwnerChip openItem={openItem} onTypeName={() => setView('ownerField')} />
+            <OwnerChip
+              openItem={openItem}
+              minutesId={minutesId}
+              onTypeName={() => setView('ownerField')}
+            />
             <DueDateChip openItem={openItem} onValueChange={onDueDateChange} />
           </View>
           <IconButton
@@ -45,7 +49,7 @@ export function MeetingItemProperties({ openItem, draftMinutesId, onDueDateChang
   }
   return (
     <View className="gap-3">
-      <ItemOwnerField openItem={openItem} autoFocus={view === 'ownerField'} />
+      <ItemOwnerField openItem={openItem} minutesId={minutesId} autoFocus={view === 'ownerField'} />
       <DateField
         label={t('openItems.fields.dueDate')}
         hint={duePhrase && !isCarried && t('openItems.spokenAs', { duePhrase })}

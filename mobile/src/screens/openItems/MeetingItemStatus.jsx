@@ -7,7 +7,7 @@ import { useDateFormatters } from '../../i18n/useDateFormatters.js';
 const STATUS_TONES = { carried: 'neutral', overdue: 'warning', done: 'success' };
 
 /** Shows how the minutes print an item, and what has happened to it since. */
-export function MeetingItemStatus({ openItem: { state, dueDate, doneAt } }) {
+export function MeetingItemStatus({ openItem: { state, dueDate, doneAt, isReassignedLater } }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
   const { status, firstDueDate } = state;
@@ -16,6 +16,7 @@ export function MeetingItemStatus({ openItem: { state, dueDate, doneAt } }) {
     dueDate &&
       dueDate !== state.dueDate &&
       t('openItems.since.moved', { date: formatDate(dueDate) }),
+    isReassignedLater && t('openItems.since.reassigned'),
     doneAt && status !== 'done' && t('openItems.since.done'),
     !doneAt && status === 'done' && t('openItems.since.reopened'),
   ].filter(Boolean);
