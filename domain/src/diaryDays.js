@@ -1,15 +1,13 @@
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
-import { formatISO } from 'date-fns/formatISO';
 import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
-
-const formatDay = (day) => formatISO(day, { representation: 'date' });
+import { formatIsoDate } from './localDateTime.js';
 
 export function getMonthRange(date) {
   const day = parseISO(date);
-  return { fromDate: formatDay(startOfMonth(day)), toDate: formatDay(endOfMonth(day)) };
+  return { fromDate: formatIsoDate(startOfMonth(day)), toDate: formatIsoDate(endOfMonth(day)) };
 }
 
 /**
@@ -21,6 +19,6 @@ export function listMissingDays(diaryDates, { fromDate, toDate, today }) {
   if (!firstDate || fromDate > toDate) return [];
   return eachDayOfInterval({ start: parseISO(fromDate), end: parseISO(toDate) })
     .filter((day) => !isWeekend(day))
-    .map(formatDay)
+    .map(formatIsoDate)
     .filter((date) => date > firstDate && date < today && !diaryDates.includes(date));
 }

@@ -60,3 +60,7 @@ export class AppError extends Error {
     this.details = details;
   }
 }
+
+export function getErrorCode(error) {
+  return error.name === 'AppError' ? error.code : 'INTERNAL_ERROR';
+}

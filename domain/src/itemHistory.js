@@ -1,4 +1,4 @@
-import { convertToLocalDateTime } from './localDateTime.js';
+import { convertToLocalDate } from './localDateTime.js';
 import { isOverdue } from './openItems.js';
 
 // An entry that minutes made has their `heldAt` as its `createdAt`, however late it was typed.
@@ -61,7 +61,7 @@ function wasDoneAtMeeting({ doneAt }, { knownEntries, laterEntries }, minutes) {
 
 function getOpenStatus(openItem, dueDate, minutes) {
   if (openItem.minutesId === minutes.id) return 'new';
-  const [meetingDate] = convertToLocalDateTime(minutes.heldAt, minutes.timeZone).split('T');
+  const meetingDate = convertToLocalDate(minutes.heldAt, minutes.timeZone);
   return isOverdue({ dueDate }, meetingDate) ? 'overdue' : 'carried';
 }
 

@@ -1,3 +1,5 @@
+import { formatISO } from 'date-fns/formatISO';
+
 // @date-fns/tz needs Intl polyfills on Hermes. Numeric formatting in a time zone does not.
 
 const FORMAT_OPTIONS = {
@@ -28,6 +30,16 @@ export function convertToLocalDateTime(timestamp, timeZone) {
   // Hermes on Android counts the hours from 1 to 24, whatever `hourCycle` says.
   const time = `${hour === '24' ? '00' : hour}:${minute}`;
   return `${year.padStart(4, '0')}-${month}-${day}T${time}`;
+}
+
+/** Returns "YYYY-MM-DD" for `timestamp` in `timeZone`, which defaults to the system's. */
+export function convertToLocalDate(timestamp, timeZone) {
+  return convertToLocalDateTime(timestamp, timeZone).split('T')[0];
+}
+
+/** Returns "YYYY-MM-DD" for a Date in the system's time zone, such as a result of date-fns. */
+export function formatIsoDate(date) {
+  return formatISO(date, { representation: 'date' });
 }
 
 /** Returns the ISO timestamp at which the clocks of `timeZone` show `localDateTime`. */

@@ -15,12 +15,22 @@ export function isSuggestedItemNumber(number) {
   return /^\d{2,}\.\d{2,}$/.test(number);
 }
 
+/** Returns a function that gives `formatNumber` of 1, 2 and so on, and skips `usedNumbers`. */
+export function createNumberGenerator(formatNumber, usedNumbers) {
+  const usedKeys = new Set(usedNumbers.map(getComparisonKey));
+  let itemCount = 0;
+  return function getNextNumber() {
+    itemCount += 1;
+    while (usedKeys.has(getComparisonKey(formatNumber(itemCount)))) itemCount += 1;
+    return formatNumber(itemCount);
+  };
+}
+
 /** Returns the first number of meeting `sequenceNumber` that is not among `usedNumbers`. */
 export function suggestItemNumber(sequenceNumber, usedNumbers) {
-  const usedKeys = new Set(usedNumbers.map(getComparisonKey));
-  let itemCount = 1;
-  while (usedKeys.has(formatItemNumber(sequenceNumber, itemCount))) itemCount += 1;
-  return formatItemNumber(sequenceNumber, itemCount);
+  const formatNumber = (itemCount) => formatItemNumber(sequenceNumber, itemCount);
+  const getNextNumber = createNumberGenerator(formatNumber, usedNumbers);
+  return getNextNumber();
 }
 
 /** Groups `items` by their `heading` as `{ key, heading, items }`, in order of first appearance. */

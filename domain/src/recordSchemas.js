@@ -1,9 +1,6 @@
 import { z } from 'zod';
+import { mapValues } from './collections.js';
 import { ENTITIES, getAllFields } from './entities.js';
-
-function mapValues(object, transform) {
-  return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, transform(value)]));
-}
 
 function applyDefault({ schema, defaultValue }) {
   return defaultValue === undefined ? schema : schema.default(defaultValue);

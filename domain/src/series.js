@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
-import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
+import { formatIsoDate } from './localDateTime.js';
 import { getMinutesType } from './minutesTypes.js';
 
 // A series is the minutes of one project and type.
@@ -31,5 +31,5 @@ export function splitLines(text) {
 /** Returns the last day for objections to minutes issued on `issueDate`, or null without a period. */
 export function getObjectionDeadline(issueDate, objectionPeriodDays) {
   if (!objectionPeriodDays) return null;
-  return formatISO(addDays(parseISO(issueDate), objectionPeriodDays), { representation: 'date' });
+  return formatIsoDate(addDays(parseISO(issueDate), objectionPeriodDays));
 }

@@ -1,19 +1,12 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import stringifySorted from 'fast-json-stable-stringify';
-import { convertToLocalDateTime } from './localDateTime.js';
+import { convertToLocalDate } from './localDateTime.js';
 
 const UNNAMED_SPEAKER_PATTERN = /\b(?:Speaker|Sprecher) \d+\b/g;
 
 /** Returns what the minutes say, without their design, their signatures and the data of their issue. */
-export function getWording({
-  formatVersion,
-  design,
-  signatures,
-  issue,
-  objectionDeadline,
-  ...wording
-}) {
+function getWording({ formatVersion, design, signatures, issue, objectionDeadline, ...wording }) {
   return wording;
 }
 
@@ -36,7 +29,7 @@ export function getIssue(snapshot, versions, now) {
 
   function describeIssue(revision) {
     const issuedAt = versions.find((version) => version.revision === revision)?.sentAt ?? now;
-    const [issuedOn] = convertToLocalDateTime(issuedAt, snapshot.timeZone).split('T');
+    const issuedOn = convertToLocalDate(issuedAt, snapshot.timeZone);
     return { revision, issuedOn };
   }
 

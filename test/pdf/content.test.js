@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { closePrintBrowser } from '../../dev/printPdf.js';
 import { upsertRows } from '../../mobile/src/db/rows.js';
-import { renderMinutesPdf } from '../../mobile/src/store/documents.js';
 import { readPdfPages } from '../support/pdfPages.js';
+import { renderMinutesPdf } from '../support/renderMinutesPdf.js';
 import { createDocumentContext } from './support/context.js';
 import { createPlainPhoto } from './support/photos.js';
 

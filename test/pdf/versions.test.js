@@ -4,7 +4,7 @@ import { computeContentSha256, listUnnamedSpeakers } from '@chalkline/domain/sna
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { buildSnapshot } from '../../mobile/src/db/snapshot.js';
 import { listVersions } from '../../mobile/src/db/versions.js';
-import { createVersion } from '../../mobile/src/store/documents.js';
+import { createVersion } from '../../mobile/src/store/createVersion.js';
 import { createDocumentContext } from './support/context.js';
 import { createPlainPhoto } from './support/photos.js';
 

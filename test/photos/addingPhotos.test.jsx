@@ -4,7 +4,6 @@ import { MAX_PICTURE_BYTES } from '@chalkline/domain/limits';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import sharp from 'sharp';
-import { renderMinutesPdf } from '../../mobile/src/store/documents.js';
 import {
   addQueuedPictures,
   chooseSource,
@@ -17,6 +16,7 @@ import {
   getQuadrantColors,
   QUADRANT_COLORS,
 } from '../support/pictureFixtures.js';
+import { renderMinutesPdf } from '../support/renderMinutesPdf.js';
 import { pressButton } from '../support/userFlows.js';
 
 const HEIC_PATH = path.join(__dirname, '../fixtures/pictures/quadrants.heic');

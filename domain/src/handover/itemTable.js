@@ -1,4 +1,4 @@
-import { convertToLocalDateTime } from '../localDateTime.js';
+import { convertToLocalDate } from '../localDateTime.js';
 import { isOverdue } from '../openItems.js';
 import { getHandoverLabels } from './labels.js';
 
@@ -16,7 +16,7 @@ const COLUMNS = [
   { key: 'projectName', width: 30 },
 ];
 
-const getLocalDate = (timestamp) => timestamp && convertToLocalDateTime(timestamp).split('T')[0];
+const getLocalDate = (timestamp) => timestamp && convertToLocalDate(timestamp);
 
 /** Returns "open", "overdue" or "done". */
 export function getItemStatus(openItem, today) {

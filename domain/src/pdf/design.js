@@ -1,6 +1,7 @@
 import Color from 'color';
+import { getLabels } from './labels.js';
 
-export const DEFAULT_ACCENT_COLOR = '#0B6477';
+const DEFAULT_ACCENT_COLOR = '#0B6477';
 export const ACCENT_COLORS = {
   petrol: DEFAULT_ACCENT_COLOR,
   blue: '#1D4E9E',
@@ -35,4 +36,10 @@ export function getDesign(company) {
     footerText: company.footerText?.trim() ?? '',
     paperSize: company.paperSize ?? 'a4',
   };
+}
+
+/** Returns the texts that minutes in `language` print where their own fields are unset. */
+export function getDefaultTexts({ defaultCoverTitle, approvalText, authorLine }, language) {
+  const coverTitle = defaultCoverTitle?.trim() || getLabels(language).coverTitle;
+  return { coverTitle, approvalText, authorLine };
 }

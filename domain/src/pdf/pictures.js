@@ -1,4 +1,5 @@
 import { buildAnnotationPaths } from '../annotations.js';
+import { splitIntoChunks } from '../collections.js';
 import { joinParts, renderRow } from './blocks.js';
 import { html } from './html.js';
 import { CONTENT_WIDTH, LABEL_COLUMN_WIDTH } from './layout.js';
@@ -59,11 +60,7 @@ function renderPhotoRow(photos, context) {
 
 /** Renders `photos` uncropped, in rows of equal height that no page break divides. */
 export function renderPhotos(photos, context) {
-  const rows = [];
-  for (let start = 0; start < photos.length; start += PHOTOS_PER_ROW) {
-    rows.push(renderPhotoRow(photos.slice(start, start + PHOTOS_PER_ROW), context));
-  }
-  return rows;
+  return splitIntoChunks(photos, PHOTOS_PER_ROW).map((row) => renderPhotoRow(row, context));
 }
 
 /** Renders each scan as an annex that fills a page. */

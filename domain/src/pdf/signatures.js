@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../collections.js';
 import { convertToLocalDateTime } from '../localDateTime.js';
 import { getMinutesType } from '../minutesTypes.js';
 import { SIGNATURE_STROKE_WIDTH, SIGNATURE_VIEW_BOX } from '../signatures.js';
@@ -50,10 +51,7 @@ export function renderSignatures(snapshot, labels) {
     signatures.length > 0
       ? signatures.map((signature) => renderSignature(signature, timeZone, labels))
       : renderEmptyLines(snapshot);
-  const rows = [];
-  for (let start = 0; start < figures.length; start += SIGNATURES_PER_ROW) {
-    const rowFigures = figures.slice(start, start + SIGNATURES_PER_ROW);
-    rows.push(html`<div class="signatures indented keep keep-with-previous">${rowFigures}</div>`);
-  }
-  return rows;
+  return splitIntoChunks(figures, SIGNATURES_PER_ROW).map(
+    (row) => html`<div class="signatures indented keep keep-with-previous">${row}</div>`,
+  );
 }

@@ -1,11 +1,10 @@
 import { createFileName } from '../fileNames.js';
-import { convertToLocalDateTime } from '../localDateTime.js';
+import { convertToLocalDate } from '../localDateTime.js';
 import { getMinutesType } from '../minutesTypes.js';
 import { joinParts } from './blocks.js';
 import { getLabels } from './labels.js';
 
-export const getMeetingDate = ({ heldAt, timeZone }) =>
-  convertToLocalDateTime(heldAt, timeZone).split('T')[0];
+export const getMeetingDate = ({ heldAt, timeZone }) => convertToLocalDate(heldAt, timeZone);
 
 /** Returns "Site meeting no. 7". */
 export function formatMinutesName({ type, typeName, sequenceNumber, language }) {

@@ -1,13 +1,12 @@
 import { AppError } from '@chalkline/domain/errors';
 import { Zip, ZipPassThrough } from 'fflate';
+import { assertFreeSpace } from '../core/assertions.js';
+import { yieldToEventLoop } from '../core/eventLoop.js';
 
 const CHUNK_BYTES = 512 * 1024;
 // fflate writes no ZIP64. The margin below 4 GiB is for the directory at the end.
 const MAX_ARCHIVE_BYTES = 4_200_000_000;
 const MAX_ENTRY_COUNT = 65_535;
-
-// The file calls resolve at once, so without this the screen would neither draw nor take a tap.
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
 
 /**
  * Writes a ZIP file at `path`, holding one chunk in memory at a time. Nothing is compressed, since
@@ -28,14 +27,7 @@ export function createZipWriter(files, path) {
       throw new AppError('ARCHIVE_TOO_LARGE', message);
     }
     // The share sheet takes a copy of the whole file.
-    const neededBytes = sizeBytes + 2 * addedBytes;
-    const freeBytes = await files.getFreeBytes();
-    if (neededBytes > freeBytes) {
-      throw new AppError(
-        'DEVICE_STORAGE_FULL',
-        `neededBytes (${neededBytes}) exceeds freeBytes (${freeBytes})`,
-      );
-    }
+    await assertFreeSpace(files, sizeBytes + 2 * addedBytes);
   }
 
   async function flushChunks() {
@@ -44,6 +36,7 @@ export function createZipWriter(files, path) {
       await (sizeBytes === 0 ? files.writeBytes(path, chunk) : files.appendBytes(path, chunk));
       sizeBytes += chunk.length;
     }
+    // The file calls resolve as microtasks, which would block rendering and touch events.
     await yieldToEventLoop();
   }
 

@@ -1,3 +1,4 @@
+import { formatIsoDate } from '@chalkline/domain/localDateTime';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
@@ -13,7 +14,7 @@ import { Button } from './Button.jsx';
 function mergePickedDate(localDateTime, mode, pickedDate) {
   const [day, time] = localDateTime.split('T');
   return mode === 'date'
-    ? `${format(pickedDate, 'yyyy-MM-dd')}T${time}`
+    ? `${formatIsoDate(pickedDate)}T${time}`
     : `${day}T${format(pickedDate, 'HH:mm')}`;
 }
 

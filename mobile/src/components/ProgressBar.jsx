@@ -1,8 +1,9 @@
 import { View } from 'react-native';
+import { clampNumber } from '../core/clampNumber.js';
 
 /** `progress` runs from 0 to 1. `label` is for screen readers. */
 export function ProgressBar({ label, progress }) {
-  const percent = Math.round(Math.min(1, Math.max(0, progress || 0)) * 100);
+  const percent = Math.round(clampNumber(progress || 0, 0, 1) * 100);
   return (
     <View
       accessible

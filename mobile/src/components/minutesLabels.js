@@ -21,11 +21,13 @@ export function getMinutesTypeName({ type, typeName }, t) {
   return typeName || t(`minutesTypes.${type}.name`);
 }
 
-/** Returns the title, or "Site meeting no. 7" for minutes without one. */
+/** Returns "Site meeting no. 7". */
+export function getMinutesName(minutes, t) {
+  const { sequenceNumber } = minutes;
+  return t('common.minutesName', { typeName: getMinutesTypeName(minutes, t), sequenceNumber });
+}
+
+/** Returns the title, or the name of minutes without one. */
 export function getMinutesTitle(minutes, t) {
-  const { title, sequenceNumber } = minutes;
-  return (
-    title.trim() ||
-    t('common.minutesName', { typeName: getMinutesTypeName(minutes, t), sequenceNumber })
-  );
+  return minutes.title.trim() || getMinutesName(minutes, t);
 }

@@ -3,7 +3,7 @@ import {
   useRestoreConflictTextMutation,
   useRevertConflictTextMutation,
 } from '../store/conflicts.js';
-import { useDeleteRecordMutation, useRestoreRecordMutation } from '../store/records.js';
+import { useDeleteWithUndo } from './useDeleteWithUndo.js';
 import { useMessages } from './useMessages.js';
 
 /** Returns the two ways to resolve `conflict`. Either can be undone. */
@@ -12,13 +12,10 @@ export function useConflictActions(conflict) {
   const { reportFailure, showUndo } = useMessages();
   const [restoreConflictText] = useRestoreConflictTextMutation();
   const [revertConflictText] = useRevertConflictTextMutation();
-  const [deleteRecord] = useDeleteRecordMutation();
-  const [restoreRecord] = useRestoreRecordMutation();
+  const deleteWithUndo = useDeleteWithUndo();
 
-  async function keepCurrentText() {
-    const record = { entityName: 'conflict', id: conflict.id };
-    const { error } = await reportFailure(deleteRecord(record));
-    if (!error) showUndo(t('projects.conflict.kept'), () => reportFailure(restoreRecord(record)));
+  function keepCurrentText() {
+    return deleteWithUndo({ entityName: 'conflict', id: conflict.id }, t('projects.conflict.kept'));
   }
 
   async function restoreText() {

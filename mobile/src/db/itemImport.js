@@ -1,20 +1,10 @@
 import { convertToTimestamp } from '@chalkline/domain/localDateTime';
-import { getComparisonKey } from '@chalkline/domain/openItems';
+import { createNumberGenerator } from '@chalkline/domain/openItems';
 import { createOpenItem } from './openItems.js';
 import { deleteRecord } from './records.js';
 
 // Items without a number become I1, I2 and so on, which shows their origin.
 const NUMBER_PREFIX = 'I';
-
-function createNumberGenerator(usedNumbers) {
-  const usedKeys = new Set(usedNumbers.filter(Boolean).map(getComparisonKey));
-  let itemCount = 0;
-  return function getNextNumber() {
-    do itemCount += 1;
-    while (usedKeys.has(getComparisonKey(NUMBER_PREFIX + itemCount)));
-    return NUMBER_PREFIX + itemCount;
-  };
-}
 
 /** Returns the start of the day `date`, or `now` for a missing or future day. */
 function getPastTimestamp(date, now) {
@@ -28,7 +18,8 @@ export async function importOpenItems(transaction, { projectId, items }) {
     projectId,
   ]);
   const getNextNumber = createNumberGenerator(
-    [...storedItems, ...items].map(({ number }) => number),
+    (itemCount) => NUMBER_PREFIX + itemCount,
+    [...storedItems, ...items].map(({ number }) => number).filter(Boolean),
   );
   const now = new Date().toISOString();
   const openItemIds = [];

@@ -3,14 +3,10 @@ import { describeDetachment } from './detachItems.js';
 import { listItemEntries, saveMeetingEntry } from './itemEntries.js';
 import { applyChanges, describeDelete } from './recordChanges.js';
 import { deleteRecord, getRecord } from './records.js';
+import { hasAnyVersion } from './versions.js';
 
 const listCarryingMinutesIds = (entries) =>
   entries.filter(({ kind }) => kind === 'carried').map(({ minutesId }) => minutesId);
-
-async function hasAnyVersion(reader, minutesIds) {
-  const sql = 'SELECT 1 FROM sentVersions WHERE minutesId IN (SELECT value FROM json_each(?))';
-  return Boolean(await reader.getFirst(sql, [JSON.stringify(minutesIds)]));
-}
 
 /** True once other minutes have gone out with the item, or have noted, moved or ticked it. */
 async function isUsedByOtherMinutes(reader, openItem) {

@@ -1,4 +1,8 @@
-import { getComparisonKey, suggestItemNumber } from '@chalkline/domain/openItems';
+import {
+  createNumberGenerator,
+  getComparisonKey,
+  suggestItemNumber,
+} from '@chalkline/domain/openItems';
 import { MAIN_SERIES_TYPE } from '@chalkline/domain/series';
 import { carryOpenItems } from './carriedItems.js';
 import { createRecord, getRecord } from './records.js';
@@ -22,10 +26,8 @@ export async function getNextItemNumber(reader, { projectId, minutesId }) {
   const project = await getRecord(reader, 'project', projectId);
   const nextNumber = await getNextSequenceNumber(reader, project, MAIN_SERIES_TYPE);
   const prefix = nextNumber > 1 ? `${String(nextNumber - 1).padStart(2, '0')}.S` : 'S';
-  const usedKeys = new Set(usedNumbers.map(getComparisonKey));
-  let itemCount = 1;
-  while (usedKeys.has(getComparisonKey(prefix + itemCount))) itemCount += 1;
-  return prefix + itemCount;
+  const getNextNumber = createNumberGenerator((itemCount) => prefix + itemCount, usedNumbers);
+  return getNextNumber();
 }
 
 /** Lists the comparison key of each live item's number in `projectId`, duplicates included. */
@@ -37,7 +39,7 @@ export async function listNumberKeys(reader, projectId) {
   return rows.map(({ number }) => getComparisonKey(number));
 }
 
-async function getNextOrder(reader, minutesId) {
+async function getNextItemOrder(reader, minutesId) {
   const sql = 'SELECT MAX("order") + 1 AS nextOrder FROM openItems WHERE minutesId = ?';
   return (await reader.getFirst(sql, [minutesId])).nextOrder ?? 0;
 }
@@ -51,7 +53,7 @@ export async function createOpenItem(transaction, { projectId, minutesId = null,
     projectId,
     minutesId,
     number: fields.number || (await getNextItemNumber(transaction, { projectId, minutesId })),
-    order: fields.order ?? (await getNextOrder(transaction, minutesId)),
+    order: fields.order ?? (await getNextItemOrder(transaction, minutesId)),
     createdAt: fields.doneAt && fields.doneAt < raisedAt ? fields.doneAt : raisedAt,
   });
   // Later minutes may exist already: prepared ahead, or started before these were checked.

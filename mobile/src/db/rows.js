@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@chalkline/domain/collections';
 import { ENTITIES, getAllFields } from '@chalkline/domain/entities';
 
 // Keeps a statement well below SQLite's limit of 32,766 parameters.
@@ -35,8 +36,7 @@ export async function upsertRows(transaction, entityName, records) {
   const names = columns.map(({ name }) => `"${name}"`);
   const assignments = names.slice(1).map((name) => `${name} = excluded.${name}`);
   const placeholders = `(${names.map(() => '?').join()})`;
-  for (let start = 0; start < records.length; start += ROWS_PER_STATEMENT) {
-    const batch = records.slice(start, start + ROWS_PER_STATEMENT);
+  for (const batch of splitIntoChunks(records, ROWS_PER_STATEMENT)) {
     await transaction.run(
       `INSERT INTO ${ENTITIES[entityName].table} (${names.join()})
        VALUES ${batch.map(() => placeholders).join()}

@@ -1,6 +1,6 @@
+import { mapValues } from '@chalkline/domain/collections';
 import { COMPANY_ID } from '@chalkline/domain/entities/company';
-import { getDesign } from '@chalkline/domain/pdf/design';
-import { getLabels } from '@chalkline/domain/pdf/labels';
+import { getDefaultTexts, getDesign } from '@chalkline/domain/pdf/design';
 import { getObjectionDeadline, isRecurringType } from '@chalkline/domain/series';
 import { computeContentSha256, getIssue } from '@chalkline/domain/snapshots';
 import { resolveSpeakerLabels } from '@chalkline/domain/speakers';
@@ -12,23 +12,20 @@ import { listVersions } from './versions.js';
 
 function createTextFormatter({ speakerNames, language }) {
   const formatText = (text) => resolveSpeakerLabels(text ?? '', speakerNames, language).trim();
-  return (texts) =>
-    Object.fromEntries(Object.entries(texts).map(([name, text]) => [name, formatText(text)]));
+  return (texts) => mapValues(texts, formatText);
 }
 
 function getHeaderTexts({ minutes, project, company }) {
+  const defaults = getDefaultTexts(company, minutes.language);
   return {
     projectName: project.name,
     clientName: project.clientName,
     typeName: minutes.typeName,
     title: minutes.title,
     place: minutes.place,
-    coverTitle:
-      minutes.coverTitle?.trim() ||
-      company.defaultCoverTitle?.trim() ||
-      getLabels(minutes.language).coverTitle,
-    approvalText: minutes.approvalText ?? company.approvalText,
-    authorLine: minutes.authorLine ?? company.authorLine,
+    coverTitle: minutes.coverTitle?.trim() || defaults.coverTitle,
+    approvalText: minutes.approvalText ?? defaults.approvalText,
+    authorLine: minutes.authorLine ?? defaults.authorLine,
   };
 }
 

@@ -20,6 +20,11 @@ export function findLatestVersion(reader, minutesId) {
   );
 }
 
+export async function hasAnyVersion(reader, minutesIds) {
+  const sql = 'SELECT 1 FROM sentVersions WHERE minutesId IN (SELECT value FROM json_each(?))';
+  return Boolean(await reader.getFirst(sql, [JSON.stringify(minutesIds)]));
+}
+
 /** A recipient is "waiting" as long as the server has reported nothing else. */
 async function listDeliveries(reader, { id, sentTo }) {
   const deliveries = await listRecords(reader, 'delivery', { sentVersionId: id });

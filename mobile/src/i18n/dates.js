@@ -1,4 +1,4 @@
-import { convertToLocalDateTime } from '@chalkline/domain/localDateTime';
+import { convertToLocalDateTime, formatIsoDate } from '@chalkline/domain/localDateTime';
 import { format } from 'date-fns/format';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
@@ -9,7 +9,7 @@ const DATE_PATTERNS = { en: 'd MMM yyyy', de: 'd. MMM yyyy' };
 
 /** Returns the phone's calendar day, "YYYY-MM-DD". */
 export function getToday() {
-  return format(new Date(), 'yyyy-MM-dd');
+  return formatIsoDate(new Date());
 }
 
 /** Returns "04:07", or "1:04:07" from one hour on. */

@@ -1,7 +1,7 @@
+import { yieldToEventLoop } from '../core/eventLoop.js';
+
 const HEADER_BYTES = 54;
 const TIME_SLICE_MS = 40;
-
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
 
 function writeHeader(buffer, { width, height }) {
   const view = new DataView(buffer);

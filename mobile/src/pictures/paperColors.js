@@ -1,3 +1,4 @@
+import { clampNumber } from '../core/clampNumber.js';
 import { projectPoint } from './perspective.js';
 
 const GRID_SIZE = 32;
@@ -60,7 +61,7 @@ function findNearestCell(cells, { column, row }) {
 
 /** Returns the index of the cell before `fraction`, and the weight of the one after it. */
 function locateInGrid(fraction) {
-  const position = Math.min(Math.max(fraction * GRID_SIZE - 0.5, 0), GRID_SIZE - 1);
+  const position = clampNumber(fraction * GRID_SIZE - 0.5, 0, GRID_SIZE - 1);
   const index = Math.min(Math.floor(position), GRID_SIZE - 2);
   return { index, weight: position - index };
 }

@@ -1,3 +1,4 @@
+import { getErrorCode } from '@chalkline/domain/errors';
 import { getCachedValue, setCachedValue } from '../db/cachedValues.js';
 import { enqueueFileUpload } from '../db/files.js';
 import { createRecord } from '../db/records.js';
@@ -32,7 +33,7 @@ export async function addPhotos(context, { uris, target }) {
     try {
       attachmentIds.push(await addPhoto(context, uri, target));
     } catch (error) {
-      errorCodes.push(error.name === 'AppError' ? error.code : 'INTERNAL_ERROR');
+      errorCodes.push(getErrorCode(error));
     }
   }
   return { attachmentIds, errorCodes };

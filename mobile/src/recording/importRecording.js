@@ -1,19 +1,16 @@
 import { AppError } from '@chalkline/domain/errors';
 import { MAX_AUDIO_BYTES } from '@chalkline/domain/limits';
+import { assertFreeSpace } from '../core/assertions.js';
 import { createMinutes } from '../db/createMinutes.js';
 import { addRecordingChunk, finishRecordingUpload } from '../db/recordingChunks.js';
 import { createRecord } from '../db/records.js';
 import { getChunkPath, getRecordingDirectory } from './recordingPaths.js';
 
-function validateFileSize(sizeBytes, freeBytes) {
+function validateFileSize(sizeBytes) {
   if (sizeBytes === 0) throw new AppError('AUDIO_EMPTY', 'sizeBytes is 0');
   if (sizeBytes > MAX_AUDIO_BYTES) {
     const message = `sizeBytes (${sizeBytes}) exceeds MAX_AUDIO_BYTES (${MAX_AUDIO_BYTES})`;
     throw new AppError('PAYLOAD_TOO_LARGE', message);
-  }
-  if (sizeBytes > freeBytes) {
-    const message = `sizeBytes (${sizeBytes}) exceeds freeBytes (${freeBytes})`;
-    throw new AppError('DEVICE_STORAGE_FULL', message);
   }
 }
 
@@ -34,7 +31,8 @@ async function createImportRecords(transaction, { recordingId, path, sizeBytes, 
 /** Queues a picked audio `file` as the recording of new minutes, and returns their id. */
 export async function importRecording(context, { file, ...minutesFields }) {
   const { database, mediaDirectory, device } = context;
-  validateFileSize(file.sizeBytes, await device.files.getFreeBytes());
+  validateFileSize(file.sizeBytes);
+  await assertFreeSpace(device.files, file.sizeBytes);
   const recordingId = device.random.createUuid();
   const path = getChunkPath(mediaDirectory, recordingId, 0);
   try {

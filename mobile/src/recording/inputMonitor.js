@@ -1,3 +1,5 @@
+import { clampNumber } from '../core/clampNumber.js';
+
 const METER_FLOOR_DB = -60;
 // A quiet room is louder than this. Only a muted or blocked microphone stays below it.
 const SILENCE_THRESHOLD_DB = -75;
@@ -15,7 +17,7 @@ export function createInputMonitor() {
       if (sizeBytes > lastSizeBytes) lastGrowthSec = elapsedSec;
       lastSizeBytes = sizeBytes;
       return {
-        level: Math.min(1, Math.max(0, 1 - levelDb / METER_FLOOR_DB)),
+        level: clampNumber(1 - levelDb / METER_FLOOR_DB, 0, 1),
         isSilent: elapsedSec - lastSoundSec >= SILENCE_TIMEOUT_SEC,
         isStalled: elapsedSec - lastGrowthSec >= SILENCE_TIMEOUT_SEC,
       };

@@ -1,5 +1,5 @@
+import { formatIsoDate } from '@chalkline/domain/localDateTime';
 import { normalizeSearchText } from '@chalkline/domain/searchText';
-import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'];
@@ -43,7 +43,7 @@ function parseMonthIndex(month) {
 
 function formatPlausibleDate(date) {
   const isPlausible = date.getFullYear() >= MIN_YEAR && date.getFullYear() <= MAX_YEAR;
-  return isPlausible ? formatISO(date, { representation: 'date' }) : null;
+  return isPlausible ? formatIsoDate(date) : null;
 }
 
 function buildDate({ year, month, day }) {

@@ -1,4 +1,5 @@
 import { ENTITIES } from '@chalkline/domain/entities';
+import { getErrorCode } from '@chalkline/domain/errors';
 import { createApi } from '@reduxjs/toolkit/query/react';
 
 const DEVICE_TAGS = [
@@ -18,7 +19,7 @@ async function runOperation(operation, { extra }) {
   try {
     return { data: (await operation(await extra.getContext())) ?? null };
   } catch (error) {
-    const code = error.name === 'AppError' ? error.code : 'INTERNAL_ERROR';
+    const code = getErrorCode(error);
     return { error: { code, message: error.message, details: error.details ?? {} } };
   }
 }

@@ -5,8 +5,9 @@ import { joinParts } from '@chalkline/domain/pdf/blocks';
 import { listDiaries } from '../db/diaries.js';
 import { getRecord } from '../db/records.js';
 import { buildSnapshot } from '../db/snapshot.js';
-import { loadPictures } from './documentPictures.js';
-import { createVersion, renderDocument } from './documents.js';
+import { createVersion } from './createVersion.js';
+import { countMissingPictures, loadPictures } from './documentPictures.js';
+import { renderDocument } from './documents.js';
 
 /** Returns one PDF of the diaries from `fromDate` to `toDate`, or null if there are none. */
 export async function renderDiaryPdf(context, { projectId, ...period }) {
@@ -40,7 +41,7 @@ export async function renderDiaryPdf(context, { projectId, ...period }) {
     fileName: createFileName(titleParts, 'pdf'),
     missingDayCount: missingDates.length,
     unfinishedCount: selectedDiaries.filter(({ status }) => status !== 'ready').length,
-    missingPictureCount: Object.values(pictures).filter((picture) => !picture).length,
+    missingPictureCount: countMissingPictures(pictures),
   };
 }
 

@@ -1,4 +1,6 @@
+import { splitIntoChunks } from '@chalkline/domain/collections';
 import { createDataUri } from '@chalkline/domain/pdf/document';
+import { clampNumber } from '../core/clampNumber.js';
 
 export const LOGO_OPTIONS = { maxEdgePixels: 800, quality: 1, format: 'png' };
 const SCAN_OPTIONS = { maxEdgePixels: 2000, quality: 0.6, format: 'jpeg' };
@@ -12,10 +14,7 @@ const BATCH_SIZE = 4;
 
 function getPhotoOptions(photoCount) {
   const edgePixels = Math.round(Math.sqrt(PHOTO_BUDGET_PIXELS / photoCount));
-  const maxEdgePixels = Math.min(
-    Math.max(edgePixels, MIN_PHOTO_EDGE_PIXELS),
-    MAX_PHOTO_EDGE_PIXELS,
-  );
+  const maxEdgePixels = clampNumber(edgePixels, MIN_PHOTO_EDGE_PIXELS, MAX_PHOTO_EDGE_PIXELS);
   return { maxEdgePixels, quality: PHOTO_QUALITY, format: 'jpeg' };
 }
 
@@ -46,12 +45,16 @@ export async function loadLogo(context, { logoKey }) {
 export async function loadPictures(context, attachments) {
   const options = { photo: getPhotoOptions(attachments.length), scan: SCAN_OPTIONS };
   const pictures = {};
-  for (let start = 0; start < attachments.length; start += BATCH_SIZE) {
+  for (const batch of splitIntoChunks(attachments, BATCH_SIZE)) {
     await Promise.all(
-      attachments.slice(start, start + BATCH_SIZE).map(async ({ displayKey, kind }) => {
+      batch.map(async ({ displayKey, kind }) => {
         pictures[displayKey] = await loadPicture(context, displayKey, options[kind]);
       }),
     );
   }
   return pictures;
+}
+
+export function countMissingPictures(pictures) {
+  return Object.values(pictures).filter((picture) => !picture).length;
 }

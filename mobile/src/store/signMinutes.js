@@ -2,7 +2,8 @@ import { AppError } from '@chalkline/domain/errors';
 import { RECORD_SCHEMAS } from '@chalkline/domain/recordSchemas';
 import { createRecord } from '../db/records.js';
 import { getSigningState } from '../db/signatures.js';
-import { createVersion, renderSnapshotPdf } from './documents.js';
+import { createVersion } from './createVersion.js';
+import { renderSnapshotPdf } from './documents.js';
 
 function assertSignable(state, { minutesId, contentSha256 }) {
   if (!state) throw new AppError('NOT_FOUND', `minutesId (${minutesId}) does not exist`);

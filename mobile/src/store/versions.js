@@ -2,7 +2,8 @@ import { ENTITIES } from '@chalkline/domain/entities';
 import { buildSnapshot } from '../db/snapshot.js';
 import { listVersionsWithDeliveries } from '../db/versions.js';
 import { baseApi } from './baseApi.js';
-import { createVersion, renderSnapshotPdf } from './documents.js';
+import { createVersion } from './createVersion.js';
+import { renderSnapshotPdf } from './documents.js';
 
 /** Writes the one PDF on screen under a name that viewers accept. Without `bytes` it is stored. */
 async function prepareViewerFile({ device, mediaDirectory, sync }, { pdfKey, bytes }) {

@@ -1,4 +1,4 @@
-import { AppError } from '@chalkline/domain/errors';
+import { assertFreeSpace } from '../core/assertions.js';
 import {
   enqueueFileDownload,
   getFilePath,
@@ -27,11 +27,7 @@ export function createFileTransfers(context, { canUpload, onPdfUploaded }) {
 
   async function fetchAndStoreFile(key) {
     const bytes = await server.downloadFile(key);
-    const freeBytes = await device.files.getFreeBytes();
-    if (bytes.length > freeBytes) {
-      const message = `file size (${bytes.length}) exceeds freeBytes (${freeBytes})`;
-      throw new AppError('DEVICE_STORAGE_FULL', message);
-    }
+    await assertFreeSpace(device.files, bytes.length);
     await device.files.writeBytes(getPath(key), bytes);
     await database.write((transaction) => removeFileTransfer(transaction, key));
   }

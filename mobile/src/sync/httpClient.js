@@ -1,4 +1,5 @@
 import { AppError } from '@chalkline/domain/errors';
+import { assertNotAborted } from '../core/assertions.js';
 
 const RESPONSE_TIMEOUT_MS = 20_000;
 const JSON_BODY_TIMEOUT_MS = 90_000;
@@ -75,8 +76,4 @@ export function createHttpClient({ serverUrl, signal }) {
       signal.removeEventListener('abort', abortRequest);
     }
   };
-}
-
-export function assertNotAborted(signal) {
-  if (signal.aborted) throw new AppError('NETWORK_UNAVAILABLE', 'signal is aborted');
 }

@@ -1,4 +1,5 @@
 import { AppError } from '@chalkline/domain/errors';
+import { clampNumber } from '../core/clampNumber.js';
 import { findUpload, listUnfinishedMinutes, updateUpload } from '../db/recordingUploads.js';
 import { listRecords } from '../db/records.js';
 
@@ -11,7 +12,7 @@ const STATUS_FIELD_NAMES = ['status', 'processingStep', 'progress', 'remainingSe
 function getPollDelayMs({ remainingSec }) {
   if (remainingSec === null) return DEFAULT_POLL_DELAY_MS;
   const delayMs = (remainingSec * 1000) / POLLS_PER_REMAINING_TIME;
-  return Math.min(Math.max(delayMs, MIN_POLL_DELAY_MS), MAX_POLL_DELAY_MS);
+  return clampNumber(delayMs, MIN_POLL_DELAY_MS, MAX_POLL_DELAY_MS);
 }
 
 async function listProcessingMinutes(database) {

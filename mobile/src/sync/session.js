@@ -1,9 +1,9 @@
+import { assertNotAborted } from '../core/assertions.js';
 import { clearEntryErrors } from '../db/outbox.js';
 import { createSerialQueue } from '../db/serialQueue.js';
 import { createAccountContext } from './accountContext.js';
 import { removeStorage } from './accountStorage.js';
 import { loadAccountStore } from './accountStore.js';
-import { assertNotAborted } from './httpClient.js';
 import { startRevocations } from './revocations.js';
 import { loadServerUrl, normalizeServerUrl, saveServerUrl } from './serverUrl.js';
 

@@ -1,5 +1,6 @@
+import { getErrorCode } from '@chalkline/domain/errors';
+import { assertNotAborted } from '../core/assertions.js';
 import { incrementRetryCount, listPendingTransfers, markTransferFailed } from '../db/files.js';
-import { assertNotAborted } from './httpClient.js';
 import { createTask } from './task.js';
 
 const RETRY_DELAYS_SEC = [2, 4, 8, 16, 32];
@@ -27,7 +28,7 @@ export function createTransferQueue(
     // Without a network or a session the file waits, and uses up no retry.
     if (signal.aborted || !isEnabled()) return;
     if (retryCount >= RETRY_DELAYS_SEC.length || !isRetryable(error)) {
-      const errorCode = error.name === 'AppError' ? error.code : 'INTERNAL_ERROR';
+      const errorCode = getErrorCode(error);
       await database.write((transaction) => markTransferFailed(transaction, key, errorCode));
       return;
     }

@@ -1,3 +1,5 @@
+import { clampNumber } from '../../core/clampNumber.js';
+
 /** Returns the largest size with the proportions of `picture` that leaves `margin` inside `area`. */
 export function fitPicture(picture, area, margin = 0) {
   const scale = Math.min(
@@ -7,4 +9,4 @@ export function fitPicture(picture, area, margin = 0) {
   return { width: picture.width * scale, height: picture.height * scale };
 }
 
-export const clampFraction = (value) => Math.min(1, Math.max(0, value));
+export const clampFraction = (value) => clampNumber(value, 0, 1);

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useMessages } from '../../components/useMessages.js';
 import { useDevice } from '../../store/deviceContext.js';
 import { useRecoverPickedPhotosMutation } from '../../store/pictures.js';
+import { IGNORE_RESULT } from '../../store/recordHooks.js';
 import { useReportPhotoErrors } from './useReportPhotoErrors.js';
-
-const MUTATION_OPTIONS = { selectFromResult: () => ({}) };
 
 /** Adds a photo that was taken while Android killed the app to free memory for the camera. */
 export function usePhotoRecovery() {
@@ -15,7 +14,7 @@ export function usePhotoRecovery() {
   const { lifecycle } = useDevice();
   const { showSuccess } = useMessages();
   const reportPhotoErrors = useReportPhotoErrors();
-  const [recoverPickedPhotos] = useRecoverPickedPhotosMutation(MUTATION_OPTIONS);
+  const [recoverPickedPhotos] = useRecoverPickedPhotosMutation(IGNORE_RESULT);
 
   useEffect(() => {
     function reopenItemForm(formValues) {

@@ -1,4 +1,4 @@
-import { getAccentTextColor, getDesign } from '@chalkline/domain/pdf/design';
+import { getAccentTextColor, getDefaultTexts, getDesign } from '@chalkline/domain/pdf/design';
 import { getLabels } from '@chalkline/domain/pdf/labels';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
@@ -63,7 +63,7 @@ export function DesignPreview({ company }) {
           numberOfLines={2}
           style={{ color: getAccentTextColor(accentColor) }}
         >
-          {company.defaultCoverTitle?.trim() || labels.coverTitle}
+          {getDefaultTexts(company, i18n.language).coverTitle}
         </Text>
       </View>
       <View className="gap-2 pl-12">

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button.jsx';
 import { Text } from '../../components/Text.jsx';
+import { useExclusiveAction } from '../../components/useExclusiveAction.js';
 import { useMessages } from '../../components/useMessages.js';
 import { useShareMinutesMutation } from '../../store/versions.js';
-import { useExclusiveAction } from './useExclusiveAction.js';
 
 /** Share and Send, of which `intent` is the main action. Both wait for `rendered`. */
 export function ExportActions({ rendered, revision, intent, onSend }) {

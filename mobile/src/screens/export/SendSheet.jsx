@@ -11,12 +11,12 @@ import { FormField } from '../../components/FormField.jsx';
 import { OfflineNotice } from '../../components/OfflineNotice.jsx';
 import { Text } from '../../components/Text.jsx';
 import { useActionAfterClose } from '../../components/useActionAfterClose.js';
+import { useExclusiveAction } from '../../components/useExclusiveAction.js';
 import { useMessages } from '../../components/useMessages.js';
 import { selectSession } from '../../store/session.js';
 import { selectSyncStatus } from '../../store/syncStatus.js';
 import { useSendMinutesMutation } from '../../store/versions.js';
 import { RecipientChecklist } from './RecipientChecklist.jsx';
-import { useExclusiveAction } from './useExclusiveAction.js';
 import { useSendForm } from './useSendForm.js';
 
 /** Mails `rendered`. The sheet is closed while that is null, and keeps what was typed. */

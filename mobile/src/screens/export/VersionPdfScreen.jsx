@@ -5,13 +5,13 @@ import { Button } from '../../components/Button.jsx';
 import { MemberGate } from '../../components/MemberGate.jsx';
 import { QueryView } from '../../components/QueryView.jsx';
 import { Screen } from '../../components/Screen.jsx';
+import { useExclusiveAction } from '../../components/useExclusiveAction.js';
 import { useMessages } from '../../components/useMessages.js';
 import { useDateFormatters } from '../../i18n/useDateFormatters.js';
 import { useGetRecordQuery } from '../../store/records.js';
 import { selectIsMember } from '../../store/session.js';
 import { useShareVersionMutation } from '../../store/versions.js';
 import { PdfPreview } from './PdfPreview.jsx';
-import { useExclusiveAction } from './useExclusiveAction.js';
 
 export function VersionPdfScreen({ route }) {
   const { t } = useTranslation();

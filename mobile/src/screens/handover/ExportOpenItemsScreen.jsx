@@ -11,10 +11,10 @@ import { QueryView } from '../../components/QueryView.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { SegmentedControl } from '../../components/SegmentedControl.jsx';
 import { Text } from '../../components/Text.jsx';
+import { useExclusiveAction } from '../../components/useExclusiveAction.js';
 import { useMessages } from '../../components/useMessages.js';
 import { useGetExportSummaryQuery, useShareOpenItemsMutation } from '../../store/itemExport.js';
 import { selectIsMember } from '../../store/session.js';
-import { useExclusiveAction } from '../export/useExclusiveAction.js';
 import { FirmLists } from './FirmLists.jsx';
 
 const FORMAT_OPTIONS = [

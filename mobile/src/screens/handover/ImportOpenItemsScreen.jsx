@@ -1,9 +1,9 @@
 import { MAX_IMPORT_ROW_COUNT } from '@chalkline/domain/limits';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/Button.jsx';
 import { List } from '../../components/List.jsx';
+import { ListHeading } from '../../components/ListHeading.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Text } from '../../components/Text.jsx';
 import { useGetRecordQuery } from '../../store/records.js';
@@ -30,14 +30,10 @@ function buildListRows({ unreadableRows, newRows }) {
 function GroupHeading({ groupName, rowCount }) {
   const { t } = useTranslation();
   return (
-    <View className="mt-1 flex-row items-baseline justify-between gap-3 px-1">
-      <Text variant="heading" role="heading" className="flex-1">
-        {t(`handover.import.groups.${groupName}`)}
-      </Text>
-      <Text variant="caption" color="muted">
-        {t('handover.import.rowCount', { count: rowCount })}
-      </Text>
-    </View>
+    <ListHeading
+      title={t(`handover.import.groups.${groupName}`)}
+      caption={t('handover.import.rowCount', { count: rowCount })}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useExclusiveAction } from '../../components/useExclusiveAction.js';
 import { useMessages } from '../../components/useMessages.js';
 import { buildImportPreview } from '../../spreadsheets/importPreview.js';
 import { guessMapping } from '../../spreadsheets/itemColumns.js';
@@ -11,7 +12,6 @@ import {
   useReadSpreadsheetMutation,
   useRevertItemImportMutation,
 } from '../../store/itemImport.js';
-import { useExclusiveAction } from '../export/useExclusiveAction.js';
 
 // Android gives CSV files one of many types, or none. The file is read by its content.
 const ANY_MIME_TYPE = ['*/*'];

@@ -6,7 +6,7 @@ import { BottomSheet } from '../../components/BottomSheet.jsx';
 import { Button } from '../../components/Button.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
 import { SegmentedControl } from '../../components/SegmentedControl.jsx';
-import { useRecord } from './recordHooks.js';
+import { useRecord } from '../../store/recordHooks.js';
 import { useRecordChanges } from './useRecordChanges.js';
 
 const PRESENCES = attendeeEntity.fields.presence.schema.options;

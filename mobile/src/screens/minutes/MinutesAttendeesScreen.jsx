@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.jsx';
 import { getMinutesTitle } from '../../components/minutesLabels.js';
 import { Screen } from '../../components/Screen.jsx';
+import { useRecord } from '../../store/recordHooks.js';
 import { AttendeeList } from './AttendeeList.jsx';
-import { useRecord } from './recordHooks.js';
 
 export function MinutesAttendeesScreen({ navigation, route }) {
   const { t } = useTranslation();

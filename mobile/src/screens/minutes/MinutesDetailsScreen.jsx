@@ -1,19 +1,18 @@
 import { getMinutesType, MINUTES_TYPES } from '@chalkline/domain/minutesTypes';
-import { LANGUAGES } from '@chalkline/domain/languages';
 import { useTranslation } from 'react-i18next';
 import { AutosaveField } from '../../components/AutosaveField.jsx';
 import { Button } from '../../components/Button.jsx';
 import { DateTimeField } from '../../components/DateFields.jsx';
+import { LanguageField } from '../../components/LanguageField.jsx';
 import { getMinutesTypeIcon, getMinutesTypeName } from '../../components/minutesLabels.js';
 import { QueryView } from '../../components/QueryView.jsx';
 import { Screen } from '../../components/Screen.jsx';
-import { SegmentedControl } from '../../components/SegmentedControl.jsx';
 import { SelectField } from '../../components/SelectField.jsx';
 import { useMessages } from '../../components/useMessages.js';
 import { useChangeMinutesTypeMutation } from '../../store/minutes.js';
 import { useChangeHeldAtMutation } from '../../store/openItems.js';
+import { useRecording } from '../../store/recordHooks.js';
 import { useGetRecordQuery } from '../../store/records.js';
-import { useRecording } from './recordHooks.js';
 import { useCompanyDefaults } from './useCompanyDefaults.js';
 import { useRecordChanges } from './useRecordChanges.js';
 
@@ -69,9 +68,8 @@ function DetailFields({ minutes }) {
       />
       {/* With a recording, the language is changed by processing it again. */}
       {!recording && (
-        <SegmentedControl
+        <LanguageField
           label={t('minutes.fields.language')}
-          options={LANGUAGES.map((value) => ({ value, label: t(`common.languages.${value}`) }))}
           value={minutes.language}
           onValueChange={(language) => updateFields('minutes', minutes.id, { language })}
         />

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { getMinutesTitle } from '../../components/minutesLabels.js';
+import { getMinutesName } from '../../components/minutesLabels.js';
 import { QueryView } from '../../components/QueryView.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { useGetMinutesOutlineQuery } from '../../store/minutes.js';
+import { SELECT_DATA } from '../../store/recordHooks.js';
 import { useGetRecordQuery } from '../../store/records.js';
 import { MinutesDocument } from './document/MinutesDocument.jsx';
 import { PlaybackProvider } from './playback/PlaybackProvider.jsx';
-import { SELECT_DATA } from './recordHooks.js';
 
 function MinutesEditor({ minutesId, lineId }) {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ function MinutesEditor({ minutesId, lineId }) {
     { entityName: 'minutes', id: minutesId },
     {
       selectFromResult: ({ data: minutes }) => ({
-        name: minutes && getMinutesTitle({ ...minutes, title: '' }, t),
+        name: minutes && getMinutesName(minutes, t),
         projectId: minutes?.projectId,
         isMissing: minutes === null || Boolean(minutes?.deletedAt),
       }),

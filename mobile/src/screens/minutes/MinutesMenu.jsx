@@ -14,9 +14,14 @@ import { ConfirmSheet } from '../../components/ConfirmSheet.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
 import { OptionSheet } from '../../components/OptionSheet.jsx';
 import { selectRecordingMinutesId } from '../../store/recorderSlice.js';
+import {
+  SELECT_DATA,
+  useIsReady,
+  useMinutesFields,
+  useRecording,
+} from '../../store/recordHooks.js';
 import { useListRecordsQuery } from '../../store/records.js';
 import { useFindLatestVersionQuery } from '../../store/series.js';
-import { SELECT_DATA, useIsReady, useMinutesFields, useRecording } from './recordHooks.js';
 import { useMinutesActions } from './useMinutesActions.js';
 
 /** The editor's header buttons, and the sheets behind them. */

@@ -1,6 +1,6 @@
 import { useListAttendeesQuery } from '../../store/attendees.js';
+import { SELECT_DATA, useRecord } from '../../store/recordHooks.js';
 import { useListRecordsQuery } from '../../store/records.js';
-import { SELECT_DATA, useRecord } from './recordHooks.js';
 
 /** Returns the `attendees` of the minutes, and the `otherPeople` of their project. */
 export function useProjectPeople(minutesId) {

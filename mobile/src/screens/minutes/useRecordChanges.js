@@ -8,7 +8,7 @@ import {
   useApplyChangesMutation,
   useReorderRecordsMutation,
 } from '../../store/recordChanges.js';
-import { IGNORE_RESULT } from './recordHooks.js';
+import { IGNORE_RESULT } from '../../store/recordHooks.js';
 
 /** Returns the editor's ways to change a record. Each reports its failure. */
 export function useRecordChanges() {

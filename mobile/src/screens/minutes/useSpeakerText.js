@@ -1,7 +1,7 @@
 import { resolveSpeakerLabels } from '@chalkline/domain/speakers';
 import { useCallback } from 'react';
+import { SELECT_DATA } from '../../store/recordHooks.js';
 import { useGetSpeakerNamesQuery } from '../../store/speakerNames.js';
-import { SELECT_DATA } from './recordHooks.js';
 
 /** Returns a function that replaces the speaker labels in a text by their names. */
 export function useSpeakerText(minutesId) {

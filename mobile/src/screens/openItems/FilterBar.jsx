@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '../../components/Chip.jsx';
+import { ChipScrollView } from '../../components/ChipScrollView.jsx';
 import { SearchBox } from '../../components/SearchBox.jsx';
 import { useGetRecordQuery } from '../../store/records.js';
 import { FilterChip } from './FilterChip.jsx';
@@ -20,13 +21,7 @@ export function FilterBar({ filters, onChange }) {
         value={searchText}
         onValueChange={(text) => onChange({ searchText: text })}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        className="-mx-4"
-        contentContainerClassName="gap-2 px-4"
-      >
+      <ChipScrollView>
         {/* A done item is never overdue, so the first and the last chip exclude each other. */}
         <Chip
           label={t('openItems.statuses.overdue')}
@@ -41,7 +36,7 @@ export function FilterBar({ filters, onChange }) {
           isSelected={includesDone}
           onPress={() => onChange({ includesDone: !includesDone, isOverdue: false })}
         />
-      </ScrollView>
+      </ChipScrollView>
     </View>
   );
 }

@@ -4,16 +4,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { DateTimePrompt } from '../../components/DateTimePrompt.jsx';
+import { DatePrompt } from '../../components/DatePrompt.jsx';
 import { Icon } from '../../components/Icon.jsx';
 import { OptionSheet } from '../../components/OptionSheet.jsx';
 import { Text } from '../../components/Text.jsx';
 import { useMessages } from '../../components/useMessages.js';
 import { useSheet } from '../../components/useSheet.js';
-import { getToday } from '../../i18n/dates.js';
 import { useDateFormatters } from '../../i18n/useDateFormatters.js';
 import { useSetItemOwnerMutation } from '../../store/openItems.js';
-import { useOwnerOptions } from './OwnerField.jsx';
+import { useOwnerOptions } from './useOwnerOptions.js';
 
 /** Shows a field's `text`, and opens its picker. `isMarked` asks the user to fill it in. */
 function ValueChip({ icon, text, hint, isMarked, onPress }) {
@@ -90,11 +89,10 @@ export function DueDateChip({ openItem: { state, doneAt }, onValueChange }) {
         onPress={prompt.open}
       />
       {prompt.isOpen && (
-        <DateTimePrompt
+        <DatePrompt
           title={t('openItems.fields.dueDate')}
-          modes={['date']}
-          initialValue={`${state.dueDate ?? getToday()}T12:00`}
-          onConfirm={(localDateTime) => onValueChange(localDateTime.split('T')[0])}
+          initialDate={state.dueDate}
+          onConfirm={onValueChange}
           onClose={prompt.close}
         />
       )}

@@ -3,12 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton.jsx';
 import { List } from '../../components/List.jsx';
+import { ListHeading } from '../../components/ListHeading.jsx';
 import { OfflineNotice } from '../../components/OfflineNotice.jsx';
 import { Screen } from '../../components/Screen.jsx';
-import { Text } from '../../components/Text.jsx';
 import { usePullToSync } from '../../components/usePullToSync.js';
 import { FilterBar } from './FilterBar.jsx';
 import { OpenItemCard } from './OpenItemCard.jsx';
@@ -17,14 +16,10 @@ import { useOpenItemList } from './useOpenItemList.js';
 function ProjectHeading({ project }) {
   const { t } = useTranslation();
   return (
-    <View className="mt-1 flex-row items-baseline justify-between gap-3 px-1">
-      <Text variant="heading" role="heading" numberOfLines={2} className="flex-1">
-        {project.name}
-      </Text>
-      <Text variant="caption" color="muted">
-        {t('openItems.itemCount', { count: project.itemCount })}
-      </Text>
-    </View>
+    <ListHeading
+      title={project.name}
+      caption={t('openItems.itemCount', { count: project.itemCount })}
+    />
   );
 }
 

@@ -1,35 +1,14 @@
-import { LANGUAGES } from '@chalkline/domain/languages';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.jsx';
 import { DiscardGuard } from '../../components/DiscardGuard.jsx';
 import { FormField } from '../../components/FormField.jsx';
 import { getNextFieldProps } from '../../components/formValues.js';
+import { LanguageField } from '../../components/LanguageField.jsx';
 import { QueryView } from '../../components/QueryView.jsx';
 import { Screen } from '../../components/Screen.jsx';
-import { SegmentedControl } from '../../components/SegmentedControl.jsx';
-import { useGetCapabilitiesQuery } from '../../store/credit.js';
 import { useGetRecordQuery } from '../../store/records.js';
 import { PositionField } from './PositionField.jsx';
 import { useProjectForm } from './useProjectForm.js';
-
-function LanguageField({ value, onValueChange }) {
-  const { t } = useTranslation();
-  const { data: capabilities } = useGetCapabilitiesQuery();
-  const isUnavailable = capabilities && !capabilities.languages.includes(value);
-  return (
-    <SegmentedControl
-      label={t('projects.form.language')}
-      hint={t('projects.form.languageHint')}
-      warning={isUnavailable && t('projects.form.languageUnavailable')}
-      options={LANGUAGES.map((language) => ({
-        value: language,
-        label: t(`common.languages.${language}`),
-      }))}
-      value={value}
-      onValueChange={onValueChange}
-    />
-  );
-}
 
 function ProjectForm({ project }) {
   const { t } = useTranslation();
@@ -74,7 +53,14 @@ function ProjectForm({ project }) {
         enterKeyHint="done"
       />
       <FormField as={PositionField} control={control} name="position" />
-      <FormField as={LanguageField} control={control} name="language" />
+      <FormField
+        as={LanguageField}
+        control={control}
+        name="language"
+        label={t('projects.form.language')}
+        hint={t('projects.form.languageHint')}
+        unavailableWarning={t('projects.form.languageUnavailable')}
+      />
       <DiscardGuard hasUnsavedChanges={isDirty && !isSubmitting} />
     </Screen>
   );

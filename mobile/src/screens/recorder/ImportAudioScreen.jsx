@@ -5,6 +5,7 @@ import { Button } from '../../components/Button.jsx';
 import { CreditBanner } from '../../components/CreditBanner.jsx';
 import { DateTimeField } from '../../components/DateFields.jsx';
 import { FormField } from '../../components/FormField.jsx';
+import { LanguageField } from '../../components/LanguageField.jsx';
 import { OfflineNotice } from '../../components/OfflineNotice.jsx';
 import { PickerField } from '../../components/PickerField.jsx';
 import { Screen } from '../../components/Screen.jsx';
@@ -12,7 +13,6 @@ import { useMessages } from '../../components/useMessages.js';
 import { useZodForm } from '../../components/useZodForm.js';
 import { useDevice } from '../../store/deviceContext.js';
 import { useImportRecordingMutation } from '../../store/recorder.js';
-import { LanguageField } from './LanguageField.jsx';
 import { useSpokenLanguage } from './useSpokenLanguage.js';
 
 // The systems assign no audio type to some .opus, .ogg and .webm files. The server reads the content.
@@ -85,7 +85,14 @@ export function ImportAudioScreen({ navigation, route }) {
         label={t('recorder.import.heldAt')}
         hint={t('recorder.import.heldAtHint')}
       />
-      {language && <LanguageField value={language} onValueChange={setLanguage} />}
+      {language && (
+        <LanguageField
+          label={t('recorder.language')}
+          unavailableWarning={t('recorder.languageUnavailable')}
+          value={language}
+          onValueChange={setLanguage}
+        />
+      )}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { Icon } from '../../components/Icon.jsx';
+import { clampNumber } from '../../core/clampNumber.js';
 import { selectInputLevel } from '../../store/recorderSlice.js';
 import { useTheme } from '../../theme/useTheme.js';
 
@@ -55,7 +56,7 @@ export function MicrophoneOrb({ state }) {
   const { height } = useWindowDimensions();
   const level = useSelector(selectInputLevel);
   const animatedLevel = useSharedValue(0);
-  const size = Math.min(MAX_SIZE, Math.max(MIN_SIZE, height - RESERVED_HEIGHT));
+  const size = clampNumber(height - RESERVED_HEIGHT, MIN_SIZE, MAX_SIZE);
   const coreSize = size * CORE_SCALE;
 
   useEffect(() => {

@@ -6,6 +6,7 @@ import { Linking, Pressable, View } from 'react-native';
 import { Banner } from '../../components/Banner.jsx';
 import { Button } from '../../components/Button.jsx';
 import { CreditBanner } from '../../components/CreditBanner.jsx';
+import { LanguageField } from '../../components/LanguageField.jsx';
 import { OfflineNotice } from '../../components/OfflineNotice.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { useMessages } from '../../components/useMessages.js';
@@ -14,7 +15,6 @@ import { useStartRecordingMutation } from '../../store/recorder.js';
 import { DictationPrompts } from '../sections/DictationPrompts.jsx';
 import { ConsentCheckbox } from './ConsentCheckbox.jsx';
 import { CreditPill } from './CreditStatus.jsx';
-import { LanguageField } from './LanguageField.jsx';
 import { LowStorageBanner } from './LowStorageBanner.jsx';
 import { MicrophoneOrb } from './MicrophoneOrb.jsx';
 import { SpokenCommands } from './SpokenCommands.jsx';
@@ -103,7 +103,14 @@ export function RecorderSetup({ projectId, type, heldAt }) {
         </Pressable>
         <CreditPill />
       </View>
-      {language && <LanguageField value={language} onValueChange={setLanguage} />}
+      {language && (
+        <LanguageField
+          label={t('recorder.language')}
+          unavailableWarning={t('recorder.languageUnavailable')}
+          value={language}
+          onValueChange={setLanguage}
+        />
+      )}
       <OfflineNotice message={t('recorder.offline')} />
       {language && <DictationPrompts type={type} language={language} />}
       {language && <SpokenCommands language={language} />}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AutosaveField } from '../../components/AutosaveField.jsx';
 import { Banner } from '../../components/Banner.jsx';
 import { Button } from '../../components/Button.jsx';
-import { getMinutesTitle } from '../../components/minutesLabels.js';
+import { getMinutesName } from '../../components/minutesLabels.js';
 import { OfflineNotice } from '../../components/OfflineNotice.jsx';
 import { QueryView } from '../../components/QueryView.jsx';
 import { Screen } from '../../components/Screen.jsx';
@@ -21,7 +21,7 @@ function TitleField({ minutes }) {
       fieldName="title"
       label={t('recorder.details.titleLabel')}
       isOptional
-      placeholder={getMinutesTitle({ ...minutes, title: '' }, t)}
+      placeholder={getMinutesName(minutes, t)}
       enterKeyHint="done"
     />
   );

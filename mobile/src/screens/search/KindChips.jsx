@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { Chip } from '../../components/Chip.jsx';
+import { ChipScrollView } from '../../components/ChipScrollView.jsx';
 
 const KINDS = [null, 'decision', 'openItem', 'agendaItem', 'transcript', 'minutes', 'project'];
 // The chip before the selected one stays partly in view.
@@ -19,14 +19,7 @@ export function KindChips({ selectedKind, onSelect }) {
   }, [selectedKind]);
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="-mx-4"
-      contentContainerClassName="gap-2 px-4"
-    >
+    <ChipScrollView ref={scrollRef}>
       {KINDS.map((kind) => (
         <Chip
           key={kind}
@@ -36,6 +29,6 @@ export function KindChips({ selectedKind, onSelect }) {
           onPress={() => onSelect(kind)}
         />
       ))}
-    </ScrollView>
+    </ChipScrollView>
   );
 }

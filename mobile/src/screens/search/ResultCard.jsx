@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card.jsx';
 import { Detail } from '../../components/Detail.jsx';
 import { HighlightedText } from '../../components/HighlightedText.jsx';
-import { getMinutesTitle, getMinutesTypeIcon } from '../../components/minutesLabels.js';
+import { getMinutesName, getMinutesTypeIcon } from '../../components/minutesLabels.js';
 import { Text } from '../../components/Text.jsx';
 import { formatDuration, getToday } from '../../i18n/dates.js';
 import { useDateFormatters } from '../../i18n/useDateFormatters.js';
@@ -29,7 +29,7 @@ const ROUTE_GETTERS = {
 function MinutesReference({ minutes }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
-  const name = getMinutesTitle({ ...minutes, title: '' }, t);
+  const name = getMinutesName(minutes, t);
   return (
     <View className="flex-row flex-wrap gap-x-4 gap-y-1">
       <Detail icon={Building} text={minutes.projectName} numberOfLines={1} />

@@ -1,8 +1,8 @@
 import { getMinutesType } from '@chalkline/domain/minutesTypes';
 import { arrangeSections } from '@chalkline/domain/sections';
 import { View } from 'react-native';
+import { SELECT_DATA, useMinutesFields } from '../../store/recordHooks.js';
 import { useListRecordsQuery } from '../../store/records.js';
-import { SELECT_DATA, useMinutesFields } from '../minutes/recordHooks.js';
 import { FieldsSection } from './FieldsSection.jsx';
 import { ListSection } from './ListSection.jsx';
 import { SignaturesLink } from './signatures/SignaturesLink.jsx';

@@ -1,5 +1,5 @@
 import { getMinutesType } from '@chalkline/domain/minutesTypes';
-import { useMinutesFields } from '../minutes/recordHooks.js';
+import { useMinutesFields } from '../../store/recordHooks.js';
 
 /** Returns the heading of the open items where they are defects, and else undefined. */
 export function useDefectsLabel(minutesId) {

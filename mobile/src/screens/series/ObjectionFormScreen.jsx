@@ -8,7 +8,8 @@ import { useZodForm } from '../../components/useZodForm.js';
 import { getToday } from '../../i18n/dates.js';
 import { useCreateObjectionMutation } from '../../store/series.js';
 import { OwnerField } from '../openItems/OwnerField.jsx';
-import { RecordForm, RecordLoader } from './RecordForm.jsx';
+import { RecordForm } from './RecordForm.jsx';
+import { RecordLoader } from './RecordLoader.jsx';
 
 const { shape } = RECORD_SCHEMAS.objection.create;
 

@@ -6,7 +6,8 @@ import { FormField } from '../../components/FormField.jsx';
 import { getNextFieldProps, trimText } from '../../components/formValues.js';
 import { useZodForm } from '../../components/useZodForm.js';
 import { useCreateRecordMutation } from '../../store/records.js';
-import { RecordForm, RecordLoader } from './RecordForm.jsx';
+import { RecordForm } from './RecordForm.jsx';
+import { RecordLoader } from './RecordLoader.jsx';
 
 const { shape } = RECORD_SCHEMAS.person.create;
 

@@ -7,22 +7,10 @@ import { Button } from '../../components/Button.jsx';
 import { DiscardGuard } from '../../components/DiscardGuard.jsx';
 import { pickChangedFields } from '../../components/formValues.js';
 import { IconButton } from '../../components/IconButton.jsx';
-import { QueryView } from '../../components/QueryView.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { useDeleteWithUndo } from '../../components/useDeleteWithUndo.js';
 import { useMessages } from '../../components/useMessages.js';
-import { useGetRecordQuery, useUpdateRecordMutation } from '../../store/records.js';
-
-/** Renders `children(record)` once the record `id` is loaded, or at once without an `id`. */
-export function RecordLoader({ entityName, id, children }) {
-  const query = useGetRecordQuery({ entityName, id }, { skip: !id });
-  if (!id || query.data) return children(query.data);
-  return (
-    <Screen>
-      <QueryView query={query} />
-    </Screen>
-  );
-}
+import { useUpdateRecordMutation } from '../../store/records.js';
 
 /** A screen whose `form` edits or deletes `record`, or else passes its values to `onCreate`. */
 export function RecordForm({

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button.jsx';
 import { Card } from '../../components/Card.jsx';
-import { DateTimePrompt } from '../../components/DateTimePrompt.jsx';
+import { DatePrompt } from '../../components/DatePrompt.jsx';
 import { Icon } from '../../components/Icon.jsx';
 import { Text } from '../../components/Text.jsx';
 import { useSheet } from '../../components/useSheet.js';
-import { getToday } from '../../i18n/dates.js';
 import { useDateFormatters } from '../../i18n/useDateFormatters.js';
 import { useGetOpenItemDetailQuery } from '../../store/openItems.js';
 import { SourceButton } from '../minutes/SourceButton.jsx';
@@ -66,11 +65,10 @@ export function UpdateProposalCard({ suggestion }) {
         />
       </View>
       {datePrompt.isOpen && (
-        <DateTimePrompt
+        <DatePrompt
           title={title}
-          modes={['date']}
-          initialValue={`${openItem.dueDate ?? getToday()}T12:00`}
-          onConfirm={(localDateTime) => acceptProposal(localDateTime.split('T')[0])}
+          initialDate={openItem.dueDate}
+          onConfirm={acceptProposal}
           onClose={datePrompt.close}
         />
       )}

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
 import { useMessages } from '../../../components/useMessages.js';
 import { useCreateLineMutation } from '../../../store/minutes.js';
+import { IGNORE_RESULT } from '../../../store/recordHooks.js';
 import { AddAttachmentButton } from '../../attachments/AddAttachmentButton.jsx';
 import { AttachmentTiles } from '../../attachments/AttachmentTiles.jsx';
-import { IGNORE_RESULT } from '../recordHooks.js';
 import { useDocument } from './documentContext.js';
 
 function useAddLine() {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text.jsx';
+import { useMinutesRecord } from '../../../store/recordHooks.js';
 import { useDefectsLabel } from '../../sections/useDefectsLabel.js';
-import { useMinutesRecord } from '../recordHooks.js';
 import { SourceButton } from '../SourceButton.jsx';
 import { useDocument } from './documentContext.js';
 import { DocumentField } from './DocumentField.jsx';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DateField, TimeField } from '../../../components/DateFields.jsx';
 import { Section } from '../../../components/Section.jsx';
-import { useRecord } from '../recordHooks.js';
+import { useRecord } from '../../../store/recordHooks.js';
 import { useCompanyDefaults } from '../useCompanyDefaults.js';
 import { useRecordChanges } from '../useRecordChanges.js';
 import { useDocument } from './documentContext.js';

@@ -1,7 +1,7 @@
 import Gavel from 'lucide-react-native/icons/gavel';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card.jsx';
-import { useMinutesRecord } from '../recordHooks.js';
+import { useMinutesRecord } from '../../../store/recordHooks.js';
 import { SourceButton } from '../SourceButton.jsx';
 import { useDocument } from './documentContext.js';
 import { DocumentField } from './DocumentField.jsx';

@@ -9,9 +9,9 @@ import { Button } from '../../../components/Button.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { useRequireMember } from '../../../components/useRequireMember.js';
+import { useIsReady } from '../../../store/recordHooks.js';
 import { SourceContext, usePlayback } from '../playback/playbackContext.js';
 import { SourcePanel } from '../playback/SourcePanel.jsx';
-import { useIsReady } from '../recordHooks.js';
 import { useDocument, useReview } from './documentContext.js';
 
 function ToolbarButton({ icon, label, onPress }) {

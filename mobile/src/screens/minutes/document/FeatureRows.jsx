@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Section } from '../../../components/Section.jsx';
+import { useMinutesRecord } from '../../../store/recordHooks.js';
 import { AddAttachmentButton } from '../../attachments/AddAttachmentButton.jsx';
 import { AttachmentGrid } from '../../attachments/AttachmentGrid.jsx';
 import { AttachmentTiles } from '../../attachments/AttachmentTiles.jsx';
@@ -10,7 +11,6 @@ import { MinutesSections } from '../../sections/MinutesSections.jsx';
 import { useDefectsLabel } from '../../sections/useDefectsLabel.js';
 import { ReportedObjections } from '../../series/ReportedObjections.jsx';
 import { UpdateProposalCard } from '../../series/UpdateProposalCard.jsx';
-import { useMinutesRecord } from '../recordHooks.js';
 import { useDocument } from './documentContext.js';
 import { LineMenuButton } from './LineMenuButton.jsx';
 

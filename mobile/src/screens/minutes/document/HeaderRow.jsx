@@ -10,7 +10,7 @@ import { Detail } from '../../../components/Detail.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { useDateFormatters } from '../../../i18n/useDateFormatters.js';
 import { useListAttendeesQuery } from '../../../store/attendees.js';
-import { SELECT_DATA, useRecord } from '../recordHooks.js';
+import { SELECT_DATA, useRecord } from '../../../store/recordHooks.js';
 import { useCompanyDefaults } from '../useCompanyDefaults.js';
 import { useDocument } from './documentContext.js';
 import { DocumentField } from './DocumentField.jsx';

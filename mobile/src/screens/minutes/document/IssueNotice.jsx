@@ -3,8 +3,8 @@ import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner.jsx';
 import { useDateFormatters } from '../../../i18n/useDateFormatters.js';
+import { SELECT_DATA } from '../../../store/recordHooks.js';
 import { useFindLatestVersionQuery } from '../../../store/series.js';
-import { SELECT_DATA } from '../recordHooks.js';
 
 /** Renders nothing until the minutes were sent, shared or signed. */
 export function IssueNotice({ minutesId }) {

@@ -14,13 +14,13 @@ import { useMessages } from '../../../components/useMessages.js';
 import { useTranslateError } from '../../../i18n/useTranslateError.js';
 import { useUpdatePreferencesMutation } from '../../../store/preferences.js';
 import { selectRecordingMinutesId } from '../../../store/recorderSlice.js';
+import { useIsReady, useRecord } from '../../../store/recordHooks.js';
 import { selectSession } from '../../../store/session.js';
 import {
   selectSyncStatus,
   useGetUploadProgressQuery,
   useRetryProcessingMutation,
 } from '../../../store/syncStatus.js';
-import { useIsReady, useRecord } from '../recordHooks.js';
 import { getProcessingState } from './processingState.js';
 import { ProgressCard } from './ProgressCard.jsx';
 import { useNeedsWifi } from './useNeedsWifi.js';

@@ -7,10 +7,10 @@ import { Button } from '../../../components/Button.jsx';
 import { Card } from '../../../components/Card.jsx';
 import { Detail } from '../../../components/Detail.jsx';
 import { useDateFormatters } from '../../../i18n/useDateFormatters.js';
+import { useMinutesFields } from '../../../store/recordHooks.js';
 import { RecordingTimeline } from '../../recorder/RecordingTimeline.jsx';
 import { usePlayback } from '../playback/playbackContext.js';
 import { Player } from '../playback/Player.jsx';
-import { useMinutesFields } from '../recordHooks.js';
 
 function RecordingFacts({ recording, timeZone }) {
   const { t } = useTranslation();

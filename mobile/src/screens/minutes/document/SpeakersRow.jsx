@@ -9,7 +9,7 @@ import { Pill } from '../../../components/Pill.jsx';
 import { Row, RowGroup } from '../../../components/Rows.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { useListSpeakersQuery } from '../../../store/minutes.js';
-import { SELECT_DATA, useMinutesFields } from '../recordHooks.js';
+import { SELECT_DATA, useMinutesFields } from '../../../store/recordHooks.js';
 import { SourceButton } from '../SourceButton.jsx';
 import { useDocument } from './documentContext.js';
 import { SpeakerSheet } from './SpeakerSheet.jsx';

@@ -10,7 +10,7 @@ import { Detail } from '../../../components/Detail.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { useDateFormatters } from '../../../i18n/useDateFormatters.js';
 import { useAcceptSuggestionMutation } from '../../../store/minutes.js';
-import { IGNORE_RESULT, useMinutesRecord } from '../recordHooks.js';
+import { IGNORE_RESULT, useMinutesRecord } from '../../../store/recordHooks.js';
 import { SourceButton } from '../SourceButton.jsx';
 import { useRecordChanges } from '../useRecordChanges.js';
 import { useSpeakerText } from '../useSpeakerText.js';

@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card.jsx';
 import { Detail } from '../../../components/Detail.jsx';
 import { Pill } from '../../../components/Pill.jsx';
 import { Text } from '../../../components/Text.jsx';
-import { useIsReady, useMinutesRecord } from '../recordHooks.js';
+import { useIsReady, useMinutesRecord } from '../../../store/recordHooks.js';
 import { useSpeakerText } from '../useSpeakerText.js';
 import { useDocument, useReview } from './documentContext.js';
 

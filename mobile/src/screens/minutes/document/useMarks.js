@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useMessages } from '../../../components/useMessages.js';
 import { useDevice } from '../../../store/deviceContext.js';
 import { useListCheckedMarksQuery, useSaveCheckedMarksMutation } from '../../../store/minutes.js';
-import { IGNORE_RESULT, SELECT_DATA } from '../recordHooks.js';
+import { IGNORE_RESULT, SELECT_DATA } from '../../../store/recordHooks.js';
 
 /**
  * Steps through the marked rows. A row counts as checked once it was shown, because an item may

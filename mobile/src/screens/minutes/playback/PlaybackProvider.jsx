@@ -6,12 +6,12 @@ import useLatestCallback from 'use-latest-callback';
 import { useMessages } from '../../../components/useMessages.js';
 import { useDevice } from '../../../store/deviceContext.js';
 import { selectIsRecordingActive } from '../../../store/recorderSlice.js';
+import { IGNORE_RESULT, useRecording } from '../../../store/recordHooks.js';
 import { selectSyncStatus } from '../../../store/syncStatus.js';
 import {
   useCreateAudioLinkMutation,
   useLoadCitedSegmentsMutation,
 } from '../../../store/transcript.js';
-import { IGNORE_RESULT, useRecording } from '../recordHooks.js';
 import { getSourceKey, PlaybackContext, SourceContext } from './playbackContext.js';
 import { createPlaybackController } from './playbackController.js';
 import { getSegmentRanges } from './segmentRanges.js';

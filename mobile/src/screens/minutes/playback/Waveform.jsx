@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
+import { clampNumber } from '../../../core/clampNumber.js';
 import { formatDuration } from '../../../i18n/dates.js';
 import { useTheme } from '../../../theme/useTheme.js';
 
@@ -33,7 +34,7 @@ export function Waveform({ levels, gaps, positionSec, durationSec, onSeek }) {
   const bars = useMemo(() => drawBars(levels, width), [levels, width]);
 
   const getFraction = (offsetSec) => (durationSec > 0 ? offsetSec / durationSec : 0);
-  const clampPosition = (offsetSec) => Math.min(Math.max(offsetSec, 0), durationSec);
+  const clampPosition = (offsetSec) => clampNumber(offsetSec, 0, durationSec);
   const getTouchPosition = (event) => clampPosition((event.x / width) * durationSec);
   const seekToTouch = (event) => onSeek(getTouchPosition(event));
   const gesture = Gesture.Race(

@@ -11,9 +11,9 @@ import { FieldFrame } from '../../../components/FieldFrame.jsx';
 import { useActionAfterClose } from '../../../components/useActionAfterClose.js';
 import { formatDuration } from '../../../i18n/dates.js';
 import { useCreateLineFromSegmentMutation, useListSpeakersQuery } from '../../../store/minutes.js';
+import { IGNORE_RESULT, SELECT_DATA } from '../../../store/recordHooks.js';
 import { useGetRecordQuery } from '../../../store/records.js';
 import { SegmentPlayButton } from '../playback/SegmentPlayButton.jsx';
-import { IGNORE_RESULT, SELECT_DATA } from '../recordHooks.js';
 import { useRecordChanges } from '../useRecordChanges.js';
 import { useSpeakerText } from '../useSpeakerText.js';
 

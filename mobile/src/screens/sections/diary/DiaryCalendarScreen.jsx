@@ -13,7 +13,7 @@ import { Screen } from '../../../components/Screen.jsx';
 import { useRequireMember } from '../../../components/useRequireMember.js';
 import { useToday } from '../../../i18n/useToday.js';
 import { useListDiariesQuery } from '../../../store/diaries.js';
-import { useRecord } from '../../minutes/recordHooks.js';
+import { useRecord } from '../../../store/recordHooks.js';
 import { DiaryMonth } from './DiaryMonth.jsx';
 
 export function DiaryCalendarScreen({ navigation, route }) {

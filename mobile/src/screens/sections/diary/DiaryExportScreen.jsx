@@ -8,11 +8,11 @@ import { Button } from '../../../components/Button.jsx';
 import { DateField } from '../../../components/DateFields.jsx';
 import { MemberGate } from '../../../components/MemberGate.jsx';
 import { Screen } from '../../../components/Screen.jsx';
+import { useExclusiveAction } from '../../../components/useExclusiveAction.js';
 import { useMessages } from '../../../components/useMessages.js';
 import { useToday } from '../../../i18n/useToday.js';
 import { useRenderDiaryPdfQuery, useShareDiaryPdfMutation } from '../../../store/diaries.js';
 import { selectIsMember } from '../../../store/session.js';
-import { useExclusiveAction } from '../../export/useExclusiveAction.js';
 import { RangePreview } from './RangePreview.jsx';
 
 export function DiaryExportScreen({ route }) {

@@ -5,8 +5,8 @@ import useLatestCallback from 'use-latest-callback';
 import { AutosaveField } from '../../../components/AutosaveField.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { useMessages } from '../../../components/useMessages.js';
+import { IGNORE_RESULT } from '../../../store/recordHooks.js';
 import { useEnsureSectionValueMutation } from '../../../store/sections.js';
-import { IGNORE_RESULT } from '../../minutes/recordHooks.js';
 
 function Unit({ kind }) {
   const { t } = useTranslation();

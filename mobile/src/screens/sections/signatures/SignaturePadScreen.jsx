@@ -8,7 +8,7 @@ import { FormField } from '../../../components/FormField.jsx';
 import { getNextFieldProps } from '../../../components/formValues.js';
 import { Screen } from '../../../components/Screen.jsx';
 import { useListAttendeesQuery } from '../../../store/attendees.js';
-import { useRecord } from '../../minutes/recordHooks.js';
+import { useRecord } from '../../../store/recordHooks.js';
 import { SignatureField } from './SignatureField.jsx';
 import { SuggestedTextField } from './SuggestedTextField.jsx';
 import { useSignatureForm } from './useSignatureForm.js';

@@ -1,5 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '../../../components/Chip.jsx';
+import { ChipScrollView } from '../../../components/ChipScrollView.jsx';
 import { TextField } from '../../../components/TextField.jsx';
 
 /** A text field that one of its `suggestions` fills with a tap. */
@@ -9,13 +10,7 @@ export function SuggestedTextField({ suggestions, ...fieldProps }) {
     <View className="gap-1">
       <TextField {...fieldProps} />
       {suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          className="-mx-4"
-          contentContainerClassName="gap-2 px-4"
-        >
+        <ChipScrollView>
           {suggestions.map((text) => (
             <Chip
               key={text}
@@ -24,7 +19,7 @@ export function SuggestedTextField({ suggestions, ...fieldProps }) {
               onPress={() => onValueChange(text)}
             />
           ))}
-        </ScrollView>
+        </ChipScrollView>
       )}
     </View>
   );

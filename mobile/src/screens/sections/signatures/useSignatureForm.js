@@ -4,11 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { trimText } from '../../../components/formValues.js';
+import { useExclusiveAction } from '../../../components/useExclusiveAction.js';
 import { useMessages } from '../../../components/useMessages.js';
 import { useZodForm } from '../../../components/useZodForm.js';
 import { useDevice } from '../../../store/deviceContext.js';
 import { useSignMinutesMutation } from '../../../store/signatures.js';
-import { useExclusiveAction } from '../../export/useExclusiveAction.js';
 
 const formSchema = z
   .object({

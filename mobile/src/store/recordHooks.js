@@ -1,4 +1,4 @@
-import { useGetRecordQuery, useListRecordsQuery } from '../../store/records.js';
+import { useGetRecordQuery, useListRecordsQuery } from './records.js';
 
 // Each keystroke is saved, which refetches every query of that entity. These hooks select from the
 // result, so a component renders again only when the data that it shows has changed.

@@ -1,22 +1,24 @@
 import { LANGUAGES } from '@chalkline/domain/languages';
 import { useTranslation } from 'react-i18next';
-import { SegmentedControl } from '../../components/SegmentedControl.jsx';
-import { useGetCapabilitiesQuery } from '../../store/credit.js';
+import { SegmentedControl } from './SegmentedControl.jsx';
+import { useGetCapabilitiesQuery } from '../store/credit.js';
 
-export function LanguageField({ value, onValueChange }) {
+/** `unavailableWarning` is shown while the server has no speech model for `value`. */
+export function LanguageField({ label, hint, unavailableWarning, value, onValueChange }) {
   const { t } = useTranslation();
   const { data: capabilities } = useGetCapabilitiesQuery();
   const isUnavailable = capabilities && !capabilities.languages.includes(value);
   return (
     <SegmentedControl
-      label={t('recorder.language')}
+      label={label}
+      hint={hint}
       options={LANGUAGES.map((language) => ({
         value: language,
         label: t(`common.languages.${language}`),
       }))}
       value={value}
       onValueChange={onValueChange}
-      warning={isUnavailable ? t('recorder.languageUnavailable') : undefined}
+      warning={isUnavailable && unavailableWarning}
     />
   );
 }
