@@ -228,6 +228,17 @@ describe('the engine is given', () => {
     expect((await getMeeting()).previousOpenItems).toMatchObject([{ number: 'open' }]);
   });
 
+  test.each([['Gary'], [null]])(
+    "the owner %s in place of an earlier meeting's label",
+    async (name) => {
+      const earlierId = await guest.createRecord('minutes', { projectId });
+      await storeDraft(server, earlierId);
+      const personId = name && (await guest.createRecord('person', { projectId, name }));
+      await guest.patchRecord('speaker', deriveId(earlierId, 'speaker', 'Speaker 2'), { personId });
+      expect((await getMeeting()).previousOpenItems).toMatchObject([{ owner: name }]);
+    },
+  );
+
   test('the marked moments', async () => {
     await guest.createRecord('marker', { minutesId, offsetSec: 12.5 });
     expect((await getMeeting()).markerOffsetsSec).toEqual([12.5]);

@@ -11,3 +11,5 @@ export function resolveSpeakerLabels(text, speakerNames, language) {
     (label, speakerNumber) => speakerNames[label] ?? `${SPEAKER_NOUNS[language]} ${speakerNumber}`,
   );
 }
+
+export const isSpeakerLabel = (text) => /^Speaker \d+$/.test(text);

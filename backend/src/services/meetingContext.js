@@ -1,4 +1,5 @@
 import { isMainSeries, splitLines } from '@chalkline/domain/series';
+import { isSpeakerLabel } from '@chalkline/domain/speakers';
 import { findRecord, listLiveRecords } from '../repositories/records.js';
 
 /** Lists the project's people, present ones first. A task can go to someone who is absent. */
@@ -32,12 +33,28 @@ export async function listPreviousOpenItems(account, minutes) {
   return openItems.filter((item) => carriedIds.has(item.id) || wasRaisedEarlier(item));
 }
 
+/** A label names another voice in each meeting, so it is replaced by its person's name or null. */
+async function resolveOwner(account, { owner, minutesId }) {
+  if (!isSpeakerLabel(owner)) return owner;
+  const [speaker] = await listLiveRecords(account, 'speaker', { minutesId, label: owner });
+  const person = speaker?.personId && (await findRecord(account, 'person', speaker.personId));
+  return person?.name ?? null;
+}
+
+async function describePreviousOpenItems(account, minutes) {
+  const descriptions = [];
+  for (const item of await listPreviousOpenItems(account, minutes)) {
+    const { number, title, dueDate } = item;
+    descriptions.push({ number, title, dueDate, owner: await resolveOwner(account, item) });
+  }
+  return descriptions;
+}
+
 /** Returns what the engine knows of a meeting besides its audio. */
 export async function buildMeetingContext(account, minutesId) {
   const minutes = await findRecord(account, 'minutes', minutesId);
   const project = await findRecord(account, 'project', minutes.projectId);
   const markers = await listLiveRecords(account, 'marker', { minutesId });
-  const openItems = await listPreviousOpenItems(account, minutes);
   return {
     language: minutes.language,
     type: minutes.type,
@@ -47,12 +64,7 @@ export async function buildMeetingContext(account, minutesId) {
     attendees: await listPeople(account, minutes),
     glossary: splitLines(project.glossary),
     standingAgenda: isMainSeries(minutes.type) ? splitLines(project.standingAgenda) : [],
-    previousOpenItems: openItems.map(({ number, title, owner, dueDate }) => ({
-      number,
-      title,
-      owner,
-      dueDate,
-    })),
+    previousOpenItems: await describePreviousOpenItems(account, minutes),
     markerOffsetsSec: markers
       .map(({ offsetSec }) => offsetSec)
       .sort((first, second) => first - second),

@@ -41,7 +41,7 @@ export function createActiveRecording(context, checkpoint, notificationTexts) {
 
   async function closeGap() {
     if (interruptedAtMs === null) return;
-    const durationSec = Math.round((Date.now() - interruptedAtMs) / 1000);
+    const durationSec = Math.max(Math.round((Date.now() - interruptedAtMs) / 1000), 0);
     const gap = { offsetSec: Math.round(elapsedSec), durationSec };
     await chunkWriter.saveGaps(appendGap(chunkWriter.getCheckpoint().gaps, gap));
     interruptedAtMs = null;

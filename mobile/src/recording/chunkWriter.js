@@ -77,7 +77,7 @@ export function createChunkWriter({ database, mediaDirectory, device }, initialC
     if (!sourcePath) return;
     await readSource();
     await flushBuffer();
-    // Only the checkpoint names the source, so a kill in the other order would leave it for good.
+    // Only the checkpoint names the source, so a kill in the other order would leave it permanently.
     await files.removeFile(sourcePath);
     await endPart(null);
   }

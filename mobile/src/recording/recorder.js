@@ -14,7 +14,7 @@ export function createRecorder({ onChange, ...context }) {
   let state = IDLE_STATE;
   let recording = null;
   let stopPolling = null;
-  let nextResumeAtMs = 0;
+  let lastResumeAtMs = 0;
 
   function publishState(changes) {
     state = { ...state, ...recording?.getState(), ...changes };
@@ -57,8 +57,9 @@ export function createRecorder({ onChange, ...context }) {
 
   // Resuming fails for as long as a call lasts, and the status stays "interrupted".
   async function retryResume() {
-    if (Date.now() < nextResumeAtMs) return;
-    nextResumeAtMs = Date.now() + RESUME_RETRY_DELAY_MS;
+    // The clock can also be set back.
+    if (Math.abs(Date.now() - lastResumeAtMs) < RESUME_RETRY_DELAY_MS) return;
+    lastResumeAtMs = Date.now();
     await resumeRecording().catch(() => {});
   }
 
