@@ -53,10 +53,15 @@ function decodeMail(mail) {
  * A mail is `{ to, from, replyTo, subject, text, code, attachments }`, where `to` is the envelope's
  * recipient, and each attachment is `{ filename, contentType, content }`.
  */
-export async function startTestServer({ hasWorker = true, settings = {} } = {}) {
+export async function startTestServer({
+  hasWorker = true,
+  printsErrors = true,
+  settings = {},
+} = {}) {
   const mails = [];
   const { call, stop } = connectSupervisor((mail) => mails.push(decodeMail(mail)));
-  const { url, environment } = await call('start', { hasWorker, settings }).catch(async (error) => {
+  const options = { hasWorker, printsErrors, settings };
+  const { url, environment } = await call('start', options).catch(async (error) => {
     await stop();
     throw error;
   });

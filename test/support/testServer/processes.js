@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 
 // Only unexpected errors are printed.
 const ERROR_LINE_PATTERN = /^\{"level":[56]0(?!.*"type":"AppError")/;
+const FATAL_LINE_PATTERN = /^\{"level":60/;
 const STARTED_LINE_PATTERN = /"msg":"started"\}$/;
 
 function getEntryPath(name) {
@@ -13,16 +14,17 @@ function getEntryPath(name) {
 }
 
 /** Runs named API and worker processes, and collects their logs. */
-export function createProcessGroup() {
+export function createProcessGroup({ printsErrors }) {
   const runningProcesses = new Map();
   const ports = new Map();
   const logLines = [];
+  const printedLinePattern = printsErrors ? ERROR_LINE_PATTERN : FATAL_LINE_PATTERN;
 
   function waitUntilStarted(name, child, exited) {
     return new Promise((resolve, reject) => {
       createInterface({ input: child.stdout }).on('line', (line) => {
         logLines.push(line);
-        if (ERROR_LINE_PATTERN.test(line)) console.error(`${name}: ${line}`);
+        if (printedLinePattern.test(line)) console.error(`${name}: ${line}`);
         if (STARTED_LINE_PATTERN.test(line)) resolve(JSON.parse(line));
       });
       exited.then(([exitCode]) => reject(new Error(`${name} exited with ${exitCode}`)));

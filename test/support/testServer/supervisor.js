@@ -11,13 +11,14 @@ import { startSmtpServer } from './smtpServer.js';
 
 // Runs the commands of ../testServer.js, and cleans up even when the test's process is killed.
 
-const processes = createProcessGroup();
 const cleanupSteps = [];
+let processes;
 let context;
 let environment;
 let smtpServer;
 
-async function start({ hasWorker, settings }) {
+async function start({ hasWorker, printsErrors, settings }) {
+  processes = createProcessGroup({ printsErrors });
   const directory = await createTemporaryDirectory();
   cleanupSteps.push(() => removeDirectory(directory));
   const database = await createTestDatabase();
@@ -63,8 +64,8 @@ const commands = {
   seedDraft: (seed) => seedDraft(context, seed),
   runQuery: async (text, values) => (await context.pool.query(text, values)).rows,
   startProcess: (name, settings) => processes.startProcess(name, { ...environment, ...settings }),
-  stopProcess: processes.stopProcess,
-  readLog: processes.readLog,
+  stopProcess: (name, signal) => processes.stopProcess(name, signal),
+  readLog: () => processes.readLog(),
 };
 
 process.on('message', async ({ callId, commandName, commandArguments }) => {
@@ -80,6 +81,6 @@ process.on('message', async ({ callId, commandName, commandArguments }) => {
 await new Promise((resolve) => {
   for (const eventName of ['disconnect', 'SIGTERM', 'SIGINT']) process.on(eventName, resolve);
 });
-await processes.killAll();
+await processes?.killAll();
 for (const runCleanupStep of cleanupSteps) await runCleanupStep();
 process.exit(0);
