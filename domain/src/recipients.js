@@ -4,7 +4,7 @@ import { emailSchema } from './email.js';
 const NAMED_ADDRESS_PATTERN = /(?:"[^"]*"\s*|(?:^|[;,\s])[^@;\n<>]*)<([^<>]*)>/g;
 // Outlook repeats an address as a link: anna@example.com<mailto:anna@example.com>.
 const LINK_PATTERN = /\b<mailto:[^<>]*>/gi;
-// Keyboards add a space after a full stop, and "weber@example.com" may be a stranger.
+// Keyboards add a space after a period. "anna. weber@example.com" must not yield another address.
 const SPLIT_ADDRESS_PATTERN = /(?:^|\s)[^\s@]+[._] +\S+@/;
 const COMMENT_PATTERN = /\([^@()]*\)|mailto:/gi;
 const OUTER_PUNCTUATION_PATTERN = /^["'(<[]+|["')>\].]+$/g;

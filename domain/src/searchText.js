@@ -42,10 +42,15 @@ export function getNaturalSortKey(text) {
   return normalizeSearchText(text).replace(/0*(\d+)/g, prefixDigitCount);
 }
 
+function compareCodeUnits(first, second) {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
 /** Returns `records` in the natural order of their `fieldName`. */
 export function sortNaturally(records, fieldName) {
   return records
     .map((record) => ({ record, key: getNaturalSortKey(record[fieldName]) }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .sort((first, second) => compareCodeUnits(first.key, second.key))
     .map(({ record }) => record);
 }

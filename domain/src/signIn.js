@@ -23,6 +23,6 @@ export const typedEmailSchema = z.string().overwrite(extractAddress).pipe(emailS
 export function extractCode(text) {
   const normalizedText = text.normalize('NFKC');
   const [wholeCode] = normalizedText.match(WHOLE_CODE_PATTERN) ?? [];
-  // A pasted or autofilled code lands behind the digits that were already typed.
+  // A pasted or autofilled code is appended to the digits that were already typed.
   return wholeCode ?? normalizedText.replace(/\D/g, '').slice(-CODE_DIGIT_COUNT);
 }

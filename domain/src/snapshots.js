@@ -16,7 +16,7 @@ export function computeContentSha256(snapshot) {
 }
 
 /**
- * Returns the issue as which `snapshot` goes out at the timestamp `now`. `versions` are the earlier
+ * Returns the issue that `snapshot` gets at the timestamp `now`. `versions` are the earlier
  * ones, oldest first. Unchanged wording keeps the number and date of the latest issue.
  */
 export function getIssue(snapshot, versions, now) {

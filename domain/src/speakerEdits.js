@@ -43,9 +43,10 @@ export function restoreSpeakerLabels({ storedText, editedText, speakerNames, lan
 
   let restoredText = '';
   let copiedLength = 0;
-  for (const { 0: label, index } of storedText.matchAll(LABEL_PATTERN)) {
+  for (const match of storedText.matchAll(LABEL_PATTERN)) {
+    const [label] = match;
     const name = resolveText(label);
-    const displayedIndex = resolveText(storedText.slice(0, index)).length;
+    const displayedIndex = resolveText(storedText.slice(0, match.index)).length;
     const nameIndex = findNameIndex(name, displayedIndex, copiedLength);
     if (nameIndex < copiedLength || !hasWordAt(editedText, name, nameIndex)) continue;
     restoredText += editedText.slice(copiedLength, nameIndex) + label;

@@ -37,18 +37,18 @@ describe('the status', () => {
     expect(getState(minutes, { dueDate: '2026-03-09' }).status).toBe('overdue');
   });
 
-  test('is "done" at the meeting that ticked the item', () => {
+  test('is "done" at the meeting that completed the item', () => {
     const doneAt = '2026-03-24T09:40:00.000Z';
     expect(getState(week9, { doneAt }, [buildEntry(week9, 'done')]).status).toBe('done');
   });
 
-  test('of week 7 ignores a tick in week 9', () => {
+  test('of week 7 ignores a completion in week 9', () => {
     expect(getState(week7, { doneAt: week9.heldAt }, [buildEntry(week9, 'done')]).status).toBe(
       'carried',
     );
   });
 
-  test('of week 7 ignores a later tick whose done time was set back', () => {
+  test('of week 7 ignores a later completion whose done time was set back', () => {
     expect(getState(week7, { doneAt: week3.heldAt }, [buildEntry(week9, 'done')]).status).toBe(
       'carried',
     );

@@ -36,7 +36,7 @@ async function redeemUnfinishedPurchases(server) {
       await redeemPurchase(purchase, server);
       productIds.push(purchase.productId);
     } catch (error) {
-      // A refused purchase stays with the store, and must not hold up the others.
+      // A refused purchase stays with the store, and must not block the others.
       if (error.code !== 'PURCHASE_INVALID') throw error;
     }
   }
@@ -48,7 +48,7 @@ async function purchaseProduct(productId, server) {
   if (!products.some((product) => product.productId === productId)) {
     throw new AppError('BILLING_UNAVAILABLE', `the server cannot verify productId (${productId})`);
   }
-  // Whoever taps Buy again after an interruption does not mean to pay twice.
+  // An unfinished purchase of `productId` is redeemed first, which prevents a second payment.
   if ((await redeemUnfinishedPurchases(server)).includes(productId)) return { status: 'purchased' };
 
   const purchase = await storeClient.requestPurchase(productId);

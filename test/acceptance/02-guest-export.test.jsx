@@ -41,7 +41,7 @@ test('the Export screen itself makes no PDF for a guest', async () => {
   expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
 });
 
-test("after signing in, the export goes on with the guest's minutes", async () => {
+test("after signing in, the export continues with the guest's minutes", async () => {
   const phone = await pressEditorButtonAsGuest('Export PDF');
   const email = createAddress('guest');
 

@@ -36,7 +36,7 @@ beforeEach(async () => {
   await pressButton('01.01 done', 'checkbox');
 });
 
-describe('a ticked item whose done time is set to yesterday 14:00', () => {
+describe('a completed item whose done time is set to yesterday 14:00', () => {
   const findDoneTime = () => screen.findByText(`Done ${formatTime(yesterdayAt14)}`);
 
   beforeEach(() => pickDateTime('Change done time', yesterdayAt14));

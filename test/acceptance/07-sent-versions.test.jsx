@@ -75,7 +75,7 @@ describe('after minutes are sent and a decision is edited', () => {
     expect(screen.getByText('Use slate')).toBeOnTheScreen();
   });
 
-  test('the mail carries the very PDF that was previewed', () => {
+  test('the mail carries the exact PDF that was previewed', () => {
     expect(computeChecksum(mail.attachments[0].content)).toBe(previewChecksum);
   });
 
@@ -207,7 +207,7 @@ test('a double tap creates one version', async () => {
   expect(await phone.listRecords('sentVersion', { minutesId })).toHaveLength(1);
 });
 
-test('a send made offline waits, and goes out after a restart online', async () => {
+test('a send made offline waits, and is sent after a restart online', async () => {
   const { phone, minutesId } = await launchMemberWithMinutes(server);
   const client = createAddress('client');
   phone.setOnline(false);

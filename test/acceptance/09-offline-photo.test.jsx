@@ -73,7 +73,7 @@ test('a pending photo uploads after a force-quit', async () => {
   expect(await findLoadedTile()).toBeOnTheScreen();
 });
 
-test('an upload whose response is lost is repeated by itself', async () => {
+test('an upload whose response is lost is repeated automatically', async () => {
   const { phone } = await takePhotoOffline();
   const droppedRequests = dropFirstResponse(phone, /^\/attachments(\?|$)/);
 
@@ -97,7 +97,7 @@ describe('on a second phone of the account', () => {
     return { phone, minutesId, attachment };
   }
 
-  test('a photo that a network gap cut off is fetched again by itself', async () => {
+  test('a photo that a network gap cut off is fetched again automatically', async () => {
     const { phone, minutesId } = await launchSecondPhone('gap@example.com');
     const droppedRequests = dropFirstResponse(phone, /^\/files\//);
 
@@ -107,7 +107,7 @@ describe('on a second phone of the account', () => {
     expect(droppedRequests).toHaveLength(1);
   });
 
-  test('a tap loads a photo whose retries are used up', async () => {
+  test('a tap loads a photo whose retries are exhausted', async () => {
     const { phone, minutesId, attachment } = await launchSecondPhone('retry@example.com');
     phone.native.shouldDropResponse = ({ path }) => path.startsWith('/files/');
     await phone.navigate('MinutesEditor', { minutesId });

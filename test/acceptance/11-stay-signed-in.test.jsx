@@ -70,7 +70,7 @@ test("continuing as a guest opens Projects without the member's data", async () 
   expect(await screen.findByText('Create your first project')).toBeOnTheScreen();
 });
 
-test('signing in again brings the projects back', async () => {
+test('signing in again restores the projects', async () => {
   await signOut(phone);
   await phone.launch();
 

@@ -124,7 +124,7 @@ describe("a guest's sign-in", () => {
 });
 
 describe('a new phone', () => {
-  test('gets the records back', async () => {
+  test('downloads the records', async () => {
     const { phone, email } = await launchMember(server);
     const projectId = await seedProject(phone);
     const minutesId = await seedMinutes(phone, { projectId });
@@ -142,7 +142,7 @@ describe('a new phone', () => {
     expect(actual).toEqual(expected);
   });
 
-  test('gets a picture back', async () => {
+  test('downloads a picture', async () => {
     const { phone, email } = await launchMember(server);
     const { device, mediaDirectory, sync } = await phone.getContext();
     const key = randomUUID();

@@ -46,7 +46,7 @@ async function openCreditAsMember(testServer) {
 }
 
 /** The store takes the payment, and its web API responds to the server with `status`. */
-async function buyUnverifiable(status) {
+async function buyWithFailingVerification(status) {
   store.onPaid = (id) => mockStores.setPurchase(id, { status });
   await pressButton(BUY_LABEL);
 }
@@ -79,7 +79,7 @@ describe('a member', () => {
   });
 
   test('keeps a purchase that the server refuses unconsumed', async () => {
-    await buyUnverifiable(404);
+    await buyWithFailingVerification(404);
 
     await screen.findByText('The store did not confirm this purchase.');
     expect(store.unfinishedPurchases.size).toBe(1);
@@ -87,7 +87,7 @@ describe('a member', () => {
 
   test('can buy again after a refused purchase', async () => {
     const { onPaid } = store;
-    await buyUnverifiable(404);
+    await buyWithFailingVerification(404);
     await screen.findByText('The store did not confirm this purchase.');
 
     store.onPaid = onPaid;
@@ -159,7 +159,7 @@ describe('a member', () => {
 describe('a purchase that could not be verified', () => {
   beforeEach(async () => {
     await openCreditAsMember(server);
-    await buyUnverifiable(503);
+    await buyWithFailingVerification(503);
     await screen.findByText(PENDING_MESSAGE);
     // This restore runs after the automatic one, so none is under way once it has failed.
     await pressButton('Restore purchases');
@@ -167,7 +167,7 @@ describe('a purchase that could not be verified', () => {
     await mockStores.setPurchase(getUnfinishedPurchase().id, { productId: 'credit_120' });
   });
 
-  test('is credited by itself on the next launch', async () => {
+  test('is credited automatically on the next launch', async () => {
     await phone.launch();
 
     await screen.findByText('Your purchase was added to your credit.');

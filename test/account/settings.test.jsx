@@ -88,7 +88,7 @@ describe('the server address', () => {
 
   afterAll(() => Promise.all([server.stop(), firmServer.stop()]));
 
-  async function connectTo(phone, address) {
+  async function connectToServer(phone, address) {
     await phone.navigate('ServerAddress');
     await enterText('Address', address);
     await pressButton('Connect');
@@ -99,7 +99,7 @@ describe('the server address', () => {
     await phone.launch();
     const id = await seedProject(phone);
 
-    await connectTo(phone, ` ${firmServer.url}/ `);
+    await connectToServer(phone, ` ${firmServer.url}/ `);
     await waitForRoute(phone, 'Projects');
     await phone.syncNow();
 
@@ -110,7 +110,7 @@ describe('the server address', () => {
     const { phone } = await launchMember(server);
     await phone.navigate('ProjectDetail', { projectId: await seedProject(phone) });
 
-    await connectTo(phone, firmServer.url);
+    await connectToServer(phone, firmServer.url);
 
     expect(await screen.findByText('Create your first project')).toBeOnTheScreen();
   });
@@ -118,7 +118,7 @@ describe('the server address', () => {
   test('switching back shows the first account again', async () => {
     const { phone } = await launchMember(server);
     await seedProject(phone);
-    await connectTo(phone, firmServer.url);
+    await connectToServer(phone, firmServer.url);
     await screen.findByText('Create your first project');
 
     await phone.navigate('ServerAddress');
@@ -128,13 +128,13 @@ describe('the server address', () => {
   });
 
   test('text that is no address is explained', async () => {
-    await connectTo(await launchGuest(server), 'our server');
+    await connectToServer(await launchGuest(server), 'our server');
 
     expect(await screen.findByText(/^Enter an address like/)).toBeOnTheScreen();
   });
 
   test('a wrong path is explained', async () => {
-    await connectTo(await launchGuest(server), `${firmServer.url}/start`);
+    await connectToServer(await launchGuest(server), `${firmServer.url}/start`);
 
     expect(await screen.findByText(/^No Chalkline server answers/)).toBeOnTheScreen();
   });

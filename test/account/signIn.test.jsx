@@ -133,7 +133,7 @@ describe('afterwards', () => {
     expect(phone.getRoute().name).toBe('Settings');
   });
 
-  test('the guest goes on to the screen that they asked for', async () => {
+  test('the guest continues to the screen that they asked for', async () => {
     await pressButton(/^Credit/);
     await completeSignIn(server, email);
 

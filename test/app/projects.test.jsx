@@ -132,7 +132,7 @@ describe('an existing project', () => {
     expect(await phone.listRecords('project')).toHaveLength(1);
   });
 
-  test('comes back with Undo after its deletion', async () => {
+  test('is restored by Undo after its deletion', async () => {
     await deleteProject();
     await pressButton('Undo');
     expect(await screen.findByText('Harbour School')).toBeOnTheScreen();

@@ -52,7 +52,7 @@ test('a German phone gets the app in German', async () => {
   expect(await screen.findByRole('tab', { name: 'Offene Punkte' })).toBeOnTheScreen();
 });
 
-test('the tab bar gives way to a form', async () => {
+test('a form hides the tab bar', async () => {
   const phone = await launchPhone();
   await screen.findByRole('tab', { name: 'Projects', selected: true });
   await pressButton('New project');

@@ -99,7 +99,7 @@ describe('overwritten text', () => {
     expect(await getProjectName()).toBe('Harbour School');
   });
 
-  test('gives way to the replaced text on Undo', async () => {
+  test('is reverted to the replaced text on Undo', async () => {
     await resolveConflict('Use overwritten');
     await pressButton('Undo');
     await screen.findByText('Overwritten text');

@@ -62,7 +62,7 @@ describe('lines', () => {
     expect(await screen.findByLabelText('What was decided')).toHaveProp('autoFocus', true);
   });
 
-  test('Undo brings a removed decision back', async () => {
+  test('Undo restores a removed decision', async () => {
     const { expectValues } = await openDraftedMinutes(server);
     await pressButton('Decision options');
     await pressButton('Remove');
@@ -182,7 +182,7 @@ describe('typing', () => {
     expect(screen.getAllByLabelText('Agenda heading').length).toBeLessThan(20);
   });
 
-  test('a draft that arrives leaves the text being typed alone', async () => {
+  test('a draft that arrives does not change the text being typed', async () => {
     const context = await openEmptyMinutes();
     await pressButton('Add decision');
     const input = await screen.findByLabelText('What was decided');
@@ -320,7 +320,7 @@ describe('attendees', () => {
     await expectValues('attendee', 'id', [peterId, helenId]);
   });
 
-  test('Undo brings a removed attendee back', async () => {
+  test('Undo restores a removed attendee', async () => {
     const { expectValues } = await openAttendees(['Helen']);
     await pressButton('Helen');
     await pressButton('Remove');
@@ -382,7 +382,7 @@ describe('options', () => {
     await expectMinutes({ projectId });
   });
 
-  test('deleted minutes come back with their items by Undo, also after a sync', async () => {
+  test('deleted minutes are restored with their items by Undo, also after a sync', async () => {
     const { phone, expectValues, expectMinutes } = await openDraftedMinutes(server);
     await pressButton('Minutes options');
     await pressButton('Delete minutes');
@@ -475,7 +475,7 @@ describe('transcript', () => {
     await expectValues('openItem', 'title', expect.arrayContaining(['Clean the façade']));
   });
 
-  test('it opens at the given segment, with the earlier ones a tap away', async () => {
+  test('it opens at the given segment, and shows earlier ones on request', async () => {
     const { phone, minutesId, listValues } = await openDraftedMinutes(server);
     const segmentId = (await listValues('transcriptSegment', 'id')).at(-1);
     await phone.navigate('Transcript', { minutesId, segmentId });

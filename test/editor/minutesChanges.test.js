@@ -113,15 +113,16 @@ describe('deleteMinutes', () => {
 
 describe('moveMinutes', () => {
   let targetProjectId;
-  const moveToTarget = (id) => runWrite(moveMinutes, { minutesId: id, projectId: targetProjectId });
+  const moveToTargetProject = (id) =>
+    runWrite(moveMinutes, { minutesId: id, projectId: targetProjectId });
 
   beforeEach(async () => {
     targetProjectId = await addProject('Hotel');
   });
 
-  test.each(['openItem', 'attachment', 'person'])('takes each %s along', async (entityName) => {
+  test.each(['openItem', 'attachment', 'person'])('moves each %s too', async (entityName) => {
     await addPhoto();
-    await moveToTarget(minutesId);
+    await moveToTargetProject(minutesId);
     expect(await listRecords(database, entityName, { projectId: targetProjectId })).toHaveLength(1);
   });
 
@@ -130,25 +131,25 @@ describe('moveMinutes', () => {
       projectId: targetProjectId,
       name: 'helen marsh',
     });
-    await moveToTarget(minutesId);
+    await moveToTargetProject(minutesId);
     expect(await listAttendees(database, minutesId)).toMatchObject([{ personId }]);
   });
 
   test("continues the target project's numbering", async () => {
     await addMinutes({ projectId: targetProjectId });
-    await moveToTarget(minutesId);
+    await moveToTargetProject(minutesId);
     expect(await getRecord(database, 'minutes', minutesId)).toMatchObject({ sequenceNumber: 2 });
   });
 
-  test('leaves behind the items that the minutes only carried', async () => {
+  test('does not move the items that the minutes only carried', async () => {
     const laterMinutesId = await addMinutes();
-    await moveToTarget(laterMinutesId);
+    await moveToTargetProject(laterMinutesId);
     expect(await listMeetingItems(database, laterMinutesId)).toEqual([]);
   });
 
   test('gives each project its own copy of an item that later minutes carry', async () => {
     const laterMinutesId = await addMinutes();
-    await moveToTarget(minutesId);
+    await moveToTargetProject(minutesId);
     expect(await listMeetingItems(database, laterMinutesId)).toMatchObject([
       { id: openItemId, projectId },
     ]);

@@ -30,7 +30,7 @@ beforeAll(async () => {
 
 afterAll(() => server.stop());
 
-async function recordAndUpload() {
+async function recordAndUploadMeeting() {
   const { phone, projectId } = await launchWithMinutes(server);
   const minutesId = await recordMeeting(phone, { projectId });
   await waitForMinutesStatus(phone, minutesId, 'processing');
@@ -39,7 +39,7 @@ async function recordAndUpload() {
 
 describe('playback', () => {
   async function openPlayableMinutes() {
-    const { phone, minutesId } = await recordAndUpload();
+    const { phone, minutesId } = await recordAndUploadMeeting();
     await storeDraft({ server, phone, minutesId });
     await screen.findByDisplayValue('Use brown tiles');
     await screen.findByDisplayValue('Roof');
@@ -127,7 +127,7 @@ describe('playback', () => {
 });
 
 describe('status', () => {
-  async function openWithStatus(values) {
+  async function openMinutesWithStatus(values) {
     const context = await openDraftedMinutes(server);
     await context.phone.writeDatabase((transaction) =>
       updateRow(transaction, 'minutes', context.minutesId, values),
@@ -173,7 +173,7 @@ describe('status', () => {
   });
 
   test('audio that is still on another phone is named as the reason for waiting', async () => {
-    await openWithStatus({ status: 'recorded' });
+    await openMinutesWithStatus({ status: 'recorded' });
     expect(await screen.findByText(/still on the phone that made it/)).toBeOnTheScreen();
   });
 
@@ -199,7 +199,7 @@ describe('status', () => {
   });
 
   test('processing shows its step, progress and time left', async () => {
-    const { minutesId, phone } = await recordAndUpload();
+    const { minutesId, phone } = await recordAndUploadMeeting();
     await server.runQuery(
       `update minutes set "processingStep" = 'diarizing', progress = 0.6, "remainingSec" = 170
        where id = $1`,
@@ -213,17 +213,17 @@ describe('status', () => {
   });
 
   test('a missing language model is named as the reason for waiting', async () => {
-    await openWithStatus({ status: 'recorded', statusReason: 'LANGUAGE_UNAVAILABLE' });
+    await openMinutesWithStatus({ status: 'recorded', statusReason: 'LANGUAGE_UNAVAILABLE' });
     expect(await screen.findByText('Waiting for this language')).toBeOnTheScreen();
   });
 
   test('a failure shows its reason', async () => {
-    await openWithStatus({ status: 'failed', statusReason: 'NO_SPEECH' });
+    await openMinutesWithStatus({ status: 'failed', statusReason: 'NO_SPEECH' });
     expect(await screen.findByText(/No speech was found/)).toBeOnTheScreen();
   });
 
   test('Retry asks the server to process again', async () => {
-    const { phone, minutesId } = await openWithStatus({
+    const { phone, minutesId } = await openMinutesWithStatus({
       status: 'failed',
       statusReason: 'PROCESSING_FAILED',
     });
@@ -236,7 +236,7 @@ describe('status', () => {
   });
 
   test('the stored consent is shown', async () => {
-    await recordAndUpload();
+    await recordAndUploadMeeting();
     expect(await screen.findByText(/^Consent to record confirmed/)).toBeOnTheScreen();
   });
 
@@ -258,7 +258,7 @@ describe('processing again in the other language', () => {
   }
 
   test('it costs no credit', async () => {
-    const { phone, minutesId } = await recordAndUpload();
+    const { phone, minutesId } = await recordAndUploadMeeting();
     await storeDraft({ server, phone, minutesId });
     const { server: serverClient } = await phone.getContext();
     const { minutesRemaining } = await serverClient.getCredit();

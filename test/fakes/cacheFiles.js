@@ -11,7 +11,7 @@ export function createCachePath(moduleName, extension) {
 }
 
 /** Consumes `pickerPaths`. Like the system's pickers, it returns copies in the cache directory. */
-export function takePickerResult(moduleName) {
+export function consumePickerResult(moduleName) {
   const sourcePaths = getNativeState().pickerPaths.splice(0);
   if (sourcePaths.length === 0) return { canceled: true, assets: null };
   const assets = sourcePaths.map((sourcePath) => {

@@ -64,7 +64,7 @@ test('a query sees a commit that happened while an earlier query was open', asyn
   expect(await laterQuery).toEqual([{ text: 'committed' }]);
 });
 
-test('a transaction that SQLite rolls back by itself reports the full disk', async () => {
+test('a transaction that SQLite rolls back automatically reports the full disk', async () => {
   const connection = await openNotesDatabase();
 
   const write = connection.withTransaction(async (transaction) => {

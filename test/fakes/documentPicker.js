@@ -1,3 +1,3 @@
-import { takePickerResult } from './cacheFiles.js';
+import { consumePickerResult } from './cacheFiles.js';
 
-export const getDocumentAsync = async () => takePickerResult('DocumentPicker');
+export const getDocumentAsync = async () => consumePickerResult('DocumentPicker');

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { takePickerResult } from './cacheFiles.js';
+import { consumePickerResult } from './cacheFiles.js';
 import { addNativeListener, getNativeState } from './nativeState.js';
 import { getPermission, requestPermission } from './permissions.js';
 
@@ -8,7 +8,7 @@ export { PermissionStatus } from './permissions.js';
 /** Android keeps the result of a picker that outlives the app. On iOS the picker dies with it. */
 async function launchPicker() {
   const state = getNativeState();
-  const result = takePickerResult('ImagePicker');
+  const result = consumePickerResult('ImagePicker');
   const killListener = addNativeListener('kill', () => {
     if (Platform.OS === 'android' && !result.canceled) state.pendingPickerResult = result;
   });

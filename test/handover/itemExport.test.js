@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { buildImportPreview } from '../../mobile/src/spreadsheets/importPreview.js';
-import { guessMapping } from '../../mobile/src/spreadsheets/itemColumns.js';
+import { detectMapping } from '../../mobile/src/spreadsheets/itemColumns.js';
 import { readSheets } from '../../mobile/src/spreadsheets/readSheets.js';
 import { renderItemFile } from '../../mobile/src/store/itemExport.js';
 import { createDocumentContext } from '../pdf/support/context.js';
@@ -69,7 +69,7 @@ test.each(['xlsx', 'csv'])('an exported %s file imports as the same item', async
 
   const { newRows } = buildImportPreview({
     sheets,
-    mapping: guessMapping(sheets),
+    mapping: detectMapping(sheets),
     projectId: context.projectId,
     storedItems: [],
   });

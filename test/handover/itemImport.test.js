@@ -7,7 +7,7 @@ import { listOpenItems } from '../../mobile/src/db/openItems.js';
 import { updateRecord } from '../../mobile/src/db/records.js';
 import { parseCellDate } from '../../mobile/src/spreadsheets/cellDates.js';
 import { buildImportPreview } from '../../mobile/src/spreadsheets/importPreview.js';
-import { guessMapping } from '../../mobile/src/spreadsheets/itemColumns.js';
+import { detectMapping } from '../../mobile/src/spreadsheets/itemColumns.js';
 import { readSheets } from '../../mobile/src/spreadsheets/readSheets.js';
 import { useProjectDatabase } from '../openItems/useProjectDatabase.js';
 
@@ -21,7 +21,7 @@ const replaceDelimiter = (delimiter) => CSV_TEXT.replace(/,(?! )/g, delimiter);
 
 async function previewFile(content, mappingChanges) {
   const sheets = readSheets(new Uint8Array(Buffer.from(content)));
-  const mapping = { ...guessMapping(sheets), ...mappingChanges };
+  const mapping = { ...detectMapping(sheets), ...mappingChanges };
   return buildImportPreview({
     sheets,
     mapping,
@@ -97,7 +97,7 @@ describe('reading a file', () => {
   test('a task that contains a heading word is not taken for the header', () => {
     const sheets = readSheets(Buffer.from('Hale;Order glass\nLind;Paint the plant room'));
 
-    expect(guessMapping(sheets).headerRowNumber).toBe(0);
+    expect(detectMapping(sheets).headerRowNumber).toBe(0);
   });
 
   test.each([
@@ -162,7 +162,7 @@ describe('dates', () => {
     ]);
   });
 
-  test('one date with a single reading settles the others', async () => {
+  test('one date with a single reading determines the order of the others', async () => {
     const [item] = await readItems('Task,Due\nPaint,03/04/2026\nSand,03/20/2026');
 
     expect(item.dueDate).toBe('2026-03-04');
@@ -179,6 +179,14 @@ describe('importing', () => {
     ]);
   });
 
+  test('a column of firms assigns each item to its firm', async () => {
+    await importFile(
+      'Aufgabe;Zuständig;Firma\nStreichen;Herr Weiß;Weiß Maler\nSchleifen;;Köhler Bau',
+    );
+
+    expect(await listStoredItems()).toMatchObject([{ firm: 'Weiß Maler' }, { firm: 'Köhler Bau' }]);
+  });
+
   test('the next site meeting carries the open ones', async () => {
     await importFile('Task;Raised on;Done on\nPaint;1.1.2025;\nSand;1.1.2025;2.1.2025');
 
@@ -188,7 +196,7 @@ describe('importing', () => {
   });
 
   test('a second import skips an item, even one that was edited since', async () => {
-    const [openItemId] = await importFile('Task\nPaint');
+    const [openItemId] = (await importFile('Task\nPaint')).openItemIds;
     await project.write(updateRecord, 'openItem', openItemId, { title: 'Paint the hall' });
 
     expect(await previewFile('Task\nPaint\nSand')).toMatchObject({

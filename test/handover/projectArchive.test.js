@@ -128,7 +128,7 @@ test('an original photo keeps its bytes and its format', async () => {
   expect(computeChecksum(files['Photos/0001 - Tür.heic'])).toBe(computeChecksum(bytes));
 });
 
-test('a caption cannot lead out of its directory', async () => {
+test('a caption cannot cause path traversal', async () => {
   await addPhoto(await context.storeFile(randomBytes(20)), '../../Read me');
 
   expect(Object.keys(await exportArchive())).toContain('Photos/0001 - Read me.jpg');

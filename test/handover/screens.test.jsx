@@ -62,7 +62,7 @@ describe('a guest without a network', () => {
     expect(await waitForRoute(phone, 'MinutesEditor')).toEqual(expected);
   });
 
-  test('Search goes on indexing until it finds an old decision', async () => {
+  test('Search continues indexing until it finds an old decision', async () => {
     await seedDecision('Use zinc');
     for (let index = 0; index < 110; index += 1)
       await seedMinutes(phone, { projectId, type: 'site_diary' });
@@ -181,7 +181,7 @@ describe('a member', () => {
     await screen.findByText('1 file is missing');
   }
 
-  async function pressAndUnzip(name) {
+  async function pressAndReadArchive(name) {
     return unzipSync(new Uint8Array((await pressAndReadSharedFile(phone, name)).bytes));
   }
 
@@ -211,7 +211,7 @@ describe('a member', () => {
     await seedPhoto(key);
     await phone.navigate('ExportProject', { projectId });
 
-    const files = await pressAndUnzip('Export as ZIP');
+    const files = await pressAndReadArchive('Export as ZIP');
 
     expect(files['Photos/0001.heic']).toEqual(expected);
   });
@@ -225,7 +225,7 @@ describe('a member', () => {
   test('an archive that is exported anyway names the missing file', async () => {
     await exportWithMissingPhoto();
 
-    const files = await pressAndUnzip('Export anyway');
+    const files = await pressAndReadArchive('Export anyway');
 
     expect(strFromU8(files['Read me.txt'])).toContain('Photos/0001.jpg (NOT_FOUND)');
   });

@@ -95,7 +95,7 @@ test('a label survives a keystroke that briefly splits its name', async () => {
   await expectStoredFields({ title: 'Call Ms Speaker 1' });
 });
 
-test('an emptied required field says so', async () => {
+test('an emptied required field shows its error', async () => {
   await enterText('Item number', ' ');
 
   expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();

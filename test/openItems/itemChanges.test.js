@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 
 const getItem = () => read(getRecord, 'openItem', openItemId);
-const tickItem = (isDone, minutesId) => write(setItemDone, { openItemId, isDone, minutesId });
+const setDoneState = (isDone, minutesId) => write(setItemDone, { openItemId, isDone, minutesId });
 const moveItem = (dueDate, minutesId) => write(setItemDueDate, { openItemId, dueDate, minutesId });
 
 /** Lists `fieldName` of the item's state at each of the three meetings. */
@@ -34,44 +34,44 @@ async function listChangeKinds() {
   return kinds.filter((kind) => kind !== 'carried');
 }
 
-describe('a tick', () => {
+describe('a completion', () => {
   test('between meetings changes no earlier minutes', async () => {
-    await tickItem(true);
+    await setDoneState(true);
     expect(await listStates('status')).toEqual(['new', 'carried', 'overdue']);
   });
 
   test('at a meeting changes only that meeting', async () => {
-    await tickItem(true, minutesIds[2]);
+    await setDoneState(true, minutesIds[2]);
     expect(await listStates('status')).toEqual(['new', 'carried', 'done']);
   });
 
   test('in past minutes dates from their meeting', async () => {
-    await tickItem(true, minutesIds[2]);
+    await setDoneState(true, minutesIds[2]);
     expect(await getItem()).toMatchObject({ doneAt: getHeldAt(3) });
   });
 
-  test('that is taken back at once leaves no history', async () => {
-    await tickItem(true);
-    await tickItem(false);
+  test('that is reverted at once leaves no history', async () => {
+    await setDoneState(true);
+    await setDoneState(false);
     expect(await listChangeKinds()).toEqual(['raised']);
   });
 
   test('stays in its minutes when the item is reopened later', async () => {
-    await tickItem(true, minutesIds[2]);
-    await tickItem(false);
+    await setDoneState(true, minutesIds[2]);
+    await setDoneState(false);
     expect(await listStates('status')).toEqual(['new', 'carried', 'done']);
   });
 
   test('on minutes dated ahead keeps createdAt from passing doneAt', async () => {
     await write(changeHeldAt, minutesIds[0], '2999-01-01T09:00:00.000Z');
-    await tickItem(true);
+    await setDoneState(true);
     const { createdAt, doneAt } = await getItem();
     expect(createdAt).toBe(doneAt);
   });
 });
 
 describe('the done time', () => {
-  beforeEach(() => tickItem(true));
+  beforeEach(() => setDoneState(true));
 
   test('can be the minute in which the item was raised', async () => {
     await write(changeHeldAt, minutesIds[0], '2025-01-06T09:00:42.000Z');
@@ -181,8 +181,8 @@ describe('an accepted proposal', () => {
     expect(await listStates('dueDate')).toEqual(['2025-01-17', '2025-01-17', '2025-03-20']);
   });
 
-  test('reports the item done also if it was ticked after the meeting', async () => {
-    await tickItem(true);
+  test('reports the item done also if it was completed after the meeting', async () => {
+    await setDoneState(true);
     await acceptProposal({ change: 'done' });
     expect(await listStates('status')).toEqual(['new', 'carried', 'done']);
   });

@@ -45,7 +45,7 @@ beforeEach(async () => {
   });
 });
 
-test('Recorder ticks a carried item at the running meeting', async () => {
+test('Recorder completes a carried item at the running meeting', async () => {
   await phone.navigate('Recorder', { projectId, type: 'site_meeting' });
   const minutesId = await startRecording(phone);
   await pressButton('Seal the roof', 'checkbox');
@@ -53,7 +53,7 @@ test('Recorder ticks a carried item at the running meeting', async () => {
   await expectItemInMinutes(minutesId, { state: { status: 'done' } });
 });
 
-test('a tick in the editor of issued minutes does not rewrite them', async () => {
+test('a completion in the editor of issued minutes does not rewrite them', async () => {
   phone.setOnline(false);
   await phone.createRecord('sentVersion', buildSentVersion(firstMinutesId, randomUUID()));
   await phone.navigate('MinutesEditor', { minutesId: firstMinutesId });
@@ -112,7 +112,7 @@ describe('with next week’s minutes', () => {
     expect(await screen.findByText('First due 13 Mar 2025')).toBeOnTheScreen();
   });
 
-  test('a tick in last week’s editor does not rewrite last week', async () => {
+  test('a completion in last week’s editor does not rewrite last week', async () => {
     await phone.goBack();
     await phone.navigate('MinutesEditor', { minutesId: firstMinutesId });
     await pressButton('01.01 done', 'checkbox');

@@ -28,7 +28,7 @@ async function addAttendee(personFields, presence) {
 }
 
 describe('new minutes', () => {
-  const listNext = async (entityName, type) =>
+  const listRecordsOfNextMinutes = async (entityName, type) =>
     read(listRecords, entityName, { minutesId: await addMinutes(2, type) });
 
   test('keep the last place', async () => {
@@ -40,17 +40,19 @@ describe('new minutes', () => {
 
   test('keep the last attendees with their presence', async () => {
     const personId = await addAttendee({ name: 'Anna' }, 'copy');
-    expect(await listNext('attendee')).toMatchObject([{ personId, presence: 'copy' }]);
+    expect(await listRecordsOfNextMinutes('attendee')).toMatchObject([
+      { personId, presence: 'copy' },
+    ]);
   });
 
   test('leave out a person who was removed from the project', async () => {
     await write(deleteRecord, 'person', await addAttendee({ name: 'Anna' }));
-    expect(await listNext('attendee')).toEqual([]);
+    expect(await listRecordsOfNextMinutes('attendee')).toEqual([]);
   });
 
   test('start with the standing agenda', async () => {
     await write(updateRecord, 'project', project.id, { standingAgenda: ' Safety\r\n\nProgress ' });
-    expect(await listNext('agendaItem')).toMatchObject([
+    expect(await listRecordsOfNextMinutes('agendaItem')).toMatchObject([
       { heading: 'Safety' },
       { heading: 'Progress' },
     ]);
@@ -58,7 +60,7 @@ describe('new minutes', () => {
 
   test('of a diary have no standing agenda', async () => {
     await write(updateRecord, 'project', project.id, { standingAgenda: 'Safety' });
-    expect(await listNext('agendaItem', 'site_diary')).toEqual([]);
+    expect(await listRecordsOfNextMinutes('agendaItem', 'site_diary')).toEqual([]);
   });
 
   test('are counted on from the starting number', async () => {
@@ -103,7 +105,7 @@ describe('an open item', () => {
     expect(await listItems(await addMinutes(2, type))).toEqual([]);
   });
 
-  test('is reported as done once when it was ticked between meetings', async () => {
+  test('is reported as done once when it was completed between meetings', async () => {
     await write(setItemDone, { openItemId, isDone: true });
     const request = { projectId: project.id, type: 'site_meeting' };
     const nextItems = await listItems(await write(createMinutes, request));
@@ -111,7 +113,7 @@ describe('an open item', () => {
     expect([nextItems, laterItems]).toMatchObject([[{ state: { status: 'done' } }], []]);
   });
 
-  test('is not carried past the meeting that ticked it', async () => {
+  test('is not carried past the meeting that completed it', async () => {
     await write(setItemDone, { openItemId, isDone: true, minutesId: await addMinutes(2) });
     expect(await listItems(await addMinutes(3))).toEqual([]);
   });
@@ -149,7 +151,7 @@ describe('an item that is added', () => {
     expect(await listItems(minutesId)).toMatchObject([{ id }]);
   });
 
-  test('to last week’s minutes leaves sent minutes alone', async () => {
+  test('to last week’s minutes does not change sent minutes', async () => {
     const minutesId = await addMinutes(2);
     await addVersion(minutesId);
     await addItem({ minutesId: firstMinutesId });
@@ -184,7 +186,7 @@ describe('the distribution list', () => {
 describe('an objection', () => {
   const addObjection = () =>
     write(createObjection, { minutesId: firstMinutesId, raisedBy: 'Anna', raisedOn: '2025-01-08' });
-  const listReported = (minutesId) =>
+  const listReportedObjections = (minutesId) =>
     read(listRecords, 'objection', { reportedInMinutesId: minutesId });
 
   beforeEach(() => addVersion(firstMinutesId));
@@ -192,18 +194,18 @@ describe('an objection', () => {
   test('opens the next minutes only', async () => {
     const id = await addObjection();
     const minutesIds = [await addMinutes(2), await addMinutes(3)];
-    expect(await Promise.all(minutesIds.map(listReported))).toMatchObject([[{ id }], []]);
+    expect(await Promise.all(minutesIds.map(listReportedObjections))).toMatchObject([[{ id }], []]);
   });
 
   test('reaches next minutes that already exist', async () => {
     const minutesId = await addMinutes(2);
     const id = await addObjection();
-    expect(await listReported(minutesId)).toMatchObject([{ id }]);
+    expect(await listReportedObjections(minutesId)).toMatchObject([{ id }]);
   });
 
   test('moves on when the minutes that reported it were discarded', async () => {
     const id = await addObjection();
     await write(deleteRecord, 'minutes', await addMinutes(2));
-    expect(await listReported(await addMinutes(2))).toMatchObject([{ id }]);
+    expect(await listReportedObjections(await addMinutes(2))).toMatchObject([{ id }]);
   });
 });

@@ -61,14 +61,14 @@ test('done items are listed only on request', async () => {
   expect([await listNumbers(), await listNumbers({ includesDone: true })]).toEqual([[], ['1']]);
 });
 
-test('a deleted item leaves the list', async () => {
+test('a deleted item is not listed', async () => {
   const openItemId = await addItem();
   await listNumbers();
   await write(deleteRecord, 'openItem', openItemId);
   expect(await listNumbers()).toEqual([]);
 });
 
-test('a deleted project takes its items with it', async () => {
+test('the items of a deleted project are not listed', async () => {
   await addItem();
   await write(deleteRecord, 'project', project.id);
   expect(await listNumbers()).toEqual([]);

@@ -55,7 +55,7 @@ describe('the Open items tab', () => {
     await expectOnlyFacadeItem();
   });
 
-  test('unticks an item', async () => {
+  test('reopens an item', async () => {
     await showOpenItemsTab();
     await pressButton('1 done', 'checkbox');
     await screen.findByRole('button', { name: 'Change done time' });
@@ -187,7 +187,7 @@ describe('People', () => {
     await pressButton('Add 1 person');
   }
 
-  async function typePerson(email) {
+  async function submitPersonForm(email) {
     await pressButton('New person');
     await enterText('Name', ' Ben Okafor ');
     await enterText('E-mail', email);
@@ -195,13 +195,13 @@ describe('People', () => {
   }
 
   test('saves a typed person', async () => {
-    await typePerson('Ben@Example.com ');
+    await submitPersonForm('Ben@Example.com ');
 
     await expectRecords('person', [{ name: 'Ben Okafor', email: 'ben@example.com' }]);
   });
 
   test('refuses an incomplete address', async () => {
-    await typePerson('ben@example');
+    await submitPersonForm('ben@example');
 
     expect(await screen.findByText('Enter an address like name@firm.com.')).toBeOnTheScreen();
   });

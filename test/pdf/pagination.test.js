@@ -93,7 +93,7 @@ describe.each(['android', 'ios'])('with the print features of %s', (platform) =>
     expect(pages.filter(({ text }) => !text.includes('Content'))).toEqual([]);
   });
 
-  test('no photo is cut in two or parted from its caption', async () => {
+  test('no photo is split or separated from its caption', async () => {
     const pages = await printVariants(VARIANTS.photos);
 
     const captionCounts = pages.map(({ text }) => text.match(/Photo \d/g)?.length ?? 0);

@@ -25,13 +25,13 @@ afterEach(() => vi.useRealTimers());
 const getSnapshot = () => buildSnapshot(context.database, minutesId);
 const editDecision = (text) => context.updateRecord('decision', decisionId, { text });
 
-async function createRendered() {
+async function createRenderedPdf() {
   const snapshot = await getSnapshot();
   return { snapshot, pdfKey: randomUUID(), bytes: new Uint8Array(8), fileName: 'minutes.pdf' };
 }
 
 async function shareMinutes() {
-  return createVersion(context, { rendered: await createRendered(), kind: 'shared' });
+  return createVersion(context, { rendered: await createRenderedPdf(), kind: 'shared' });
 }
 
 test('changed wording makes a new issue that names the replaced one', async () => {
@@ -65,7 +65,7 @@ test('a new design keeps the issue', async () => {
   expect((await getSnapshot()).issue.revision).toBe(1);
 });
 
-test('a tick after the meeting keeps the issue', async () => {
+test('a completion after the meeting keeps the issue', async () => {
   const openItemId = await context.addOpenItem({ minutesId, title: 'Fence' });
   await shareMinutes();
 
@@ -91,7 +91,11 @@ test('the content hash does not depend on the order of keys', async () => {
 });
 
 test('a repeated request creates one version', async () => {
-  const request = { rendered: await createRendered(), kind: 'sent', sentTo: ['anna@example.com'] };
+  const request = {
+    rendered: await createRenderedPdf(),
+    kind: 'sent',
+    sentTo: ['anna@example.com'],
+  };
 
   await Promise.all([createVersion(context, request), createVersion(context, request)]);
 

@@ -149,7 +149,7 @@ describe('refused files', () => {
 });
 
 describe('permissions', () => {
-  function changeInSettings(permissions) {
+  function changePermissions(permissions) {
     phone.lockScreen();
     Object.assign(phone.native.permissions, permissions);
     phone.unlockScreen();
@@ -162,7 +162,7 @@ describe('permissions', () => {
     await pressButton('Add photo or scan');
     await screen.findByText(label);
 
-    changeInSettings({ [source]: 'denied' });
+    changePermissions({ [source]: 'denied' });
     await screen.findByText('Open Settings');
 
     expect(screen.queryByText(label)).not.toBeOnTheScreen();
@@ -202,7 +202,7 @@ describe('in the PDF', () => {
   const countJpegs = (pdf) => Buffer.from(pdf).toString('latin1').split('/DCTDecode').length - 1;
 
   /** Coarse noise survives downscaling, and so compresses as badly as gravel or scaffolding. */
-  async function createGravelPhoto() {
+  async function createNoisePhoto() {
     const noise = { type: 'gaussian', mean: 128, sigma: 30 };
     const texture = sharp({ create: { width: 400, height: 300, channels: 3, noise } });
     return sharp(await texture.png().toBuffer()).resize({ width: 2048, kernel: 'linear' });
@@ -218,7 +218,7 @@ describe('in the PDF', () => {
   // The PDF is made from the displayed files, which have 2048 pixels however large the original is.
   test('forty photos of the largest displayed size fit in a mail of 10 MB', async () => {
     for (let index = 0; index < 40; index += 1) {
-      await queuePicture(phone, await createGravelPhoto());
+      await queuePicture(phone, await createNoisePhoto());
     }
     await chooseSource('Choose from library');
     await waitFor(async () => expect(await phone.listRecords('attachment')).toHaveLength(40), {

@@ -30,7 +30,7 @@ function expectAttachment(fields) {
   return waitFor(async () => expect(await getAttachment()).toMatchObject(fields));
 }
 
-async function dragFinger(gestureId, start, end) {
+async function firePanGesture(gestureId, start, end) {
   const startEvent = { ...start, translationX: 0, translationY: 0 };
   const endEvent = { ...end, translationX: end.x - start.x, translationY: end.y - start.y };
   // A gesture takes over the callbacks of the latest render asynchronously.
@@ -98,7 +98,7 @@ describe('a photo in the viewer', () => {
     await waitFor(() => expect(screen.queryByLabelText(/^Photo 1/)).not.toBeOnTheScreen());
   });
 
-  test('comes back with Undo after its removal', async () => {
+  test('is restored by Undo after its removal', async () => {
     await pressButton('Remove');
     await waitForRoute(phone, 'MinutesEditor');
 
@@ -108,7 +108,7 @@ describe('a photo in the viewer', () => {
   });
 
   describe('drawing', () => {
-    const drawShape = () => dragFinger('annotation', { x: 0, y: 0 }, { x: 5000, y: 5000 });
+    const drawShape = () => firePanGesture('annotation', { x: 0, y: 0 }, { x: 5000, y: 5000 });
 
     beforeEach(async () => {
       await pressButton('Draw');
@@ -132,7 +132,7 @@ describe('a photo in the viewer', () => {
     });
 
     test('an accidental touch draws nothing', async () => {
-      await dragFinger('annotation', { x: 50, y: 50 }, { x: 53, y: 52 });
+      await firePanGesture('annotation', { x: 50, y: 50 }, { x: 53, y: 52 });
 
       expect(screen.getByRole('button', { name: 'Undo the last shape' })).toBeDisabled();
     });
@@ -185,7 +185,7 @@ describe('a scan', () => {
   });
 
   test('follows a corner that is dragged onto the table', async () => {
-    await dragFinger('topLeft', { x: 0, y: 0 }, { x: -5000, y: -5000 });
+    await firePanGesture('topLeft', { x: 0, y: 0 }, { x: -5000, y: -5000 });
 
     expect(getColorName(await saveScan(), 0.04, 0.04)).toBe('black');
   });

@@ -10,7 +10,7 @@ import {
   waitForMinutesStatus,
 } from '../support/userFlows.js';
 
-async function launchAndRecord(phone) {
+async function launchAndStartRecording(phone) {
   await phone.launch();
   await phone.navigate('Recorder', { projectId: await seedProject(phone), type: 'site_meeting' });
   return startRecording(phone);
@@ -32,7 +32,7 @@ describe('while the camera is open for 20 seconds', () => {
 
   beforeEach(async () => {
     phone = createPhone();
-    await launchAndRecord(phone);
+    await launchAndStartRecording(phone);
     await advanceRecording(phone, 10, '0:10');
     phone.native.onPickerOpen = () => {
       // Android's camera is another app, so this one leaves the foreground.
@@ -43,7 +43,7 @@ describe('while the camera is open for 20 seconds', () => {
     await takePhoto(phone, 1);
   });
 
-  test('the recording goes on', async () => {
+  test('the recording continues', async () => {
     await stopRecording(phone);
 
     const [recording] = await phone.listRecords('recording');
@@ -63,7 +63,7 @@ describe('once the minutes are ready', () => {
   beforeAll(async () => {
     server = await startTestServer();
     const phone = createPhone({ serverUrl: server.url });
-    const minutesId = await launchAndRecord(phone);
+    const minutesId = await launchAndStartRecording(phone);
     await advanceRecording(phone, 10, '0:10');
     await takePhoto(phone, 1);
     await advanceRecording(phone, 23, '0:33');
@@ -92,7 +92,7 @@ describe('once the minutes are ready', () => {
   const getHeading = ({ agendaItemId }) =>
     records.agendaItem.find(({ id }) => id === agendaItemId)?.heading;
 
-  test('each photo lands at the agenda item under discussion', () => {
+  test('each photo is linked to the agenda item under discussion', () => {
     expect(records.attachment.map(getHeading)).toEqual([
       expect.stringMatching(/roof/i),
       expect.stringMatching(/window/i),

@@ -121,7 +121,7 @@ describe('while recording', () => {
     expect(screen.getByRole('meter')).toHaveAccessibilityValue({ now: 67 });
   });
 
-  test('recording goes on when Android recreates the activity', async () => {
+  test('recording continues when Android recreates the activity', async () => {
     const { phone } = await recordTenSeconds();
 
     await phone.recreateActivity();
@@ -173,7 +173,7 @@ describe('while recording', () => {
     expect(await phone.listRecords('marker')).toMatchObject([{ minutesId, offsetSec: 10 }]);
   });
 
-  test('recording goes on after leaving the screen', async () => {
+  test('recording continues after leaving the screen', async () => {
     const { phone } = await recordTenSeconds();
     await phone.goBack();
 
@@ -224,7 +224,7 @@ describe('while recording', () => {
 });
 
 describe('a locked screen', () => {
-  test('recording goes on', async () => {
+  test('recording continues', async () => {
     const { phone } = await recordTenSeconds();
 
     phone.lockScreen();
@@ -366,7 +366,7 @@ describe('a killed app', () => {
     await expectAllAudioSaved(phone);
   });
 
-  test('the next launch queues the recording and says so', async () => {
+  test('the next launch queues the recording with a message', async () => {
     const phone = await killDuringRecording();
 
     await phone.launch();

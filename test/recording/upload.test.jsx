@@ -63,19 +63,19 @@ describe('uploads', () => {
     'the upload survives a lost %s response',
     async (pathSuffix) => {
       const { phone, minutesId } = await openRecorderAndStart({ serverUrl: server.url });
-      const dropOnce = jest.fn().mockReturnValueOnce(true);
+      const dropFirstResponse = jest.fn().mockReturnValueOnce(true);
       phone.native.shouldDropResponse = (request) =>
-        request.path.endsWith(pathSuffix) && dropOnce();
+        request.path.endsWith(pathSuffix) && dropFirstResponse();
       phone.microphone.advanceClock(70);
 
       await stopRecording(phone);
 
       await waitForMinutesStatus(phone, minutesId, 'processing');
-      expect(dropOnce).toHaveReturnedWith(true);
+      expect(dropFirstResponse).toHaveReturnedWith(true);
     },
   );
 
-  test('audio stays on the phone while the server refuses connections, and goes later', async () => {
+  test('audio stays on the phone while the server refuses connections, and is uploaded later', async () => {
     const { phone, minutesId } = await openRecorderAndStart({ serverUrl: server.url });
     await server.stopProcess('api');
     phone.microphone.advanceClock(70);
@@ -118,7 +118,7 @@ describe('credit', () => {
     expect(await screen.findByText('28 min of credit left')).toBeOnTheScreen();
   });
 
-  test('passing the balance warns, and recording goes on', async () => {
+  test('passing the balance warns, and recording continues', async () => {
     await recordPastTrial();
 
     await screen.findByText('2 min over your credit');

@@ -114,7 +114,7 @@ async function pullAllRecords(client) {
 
 async function listLostTexts(client, { expectedTexts }) {
   const storedValues = new Set(Object.values(await pullAllRecords(client)).flatMap(Object.values));
-  // Deleting the audio erases the transcript for good, with its corrections.
+  // Deleting the audio erases the transcript permanently, with its corrections.
   const isTranscriptErased = (await listAllRecords(client, 'transcriptSegment')).length === 0;
   return [...expectedTexts]
     .filter(([, entityName]) => !(isTranscriptErased && entityName === 'transcriptSegment'))

@@ -21,7 +21,7 @@ test('a photo added offline is pending, and can be shown', async ({ phone }) => 
   });
 });
 
-test('a photo uploads by itself when the network returns', async ({ backend, phone }) => {
+test('a photo uploads automatically when the network returns', async ({ backend, phone }) => {
   const key = await addFile(phone, 'picture', PHOTO_BYTES);
   phone.setOnline(true);
   await waitUntilLoaded(phone, key);

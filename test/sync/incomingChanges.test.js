@@ -1,36 +1,36 @@
 import { expect } from 'vitest';
-import { applyChanges } from '../../mobile/src/db/incomingChanges.js';
+import { applyIncomingChanges } from '../../mobile/src/db/incomingChanges.js';
 import { test } from './support/fixtures.js';
 
-async function updateAndSync(client, decisionId, fields) {
+async function updateDecisionAndSync(client, decisionId, fields) {
   await client.updateRecord('decision', decisionId, fields);
   await client.syncNow();
 }
 
 test('edits to different fields merge', async ({ phone, tablet, meeting: { decisionId } }) => {
-  await updateAndSync(tablet, decisionId, { order: 2 });
-  await updateAndSync(phone, decisionId, { text: 'White' });
+  await updateDecisionAndSync(tablet, decisionId, { order: 2 });
+  await updateDecisionAndSync(phone, decisionId, { text: 'White' });
   expect(await phone.getRecord('decision', decisionId)).toMatchObject({ order: 2, text: 'White' });
 });
 
-test('text that a later edit overwrites comes back as a conflict', async ({
+test('text that a later edit overwrites is returned as a conflict', async ({
   phone,
   tablet,
   meeting: { decisionId },
 }) => {
-  await updateAndSync(tablet, decisionId, { text: 'Red' });
-  await updateAndSync(phone, decisionId, { text: 'White' });
+  await updateDecisionAndSync(tablet, decisionId, { text: 'Red' });
+  await updateDecisionAndSync(phone, decisionId, { text: 'White' });
   expect(await phone.listRecords('conflict')).toMatchObject([
     { recordId: decisionId, text: 'Red' },
   ]);
 });
 
-test('text that arrived under an open input comes back as a conflict', async ({
+test('text that arrived under an open input is returned as a conflict', async ({
   phone,
   tablet,
   meeting: { decisionId },
 }) => {
-  await updateAndSync(tablet, decisionId, { text: 'Red' });
+  await updateDecisionAndSync(tablet, decisionId, { text: 'Red' });
   await phone.syncNow();
   await phone.updateRecord(
     'decision',
@@ -42,13 +42,13 @@ test('text that arrived under an open input comes back as a conflict', async ({
   expect(await phone.listRecords('conflict')).toMatchObject([{ text: 'Red' }]);
 });
 
-test('an incoming change leaves a field with a waiting edit alone', async ({
+test('an incoming change does not change a field with a waiting edit', async ({
   network,
   phone,
   tablet,
   meeting: { decisionId },
 }) => {
-  await updateAndSync(tablet, decisionId, { order: 2, text: 'Red' });
+  await updateDecisionAndSync(tablet, decisionId, { order: 2, text: 'Red' });
   network.injectFault(/GET \/changes/, 'lateResponse');
   const sync = phone.syncNow();
   await network.waitForHeldResponse();
@@ -64,7 +64,7 @@ test('a late page does not undo an edit that is pushed meanwhile', async ({
   tablet,
   meeting: { decisionId },
 }) => {
-  await updateAndSync(tablet, decisionId, { order: 2 });
+  await updateDecisionAndSync(tablet, decisionId, { order: 2 });
   network.injectFault(/GET \/changes/, 'lateResponse');
   const firstSync = phone.syncNow();
   await network.waitForHeldResponse();
@@ -80,27 +80,27 @@ test('a repeated entry does not overwrite what another device wrote since', asyn
   meeting: { decisionId },
 }) => {
   network.injectFault(/PATCH/, 'lostResponse');
-  await expect(updateAndSync(phone, decisionId, { text: 'White' })).rejects.toThrow();
-  await updateAndSync(tablet, decisionId, { text: 'Red' });
+  await expect(updateDecisionAndSync(phone, decisionId, { text: 'White' })).rejects.toThrow();
+  await updateDecisionAndSync(tablet, decisionId, { text: 'Red' });
   await phone.syncNow();
   expect((await phone.getRecord('decision', decisionId)).text).toBe('Red');
 });
 
-test('text typed without having seen a deletion brings the project back', async ({
+test('text typed without having seen a deletion restores the project', async ({
   phone,
   tablet,
   meeting,
 }) => {
   await tablet.deleteRecord('project', meeting.projectId);
   await tablet.syncNow();
-  await updateAndSync(phone, meeting.decisionId, { text: 'White' });
+  await updateDecisionAndSync(phone, meeting.decisionId, { text: 'White' });
   await tablet.syncNow();
   expect((await tablet.getRecord('project', meeting.projectId)).deletedAt).toBeNull();
 });
 
 test('entities and fields of a newer server are ignored', async ({ phone, meeting }) => {
   const expected = { ...(await phone.getRecord('project', meeting.projectId)), name: 'School' };
-  await phone.write(applyChanges, [
+  await phone.write(applyIncomingChanges, [
     { entityName: 'invoice', record: { id: 'invoice-1' } },
     { entityName: 'project', record: { ...expected, budget: 5 } },
   ]);

@@ -54,7 +54,7 @@ test('an invalid value is rejected with the name of its field', async ({ phone, 
   });
 });
 
-test('a refused entry holds up only its own record', async ({ backend, phone, meeting }) => {
+test('a refused entry blocks only its own record', async ({ backend, phone, meeting }) => {
   backend.failRequests({ pattern: /PATCH \/decisions/, code: 'LIMIT_EXCEEDED' });
   await phone.updateRecord('decision', meeting.decisionId, { text: 'White' });
   await phone.deleteRecord('decision', meeting.decisionId);
@@ -76,7 +76,7 @@ test('children wait for their refused parent, and follow its retry', async ({ ba
   expect(backend.getRecord(decisionId).text).toBe('Grey render');
 });
 
-test('discarding a refused edit brings back the earlier value', async ({
+test('discarding a refused edit restores the earlier value', async ({
   backend,
   phone,
   meeting,
@@ -99,7 +99,7 @@ test.for(['UNAUTHENTICATED', 'RATE_LIMITED', 'INTERNAL_ERROR', 'SERVER_STORAGE_F
   },
 );
 
-test('an entry that crashes the server does not hold up other records', async ({
+test('an entry that crashes the server does not block other records', async ({
   backend,
   phone,
   meeting,

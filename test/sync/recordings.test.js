@@ -97,7 +97,7 @@ test('a part that was corrupted on the server is sent again', async ({
   expect(backend.getAudio(recording.id)).toEqual(recording.getBytes());
 });
 
-test('a lost chunk file does not hold back the rest of the meeting', async ({
+test('a lost chunk file does not block the rest of the meeting', async ({
   backend,
   phone,
   meeting,
@@ -176,7 +176,7 @@ test('a refused upload reports its reason and keeps the audio', async ({
   expect(await recording.hasLocalAudio()).toBe(true);
 });
 
-test('a failing recording does not hold up another', async ({ backend, phone, meeting }) => {
+test('a failing recording does not block another', async ({ backend, phone, meeting }) => {
   const failingRecording = await createFinishedRecording(phone, meeting.minutesId);
   backend.failRequests({ pattern: new RegExp(`${failingRecording.id}/chunks`) });
   const { minutesId } = await createMeeting(phone);
@@ -209,7 +209,7 @@ test('a discarded recording is deleted on the server and the phone', async ({
   expect(await recording.hasLocalAudio()).toBe(false);
 });
 
-test('a running recording brings back a project that another device deleted', async ({
+test('a running recording restores a project that another device deleted', async ({
   backend,
   phone,
   tablet,

@@ -16,7 +16,7 @@ test('a purged project is erased with its descendants', async ({ backend, phone,
   expect(await phone.getRecord('decision', meeting.decisionId)).toBeNull();
 });
 
-test('the photos of a purged project leave the device', async ({
+test('the photos of a purged project are deleted from the device', async ({
   backend,
   phone,
   meeting: { projectId },

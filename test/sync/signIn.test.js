@@ -90,7 +90,7 @@ test('concurrent requests that meet a 401 share one refresh', async ({ backend, 
   expect(backend.listRequests(/refresh/)).toHaveLength(1);
 });
 
-test('a token is refreshed before it lapses', async ({ backend, phone }) => {
+test('a token is refreshed before it expires', async ({ backend, phone }) => {
   await phone.syncNow();
   vi.setSystemTime(Date.now() + 14 * 60_000);
   onTestFinished(vi.useRealTimers);
@@ -131,7 +131,7 @@ test("another member never sees an expired session's data", async ({ backend, ph
   expect(await phone.getRecord('project', meeting.projectId)).toBeNull();
 });
 
-test("an expired session's unsent work survives a time as a guest", async ({
+test("an expired session's unsent work survives a guest session", async ({
   backend,
   phone,
   meeting,

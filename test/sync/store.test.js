@@ -12,8 +12,8 @@ import { buildProject } from './support/records.js';
 async function startServices(serverUrl, { isOnline = false, device = createNodeDevice() } = {}) {
   device.network.setState({ isConnected: isOnline, isWifi: isOnline });
   const services = createServices({ billing: null, device, serverUrl });
-  onTestFinished(() => services.stop().then(device.dispose));
-  await services.start();
+  onTestFinished(() => services.stopServices().then(device.dispose));
+  await services.startServices();
   const { store } = services;
   const callEndpoint = (name, argument) =>
     store.dispatch(baseApi.endpoints[name].initiate(argument)).unwrap();
@@ -82,7 +82,7 @@ test('the balance is fetched when the app comes to the foreground', async ({ bac
 test('preferences survive a new launch', async () => {
   const app = await startServices(null);
   await app.callEndpoint('updatePreferences', { theme: 'daylight' });
-  await app.stop();
+  await app.stopServices();
   const { store } = await startServices(null, { device: app.device });
   expect(selectPreferences(store.getState()).theme).toBe('daylight');
 });
@@ -90,7 +90,7 @@ test('preferences survive a new launch', async () => {
 test('the background task sends edits while no screen is mounted', async ({ backend }) => {
   const app = await startServices(backend.url);
   const id = await app.createProject();
-  await app.stop();
+  await app.stopServices();
   app.device.network.setState({ isConnected: true, isWifi: true });
   await app.device.backgroundTasks.runSync();
   expect(backend.getRecord(id)).toMatchObject(buildProject());

@@ -7,7 +7,7 @@ import {
   makeOptional,
 } from './fields.js';
 
-/** Text that a concurrent edit overwrote. The app offers it back, and deletes it once answered. */
+/** Text that a concurrent edit overwrote. The app offers it back, and deletes it once resolved. */
 export const conflict = {
   name: 'conflict',
   table: 'conflicts',

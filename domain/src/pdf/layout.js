@@ -12,7 +12,7 @@ const TOP_MARGIN = 52;
 const FOOTER_BOTTOM = 26;
 const FOOTER_PADDING = 8;
 const FOOTER_GAP = 16;
-// Shifts the text to the right of the holes of a punch.
+// Widens the left margin for punched holes.
 const BINDING_OFFSET = 8;
 // Low enough for a footer in capitals.
 const FOOTER_CHARACTERS_PER_LINE = 100;

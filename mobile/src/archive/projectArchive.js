@@ -69,7 +69,7 @@ export async function writeArchive(context, { archive, path, onProgress, signal 
       onProgress({ step: 'packing', fileIndex, fileCount: localFiles.length });
       await zipWriter.addFile(file.path, file.localPath);
     }
-    await zipWriter.finish();
+    await zipWriter.finishArchive();
     assertNotAborted(signal);
   } catch (error) {
     await files.removeFile(path);

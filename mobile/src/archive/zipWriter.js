@@ -62,7 +62,7 @@ export function createZipWriter(files, path) {
       }
       entry.push(new Uint8Array(0), true);
     },
-    finish() {
+    finishArchive() {
       zip.end();
       return flushChunks();
     },

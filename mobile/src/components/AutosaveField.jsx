@@ -44,8 +44,8 @@ const RecordField = memo(function RecordField({
   });
   const formatValue = (value) => resolveSpeakerLabels(String(value ?? ''), speakerNames, language);
 
-  // The typed `text`, its last valid `value` and its `error`. It is shown until the record has
-  // caught up, so neither a slow save nor an incoming change moves the text under the cursor.
+  // The typed `text`, its last valid `value` and its `error`. It is shown until `storedValue` equals
+  // it, so neither a slow save nor an incoming change moves the text under the cursor.
   const [draft, setDraft] = useState(null);
   if (draft && isSaved && draft.value === storedValue && draft.text === formatValue(storedValue)) {
     setDraft(null);

@@ -16,13 +16,13 @@ export function ConfirmSheet({
   ...sheetProps
 }) {
   const { t } = useTranslation();
-  const { closeAndRun, runPendingAction } = useActionAfterClose(onClose);
+  const { runActionAfterClose, runPendingAction } = useActionAfterClose(onClose);
   const buttons = (
     <>
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
-        onPress={() => closeAndRun(onConfirm)}
+        onPress={() => runActionAfterClose(onConfirm)}
       />
       <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onClose} />
     </>

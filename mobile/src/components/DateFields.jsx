@@ -24,7 +24,7 @@ function PromptField({
     <>
       <PickerField
         label={label}
-        onPress={prompt.open}
+        onPress={prompt.openSheet}
         onClear={isClearable ? () => onValueChange(null) : undefined}
         {...fieldProps}
       />
@@ -34,7 +34,7 @@ function PromptField({
           modes={modes}
           initialValue={initialValue}
           onConfirm={(localDateTime) => onValueChange(convertResult(localDateTime))}
-          onClose={prompt.close}
+          onClose={prompt.closeSheet}
         />
       )}
     </>

@@ -5,7 +5,7 @@ import { Button } from './Button.jsx';
 import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
 
-/** The icon hangs on a chalk line between two pins. `action` holds the props of a Button. */
+/** `action` holds the props of a Button. */
 export function EmptyState({ icon, tone = 'accent', title, message, action }) {
   const { color, fill, border } = TONES[tone];
   return (

@@ -24,7 +24,8 @@ export function IconButton({
   className,
   ...pressableProps
 }) {
-  if (!label) throw new Error(`IconButton requires a label for screen readers, received ${label}`);
+  if (!label)
+    throw new Error(`IconButton requires a label for screen readers, but label is ${label}`);
   return (
     <Pressable
       role="button"

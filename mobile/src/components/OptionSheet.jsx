@@ -11,7 +11,7 @@ import { useActionAfterClose } from './useActionAfterClose.js';
  * `hasSubmenu`, which leaves it open.
  */
 export function OptionSheet({ header, options, onClose, ...sheetProps }) {
-  const { closeAndRun, runPendingAction } = useActionAfterClose(onClose);
+  const { runActionAfterClose, runPendingAction } = useActionAfterClose(onClose);
 
   function renderOption({ item: { isSelected, hasSubmenu, onPress, ...rowProps } }) {
     if (hasSubmenu) return <Row {...rowProps} onPress={onPress} />;
@@ -20,7 +20,7 @@ export function OptionSheet({ header, options, onClose, ...sheetProps }) {
         {...rowProps}
         aria-selected={isSelected}
         trailing={isSelected ? <Icon icon={Check} color="accentText" /> : null}
-        onPress={() => closeAndRun(onPress)}
+        onPress={() => runActionAfterClose(onPress)}
       />
     );
   }

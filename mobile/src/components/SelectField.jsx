@@ -15,7 +15,7 @@ export function SelectField({ label, options, value, onValueChange, isClearable,
       <PickerField
         label={label}
         text={sheetOptions.find((option) => option.isSelected)?.label}
-        onPress={sheet.open}
+        onPress={sheet.openSheet}
         onClear={isClearable ? () => onValueChange(null) : undefined}
         {...fieldProps}
       />

@@ -3,7 +3,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../theme/useTheme.js';
 import { Text } from './Text.jsx';
 
-/** The snapped chalk line of the app icon, and the name. */
+/** The app's logo and name. */
 export function Wordmark() {
   const { colors } = useTheme();
   return (

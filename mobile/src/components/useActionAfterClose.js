@@ -4,7 +4,7 @@ import { useRef } from 'react';
 export function useActionAfterClose(onClose) {
   const pendingActionRef = useRef(null);
 
-  function closeAndRun(action) {
+  function runActionAfterClose(action) {
     pendingActionRef.current = action;
     onClose();
   }
@@ -15,5 +15,5 @@ export function useActionAfterClose(onClose) {
     action?.();
   }
 
-  return { closeAndRun, runPendingAction };
+  return { runActionAfterClose, runPendingAction };
 }

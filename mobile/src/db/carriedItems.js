@@ -46,8 +46,8 @@ export async function carryOpenItems(transaction, minutes) {
     const entries = entriesByItemId.get(openItem.id);
     const wasOpenAt = (meeting) =>
       getItemStateAtMeeting({ openItem, entries, minutes: meeting }).status !== 'done';
-    const wasLeftOpen = previousItemIds.includes(openItem.id) && wasOpenAt(previousMinutes);
-    if (wasLeftOpen || wasOpenAt(minutes)) {
+    const wasOpenPreviously = previousItemIds.includes(openItem.id) && wasOpenAt(previousMinutes);
+    if (wasOpenPreviously || wasOpenAt(minutes)) {
       await saveMeetingEntry(transaction, minutes, { openItemId: openItem.id, kind: 'carried' });
     }
   }
@@ -56,7 +56,7 @@ export async function carryOpenItems(transaction, minutes) {
 /**
  * Prepares `minutesId` for the series of `projectId` and `type`: drops the entries that carry items
  * of another series, and restores those of this one with their notes. An item that the meeting
- * noted, moved or ticked stays as long as the project does. Call it before the minutes are updated.
+ * noted, moved or completed stays as long as the project does. Call it before the minutes are updated.
  */
 export async function switchCarriedEntries(transaction, minutesId, { projectId, type }) {
   const entries = await transaction.getAll(

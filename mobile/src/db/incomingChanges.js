@@ -51,7 +51,7 @@ async function storeRecords(transaction, entityName, records, pendingValues) {
 }
 
 /** Stores whole records from the server, with this device's waiting edits on top. */
-export async function applyChanges(transaction, changes) {
+export async function applyIncomingChanges(transaction, changes) {
   if (changes.length === 0) return;
   const pendingValues = await getPendingValues(transaction);
   const unsentUploads = await listUnsentUploads(transaction);
@@ -61,7 +61,7 @@ export async function applyChanges(transaction, changes) {
       .map(({ record }) => record);
     if (records.length > 0) await storeRecords(transaction, entityName, records, pendingValues);
   }
-  // Another device that deleted one of these cannot have heard the audio.
+  // A deletion from another device is reverted while the audio exists only on this one.
   for (const { projectId, minutesId } of unsentUploads) {
     await restoreRecord(transaction, 'project', projectId);
     await restoreRecord(transaction, 'minutes', minutesId);
@@ -78,5 +78,5 @@ export async function applyServerRecords(transaction) {
   const changes = rows
     .filter(({ recordId }) => !pendingValues.has(recordId))
     .map(({ entityName, record }) => ({ entityName, record: JSON.parse(record) }));
-  await applyChanges(transaction, changes);
+  await applyIncomingChanges(transaction, changes);
 }

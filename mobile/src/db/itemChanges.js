@@ -17,8 +17,8 @@ function getDefaultDoneAt(minutes) {
 }
 
 /**
- * Ticks or unticks an item, at the meeting of `minutesId` or else now. An item that was ticked or
- * unticked after that meeting keeps its present state. `doneAt` restores an earlier done time.
+ * Completes or reopens an item, at the meeting of `minutesId` or else now. An item that was completed or
+ * reopened after that meeting keeps its present state. `doneAt` restores an earlier done time.
  */
 export async function setItemDone(transaction, { isDone, doneAt, segmentIds, ...ids }) {
   // A change in signed minutes is dated now, which keeps their wording and signatures valid.
@@ -48,7 +48,7 @@ export async function setItemDone(transaction, { isDone, doneAt, segmentIds, ...
   await updateRecord(transaction, 'openItem', openItem.id, fields);
 }
 
-/** Corrects the done time. The history keeps when the tick was made, so no minutes change. */
+/** Corrects `doneAt`. The "done" entry keeps its `createdAt`, so no minutes change. */
 export async function setItemDoneAt(transaction, { openItemId, doneAt: pickedAt }) {
   const { createdAt } = (await loadChangeContext(transaction, { openItemId })).openItem;
   // The picker has no seconds, and must be able to pick the earliest time that a refusal names.

@@ -8,7 +8,7 @@ import { hasAnyVersion } from './versions.js';
 const listCarryingMinutesIds = (entries) =>
   entries.filter(({ kind }) => kind === 'carried').map(({ minutesId }) => minutesId);
 
-/** True once other minutes have gone out with the item, or have noted, moved or ticked it. */
+/** True once other minutes have been issued with the item, or have noted, moved or completed it. */
 async function isUsedByOtherMinutes(reader, openItem) {
   const entries = (await listItemEntries(reader, openItem.id)).filter(
     ({ minutesId }) => minutesId && minutesId !== openItem.minutesId,
@@ -33,7 +33,7 @@ export async function removeRaisedItem(transaction, openItemId) {
   return applyChanges(transaction, await describeDetachment(transaction, minutes.id, [openItem]));
 }
 
-/** Deletes an item from the project and all its minutes, unless one of those has gone out. */
+/** Deletes an item from the project and all its minutes, unless one of those has been issued. */
 export async function deleteOpenItem(transaction, openItemId) {
   const { minutesId } = await getRecord(transaction, 'openItem', openItemId);
   const entries = await listItemEntries(transaction, openItemId);

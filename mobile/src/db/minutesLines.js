@@ -67,7 +67,7 @@ export async function acceptSuggestion(transaction, suggestionId) {
   return [...(await applyChanges(transaction, [acceptance])), undoCreation];
 }
 
-/** The new line cites the segment, and lands under the agenda item that was being discussed. */
+/** The new line cites the segment, and is placed under the agenda item that was being discussed. */
 export async function createLineFromSegment(transaction, { entityName, segmentId }) {
   const { minutesId, text } = await getRecord(transaction, 'transcriptSegment', segmentId);
   const agendaItems = await listRecords(transaction, 'agendaItem', { minutesId });

@@ -9,7 +9,7 @@ function groupIntoEvents(entries, liveMinutes) {
   const eventsByKey = new Map();
   for (const entry of entries) {
     const minutes = liveMinutes.find(({ id }) => id === entry.minutesId) ?? null;
-    // Deleted minutes no longer list the item, but a move or tick made in them stays in force.
+    // Deleted minutes no longer list the item, but a move or completion made in them stays in force.
     if (!minutes && entry.kind === 'carried') continue;
     const key = minutes?.id ?? entry.id;
     if (!eventsByKey.has(key)) {

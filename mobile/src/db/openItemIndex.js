@@ -2,7 +2,7 @@ import { getComparisonKey } from '@chalkline/domain/openItems';
 import { getNaturalSortKey, normalizeSearchText } from '@chalkline/domain/searchText';
 import { addDisplayTexts } from './speakerNames.js';
 
-// Each batch is one transaction, so a first sync does not hold up a recording's writes.
+// Each batch is one transaction, so a first sync does not block a recording's writes.
 const BATCH_SIZE = 500;
 const SELECT_BATCH_IDS = `SELECT openItemId FROM staleOpenItems ORDER BY rowid LIMIT ${BATCH_SIZE}`;
 

@@ -11,7 +11,7 @@ const FILTER_COLUMNS = {
 
 /**
  * `filters` is `{ projectId, owner, firm, isOverdue, today, searchText, includesDone }`, all
- * optional. The items of `retainedIds` count as open, so that a ticked one stays in view.
+ * optional. The items of `retainedIds` count as open, so that a completed one stays in view.
  */
 function buildCondition(filters) {
   const { projectId, owner, firm, isOverdue, today, searchText, includesDone } = filters;

@@ -2,7 +2,7 @@ import { MAX_NAME_LENGTH } from '@chalkline/domain/limits';
 import { getComparisonKey } from '@chalkline/domain/openItems';
 import { createRecord, listRecords, updateRecord } from './records.js';
 
-const cleanText = (text) => text?.trim().slice(0, MAX_NAME_LENGTH) || null;
+const normalizeName = (text) => text?.trim().slice(0, MAX_NAME_LENGTH) || null;
 
 /** Two entries with one name are one person, unless they name different firms. */
 function isSamePerson(first, second) {
@@ -13,9 +13,9 @@ function isSamePerson(first, second) {
 /** Returns the id of the project's person called `name`, and fills in that person's empty fields. */
 export async function findOrCreatePerson(transaction, { projectId, name, firm, role, email }) {
   const fields = {
-    name: cleanText(name),
-    firm: cleanText(firm),
-    role: cleanText(role),
+    name: normalizeName(name),
+    firm: normalizeName(firm),
+    role: normalizeName(role),
     email: email?.trim() || null,
   };
   const people = await listRecords(transaction, 'person', { projectId });

@@ -55,7 +55,7 @@ export async function enqueueCreation(transaction, item) {
 }
 
 /**
- * Erases what the server erased for good, and returns the paths of its media. Records with unsent
+ * Erases what the server erased permanently, and returns the paths of its media. Records with unsent
  * work are created again instead. Text for a record that a device cannot create stays in the
  * outbox, where the user sees it as a refused entry.
  */

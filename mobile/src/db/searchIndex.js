@@ -57,7 +57,7 @@ async function indexTranscript(transaction, minutes) {
   );
 }
 
-// Each batch is one short transaction, so that indexing does not hold up a recording's writes.
+// Each batch is one short transaction, so that indexing does not block a recording's writes.
 const PARTS = {
   lines: { batchSize: 50, indexMinutes: indexLines },
   transcript: { batchSize: 10, indexMinutes: indexTranscript },

@@ -1,7 +1,7 @@
 import { arrangeSections, deriveRowKey, getSectionValueId } from '@chalkline/domain/sections';
 import { createRecord, deleteRecord, getRecord, listRecords, restoreRecord } from './records.js';
 
-/** Stores the user's own `value` in a cell, which also settles a proposal there. */
+/** Stores the user's own `value` in a cell, which also clears `isProposed`. */
 export function saveSectionValue(transaction, { cell, value }) {
   const { id, minutesId, sectionKey, rowKey, fieldKey, order } = cell;
   const fields = { id, minutesId, sectionKey, rowKey, fieldKey, order, value, isProposed: false };
@@ -24,8 +24,8 @@ async function loadList(reader, minutesId, sectionKey) {
 export async function addSectionRow(transaction, { minutesId, sectionKey, name = '' }) {
   const { section, rows } = await loadList(transaction, minutesId, sectionKey);
   // A renamed row keeps the key of its first name.
-  const isKeyFree = name && rows.every(([{ rowKey }]) => rowKey !== deriveRowKey(name));
-  const rowKey = isKeyFree ? deriveRowKey(name) : transaction.createId();
+  const isKeyUnused = name && rows.every(([{ rowKey }]) => rowKey !== deriveRowKey(name));
+  const rowKey = isKeyUnused ? deriveRowKey(name) : transaction.createId();
   const address = { minutesId, sectionKey, rowKey, fieldKey: section.fields[0].key };
   const order = (rows.at(-1)?.[0].order ?? -1) + 1;
   await saveSectionValue(transaction, {
@@ -70,7 +70,7 @@ export async function findCopyableRows(reader, { minutesId, sectionKey }) {
   return { names, heldAt: previousMinutes.heldAt, timeZone: previousMinutes.timeZone };
 }
 
-/** Copies names only: a count that nobody gave for the day would be an invented one. */
+/** Copies only the names, since the counts apply to the earlier day. */
 export async function copyPreviousRows(transaction, list) {
   const { names } = await findCopyableRows(transaction, list);
   for (const name of names) await addSectionRow(transaction, { ...list, name });

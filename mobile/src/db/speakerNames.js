@@ -1,7 +1,7 @@
 import { findOwnerFirm } from '@chalkline/domain/owners';
 import { resolveSpeakerLabels } from '@chalkline/domain/speakers';
 
-const toJsonIds = (ids) => JSON.stringify([...new Set(ids)]);
+const encodeDistinctIds = (ids) => JSON.stringify([...new Set(ids)]);
 
 /** Returns a Map from each of `minutesIds` to `{ language, speakerNames }`. */
 export async function loadSpeakerNames(reader, minutesIds) {
@@ -10,7 +10,7 @@ export async function loadSpeakerNames(reader, minutesIds) {
        (SELECT json_group_object(label, name) FROM speakers JOIN people ON people.id = personId
         WHERE minutesId = minutes.id AND speakers.deletedAt IS NULL) AS names
      FROM minutes WHERE id IN (SELECT value FROM json_each(?))`,
-    [toJsonIds(minutesIds)],
+    [encodeDistinctIds(minutesIds)],
   );
   return new Map(
     rows.map(({ id, language, names }) => [id, { language, speakerNames: JSON.parse(names) }]),
@@ -29,7 +29,7 @@ async function loadPeople(reader, projectIds) {
     `SELECT projectId, json_group_array(json_object('name', name, 'firm', firm)) AS people
      FROM people WHERE deletedAt IS NULL AND projectId IN (SELECT value FROM json_each(?))
      GROUP BY projectId`,
-    [toJsonIds(projectIds)],
+    [encodeDistinctIds(projectIds)],
   );
   return new Map(rows.map(({ projectId, people }) => [projectId, JSON.parse(people)]));
 }

@@ -4,6 +4,8 @@ import { updateMatchingRecords, updateRecord } from './records.js';
 
 // Long enough to recognize a voice, and short enough to hold only that voice.
 const IDEAL_SAMPLE_SEC = 8;
+// Ranks a segment that was not understood behind all others.
+const UNCLEAR_SAMPLE_PENALTY_SEC = 1000;
 
 /**
  * Lists the speakers, each with the `sampleSegmentId` to recognize it by. Labels that processing
@@ -18,7 +20,7 @@ export async function listSpeakers(reader, minutesId) {
        ON recordings.minutesId = speakers.minutesId AND recordings.deletedAt IS NULL
      LEFT JOIN (
        SELECT speakerLabel, id AS sampleSegmentId, text AS sampleText,
-         MIN(ABS(endSec - startSec - ?) + IIF(isUnderstood, 0, 1000))
+         MIN(ABS(endSec - startSec - ?) + IIF(isUnderstood, 0, ${UNCLEAR_SAMPLE_PENALTY_SEC}))
        FROM transcriptSegments WHERE minutesId = ? AND deletedAt IS NULL GROUP BY speakerLabel
      ) ON speakerLabel = label AND recordings.id IS NOT NULL
      WHERE speakers.minutesId = ? AND speakers.deletedAt IS NULL
@@ -29,7 +31,7 @@ export async function listSpeakers(reader, minutesId) {
   return sortNaturally(speakers, 'label');
 }
 
-/** Names a speaker by `personId` or `name`. Whoever spoke was present, whatever the last minutes said. */
+/** Names a speaker by `personId` or `name`. That attendee's presence becomes "present". */
 export async function assignSpeaker(transaction, { speakerId, ...attendee }) {
   const personId = await addAttendee(transaction, attendee);
   const where = { minutesId: attendee.minutesId, personId };

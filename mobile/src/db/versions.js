@@ -44,7 +44,7 @@ async function findRefusalCode(reader, versionId) {
   return row?.errorCode ?? null;
 }
 
-/** Lists versions newest first, with `deliveries` and the `errorCode` that holds one back. */
+/** Lists versions newest first, with `deliveries` and the `errorCode` that blocks one. */
 export async function listVersionsWithDeliveries(reader, minutesId) {
   const versions = await listVersions(reader, minutesId);
   return Promise.all(

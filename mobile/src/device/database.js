@@ -16,7 +16,7 @@ export function adaptConnection(sqlite) {
   };
 }
 
-// SQLite rolls back by itself on a full disk. withExclusiveTransactionAsync then reports the
+// SQLite rolls back automatically on a full disk. withExclusiveTransactionAsync then reports the
 // failure of its own ROLLBACK, and not the cause.
 async function runTransaction(name, callback) {
   const transaction = adaptConnection(await openDatabaseAsync(name, { useNewConnection: true }));

@@ -29,7 +29,7 @@ export const pictures = {
   },
 
   /** Returns, once, the URIs that were picked after Android had killed the app behind the picker. */
-  async takePendingUris() {
+  async consumePendingUris() {
     return getPickedUris(await ImagePicker.getPendingResultAsync());
   },
 

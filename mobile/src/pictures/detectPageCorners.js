@@ -17,7 +17,7 @@ function findThreshold(values) {
 }
 
 /** Returns the indexes of the pixels in `mask` that connect to `startIndex`, and clears them. */
-function takeRegion(mask, width, startIndex) {
+function extractRegion(mask, width, startIndex) {
   const region = [];
   function addPixel(index) {
     if (!mask[index]) return;
@@ -37,7 +37,7 @@ function takeRegion(mask, width, startIndex) {
 function findLargestRegion(mask, width) {
   let largestRegion = [];
   for (let index = mask.indexOf(1); index !== -1; index = mask.indexOf(1, index)) {
-    const region = takeRegion(mask, width, index);
+    const region = extractRegion(mask, width, index);
     if (region.length > largestRegion.length) largestRegion = region;
   }
   return largestRegion;

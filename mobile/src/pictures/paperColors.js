@@ -43,13 +43,13 @@ function isPaper(color, paperColor) {
 /** A grey spot in a printed picture looks like paper too, but its neighbours do not. */
 function selectPaperCells(cells) {
   const paperColor = selectPaperColor(cells.map(({ color }) => color));
-  const looksLikePaper = ({ color }) => isPaper(color, paperColor);
+  const hasPaperColor = ({ color }) => isPaper(color, paperColor);
   const surroundedCells = cells.filter((cell, index) =>
     [0, -1, 1, -GRID_SIZE, GRID_SIZE].every((offset) =>
-      looksLikePaper(cells[index + offset] ?? cell),
+      hasPaperColor(cells[index + offset] ?? cell),
     ),
   );
-  return surroundedCells.length > 0 ? surroundedCells : cells.filter(looksLikePaper);
+  return surroundedCells.length > 0 ? surroundedCells : cells.filter(hasPaperColor);
 }
 
 function findNearestCell(cells, { column, row }) {

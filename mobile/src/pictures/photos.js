@@ -24,7 +24,7 @@ async function addPhoto(context, uri, target) {
   });
 }
 
-/** Returns `{ attachmentIds, errorCodes }`. A file that fails does not hold up the others. */
+/** Returns `{ attachmentIds, errorCodes }`. A file that fails does not block the others. */
 export async function addPhotos(context, { uris, target }) {
   const attachmentIds = [];
   const errorCodes = [];
@@ -62,7 +62,7 @@ export async function pickPhotos(context, { source, isMultiple, target }) {
  */
 export async function recoverPickedPhotos(context) {
   const target = await getCachedValue(context.database, PICKER_TARGET_KEY);
-  const uris = target ? await context.device.pictures.takePendingUris() : [];
+  const uris = target ? await context.device.pictures.consumePendingUris() : [];
   if (uris.length > 0 && target.formValues) {
     const photoUris = [...new Set([...target.formValues.photoUris, ...uris])];
     return { formValues: { ...target.formValues, photoUris } };

@@ -52,11 +52,12 @@ function buildDate({ year, month, day }) {
 }
 
 /** Returns the days that `cell` can mean, in the order of DATE_ORDERS. Null is no valid reading. */
-export function listDateReadings(cell) {
+export function listDateCandidates(cell) {
   const text = normalizeSearchText(cell.date ?? cell.text)
     .replace(PREFIX_PATTERN, '')
     .replace(TIME_PATTERN, '');
-  const [, first, second, shortYear, year = shortYear] = text.match(UNORDERED_DATE_PATTERN) ?? [];
+  const [, first, second, shortYear, fullYear] = text.match(UNORDERED_DATE_PATTERN) ?? [];
+  const year = fullYear ?? shortYear;
   if (year) {
     return [
       buildDate({ year, day: first, month: second }),
@@ -76,24 +77,26 @@ function parseUnambiguousDate(text) {
 }
 
 export function isAmbiguousDate(cell) {
-  const [dayFirst, monthFirst] = listDateReadings(cell);
+  const [dayFirst, monthFirst] = listDateCandidates(cell);
   return Boolean(dayFirst && monthFirst) && dayFirst !== monthFirst;
 }
 
 /** Returns the order that a date such as 13/03/2026 proves, or null without such proof. */
 export function inferDateOrder(cells) {
-  const allReadings = cells.map(listDateReadings).filter((readings) => readings.some(Boolean));
+  const candidateLists = cells
+    .map(listDateCandidates)
+    .filter((candidates) => candidates.some(Boolean));
   const possibleOrders = DATE_ORDERS.filter((dateOrder, index) =>
-    allReadings.every((readings) => readings[index]),
+    candidateLists.every((candidates) => candidates[index]),
   );
   return possibleOrders.length === 1 ? possibleOrders[0] : null;
 }
 
 /** Returns "YYYY-MM-DD", or null for no date and for an ambiguous one without a `dateOrder`. */
 export function parseCellDate(cell, dateOrder) {
-  const readings = listDateReadings(cell);
+  const candidates = listDateCandidates(cell);
   const date = isAmbiguousDate(cell)
-    ? readings[DATE_ORDERS.indexOf(dateOrder)]
-    : readings.find(Boolean);
+    ? candidates[DATE_ORDERS.indexOf(dateOrder)]
+    : candidates.find(Boolean);
   return date ?? null;
 }

@@ -4,6 +4,7 @@ export const IMPORT_FIELD_NAMES = [
   'title',
   'number',
   'owner',
+  'firm',
   'location',
   'dueDate',
   'status',
@@ -46,14 +47,14 @@ const HEADING_RULES = [
     /^((open )?item|(offener )?punkt|issue|subject|text|thema|betreff|inhalt|sachverhalt|bezeichnung)$/,
   ],
   ['number', /^(item|punkt|top)$/],
-  ['owner', /\b(firma?|company|(sub)?contractor|auftragnehmer)\b/],
+  ['firm', /\b(firma?|company|(sub)?contractor|auftragnehmer)\b/],
   ['owner', /^(gewerk|trade)$/],
   ['dueDate', /^(date|datum)$/],
   ['raisedOn', /^(date|datum)$/],
 ];
 
 /** Maps field names to column indexes, going by the English or German headings of `row`. */
-export function guessColumns(row) {
+export function detectColumns(row) {
   const headings = (row?.cells ?? []).map(({ text }) =>
     normalizeSearchText(text)
       .replace(/[^a-z#]+/g, ' ')
@@ -71,9 +72,9 @@ export function guessColumns(row) {
   return columns;
 }
 
-/** Counts the known headings of `row`. A single one is chance, unless it names the task. */
+/** Counts the known headings of `row`. A single match scores 0, unless it is the title. */
 export function scoreHeaderRow(row) {
-  const fieldNames = Object.keys(guessColumns(row));
+  const fieldNames = Object.keys(detectColumns(row));
   return fieldNames.length > 1 || fieldNames.includes('title') ? fieldNames.length : 0;
 }
 
@@ -84,14 +85,14 @@ export function findHeaderRow(rows) {
 }
 
 /** Returns how to read the sheet at `sheetIndex`. Without a header, `headerRowNumber` is 0. */
-export function guessSheetMapping(sheets, sheetIndex) {
+export function detectSheetMapping(sheets, sheetIndex) {
   const headerRow = findHeaderRow(sheets[sheetIndex].rows);
   const headerRowNumber = headerRow?.rowNumber ?? 0;
-  return { sheetIndex, headerRowNumber, columns: guessColumns(headerRow), dateOrder: null };
+  return { sheetIndex, headerRowNumber, columns: detectColumns(headerRow), dateOrder: null };
 }
 
 /** Returns the mapping of the sheet that looks most like a list of open items. */
-export function guessMapping(sheets) {
+export function detectMapping(sheets) {
   const scores = sheets.map(({ rows }) => scoreHeaderRow(findHeaderRow(rows)));
-  return guessSheetMapping(sheets, scores.indexOf(Math.max(...scores)));
+  return detectSheetMapping(sheets, scores.indexOf(Math.max(...scores)));
 }

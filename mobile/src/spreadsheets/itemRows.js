@@ -1,12 +1,13 @@
 import { MAX_ITEM_NUMBER_LENGTH, MAX_LINE_LENGTH, MAX_NAME_LENGTH } from '@chalkline/domain/limits';
 import { normalizeSearchText } from '@chalkline/domain/searchText';
-import { inferDateOrder, isAmbiguousDate, listDateReadings, parseCellDate } from './cellDates.js';
+import { inferDateOrder, isAmbiguousDate, listDateCandidates, parseCellDate } from './cellDates.js';
 
 const DATE_FIELD_NAMES = ['dueDate', 'doneOn', 'raisedOn'];
 const MAX_LENGTHS = {
   number: MAX_ITEM_NUMBER_LENGTH,
   title: MAX_LINE_LENGTH,
   owner: MAX_NAME_LENGTH,
+  firm: MAX_NAME_LENGTH,
   location: MAX_LINE_LENGTH,
 };
 const EMPTY_CELL = { text: '' };
@@ -16,7 +17,7 @@ const DONE_PATTERN =
 const OPEN_PATTERN =
   /^(|open|new|overdue|ongoing|pending|in progress|no|n|false|offen|neu|uberfallig|laufend|in (arbeit|bearbeitung)|nein|falsch|\d\d? ?%)$/;
 
-const isDate = (cell) => listDateReadings(cell).some(Boolean);
+const isDate = (cell) => listDateCandidates(cell).some(Boolean);
 
 function getCell({ cells }, columnIndex) {
   const cell = cells[columnIndex];
@@ -41,7 +42,8 @@ function parseRow(row, { columns, dateOrder, headerRow }) {
   const item = {
     number: getText('number'),
     title: getText('title') && [getText('title'), getText('note')].filter(Boolean).join('\n'),
-    owner: getText('owner'),
+    owner: getText('owner') ?? getText('firm'),
+    firm: getText('firm'),
     location: getText('location'),
     dueDate: getDate('dueDate'),
     raisedOn: getDate('raisedOn'),

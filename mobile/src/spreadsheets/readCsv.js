@@ -6,16 +6,17 @@ import { findHeaderRow, scoreHeaderRow } from './itemColumns.js';
 const DELIMITERS = [';', ',', '\t', '|'];
 const UTF16_BOM_BYTES = [0xfe, 0xff];
 // What umlauts of Excel's "MS-DOS" and "Macintosh" CSV, or of mixed files, become as Windows-1252.
-const GARBLED_TEXT_PATTERN = /\uFFFD|\p{L}[„”ŠŸŽ§]\p{Ll}|(?:^|[\s;,])[™†]\p{Ll}|Ã[¤¶¼Ÿ]/u;
+const MISDECODED_TEXT_PATTERN = /\uFFFD|\p{L}[„”ŠŸŽ§]\p{Ll}|(?:^|[\s;,])[™†]\p{Ll}|Ã[¤¶¼Ÿ]/u;
 
 // The phone's TextDecoder knows only UTF-8.
 function decodeText(bytes) {
   if (UTF16_BOM_BYTES.includes(bytes[0])) return iconv.decode(bytes, 'utf-16');
-  if (bytes.includes(0)) throw new AppError('SPREADSHEET_UNREADABLE', 'the file is not text');
+  if (bytes.includes(0))
+    throw new AppError('SPREADSHEET_UNREADABLE', `bytes has a NUL at offset ${bytes.indexOf(0)}`);
   const utf8Text = iconv.decode(bytes, 'utf-8');
   if (!utf8Text.includes('\uFFFD')) return utf8Text;
   const text = iconv.decode(bytes, 'windows-1252');
-  if (!GARBLED_TEXT_PATTERN.test(text)) return text;
+  if (!MISDECODED_TEXT_PATTERN.test(text)) return text;
   throw new AppError('CSV_ENCODING_UNKNOWN', 'the encoding is not UTF-8, UTF-16 or Windows-1252');
 }
 

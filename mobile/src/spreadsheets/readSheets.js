@@ -5,14 +5,14 @@ import { readWorkbook } from './readWorkbook.js';
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g;
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 
-function cleanCell(cell) {
+function normalizeCell(cell) {
   const text = cell.text.replace(INVISIBLE_CHARACTERS, '').replace(/[^\S\n]+/g, ' ');
   return { ...cell, text: text.normalize().trim() };
 }
 
-function cleanRows(rows) {
+function normalizeRows(rows) {
   return rows
-    .map(({ rowNumber, cells }) => ({ rowNumber, cells: cells.map(cleanCell) }))
+    .map(({ rowNumber, cells }) => ({ rowNumber, cells: cells.map(normalizeCell) }))
     .filter(({ cells }) => cells.some(({ text }) => text));
 }
 
@@ -23,7 +23,7 @@ function cleanRows(rows) {
 export function readSheets(bytes) {
   const isWorkbook = ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
   const sheets = (isWorkbook ? readWorkbook(bytes) : [readCsv(bytes)])
-    .map(({ name, rows }) => ({ name, rows: cleanRows(rows) }))
+    .map(({ name, rows }) => ({ name, rows: normalizeRows(rows) }))
     .filter(({ rows }) => rows.length > 0);
   if (sheets.length === 0) throw new AppError('SPREADSHEET_EMPTY', 'the file has no filled cell');
   return sheets;

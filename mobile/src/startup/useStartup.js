@@ -14,12 +14,12 @@ export function useStartup(services) {
 
   // Each attempt first stops the one before it, which releases whatever that one had opened.
   useEffect(() => {
-    services.start().catch((error) => {
-      console.warn(`services.start failed in attempt ${attemptCount}`, error);
+    services.startServices().catch((error) => {
+      console.warn(`services.startServices failed in attempt ${attemptCount}`, error);
       setHasFailed(true);
     });
     return () => {
-      services.stop();
+      services.stopServices();
     };
   }, [services, attemptCount]);
 

@@ -31,7 +31,7 @@ async function runOperation(operation, { extra }) {
 export const baseApi = createApi({
   baseQuery: runOperation,
   tagTypes: TAG_TYPES,
-  // The default would hold back every refresh while one request waits for the network.
+  // The default would block every refresh while one request waits for the network.
   invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });

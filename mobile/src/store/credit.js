@@ -2,7 +2,7 @@ import { getCachedValue } from '../db/cachedValues.js';
 import { baseApi } from './baseApi.js';
 
 // While signed out there is no database, and nothing is cached.
-function readCachedValue(key) {
+function createCachedValueQuery(key) {
   return () => (context) => context.database && getCachedValue(context.database, key);
 }
 
@@ -13,13 +13,13 @@ export const {
   useRefreshCreditMutation,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    getCredit: build.query({ query: readCachedValue('credit'), providesTags: ['credit'] }),
+    getCredit: build.query({ query: createCachedValueQuery('credit'), providesTags: ['credit'] }),
     getCreditHistory: build.query({
-      query: readCachedValue('creditHistory'),
+      query: createCachedValueQuery('creditHistory'),
       providesTags: ['credit'],
     }),
     getCapabilities: build.query({
-      query: readCachedValue('capabilities'),
+      query: createCachedValueQuery('capabilities'),
       providesTags: ['capabilities'],
     }),
     refreshCredit: build.mutation({ query: () => (context) => context.sync.refreshCredit() }),

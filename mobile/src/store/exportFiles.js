@@ -2,7 +2,8 @@ import { AppError } from '@chalkline/domain/errors';
 
 /** Refuses a guest, removes the previous export, and returns the path for the next. */
 export async function prepareExportPath({ session, device, mediaDirectory }) {
-  if (session.getState().isGuest) throw new AppError('MEMBER_REQUIRED', 'a guest cannot export');
+  if (session.getState().isGuest)
+    throw new AppError('MEMBER_REQUIRED', 'an export requires a member, but isGuest is true');
   const exportDirectory = `${mediaDirectory}/exports`;
   await device.files.removeDirectory(exportDirectory);
   return `${exportDirectory}/${device.random.createUuid()}`;

@@ -1,6 +1,6 @@
 import { baseApi } from './baseApi.js';
 
-// The purchase stands even if this fails, and sync repeats a failed refresh by itself.
+// The purchase stands even if this fails, and sync repeats a failed refresh automatically.
 const refreshBalance = (sync) => sync.refreshCredit().catch(() => {});
 
 async function purchaseCredit({ billing, server, sync }, productId) {

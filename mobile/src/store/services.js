@@ -70,12 +70,12 @@ export function createServices({ billing, device, serverUrl }) {
     const wasRecording = selectIsRecordingActive(store.getState());
     store.dispatch(setRecorderState(state));
     const isRecording = selectIsRecordingActive(store.getState());
-    if (isRecording && !wasRecording) start();
-    if (wasRecording && !isRecording) stop();
+    if (isRecording && !wasRecording) startServices();
+    if (wasRecording && !isRecording) stopServices();
   }
 
   // The root component, the background task and a recording can each keep the session open.
-  function start() {
+  function startServices() {
     referenceCount += 1;
     if (referenceCount > 1) return startup;
     startup = enqueueTask(async () => {
@@ -85,7 +85,7 @@ export function createServices({ billing, device, serverUrl }) {
     return startup;
   }
 
-  async function stop() {
+  async function stopServices() {
     if (referenceCount === 0) return;
     referenceCount -= 1;
     if (referenceCount > 0) return;
@@ -96,16 +96,16 @@ export function createServices({ billing, device, serverUrl }) {
 
   function clearQueriesAndStop() {
     store.dispatch(baseApi.util.resetApiState());
-    return stop();
+    return stopServices();
   }
 
   async function syncInBackground() {
     try {
-      await start();
+      await startServices();
       const { sync } = await getContext();
       await sync?.flush();
     } finally {
-      await stop();
+      await stopServices();
     }
   }
 
@@ -113,5 +113,5 @@ export function createServices({ billing, device, serverUrl }) {
     .registerSync(syncInBackground)
     .catch((error) => console.warn('backgroundTasks.registerSync failed', error));
 
-  return { store, start, stop: clearQueriesAndStop };
+  return { store, startServices, stopServices: clearQueriesAndStop };
 }

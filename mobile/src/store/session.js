@@ -22,7 +22,7 @@ export const {
   useContinueAsGuestMutation,
   useDeleteAccountMutation,
   useChangeServerMutation,
-  useCountUnsentQuery,
+  useCountUnsentWorkQuery,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     requestCode: build.mutation({
@@ -39,7 +39,7 @@ export const {
     changeServer: build.mutation({
       query: (serverUrl) => (context) => context.session.changeServer(serverUrl),
     }),
-    countUnsent: build.query({
+    countUnsentWork: build.query({
       query: () => (context) => countUnsentWork(context.database),
       providesTags: ['outbox', 'file', 'upload'],
     }),

@@ -16,7 +16,7 @@ function assertSignable(state, { minutesId, contentSha256 }) {
   if (state.contentSha256 !== contentSha256) {
     throw new AppError(
       'WORDING_CHANGED',
-      `contentSha256 (${contentSha256}) is not the current one`,
+      `contentSha256 (${contentSha256}) differs from the current (${state.contentSha256})`,
     );
   }
 }

@@ -14,9 +14,9 @@ export function createAccountContext(options) {
   let sync = null;
 
   /** Cancels all requests, so that no late response reaches the database or the tokens. */
-  async function disconnect() {
+  async function abortRequests() {
     controller.abort();
-    await sync?.stop();
+    await sync?.stopSync();
   }
 
   async function closeStorage() {
@@ -29,7 +29,7 @@ export function createAccountContext(options) {
 
   // The storage stays open where it is the same, so a running recording survives a sign-in.
   async function openAccount(accountStore) {
-    await disconnect();
+    await abortRequests();
     const { storageId } = accountStore.getAccount();
     if (storage?.storageId !== storageId) await closeStorage();
     if (storageId && !storage) {
@@ -47,15 +47,15 @@ export function createAccountContext(options) {
   }
 
   async function closeAccount() {
-    await disconnect();
+    await abortRequests();
     await closeStorage();
   }
 
   return {
-    disconnect,
+    abortRequests,
     /** Opens the account of `accountStore`. Its sync is not started. */
-    open: (accountStore) => enqueueTask(() => openAccount(accountStore)),
-    close: () => enqueueTask(closeAccount),
+    openAccount: (accountStore) => enqueueTask(() => openAccount(accountStore)),
+    closeAccount: () => enqueueTask(closeAccount),
     /** While signed out, only `server` is set. */
     getCurrent: () =>
       enqueueTask(() => ({ database: null, mediaDirectory: null, ...storage, server, sync })),

@@ -2,7 +2,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { createSerialQueue } from '../db/serialQueue.js';
 
-// A guest that has reached no server yet follows the user to any address.
+// A guest account that no server has registered is independent of `serverUrl`.
 const LOCAL_GUEST_KEY = 'account.local';
 
 /** A guest's work belongs to whoever signs in next on this device. */
@@ -70,7 +70,7 @@ export async function loadAccountStore({ device, serverUrl, onExpired }) {
     saveGuestAccount: async () =>
       saveAccount((await readSecret(LOCAL_GUEST_KEY)) ?? buildGuestAccount(device)),
 
-    /** Sets the storage of an expired session aside until its owner signs in again. */
+    /** Marks the storage of an expired session inactive until its owner signs in again. */
     async deactivateStorage() {
       const ownerId = account.user.isGuest ? GUEST_OWNER_ID : account.user.id;
       const storageIds = new Set([...(await listInactiveStorageIds(ownerId)), account.storageId]);

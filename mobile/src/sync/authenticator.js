@@ -10,7 +10,7 @@ function isNearExpiry({ accessToken, receivedAtMs }) {
   return ageSec > (exp - iat) * REFRESH_AFTER_LIFETIME_FRACTION;
 }
 
-/** The one place that obtains and refreshes tokens. Concurrent requests share one refresh. */
+/** Obtains and refreshes all tokens. Concurrent requests share one refresh. */
 export function createAuthenticator({ sendRequest, accountStore }) {
   let pendingRenewal = null;
 

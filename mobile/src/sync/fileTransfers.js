@@ -67,7 +67,7 @@ export function createFileTransfers(context, { canUpload, onPdfUploaded }) {
 
   async function requestFile(key) {
     const { isLocal, transfer } = await prepareFile(key);
-    if (!isLocal) downloads.trigger();
+    if (!isLocal) downloads.triggerRun();
     const uri = isLocal ? await device.files.getUri(getPath(key)) : null;
     if (transfer?.errorCode) return { uri, loadState: 'failed', errorCode: transfer.errorCode };
     return { uri, loadState: isLocal && !transfer ? 'loaded' : 'pending', errorCode: null };
@@ -85,7 +85,7 @@ export function createFileTransfers(context, { canUpload, onPdfUploaded }) {
     for (const queue of [uploads, downloads]) {
       if (key) queue.cancelRetryTimer(key);
       else queue.cancelRetryTimers();
-      queue.trigger();
+      queue.triggerRun();
     }
   }
 

@@ -31,7 +31,7 @@ async function readResponse(response, { method, path, isFileExpected }) {
     const { code, message, details } = body.error;
     throw Object.assign(new AppError(code, message, details), { status: response.status });
   }
-  // A proxy or a Wi-Fi login page answered, which neither confirms nor refuses anything.
+  // A proxy or a captive portal responded, which neither confirms nor refuses anything.
   const code = response.status === 413 ? 'PAYLOAD_TOO_LARGE' : 'SERVICE_UNAVAILABLE';
   throw new AppError(code, `${method} ${path}: status (${response.status}) with no API response`);
 }
@@ -46,7 +46,7 @@ function buildFetchOptions({ method, json, bytes, accessToken, idempotencyKey })
   return { method, headers, body: json ? JSON.stringify(json) : bytes, redirect: 'error' };
 }
 
-/** Returns `sendRequest(request)`. Once `signal` aborts, every request fails, also an answered one. */
+/** Returns `sendRequest(request)`. Once `signal` aborts, every request fails, even one with a response. */
 export function createHttpClient({ serverUrl, signal }) {
   return async function sendRequest(request) {
     if (!serverUrl) throw new AppError('SERVER_URL_MISSING', 'serverUrl is not set');

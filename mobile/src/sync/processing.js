@@ -35,14 +35,18 @@ export async function hasStatusChanged({ database, server }) {
 }
 
 /** Resumes a failed upload, or has the server process the audio that it holds again. */
-export async function retryProcessing({ database, server }, { records, recordings }, minutesId) {
-  await records.run();
+export async function retryProcessing(
+  { database, server },
+  { recordsTask, recordingsTask },
+  minutesId,
+) {
+  await recordsTask.runTask();
   const upload = await findUpload(database, minutesId);
   if (upload && !upload.isSubmitted) {
     await database.write((transaction) =>
       updateUpload(transaction, upload.recordingId, { errorCode: null }),
     );
-    recordings.trigger();
+    recordingsTask.triggerRun();
     return;
   }
   const [recording] = await listRecords(database, 'recording', { minutesId });
@@ -50,6 +54,6 @@ export async function retryProcessing({ database, server }, { records, recording
   try {
     await server.processMinutes(minutesId, { recordingId: recording.id });
   } finally {
-    await records.trigger();
+    await recordsTask.triggerRun();
   }
 }

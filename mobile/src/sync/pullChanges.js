@@ -1,7 +1,7 @@
 import { getCachedValue, setCachedValue } from '../db/cachedValues.js';
 import { carryLateItems } from '../db/carriedItems.js';
-import { applyChanges, applyServerRecords } from '../db/incomingChanges.js';
-import { recreateLostRecords } from '../db/lostRecords.js';
+import { applyIncomingChanges, applyServerRecords } from '../db/incomingChanges.js';
+import { recreateMissingRecords } from '../db/missingRecords.js';
 import { hasSendableEntry } from '../db/outbox.js';
 import { applyRemovals } from '../db/removals.js';
 import { removeFiles } from './accountStorage.js';
@@ -18,7 +18,7 @@ async function loadCursor(database, userId) {
 async function storePage({ database, device, mediaDirectory, accountStore }, page) {
   const { user } = accountStore.getAccount();
   const obsoletePaths = await database.write(async (transaction) => {
-    await applyChanges(transaction, page.changes);
+    await applyIncomingChanges(transaction, page.changes);
     await setCachedValue(transaction, CURSOR_KEY, { userId: user.id, cursor: page.cursor });
     return applyRemovals(transaction, page.removals, mediaDirectory);
   });
@@ -28,7 +28,7 @@ async function storePage({ database, device, mediaDirectory, accountStore }, pag
 /** Returns the next page, or null after the last one. */
 async function storePageAndFetchNext(context, page) {
   const { database, server } = context;
-  // New edits and recordings go out between two pages, so that they need not wait for a long pull.
+  // New edits and recordings are sent between two pages, so that they need not wait for a long pull.
   if (page.hasMore && (await hasSendableEntry(database))) {
     await storePage(context, page);
     await pushOutbox(context);
@@ -56,7 +56,7 @@ export async function pullChanges(context) {
     page = await storePageAndFetchNext(context, page);
   }
   await database.write(applyServerRecords);
-  await database.write(recreateLostRecords);
+  await database.write(recreateMissingRecords);
   await database.write(carryLateItems);
   return changeCount;
 }

@@ -9,7 +9,7 @@ import {
 } from '../db/outbox.js';
 import { isRefusal } from './httpClient.js';
 
-// One entry that crashes the server must not hold up the rest. Several mean that it is down.
+// One entry that crashes the server must not block the rest. Several mean that it is down.
 const MAX_SERVER_ERROR_COUNT = 3;
 
 /** Throws the refusal of the PDF's upload, which becomes the refusal of its version. */
@@ -19,7 +19,7 @@ async function isPdfUploaded(database, pdfKey) {
   if (transfer.errorCode) {
     const error = new AppError(transfer.errorCode, `upload of pdfKey (${pdfKey}) failed`);
     if (isRefusal(error)) throw error;
-    // A PDF has no tile to tap, so its backoff starts again.
+    // A PDF has no retry control, so its backoff is reset here.
     await database.write((transaction) => resetFileTransfers(transaction, pdfKey));
   }
   return false;
@@ -45,7 +45,7 @@ async function pushEntry({ database, server }, { id, entityName, fields }) {
 }
 
 /**
- * Sends the outbox in order. An entry that stays holds up its own record and, if it is a create,
+ * Sends the outbox in order. An entry that stays blocks its own record and, if it is a create,
  * the entries that reference it. Returns `{ pushedCount, serverError }`.
  */
 export async function pushOutbox(context) {

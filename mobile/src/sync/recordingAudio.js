@@ -50,10 +50,10 @@ export function createPartHasher(context, recordingId) {
     }
   }
 
-  const hashUntil = (endOffset) => enqueueTask(() => hashBlocks(endOffset));
+  const hashToOffset = (endOffset) => enqueueTask(() => hashBlocks(endOffset));
 
   async function listParts() {
-    await hashUntil(Infinity);
+    await hashToOffset(Infinity);
     const damagedIndexes = await listDamagedPartIndexes(context, recordingId);
     return parts.map(({ sizeBytes, hash }, partIndex) => ({
       sizeBytes,
@@ -62,7 +62,7 @@ export function createPartHasher(context, recordingId) {
     }));
   }
 
-  return { hashUntil, listParts };
+  return { hashToOffset, listParts };
 }
 
 export async function removeAudio({ database, device }, recordingId) {

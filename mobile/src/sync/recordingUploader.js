@@ -32,7 +32,7 @@ export function createRecordingUploader(context, { canUpload, pushWaitingEdits, 
   async function uploadBlock(recordingId, block) {
     const [{ uploadedBytes }] = await Promise.all([
       server.uploadChunk(recordingId, block),
-      getHasher(recordingId).hashUntil(block.offset + block.bytes.length),
+      getHasher(recordingId).hashToOffset(block.offset + block.bytes.length),
     ]);
     await saveUpload(recordingId, { uploadedBytes });
   }
@@ -80,7 +80,7 @@ export function createRecordingUploader(context, { canUpload, pushWaitingEdits, 
     return true;
   }
 
-  // Recordings take turns, so that neither a long nor a failing one holds up the others.
+  // Uploads run round-robin, so that neither a long nor a failing one blocks the others.
   return async function uploadRecordings() {
     const errorsByRecordingId = new Map();
     let hasAdvanced = true;

@@ -4,7 +4,7 @@ import { pushOutbox } from './pushOutbox.js';
 import { removeAudio } from './recordingAudio.js';
 import { createTask } from './task.js';
 
-// Changes follow each other, as a mail's delivery follows its version. A quiet account is asked rarely.
+// The interval resets after a change, since others tend to follow it, and doubles while idle.
 const MIN_PULL_INTERVAL_MS = 2000;
 const MAX_PULL_INTERVAL_MS = 30_000;
 
@@ -28,30 +28,30 @@ async function pullAndRemoveAudio(context) {
 /** The task that pushes the outbox and then pulls. Being one task, the two never overlap. */
 export function createRecordsTask(context, { isForeground, onPulled }) {
   const { database, isEnabled, signal, onSyncStatus } = context;
-  const task = createTask({ execute: syncAndReport, isEnabled, signal });
+  const task = createTask({ executeTask: syncRecordsWithStatus, isEnabled, signal });
   let pullIntervalMs = MIN_PULL_INTERVAL_MS;
   let isInterrupted = false;
 
   async function syncRecords() {
-    const isServerBack = isInterrupted;
+    const hasServerRecovered = isInterrupted;
     isInterrupted = true;
     const { pushedCount, serverError } = await pushOutbox(context);
     const previousSummary = await getStatusSummary(database);
     const changeCount = await pullAndRemoveAudio(context);
     isInterrupted = false;
     await onPulled({
-      isServerBack,
+      hasServerRecovered,
       hasNewStatus: previousSummary !== (await getStatusSummary(database)),
     });
     if (serverError) throw serverError;
-    const isQuiet = pushedCount + changeCount === 0;
-    pullIntervalMs = isQuiet
+    const isIdle = pushedCount + changeCount === 0;
+    pullIntervalMs = isIdle
       ? Math.min(pullIntervalMs * 2, MAX_PULL_INTERVAL_MS)
       : MIN_PULL_INTERVAL_MS;
-    if (isForeground()) task.schedule(pullIntervalMs);
+    if (isForeground()) task.scheduleRun(pullIntervalMs);
   }
 
-  async function syncAndReport() {
+  async function syncRecordsWithStatus() {
     onSyncStatus({ isSyncing: true });
     try {
       await syncRecords();

@@ -30,21 +30,23 @@ export function startRevocations({ device, signal }) {
   }
 
   const task = createTask({
-    execute: async () => Promise.all((await listRevocations()).map(revokeSession)),
+    executeTask: async () => Promise.all((await listRevocations()).map(revokeSession)),
     isEnabled: () => true,
     signal,
   });
-  const unsubscribe = device.network.subscribe(({ isConnected }) => isConnected && task.trigger());
+  const unsubscribe = device.network.subscribe(
+    ({ isConnected }) => isConnected && task.triggerRun(),
+  );
   signal.addEventListener('abort', () => {
     unsubscribe();
-    task.stop();
+    task.stopTask();
   });
-  task.trigger();
+  task.triggerRun();
 
   return {
     async addRevocation(revocation) {
       await updateRevocations((revocations) => [...revocations, revocation]);
-      task.trigger();
+      task.triggerRun();
     },
   };
 }

@@ -33,20 +33,20 @@ export function createSession(options) {
 
   async function activateAccount() {
     if (controller.signal.aborted) return;
-    await context.open(accountStore);
+    await context.openAccount(accountStore);
     const { obsoleteStorageId, ...account } = accountStore.getAccount();
     if (obsoleteStorageId) {
       await removeStorage(device, obsoleteStorageId);
       await accountStore.saveAccount(account);
     }
     const { sync } = await context.getCurrent();
-    await sync?.start();
+    await sync?.startSync();
     onSyncStatus({ isServerUrlMissing: !accountStore.serverUrl });
     onChange(getState());
   }
 
   async function loadAccount() {
-    await context.disconnect();
+    await context.abortRequests();
     const serverUrl = await loadServerUrl(device, defaultServerUrl);
     accountStore = await loadAccountStore({
       device,
@@ -66,15 +66,15 @@ export function createSession(options) {
   }
 
   async function signIn(credentials) {
-    // Sync rests meanwhile, since the server refuses the guest's requests once it has merged.
-    await context.open(accountStore);
+    // Sync is stopped meanwhile, since the server refuses the guest's requests once it has merged.
+    await context.openAccount(accountStore);
     try {
       const { server, database } = await context.getCurrent();
       const { status, user } = accountStore.getAccount();
       // The first authenticated request registers the guest, whose trial moves into the account.
       if (status === 'active' && !user) await server.getCredit();
       const session = await server.verifyCode(credentials);
-      await context.disconnect();
+      await context.abortRequests();
       await accountStore.saveSession(await chooseStorageId(session.user), session);
       await database?.write(clearEntryErrors);
     } finally {
@@ -83,7 +83,7 @@ export function createSession(options) {
   }
 
   async function signOut() {
-    await context.disconnect();
+    await context.abortRequests();
     try {
       const { storageId, refreshToken } = accountStore.getAccount();
       const { serverUrl } = accountStore;
@@ -104,7 +104,7 @@ export function createSession(options) {
     const { status } = accountStore.getAccount();
     if (status === 'active') return;
     if (status === 'expired') await accountStore.deactivateStorage();
-    await context.disconnect();
+    await context.abortRequests();
     await accountStore.saveGuestAccount();
     await activateAccount();
   }
@@ -137,8 +137,8 @@ export function createSession(options) {
     },
     async stop() {
       controller?.abort();
-      await context.disconnect();
-      await enqueueTransition(context.close);
+      await context.abortRequests();
+      await enqueueTransition(context.closeAccount);
     },
   };
 }

@@ -7,10 +7,10 @@ import { createTasks } from './tasks.js';
 
 // Keystrokes within this time are sent as one request.
 const PUSH_DELAY_MS = 800;
-// An upload goes on when a chunk is saved, its recording is confirmed, or a parent is restored.
+// An upload continues when a chunk is saved, its recording is confirmed, or a parent is restored.
 const UPLOAD_TAGS = ['recordingChunk', 'recording', 'minutes', 'project'];
 
-/** Keeps one account's database and media in step with the server, until `signal` aborts. */
+/** Synchronizes one account's database and media with the server, until `signal` aborts. */
 export function createSync(options) {
   const { database, device, mediaDirectory, accountStore, signal, isWifiOnly, onSyncStatus } =
     options;
@@ -27,14 +27,14 @@ export function createSync(options) {
     canUpload: () => network.isWifi || !isWifiOnly(),
     isForeground: () => isForeground,
   });
-  const { records, recordings, files, credit, polling } = tasks;
-  const restart = createTask({ execute: restartTasks, isEnabled, signal });
+  const { recordsTask, recordingsTask, files, creditTask, pollingTask } = tasks;
+  const restartTask = createTask({ executeTask: restartTasks, isEnabled, signal });
 
   async function restartTasks() {
-    records.trigger();
-    credit.trigger();
+    recordsTask.triggerRun();
+    creditTask.triggerRun();
     await database.write(clearUploadErrors);
-    recordings.trigger();
+    recordingsTask.triggerRun();
     await files.retryTransfers();
   }
 
@@ -42,30 +42,30 @@ export function createSync(options) {
     const hasChanged = state.isConnected !== network.isConnected || state.isWifi !== network.isWifi;
     network = state;
     onSyncStatus({ isOnline: state.isConnected });
-    if (hasChanged) restart.trigger();
+    if (hasChanged) restartTask.triggerRun();
   }
 
   async function resumeAfterSuspension() {
     // A suspended app may have missed network events.
     handleNetworkState(await device.network.getState());
-    await restart.trigger();
+    await restartTask.triggerRun();
   }
 
   function handleLifecycleState(isActive) {
     isForeground = isActive;
     if (isActive) resumeAfterSuspension();
     // The system may suspend the app before a scheduled push.
-    else records.trigger();
+    else recordsTask.triggerRun();
   }
 
   function handleDatabaseChange(tags) {
-    if (tags.includes('mutation')) records.schedule(PUSH_DELAY_MS);
-    if (tags.some((tag) => UPLOAD_TAGS.includes(tag))) recordings.trigger();
-    if (tags.includes('file')) files.uploads.trigger();
+    if (tags.includes('mutation')) recordsTask.scheduleRun(PUSH_DELAY_MS);
+    if (tags.some((tag) => UPLOAD_TAGS.includes(tag))) recordingsTask.triggerRun();
+    if (tags.includes('file')) files.uploads.triggerRun();
   }
 
   return {
-    async start() {
+    async startSync() {
       const initialState = await device.network.getState();
       if (signal.aborted) return;
       subscriptions.push(
@@ -76,53 +76,53 @@ export function createSync(options) {
       handleNetworkState(initialState);
     },
     /** Call this after aborting `signal`. It resolves when nothing uses the database any more. */
-    async stop() {
+    async stopSync() {
       subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
       const allTasks = [
-        restart,
-        recordings,
-        polling,
-        records,
-        credit,
+        restartTask,
+        recordingsTask,
+        pollingTask,
+        recordsTask,
+        creditTask,
         files.uploads,
         files.downloads,
       ];
-      await Promise.all(allTasks.map((task) => task.stop()));
+      await Promise.all(allTasks.map((task) => task.stopTask()));
     },
 
     /** Pushes and pulls the records, and rejects if that fails. Uploads resume meanwhile. */
     async syncNow() {
-      await Promise.all([restart.trigger(), records.run()]);
+      await Promise.all([restartTask.triggerRun(), recordsTask.runTask()]);
     },
     /** Tries once to send everything that waits, media included. Failures are left for later. */
     async flush() {
       await resumeAfterSuspension();
-      await records.trigger();
-      await Promise.all([recordings.trigger(), files.uploads.trigger()]);
-      await records.trigger();
+      await recordsTask.triggerRun();
+      await Promise.all([recordingsTask.triggerRun(), files.uploads.triggerRun()]);
+      await recordsTask.triggerRun();
     },
     resumeUploads() {
-      recordings.trigger();
-      files.uploads.trigger();
+      recordingsTask.triggerRun();
+      files.uploads.triggerRun();
     },
     async refreshCredit() {
-      const balance = await credit.run();
+      const balance = await creditTask.runTask();
       // New credit makes the server start the recordings that waited for it.
-      records.trigger();
+      recordsTask.triggerRun();
       return balance;
     },
     retryProcessing: (minutesId) => retryProcessing(context, tasks, minutesId),
 
     async retryEntry(entryId) {
       await database.write((transaction) => retryEntry(transaction, entryId));
-      await records.trigger();
+      await recordsTask.triggerRun();
     },
     async discardEntry(entryId) {
       const paths = await database.write((transaction) =>
         discardEntry(transaction, entryId, mediaDirectory),
       );
       await removeFiles(device, paths);
-      records.trigger();
+      recordsTask.triggerRun();
     },
 
     requestFile: files.requestFile,

@@ -9,7 +9,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
  * A recurring job whose runs never overlap. A failed run is repeated with exponential backoff.
  * Scheduled runs are skipped while `isEnabled()` is false, and none starts once `signal` aborts.
  */
-export function createTask({ execute, isEnabled, signal }) {
+export function createTask({ executeTask, isEnabled, signal }) {
   const enqueueRun = createSerialQueue();
   const timers = new Set();
   let nextRun = null;
@@ -25,42 +25,42 @@ export function createTask({ execute, isEnabled, signal }) {
     clearTimers();
     assertNotAborted(signal);
     try {
-      const result = await execute();
+      const result = await executeTask();
       retryDelayMs = FIRST_RETRY_DELAY_MS;
       return result;
     } catch (error) {
-      schedule(Math.max(retryDelayMs, (error.details?.retryAfterSec ?? 0) * 1000));
+      scheduleRun(Math.max(retryDelayMs, (error.details?.retryAfterSec ?? 0) * 1000));
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
       throw error;
     }
   }
 
   /** Settles with a run that starts after this call. */
-  function run() {
+  function runTask() {
     nextRun ??= enqueueRun(executeWithRetry);
     return nextRun;
   }
 
   /** Starts a run with no timer, since Android stops timers while the screen is locked. */
-  async function trigger() {
+  async function triggerRun() {
     if (signal.aborted || !isEnabled()) return;
     try {
-      await run();
+      await runTask();
     } catch (error) {
       if (!(error instanceof AppError) && !signal.aborted) console.warn('sync task failed', error);
     }
   }
 
   /** Starts a run after `delayMs`, unless another one starts first. */
-  function schedule(delayMs) {
-    if (!signal.aborted && isEnabled()) timers.add(setTimeout(trigger, delayMs));
+  function scheduleRun(delayMs) {
+    if (!signal.aborted && isEnabled()) timers.add(setTimeout(triggerRun, delayMs));
   }
 
   /** Cancels the scheduled runs, and waits for the current one. */
-  function stop() {
+  function stopTask() {
     clearTimers();
     return enqueueRun(() => {});
   }
 
-  return { run, trigger, schedule, stop };
+  return { runTask, triggerRun, scheduleRun, stopTask };
 }

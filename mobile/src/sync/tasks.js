@@ -9,15 +9,15 @@ import { createTask } from './task.js';
 /** Creates the tasks of one account, and connects those that start each other. */
 export function createTasks(context, { canUpload, isForeground }) {
   const { database, isEnabled, signal } = context;
-  const records = createRecordsTask(context, { isForeground, onPulled: startDependentTasks });
-  const files = createFileTransfers(context, { canUpload, onPdfUploaded: records.trigger });
-  const credit = createTask({ execute: () => fetchCredit(context), isEnabled, signal });
-  const polling = createTask({ execute: pollStatus, isEnabled, signal });
-  const recordings = createTask({
-    execute: createRecordingUploader(context, {
+  const recordsTask = createRecordsTask(context, { isForeground, onPulled: startDependentTasks });
+  const files = createFileTransfers(context, { canUpload, onPdfUploaded: recordsTask.triggerRun });
+  const creditTask = createTask({ executeTask: () => fetchCredit(context), isEnabled, signal });
+  const pollingTask = createTask({ executeTask: pollStatus, isEnabled, signal });
+  const recordingsTask = createTask({
+    executeTask: createRecordingUploader(context, {
       canUpload,
       pushWaitingEdits,
-      onSubmitted: records.trigger,
+      onSubmitted: recordsTask.triggerRun,
     }),
     isEnabled,
     signal,
@@ -26,7 +26,7 @@ export function createTasks(context, { canUpload, isForeground }) {
   async function pushWaitingEdits() {
     if (!(await hasSendableEntry(database))) return;
     try {
-      await records.run();
+      await recordsTask.runTask();
     } catch (error) {
       // An entry that crashes the server must not keep a meeting from being processed.
       if (error.code !== 'INTERNAL_ERROR') throw error;
@@ -35,20 +35,20 @@ export function createTasks(context, { canUpload, isForeground }) {
 
   async function schedulePoll() {
     const delayMs = await getNextPollDelayMs(context);
-    if (delayMs !== null && isForeground()) polling.schedule(delayMs);
+    if (delayMs !== null && isForeground()) pollingTask.scheduleRun(delayMs);
   }
 
   async function pollStatus() {
-    if (await hasStatusChanged(context)) await records.trigger();
+    if (await hasStatusChanged(context)) await recordsTask.triggerRun();
     else await schedulePoll();
   }
 
-  async function startDependentTasks({ isServerBack, hasNewStatus }) {
+  async function startDependentTasks({ hasServerRecovered, hasNewStatus }) {
     // A change of status comes with a charge or a refund.
-    if (hasNewStatus) credit.trigger();
-    if (isServerBack) await files.retryTransfers();
+    if (hasNewStatus) creditTask.triggerRun();
+    if (hasServerRecovered) await files.retryTransfers();
     await schedulePoll();
   }
 
-  return { records, recordings, files, credit, polling };
+  return { recordsTask, recordingsTask, files, creditTask, pollingTask };
 }

@@ -13,7 +13,7 @@ export function createTransferQueue(
 ) {
   const { database, isEnabled, signal } = context;
   const retryTimers = new Map();
-  const task = createTask({ execute: runTransfers, isEnabled, signal });
+  const task = createTask({ executeTask: runTransfers, isEnabled, signal });
 
   function cancelRetryTimer(key) {
     clearTimeout(retryTimers.get(key));
@@ -25,7 +25,7 @@ export function createTransferQueue(
   }
 
   async function handleFailure({ key, retryCount }, error) {
-    // Without a network or a session the file waits, and uses up no retry.
+    // Without a network or a session the file waits, and consumes no retry.
     if (signal.aborted || !isEnabled()) return;
     if (retryCount >= RETRY_DELAYS_SEC.length || !isRetryable(error)) {
       const errorCode = getErrorCode(error);
@@ -34,7 +34,7 @@ export function createTransferQueue(
     }
     const retryTransfer = () => {
       retryTimers.delete(key);
-      task.trigger();
+      task.triggerRun();
     };
     retryTimers.set(key, setTimeout(retryTransfer, RETRY_DELAYS_SEC[retryCount] * 1000));
     await database.write((transaction) => incrementRetryCount(transaction, key));
@@ -55,10 +55,10 @@ export function createTransferQueue(
     }
   }
 
-  function stop() {
+  function stopTask() {
     cancelRetryTimers();
-    return task.stop();
+    return task.stopTask();
   }
 
-  return { trigger: task.trigger, stop, cancelRetryTimer, cancelRetryTimers };
+  return { triggerRun: task.triggerRun, stopTask, cancelRetryTimer, cancelRetryTimers };
 }

@@ -26,17 +26,17 @@ function createOfflineSync({ files }) {
 export async function createDocumentContext({ language = 'en', platform } = {}) {
   const device = { ...createNodeDevice(), printer: createNodePrinter(platform) };
   const database = await openDatabase(device, 'documents.db');
-  const inTransaction =
+  const bindToTransaction =
     (write) =>
     (...parameters) =>
       database.write((transaction) => write(transaction, ...parameters));
-  const insertRecord = inTransaction(createRecord);
-  const changeRecord = inTransaction(updateRecord);
+  const insertRecord = bindToTransaction(createRecord);
+  const changeRecord = bindToTransaction(updateRecord);
   const createdAt = '2026-01-05T08:00:00.000Z';
   const projectId = await insertRecord('project', { name: 'Harbour School', language, createdAt });
 
   async function addMinutes({ heldAt = '2026-03-10T08:30:00.000Z', ...fields } = {}) {
-    const id = await inTransaction(createMinutes)({ projectId, type: 'site_meeting', heldAt });
+    const id = await bindToTransaction(createMinutes)({ projectId, type: 'site_meeting', heldAt });
     await changeRecord('minutes', id, { timeZone: 'Europe/Berlin', ...fields });
     return id;
   }
@@ -63,7 +63,7 @@ export async function createDocumentContext({ language = 'en', platform } = {}) 
     createRecord: insertRecord,
     updateRecord: changeRecord,
     updateCompany: (fields) => changeRecord('company', COMPANY_ID, fields),
-    addOpenItem: (fields) => inTransaction(createOpenItem)({ projectId, ...fields }),
+    addOpenItem: (fields) => bindToTransaction(createOpenItem)({ projectId, ...fields }),
     addMinutes,
     addAttachment,
     storeFile,

@@ -58,7 +58,7 @@ export function interceptFetch(serverUrl) {
       const faultNames = [faultName];
       chooseFault = (line) => (pattern.test(line) ? faultNames.shift() : null);
     },
-    /** Applies `faultNames` to the next requests, one each. Null leaves a request alone. */
+    /** Applies `faultNames` to the next requests, one each. Null does not change a request. */
     injectFaults(faultNames) {
       const remainingNames = [...faultNames];
       chooseFault = () => remainingNames.shift();

@@ -46,7 +46,7 @@ function MemberCredit() {
           size="small"
           className="-my-2 -ml-2 self-start"
           isLoading={purchases.isRestoring}
-          onPress={purchases.restoreAndReport}
+          onPress={purchases.restorePendingPurchases}
         />
       )}
       {entries.length > 0 && (

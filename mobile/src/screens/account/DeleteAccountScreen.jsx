@@ -25,7 +25,7 @@ export function DeleteAccountScreen() {
   const [deleteAccount, { isLoading }] = useDeleteAccountMutation();
   const [isConfirmed, setIsConfirmed] = useState(false);
 
-  async function deleteAndReport() {
+  async function handleDelete() {
     const { error } = await reportFailure(deleteAccount());
     if (!error) showInfo(t('account.delete.success'));
   }
@@ -42,7 +42,7 @@ export function DeleteAccountScreen() {
         variant="danger"
         disabled={!isConfirmed}
         isLoading={isLoading}
-        onPress={deleteAndReport}
+        onPress={handleDelete}
       />
     </>
   );

@@ -24,7 +24,7 @@ export function PurchaseRestorer({ billing }) {
   const canRestore = useSelector(selectCanRestore);
   const [restorePurchases, { error }] = useRestorePurchasesMutation();
 
-  const restoreAndReport = useLatestCallback(async () => {
+  const restorePendingPurchases = useLatestCallback(async () => {
     const { data } = await restorePurchases();
     if (data?.restoredCount > 0) showSuccess(t('account.credit.restored'));
   });
@@ -32,18 +32,18 @@ export function PurchaseRestorer({ billing }) {
   useEffect(() => {
     if (!canRestore) return undefined;
     const subscriptions = [
-      billing.subscribe(restoreAndReport),
-      lifecycle.subscribe((isActive) => isActive && restoreAndReport()),
+      billing.subscribe(restorePendingPurchases),
+      lifecycle.subscribe((isActive) => isActive && restorePendingPurchases()),
     ];
-    restoreAndReport();
+    restorePendingPurchases();
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [billing, canRestore, lifecycle, restoreAndReport]);
+  }, [billing, canRestore, lifecycle, restorePendingPurchases]);
 
   useEffect(() => {
     if (!canRestore || !RETRIED_ERROR_CODES.includes(error?.code)) return undefined;
-    const timer = setTimeout(restoreAndReport, RETRY_DELAY_MS);
+    const timer = setTimeout(restorePendingPurchases, RETRY_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [canRestore, error, restoreAndReport]);
+  }, [canRestore, error, restorePendingPurchases]);
 
   return null;
 }

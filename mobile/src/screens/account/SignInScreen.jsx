@@ -16,7 +16,7 @@ export function SignInScreen({ navigation, route }) {
 
   function leaveScreen() {
     showSuccess(t('account.signedIn', { email }));
-    // Coming from Welcome, the navigator replaces the whole stack by itself.
+    // Coming from Welcome, the navigator replaces the whole stack automatically.
     if (session.status !== 'active' || !navigation.isFocused()) return;
     if (returnTo) navigation.replace(returnTo.name, returnTo.params);
     else navigation.goBack();

@@ -4,7 +4,7 @@ const TICK_INTERVAL_MS = 250;
 
 const getRemainingSec = (deadlineMs) => Math.max(0, Math.ceil((deadlineMs - Date.now()) / 1000));
 
-/** Returns the seconds until `deadlineMs`. It reads the clock, since timers rest in the background. */
+/** Returns the seconds until `deadlineMs`. It reads the clock, since timers pause in the background. */
 export function useCountdown(deadlineMs) {
   const [remainingSec, setRemainingSec] = useState(() => getRemainingSec(deadlineMs));
 

@@ -32,7 +32,7 @@ export function usePurchases() {
     }
   }
 
-  async function restoreAndReport() {
+  async function restorePendingPurchases() {
     const { data } = await reportFailure(restorePurchases());
     if (data?.restoredCount === 0) showInfo(t('account.credit.nothingToRestore'));
     if (data?.restoredCount > 0) showSuccess(t('account.credit.restored'));
@@ -44,7 +44,7 @@ export function usePurchases() {
     selectProduct,
     buySelectedProduct,
     isBuying,
-    restoreAndReport,
+    restorePendingPurchases,
     isRestoring,
   };
 }

@@ -34,7 +34,7 @@ export function AddAttachmentButton({
           icon={Camera}
           color="accentText"
           disabled={isBusy}
-          onPress={sheet.open}
+          onPress={sheet.openSheet}
         />
       ) : (
         <Button
@@ -42,7 +42,7 @@ export function AddAttachmentButton({
           icon={Camera}
           variant="secondary"
           isLoading={isBusy}
-          onPress={sheet.open}
+          onPress={sheet.openSheet}
         />
       )}
       <SourceSheet

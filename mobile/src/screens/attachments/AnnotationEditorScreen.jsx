@@ -25,7 +25,7 @@ export function AnnotationEditorScreen({ navigation, route }) {
   const query = useAttachmentQuery(route.params.attachmentId);
   const updateAttachment = useUpdateAttachment(route.params.attachmentId);
   const [shape, setShape] = useState(SHAPES[0]);
-  // Without this state a new shape would vanish until the query has caught up.
+  // Without this state a new shape would be hidden until the query has refetched.
   const [editedAnnotations, setEditedAnnotations] = useState(null);
   const annotations = editedAnnotations ?? query.data?.annotations ?? [];
 

@@ -55,7 +55,7 @@ export function AttachmentLink({ attachment }) {
         icon={Link}
         isSelected={Boolean(selectedOption)}
         hasMenu
-        onPress={sheet.open}
+        onPress={sheet.openSheet}
       />
       <OptionSheet
         {...sheet.props}

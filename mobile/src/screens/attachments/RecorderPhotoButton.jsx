@@ -14,7 +14,7 @@ export function RecorderPhotoButton({ projectId, minutesId, getOffsetSec, classN
   if (!sources.camera && !sources.library) return null;
 
   async function addPhoto() {
-    // The tap dates the photo, since the talk may move on while the camera is open.
+    // `offsetSec` is read before the camera opens, since the recording continues meanwhile.
     const offsetSec = getOffsetSec();
     const attachmentIds = await pickAndAddPhotos({
       source: sources.camera ? 'camera' : 'library',

@@ -27,7 +27,7 @@ export function useScanEditor(attachmentId) {
   const source = sourceQuery.data;
   const corners = editedCorners ?? source?.corners;
 
-  async function finishEdit(mutationPromise, message) {
+  async function finishScanEdit(mutationPromise, message) {
     const { kind, displayKey, width, height, annotations } = attachment;
     const { error } = await reportFailure(mutationPromise);
     if (error) return;
@@ -50,8 +50,8 @@ export function useScanEditor(attachmentId) {
     setCorners,
     rotateSource,
     savePage: () =>
-      finishEdit(saveScan({ attachmentId, source, corners }), t('attachments.scan.saved')),
+      finishScanEdit(saveScan({ attachmentId, source, corners }), t('attachments.scan.saved')),
     restoreOriginal: () =>
-      finishEdit(restorePhoto({ attachmentId, storageKey }), t('attachments.scan.restored')),
+      finishScanEdit(restorePhoto({ attachmentId, storageKey }), t('attachments.scan.restored')),
   };
 }

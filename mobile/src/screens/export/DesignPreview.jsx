@@ -7,7 +7,7 @@ import { Text } from '../../components/Text.jsx';
 import { useGetFileQuery } from '../../store/files.js';
 
 const LOGO_STYLE = { width: 110, height: 36 };
-const SMALL_PRINT_STYLE = { fontSize: 11, lineHeight: 15 };
+const PREVIEW_TEXT_STYLE = { fontSize: 11, lineHeight: 15 };
 
 function Logo({ logoKey }) {
   const uri = useGetFileQuery(logoKey).currentData?.uri;
@@ -22,12 +22,12 @@ function Logo({ logoKey }) {
   );
 }
 
-function SmallPrint({ children, ...textProps }) {
+function PreviewText({ children, ...textProps }) {
   if (!children) return null;
   return (
     <Text
       color="ink"
-      style={SMALL_PRINT_STYLE}
+      style={PREVIEW_TEXT_STYLE}
       maxFontSizeMultiplier={1.3}
       numberOfLines={3}
       {...textProps}
@@ -52,7 +52,7 @@ export function DesignPreview({ company }) {
     >
       <View className="flex-row gap-3">
         <View className="flex-1">
-          <SmallPrint weight="semibold">{companyName}</SmallPrint>
+          <PreviewText weight="semibold">{companyName}</PreviewText>
         </View>
         {logoKey && <Logo logoKey={logoKey} />}
       </View>
@@ -70,14 +70,14 @@ export function DesignPreview({ company }) {
         <View className="h-1.5 bg-ink/10" />
         <View className="h-1.5 bg-ink/10" />
         <View className="mb-1 h-1.5 w-2/3 bg-ink/10" />
-        <SmallPrint>{company.approvalText}</SmallPrint>
-        <SmallPrint>{company.authorLine}</SmallPrint>
+        <PreviewText>{company.approvalText}</PreviewText>
+        <PreviewText>{company.authorLine}</PreviewText>
       </View>
       <View className="flex-row gap-3 border-t border-ink/20 pt-2">
         <View className="flex-1">
-          <SmallPrint>{footerText}</SmallPrint>
+          <PreviewText>{footerText}</PreviewText>
         </View>
-        <SmallPrint weight="semibold">{labels.formatPageNumber(1, 1)}</SmallPrint>
+        <PreviewText weight="semibold">{labels.formatPageNumber(1, 1)}</PreviewText>
       </View>
     </View>
   );

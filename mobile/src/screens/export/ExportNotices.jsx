@@ -32,7 +32,7 @@ function useWordingNotices(snapshot) {
   ].filter(Boolean);
 }
 
-/** Points out what the user may want to correct before `rendered` goes out. */
+/** Points out what the user may want to correct before `rendered` is issued. */
 export function ExportNotices({ snapshot, rendered, onRetry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

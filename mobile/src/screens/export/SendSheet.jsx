@@ -26,7 +26,7 @@ export function SendSheet({ minutesId, rendered, onClose }) {
   const { email } = useSelector(selectSession);
   const { isOnline } = useSelector(selectSyncStatus);
   const { showSuccess, reportFailure } = useMessages();
-  const { closeAndRun, runPendingAction } = useActionAfterClose(onClose);
+  const { runActionAfterClose, runPendingAction } = useActionAfterClose(onClose);
   const [sendMinutes, { isSuccess: isSent }] = useSendMinutesMutation();
   const { form, knownAddresses, otherAddresses, recipients } = useSendForm(minutesId);
   const { isDirty, isSubmitting } = form.formState;
@@ -35,7 +35,7 @@ export function SendSheet({ minutesId, rendered, onClose }) {
   async function sendMail(mail) {
     const { data: version } = await reportFailure(sendMinutes({ ...mail, rendered }));
     if (!version) return;
-    closeAndRun(() => {
+    runActionAfterClose(() => {
       navigation.popTo('Versions', { minutesId });
       const { revision } = version;
       showSuccess(

@@ -3,7 +3,7 @@ import { BottomSheet } from '../../components/BottomSheet.jsx';
 import { Button } from '../../components/Button.jsx';
 import { SelectField } from '../../components/SelectField.jsx';
 import {
-  guessColumns,
+  detectColumns,
   IMPORT_FIELD_NAMES,
   MAX_HEADER_SEARCH_ROWS,
 } from '../../spreadsheets/itemColumns.js';
@@ -11,7 +11,7 @@ import { formatRow } from '../../spreadsheets/itemRows.js';
 
 const MAX_SAMPLE_LENGTH = 70;
 
-const shortenSample = (text) =>
+const truncateSample = (text) =>
   text.length > MAX_SAMPLE_LENGTH ? `${text.slice(0, MAX_SAMPLE_LENGTH)}…` : text;
 
 /** Lets the user correct which of `rows` is the header, and which of `columns` fills each field. */
@@ -22,7 +22,7 @@ export function ColumnSheet({ rows, columns, mapping, onChange, ...sheetProps })
     ...rows.slice(0, MAX_HEADER_SEARCH_ROWS).map((row) => ({
       value: row.rowNumber,
       label: t('handover.import.row', { rowNumber: row.rowNumber }),
-      description: shortenSample(formatRow(row)),
+      description: truncateSample(formatRow(row)),
     })),
   ];
   const columnOptions = [
@@ -30,15 +30,15 @@ export function ColumnSheet({ rows, columns, mapping, onChange, ...sheetProps })
     ...columns.map(({ columnIndex, label, sample }) => ({
       value: columnIndex,
       label,
-      description: shortenSample(sample),
+      description: truncateSample(sample),
     })),
   ];
 
   function selectHeaderRow(headerRowNumber) {
-    const guessedColumns = guessColumns(
+    const detectedColumns = detectColumns(
       rows.find(({ rowNumber }) => rowNumber === headerRowNumber),
     );
-    onChange({ headerRowNumber, columns: { ...mapping.columns, ...guessedColumns } });
+    onChange({ headerRowNumber, columns: { ...mapping.columns, ...detectedColumns } });
   }
 
   return (

@@ -86,7 +86,13 @@ function MissingFiles({ files }) {
   );
 }
 
-function ArchiveActions({ progress, missingFiles, exportAll, exportWithoutMissing, cancelExport }) {
+function ArchiveActions({
+  progress,
+  missingFiles,
+  exportFullArchive,
+  exportPartialArchive,
+  cancelExport,
+}) {
   const { t } = useTranslation();
   if (progress) {
     const { step, fileIndex, fileCount } = progress;
@@ -107,16 +113,18 @@ function ArchiveActions({ progress, missingFiles, exportAll, exportWithoutMissin
     );
   }
   if (missingFiles.length === 0) {
-    return <Button icon={Archive} label={t('handover.archive.submit')} onPress={exportAll} />;
+    return (
+      <Button icon={Archive} label={t('handover.archive.submit')} onPress={exportFullArchive} />
+    );
   }
   return (
     <>
       <Button
         variant="secondary"
         label={t('handover.archive.missing.omit')}
-        onPress={exportWithoutMissing}
+        onPress={exportPartialArchive}
       />
-      <Button label={t('common.retry')} onPress={exportAll} />
+      <Button label={t('common.retry')} onPress={exportFullArchive} />
     </>
   );
 }

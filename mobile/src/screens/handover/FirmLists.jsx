@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon.jsx';
 import { Row, RowGroup } from '../../components/Rows.jsx';
 import { Spinner } from '../../components/Spinner.jsx';
 
-/** One row for each of `firms`, which shares that firm's list and then shows a tick. */
+/** One row for each of `firms`, which shares that firm's list and then shows a check mark. */
 export function FirmLists({ firms, itemCount, activeFirm, exportedFirms, onShare }) {
   const { t } = useTranslation();
   if (firms.length === 0) return <Banner message={t('handover.items.noFirms')} />;

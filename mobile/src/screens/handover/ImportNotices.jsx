@@ -4,12 +4,12 @@ import { Banner } from '../../components/Banner.jsx';
 import { Card } from '../../components/Card.jsx';
 import { SegmentedControl } from '../../components/SegmentedControl.jsx';
 import { useDateFormatters } from '../../i18n/useDateFormatters.js';
-import { DATE_ORDERS, listDateReadings } from '../../spreadsheets/cellDates.js';
+import { DATE_ORDERS, listDateCandidates } from '../../spreadsheets/cellDates.js';
 
 function DateOrderQuestion({ cell, dateOrder, onSelect }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
-  const options = listDateReadings(cell).map((date, index) => ({
+  const options = listDateCandidates(cell).map((date, index) => ({
     value: DATE_ORDERS[index],
     label: formatDate(date),
   }));

@@ -6,7 +6,7 @@ import { Row, RowGroup } from '../../components/Rows.jsx';
 import { SelectField } from '../../components/SelectField.jsx';
 import { useSheet } from '../../components/useSheet.js';
 import { describeColumns } from '../../spreadsheets/describeColumns.js';
-import { guessSheetMapping } from '../../spreadsheets/itemColumns.js';
+import { detectSheetMapping } from '../../spreadsheets/itemColumns.js';
 import { ColumnSheet } from './ColumnSheet.jsx';
 
 /** The file, its sheet and its columns, each of which the user can change. */
@@ -48,7 +48,7 @@ export function ImportSettings({ file: { name, sheets, mapping }, onPickFile, on
               ? t('handover.import.unusedColumns', { names: unusedLabels.join(', ') })
               : t('handover.import.allColumnsUsed')
           }
-          onPress={columnSheet.open}
+          onPress={columnSheet.openSheet}
         />
       </RowGroup>
       {sheets.length > 1 && (
@@ -57,7 +57,7 @@ export function ImportSettings({ file: { name, sheets, mapping }, onPickFile, on
           hint={t('handover.import.sheetHint', { sheetCount: sheets.length })}
           options={sheets.map((sheet, index) => ({ value: index, label: sheet.name }))}
           value={sheetIndex}
-          onValueChange={(index) => onChangeMapping(guessSheetMapping(sheets, index))}
+          onValueChange={(index) => onChangeMapping(detectSheetMapping(sheets, index))}
         />
       )}
       <ColumnSheet

@@ -46,8 +46,8 @@ export function useArchiveExport(projectId) {
   return {
     progress,
     missingFiles,
-    exportAll: () => startExport([]),
-    exportWithoutMissing: () => startExport(missingFiles.map(({ key }) => key)),
+    exportFullArchive: () => startExport([]),
+    exportPartialArchive: () => startExport(missingFiles.map(({ key }) => key)),
     cancelExport: endExport,
   };
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useExclusiveAction } from '../../components/useExclusiveAction.js';
 import { useMessages } from '../../components/useMessages.js';
 import { buildImportPreview } from '../../spreadsheets/importPreview.js';
-import { guessMapping } from '../../spreadsheets/itemColumns.js';
+import { detectMapping } from '../../spreadsheets/itemColumns.js';
 import { useDevice } from '../../store/deviceContext.js';
 import {
   useImportOpenItemsMutation,
@@ -40,16 +40,16 @@ export function useItemImport(projectId) {
     });
     if (!pickedFile) return;
     const { data: sheets } = await reportFailure(readSpreadsheet(pickedFile.uri));
-    if (sheets) setFile({ name: pickedFile.name, sheets, mapping: guessMapping(sheets) });
+    if (sheets) setFile({ name: pickedFile.name, sheets, mapping: detectMapping(sheets) });
   });
 
   const importItems = useExclusiveAction(async () => {
     const items = preview.newRows.map(({ item }) => item);
-    const { data: openItemIds } = await reportFailure(importOpenItems({ projectId, items }));
-    if (!openItemIds) return;
+    const { data: createdIds } = await reportFailure(importOpenItems({ projectId, items }));
+    if (!createdIds) return;
     navigation.goBack();
     showUndo(t('handover.import.imported', { count: items.length }), () =>
-      reportFailure(revertItemImport(openItemIds)),
+      reportFailure(revertItemImport(createdIds)),
     );
   });
 

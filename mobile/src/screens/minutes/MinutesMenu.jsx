@@ -112,7 +112,7 @@ export function MinutesMenu({ minutesId }) {
         message={t('minutes.reprocess.message')}
         confirmLabel={t('minutes.reprocess.confirm')}
         onConfirm={() =>
-          actions.processAgain({ language: otherLanguage, previousLanguage: language })
+          actions.reprocessMinutes({ language: otherLanguage, previousLanguage: language })
         }
       />
       <ConfirmSheet
@@ -129,7 +129,7 @@ export function MinutesMenu({ minutesId }) {
         title={t('minutes.delete.title')}
         message={t('minutes.delete.message')}
         confirmLabel={t('common.delete')}
-        onConfirm={actions.deleteAndLeave}
+        onConfirm={actions.deleteMinutesAndGoBack}
       />
     </>
   );

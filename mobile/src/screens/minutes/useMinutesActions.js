@@ -6,7 +6,7 @@ import { useDeleteRecordMutation } from '../../store/records.js';
 import { useRetryProcessingMutation } from '../../store/syncStatus.js';
 import { useRecordChanges } from './useRecordChanges.js';
 
-// After these the server starts processing by itself, and the editor shows what it waits for.
+// After these the server starts processing automatically, and the editor shows what it waits for.
 const WAITING_ERROR_CODES = ['LANGUAGE_UNAVAILABLE', 'INSUFFICIENT_CREDIT'];
 
 export function useMinutesActions(minutesId) {
@@ -20,7 +20,7 @@ export function useMinutesActions(minutesId) {
   const [deleteRecord] = useDeleteRecordMutation();
 
   return {
-    async processAgain({ language, previousLanguage }) {
+    async reprocessMinutes({ language, previousLanguage }) {
       if ((await updateFields('minutes', minutesId, { language })).error) return;
       const { error } = await retryProcessing(minutesId);
       if (!error || WAITING_ERROR_CODES.includes(error.code)) return;
@@ -40,7 +40,7 @@ export function useMinutesActions(minutesId) {
       if (!error) showSuccess(t('minutes.deleteAudio.success'));
     },
 
-    async deleteAndLeave() {
+    async deleteMinutesAndGoBack() {
       const { error } = await offerUndo(deleteMinutes(minutesId), t('minutes.delete.success'));
       if (!error) navigation.goBack();
     },

@@ -43,7 +43,7 @@ export function DoneTimeButton({ openItem, className }) {
         size="small"
         icon={CalendarClock}
         label={t('openItems.changeDoneTime')}
-        onPress={prompt.open}
+        onPress={prompt.openSheet}
       />
       {prompt.isOpen && (
         <DateTimePrompt
@@ -51,7 +51,7 @@ export function DoneTimeButton({ openItem, className }) {
           modes={['date', 'time']}
           initialValue={convertToLocalDateTime(openItem.doneAt)}
           onConfirm={(localDateTime) => setDoneAt(convertToTimestamp(localDateTime))}
-          onClose={prompt.close}
+          onClose={prompt.closeSheet}
         />
       )}
     </FieldFrame>

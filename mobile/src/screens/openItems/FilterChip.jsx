@@ -78,7 +78,7 @@ export function FilterChip({ filterName, filters, selectedName = filters[filterN
   const title = t(`openItems.filters.${filterName}.label`);
 
   function selectValue(value) {
-    sheet.close();
+    sheet.closeSheet();
     onChange({ [filterName]: value });
   }
 
@@ -89,7 +89,7 @@ export function FilterChip({ filterName, filters, selectedName = filters[filterN
         label={selectedName ?? title}
         aria-label={selectedName ? `${title}: ${selectedName}` : title}
         isSelected={Boolean(filters[filterName])}
-        onPress={sheet.open}
+        onPress={sheet.openSheet}
       />
       <BottomSheet {...sheet.props} title={title} isScrollable={false}>
         <FilterOptions filterName={filterName} filters={filters} onSelect={selectValue} />

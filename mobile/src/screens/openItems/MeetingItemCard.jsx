@@ -27,7 +27,7 @@ function MeetingItem({ openItem, minutesId, trailing, autoFocus, isHighlighted }
   const { carriedEntryId, hasLaterEntries, state } = openItem;
   const isIssued = Boolean(useFindLatestVersionQuery(minutesId, SELECT_DATA).data);
 
-  // A tick dates from now, and not from the meeting, once the minutes were issued or the item has
+  // A completion dates from now, and not from the meeting, once the minutes were issued or the item has
   // later entries. Otherwise it would rewrite those minutes, and void their signatures.
   function handleDoneChange(isDone) {
     const isAfterMeeting = hasLaterEntries || (isDone && isIssued);

@@ -64,7 +64,7 @@ export function OwnerChip({
         text={ownerName ?? t('openItems.noOwner')}
         hint={t('openItems.fields.owner')}
         isMarked={!ownerName && !doneAt}
-        onPress={options.length > 0 ? sheet.open : onTypeName}
+        onPress={options.length > 0 ? sheet.openSheet : onTypeName}
       />
       <OptionSheet
         {...sheet.props}
@@ -86,14 +86,14 @@ export function DueDateChip({ openItem: { state, doneAt }, onValueChange }) {
         text={state.dueDate ? formatDate(state.dueDate) : t('openItems.noDate')}
         hint={t('openItems.fields.dueDate')}
         isMarked={!state.dueDate && !doneAt}
-        onPress={prompt.open}
+        onPress={prompt.openSheet}
       />
       {prompt.isOpen && (
         <DatePrompt
           title={t('openItems.fields.dueDate')}
           initialDate={state.dueDate}
           onConfirm={onValueChange}
-          onClose={prompt.close}
+          onClose={prompt.closeSheet}
         />
       )}
     </>

@@ -10,15 +10,20 @@ import { DoneTimeButton } from './DoneTime.jsx';
 import { ItemSummary } from './ItemSummary.jsx';
 import { useItemActions } from './useItemActions.js';
 
-/** An item that was just ticked offers to correct its done time right away. */
-export const OpenItemCard = memo(function OpenItemCard({ openItem, today, isJustTicked, onTick }) {
+/** An item that was just completed offers to correct its done time right away. */
+export const OpenItemCard = memo(function OpenItemCard({
+  openItem,
+  today,
+  isJustCompleted,
+  onComplete,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { setDone, deleteItem } = useItemActions(openItem);
   const { id: openItemId, liveMinutesId, doneAt } = openItem;
 
   function handleDoneChange(isDone) {
-    if (isDone) onTick(openItemId);
+    if (isDone) onComplete(openItemId);
     return setDone(isDone);
   }
 
@@ -44,7 +49,7 @@ export const OpenItemCard = memo(function OpenItemCard({ openItem, today, isJust
       >
         <ItemSummary openItem={openItem} today={today} />
       </SwipeableCard>
-      {isJustTicked && doneAt && <DoneTimeButton openItem={openItem} className="mt-2" />}
+      {isJustCompleted && doneAt && <DoneTimeButton openItem={openItem} className="mt-2" />}
     </View>
   );
 });

@@ -28,7 +28,7 @@ function ItemDetail({ openItem, photoMinutesId, navigation }) {
   const { number, projectName, dueDate, firstDueDate, doneAt, events } = openItem;
   const minutesId = events.find(({ minutes }) => minutes)?.minutes.id;
 
-  async function deleteAndLeave() {
+  async function handleDelete() {
     const { error } = await deleteItem();
     if (!error) navigation.goBack();
   }
@@ -46,7 +46,7 @@ function ItemDetail({ openItem, photoMinutesId, navigation }) {
               onPress={() => navigation.push('MinutesEditor', { minutesId })}
             />
           )}
-          <IconButton icon={Trash} label={t('openItems.delete')} onPress={deleteAndLeave} />
+          <IconButton icon={Trash} label={t('openItems.delete')} onPress={handleDelete} />
         </>
       }
       footer={

@@ -35,8 +35,8 @@ export function OpenItemsScreen({ route, navigation }) {
       <OpenItemCard
         openItem={openItem}
         today={filters.today}
-        isJustTicked={list.tickedIds.includes(openItem.id)}
-        onTick={list.retainItem}
+        isJustCompleted={list.completedIds.includes(openItem.id)}
+        onComplete={list.retainItem}
       />
     );
   }

@@ -20,7 +20,7 @@ export function OwnerField({ projectId, ...fieldProps }) {
       icon={Users}
       color="accentText"
       label={t('openItems.choosePerson')}
-      onPress={sheet.open}
+      onPress={sheet.openSheet}
     />
   );
   return (

@@ -44,7 +44,7 @@ export function PhotosField({ label, value: uris, onValueChange, getFormValues }
     .map((source) => t(`attachments.denied.${source}`))
     .join(' ');
 
-  async function addFromSource(source) {
+  async function addPhotosFromSource(source) {
     const target = { formValues: getFormValues() };
     const { data: pickedUris, error } = await pickPhotos({ source, target });
     if (error) showError(t(`attachments.pickerFailed.${source}`));
@@ -56,7 +56,7 @@ export function PhotosField({ label, value: uris, onValueChange, getFormValues }
       key={source}
       role="button"
       disabled={isLoading}
-      onPress={() => addFromSource(source)}
+      onPress={() => addPhotosFromSource(source)}
       className="min-h-[88px] min-w-[88px] items-center justify-center gap-1 rounded-control bg-subtle px-2 active:opacity-70"
     >
       <Icon icon={SOURCE_ICONS[source]} color="accentText" />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-/** Shows a tick at once, until `openItem` has it or `saveDone(isDone)` resolves to an `error`. */
+/** Shows the new state at once, until `openItem` has it or `saveDone(isDone)` resolves to an `error`. */
 export function useDoneToggle(openItem, saveDone) {
   const isStoredAsDone = Boolean(openItem.doneAt);
   const [pendingValue, setPendingValue] = useState(null);

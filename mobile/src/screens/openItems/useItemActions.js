@@ -19,7 +19,7 @@ export function useItemActions({ id: openItemId, number, doneAt }) {
   async function setDone(isDone, minutesId) {
     const { error } = await reportFailure(setItemDone({ openItemId, minutesId, isDone }));
     if (!error && !isDone) {
-      // Ticking again would not bring back the done time.
+      // Completing again would not restore the done time.
       showUndo(t('openItems.reopened', { number }), () =>
         reportFailure(setItemDone({ openItemId, minutesId, isDone: true, doneAt })),
       );

@@ -34,26 +34,26 @@ export function useOpenItemList(requestedProjectId) {
     projectId: requestedProjectId ?? null,
   });
   const [limit, setLimit] = useState(PAGE_SIZE);
-  // Ticked items stay in view until the filters change or the screen is left.
-  const [tickedIds, setTickedIds] = useState([]);
+  // Completed items stay in view until the filters change or the screen is left.
+  const [completedIds, setCompletedIds] = useState([]);
 
   const changeFilters = useCallback((changes) => {
     setSelection((current) => ({ ...current, ...changes }));
     setLimit(PAGE_SIZE);
-    setTickedIds([]);
+    setCompletedIds([]);
   }, []);
-  const retainItem = useCallback((id) => setTickedIds((ids) => [...ids, id]), []);
+  const retainItem = useCallback((id) => setCompletedIds((ids) => [...ids, id]), []);
 
   useEffect(() => {
     if (!requestedProjectId) return;
     changeFilters({ ...NO_FILTERS, projectId: requestedProjectId });
     navigation.setParams({ projectId: undefined });
   }, [requestedProjectId, changeFilters, navigation]);
-  useEffect(() => navigation.addListener('blur', () => setTickedIds([])), [navigation]);
+  useEffect(() => navigation.addListener('blur', () => setCompletedIds([])), [navigation]);
 
   // The tab stays mounted, and would otherwise reload for each edit on another screen.
   const query = useGetOpenItemPageQuery(
-    { filters: { ...useDeferredValue(selection), today, retainedIds: tickedIds }, limit },
+    { filters: { ...useDeferredValue(selection), today, retainedIds: completedIds }, limit },
     { skip: !useIsFocused() },
   );
   const page = useLatestData(query);
@@ -68,7 +68,7 @@ export function useOpenItemList(requestedProjectId) {
     rows,
     filters: { ...selection, today },
     hasFilters: Object.values(selection).some(Boolean),
-    tickedIds,
+    completedIds,
     changeFilters,
     clearFilters: () => changeFilters(NO_FILTERS),
     retainItem,

@@ -41,7 +41,7 @@ export function ProjectDetailScreen({ route }) {
       floatingAction={{
         icon: Plus,
         label: t('projects.detail.newMinutes'),
-        onPress: newMinutesSheet.open,
+        onPress: newMinutesSheet.openSheet,
       }}
     >
       <List

@@ -30,12 +30,17 @@ export function ProjectMenu({ project }) {
       label: t(labelKey),
       onPress: () => navigation.navigate(routeName, { projectId: project.id }),
     })),
-    { icon: Trash, tone: 'danger', label: t('projects.delete.action'), onPress: deleteSheet.open },
+    {
+      icon: Trash,
+      tone: 'danger',
+      label: t('projects.delete.action'),
+      onPress: deleteSheet.openSheet,
+    },
   ];
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={t('projects.detail.menu')} onPress={menuSheet.open} />
+      <IconButton icon={Ellipsis} label={t('projects.detail.menu')} onPress={menuSheet.openSheet} />
       <OptionSheet {...menuSheet.props} title={project.name} options={options} />
       <DeleteProjectSheet
         {...deleteSheet.props}

@@ -48,7 +48,7 @@ export function RefusedEntryCard({ entry }) {
           size="small"
           className="grow"
           label={t('common.discard')}
-          onPress={discardSheet.open}
+          onPress={discardSheet.openSheet}
         />
         <Button
           variant="secondary"

@@ -44,7 +44,11 @@ export function ActiveRecorder({ minutesId }) {
       title={minutes && getMinutesTitle(minutes, t)}
       subtitle={project?.name}
       headerActions={
-        <IconButton icon={Trash} label={t('recorder.discard.action')} onPress={discardSheet.open} />
+        <IconButton
+          icon={Trash}
+          label={t('recorder.discard.action')}
+          onPress={discardSheet.openSheet}
+        />
       }
       footer={<RecorderControls minutes={minutes} isRecording={isRecording} />}
     >

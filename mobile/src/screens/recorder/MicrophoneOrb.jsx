@@ -24,7 +24,7 @@ const RINGS = [
   { minScale: 0.58, maxScale: 0.67, opacity: 0.75 },
 ];
 
-// Only a running recording lights the core, so that its state can be seen from across the table.
+// Only the state "recording" has the accent fill, which makes it visible from a distance.
 const CORES = {
   ready: { icon: Mic, iconColor: 'accentText', gradient: ['highlight', 'highlight'] },
   recording: { icon: Mic, iconColor: 'onAccent', gradient: ['accent', 'accentDeep'] },

@@ -5,7 +5,7 @@ import { useIndexNextBatchQuery, useSearchRecordsQuery } from '../../store/searc
 
 const MATCHES_PER_GROUP = 3;
 const PAGE_SIZE = 15;
-// The pause between batches leaves the thread to the keyboard.
+// The interval between batches keeps the JavaScript thread free for input.
 const INDEXING_PAUSE_MS = 100;
 
 /** Flattens `groups` into list rows: each kind's heading, followed by its matches. */

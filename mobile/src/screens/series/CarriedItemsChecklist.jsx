@@ -16,7 +16,7 @@ import { useItemActions } from '../openItems/useItemActions.js';
 // Recorder is a scroll view, so a long list is mounted in pages.
 const PAGE_SIZE = 30;
 
-/** The whole card is the checkbox, so that a gloved hand hits it. */
+/** The whole card is the checkbox, which enlarges the touch target. */
 const ChecklistItem = memo(function ChecklistItem({ openItem, minutesId, today }) {
   const { haptics } = useDevice();
   const { setDone } = useItemActions(openItem);
@@ -46,7 +46,7 @@ const ChecklistItem = memo(function ChecklistItem({ openItem, minutesId, today }
   );
 });
 
-/** Lists the items that `minutesId` carries, to tick as the meeting goes. */
+/** Lists the items that `minutesId` carries, to complete as the meeting goes. */
 export function CarriedItemsChecklist({ minutesId }) {
   const { t } = useTranslation();
   const today = useToday();

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text.jsx';
 import { useDateFormatters } from '../../i18n/useDateFormatters.js';
 
-/** Who objected, when, and to what. `minutesTitle` names the minutes where they are not at hand. */
+/** Who objected, when, and to what. `minutesTitle` names the minutes when other minutes show the objection. */
 export function ObjectionSummary({ objection: { raisedBy, raisedOn, point, text }, minutesTitle }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();

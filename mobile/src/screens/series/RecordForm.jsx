@@ -42,7 +42,7 @@ export function RecordForm({
     if (!error) navigation.goBack();
   });
 
-  async function deleteAndLeave() {
+  async function handleDelete() {
     setIsDeleting(true);
     const { error } = await deleteWithUndo({ entityName, id: record.id }, deletedMessage);
     if (error) setIsDeleting(false);
@@ -58,7 +58,7 @@ export function RecordForm({
             icon={Trash}
             label={t('common.delete')}
             disabled={isDeleting}
-            onPress={deleteAndLeave}
+            onPress={handleDelete}
           />
         )
       }

@@ -13,7 +13,7 @@ import { useGetOpenItemDetailQuery } from '../../store/openItems.js';
 import { SourceButton } from '../minutes/SourceButton.jsx';
 import { useProposalActions } from './useProposalActions.js';
 
-/** Offers a change to an earlier item that the engine heard. Nothing changes until it is accepted. */
+/** Offers a change to an earlier item that the engine detected. Nothing changes until it is accepted. */
 export function UpdateProposalCard({ suggestion }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
@@ -61,7 +61,7 @@ export function UpdateProposalCard({ suggestion }) {
           className="grow"
           label={t(needsDate ? 'series.proposal.pickDate' : 'series.proposal.accept')}
           isLoading={isAccepting}
-          onPress={needsDate ? datePrompt.open : () => acceptProposal()}
+          onPress={needsDate ? datePrompt.openSheet : () => acceptProposal()}
         />
       </View>
       {datePrompt.isOpen && (
@@ -69,7 +69,7 @@ export function UpdateProposalCard({ suggestion }) {
           title={title}
           initialDate={openItem.dueDate}
           onConfirm={acceptProposal}
-          onClose={datePrompt.close}
+          onClose={datePrompt.closeSheet}
         />
       )}
     </Card>

@@ -26,7 +26,7 @@ export function RetentionRow() {
   function chooseDayCount(dayCount) {
     if (dayCount === null) return saveDayCount(null);
     setUnconfirmedDayCount(dayCount);
-    confirmSheet.open();
+    confirmSheet.openSheet();
   }
 
   const getOption = (count) => ({

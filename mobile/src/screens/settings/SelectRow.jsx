@@ -12,7 +12,7 @@ export function SelectRow({ label, icon, values, getOption, value, onValueChange
   }));
   return (
     <>
-      <Row label={label} icon={icon} value={getOption(value).label} onPress={sheet.open} />
+      <Row label={label} icon={icon} value={getOption(value).label} onPress={sheet.openSheet} />
       <OptionSheet {...sheet.props} title={label} options={options} />
     </>
   );

@@ -7,11 +7,11 @@ import { Spinner } from '../../components/Spinner.jsx';
 import { Text } from '../../components/Text.jsx';
 import { useMessages } from '../../components/useMessages.js';
 import { useSheet } from '../../components/useSheet.js';
-import { useCountUnsentQuery, useSignOutMutation } from '../../store/session.js';
+import { useCountUnsentWorkQuery, useSignOutMutation } from '../../store/session.js';
 import { useSyncNowMutation } from '../../store/syncStatus.js';
 import { useRecordingGuard } from './useRecordingGuard.js';
 
-/** `unsentCounts` holds the non-zero entries of `useCountUnsentQuery`'s result. */
+/** `unsentCounts` holds the non-zero entries of `useCountUnsentWorkQuery`'s result. */
 function UnsentWarning({ unsentCounts }) {
   const { t } = useTranslation();
   return (
@@ -28,16 +28,16 @@ export function SignOutRow() {
   const { reportFailure } = useMessages();
   const runUnlessRecording = useRecordingGuard();
   const sheet = useSheet();
-  const unsentQuery = useCountUnsentQuery();
+  const unsentQuery = useCountUnsentWorkQuery();
   const [syncNow] = useSyncNowMutation();
   const [signOut, { isLoading: isSigningOut }] = useSignOutMutation();
   const unsentCounts = Object.entries(unsentQuery.data ?? {}).filter(([, count]) => count > 0);
   const hasUnsentWork = unsentCounts.length > 0;
 
   function openSheet() {
-    // With a connection, the warning shrinks while the user reads it.
+    // A successful sync lowers `unsentCounts` while the sheet is open.
     if (hasUnsentWork) syncNow();
-    sheet.open();
+    sheet.openSheet();
   }
 
   return (

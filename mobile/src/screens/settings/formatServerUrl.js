@@ -1,4 +1,4 @@
-/** Leaves out "https://", which goes without saying. "http://" stays visible. */
+/** Omits the default scheme "https://". "http://" stays visible. */
 export function formatServerUrl(serverUrl) {
   return serverUrl?.replace(/^https:\/\//, '') ?? '';
 }

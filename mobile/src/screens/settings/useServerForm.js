@@ -29,14 +29,14 @@ export function useServerForm(defaultAddress) {
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  // The first address keeps the guest's data open, so a recording can go on.
-  const connectTo = (address) =>
+  // The first address keeps the guest's data open, so a recording can continue.
+  const connectToServer = (address) =>
     serverUrl ? runUnlessRecording(() => saveAddress(address)) : saveAddress(address);
 
   return {
     form,
     isConnecting,
-    submitForm: form.handleSubmit(({ address }) => connectTo(address)),
-    restoreDefault: () => connectTo(''),
+    submitForm: form.handleSubmit(({ address }) => connectToServer(address)),
+    restoreDefault: () => connectToServer(''),
   };
 }

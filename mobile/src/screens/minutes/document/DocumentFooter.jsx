@@ -35,7 +35,7 @@ export function DocumentFooter() {
   const { t } = useTranslation();
   const requireMember = useRequireMember();
   const { minutesId } = useDocument();
-  const { uncheckedCount, checkNext } = useReview();
+  const { uncheckedCount, checkNextMark } = useReview();
   const isReady = useIsReady(minutesId);
   const playback = usePlayback();
   const source = useContext(SourceContext);
@@ -54,10 +54,10 @@ export function DocumentFooter() {
     onPress: () => Keyboard.dismiss(),
   };
 
-  function handleCheckNext() {
+  function handleNextMark() {
     Keyboard.dismiss();
     if (source) playback.closeSource();
-    checkNext();
+    checkNextMark();
   }
 
   function renderActions() {
@@ -73,7 +73,7 @@ export function DocumentFooter() {
             className="flex-1"
 
             label={t('minutes.nextToCheck', { markCount: uncheckedCount })}
-            onPress={handleCheckNext}
+            onPress={handleNextMark}
           />
         </>
       );

@@ -46,7 +46,7 @@ export function RecordingCard({ minutesId }) {
 
   const facts = <RecordingFacts recording={recording} timeZone={timeZone} />;
   const isReady = status === 'ready';
-  // Minutes that wait or have failed can still be written by ear, once the server has the audio.
+  // Waiting or failed minutes can be transcribed manually, once the server has the audio.
   const isPlayable = isReady || (status !== 'processing' && recording.measuredDurationSec > 0);
   if (!isPlayable) return facts;
   return (

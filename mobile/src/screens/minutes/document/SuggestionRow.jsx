@@ -16,7 +16,7 @@ import { useRecordChanges } from '../useRecordChanges.js';
 import { useSpeakerText } from '../useSpeakerText.js';
 import { useDocument } from './documentContext.js';
 import { LineLabel } from './LineLabel.jsx';
-import { SwipeToDecide } from './SwipeToDecide.jsx';
+import { SwipeableSuggestion } from './SwipeableSuggestion.jsx';
 
 export function SuggestionRow({ id }) {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function SuggestionRow({ id }) {
     updateWithUndo('suggestion', id, { state: 'dismissed' }, t('minutes.suggestion.dismissed'));
 
   return (
-    <SwipeToDecide onAccept={handleAccept} onDismiss={handleDismiss}>
+    <SwipeableSuggestion onAccept={handleAccept} onDismiss={handleDismiss}>
       <View className="gap-2 rounded-card border border-dashed border-outline bg-background px-4 pb-4">
         <LineLabel icon={Sparkles} color="warning" label={t(`minutes.suggestion.${kind}`)}>
           <SourceButton segmentIds={segmentIds} />
@@ -67,6 +67,6 @@ export function SuggestionRow({ id }) {
           />
         </View>
       </View>
-    </SwipeToDecide>
+    </SwipeableSuggestion>
   );
 }

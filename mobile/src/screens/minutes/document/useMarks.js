@@ -27,7 +27,7 @@ export function useMarks({ minutesId, rows, showRow }) {
     return {
       markCount: markedKeys.length,
       uncheckedCount: uncheckedKeys.length,
-      checkNext: () => checkRow(uncheckedKeys[0], checkedKeys),
+      checkNextMark: () => checkRow(uncheckedKeys[0], checkedKeys),
       restartCheck: () => checkRow(markedKeys[0], []),
     };
   }, [rows, checkedKeys, haptics, showRow, reportFailure, saveCheckedMarks, minutesId]);

@@ -45,7 +45,7 @@ export function PlaybackProvider({ minutesId, children }) {
   useFocusEffect(
     useCallback(
       () => () => {
-        controller.release();
+        controller.releasePlayer();
         setSource(null);
       },
       [controller],
@@ -75,7 +75,7 @@ export function PlaybackProvider({ minutesId, children }) {
     }
 
     function closeSource() {
-      controller.pause();
+      controller.pausePlayback();
       setSource(null);
     }
 

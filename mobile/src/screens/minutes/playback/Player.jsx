@@ -15,7 +15,7 @@ const RATES = [1, 1.5, 2];
 /** `children` end the line that shows the time and the speed. */
 export function Player({ children }) {
   const { t, i18n } = useTranslation();
-  const { recording, playFrom, pause, setPosition, setRate } = usePlayback();
+  const { recording, playFrom, pausePlayback, setPosition, setRate } = usePlayback();
   const status = usePlaybackState((state) => state.status);
   const rate = usePlaybackState((state) => state.rate);
   const positionSec = usePlaybackState((state) => Math.floor(state.positionSec));
@@ -30,7 +30,7 @@ export function Player({ children }) {
           variant="tinted"
           icon={isPaused ? Play : Pause}
           label={t(isPaused ? 'minutes.player.play' : 'minutes.player.pause')}
-          onPress={isPaused ? () => playFrom(positionSec) : pause}
+          onPress={isPaused ? () => playFrom(positionSec) : pausePlayback}
         />
         <Waveform
           levels={recording.waveform}

@@ -5,9 +5,9 @@ import { IconButton } from '../../../components/IconButton.jsx';
 import { formatDuration } from '../../../i18n/dates.js';
 import { usePlayback, usePlaybackState } from './playbackContext.js';
 
-function PlayButton({ segment, playsOnward }) {
+function PlayButton({ segment, playsToEnd }) {
   const { t } = useTranslation();
-  const { playFrom, playSegments, pause } = usePlayback();
+  const { playFrom, playSegments, pausePlayback } = usePlayback();
   const { startSec, endSec } = segment;
   const isPlaying = usePlaybackState(
     ({ status, positionSec }) =>
@@ -19,11 +19,11 @@ function PlayButton({ segment, playsOnward }) {
         icon={CirclePause}
         variant="tinted"
         label={t('minutes.source.pause')}
-        onPress={pause}
+        onPress={pausePlayback}
       />
     );
 
-  const label = playsOnward
+  const label = playsToEnd
     ? t('minutes.transcript.playFrom', { time: formatDuration(startSec) })
     : t('minutes.source.replay');
   return (
@@ -31,12 +31,12 @@ function PlayButton({ segment, playsOnward }) {
       icon={CirclePlay}
       color="accentText"
       label={label}
-      onPress={() => (playsOnward ? playFrom(startSec) : playSegments([segment]))}
+      onPress={() => (playsToEnd ? playFrom(startSec) : playSegments([segment]))}
     />
   );
 }
 
-/** Plays one segment, or with `playsOnward` the recording from there on. */
+/** Plays one segment, or with `playsToEnd` the recording from there on. */
 export function SegmentPlayButton(props) {
   return usePlayback() ? <PlayButton {...props} /> : null;
 }

@@ -16,7 +16,7 @@ export function SourcePanel({ source, isCompact }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { height: windowHeight } = useWindowDimensions();
-  const { recording, playSegments, pause, closeSource } = usePlayback();
+  const { recording, playSegments, pausePlayback, closeSource } = usePlayback();
   const isPaused = usePlaybackState(({ status }) => status === 'paused');
   const { minutesId } = recording;
   const resolveSpeakers = useSpeakerText(minutesId);
@@ -35,7 +35,7 @@ export function SourcePanel({ source, isCompact }) {
           icon={isPaused ? Play : Pause}
           color="accentText"
           label={t(isPaused ? 'minutes.source.replay' : 'minutes.source.pause')}
-          onPress={isPaused ? () => playSegments(source.segments) : pause}
+          onPress={isPaused ? () => playSegments(source.segments) : pausePlayback}
         />
         <Text
           variant="caption"

@@ -26,10 +26,10 @@ export function createPlaybackController({ createPlayer, getAudioUrl, onError })
       setState({ status: 'paused', positionSec: 0 });
     } else if (positionSec >= ranges[0].endSec) {
       if (ranges.length > 1) playRanges(ranges.slice(1));
-      else pause();
+      else pausePlayback();
     } else if (wasPlaying && !isPlaying && !isBuffering) {
       // The system pauses the player for a call, or when headphones are removed.
-      pause();
+      pausePlayback();
     } else {
       wasPlaying = isPlaying;
       setState({ positionSec });
@@ -37,7 +37,7 @@ export function createPlaybackController({ createPlayer, getAudioUrl, onError })
   }
 
   function handleError(error) {
-    release();
+    releasePlayer();
     onError(error);
   }
 
@@ -68,14 +68,14 @@ export function createPlaybackController({ createPlayer, getAudioUrl, onError })
     }
   }
 
-  function pause() {
-    if (!player) return release();
+  function pausePlayback() {
+    if (!player) return releasePlayer();
     commandId += 1;
     setState({ status: 'paused' });
     player.pause();
   }
 
-  function release() {
+  function releasePlayer() {
     commandId += 1;
     playerPromise = null;
     player = null;
@@ -85,8 +85,8 @@ export function createPlaybackController({ createPlayer, getAudioUrl, onError })
 
   return {
     playRanges,
-    pause,
-    release,
+    pausePlayback,
+    releasePlayer,
     getState: () => state,
     setPosition: (positionSec) => setState({ positionSec }),
     setRate(rate) {

@@ -51,7 +51,7 @@ export const SegmentRow = memo(function SegmentRow({
           <Text color="warning">{t('minutes.transcript.notUnderstood')}</Text>
         )}
       </Pressable>
-      <SegmentPlayButton segment={segment} playsOnward />
+      <SegmentPlayButton segment={segment} playsToEnd />
     </View>
   );
 });

@@ -80,7 +80,7 @@ export function SegmentSheet({ segmentId, onClose }) {
   const { t } = useTranslation();
   const { offerUndo } = useRecordChanges();
   const [createLineFromSegment] = useCreateLineFromSegmentMutation(IGNORE_RESULT);
-  const { closeAndRun, runPendingAction } = useActionAfterClose(onClose);
+  const { runActionAfterClose, runPendingAction } = useActionAfterClose(onClose);
   const { currentData: segment } = useGetRecordQuery(
     { entityName: 'transcriptSegment', id: segmentId },
     { skip: !segmentId },
@@ -89,7 +89,7 @@ export function SegmentSheet({ segmentId, onClose }) {
   // The field saves its last keystrokes as the sheet unmounts, so the line is created after that.
   function createLine(entityName) {
     const message = t(`minutes.lines.added.${entityName}`);
-    closeAndRun(() =>
+    runActionAfterClose(() =>
       setTimeout(() => offerUndo(createLineFromSegment({ entityName, segmentId }), message)),
     );
   }

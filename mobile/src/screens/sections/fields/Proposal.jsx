@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button.jsx';
 import { FieldFrame } from '../../../components/FieldFrame.jsx';
 import { Text } from '../../../components/Text.jsx';
 
-/** A value with legal force that the engine heard. It is not printed until it is confirmed. */
+/** A value with legal force that the engine extracted. It is not printed until it is confirmed. */
 export function Proposal({ label, isLabelHidden, text, onConfirm, onReject }) {
   const { t } = useTranslation();
   return (

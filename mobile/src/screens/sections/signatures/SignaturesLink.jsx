@@ -23,7 +23,7 @@ export function SignaturesLink({ minutesId }) {
     entityName: 'signature',
     where: { minutesId },
   });
-  // This hashes the whole wording after each edit, which minutes that nobody signed can do without.
+  // The query hashes the whole wording after each edit, so it is skipped for unsigned minutes.
   const { data: state } = useGetSigningStateQuery(signatures.length > 0 ? minutesId : skipToken);
   return (
     <RowGroup>

@@ -8,11 +8,11 @@ import { Button } from '../../../components/Button.jsx';
 import { Card } from '../../../components/Card.jsx';
 import { Text } from '../../../components/Text.jsx';
 
-const SELF_EXPLANATORY_KINDS = ['text', 'paragraphs', 'choice', 'count'];
+const UNLABELED_KINDS = ['text', 'paragraphs', 'choice', 'count'];
 
 function formatSection({ columns, rows, isList }) {
   const formatCell = (text, index) =>
-    !text || SELF_EXPLANATORY_KINDS.includes(columns[index].kind)
+    !text || UNLABELED_KINDS.includes(columns[index].kind)
       ? text
       : `${columns[index].label}: ${text}`;
   const lines = rows.flatMap((texts) => (isList ? joinParts(...texts) : texts.map(formatCell)));

@@ -6,7 +6,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { IconBadge } from '../../../components/IconBadge.jsx';
 import { useDevice } from '../../../store/deviceContext.js';
 
-const THRESHOLD = 80;
+const SWIPE_THRESHOLD = 80;
 
 function renderHint(icon, tone) {
   return (
@@ -17,7 +17,7 @@ function renderHint(icon, tone) {
 }
 
 /** A swipe to the right accepts, and one to the left dismisses. */
-export function SwipeToDecide({ onAccept, onDismiss, children }) {
+export function SwipeableSuggestion({ onAccept, onDismiss, children }) {
   const { haptics } = useDevice();
   const swipeableRef = useRef(null);
 
@@ -31,8 +31,8 @@ export function SwipeToDecide({ onAccept, onDismiss, children }) {
     <Swipeable
       ref={swipeableRef}
       containerStyle={{ overflow: 'visible' }}
-      leftThreshold={THRESHOLD}
-      rightThreshold={THRESHOLD}
+      leftThreshold={SWIPE_THRESHOLD}
+      rightThreshold={SWIPE_THRESHOLD}
       renderLeftActions={() => renderHint(Check, 'success')}
       renderRightActions={() => renderHint(X, 'neutral')}
       onSwipeableWillOpen={handleSwipe}

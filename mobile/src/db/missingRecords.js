@@ -6,7 +6,7 @@ import { deleteRecord } from './records.js';
 import { enqueueCreation, getCreatedIds } from './removals.js';
 
 /** Lists the records that the server reported as missing, with their descendants. */
-async function listLostItems(reader) {
+async function listMissingItems(reader) {
   const roots = (await listRefusedEntries(reader))
     .filter(({ errorCode }) => errorCode === 'NOT_FOUND')
     .map(({ errorDetails }) => errorDetails);
@@ -25,10 +25,10 @@ async function listLostItems(reader) {
 
 /**
  * Creates again what a server that was restored from a backup no longer has, so that new work on it
- * is not refused for good. Call it after a complete pull, which reports a purge as a removal.
+ * is not refused permanently. Call it after a complete pull, which reports a purge as a removal.
  */
-export async function recreateLostRecords(transaction) {
-  const items = await listLostItems(transaction);
+export async function recreateMissingRecords(transaction) {
+  const items = await listMissingItems(transaction);
   if (items.length === 0) return;
 
   const entries = await listEntries(transaction);
