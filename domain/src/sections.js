@@ -27,6 +27,7 @@ export function isSectionOmitted({ omitWhen }, sectionValues) {
 }
 
 function buildRow(section, address, storedValues) {
+  const { order = 0 } = storedValues.find(({ rowKey }) => rowKey === address.rowKey) ?? {};
   const cells = section.fields.map((field) => {
     const cellAddress = { ...address, fieldKey: field.key };
     const stored = storedValues.find(
@@ -38,7 +39,7 @@ function buildRow(section, address, storedValues) {
       isProposed = false,
       segmentIds = [],
     } = stored ?? {};
-    return { ...cellAddress, id, value, isProposed, segmentIds };
+    return { ...cellAddress, id, order, value, isProposed, segmentIds };
   });
   const values = Object.fromEntries(cells.map((cell) => [cell.fieldKey, getConfirmedValue(cell)]));
   return section.fields.map(({ compute }, index) =>

@@ -62,10 +62,12 @@ const outcomes = [
       en: [
         '(refus|withhold)~ … (accept~|practical completion)|acceptance … (refused|withheld)',
         '(cannot|not) (going to |be )?(accept|certify|grant)(ing)? … (works?|job|practical completion)',
-        '(works?|job) … (not|cannot) (be )?accepted|reject(ing)? the works?',
+        '(works?|job|practical completion) … (not|cannot) (be |been |yet )*(accepted|achieved|certified)',
+        'reject(ing)? the works?',
       ],
       de: [
-        'abnahme … (verweigert|abgelehnt|nicht (erteilt|erklärt))|verweiger[en] … abnahme',
+        'abnahme … (verweigert|abgelehnt)|verweiger[en] … abnahme',
+        'abnahme … nicht (erteilt|erklärt)',
         '(~leistung(en)?|~arbeiten|~werk) … nicht (ab|abgenommen|abnehmen|abnahmereif)',
       ],
     },
@@ -92,17 +94,19 @@ const result = {
 
 // German law ends both rights unless they are reserved at acceptance (§ 640 (3), § 341 (3) BGB).
 function defineReservation({ subject, reservedLabel, notReservedLabel, ...field }) {
+  const listCues = (verbs, noun) =>
+    verbs.map((verb) => `(${verb}) … (${noun})|(${noun}) … (${verb})`);
   const createCues = (verbs) => ({
-    en: [`(${verbs.en}) … (${subject.en})`, `(${subject.en}) … (${verbs.en})`],
-    de: [`(${verbs.de}) … (${subject.de})`, `(${subject.de}) … (${verbs.de})`],
+    en: listCues(verbs.en, subject.en),
+    de: listCues(verbs.de, subject.de),
   });
   const reservedCues = createCues({
-    en: 'reserv~',
-    de: 'vorbehalt~|beh[aä]lte?n? (~ )?(uns|mir|sich)',
+    en: ['reserv~'],
+    de: ['vorbehalt~|beh[aä]lte?n? (~ )?(uns|mir|sich)'],
   });
   const notReservedCues = createCues({
-    en: 'waiv~|not (be )?(reserv|claim|deduct)~|no reservation',
-    de: 'verzicht~|nicht (vorbehalten|geltend|vor)|keine?n? vorbehalte?',
+    en: ['waiv~|no reservation', 'not (be )?(reserv|claim|deduct)~'],
+    de: ['verzicht~|keine?n? vorbehalte?', 'nicht (vorbehalten|geltend|vor)'],
   });
   return {
     ...field,

@@ -63,7 +63,9 @@ const deliveries = defineTextSection({
     priority: 2,
     headings: { en: ['deliveries|materials'], de: ['~lieferungen|material'] },
     cues: {
-      en: ['deliver~|arrived|dropped off|(un|off)loaded|came in|\\d+ (loads?|pallets?|packs?) of'],
+      en: [
+        'deliver~|arrived|dropped off|(un|off)loaded|came in|turned up|\\d+ (loads?|pallets?|packs?) of',
+      ],
       de: ['~geliefert|~lieferung|eingetroffen|(an)?gekommen|abgeladen|kam(en)?|paletten?'],
     },
   },
@@ -82,7 +84,7 @@ const workDone = defineTextSection({
     cues: {
       en: [
         '(pour|install|fitt|fix|erect|finish|complet|excavat|plaster|paint|board|strip+)(ed|ing)',
-        '(continu|start|backfill|til|pull|shutter|weld|concret|work)(ed|ing)|carried on',
+        '(continu|start|backfill|til|pull|shutter|weld|concret)(ed|ing)|(carried|work(ed|ing)) on',
         'built|laid|laying|dug|digging|struck|striking|cast|tying|(first|second) fix',
       ],
       de: [
@@ -165,7 +167,10 @@ const remarks = defineTextSection({
     priority: 2,
     isFallback: true,
     headings: { en: ['visitors|remarks|notes'], de: ['besucher?|bemerkungen|sonstiges'] },
-    cues: { en: ['visit~|inspector|came (by|round|out)'], de: ['besuch~|begehung'] },
+    cues: {
+      en: ['visit~|inspector|building control|(came|called) (by|round|out)'],
+      de: ['besuch~|begehung'],
+    },
   },
 });
 

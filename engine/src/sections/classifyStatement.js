@@ -30,8 +30,9 @@ export function classifyRemainder(sentence, fieldValues, sections, { meeting, vo
   const hasSiteNoun = sentence.tokens.some(
     ({ text, isSiteNoun }) => isSiteNoun && contentWords.includes(text),
   );
+  const sentenceSection = findCuedSection(sentence.todayText, sections, meeting.language);
+  if (sentenceSection?.speech.isExceptional) return sentenceSection;
   const cuedSection = findCuedSection(remainder, sections, meeting.language);
-  if (cuedSection?.speech.isExceptional) return cuedSection;
   return hasSiteNoun ? (cuedSection ?? sections.find(({ speech }) => speech.isDefault)) : null;
 }
 

@@ -65,7 +65,8 @@ export function listCountMentions(words, vocabulary) {
       end: index + 1 + (noun?.length ?? 0),
       count: isArticle ? 1 : Number(word) || null,
       trade: noun?.trade,
-      hasNoun: Boolean(noun),
+      hasNoun:
+        Boolean(noun) || endsWithCue(words.slice(0, index).join(' '), vocabulary.groupPrefix),
       nearbyText: getNearbyText(words, index, vocabulary),
     });
   });

@@ -42,6 +42,15 @@ export function findFirmAfter(words, mention, context) {
   return firm && !firm.isThing ? firm : null;
 }
 
+/** Finds the firm in "4 Voltec men" and in "4 Mann Firma Voltec". */
+export function findAdjacentFirm(words, mention, context) {
+  const isPrefixed = equalsCue(words[mention.end], context.vocabulary.firmPrefix);
+  if (isPrefixed) return describeName(words, mention.end + 1, context);
+  const qualifierIndex = mention.start + 1;
+  const isNamed = qualifierIndex < mention.end - 1 && startsWithCapital(words[qualifierIndex]);
+  return isNamed ? describeName(words.slice(0, mention.end - 1), qualifierIndex, context) : null;
+}
+
 export function listNames(words, { start, end }, context) {
   const names = [];
   for (let index = start; index < end; index += 1) {

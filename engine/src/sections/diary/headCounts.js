@@ -3,7 +3,7 @@ import { capitalizeText } from '../../minutes/text/tokens.js';
 import { containsCue, equalsCue } from '../text/cues.js';
 import { listContentWords, splitWords } from '../text/words.js';
 import { listCountMentions } from './countMentions.js';
-import { findFirmAfter, findFirmBefore, listNames } from './findFirm.js';
+import { findAdjacentFirm, findFirmAfter, findFirmBefore, listNames } from './findFirm.js';
 
 /** "Voltec had 2 fitters and 1 apprentice", or "Voltec had 6 yesterday, but only 3 today". */
 function continuesFirm(previous, mention, words, vocabulary) {
@@ -28,7 +28,9 @@ function assignFirms(sentence, context) {
     const previous = mentions.findLast(({ firm, hasNoun }) => firm || hasNoun);
     const start = Math.max(previous?.end ?? 0, previous?.firm?.end ?? 0);
     const namedFirm =
-      findFirmAfter(words, mention, context) ?? findFirmBefore(words, start, mention, context);
+      findFirmAfter(words, mention, context) ??
+      findFirmBefore(words, start, mention, context) ??
+      findAdjacentFirm(words, mention, context);
     const isAddition = !namedFirm && continuesFirm(previous, mention, words, vocabulary);
     const firm = isAddition ? previous.firm : (namedFirm ?? findOwnStaff(mention, vocabulary));
     mentions.push({ ...mention, firm, isAddition, sentence });

@@ -1,5 +1,7 @@
+import { isNoun } from '../../minutes/text/tokens.js';
 import { containsCue, endsWithCue, equalsCue, getTextAround, startsWithCue } from '../text/cues.js';
-import { isContentWord, splitWords } from '../text/words.js';
+import { MASK } from '../text/otherDays.js';
+import { findClause, hasFigure, isContentWord, isSeparator, splitWords } from '../text/words.js';
 
 const NUMBER = /(?<![\p{L}\d.,:])-?\d{1,3}(?:[.,]\d)?(?![\d:]|[.,]\d|[abd-z])/giu;
 const MAX_CELSIUS = 50;
@@ -23,34 +25,80 @@ function isOtherMeasure({ before, after }, { otherMeasure }) {
   return containsCue(nearbyWords.join(' '), otherMeasure);
 }
 
+/** Lists the content words between a number and the figure, comma or conjunction before it. */
+function listLeadingWords({ before }, vocabulary) {
+  const words = splitWords(before);
+  const { start } = findClause(
+    words,
+    words.length,
+    (word) => isSeparator(word) || hasFigure(word) || equalsCue(word, vocabulary.conjunction),
+  );
+  return words.slice(start).filter((word) => isContentWord(word, vocabulary));
+}
+
 /** Whether a number without a unit is neither a time of day nor a count of something. */
-function isBareTemperature({ before, after }, vocabulary) {
-  const { timePrefix, timeSuffix, person, temperatureSuffix, workingTime, condition } = vocabulary;
+function isBareTemperature(number, { tokens }, vocabulary) {
+  const { before, after } = number;
+  const { timePrefix, timeSuffix, person, workingTime, condition, degreeUnit } = vocabulary;
+  const isTemperatureWord = (word) =>
+    equalsCue(word, [vocabulary.temperatureWord, vocabulary.temperatureTopic, degreeUnit]);
   const [nextWord] = splitWords(after);
   if (endsWithCue(before, timePrefix) || equalsCue(nextWord, [timeSuffix, person])) return false;
-  const opensRange = startsWithCue(after, `\\p{L}+ (?:plus )?-?\\d+ (?:${vocabulary.degreeUnit})`);
+  if (
+    /^ ?[-–] ?\d+ ?°/.test(after) ||
+    startsWithCue(after, `\\p{L}+ (?:plus )?-?\\d+ (?:${degreeUnit})`)
+  )
+    return true;
   const isDuration = endsWithCue(
     before,
     `(?:(?:${workingTime})(?: from| von)?|(?:${condition}) (?:from|von|bis))(?: [\\d:]+ \\p{L}+)?`,
   );
-  if (isDuration && !opensRange) return false;
-  return !isContentWord(nextWord, vocabulary) || equalsCue(nextWord, temperatureSuffix);
+  const subject = listLeadingWords(number, vocabulary).at(-1);
+  const hasOtherSubject =
+    Boolean(subject) &&
+    !isTemperatureWord(subject) &&
+    (equalsCue(subject, vocabulary.wind) ||
+      endsWithCue(before, `(?:${vocabulary.presenceVerb})`) ||
+      tokens.some((token) => isNoun(token) && token.text.endsWith(subject)));
+  return (
+    !isDuration &&
+    !hasOtherSubject &&
+    (!isContentWord(nextWord, vocabulary) || isTemperatureWord(nextWord))
+  );
 }
 
-/** Lists the air temperatures that `sentence` gives for today, as `{ degrees, value, isLow }`. */
-export function listTemperatures(sentence, vocabulary) {
+/** "The roof is at 30 degrees", with no word about the weather. */
+function describesBuildingPart(number, { tokens, text }, vocabulary) {
+  const { condition, ambiguousCondition, temperatureTopic, weatherTopic, lowMarker } = vocabulary;
+  if (
+    number.degrees < 0 ||
+    containsCue(text, [condition, ambiguousCondition, temperatureTopic, weatherTopic, lowMarker])
+  )
+    return false;
+  const leadingWords = listLeadingWords(number, vocabulary);
+  return tokens.some((token) => token.isSiteNoun && leadingWords.includes(token.text));
+}
+
+function readSentence(sentence, followsTemperature, vocabulary) {
   const { figureText } = sentence;
   const numbers = [...figureText.matchAll(NUMBER)]
     .map((match) => describeNumber(match, vocabulary))
-    .filter((number) => !isOtherMeasure(number, vocabulary));
+    .filter(
+      (number) =>
+        !isOtherMeasure(number, vocabulary) && !describesBuildingPart(number, sentence, vocabulary),
+    );
   const isAboutTemperature =
     numbers.some(({ isExplicit }) => isExplicit) ||
-    containsCue(figureText, [vocabulary.temperatureTopic, `# (?:${vocabulary.degreeUnit})`]);
+    containsCue(figureText, [
+      vocabulary.temperatureTopic,
+      `${MASK} (?:${vocabulary.degreeUnit})`,
+    ]) ||
+    (followsTemperature && containsCue(figureText, vocabulary.temperatureChange));
   if (!isAboutTemperature || containsCue(figureText, vocabulary.temperatureLimit)) return [];
 
   const isFahrenheit = /fahrenheit|° ?F\b/i.test(figureText);
   return numbers
-    .filter((number) => number.isExplicit || isBareTemperature(number, vocabulary))
+    .filter((number) => number.isExplicit || isBareTemperature(number, sentence, vocabulary))
     .filter(({ degrees }) => Math.abs(degrees) <= (isFahrenheit ? MAX_FAHRENHEIT : MAX_CELSIUS))
     .map(({ text, degrees }) => ({
       degrees,
@@ -58,4 +106,14 @@ export function listTemperatures(sentence, vocabulary) {
       isLow: containsCue(sentence.todayText, vocabulary.lowMarker),
       sentence,
     }));
+}
+
+/** Lists today's air temperatures, as `{ degrees, value, isLow, sentence }`. */
+export function listTemperatures(sentences, vocabulary) {
+  const temperatures = [];
+  for (const sentence of sentences) {
+    const followsTemperature = temperatures.at(-1)?.sentence.index === sentence.index - 1;
+    temperatures.push(...readSentence(sentence, followsTemperature, vocabulary));
+  }
+  return temperatures;
 }

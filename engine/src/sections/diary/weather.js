@@ -29,7 +29,7 @@ function selectExtremes(temperatures) {
 }
 
 export function extractWeather(section, { sentences, vocabulary }) {
-  const temperatures = sentences.flatMap((sentence) => listTemperatures(sentence, vocabulary));
+  const temperatures = listTemperatures(sentences, vocabulary);
   const conditions = sentences.flatMap((sentence) => {
     const hasTemperature = temperatures.some((reading) => reading.sentence === sentence);
     return listConditions(sentence, hasTemperature, vocabulary).map((text) => ({ text, sentence }));

@@ -1,8 +1,15 @@
-import { containsCue, equalsCue, getTextAround, listCueMatches } from '../text/cues.js';
-import { isContentWord, listContentWords, splitWords } from '../text/words.js';
+import {
+  containsCue,
+  endsWithCue,
+  equalsCue,
+  getTextAround,
+  listCueMatches,
+  startsWithCue,
+} from '../text/cues.js';
+import { hasFigure, isContentWord, listContentWords, splitWords } from '../text/words.js';
 
 const TIME = String.raw`(?:[01]?\d|2[0-3])(?:[:.]?[0-5]\d)?(?![:.]?\d)`;
-const FEW_WORDS = String.raw`(?<gap>(?:[,:]? \p{L}+\.?){0,4}?)[,:]? `;
+const FEW_WORDS = String.raw`(?<gap>(?: \p{L}+\.?){0,4}?)[,:]? `;
 // Without a start to compare with, "finished at 5" means the afternoon.
 const DEFAULT_START_TIME = '09:00';
 
@@ -22,7 +29,16 @@ function concernsWholeSite(match, vocabulary) {
   const { before, after } = getTextAround(match);
   const { generalSubject, person, degreeUnit, trade } = vocabulary;
   if (equalsCue(splitWords(after)[0], [person, degreeUnit, ...trade])) return false;
-  if (listContentWords(match.groups.gap ?? '', vocabulary).length > 0) return false;
+  const { gap } = match.groups;
+  // In "5 degrees when we started, 13 by noon", the comma ends the clause.
+  if (match[0].includes(',') && hasFigure(before.split(',').at(-1))) return false;
+  if (listContentWords(gap, vocabulary).length > 0 || containsCue(gap, vocabulary.conjunction))
+    return false;
+  if (
+    endsWithCue(before, `(?:${vocabulary.negation})(?: \\p{L}+){0,2}`) ||
+    startsWithCue(after, `(?<=^ )(?:\\p{L}+ )?(?:${vocabulary.verbNegation})`)
+  )
+    return false;
   const subject = [...splitWords(before.split(',').at(-1)), splitWords(match[0])[0]].findLast(
     (word) => isContentWord(word, vocabulary) || equalsCue(word, generalSubject),
   );
@@ -34,7 +50,7 @@ function isCount(match, vocabulary) {
   const [nextWord] = splitWords(getTextAround(match).after);
   return (
     / \d+$/.test(match[0]) &&
-    isContentWord(nextWord, vocabulary) &&
+    (isContentWord(nextWord, vocabulary) || nextWord === 'of') &&
     !containsCue(match[0], [vocabulary.timePrefix, vocabulary.rangeWord])
   );
 }
@@ -56,8 +72,10 @@ function listTimeMatches(sentence, vocabulary) {
 
 export function extractWorkingHours(section, { sentences, vocabulary }) {
   const matches = sentences.flatMap((sentence) => listTimeMatches(sentence, vocabulary));
-  const start = matches.find(({ startTime }) => startTime);
-  const end = matches.find(({ endTime }) => endTime);
+  // A stated range outranks a lone time, which may be another figure after "started".
+  const range = matches.find(({ startTime, endTime }) => startTime && endTime);
+  const start = range ?? matches.find(({ startTime }) => startTime);
+  const end = range ?? matches.find(({ endTime }) => endTime);
   const startTime = start && formatTime(start.startTime);
   const endTime = end && formatTime(end.endTime, startTime ?? DEFAULT_START_TIME);
   return [

@@ -69,6 +69,7 @@ function addStatedDefects(taskEntries, context) {
     const discussion = listDiscussion(sentence, context);
     const locationSentence = findLocationSentence(sentence, context);
     const isListed = entries.some(({ item, source }) => {
+      if (containsCue(source.text, vocabulary.allDefects)) return false;
       const sharedWordCount = countSharedWords(item.title, sentence.text, vocabulary);
       const isSamePlace = findLocationSentence(source, context) === locationSentence;
       const isReply =

@@ -9,14 +9,16 @@ export const conditionPrefix =
 export const conditionSuffix =
   'am (?:morgen|vormittag|nachmittag)|(?:bis|ab) (?:\\d+(?::\\d+)? uhr|mittag)';
 
+export const wind = '~wind~|~böen';
 export const degreeUnit = 'grad|celsius';
 export const temperatureTopic =
   '(?:außen|luft|tages|höchst|tiefst)?temperatur(?:en)?|thermometer|(?:höchst|tiefst)werte?|minimum|maximum';
 export const otherMeasure =
   '~(?:beton|wasser|vorlauf|estrich|asphalt|mischgut|raum|flächen|bauteil|innen)temperatur|innen|drinnen|~b[oö]gen|~winkel|~neigung|gefälle|gedreht|ebene|geschoss';
 export const timePrefix = 'um|gegen|ab|seit|windstärke';
-export const temperatureSuffix =
-  'tagsüber|nachts|später|maximal|minimal|gestiegen|gefallen|hoch|rauf|runter';
+export const temperatureChange =
+  'tagsüber|nachts|~mittags?|später|maximal|minimal|(?:ge)?stieg(?:en)?|gefallen|hoch|rauf|runter';
+export const temperatureWord = `${temperatureChange}|mehr|immerhin|knapp|fast|höchstens|vielleicht|sogar|mild|warm|kalt|heiß`;
 export const lowMarker = 'tiefst~|minim~|morgens?|früh|nachts?';
 export const temperatureLimit = 'brauch~|benötig~|mindestens|erst ab|angesagt|gemeldet';
 
@@ -26,22 +28,24 @@ export const generalSubject =
   'wir|alle|arbeits(?:zeit|beginn|ende)~|feierabend|gearbeitet|~betrieb|schicht';
 export const rangeWord = 'bis';
 export const timeSuffix = 'uhr';
-export const workStart = '(?:arbeits)?beginn|angefangen|begonnen|start|los';
+export const workStart =
+  '(?:arbeits)?beginn|angefangen|begonnen|start|los|aufgesperrt|aufgeschlossen|aufgenommen';
 export const workEnd = '(?:arbeits)?ende|feierabend|schluss|aufgehört|beendet|gearbeitet bis';
 
 export const measure = 'stunden?|tage?|tonnen?|meter|paletten?';
 export const definiteArticle = 'der|die|unsere?';
 export const singleArticle = 'ein(?:e[mnr]?)?';
 export const firmPreposition =
-  '(?:(?:vor ort|da|hier|heute) )*(?:vo[nm](?: de[rmn])?(?: firma| fa\\.)?|der firma)';
+  '(?:(?:vor ort|da|hier|heute) )*(?:vo[nm](?: de[rmn])?(?: firma| fa\\.)?|der firma)|(?:hatte|stellte)(?: die firma)?';
 export const presenceVerb = 'hatten?|hat|mit|waren?|ist|sind|kam(?:en)?';
 export const placePreposition =
   'im|am|beim|zum|zur|(?:in|an|auf|über|unter|für)(?: de[rmn]| die| das)?';
+export const groupPrefix = '~stärke|kolonne mit';
 export const countPrefix =
   'hatten?|hat|mit|nur|noch|und|plus|waren|auch|heute|ort|dazu|sowie|sondern|es';
 export const workforceTopic = 'personal~|arbeitskräfte|anwesend|vor ort|firmen|firma';
 export const supportingRole =
-  '~(?:helfer|polier|lehrling|azubi|auszubildende|vorarbeiter|hilfsarbeiter|fahrer)~';
+  '~(?:helfer|polier|obermonteur|lehrling|azubi|auszubildende|vorarbeiter|hilfsarbeiter|fahrer)~';
 export const ownStaff = 'eigene~|unsere~|von uns';
 export const ownStaffName = 'Eigenes Personal';
 export const total = 'insgesamt|gesamt~|zusammen|summe|macht';

@@ -7,12 +7,12 @@ export const commonWords = createWordSet(`
   gab gibt und oder aber sowie so also dann dazu außerdem auch noch nur wieder weiter plus mit ohne
   von vom bis ab um gegen für bei beim in im an am auf aus zu zum zur vor nach über zwischen etwa
   circa ca. ungefähr rund als wie weil dass da hier dort jetzt schon ganz ganzen sehr ja nein nee
-  gut okay genau danke korrektur sondern statt anstatt zugesagten geplanten jeweils
+  mal gut okay genau danke korrektur sondern statt anstatt zugesagten geplanten jeweils
   heute gestern morgen früh morgens mittag mittags vormittag nachmittag nachmittags abend abends
   tag uhr montag dienstag mittwoch donnerstag freitag samstag sonntag
   baustelle ort einsatz anwesend vertreten besetzt kam kamen kommt kommen gekommen gemacht ging los
   arbeit arbeiten gearbeitet arbeitszeit arbeitsbeginn arbeitsende beginn ende angefangen begonnen
-  aufgehört beendet feierabend schluss firma fa. firmen personal personalstärke kolonne trupp
+  aufgenommen aufgesperrt aufgeschlossen aufgehört beendet feierabend schluss firma fa. firmen personal personalstärke kolonne trupp
   mann männer männern leute leuten person personen arbeiter arbeitern mitarbeiter mitarbeitern
   arbeitskräfte arbeitskräften
 `);
@@ -50,17 +50,20 @@ export const anaphor = 'er|sie|das (?:ist|war|hat)|dadurch|deshalb';
 export const framing =
   '~tagebuch|~tagesbericht|der bericht|das war es|ende des (?:eintrags|berichts)';
 export const hypothetical = 'wenn|falls|ob|würden?|könnten?|sobald|sofern|bevor';
+export const verbNegation = 'nicht';
 export const negation = 'kein~|nicht|nichts|ohne';
 
 export const hasCapitalNouns = true;
 export const isTradeFirst = true;
 export const firmPrefix = 'firma|fa\\.';
 export const firmPartner = 'söhne|sohn|partner|co';
-export const firmWord = '~(?:tiefbau|hochbau|technik)|abbruch|rohbau|erdbau|lüftung|bauunternehm~';
+export const firmWord =
+  '~(?:(?:tief|hoch|akustik|beton|kanal|fassaden|heizungs|lüftungs|landschafts|anlagen|innenaus)bau|technik)|gebrüder|abbruch|rohbau|erdbau|lüftung|bauunternehm~';
 export const trade = [
   '~(?:bauer|leger|decker|maurer|maler|putzer|elektriker|schlosser|schreiner|tischler|zimmerer)n?',
-  '~(?:helfer|fahrer|führer|flechter|facharbeiter|hilfsarbeiter|klempner|spengler|glaser|vermesser|schweißer|gärtner|gipser)n?',
+  '~(?:helfer|fahrer|führer|flechter|bieger|facharbeiter|hilfsarbeiter|klempner|spengler|glaser|vermesser|schweißer|gärtner|gipser)n?',
   '~(?:monteur|installateur|stuckateur|polier|lehrling|maschinist|gesell)(?:en?)?',
+  '~(?:techniker|mechaniker|lackierer|isolierer|abdichter|pflasterer|schaler|betonierer|tapezierer|reiniger|werker|rüster|rohbauer)n?|steinmetz(?:en?)?',
   'zimmerleuten?|azubis?|auszubildende[nr]?|vorarbeitern?',
 ];
 export const person =

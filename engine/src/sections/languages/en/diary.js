@@ -9,15 +9,17 @@ export const conditionPrefix =
 export const conditionSuffix =
   'spells|later|at first|all day|on and off|overnight|(?:in the|this|all) (?:morning|afternoon)|(?:until|till|after|from) (?:\\d+(?::\\d+)?(?! degrees| to)|lunch|noon|midday)';
 
+export const wind = 'wind~|gust~|blowing';
 export const degreeUnit = 'degrees?|deg|celsius|centigrade|fahrenheit';
 export const temperatureTopic =
-  'temp|temperatures?|thermometer|(?:low|high)s? (?:of|was|-?\\d+)|minimum|maximum';
+  'temp|temperatures?|thermometer|(?:low|high)s? (?:of|was|-?\\d+)|minimum|maximum|(?:min|max) -?\\d+';
 export const otherMeasure =
   '(?:concrete|mix|water|flow|screed|asphalt|tarmac|room|surface|slab)(?: temperature| was| at| came)|inside|indoors|bends?|elbows?|angles?|pitch|slope|rotated|out of (?:plumb|square)|level|floor';
 export const timePrefix =
   '(?<!(?:peak|peaked|peaking|out|sat) )at(?: about| around)?|by|until|till|after|before|since|force';
-export const temperatureSuffix =
-  'first|overnight|rising|climbing|dropping|falling|later|early|max|min|high|low|tops';
+export const temperatureChange =
+  '(?:up|down) to|ris(?:ing|en)|rose|(?:climb|dropp|reach|peak|warm|topp)(?:ed|ing)|falling|fell|above';
+export const temperatureWord = `${temperatureChange}|first|thing|overnight|later|early|max|min|high|low|tops|maybe|barely|nearly|hit|mild|warm|cold|hot`;
 export const lowMarker =
   'lows?|lowest|min|minimum|morning|overnight|night|first thing|dawn|early|down to';
 export const temperatureLimit = 'needs?|requires?|must|at least|unless|if it';
@@ -26,23 +28,26 @@ export const workingTime = 'hours|work~|on(?: site)?|open|shift';
 export const generalSubject = 'we|everyone|lads|hours|shift|gates?';
 export const rangeWord = 'to|till|until|through';
 export const timeSuffix = "[ap]\\.?m\\.?|o'clock|hours";
-export const workStart = 'start~|began|open(?:ed)?|on site (?:at|from)';
+export const workStart =
+  'start~|began|commenced|got (?:there|here|in)|open(?:ed)?|on site (?:at|from)';
 export const workEnd =
-  'finish~|end(?:ed)?|closed|shut|locked|knocked off|packed up|(?:left|off) site|home|(?:off|out|gone) by|(?:worked|working) (?:till|until)';
+  'finish~|ceased|end(?:ed)?|closed|shut|locked|knocked off|packed up|(?:left|off) site|home|(?:off|out|gone) by|(?:worked|working) (?:till|until)';
 
 export const measure = 'hours?|days?|tons?|tonnes?|met(?:re|er)s?|pallets?|loads?';
 export const definiteArticle = 'the|our';
-export const singleArticle = 'an?';
-export const firmPreposition = '(?:(?:on site|here|in|today) )*from(?: the)?';
-export const presenceVerb = 'had|has|have|with|sent|brought|were|was';
-export const placePreposition = '(?:on|in|at|to|for|of|along|behind)(?: the)?';
+export const singleArticle = 'an?|his|her';
+export const firmPreposition = '(?:(?:on site|here|in|today) )*from(?: the)?|for';
+export const presenceVerb = 'had|has|have|with|sent|brought|were|was|is|are|got';
+export const placePreposition =
+  '(?:on|in|at|to|for|of|along|behind)(?: the)?(?: north| south| east| west| front| rear| main| top| first| second| third)?';
+export const groupPrefix = '(?:gang|crew|team) of';
 export const countPrefix =
   '(?:gang|crew|team) of|(?:down|up) to|had|has|have|with|sent|brought|only|just|and|plus|were|also|today|site|another';
 export const workforceTopic = 'labou?r|workforce|manpower|head ?count|attendance|on site';
 export const supportingRole =
-  'labou?rers?|apprentices?|mates?|forem[ae]n|supervisors?|banksm[ae]n|drivers?';
+  'labou?rers?|apprentices?|mates?|forem[ae]n|supervisors?|gangers?|trainees?|hoddies?|banksm[ae]n|drivers?';
 export const ownStaff = 'our|ours|own|of us';
 export const ownStaffName = 'Own staff';
 export const total = 'total|altogether|in all|all told|overall|that (?:is|makes)';
 export const notAttendance =
-  'need~|want~|should|will|would|expect~|promised \\d+|asked|told|of them|short|sick|ill|absent|missing|injur~|cut (?:his|her)|hurt|tripped|slipped|fell|sent home|induct~|without|visit~|warned';
+  '(?:spoke|met|talked|meeting|checked) with|need~|want~|should|will|would|expect~|promised \\d+|asked|told|of them (?!today|on site)\\p{L}+|short|sick|ill|absent|missing|injur~|cut (?:his|her)|hurt|tripped|slipped|fell|sent home|induct~|without|visit~|warned';

@@ -11,7 +11,7 @@ export const commonWords = createWordSet(`
   today yesterday tomorrow morning afternoon evening day noon midday lunch lunchtime o'clock
   monday tuesday wednesday thursday friday saturday sunday pm a.m. p.m. time hours
   site work worked working start started starting began finish finished end ended open opened
-  closed shut locked knocked packed left went home came come turned sent brought present
+  commenced ceased closed shut locked knocked packed left went home came come turned sent brought present
   man men lad lads guy guys blokes people person operative operatives worker workers staff
   everyone labour labor workforce manpower headcount attendance crew gang team strong firm company
 `);
@@ -47,6 +47,7 @@ export const anaphor = 'it|he|she|that|which|so';
 export const framing =
   '(?:site |daily )?(?:diary|log)|daily report|that is (?:it|all)|end of (?:report|entry)';
 export const hypothetical = 'if|unless|whether|would|might|once|as soon as|before we';
+export const verbNegation = 'not|cannot';
 export const negation = 'no|not|nothing|without|never';
 
 export const hasCapitalNouns = false;
@@ -54,12 +55,14 @@ export const isTradeFirst = false;
 export const firmPrefix = 'firm|company|subcontractor';
 export const firmPartner = 'sons?|co|partners|daughters';
 export const firmWord =
-  'brickwork|carpentry|demolition|piling|plastering|decorating|tiling|cladding|formwork|brothers|electrics?';
+  '\\p{L}+works|security|ceilings|drainage|fencing|paving|surfacing|landscaping|decorators|fabrications|shopfitting|systems|solutions|brickwork|carpentry|demolition|piling|plastering|decorating|tiling|cladding|formwork|brothers|electrics?';
 export const trade = [
   '(?:roof|plumb|join|carpent|plaster|paint|scaffold|~lay|til|glazi|dry ?lin|fitt|~fix|weld)ers?',
   '(?:(?:ground|steel|iron)work|labou?r|install|landscap|screed|render|cladd|clean|driv|rigg|engine|lagg)ers?',
+  '(?:fenc|pav|fram|slat|thatch|sheet|drill|pil|spray|finish|concret|shutter|tap|joint|sling|gang|garden|drywall|floor)ers?',
+  '(?:technician|marshal|hoddie|hod carrier|mechanic|insulator|fabricator|trainee|subbie|steel erector|tree surgeon)s?',
   '(?:decorat|survey|erect|operat|supervis)ors?|(?:electrician|mason|apprentice|mate)s?',
   '(?:banks|fore|trades)m[ae]n|(?:brick|chipp|spark)(?:y|ies?)|sparks',
 ];
 export const person =
-  'm[ae]n|lads?|guys?|blokes?|people|persons?|operatives?|workers?|staff|hands|strong|of (?:us|ours|our own)';
+  'm[ae]n|lads?|guys?|blokes?|people|persons?|operatives?|workers?|staff|hands|strong|of (?:us|them|ours|our own)';

@@ -26,6 +26,7 @@ const FIGURE_RULES = [
   [`(5|10|20|25) past ${HOUR}`, (text, minute, hour) => `${hour}:${minute.padStart(2, '0')}`],
   ['(\\d+) (\\d+[ -](?:tons?|tonnes?|met(?:re|er)s?|yards?|foot|mil))', '$1 × $2'],
   [`(?<![-:.])${HOUR} ([1-5][05])(?! degrees| men)`, '$1:$2'],
+  ['(\\d+)[ -]handed', '$1 strong'],
   ['to day', 'today'],
 ];
 

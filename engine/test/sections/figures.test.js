@@ -1,0 +1,93 @@
+import { expect, test } from 'vitest';
+import { draftTurns, findValue, listValues } from './draftSections.js';
+
+const draftDiary = (language, text) => draftTurns('site_diary', language, [text]);
+
+test.each([
+  ['en', 'Minus three first thing, and six by lunch.', '-3', '6'],
+  ['en', 'It was four below this morning.', '-4', null],
+  ['en', 'Between nine and twelve degrees.', '9', '12'],
+  ['en', 'About twenty-one degrees.', null, '21'],
+  ['en', 'Twelve degrees. No. Fourteen.', null, '14'],
+  ['en', 'Five degrees at half seven and eleven at two.', '5', '11'],
+  ['en', 'it was twelve degrees yesterday only five today', null, '5'],
+  ['en', 'Colder than yesterday, three degrees.', null, '3'],
+  ['en', 'Eight degrees, rain from two to four, wind thirty miles an hour.', null, '8'],
+  ['en', 'Nine degrees and gusting up to forty.', null, '9'],
+  ['en', 'Two degrees, felt like minus four.', null, '2'],
+  ['en', 'Seventy two degrees Fahrenheit.', null, '72 °F'],
+  ['en', 'Sunny, 4-11°C.', '4', '11'],
+  ['en', 'Min zero, max six.', '0', '6'],
+  ['en', 'It was two degrees at the start. It got up to nine later.', '2', '9'],
+  ['en', 'six degrees all day voltec had two and hale roofing had four', null, '6'],
+  ['en', 'The roof is at thirty degrees.', null, null],
+  ['en', 'Screed laid on level minus one.', null, null],
+  ['de', 'Minus drei bis plus vier Grad.', '-3', '4'],
+  ['de', 'Nachts ein Grad, am Tag einundzwanzig.', '1', '21'],
+  ['de', 'Heute Morgen null Grad.', '0', null],
+  ['de', 'Drei Komma fünf Grad.', null, '3,5'],
+  ['de', 'Zwischen acht und zwölf Grad, Regen bis zehn.', '8', '12'],
+  ['de', 'Gestern zwölf Grad, heute nur fünf.', null, '5'],
+  ['de', 'Morgen werden es dreißig Grad.', null, null],
+  ['de', 'Die Dachneigung beträgt dreißig Grad.', null, null],
+])('in %s, "%s" gives the low %s and the high %s', async (language, text, low, high) => {
+  const draft = await draftDiary(language, text);
+
+  expect([findValue(draft, 'minTemperature'), findValue(draft, 'maxTemperature')]).toEqual([
+    low,
+    high,
+  ]);
+});
+
+test.each([
+  ['en', 'We worked 7 a.m. to 5 p.m.', '07:00', '17:00'],
+  ['en', 'Night shift, 8pm to 5am.', '20:00', '05:00'],
+  ['en', 'Hours 0730 to 1630.', '07:30', '16:30'],
+  ['en', 'We finished at five.', null, '17:00'],
+  ['en', 'The pour started at nine and finished at two.', null, null],
+  ['en', 'We finished four walls.', null, null],
+  ['en', 'We finished two of the flats.', null, null],
+  ['en', 'No work from ten to twelve because of the wind.', null, null],
+  ['de', 'Von dreiviertel acht bis halb fünf gearbeitet.', '07:45', '16:30'],
+  ['de', 'Um sieben angefangen, um vier Feierabend.', '07:00', '16:00'],
+  ['de', 'Um neun haben wir mit dem Betonieren angefangen.', null, null],
+])('in %s, "%s" gives the start %s and the finish %s', async (language, text, start, end) => {
+  const draft = await draftDiary(language, text);
+
+  expect([findValue(draft, 'startTime'), findValue(draft, 'endTime')]).toEqual([start, end]);
+});
+
+test.each([
+  ['en', 'Voltec had two fitters and an apprentice.', 'Voltec 3'],
+  ['en', 'Hale Roofing were here. They had four men.', 'Hale Roofing 4'],
+  ['en', 'Hale had four men. Correction, Hale had five, not four.', 'Hale 5'],
+  ['en', 'Hale had four men today, down from six yesterday.', 'Hale 4'],
+  ['en', 'Twelve men on site.', '12'],
+  ['en', 'Three steel fixers and one crane driver.', 'Steel fixers 3 Crane driver 1'],
+  ['en', 'Six Corran operatives on the drains.', 'Corran 6'],
+  ['en', 'Hale were on the north roof with a gang of five.', 'Hale 5'],
+  ['en', 'Four men for Hale and two for Voltec.', 'Hale 4 Voltec 2'],
+  ['en', 'Two scaffolders were off sick.', ''],
+  ['en', 'The roofers had two deliveries.', ''],
+  ['en', 'The roofers left at three.', ''],
+  ['en', 'The plasterers finished flats four and five.', ''],
+  ['en', 'I spoke with an engineer.', ''],
+  ['de', 'Die Maler waren zu viert.', 'Maler 4'],
+  ['de', 'Firma Roth mit drei Maurern und einem Lehrling.', 'Roth 4'],
+  ['de', 'Vier Mann Firma Roth, zwei Mann Firma Pohl.', 'Roth 4 Pohl 2'],
+  ['de', 'Firma Roth mit fünf Mann, davon zwei Helfer.', 'Roth 5'],
+  ['de', 'Roth war mit einem Mann da.', 'Roth 1'],
+  ['de', 'Firma Roth hat zwei Wände gemauert.', ''],
+  ['de', 'Estrich in Haus zwei.', ''],
+  ['de', 'Zwei Maurer sind krank.', ''],
+])('in %s, "%s" gives the head counts "%s"', async (language, text, expected) => {
+  expect(listValues(await draftDiary(language, text), 'workforce').join(' ')).toBe(expected);
+});
+
+test('a firm gets its name from the project', async () => {
+  const draft = await draftTurns('site_diary', 'en', ['hale had four men'], {
+    glossary: ['Hale Roofing Ltd'],
+  });
+
+  expect(findValue(draft, 'firm')).toBe('Hale Roofing Ltd');
+});

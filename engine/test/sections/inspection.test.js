@@ -1,0 +1,96 @@
+import { expect, test } from 'vitest';
+import { draftTurns, findValue, listValues } from './draftSections.js';
+
+const draftInspection = (language, ...turns) => draftTurns('acceptance', language, turns);
+
+test.each([
+  ['en', 'We accept the works.', 'accepted'],
+  ['en', "I'll certify practical completion subject to the snags.", 'acceptedWithDefects'],
+  ['en', "I can't accept the works like this.", 'refused'],
+  ['en', 'Practical completion has not been achieved.', 'refused'],
+  ['en', 'If the leak is fixed we accept the works.', null],
+  ['en', 'Do you accept the works?', null],
+  ['de', 'Wir nehmen die Leistung ohne Mängel ab.', 'accepted'],
+  ['de', 'Die Abnahme erfolgt mit Mängeln. Damit ist abgenommen.', 'acceptedWithDefects'],
+  ['de', 'Wir nehmen die Arbeiten so nicht ab.', 'refused'],
+  ['de', 'Die Abnahme wird nicht verweigert.', null],
+])('in %s, "%s" proposes the result %s', async (language, text, expected) => {
+  expect(findValue(await draftInspection(language, text), 'outcome')).toBe(expected);
+});
+
+test.each([
+  ['de', 'Wir behalten uns die Vertragsstrafe vor.', 'reserved'],
+  ['de', 'Auf die Vertragsstrafe verzichten wir.', 'notReserved'],
+  ['de', 'Auf die Vertragsstrafe verzichten wir nicht.', null],
+  ['en', 'We reserve the right to liquidated damages.', 'reserved'],
+  ['en', "We won't be claiming liquidated damages.", 'notReserved'],
+  ['en', 'We do not waive liquidated damages.', null],
+])('in %s, "%s" proposes the penalty as %s', async (language, text, expected) => {
+  expect(findValue(await draftInspection(language, text), 'penalty')).toBe(expected);
+});
+
+test.each([
+  ['en', 'The rectification period is twelve months from today.', ['2026-03-10', '12']],
+  ['en', 'There is a two year warranty.', ['24']],
+  [
+    'de',
+    'Die Gewährleistung beginnt am ersten April. Sie dauert vier, nein, fünf Jahre.',
+    ['2026-04-01', '60'],
+  ],
+  ['de', 'Die Abnahme wird verweigert. Die Gewährleistung beträgt fünf Jahre.', []],
+])('in %s, "%s" proposes the warranty %j', async (language, text, expected) => {
+  expect(listValues(await draftInspection(language, text), 'warranty')).toEqual(expected);
+});
+
+test('only the values with legal force are proposals', async () => {
+  const { sectionValues } = await draftInspection(
+    'en',
+    'The contractor is Hale Roofing.',
+    'We accept the works.',
+  );
+
+  expect(sectionValues).toMatchObject([
+    { fieldKey: 'contractor', isProposed: false },
+    { fieldKey: 'outcome', isProposed: true },
+  ]);
+});
+
+test('a defect is located in the room that was named last', async () => {
+  const { openItems } = await draftInspection(
+    'en',
+    'We are in the first floor bathroom.',
+    'The mirror is cracked.',
+  );
+
+  expect(openItems).toMatchObject([{ location: 'First floor bathroom' }]);
+});
+
+test('a defect has no location where none was named', async () => {
+  const { openItems } = await draftInspection('en', 'The mirror is cracked.');
+
+  expect(openItems.map(({ location }) => location)).toEqual([undefined]);
+});
+
+test('the deadline for all defects applies to each', async () => {
+  const { openItems } = await draftInspection(
+    'de',
+    'In der Küche ist die Arbeitsplatte verkratzt.',
+    'Im Flur fehlt eine Sockelleiste.',
+    'Alle Mängel sind bis zum zwanzigsten März zu beseitigen.',
+  );
+
+  expect(openItems.filter(({ location }) => location)).toMatchObject([
+    { location: 'Küche', dueDate: '2026-03-20' },
+    { location: 'Flur', dueDate: '2026-03-20' },
+  ]);
+});
+
+test('a finding that is dismissed is no defect', async () => {
+  const { openItems } = await draftInspection(
+    'en',
+    'The floor is uneven.',
+    'That is within tolerance.',
+  );
+
+  expect(openItems).toEqual([]);
+});
