@@ -1,9 +1,8 @@
 import { addHours } from 'date-fns/addHours';
 import ICAL from 'ical.js';
 import { convertToTimestamp } from './localDateTime.js';
-import { joinParts } from './pdf/blocks.js';
 import { formatMinutesName } from './pdf/titles.js';
-import { splitLines } from './series.js';
+import { joinParts, splitLines } from './text.js';
 
 const MEETING_DURATION_HOURS = 1;
 

@@ -20,14 +20,6 @@ export function isMainSeries(type) {
   return type === MAIN_SERIES_TYPE;
 }
 
-/** Splits a standing agenda or a glossary into its entries. */
-export function splitLines(text) {
-  return (text ?? '')
-    .split(/[\r\n]+/)
-    .map((line) => line.trim())
-    .filter(Boolean);
-}
-
 /** Returns the last day for objections to minutes issued on `issueDate`, or null without a period. */
 export function getObjectionDeadline(issueDate, objectionPeriodDays) {
   if (!objectionPeriodDays) return null;

@@ -1,8 +1,8 @@
 import { convertToLocalDateTime } from './localDateTime.js';
-import { joinParts } from './pdf/blocks.js';
 import { formatNextMeeting } from './pdf/closing.js';
 import { getLabels } from './pdf/labels.js';
 import { formatMinutesName } from './pdf/titles.js';
+import { joinParts } from './text.js';
 
 function describeFields(snapshot, labels) {
   const { projectName, clientName, title, place, coverTitle, approvalText, authorLine } = snapshot;

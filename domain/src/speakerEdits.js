@@ -1,6 +1,5 @@
-import { resolveSpeakerLabels } from './speakers.js';
+import { resolveSpeakerLabels, SPEAKER_LABEL_PATTERN } from './speakers.js';
 
-const LABEL_PATTERN = /\bSpeaker \d+\b/g;
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}_]/u;
 
 /** Returns the range of `originalText` that an edit replaced. */
@@ -43,7 +42,7 @@ export function restoreSpeakerLabels({ storedText, editedText, speakerNames, lan
 
   let restoredText = '';
   let copiedLength = 0;
-  for (const match of storedText.matchAll(LABEL_PATTERN)) {
+  for (const match of storedText.matchAll(SPEAKER_LABEL_PATTERN)) {
     const [label] = match;
     const name = resolveText(label);
     const displayedIndex = resolveText(storedText.slice(0, match.index)).length;

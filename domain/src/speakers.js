@@ -1,5 +1,8 @@
-const SPEAKER_LABEL_PATTERN = /\bSpeaker (\d+)\b/g;
+export const SPEAKER_LABEL_PATTERN = /\bSpeaker (\d+)\b/g;
 const SPEAKER_NOUNS = { en: 'Speaker', de: 'Sprecher' };
+
+/** The arguments of `resolveSpeakerLabels` for text that belongs to no minutes. */
+export const NO_SPEAKERS = { speakerNames: {}, language: 'en' };
 
 /**
  * Replaces each stored label ("Speaker 2") in `text` by its name in `speakerNames`, or translates

@@ -5,10 +5,15 @@ test('a file name holds no path', () => {
   expect(createFileName(['../North\\South', null, 'List?'], 'pdf')).toBe('North South - List.pdf');
 });
 
-test('a long name fits a file system and keeps its short parts', () => {
+test('a long name fits a file system', () => {
   const fileName = createFileName(['Ä'.repeat(120), '2026-03-10'], 'pdf');
 
   expect(Buffer.byteLength(fileName.normalize('NFD'))).toBeLessThanOrEqual(255);
+});
+
+test('a long name keeps its short parts', () => {
+  const fileName = createFileName(['Ä'.repeat(120), '2026-03-10'], 'pdf');
+
   expect(fileName).toMatch(/^Ä+ - 2026-03-10\.pdf$/);
 });
 

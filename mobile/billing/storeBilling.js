@@ -1,7 +1,7 @@
 import { AppError } from '@chalkline/domain/errors';
 import { Platform } from 'react-native';
 import { defineBilling } from '../src/billing.js';
-import { createSerialQueue } from '../src/db/serialQueue.js';
+import { createSerialQueue } from '../src/core/serialQueue.js';
 import { storeClient } from './storeClient.js';
 
 const isPaid = (purchase) => purchase.purchaseState === 'purchased';

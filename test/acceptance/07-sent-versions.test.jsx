@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   createAddress,
@@ -13,8 +13,6 @@ import { createPhone } from '../support/phone.jsx';
 import { readPdfText } from '../support/readPdf.js';
 import { startTestServer } from '../support/testServer.js';
 import { enterText, pressButton, seedMinutes, signIn, waitForRoute } from '../support/userFlows.js';
-
-const computeChecksum = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
 let server;
 
@@ -35,7 +33,7 @@ describe('after minutes are sent and a decision is edited', () => {
     await phone.updateRecord('minutes', minutesId, { nextMeetingDate: '2026-03-17' });
     await phone.navigate('MinutesEditor', { minutesId });
     await pressButton('Send');
-    previewChecksum = computeChecksum(await readShownPdf());
+    previewChecksum = hash('sha256', await readShownPdf());
     await enterRecipients(`Weber, Anna <${client}>; ${unknownRecipient}`);
     await enterText('Message', 'Please read item 2.');
     await pressButton('Send to 2 recipients');
@@ -76,18 +74,21 @@ describe('after minutes are sent and a decision is edited', () => {
   });
 
   test('the mail carries the exact PDF that was previewed', () => {
-    expect(computeChecksum(mail.attachments[0].content)).toBe(previewChecksum);
+    expect(hash('sha256', mail.attachments[0].content)).toBe(previewChecksum);
   });
 
-  test('the mail has the subject of the minutes and the typed message', () => {
+  test('the mail has the subject of the minutes', () => {
     expect(mail.subject).toBe('Harbour School · Site meeting no. 1 · 10 March 2026');
+  });
+
+  test('the mail has the typed message', () => {
     expect(mail.text).toContain('Please read item 2.');
   });
 
   test('the sender receives a copy', async () => {
     const copy = await server.waitForMail({ to: email, hasAttachment: true });
 
-    expect(computeChecksum(copy.attachments[0].content)).toBe(previewChecksum);
+    expect(hash('sha256', copy.attachments[0].content)).toBe(previewChecksum);
   });
 
   test('Versions shows the SHA-256 of the PDF', async () => {
@@ -143,7 +144,7 @@ describe('after minutes are sent and a decision is edited', () => {
     await otherPhone.navigate('Versions', { minutesId });
     await pressButton('Open PDF');
 
-    expect(computeChecksum(await readShownPdf())).toBe(previewChecksum);
+    expect(hash('sha256', await readShownPdf())).toBe(previewChecksum);
   });
 });
 
@@ -157,9 +158,9 @@ test('sharing stores the previewed PDF as a version', async () => {
 
   const { bytes } = await sharePreview(phone);
 
-  expect(computeChecksum(bytes)).toBe(computeChecksum(previewBytes));
+  expect(hash('sha256', bytes)).toBe(hash('sha256', previewBytes));
   expect(await phone.listRecords('sentVersion', { minutesId })).toMatchObject([
-    { kind: 'shared', revision: 1, pdfSha256: computeChecksum(bytes) },
+    { kind: 'shared', revision: 1, pdfSha256: hash('sha256', bytes) },
   ]);
 });
 
@@ -192,7 +193,7 @@ test('a change that arrives while the mail is written is not sent unseen', async
   await pressButton('Send to 1 recipient');
 
   const { attachments } = await server.waitForMail({ to: client });
-  expect(computeChecksum(attachments[0].content)).toBe(computeChecksum(previewBytes));
+  expect(hash('sha256', attachments[0].content)).toBe(hash('sha256', previewBytes));
 });
 
 test('a double tap creates one version', async () => {

@@ -180,7 +180,7 @@ describe('deleting the account', () => {
     expect(await screen.findByRole('button', { name: 'Delete everything' })).toBeDisabled();
   });
 
-  test('erases its data from the server and the phone', async () => {
+  test('erases its data from the server', async () => {
     const { phone } = await launchMember(server);
     const projectId = await openDeletion(phone);
 
@@ -188,6 +188,15 @@ describe('deleting the account', () => {
 
     await screen.findByText('Your account was deleted.');
     expect(await findServerProjects(projectId)).toEqual([]);
+  });
+
+  test('erases its files from the phone', async () => {
+    const { phone } = await launchMember(server);
+    await openDeletion(phone);
+
+    await confirmDeletion();
+
+    await screen.findByText('Your account was deleted.');
     expect(phone.listFiles()).toEqual([]);
   });
 

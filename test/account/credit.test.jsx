@@ -145,13 +145,21 @@ describe('a member', () => {
     expect(await findBalance(150)).toBeOnTheScreen();
   });
 
-  test('sees the last balance and no Buy button while offline', async () => {
+  test('sees no Buy button while offline', async () => {
     await screen.findByRole('button', { name: BUY_LABEL });
 
     phone.setOnline(false);
 
     await screen.findByText(/This is the last known balance/);
     expect(screen.queryByRole('button', { name: BUY_LABEL })).not.toBeOnTheScreen();
+  });
+
+  test('sees the last balance while offline', async () => {
+    await screen.findByRole('button', { name: BUY_LABEL });
+
+    phone.setOnline(false);
+
+    await screen.findByText(/This is the last known balance/);
     expect(await findBalance(30)).toBeOnTheScreen();
   });
 });

@@ -178,15 +178,21 @@ describe('a picker field', () => {
   });
 });
 
-test.each([
+describe.each([
   ['checkbox', Checkbox],
   ['switch', SwitchRow],
-])('a %s is one labelled control that toggles', (role, Control) => {
-  const onValueChange = jest.fn();
-  renderInApp(<Control label="Agreed" value={false} onValueChange={onValueChange} />);
-  expect(screen.getByRole(role)).toHaveAccessibleName('Agreed');
-  fireEvent.press(screen.getByRole(role));
-  expect(onValueChange.mock.calls).toEqual([[true]]);
+])('a %s', (role, Control) => {
+  test('is one labelled control', () => {
+    renderInApp(<Control label="Agreed" value={false} />);
+    expect(screen.getByRole(role)).toHaveAccessibleName('Agreed');
+  });
+
+  test('toggles on a press', () => {
+    const onValueChange = jest.fn();
+    renderInApp(<Control label="Agreed" value={false} onValueChange={onValueChange} />);
+    fireEvent.press(screen.getByRole(role));
+    expect(onValueChange.mock.calls).toEqual([[true]]);
+  });
 });
 
 describe('a list', () => {

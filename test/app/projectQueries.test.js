@@ -1,7 +1,6 @@
 import { subDays } from 'date-fns/subDays';
-import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createMinutes } from '../../mobile/src/db/createMinutes.js';
-import { openDatabase } from '../../mobile/src/db/database.js';
 import { listDeletedProjects, listProjects } from '../../mobile/src/db/projects.js';
 import {
   createRecord,
@@ -10,49 +9,44 @@ import {
   updateRecord,
 } from '../../mobile/src/db/records.js';
 import { updateRow } from '../../mobile/src/db/rows.js';
-import { createNodeDevice } from '../support/nodeDevice.js';
+import { useProjectDatabase } from '../support/useProjectDatabase.js';
 
 const today = '2026-03-10';
 const createdAt = '2026-03-01T08:00:00.000Z';
-let database;
+const { read, write } = useProjectDatabase();
 let projectId;
 
-const runWrite = (write, ...values) =>
-  database.write((transaction) => write(transaction, ...values));
 const addProject = (fields) =>
-  runWrite(createRecord, 'project', { language: 'de', createdAt, ...fields });
+  write(createRecord, 'project', { language: 'de', createdAt, ...fields });
 const addOpenItem = (fields) =>
-  runWrite(createRecord, 'openItem', { projectId, number: '1', createdAt, ...fields });
+  write(createRecord, 'openItem', { projectId, number: '1', createdAt, ...fields });
 
 async function addMinutes(fields) {
-  const minutesId = await runWrite(createMinutes, { projectId, type: 'site_meeting', ...fields });
-  return getRecord(database, 'minutes', minutesId);
+  const minutesId = await write(createMinutes, { projectId, type: 'site_meeting', ...fields });
+  return read(getRecord, 'minutes', minutesId);
 }
 
 beforeEach(async () => {
-  database = await openDatabase(createNodeDevice(), 'test.db');
   projectId = await addProject({ name: 'School', siteAddress: 'Kaistraße 4' });
 });
-
-afterEach(() => database.close());
 
 describe('listProjects', () => {
   test('counts neither done nor deleted items as open', async () => {
     await addOpenItem();
     await addOpenItem({ doneAt: createdAt });
-    await runWrite(deleteRecord, 'openItem', await addOpenItem());
-    expect(await listProjects(database, { today })).toMatchObject([{ openItemCount: 1 }]);
+    await write(deleteRecord, 'openItem', await addOpenItem());
+    expect(await read(listProjects, { today })).toMatchObject([{ openItemCount: 1 }]);
   });
 
   test('counts an item as overdue from the day after its due date', async () => {
     for (const dueDate of ['2026-03-09', today, null]) await addOpenItem({ dueDate });
-    expect(await listProjects(database, { today })).toMatchObject([{ overdueCount: 1 }]);
+    expect(await read(listProjects, { today })).toMatchObject([{ overdueCount: 1 }]);
   });
 
   test('puts the project with the latest meeting before a newer project', async () => {
     await addProject({ name: 'Depot', createdAt: '2026-03-02T08:00:00.000Z' });
     await addMinutes({ heldAt: '2026-03-03T08:00:00.000Z' });
-    expect(await listProjects(database, { today })).toMatchObject([
+    expect(await read(listProjects, { today })).toMatchObject([
       { name: 'School' },
       { name: 'Depot' },
     ]);
@@ -64,8 +58,8 @@ test.each([
   [31, 0],
 ])('%d days after a deletion, listDeletedProjects has %d rows', async (dayCount, expected) => {
   const deletedAt = subDays(new Date(), dayCount).toISOString();
-  await runWrite(updateRow, 'project', projectId, { deletedAt });
-  expect(await listDeletedProjects(database)).toHaveLength(expected);
+  await write(updateRow, 'project', projectId, { deletedAt });
+  expect(await read(listDeletedProjects)).toHaveLength(expected);
 });
 
 describe('createMinutes', () => {
@@ -75,7 +69,7 @@ describe('createMinutes', () => {
 
   test('counts on from a number that the user set', async () => {
     const { id } = await addMinutes();
-    await runWrite(updateRecord, 'minutes', id, { sequenceNumber: 17 });
+    await write(updateRecord, 'minutes', id, { sequenceNumber: 17 });
     expect(await addMinutes()).toMatchObject({ sequenceNumber: 18 });
   });
 

@@ -50,9 +50,12 @@ describe('a refused change', () => {
     await pressButton('See why');
   });
 
-  test('is listed with its reason and the typed text', async () => {
+  test('is listed with its reason', async () => {
     expect(await screen.findByText(/An entry is not valid/)).toBeOnTheScreen();
-    expect(screen.getByText('Harbour Academy')).toBeOnTheScreen();
+  });
+
+  test('is listed with the typed text', async () => {
+    expect(await screen.findByText('Harbour Academy')).toBeOnTheScreen();
   });
 
   test('reaches the server on Retry', async () => {

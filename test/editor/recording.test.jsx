@@ -106,13 +106,20 @@ describe('playback', () => {
     expect(await screen.findByText(/could not be played/)).toBeOnTheScreen();
   });
 
-  test('offline, a line shows its words and says why it is silent', async () => {
+  test('offline, a line shows its words', async () => {
     const { phone } = await openDraftedMinutes(server);
     phone.setOnline(false);
     await screen.findByText(/^Offline/);
     await pressButtonAt('Play what was said', DECISION_SOURCE_INDEX);
     expect(await screen.findByText(/going with the brown tiles/)).toBeOnTheScreen();
-    expect(screen.getByText(/Listening needs a connection/)).toBeOnTheScreen();
+  });
+
+  test('offline, a message explains that playback needs a connection', async () => {
+    const { phone } = await openDraftedMinutes(server);
+    phone.setOnline(false);
+    await screen.findByText(/^Offline/);
+    await pressButtonAt('Play what was said', DECISION_SOURCE_INDEX);
+    expect(await screen.findByText(/Listening needs a connection/)).toBeOnTheScreen();
   });
 
   test('no player is created during a recording', async () => {
@@ -189,13 +196,20 @@ describe('status', () => {
     expect(await screen.findByText('Processing the recording')).toBeOnTheScreen();
   });
 
-  test('a guest who lacks credit sees the missing minutes and Sign in', async () => {
+  test('a guest who lacks credit sees the missing minutes', async () => {
     const { phone, projectId } = await launchWithMinutes(server);
     await phone.syncNow();
     await server.setCredit('all', 1);
     await recordMeeting(phone, { projectId, durationSec: 150 });
     expect(await screen.findByText(/^2 minutes of credit are missing/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Sign in to add credit' })).toBeOnTheScreen();
+  });
+
+  test('a guest who lacks credit is offered Sign in', async () => {
+    const { phone, projectId } = await launchWithMinutes(server);
+    await phone.syncNow();
+    await server.setCredit('all', 1);
+    await recordMeeting(phone, { projectId, durationSec: 150 });
+    expect(await screen.findByRole('button', { name: 'Sign in to add credit' })).toBeOnTheScreen();
   });
 
   test('processing shows its step, progress and time left', async () => {

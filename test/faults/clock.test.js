@@ -33,7 +33,11 @@ test('recording resumes after a call during which the clock was set back', async
   let state;
   const onChange = (nextState) => (state = nextState);
   const recorder = createRecorder({ ...(await phone.getContext()), device, onChange });
-  await recorder.start({ projectId: meeting.projectId, type: 'meeting', notificationTexts: {} });
+  await recorder.startRecording({
+    projectId: meeting.projectId,
+    type: 'meeting',
+    notificationTexts: {},
+  });
   await waitUntil(() => call.prepareCount > 1);
 
   vi.setSystemTime(Date.now() - HOUR_MS);

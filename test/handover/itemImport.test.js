@@ -9,7 +9,7 @@ import { parseCellDate } from '../../mobile/src/spreadsheets/cellDates.js';
 import { buildImportPreview } from '../../mobile/src/spreadsheets/importPreview.js';
 import { detectMapping } from '../../mobile/src/spreadsheets/itemColumns.js';
 import { readSheets } from '../../mobile/src/spreadsheets/readSheets.js';
-import { useProjectDatabase } from '../openItems/useProjectDatabase.js';
+import { useProjectDatabase } from '../support/useProjectDatabase.js';
 
 const readFixture = (name) =>
   readFileSync(new URL(`../fixtures/spreadsheets/${name}`, import.meta.url));

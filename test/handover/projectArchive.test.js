@@ -1,11 +1,11 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { strFromU8, unzipSync } from 'fflate';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { collectArchive, writeArchive } from '../../mobile/src/archive/projectArchive.js';
 import { setItemDueDate } from '../../mobile/src/db/openItems.js';
 import { upsertRows } from '../../mobile/src/db/rows.js';
 import { createDocumentContext } from '../pdf/support/context.js';
-import { buildSentVersion } from '../sync/support/records.js';
+import { buildPhoto, buildSentVersion } from '../sync/support/records.js';
 
 const MEGABYTE = 1024 * 1024;
 const ZIP_PATH = 'archive.zip';
@@ -22,7 +22,6 @@ beforeEach(async () => {
 
 afterEach(() => context.dispose());
 
-const computeChecksum = (bytes) => createHash('sha256').update(bytes).digest('hex');
 const addServerRecord = (entityName, fields) =>
   context.database.write((transaction) =>
     upsertRows(transaction, entityName, [{ id: randomUUID(), ...fields }]),
@@ -32,23 +31,14 @@ async function addVersion(fields) {
   const version = buildSentVersion(minutesId, await context.storeFile(PDF_BYTES));
   return context.createRecord('sentVersion', {
     ...version,
-    pdfSha256: computeChecksum(PDF_BYTES),
+    pdfSha256: hash('sha256', PDF_BYTES),
     ...fields,
   });
 }
 
 function addPhoto(storageKey, caption) {
-  return context.createRecord('attachment', {
-    projectId: context.projectId,
-    minutesId,
-    kind: 'photo',
-    storageKey,
-    displayKey: randomUUID(),
-    width: 4,
-    height: 3,
-    caption,
-    createdAt: '2026-03-10T09:00:00.000Z',
-  });
+  const photo = buildPhoto({ projectId: context.projectId, minutesId, storageKey, caption });
+  return context.createRecord('attachment', photo);
 }
 
 async function exportArchive() {
@@ -70,7 +60,7 @@ test('SHA256SUMS holds the checksum of the archived PDF', async () => {
 
   const files = await exportArchive();
 
-  expect(strFromU8(files.SHA256SUMS)).toBe(`${computeChecksum(files[PDF_PATH])}  ${PDF_PATH}\n`);
+  expect(strFromU8(files.SHA256SUMS)).toBe(`${hash('sha256', files[PDF_PATH])}  ${PDF_PATH}\n`);
 });
 
 test('two PDFs of one issue are both kept', async () => {
@@ -125,7 +115,7 @@ test('an original photo keeps its bytes and its format', async () => {
 
   const files = await exportArchive();
 
-  expect(computeChecksum(files['Photos/0001 - Tür.heic'])).toBe(computeChecksum(bytes));
+  expect(hash('sha256', files['Photos/0001 - Tür.heic'])).toBe(hash('sha256', bytes));
 });
 
 test('a caption cannot cause path traversal', async () => {

@@ -6,7 +6,7 @@ import { setItemOwner } from '../../mobile/src/db/itemOwner.js';
 import { getOpenItemDetail } from '../../mobile/src/db/openItemDetail.js';
 import { getRecord } from '../../mobile/src/db/records.js';
 import { acceptUpdateProposal, revertUpdateProposal } from '../../mobile/src/db/updateProposals.js';
-import { getHeldAt, useProjectDatabase } from './useProjectDatabase.js';
+import { getHeldAt, useProjectDatabase } from '../support/useProjectDatabase.js';
 
 const { read, write, addMinutes, addItem, addPerson, addServerRecord, listItems } =
   useProjectDatabase();

@@ -2,9 +2,9 @@ import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest
 import { createMinutes } from '../../mobile/src/db/createMinutes.js';
 import { listMeetingItems } from '../../mobile/src/db/meetingItems.js';
 import { startTestServer } from '../support/testServer.js';
+import { getHeldAt } from '../support/useProjectDatabase.js';
 import { startClient } from '../sync/support/client.js';
 import { buildProject } from '../sync/support/records.js';
-import { getHeldAt } from './useProjectDatabase.js';
 
 let server;
 let client;

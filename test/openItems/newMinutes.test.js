@@ -11,7 +11,7 @@ import {
   listRecords,
   updateRecord,
 } from '../../mobile/src/db/records.js';
-import { getHeldAt, useProjectDatabase } from './useProjectDatabase.js';
+import { getHeldAt, useProjectDatabase } from '../support/useProjectDatabase.js';
 
 const project = useProjectDatabase();
 const { read, write, addMinutes, addItem, addPerson, addVersion, listItems } = project;

@@ -5,8 +5,8 @@ import {
   listOpenItems,
 } from '../../mobile/src/db/openItemList.js';
 import { createRecord, deleteRecord, updateRecord } from '../../mobile/src/db/records.js';
+import { getHeldAt, useProjectDatabase } from '../support/useProjectDatabase.js';
 import { buildProject } from '../sync/support/records.js';
-import { getHeldAt, useProjectDatabase } from './useProjectDatabase.js';
 
 const project = useProjectDatabase();
 const { read, write, addMinutes, addItem, addPerson, addServerRecord } = project;

@@ -9,8 +9,8 @@ import { convertLine } from '../../mobile/src/db/minutesLines.js';
 import { moveMinutes } from '../../mobile/src/db/moveMinutes.js';
 import { applyChanges } from '../../mobile/src/db/recordChanges.js';
 import { createRecord, getRecord, updateRecord } from '../../mobile/src/db/records.js';
+import { getHeldAt, useProjectDatabase } from '../support/useProjectDatabase.js';
 import { buildProject } from '../sync/support/records.js';
-import { getHeldAt, useProjectDatabase } from './useProjectDatabase.js';
 
 const project = useProjectDatabase();
 let firstId;

@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { deleteMinutes } from '../../mobile/src/db/deleteMinutes.js';
 import { createRecord, deleteRecord } from '../../mobile/src/db/records.js';
 import { buildSnapshot } from '../../mobile/src/db/snapshot.js';
 import { assignSpeaker } from '../../mobile/src/db/speakers.js';
-import { getHeldAt, useProjectDatabase } from '../openItems/useProjectDatabase.js';
+import { getHeldAt, useProjectDatabase } from '../support/useProjectDatabase.js';
+import { buildPhoto } from '../sync/support/records.js';
 
 const project = useProjectDatabase();
 let minutesId;
@@ -12,11 +12,12 @@ let minutesId;
 const getSnapshot = (id) => project.read(buildSnapshot, id);
 
 function addPhoto(fields) {
-  const key = randomUUID();
-  const picture = { kind: 'photo', storageKey: key, displayKey: key, width: 4, height: 3 };
-  const createdAt = new Date().toISOString();
-  const attachment = { ...picture, projectId: project.id, createdAt, ...fields };
-  return project.write(createRecord, 'attachment', attachment);
+  const photo = buildPhoto({
+    projectId: project.id,
+    createdAt: new Date().toISOString(),
+    ...fields,
+  });
+  return project.write(createRecord, 'attachment', photo);
 }
 
 beforeEach(async () => {

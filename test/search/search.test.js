@@ -4,7 +4,7 @@ import { listProjectDecisions } from '../../mobile/src/db/decisions.js';
 import { createRecord, deleteRecord, updateRecord } from '../../mobile/src/db/records.js';
 import { searchRecords } from '../../mobile/src/db/search.js';
 import { indexNextBatch } from '../../mobile/src/db/searchIndex.js';
-import { useProjectDatabase } from '../openItems/useProjectDatabase.js';
+import { useProjectDatabase } from '../support/useProjectDatabase.js';
 
 const project = useProjectDatabase();
 

@@ -123,18 +123,20 @@ test('a marker reaches the server before processing starts', async ({
   expect(backend.listRequests(/markers|process/)[0].line).toContain('/markers');
 });
 
-test('after a 402 the recording stays "recorded" with its audio', async ({
-  backend,
-  phone,
-  meeting,
-}) => {
+test('after a 402 the minutes stay "recorded"', async ({ backend, phone, meeting }) => {
   backend.setCredit('all', 1);
-  const recording = await createFinishedRecording(phone, meeting.minutesId);
+  await createFinishedRecording(phone, meeting.minutesId);
   await flushOnline(phone);
   expect(await phone.getRecord('minutes', meeting.minutesId)).toMatchObject({
     status: 'recorded',
     missingCreditMinutes: 1,
   });
+});
+
+test('after a 402 the audio stays on the phone', async ({ backend, phone, meeting }) => {
+  backend.setCredit('all', 1);
+  const recording = await createFinishedRecording(phone, meeting.minutesId);
+  await flushOnline(phone);
   expect(await recording.hasLocalAudio()).toBe(true);
 });
 
@@ -161,18 +163,20 @@ test('Retry processes failed minutes again', async ({ backend, phone, meeting: {
   expect((await phone.getRecord('minutes', minutesId)).status).toBe('processing');
 });
 
-test('a refused upload reports its reason and keeps the audio', async ({
-  backend,
-  phone,
-  meeting,
-}) => {
+test('a refused upload reports its reason', async ({ backend, phone, meeting }) => {
   backend.failRequests({ pattern: /chunks/, code: 'LIMIT_EXCEEDED' });
-  const recording = await createFinishedRecording(phone, meeting.minutesId);
+  await createFinishedRecording(phone, meeting.minutesId);
   await flushOnline(phone);
   expect(await phone.read(getUploadProgress, meeting.minutesId)).toMatchObject({
     uploadState: 'failed',
     errorCode: 'LIMIT_EXCEEDED',
   });
+});
+
+test('a refused upload keeps the audio', async ({ backend, phone, meeting }) => {
+  backend.failRequests({ pattern: /chunks/, code: 'LIMIT_EXCEEDED' });
+  const recording = await createFinishedRecording(phone, meeting.minutesId);
+  await flushOnline(phone);
   expect(await recording.hasLocalAudio()).toBe(true);
 });
 
@@ -195,17 +199,21 @@ test('with Wi-Fi only, audio waits on a mobile network', async ({ backend, phone
   await waitForStatus(phone, meeting.minutesId, 'processing');
 });
 
-test('a discarded recording is deleted on the server and the phone', async ({
-  backend,
-  phone,
-  meeting,
-}) => {
+test('a discarded recording is deleted on the server', async ({ backend, phone, meeting }) => {
   const recording = await startRecording(phone, meeting.minutesId);
   await recording.addChunk();
   await flushOnline(phone);
   await phone.deleteRecord('recording', recording.id);
   await phone.flush();
   expect(backend.getAudio(recording.id)).toHaveLength(0);
+});
+
+test('a discarded recording is deleted on the phone', async ({ phone, meeting }) => {
+  const recording = await startRecording(phone, meeting.minutesId);
+  await recording.addChunk();
+  await flushOnline(phone);
+  await phone.deleteRecord('recording', recording.id);
+  await phone.flush();
   expect(await recording.hasLocalAudio()).toBe(false);
 });
 

@@ -4,10 +4,10 @@ import { createEmail } from './support/client.js';
 import { test } from './support/fixtures.js';
 import {
   addFile,
+  buildPhoto,
   buildProject,
   createFinishedRecording,
   createSentVersion,
-  TIMESTAMP,
 } from './support/records.js';
 
 test('a purged project is erased with its descendants', async ({ backend, phone, meeting }) => {
@@ -22,15 +22,10 @@ test('the photos of a purged project are deleted from the device', async ({
   meeting: { projectId },
 }) => {
   const key = await addFile(phone, 'picture', Buffer.from('photo'));
-  await phone.createRecord('attachment', {
-    projectId,
-    kind: 'photo',
-    storageKey: key,
-    displayKey: key,
-    width: 4,
-    height: 3,
-    createdAt: TIMESTAMP,
-  });
+  await phone.createRecord(
+    'attachment',
+    buildPhoto({ projectId, storageKey: key, displayKey: key }),
+  );
   const path = await (await phone.getContext()).sync.ensureLocalFile(key);
   await phone.syncNow();
   backend.purgeProject(projectId);

@@ -114,14 +114,15 @@ test("a guest's session is renewed without asking", async ({ backend, phone, mee
   expect(backend.getRecord(meeting.decisionId).text).toBe('White');
 });
 
-test("a member's refused refresh expires the session and keeps the data", async ({
-  backend,
-  phone,
-  meeting,
-}) => {
+test("a member's refused refresh expires the session", async ({ backend, phone }) => {
   await expireSession(backend, phone);
   await phone.restart();
   expect(phone.session.getState().status).toBe('expired');
+});
+
+test('an expired session keeps its data', async ({ backend, phone, meeting }) => {
+  await expireSession(backend, phone);
+  await phone.restart();
   expect(await phone.listRecords('project')).toMatchObject([{ id: meeting.projectId }]);
 });
 

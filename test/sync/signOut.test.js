@@ -5,9 +5,9 @@ import { createEmail } from './support/client.js';
 import { test, waitUntil } from './support/fixtures.js';
 import {
   addFile,
+  buildPhoto,
   createFinishedRecording,
   createSentVersion,
-  TIMESTAMP,
 } from './support/records.js';
 
 test('the warning counts unsent recordings, edits, photos and versions', async ({
@@ -18,15 +18,7 @@ test('the warning counts unsent recordings, edits, photos and versions', async (
   await createSentVersion(phone, minutesId);
   const storageKey = await addFile(phone, 'picture', Buffer.from('original'));
   const displayKey = await addFile(phone, 'picture', Buffer.from('display'));
-  await phone.createRecord('attachment', {
-    projectId,
-    kind: 'photo',
-    storageKey,
-    displayKey,
-    width: 4,
-    height: 3,
-    createdAt: TIMESTAMP,
-  });
+  await phone.createRecord('attachment', buildPhoto({ projectId, storageKey, displayKey }));
   expect(await phone.read(countUnsentWork)).toEqual({
     recordingCount: 1,
     editCount: 1,
@@ -89,13 +81,13 @@ test("a guest after a sign-out has none of the member's records", async ({
   expect(await phone.getRecord('project', meeting.projectId)).toBeNull();
 });
 
-test('deleting the account removes it from the server and signs out', async ({
-  backend,
-  phone,
-  meeting,
-}) => {
+test('deleting the account removes it from the server', async ({ backend, phone, meeting }) => {
   await phone.session.deleteAccount();
   expect(backend.getRecord(meeting.projectId)).toBeNull();
+});
+
+test('deleting the account signs out', async ({ phone }) => {
+  await phone.session.deleteAccount();
   expect(phone.session.getState().status).toBe('signedOut');
 });
 

@@ -1,5 +1,6 @@
-import { isMainSeries, splitLines } from '@chalkline/domain/series';
+import { isMainSeries } from '@chalkline/domain/series';
 import { isSpeakerLabel } from '@chalkline/domain/speakers';
+import { splitLines } from '@chalkline/domain/text';
 import { findRecord, listLiveRecords } from '../repositories/records.js';
 
 /** Lists the project's people, present ones first. A task can go to someone who is absent. */

@@ -1,12 +1,7 @@
-import {
-  joinParts,
-  renderCover,
-  renderGroupRow,
-  renderHeading,
-  renderTable,
-} from '../pdf/blocks.js';
+import { renderCover, renderGroupRow, renderHeading, renderTable } from '../pdf/blocks.js';
 import { getLabels } from '../pdf/labels.js';
 import { listItemColumns, renderItemRow } from '../pdf/openItems.js';
+import { joinParts } from '../text.js';
 import { getItemStatus } from './itemTable.js';
 import { getHandoverLabels } from './labels.js';
 

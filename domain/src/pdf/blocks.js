@@ -1,4 +1,4 @@
-import { splitLines } from '../series.js';
+import { splitLines } from '../text.js';
 import { html } from './html.js';
 
 // A document's body is a flat list of these blocks, because pagination.js breaks pages only between
@@ -7,8 +7,6 @@ import { html } from './html.js';
 const LOGO_AREA = 3600;
 const MAX_LOGO_WIDTH = 190;
 const MAX_LOGO_HEIGHT = 48;
-
-export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** Renders `text` with its line breaks. */
 export function renderLines(text) {

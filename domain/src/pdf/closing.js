@@ -1,4 +1,5 @@
-import { joinParts, renderLines, renderRow } from './blocks.js';
+import { joinParts } from '../text.js';
+import { renderLines, renderRow } from './blocks.js';
 import { html } from './html.js';
 
 export function formatNextMeeting({ nextMeetingDate, nextMeetingTime }, labels) {

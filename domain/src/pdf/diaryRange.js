@@ -1,12 +1,6 @@
 import { siteDiary } from '../minutesTypes/siteDiary.js';
-import {
-  joinParts,
-  renderCover,
-  renderFacts,
-  renderHeading,
-  renderTable,
-  renderTableRow,
-} from './blocks.js';
+import { joinParts } from '../text.js';
+import { renderCover, renderFacts, renderHeading, renderTable, renderTableRow } from './blocks.js';
 import { html } from './html.js';
 import { getLabels } from './labels.js';
 import { LABEL_COLUMN_WIDTH } from './layout.js';

@@ -1,6 +1,6 @@
 import { convertToLocalDateTime } from '../localDateTime.js';
+import { joinParts } from '../text.js';
 import {
-  joinParts,
   renderCover,
   renderFacts,
   renderHeading,

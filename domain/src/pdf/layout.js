@@ -1,4 +1,4 @@
-import { splitLines } from '../series.js';
+import { splitLines } from '../text.js';
 
 // All lengths are in points.
 export const PAPER_SIZES = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };

@@ -1,6 +1,6 @@
 import { sortNaturally } from '../searchText.js';
+import { joinParts } from '../text.js';
 import {
-  joinParts,
   renderGroupRow,
   renderHeading,
   renderLines,

@@ -1,6 +1,7 @@
 import { buildAnnotationPaths } from '../annotations.js';
 import { splitIntoChunks } from '../collections.js';
-import { joinParts, renderRow } from './blocks.js';
+import { joinParts } from '../text.js';
+import { renderRow } from './blocks.js';
 import { html } from './html.js';
 import { CONTENT_WIDTH, LABEL_COLUMN_WIDTH } from './layout.js';
 

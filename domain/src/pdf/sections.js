@@ -1,4 +1,4 @@
-import { splitLines } from '../series.js';
+import { splitLines } from '../text.js';
 import { renderLines, renderRow } from './blocks.js';
 import { html } from './html.js';
 

@@ -2,7 +2,7 @@ import { splitIntoChunks } from '../collections.js';
 import { convertToLocalDateTime } from '../localDateTime.js';
 import { getMinutesType } from '../minutesTypes.js';
 import { SIGNATURE_STROKE_WIDTH, SIGNATURE_VIEW_BOX } from '../signatures.js';
-import { joinParts } from './blocks.js';
+import { joinParts } from '../text.js';
 import { html } from './html.js';
 
 const SIGNATURES_PER_ROW = 2;

@@ -1,7 +1,7 @@
 import { createFileName } from '../fileNames.js';
 import { convertToLocalDate } from '../localDateTime.js';
 import { getMinutesType } from '../minutesTypes.js';
-import { joinParts } from './blocks.js';
+import { joinParts } from '../text.js';
 import { getLabels } from './labels.js';
 
 export const getMeetingDate = ({ heldAt, timeZone }) => convertToLocalDate(heldAt, timeZone);

@@ -1,8 +1,8 @@
 import { getHandoverLabels } from '@chalkline/domain/handover/labels';
-import { joinParts } from '@chalkline/domain/pdf/blocks';
 import { getLabels } from '@chalkline/domain/pdf/labels';
 import { formatMinutesName, getMeetingDate } from '@chalkline/domain/pdf/titles';
 import { resolveSpeakerLabels } from '@chalkline/domain/speakers';
+import { joinParts } from '@chalkline/domain/text';
 import { listRecords } from '../db/records.js';
 import { getSpeakerNames } from '../db/speakerNames.js';
 

@@ -1,6 +1,6 @@
 import { ENTITIES } from '@chalkline/domain/entities';
 import { restoreSpeakerLabels } from '@chalkline/domain/speakerEdits';
-import { resolveSpeakerLabels } from '@chalkline/domain/speakers';
+import { NO_SPEAKERS, resolveSpeakerLabels } from '@chalkline/domain/speakers';
 import { clsx } from 'clsx';
 import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,6 @@ import { getMaxLength, parseFieldText } from './parseFieldText.js';
 import { TextField } from './TextField.jsx';
 import { useAutosave } from './useAutosave.js';
 
-const NO_SPEAKERS = { speakerNames: {}, language: 'en' };
 const selectSpeakers = ({ data }) => data ?? NO_SPEAKERS;
 
 const RecordField = memo(function RecordField({

@@ -1,6 +1,7 @@
 import { AppError } from '@chalkline/domain/errors';
 import { MAX_LINE_LENGTH } from '@chalkline/domain/limits';
-import { isMainSeries, isRecurringType, splitLines } from '@chalkline/domain/series';
+import { isMainSeries, isRecurringType } from '@chalkline/domain/series';
+import { splitLines } from '@chalkline/domain/text';
 import { carryOpenItems, markAsAwaitingItems } from './carriedItems.js';
 import { assignUnreportedObjections } from './objections.js';
 import { createRecord, getRecord } from './records.js';

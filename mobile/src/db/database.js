@@ -1,6 +1,6 @@
 import { AppError } from '@chalkline/domain/errors';
+import { createSerialQueue } from '../core/serialQueue.js';
 import { migrateDatabase } from './migrate.js';
-import { createSerialQueue } from './serialQueue.js';
 
 const DISK_FULL_PATTERN = /disk is full|SQLITE_FULL/i;
 

@@ -2,9 +2,9 @@ import { getItemStateAtMeeting, splitEntriesAtMeeting } from '@chalkline/domain/
 import { getComparisonKey } from '@chalkline/domain/openItems';
 import { sortNaturally } from '@chalkline/domain/searchText';
 import { loadEntriesByItemId } from './itemEntries.js';
+import { addDisplayTexts } from './itemTexts.js';
 import { getRecord, listRecords } from './records.js';
 import { decodeRow } from './rows.js';
-import { addDisplayTexts } from './speakerNames.js';
 
 /**
  * Lists the live items of `minutesId`, each with its original `heading`: the carried ones by

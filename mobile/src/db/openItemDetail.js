@@ -1,8 +1,8 @@
 import { createRaisedEntry, getFirstDueDate } from '@chalkline/domain/itemHistory';
 import { isDraftItem } from './itemChangeContext.js';
 import { listItemEntries } from './itemEntries.js';
+import { addDisplayTexts, resolvePreviousOwners } from './itemTexts.js';
 import { getRecord, listRecords } from './records.js';
-import { addDisplayTexts, resolvePreviousOwners } from './speakerNames.js';
 
 /** Groups `entries` into one event for each meeting, and one for each change between meetings. */
 function groupIntoEvents(entries, liveMinutes) {

@@ -1,6 +1,6 @@
 import { getComparisonKey } from '@chalkline/domain/openItems';
 import { getNaturalSortKey, normalizeSearchText } from '@chalkline/domain/searchText';
-import { addDisplayTexts } from './speakerNames.js';
+import { addDisplayTexts } from './itemTexts.js';
 
 // Each batch is one transaction, so a first sync does not block a recording's writes.
 const BATCH_SIZE = 500;

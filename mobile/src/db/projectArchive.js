@@ -1,8 +1,8 @@
 import { listProjectDecisions } from './decisions.js';
 import { loadEntriesByItemId } from './itemEntries.js';
+import { resolvePreviousOwners } from './itemTexts.js';
 import { listOpenItems } from './openItems.js';
 import { getRecord, listRecords } from './records.js';
-import { resolvePreviousOwners } from './speakerNames.js';
 import { listVersionsWithDeliveries } from './versions.js';
 
 const OF_LIVE_MINUTES = 'minutesId IN (SELECT id FROM liveMinutes)';

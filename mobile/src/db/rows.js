@@ -18,6 +18,9 @@ export function encodeValue(value) {
   return value !== null && typeof value === 'object' ? JSON.stringify(value) : value;
 }
 
+/** Encodes `ids` as the parameter of `json_each(?)`. */
+export const encodeDistinctIds = (ids) => JSON.stringify([...new Set(ids)]);
+
 /** Decodes the JSON and boolean columns of `row`. Other columns, also joined ones, are kept. */
 export function decodeRow(entityName, row) {
   if (!row) return null;

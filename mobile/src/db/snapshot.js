@@ -1,12 +1,12 @@
 import { mapValues } from '@chalkline/domain/collections';
 import { COMPANY_ID } from '@chalkline/domain/entities/company';
 import { getDefaultTexts, getDesign } from '@chalkline/domain/pdf/design';
+import { describeSections } from '@chalkline/domain/sectionSnapshots';
 import { getObjectionDeadline, isRecurringType } from '@chalkline/domain/series';
 import { computeContentSha256, getIssue } from '@chalkline/domain/snapshots';
 import { resolveSpeakerLabels } from '@chalkline/domain/speakers';
-import { getRecord } from './records.js';
-import { buildSectionSnapshot, listValidSignatures } from './sectionSnapshot.js';
-import { loadSnapshotLists } from './snapshotLists.js';
+import { getRecord, listRecords } from './records.js';
+import { listValidSignatures, loadSnapshotLists } from './snapshotLists.js';
 import { getSpeakerNames } from './speakerNames.js';
 import { listVersions } from './versions.js';
 
@@ -41,6 +41,7 @@ export async function buildSnapshot(reader, minutesId) {
   const company = await getRecord(reader, 'company', COMPANY_ID);
   const formatTexts = createTextFormatter(await getSpeakerNames(reader, minutesId));
 
+  const sectionValues = await listRecords(reader, 'sectionValue', { minutesId });
   const wording = {
     minutesId,
     type: minutes.type,
@@ -52,7 +53,7 @@ export async function buildSnapshot(reader, minutesId) {
     nextMeetingTime: minutes.nextMeetingDate && minutes.nextMeetingTime,
     ...formatTexts(getHeaderTexts({ minutes, project, company })),
     ...(await loadSnapshotLists(reader, minutesId, formatTexts)),
-    sections: await buildSectionSnapshot(reader, minutes),
+    sections: describeSections(minutes, sectionValues),
   };
   const issue = getIssue(wording, await listVersions(reader, minutesId), new Date().toISOString());
   const periodDays = isRecurringType(minutes.type) ? project.objectionPeriodDays : null;

@@ -99,3 +99,15 @@ export async function loadSnapshotLists(reader, minutesId, formatTexts) {
   const agendaItems = await listAgendaItems(reader, minutesId, formatTexts, children);
   return { attendees, objections, agendaItems, decisions, openItems, attachments };
 }
+
+/** Lists the signatures that were given for the wording with the hash `contentSha256`. */
+export async function listValidSignatures(reader, minutesId, contentSha256) {
+  const signatures = await listRecords(reader, 'signature', { minutesId, contentSha256 });
+  return signatures.map(({ id, name, capacity, pathData, signedAt }) => ({
+    id,
+    name,
+    capacity,
+    pathData,
+    signedAt,
+  }));
+}

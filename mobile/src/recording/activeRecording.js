@@ -62,14 +62,14 @@ export function createActiveRecording(context, checkpoint, notificationTexts) {
   }
 
   // Pause ends the capture, because iOS restarts a natively paused recorder after any call.
-  async function pause() {
+  async function pauseRecording() {
     await closeCapture();
     await chunkWriter.closeSource();
   }
 
   async function startCapture(nextCapture) {
     try {
-      await pause();
+      await pauseRecording();
       await chunkWriter.openSource(nextCapture.path);
       await closeGap();
       nextCapture.start(MAX_RECORDING_SEC - elapsedSec);
@@ -111,14 +111,14 @@ export function createActiveRecording(context, checkpoint, notificationTexts) {
   return {
     startCapture,
     pollCapture,
-    pause,
+    pauseRecording,
     getStopReason,
     getState: () => ({ status, elapsedSec, gaps: chunkWriter.getCheckpoint().gaps, ...input }),
-    async finish() {
-      await pause();
+    async finishRecording() {
+      await pauseRecording();
       await enqueueRecording(context, chunkWriter.getCheckpoint(), elapsedSec);
     },
-    async discard() {
+    async discardRecording() {
       await closeCapture();
       await deleteRecording(context, chunkWriter.getCheckpoint());
     },

@@ -1,4 +1,4 @@
-import { createSerialQueue } from '../db/serialQueue.js';
+import { createSerialQueue } from '../core/serialQueue.js';
 import { createActiveRecording } from './activeRecording.js';
 import { IDLE_STATE } from './recorderState.js';
 import { createMarker, createRecording } from './recordingRecords.js';
@@ -10,7 +10,7 @@ const RESUME_RETRY_DELAY_MS = 2000;
 /** Runs one recording at a time, independently of any screen, and reports to `onChange(state)`. */
 export function createRecorder({ onChange, ...context }) {
   const { microphone, notifications } = context.device;
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
   let state = IDLE_STATE;
   let recording = null;
   let stopPolling = null;
@@ -23,7 +23,7 @@ export function createRecorder({ onChange, ...context }) {
 
   /** Runs `command` after the pending ones, unless the recording has ended by then. */
   function runCommand(command) {
-    return enqueue(async () => {
+    return enqueueTask(async () => {
       if (!recording) return;
       await command().finally(publishState);
     });
@@ -36,12 +36,12 @@ export function createRecorder({ onChange, ...context }) {
   }
 
   async function finishRecording(reason) {
-    await recording.finish();
+    await recording.finishRecording();
     resetState({ minutesId: state.minutesId, reason });
   }
 
   async function discardRecording() {
-    await recording.discard();
+    await recording.discardRecording();
     resetState(null);
   }
 
@@ -106,23 +106,23 @@ export function createRecorder({ onChange, ...context }) {
 
   return {
     /** Resolves to false if the user denies the microphone permission. */
-    start: (request) => enqueue(() => startRecording(request)),
-    pause: () => runCommand(() => recording.pause()),
-    resume: () => runCommand(resumeRecording),
-    stop: () => runCommand(() => finishRecording('user')),
-    discard: () => runCommand(discardRecording),
+    startRecording: (request) => enqueueTask(() => startRecording(request)),
+    pauseRecording: () => runCommand(() => recording.pauseRecording()),
+    resumeRecording: () => runCommand(resumeRecording),
+    stopRecording: () => runCommand(() => finishRecording('user')),
+    discardRecording: () => runCommand(discardRecording),
     addMarker: () =>
       runCommand(() =>
         createMarker(context, { minutesId: state.minutesId, offsetSec: state.elapsedSec }),
       ),
-    async recover() {
+    async recoverRecordings() {
       const outcomes = await recoverRecordings(context);
       publishState({ outcome: outcomes.at(-1) ?? null });
     },
-    /** Saves a running recording. If that fails, the next `recover()` finds its checkpoint. */
+    /** Saves a running recording. If that fails, the next `recoverRecordings()` finds its checkpoint. */
     dispose: () =>
       runCommand(async () => {
-        await recording.finish().catch(console.warn);
+        await recording.finishRecording().catch(console.warn);
         resetState(null);
       }),
   };

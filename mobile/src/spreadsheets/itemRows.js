@@ -1,5 +1,6 @@
 import { MAX_ITEM_NUMBER_LENGTH, MAX_LINE_LENGTH, MAX_NAME_LENGTH } from '@chalkline/domain/limits';
 import { normalizeSearchText } from '@chalkline/domain/searchText';
+import { joinParts } from '@chalkline/domain/text';
 import { inferDateOrder, isAmbiguousDate, listDateCandidates, parseCellDate } from './cellDates.js';
 
 const DATE_FIELD_NAMES = ['dueDate', 'doneOn', 'raisedOn'];
@@ -62,10 +63,7 @@ function parseRow(row, { columns, dateOrder, headerRow }) {
 }
 
 export function formatRow({ cells }) {
-  return cells
-    .map(({ text }) => text)
-    .filter(Boolean)
-    .join(' · ');
+  return joinParts(...cells.map(({ text }) => text));
 }
 
 /** Returns the rows under the header, without the header's repeats on later pages. */

@@ -1,7 +1,7 @@
 import { listMissingDays } from '@chalkline/domain/diaryDays';
 import { createFileName } from '@chalkline/domain/fileNames';
 import { listRangeTitleParts, renderDiaryRange } from '@chalkline/domain/pdf/diaryRange';
-import { joinParts } from '@chalkline/domain/pdf/blocks';
+import { joinParts } from '@chalkline/domain/text';
 import { listDiaries } from '../db/diaries.js';
 import { getRecord } from '../db/records.js';
 import { buildSnapshot } from '../db/snapshot.js';

@@ -21,12 +21,16 @@ export const {
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     startRecording: build.mutation({
-      query: (request) => (context) => context.recorder.start(request),
+      query: (request) => (context) => context.recorder.startRecording(request),
     }),
-    pauseRecording: build.mutation({ query: () => (context) => context.recorder.pause() }),
-    resumeRecording: build.mutation({ query: () => (context) => context.recorder.resume() }),
-    stopRecording: build.mutation({ query: () => (context) => context.recorder.stop() }),
-    discardRecording: build.mutation({ query: () => (context) => context.recorder.discard() }),
+    pauseRecording: build.mutation({ query: () => (context) => context.recorder.pauseRecording() }),
+    resumeRecording: build.mutation({
+      query: () => (context) => context.recorder.resumeRecording(),
+    }),
+    stopRecording: build.mutation({ query: () => (context) => context.recorder.stopRecording() }),
+    discardRecording: build.mutation({
+      query: () => (context) => context.recorder.discardRecording(),
+    }),
     addMarker: build.mutation({ query: () => (context) => context.recorder.addMarker() }),
     importRecording: build.mutation({
       query: (request) => (context) => importRecording(context, request),

@@ -1,5 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import { createSerialQueue } from '../db/serialQueue.js';
+import { createSerialQueue } from '../core/serialQueue.js';
 import { createRecorder } from '../recording/recorder.js';
 import { createSession } from '../sync/session.js';
 import { baseApi, TAG_TYPES } from './baseApi.js';
@@ -52,7 +52,9 @@ export function createServices({ billing, device, serverUrl }) {
         onChange: handleRecorderState,
       });
       // On a full disk the app still has to open. The next launch recovers the recording.
-      await recorder.recover().catch((error) => console.warn('recorder.recover failed', error));
+      await recorder
+        .recoverRecordings()
+        .catch((error) => console.warn('recorder.recoverRecordings failed', error));
     },
     async onClose() {
       await recorder.dispose();

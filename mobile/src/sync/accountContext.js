@@ -1,4 +1,4 @@
-import { createSerialQueue } from '../db/serialQueue.js';
+import { createSerialQueue } from '../core/serialQueue.js';
 import { openStorage } from './accountStorage.js';
 import { importInactiveStorage } from './inactiveStorage.js';
 import { createServerClient } from './serverClient.js';

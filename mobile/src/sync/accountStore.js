@@ -1,6 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import { createSerialQueue } from '../db/serialQueue.js';
+import { createSerialQueue } from '../core/serialQueue.js';
 
 // A guest account that no server has registered is independent of `serverUrl`.
 const LOCAL_GUEST_KEY = 'account.local';

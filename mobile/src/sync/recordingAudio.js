@@ -1,9 +1,9 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { assertNotAborted } from '../core/assertions.js';
+import { createSerialQueue } from '../core/serialQueue.js';
 import { findChunkAtOffset, listRecordingChunks } from '../db/recordingChunks.js';
 import { removeUpload } from '../db/recordingUploads.js';
-import { createSerialQueue } from '../db/serialQueue.js';
 import { removeFiles } from './accountStorage.js';
 
 // Hashing blocks the JavaScript thread, so it proceeds in small steps.

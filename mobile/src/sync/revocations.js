@@ -1,4 +1,4 @@
-import { createSerialQueue } from '../db/serialQueue.js';
+import { createSerialQueue } from '../core/serialQueue.js';
 import { createHttpClient, isRefusal } from './httpClient.js';
 import { createTask } from './task.js';
 

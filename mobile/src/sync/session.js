@@ -1,6 +1,6 @@
 import { assertNotAborted } from '../core/assertions.js';
+import { createSerialQueue } from '../core/serialQueue.js';
 import { clearEntryErrors } from '../db/outbox.js';
-import { createSerialQueue } from '../db/serialQueue.js';
 import { createAccountContext } from './accountContext.js';
 import { removeStorage } from './accountStorage.js';
 import { loadAccountStore } from './accountStore.js';

@@ -1,6 +1,6 @@
 import { AppError } from '@chalkline/domain/errors';
 import { assertNotAborted } from '../core/assertions.js';
-import { createSerialQueue } from '../db/serialQueue.js';
+import { createSerialQueue } from '../core/serialQueue.js';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;

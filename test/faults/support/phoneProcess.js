@@ -34,7 +34,7 @@ const session = createSession({
   onOpen({ database, mediaDirectory }) {
     const onChange = (state) => (recorderState = state);
     recorder = createRecorder({ database, mediaDirectory, device, onChange });
-    return recorder.recover();
+    return recorder.recoverRecordings();
   },
   onClose: () => recorder.dispose(),
 });
@@ -49,12 +49,12 @@ const COMMANDS = {
 
   /** After a kill this starts a new recording, as the user would. */
   async recordAudio(_context, { projectId, bytes }) {
-    await recorder.start({ projectId, type: 'meeting', notificationTexts: {} });
-    await recorder.resume();
+    await recorder.startRecording({ projectId, type: 'meeting', notificationTexts: {} });
+    await recorder.resumeRecording();
     device.microphone.appendAudio(recorderState.minutesId, bytes);
   },
-  pauseRecording: () => recorder.pause(),
-  stopRecording: () => recorder.stop(),
+  pauseRecording: () => recorder.pauseRecording(),
+  stopRecording: () => recorder.stopRecording(),
 
   async saveRecord({ database, mediaDirectory }, { entityName, record, file }) {
     if (file && (await getRecord(database, entityName, record.id))) return;

@@ -29,6 +29,12 @@ export function buildSentVersion(minutesId, pdfKey) {
   };
 }
 
+/** `fields` must include `projectId`. */
+export function buildPhoto(fields) {
+  const keys = { storageKey: randomUUID(), displayKey: randomUUID() };
+  return { kind: 'photo', ...keys, width: 4, height: 3, createdAt: TIMESTAMP, ...fields };
+}
+
 export async function createMeeting(client) {
   const projectId = await client.createRecord('project', buildProject());
   const minutesId = await client.createRecord('minutes', buildMinutes(projectId));

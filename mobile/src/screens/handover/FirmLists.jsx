@@ -1,3 +1,4 @@
+import { joinParts } from '@chalkline/domain/text';
 import Check from 'lucide-react-native/icons/check';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
@@ -27,12 +28,10 @@ export function FirmLists({ firms, itemCount, activeFirm, exportedFirms, onShare
         <Row
           key={name}
           label={name}
-          description={[
+          description={joinParts(
             t('openItems.itemCount', { count }),
             exportedFirms.includes(name) && t('handover.items.exported'),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          )}
           trailing={renderState(name)}
           onPress={() => onShare(name)}
         />

@@ -1,3 +1,4 @@
+import { joinParts } from '@chalkline/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,7 +31,7 @@ export function AttendeeList({ minutesId }) {
             <Row
               key={id}
               label={name}
-              description={[role, firm].filter(Boolean).join(' · ')}
+              description={joinParts(role, firm)}
               trailing={
                 <Pill
                   label={t(`minutes.attendees.presences.${presence}`)}

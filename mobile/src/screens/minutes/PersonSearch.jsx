@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH } from '@chalkline/domain/limits';
 import { getComparisonKey } from '@chalkline/domain/openItems';
+import { joinParts } from '@chalkline/domain/text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ import { TextField } from '../../components/TextField.jsx';
 
 const MAX_VISIBLE_COUNT = 12;
 
-const getPersonLabel = ({ name, firm }) => (firm ? `${name} · ${firm}` : name);
+const getPersonLabel = ({ name, firm }) => joinParts(name, firm);
 
 /**
  * Offers `people` as chips, under a field that filters them or takes a new name.

@@ -1,3 +1,4 @@
+import { joinParts } from '@chalkline/domain/text';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button.jsx';
@@ -18,9 +19,7 @@ export function ConflictCard({ conflict }) {
     <Card contentClassName="gap-3 p-4">
       <Pill tone="warning" label={t('projects.conflict.status')} />
       <Text variant="label">
-        {[t(`projects.entities.${conflict.entityName}`), conflict.projectName]
-          .filter(Boolean)
-          .join(' · ')}
+        {joinParts(t(`projects.entities.${conflict.entityName}`), conflict.projectName)}
       </Text>
       <QuotedText
         label={t('projects.conflict.currentText')}

@@ -1,4 +1,5 @@
 import { createExcerpt } from '@chalkline/domain/excerpts';
+import { joinParts } from '@chalkline/domain/text';
 import { useNavigation } from '@react-navigation/native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Building from 'lucide-react-native/icons/building-2';
@@ -58,7 +59,7 @@ function TextResult({ kind, match: { heading, text, startSec, minutes }, words }
 }
 
 function OpenItemResult({ match: openItem, words }) {
-  const details = [formatOwner(openItem), openItem.location].filter(Boolean).join(' · ');
+  const details = joinParts(formatOwner(openItem), openItem.location);
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">

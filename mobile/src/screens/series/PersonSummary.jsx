@@ -1,3 +1,4 @@
+import { joinParts } from '@chalkline/domain/text';
 import { View } from 'react-native';
 import { Text } from '../../components/Text.jsx';
 
@@ -10,7 +11,7 @@ function getInitials(name) {
 
 /** The content of a row for a person or a contact: initials, name, firm, trade and address. */
 export function PersonSummary({ person: { name, firm, role, email } }) {
-  const captions = [[firm, role].filter(Boolean).join(' · '), email].filter(Boolean);
+  const captions = [joinParts(firm, role), email].filter(Boolean);
   return (
     <>
       <View aria-hidden className="h-11 w-11 items-center justify-center rounded-full bg-subtle">

@@ -1,3 +1,4 @@
+import { joinParts } from '@chalkline/domain/text';
 import { clsx } from 'clsx';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +43,7 @@ export const SegmentRow = memo(function SegmentRow({
             {speakerName}
           </Text>
           <Text variant="caption" color="muted" isTabular>
-            {facts.filter(Boolean).join(' · ')}
+            {joinParts(...facts)}
           </Text>
         </View>
         {text ? (

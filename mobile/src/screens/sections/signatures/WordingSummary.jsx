@@ -1,5 +1,5 @@
 import { getMinutesType } from '@chalkline/domain/minutesTypes';
-import { joinParts } from '@chalkline/domain/pdf/blocks';
+import { joinParts } from '@chalkline/domain/text';
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';

@@ -6,7 +6,7 @@ import { listMeetingItems } from '../../mobile/src/db/meetingItems.js';
 import { createOpenItem } from '../../mobile/src/db/openItems.js';
 import { createRecord } from '../../mobile/src/db/records.js';
 import { upsertRows } from '../../mobile/src/db/rows.js';
-import { createNodeDevice } from '../support/nodeDevice.js';
+import { createNodeDevice } from './nodeDevice.js';
 import { buildProject, buildSentVersion } from '../sync/support/records.js';
 
 /** Returns the time of the weekly meeting. Week 1 is 6 January 2025. */
