@@ -13,7 +13,8 @@ import { useProjectDatabase } from '../support/useProjectDatabase.js';
 
 const today = '2026-03-10';
 const createdAt = '2026-03-01T08:00:00.000Z';
-const { read, write } = useProjectDatabase();
+const project = useProjectDatabase();
+const { read, write } = project;
 let projectId;
 
 const addProject = (fields) =>
@@ -27,7 +28,9 @@ async function addMinutes(fields) {
 }
 
 beforeEach(async () => {
-  projectId = await addProject({ name: 'School', siteAddress: 'Kaistraße 4' });
+  projectId = project.id;
+  const fields = { name: 'School', siteAddress: 'Kaistraße 4', language: 'de', createdAt };
+  await write(updateRecord, 'project', projectId, fields);
 });
 
 describe('listProjects', () => {
