@@ -1,16 +1,16 @@
 import { readClassifier, readReferentWeights } from './classifier/classifierFile.js';
 import { classifySentences } from './classifier/classifySentences.js';
 import { createContext } from './createContext.js';
-import { describeTalk } from './describeTalk.js';
+import { describeMeeting } from './describeMeeting.js';
 import { parseSentences } from './sentences/parseSentences.js';
 import { markTopicOpenings } from './topics/markTopicOpenings.js';
 
 /** Classifies parsed sentences, and marks where the talk turns to a new subject. */
 export function analyzeSentences(parsedSentences, classifier) {
-  const talk = describeTalk(parsedSentences);
+  const profile = describeMeeting(parsedSentences);
   return {
-    ...talk,
-    sentences: markTopicOpenings(classifySentences(parsedSentences, classifier), talk),
+    ...profile,
+    sentences: markTopicOpenings(classifySentences(parsedSentences, classifier), profile),
   };
 }
 

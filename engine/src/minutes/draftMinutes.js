@@ -6,7 +6,7 @@ import { findNextMeeting } from './dates/findNextMeeting.js';
 import { findDecisions } from './decisions/findDecisions.js';
 import { formatDraft } from './formatDraft.js';
 import { applyCorrections } from './lines/applyCorrections.js';
-import { demoteStrayLines } from './lines/demoteStrayLines.js';
+import { demoteIsolatedLines } from './lines/demoteIsolatedLines.js';
 import { mergeDuplicates } from './lines/mergeDuplicates.js';
 import { readCommands } from './lines/readCommands.js';
 import { removeReversed } from './lines/removeReversed.js';
@@ -36,7 +36,7 @@ export async function draftMinutes({ transcript, meeting }) {
 
   const corrected = applyCorrections([...commands, ...updates, ...tasks, ...decisions], context);
   const merged = mergeDuplicates(removeReversed(corrected, context), context);
-  const lines = demoteStrayLines(merged, context);
+  const lines = demoteIsolatedLines(merged, context);
   const suggestions = selectSuggestions(lines, context);
   const topics = findTopics(lines, nextMeeting, context);
 

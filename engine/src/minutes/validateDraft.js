@@ -43,7 +43,7 @@ function validateLine(line, cited, { parties, nextMeeting }) {
     if (line.change) return [];
     Object.assign(valid, { dueDate: null, duePhrase: null });
   }
-  return cited.length > 0 ? valid : [];
+  return line.segmentIndexes.length > 0 ? valid : [];
 }
 
 /**

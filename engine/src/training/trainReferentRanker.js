@@ -1,6 +1,6 @@
 import { analyzeSentences } from '../minutes/analyzeTranscript.js';
 import { describeCompleteLine, describeReferents } from '../minutes/compose/describeReferents.js';
-import { createObjectQuery } from '../minutes/compose/resolveAction.js';
+import { createObjectQuery } from '../minutes/compose/createObjectQuery.js';
 import { sumBy, weighFeatures } from '../minutes/text/collections.js';
 
 const ITERATION_COUNT = 150;

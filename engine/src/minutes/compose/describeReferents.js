@@ -25,8 +25,8 @@ function describeDistance(sentence, anchor, window) {
     ),
     distance: between.length / MAX_LOOKBACK,
     crossesTopic: sentence !== anchor && [...between, anchor].some(({ opensTopic }) => opensTopic),
-    crossesMatter:
-      sentence !== anchor && [...between, anchor].some(({ opensMatter }) => opensMatter),
+    crossesSubtopic:
+      sentence !== anchor && [...between, anchor].some(({ opensSubtopic }) => opensSubtopic),
     crossesSettlement: getMaximum(between.slice(0, -2), (other) =>
       getProbability(other, 'accept', 'commit', 'decide', 'reject'),
     ),
@@ -36,8 +36,7 @@ function describeDistance(sentence, anchor, window) {
 function describeSentence(sentence) {
   return {
     opensTopic: sentence.opensTopic,
-    opensMatter: sentence.opensMatter,
-    isStandardHeading: hasCue(sentence, 'standardHeading') && sentence.phrases.length === 1,
+    opensSubtopic: sentence.opensSubtopic,
     posesChoice: hasCue(sentence, 'alternative'),
     chat: getProbability(sentence, 'chat', 'next'),
     report: getProbability(sentence, 'report', 'moved'),
@@ -74,6 +73,7 @@ function describePhrase(phrase, sentence) {
     isAlternative: [phrase.start - 1, phrase.end].some((index) =>
       ['or', 'oder'].includes(sentence.tokens[index]?.norm),
     ),
+    isStandardHeading: hasClauseCue('standardHeading'),
     isCounted: tokens[0].pos === 'NUM',
     isSiteNoun: tokens.some(({ isSiteNoun }) => isSiteNoun),
     isPlace: tokens.some(({ isPlaceNoun }) => isPlaceNoun),

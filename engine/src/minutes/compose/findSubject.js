@@ -28,7 +28,7 @@ function listLikelySubjects({ tokens: lineTokens, isClause }, anchor, context) {
     (isClause ? CLAUSE_MARGIN : (SCORE_MARGINS[nounCount] ?? 0));
   const isPlausible = ({ features }) =>
     nounCount === 0 ||
-    (!features.crossesMatter &&
+    (!features.crossesSubtopic &&
       (features.opensTopic || features.crossesSettlement < MAX_SETTLEMENT) &&
       (features.isSiteNoun ||
         features.isPlace ||
@@ -61,6 +61,7 @@ export function findSubject(line, anchor, context) {
       referent.margin < subject.labels.length * SECOND_SUBJECT_PENALTY
     )
       break;
+    if (!candidates && subject.labels.length > 0 && referent.features.isGeneric) continue;
     const attachedTerms = getNounTerms(referent.extendedTokens.slice(referent.tokens.length));
     const tokens =
       getCoverage(attachedTerms, [...getTerms(lineTokens), ...subject.terms]) > 0

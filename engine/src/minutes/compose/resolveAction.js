@@ -1,58 +1,12 @@
 import { getProbability } from '../classifier/labels.js';
 import { countSharedTerms, getNounTerms } from '../text/terms.js';
-import { isNoun, isVerb } from '../text/tokens.js';
-import { isAnaphor } from './cleanTokens.js';
+import { isNoun } from '../text/tokens.js';
+import { createObjectQuery } from './createObjectQuery.js';
 import { rankReferents } from './rankReferents.js';
 
 const MIN_SCORE_LEAD = 0.8;
 const MAX_ACTION_LOOKBACK = 3;
 const MAX_EXPANSION_LOOKBACK = 10;
-
-/** Where the complement leaves its object out: "a new one", "die richtigen", "fix it", or nothing. */
-function findGap({ verb, complement }, lexicon) {
-  const nounIndex = complement.findIndex(({ isSubjectNoun }) => isSubjectNoun);
-  // In "ask them to fix it", "them" are people.
-  const isPerson = (norm, index) =>
-    index === 0 &&
-    norm === 'them' &&
-    (lexicon.words.addressingVerb.has(verb) || complement[1]?.pos === 'PART');
-  const anaphorIndex = complement.findIndex(
-    ({ norm }, index) => isAnaphor(complement, index, lexicon) && !isPerson(norm, index),
-  );
-  const refersWithin =
-    nounIndex >= 0 &&
-    nounIndex < anaphorIndex &&
-    complement.slice(nounIndex, anaphorIndex + 2).some(isVerb);
-  if (anaphorIndex >= 0 && !refersWithin)
-    return { index: anaphorIndex, length: 1, anaphor: complement[anaphorIndex] };
-  const hasObject =
-    nounIndex >= 0 && !complement.slice(0, nounIndex).some(({ pos }) => pos === 'ADP');
-  const proFormIndex = complement.findIndex(({ norm }) => lexicon.words.proForm.has(norm));
-  if (hasObject) return undefined;
-  if (proFormIndex > 0) return { index: proFormIndex, length: 1, isHeadOnly: true };
-  const adjectiveIndex = complement.findIndex(
-    ({ pos }, index) =>
-      pos === 'ADJ' &&
-      complement[index - 1]?.pos === 'DET' &&
-      !complement.slice(index, index + 3).some(isNoun),
-  );
-  if (adjectiveIndex > 0) return { index: adjectiveIndex + 1, length: 0, isHeadOnly: true };
-  if (complement[0]?.pos === 'NUM' && !isNoun(complement[1]))
-    return { index: 1, length: 0, isHeadOnly: true };
-  const firstStep = complement.slice(0, complement.findIndex(isVerb) + 1 || undefined);
-  const isBare = !firstStep.some((token) => isNoun(token) || token.party || token.pos === 'PRON');
-  return isBare ? { index: 0, length: 0 } : undefined;
-}
-
-/** The query with which `rankReferents` finds an action's missing object, if one is missing. */
-export function createObjectQuery(action, sentence, lexicon) {
-  const { complement, clauseIndex } = action;
-  const gap = findGap(action, lexicon);
-  const tokenIndex = sentence.tokens.findIndex((token) => token.clauseIndex === clauseIndex);
-  return (
-    gap && { ...gap, lineTokens: complement, tokenIndex: tokenIndex < 0 ? Infinity : tokenIndex }
-  );
-}
 
 /** What "I'll do that" stands for: an action that was spelled out just before. */
 function findEarlierAction(anchor, { sentences, language }) {
@@ -121,21 +75,21 @@ export function resolveAction(action, sentence, context) {
           antecedent.tokens.at(-1).isGenericNoun ? 'provide' : 'resolve',
         )
       : action.verb;
-  const isRival = ({ terms, features, sentence: other }) =>
+  const isAlternative = ({ terms, features, sentence: other }) =>
     countSharedTerms(terms, getNounTerms(antecedent.extendedTokens)) === 0 &&
-    !features.crossesMatter &&
+    !features.crossesSubtopic &&
     (other === antecedent.sentence || (!other.dueDate && features.task < 0.5)) &&
     features.isSiteNoun >= antecedent.features.isSiteNoun;
-  const rival = others.find(isRival);
+  const runnerUp = others.find(isAlternative);
   // A wrong object would put words in the speaker's mouth, so a close call names both as context.
-  if (rival && antecedent.score - rival.score < MIN_SCORE_LEAD) {
+  if (runnerUp && antecedent.score - runnerUp.score < MIN_SCORE_LEAD) {
     return {
       ...action,
       verb,
       isVague,
       antecedent,
       source: antecedent.sentence,
-      candidates: [antecedent, rival],
+      candidates: [antecedent, runnerUp],
     };
   }
   const { extendedTokens, preposition } = antecedent;

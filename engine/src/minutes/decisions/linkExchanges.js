@@ -11,10 +11,10 @@ const MIN_ASSENT_PROBABILITY = 0.3;
 const MAX_LOOKBACK = 6;
 const MAX_RESTATEMENT_DISTANCE = 3;
 
-function mayDecide(sentence, { sentences, musing }) {
+function mayDecide(sentence, { sentences, spontaneity }) {
   const probability = getProbability(sentence, 'decide');
   const isCued =
-    hasCue(sentence, 'jointPlan', 'settled') && probability + musing >= MIN_CUED_PROBABILITY;
+    hasCue(sentence, 'jointPlan', 'settled') && probability + spontaneity >= MIN_CUED_PROBABILITY;
   return (
     probability >= MIN_PROBABILITY ||
     isCued ||
@@ -83,7 +83,7 @@ function isAfterthought(exchange, sentence, { getContent }) {
   const isBrief =
     getContent(sentence).length <= 2 &&
     sentence.siteNounCount <= Number(!sentence.tokens.some(isVerb));
-  return isBrief && exchange.at(-1).index === sentence.index - 1 && !sentence.opensMatter;
+  return isBrief && exchange.at(-1).index === sentence.index - 1 && !sentence.opensSubtopic;
 }
 
 /** Groups proposal, assent and restatement into one exchange, a list of sentences, for each decision. */

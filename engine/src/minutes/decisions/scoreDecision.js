@@ -19,20 +19,20 @@ const WEIGHTS = {
   isReplacement: 1,
   isConcluded: 1.5,
   smallTalk: -1.5,
-  isDefect: -1.5,
+  isDefect: -2,
   isRestated: 0.4,
   dissent: -2.5,
   isLeftOpen: -2.5,
   isHedged: -0.8,
   isMinuting: -2,
   isHistory: -3,
-  musing: -1.4,
-  musingLogOdds: -0.3,
-  musingSupport: -0.7,
-  musingJointPlan: 1.6,
-  musingPlanCount: 0.3,
-  musingNamesThing: 0.5,
-  musingAboutMeeting: -2.5,
+  spontaneity: -1.4,
+  spontaneousLogOdds: -0.3,
+  spontaneousSupport: -0.7,
+  spontaneousJointPlan: 1.6,
+  spontaneousPlanCount: 0.3,
+  spontaneousNamesThing: 0.5,
+  spontaneousAboutMeeting: -2.5,
 };
 
 /** "So, the grey one": the sentence closes a discussion by picking up one of its options. */
@@ -72,7 +72,7 @@ function measureDissent(statement, following) {
  * Where people think aloud, wording and assent say little. Decisions then come in bursts, when the
  * talk turns to "what we are going to do".
  */
-function describeMusing({ members, statement }, evidence, { sentences, musing }) {
+function describeSpontaneity({ members, statement }, evidence, { sentences, spontaneity }) {
   const surroundings = sentences.slice(
     Math.max(0, statement.index - PLANNING_WINDOW),
     statement.index + PLANNING_WINDOW,
@@ -83,14 +83,15 @@ function describeMusing({ members, statement }, evidence, { sentences, musing })
       !members.includes(sentence) && sentence.nounTerms.length > 0 && hasCue(sentence, 'jointPlan'),
   );
   return {
-    musing,
-    musingLogOdds: musing * evidence.statementLogOdds,
-    musingSupport: musing * (evidence.assent + evidence.isSettled + 2 * evidence.isConcluded),
-    musingJointPlan: musing * members.some((sentence) => hasCue(sentence, 'jointPlan')),
-    musingPlanCount: musing * Math.min(planCount, MAX_PLAN_COUNT),
-    musingNamesThing: musing * (statement.nounTerms.length > 0),
-    musingAboutMeeting:
-      musing * hasCue(statement, 'immediate', 'topicLead', 'deferral', 'procedure'),
+    spontaneity,
+    spontaneousLogOdds: spontaneity * evidence.statementLogOdds,
+    spontaneousSupport:
+      spontaneity * (evidence.assent + evidence.isSettled + 2 * evidence.isConcluded),
+    spontaneousJointPlan: spontaneity * members.some((sentence) => hasCue(sentence, 'jointPlan')),
+    spontaneousPlanCount: spontaneity * Math.min(planCount, MAX_PLAN_COUNT),
+    spontaneousNamesThing: spontaneity * (statement.nounTerms.length > 0),
+    spontaneousAboutMeeting:
+      spontaneity * hasCue(statement, 'immediate', 'topicLead', 'deferral', 'procedure'),
   };
 }
 
@@ -124,7 +125,10 @@ export function scoreDecision(exchange, context) {
       statement.tokens.at(-1).clauseIndex > 0,
     isConcluded: members.some((sentence) => drawsConclusion(sentence, context.sentences)),
     smallTalk: getProbability(statement, 'chat') + hasCue(statement, 'immediate'),
-    isDefect: hasCue(statement, 'defect', 'drawback') && members.length === 1 && !statement.action,
+    isDefect:
+      hasCue(statement, 'defect', 'drawback') &&
+      !hasCue(statement, 'resolution', 'settled', 'conclusion') &&
+      !statement.action?.isLed,
     isRestated: members.filter((sentence) => getProbability(sentence, 'decide') > 0.15).length > 1,
     dissent: measureDissent(statement, following),
     isLeftOpen: [...members, ...following].some((sentence) => hasCue(sentence, 'undecided')),
@@ -132,5 +136,8 @@ export function scoreDecision(exchange, context) {
     isMinuting: hasCue(statement, 'minuting') && statement.siteNounCount === 0,
     isHistory: hasCue(statement, 'anecdote') || hasCue(members.at(-1), 'pastDecision'),
   };
-  return toConfidence({ ...evidence, ...describeMusing(exchange, evidence, context) }, WEIGHTS);
+  return toConfidence(
+    { ...evidence, ...describeSpontaneity(exchange, evidence, context) },
+    WEIGHTS,
+  );
 }

@@ -23,7 +23,7 @@ function mapValues(object, transform) {
  *
  * A pattern is a list of elements: `word`, `lemma~`, `{TAG}` (part of speech, verb form or token
  * kind), `a|b` (either), `a?` (optional), `*` (up to five words), `^` and `$` (clause borders).
- * The elements before a `<` have to precede the match, and are not part of it.
+ * The elements before a `<` or after a `>` have to be there, and are not part of the match.
  */
 export function readLexicon(url) {
   const {

@@ -31,14 +31,14 @@ function measureEvidence(leadIn) {
     getProbability(sentence, 'next', 'hypothetical', 'done') > 0.6
   )
     return 0;
-  const isNews = getProbability(sentence, 'report') > 0.7 && !hasCue(sentence, 'correction');
+  const isPlainReport = getProbability(sentence, 'report') > 0.7 && !hasCue(sentence, 'correction');
   const hasCorrectionCue = leadIn.some((other) =>
     hasCue(other, 'correction', 'interruption', 'absence'),
   );
   return Math.min(
     1,
     getMaximum(leadIn, (other) => getProbability(other, 'correct', 'moved')) +
-      (hasCorrectionCue && !isNews ? 0.45 : 0),
+      (hasCorrectionCue && !isPlainReport ? 0.45 : 0),
   );
 }
 
@@ -85,14 +85,23 @@ function scoreTarget(line, leadIn, parties) {
   return reference + (reference > 0 && isByPromiser ? 0.6 : 0) - (line.dueDate ? 0 : 0.5);
 }
 
-/** Whether `host`, the line that a dated sentence already belongs to, is a matter of its own. */
-function isDistinct(host, target, leadIn) {
-  if (!host || host.confidence < MIN_TARGET_CONFIDENCE) return false;
-  if (host.kind === 'update' || host.isCommand || !leadIn.includes(host.sentences[0])) return true;
+/** Whether `containingLine`, the line that a dated sentence already belongs to, is a matter of its own. */
+function isDistinct(containingLine, target, leadIn) {
+  if (!containingLine || containingLine.confidence < MIN_TARGET_CONFIDENCE) return false;
+  if (
+    containingLine.kind === 'update' ||
+    containingLine.isCommand ||
+    !leadIn.includes(containingLine.sentences[0])
+  )
+    return true;
   const hasOtherVerb =
-    host.verbTerms.length > 0 &&
-    countSharedTerms(host.verbTerms, [...target.verbTerms, ...target.terms]) === 0;
-  return host.hasOwnObject && hasOtherVerb && getCoverage(host.terms, target.terms) < 1;
+    containingLine.verbTerms.length > 0 &&
+    countSharedTerms(containingLine.verbTerms, [...target.verbTerms, ...target.terms]) === 0;
+  return (
+    containingLine.hasOwnObject &&
+    hasOtherVerb &&
+    getCoverage(containingLine.terms, target.terms) < 1
+  );
 }
 
 /** Gives a task or an earlier item the date that a later remark corrects it to. */
@@ -103,7 +112,7 @@ export function applyCorrections(spokenLines, { sentences, parties }) {
     const evidence = measureEvidence(leadIn);
     if (evidence < MIN_EVIDENCE) continue;
     const dated = lines.filter(({ kind }) => kind !== 'decision');
-    const host = dated.find((line) => line.sentences.includes(sentence));
+    const containingLine = dated.find((line) => line.sentences.includes(sentence));
     const candidates = dated.filter(
       (line) =>
         line.confidence >= MIN_TARGET_CONFIDENCE && line.sentences.at(-1).index < sentence.index,
@@ -113,7 +122,7 @@ export function applyCorrections(spokenLines, { sentences, parties }) {
       (line) => scoreTarget(line, leadIn, parties) + 1.5 * evidence + line.confidence - 1,
       MIN_SCORE,
     );
-    if (!target || isDistinct(host, target, leadIn)) continue;
+    if (!target || isDistinct(containingLine, target, leadIn)) continue;
     const corrected = {
       ...target,
       ...(target.item && { change: 'moved' }),
@@ -124,7 +133,7 @@ export function applyCorrections(spokenLines, { sentences, parties }) {
       sources: [...target.sources, sentence],
     };
     const isAbsorbed = (line) =>
-      line === host ||
+      line === containingLine ||
       (line !== target &&
         line.kind !== 'update' &&
         line.confidence < 0.8 &&

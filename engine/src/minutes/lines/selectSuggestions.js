@@ -9,6 +9,7 @@ const MIN_SUGGESTION_CONFIDENCE = 0.15;
 // People tap "mark this" after hearing something, so the words before a marker count for more.
 const MARKER_LOOKBACK_SEC = 12;
 const MARKER_LOOKAHEAD_SEC = 4;
+const MAX_MARKER_DISTANCE = 2;
 
 /** The distance of a segment from a marker, where 1 is the edge of what the marker covers. */
 function measureDistance({ startSec, endSec }, offsetSec) {
@@ -34,6 +35,24 @@ function quoteSentence(sentence, context) {
   };
 }
 
+/** Where nothing near a marker was understood, the user still gets the audio to listen to. */
+function createBlankLine(offsetSec, nearestSentence, transcript, { lexicon }) {
+  const segment = findBest(transcript, (candidate) => -measureDistance(candidate, offsetSec));
+  const position = {
+    index: nearestSentence?.index ?? 0,
+    segmentIndexes: [transcript.indexOf(segment)],
+  };
+  return (
+    segment && {
+      kind: 'openItem',
+      text: lexicon.maps.wording.get('marker'),
+      confidence: 0,
+      sentences: [position],
+      sources: [],
+    }
+  );
+}
+
 /** The line for a marked moment: the likeliest candidate there, or else what was said. */
 function findMarkedLine(offsetSec, lines, { sentences, transcript, ...context }) {
   const getDistance = ({ segmentIndexes }) =>
@@ -45,8 +64,9 @@ function findMarkedLine(offsetSec, lines, { sentences, transcript, ...context })
       getProbability(candidate, 'chat', 'topic') * 0.5 -
       getDistance(candidate),
   );
-  if (!sentence) return undefined;
-  const isMarked = (other) => other.index === sentence.index || getDistance(other) === 0;
+  if (!sentence || getDistance(sentence) > MAX_MARKER_DISTANCE)
+    return createBlankLine(offsetSec, sentence, transcript, context.language);
+  const isMarked = (other) => other === sentence || getDistance(other) === 0;
   const candidates = lines.filter(
     (line) => line.kind !== 'update' && [...line.sentences, ...line.sources].some(isMarked),
   );

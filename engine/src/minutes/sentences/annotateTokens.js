@@ -24,7 +24,10 @@ function isContentWord(token, { words }) {
 
 function isClauseBoundary(tokens, index, { words }) {
   const [token, next, afterNext] = tokens.slice(index, index + 3);
-  if (!isWord(token) || words.clauseConjunction.has(token.norm)) return true;
+  if (!isWord(token)) return true;
+  // "Has been provided" and "a while" open no clause.
+  if (words.clauseConjunction.has(token.norm))
+    return token.pos.endsWith('CONJ') || !['AUX', 'DET'].includes(tokens[index - 1].pos);
   const hasSubject = words.subjectPronoun.has(next?.norm) || Boolean(next?.party);
   return words.subjectConjunction.has(token.norm) && hasSubject && isVerb(afterNext);
 }

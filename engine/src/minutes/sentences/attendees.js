@@ -11,7 +11,9 @@ export function listWords(text) {
 }
 
 /** Lists the people and firms of a meeting as parties: `{ name, speaker, words, keywords }`. */
-export function listKnownParties({ attendees = [], previousOpenItems = [] }, { words: lists }) {
+export function listKnownParties(meeting, { words: lists }) {
+  const attendees = (meeting.attendees ?? []).filter(({ name }) => name);
+  const previousOpenItems = meeting.previousOpenItems ?? [];
   const createParty = (name, properties) => {
     const words = listWords(name);
     const keywords = words.filter(

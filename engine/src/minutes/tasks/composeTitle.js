@@ -15,11 +15,15 @@ const MAX_DEFECT_WORDS = 18;
 function selectStatement({ statements }, lexicon) {
   return findBest(statements, ({ action, spokenAction, probability }) => {
     if (!action) return probability * 2;
+    const saysNothing =
+      lexicon.words.lightVerb.has(spokenAction.verb) &&
+      getNounTerms(spokenAction.complement).length === 0;
     const hasPronoun = action.complement.some((token) => isPersonalPronoun(token, lexicon));
     return (
       (scoreAction(action, lexicon) + scoreAction(spokenAction, lexicon)) / 2 +
       probability * 3 -
-      Number(hasPronoun) * 0.5
+      0.5 * hasPronoun -
+      saysNothing
     );
   });
 }

@@ -3,9 +3,9 @@ import { isSameParty } from '../sentences/attendees.js';
 import { hasCue } from '../text/patterns.js';
 import { countSharedTerms, getNounTerms } from '../text/terms.js';
 
-const MIN_FIRM_PROBABILITY = 0.45;
+const MIN_LIKELY_PROBABILITY = 0.45;
 
-export const isFirm = ({ probability }) => probability >= MIN_FIRM_PROBABILITY;
+export const isLikely = ({ probability }) => probability >= MIN_LIKELY_PROBABILITY;
 
 const getSpokenTerms = ({ spokenAction, sentence }) =>
   getNounTerms(spokenAction?.complement ?? sentence.tokens);
@@ -37,7 +37,7 @@ function answersRequest(thread, statement) {
   const request = thread.statements.findLast(isAsking);
   if (
     !request ||
-    (isAsking(statement) && (isFirm(statement) || !statement.sentence.dueDate)) ||
+    (isAsking(statement) && (isLikely(statement) || !statement.sentence.dueDate)) ||
     request.sentence.speaker === statement.sentence.speaker
   )
     return false;
@@ -55,14 +55,14 @@ export function continuesThread(thread, statement, { sentences, language }) {
   const { sentence, action, owner } = statement;
   const hasOwnVerb = (candidate) =>
     candidate.spokenAction && !language.lexicon.words.lightVerb.has(candidate.spokenAction.verb);
-  const firmStatements = thread.statements.filter(isFirm);
+  const likelyStatements = thread.statements.filter(isLikely);
   const isAnswer = answersRequest(thread, statement);
   const hasOtherOwner =
-    owner && firmStatements.some((other) => other.owner && !isSameParty(other.owner, owner));
+    owner && likelyStatements.some((other) => other.owner && !isSameParty(other.owner, owner));
   const hasOtherVerb =
     hasOwnVerb(statement) &&
-    firmStatements.some(hasOwnVerb) &&
-    !firmStatements.some((other) => other.action?.verb === action.verb);
+    likelyStatements.some(hasOwnVerb) &&
+    !likelyStatements.some((other) => other.action?.verb === action.verb);
   const hasOtherDate =
     sentence.dueDate &&
     thread.sentences.some(({ dueDate }) => dueDate && dueDate.date !== sentence.dueDate.date);
@@ -71,15 +71,15 @@ export function continuesThread(thread, statement, { sentences, language }) {
   const spokenTerms = getSpokenTerms(statement);
   const foreignSentences = listForeignSentences(thread, sentence, sentences);
   if (spokenTerms.length === 0) {
-    const takesUpNewMatter = foreignSentences.includes(action?.source);
+    const hasNewAntecedent = foreignSentences.includes(action?.source);
     if (isAnswer)
       return (
-        !takesUpNewMatter || action.source.speaker === sentence.speaker || !hasOwnVerb(statement)
+        !hasNewAntecedent || action.source.speaker === sentence.speaker || !hasOwnVerb(statement)
       );
-    if (!isFirm(statement) && hasOtherDate && foreignSentences.length > 0) return false;
+    if (!isLikely(statement) && hasOtherDate && foreignSentences.length > 0) return false;
     const isInterrupted =
       foreignSentences.some((other) => other !== sentence) && (hasOtherOwner || hasOtherDate);
-    return !isInterrupted && !takesUpNewMatter;
+    return !isInterrupted && !hasNewAntecedent;
   }
   if (
     hasOtherDate &&
@@ -89,19 +89,26 @@ export function continuesThread(thread, statement, { sentences, language }) {
   if (hasCue(sentence, 'addition') || (hasOtherDate && hasOtherVerb && !isAnswer)) return false;
   if (
     isAnswer &&
-    (isFirm(statement) || sentence.dueDate) &&
-    (firmStatements.length > 0 || thread.sentences.some((other) => hasCue(other, 'requestForm'))) &&
+    (isLikely(statement) || sentence.dueDate) &&
+    (likelyStatements.length > 0 ||
+      thread.sentences.some((other) => hasCue(other, 'requestForm'))) &&
     !hasCue(sentence, 'correction')
   )
     return foreignSentences.length <= 2;
   const previous = thread.sentences.at(-1);
-  const isSameBreath =
+  const isAdjacentInTurn =
     sentence.index === previous.index + 1 && sentence.speaker === previous.speaker;
   // "With dimensions." adds to a request, and "I'll call them" spells out a "leave it with me".
-  if (isSameBreath && !action && !sentence.dueDate && !owner && sentence.tokens[0].pos === 'ADP')
+  if (
+    isAdjacentInTurn &&
+    !action &&
+    !sentence.dueDate &&
+    !owner &&
+    sentence.tokens[0].pos === 'ADP'
+  )
     return true;
   if (
-    isSameBreath &&
+    isAdjacentInTurn &&
     thread.statements.every((other) => getSpokenTerms(other).length === 0 && !hasOwnVerb(other))
   )
     return true;

@@ -1,7 +1,7 @@
 import { getProbability } from '../classifier/labels.js';
 import { findBest } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
-import { isFirm } from './continuesThread.js';
+import { isLikely } from './continuesThread.js';
 import {
   findIsolatedActor,
   findMentionedParty,
@@ -29,12 +29,13 @@ function findAddressee({ sentence }, { sentences, parties }) {
 }
 
 /** Who answers "when?" with a date, or else who accepts what another asked. */
-function listAcceptors({ sentences, statements, replies }, { parties, musing }) {
+function listAcceptors({ sentences, statements, replies }, { parties, spontaneity }) {
   const asker =
     sentences.findLast((sentence) => hasCue(sentence, 'whenQuestion')) ??
     statements.find(isRequest)?.sentence ??
     sentences[0];
-  const isAsked = asker.isQuestion || statements.some(isRequest);
+  const isAsked =
+    asker.isQuestion || statements.some(isRequest) || sentences.some(({ dueDate }) => dueDate);
   const answers = replies.filter(
     (reply) =>
       reply.speaker !== asker.speaker && reply.index > asker.index && !hasCue(reply, 'minuting'),
@@ -45,10 +46,10 @@ function listAcceptors({ sentences, statements, replies }, { parties, musing }) 
   return (dateAnswer ? [dateAnswer] : answers).map((reply) => ({
     owner: getSpeakerOwner(reply, parties),
     score:
-      getProbability(reply, 'accept', 'commit') +
+      getProbability(reply, 'accept', 'agree', 'commit') +
       (reply === sentences.find(({ dueDate }) => dueDate) ? 0.7 : 0) -
       (isAsked ? 0 : 0.55) -
-      (reply.tokens.length === 1 && !reply.dueDate ? musing : 0),
+      (reply.tokens.length === 1 && !reply.dueDate ? spontaneity : 0),
   }));
 }
 
@@ -60,6 +61,28 @@ function findFirmNearby({ sentence }, { sentences, parties }) {
     next.nounTerms.length === 0 &&
     next.tokens.find(({ party }) => party && !party.isPerson);
   return name ? resolveActor(name, next, parties) : undefined;
+}
+
+/** Who is meant where no sentence says so: "Still nothing from Hale. I want it by Friday." */
+function findImpliedOwner({ statements, sentences }, context) {
+  const [statement] = statements;
+  const dated = sentences.findLast(({ dueDate }) => dueDate);
+  if (
+    sentences.some((sentence) => hasCue(sentence, 'unassigned')) ||
+    !(dated || hasCue(statement.sentence, 'needLead'))
+  )
+    return undefined;
+  const mentioned = findMentionedParty(dated ?? statement.sentence, context);
+  if (mentioned?.sentence.index >= statement.sentence.index - 1) return mentioned;
+  const answersComplaint =
+    statement.action?.source &&
+    statement.action.source.speaker !== dated?.speaker &&
+    getProbability(dated, 'accept') > 0.5;
+  return (
+    dated &&
+    (findAddressee(statement, context) ??
+      (answersComplaint ? getSpeakerOwner(dated, context.parties) : undefined))
+  );
 }
 
 /** The owner of a task, with the `sentence` that shows it, or undefined if nobody was named. */
@@ -82,7 +105,7 @@ export function findOwner(thread, context) {
       .filter((statement) => statement !== request && !hasCue(statement.sentence, 'minuting'))
       .filter(
         (statement) =>
-          isFirm(statement) ||
+          isLikely(statement) ||
           statement.sentence.dueDate ||
           (!isOwnerless && (statement.action?.isLed || statements.length === 1)),
       )
@@ -103,9 +126,5 @@ export function findOwner(thread, context) {
     !owner || (owner.name === owner.speaker && owner.speaker !== request?.sentence.speaker);
   const addressee = isUnnamed && request && (request.owner ?? findAddressee(request, context));
   if (addressee || owner) return addressee || owner;
-  // "Still nothing from Hale. I want it by Friday."
-  const [{ sentence, action }] = statements;
-  const supplier =
-    action?.isImplied && hasCue(sentence, 'needLead') && findMentionedParty(sentence, context);
-  return supplier && supplier.sentence.index >= sentence.index - 1 ? supplier : undefined;
+  return findImpliedOwner(thread, context);
 }

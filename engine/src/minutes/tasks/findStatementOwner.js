@@ -125,6 +125,6 @@ export function findStatementOwner({ sentence, action }, context) {
     previous?.turnIndex === sentence.turnIndex &&
     hasCue(previous, 'partyAssignment') &&
     !previous.dueDate &&
-    !sentence.opensMatter;
+    !sentence.opensSubtopic;
   return isAssignedBefore ? findStatementOwner({ sentence: previous }, context) : undefined;
 }

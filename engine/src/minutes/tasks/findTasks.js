@@ -7,9 +7,9 @@ import { scoreThread } from './scoreThread.js';
 /** Of the dates that were bargained over, the last one counts, unless it was only asked for. */
 function findDueSentence({ sentences }) {
   const dated = sentences.filter(({ dueDate }) => dueDate);
-  const isFirm = (sentence) =>
+  const isLikely = (sentence) =>
     getProbability(sentence, 'report', 'reject', 'hypothetical', 'object') < 0.5;
-  return dated.findLast(isFirm) ?? dated.at(-1);
+  return dated.findLast(isLikely) ?? dated.at(-1);
 }
 
 /** Finds every candidate for an open item, each with its line, owner, date and confidence. */

@@ -2,13 +2,13 @@ import { getProbability, TASK_LABELS } from '../classifier/labels.js';
 import { isTaskVerb } from '../compose/selectAction.js';
 import { hasCue } from '../text/patterns.js';
 import { getNounTerms } from '../text/terms.js';
-import { continuesThread, isFirm, listForeignSentences } from './continuesThread.js';
-import { findStatementOwner, isBareActor } from './findStatementOwner.js';
+import { addRemark } from './addRemark.js';
+import { continuesThread, isLikely, listForeignSentences } from './continuesThread.js';
+import { findStatementOwner } from './findStatementOwner.js';
 import { readStatement } from './readStatement.js';
 
 const MIN_STATEMENT_PROBABILITY = 0.15;
 const MIN_CUED_STATEMENT_PROBABILITY = 0.05;
-const MIN_REPLY_PROBABILITY = 0.3;
 const MIN_ESTABLISHED_PROBABILITY = 0.45;
 const MAX_SENTENCE_GAP = 6;
 const MAX_TURN_GAP = 2;
@@ -61,7 +61,7 @@ function isEstablished({ statements }) {
 function mayStateTask(sentence, { language }) {
   const { action } = sentence;
   const isCued =
-    hasCue(sentence, 'rollCall') ||
+    hasCue(sentence, 'roleAssignment', 'relayedPromise') ||
     (action?.isLed &&
       (hasCue(sentence, 'requestForm') || isTaskVerb(action.verb, language.lexicon)));
   return (
@@ -75,40 +75,6 @@ function isBarePromise(sentence) {
   return sentence.dueDate
     ? getProbability(sentence, 'accept', 'moved') > 0.3
     : getProbability(sentence, 'accept') > 0.7;
-}
-
-function isReply(thread, sentence, sentences) {
-  const foreignCount = listForeignSentences(thread, sentence, sentences).length;
-  const isDated = thread.sentences.some(({ dueDate }) => dueDate);
-  if (!sentence.dueDate)
-    return (
-      foreignCount <= Number(!isDated) &&
-      getProbability(sentence, 'accept', 'agree') +
-        (foreignCount === 0) * getProbability(sentence, 'correct') >
-        MIN_REPLY_PROBABILITY
-    );
-  if (getProbability(sentence, 'next', 'hypothetical', 'done') > 0.5 || hasCue(sentence, 'absence'))
-    return false;
-  // Once a task has its date, only talk that stays on the task can change it.
-  if (isDated)
-    return foreignCount === 0 || (foreignCount === 1 && getProbability(sentence, 'accept') > 0.5);
-  return (
-    foreignCount <= 1 &&
-    getProbability(sentence, 'report', 'chat') < (sentence.nounTerms.length === 0 ? 0.85 : 0.5)
-  );
-}
-
-/** Adds an acceptance, a date, an owner or the question for one to its thread. */
-function addRemark(thread, sentence, sentences) {
-  if (isReply(thread, sentence, sentences)) thread.replies.push(sentence);
-  else {
-    const isAboutTask =
-      hasCue(sentence, 'selfAssignment', 'partyAssignment', 'unassigned', 'whenQuestion') ||
-      (isBareActor(sentence) && sentence.index === thread.sentences.at(-1).index + 1);
-    if (!isAboutTask || listForeignSentences(thread, sentence, sentences).length > 1) return false;
-  }
-  thread.sentences.push(sentence);
-  return true;
 }
 
 /** Groups request, acceptance, date and restatement into one thread for each task. */
@@ -133,7 +99,7 @@ export function linkThreads(usedSentences, context) {
     const statement = readStatement(sentence, context);
     statement.owner = findStatementOwner(statement, context);
     const thread = openThreads.find((candidate) => continuesThread(candidate, statement, context));
-    if (isFirm(statement)) lineSentences.push(sentence, statement.action?.source ?? sentence);
+    if (isLikely(statement)) lineSentences.push(sentence, statement.action?.source ?? sentence);
     if (thread) {
       if (sentence.speaker !== thread.sentences[0].speaker) thread.replies.push(sentence);
       thread.statements.push(statement);

@@ -17,6 +17,8 @@ const WEIGHTS = {
   acceptance: 1.2,
   hasDueDate: 1.6,
   answersWhen: 0.6,
+  answersWithDate: 2.5,
+  isRelayed: 1.5,
   hasOwner: 0.3,
   isListed: 2,
   isMinuting: -2,
@@ -37,11 +39,11 @@ const WEIGHTS = {
   isOnTheSpot: -3,
   isInPreamble: -1.5,
   smallTalk: -0.8,
-  musing: -5.1,
-  musingExplicit: 1.6,
-  musingRollCall: 1.5,
-  musingDeferred: 2,
-  musingClosing: 3,
+  spontaneity: -5.1,
+  spontaneousExplicit: 1.6,
+  spontaneousRoleAssignment: 1.5,
+  spontaneousDeferred: 2,
+  spontaneousClosing: 3,
 };
 
 /** How firmly the task is turned down right after it was last stated. */
@@ -59,25 +61,27 @@ function measureRejection({ statements, replies }, sentences) {
 }
 
 /** Where people think aloud, a task without a date has to be spelled out, and meant for later. */
-function describeMusing({ statements }, musing, sentences) {
+function describeSpontaneity({ statements }, spontaneity, sentences) {
   const { index } = statements[0].sentence;
   const leadIn = sentences.slice(
     Math.max(0, index - DEFERRAL_WINDOW),
     statements.at(-1).sentence.index + 2,
   );
   return {
-    musing,
-    musingExplicit: musing * statements.some(({ sentence }) => hasCue(sentence, 'explicitFuture')),
-    musingRollCall: musing * statements.some(({ sentence }) => hasCue(sentence, 'rollCall')),
-    musingDeferred: musing * leadIn.some((sentence) => hasCue(sentence, 'deferral')),
-    musingClosing: musing * (index > (1 - CLOSING_SHARE) * sentences.length),
+    spontaneity,
+    spontaneousExplicit:
+      spontaneity * statements.some(({ sentence }) => hasCue(sentence, 'explicitFuture')),
+    spontaneousRoleAssignment:
+      spontaneity * statements.some(({ sentence }) => hasCue(sentence, 'roleAssignment')),
+    spontaneousDeferred: spontaneity * leadIn.some((sentence) => hasCue(sentence, 'deferral')),
+    spontaneousClosing: spontaneity * (index > (1 - CLOSING_SHARE) * sentences.length),
   };
 }
 
 function describeThread(
   thread,
   { title, owner, dueDate },
-  { sentences, isAboutSite, isMonologue, musing, language },
+  { sentences, isAboutSite, isMonologue, spontaneity, language },
 ) {
   const { statements, replies } = thread;
   const [first] = thread.sentences;
@@ -85,7 +89,7 @@ function describeThread(
     Math.max(0, first.index - CONTEXT_WINDOW),
     thread.sentences.at(-1).index + CONTEXT_WINDOW + 1,
   );
-  const hasFirmDate =
+  const hasExplicitDate =
     dueDate?.date &&
     (dueDate.kind === 'deadline' || !['today', 'bareOrdinal'].includes(dueDate.rule));
   const agent = title.action?.agent;
@@ -103,13 +107,20 @@ function describeThread(
       ),
     ),
     acceptance:
-      (1 - musing) * getMaximum(replies, (reply) => getProbability(reply, 'accept', 'commit')),
+      (1 - spontaneity) * getMaximum(replies, (reply) => getProbability(reply, 'accept', 'commit')),
     hasDueDate: Boolean(dueDate),
     answersWhen:
       Boolean(dueDate) &&
       sentences
         .slice(Math.max(0, first.index - 1), thread.sentences.at(-1).index)
         .some((sentence) => hasCue(sentence, 'whenQuestion')),
+    answersWithDate:
+      Boolean(
+        title.action?.source?.isQuestion &&
+        first.dueDate &&
+        title.action.source.turnIndex === first.turnIndex - 1,
+      ) * getProbability(first, 'accept'),
+    isRelayed: hasCue(title.statement, 'relayedPromise'),
     hasOwner: Boolean(owner),
     isListed: sentences
       .slice(first.index + 1, first.index + 1 + REPLY_WINDOW)
@@ -130,12 +141,12 @@ function describeThread(
     namesNothing: title.terms.length + title.subjectTerms.length === 0,
     rejection: measureRejection(thread, sentences),
     isObjection: hasCue(title.statement, 'objection') && !dueDate,
-    hasRemoteObject: Boolean(title.action?.antecedent?.features?.crossesMatter),
+    hasRemoteObject: Boolean(title.action?.antecedent?.features?.crossesSubtopic),
     isPast: title.statement.isPast && !title.action,
     isObligation: hasCue(title.statement, 'obligation', 'requestForm'),
     isPromise:
       hasTaskVerb &&
-      !musing &&
+      !spontaneity &&
       hasCue(title.statement, 'explicitFuture') &&
       cited.some(({ siteNounCount }) => siteNounCount > 0),
     isHedged: statements.every(({ sentence }) => hasCue(sentence, 'hedge')),
@@ -150,7 +161,7 @@ function describeThread(
       getProbability(sentences[first.index + 1], 'chat') > 0.5,
     smallTalk:
       sumBy(surroundings, (sentence) => getProbability(sentence, 'chat')) / surroundings.length,
-    ...describeMusing(thread, hasFirmDate ? 0 : musing, sentences),
+    ...describeSpontaneity(thread, hasExplicitDate ? 0 : spontaneity, sentences),
   };
 }
 

@@ -34,13 +34,14 @@ export function compilePatterns(sourcesByName) {
       const isAnchored = source.startsWith('^ ');
       const parts = source.replace('^ ', '').split(' ');
       const contextLength = Math.max(0, parts.indexOf('<'));
-      const elements = parts.filter((part) => part !== '<').map(parseElement);
+      const lookaheadLength = parts.includes('>') ? parts.length - 1 - parts.indexOf('>') : 0;
+      const elements = parts.filter((part) => part !== '<' && part !== '>').map(parseElement);
       const leading = elements.slice(0, elements.findIndex(({ isOptional }) => !isOptional) + 1);
       for (const [field, value] of leading.flatMap(({ keys }) => keys)) {
         const patternsByValue = index[TOKEN_FIELDS.indexOf(field)];
         patternsByValue.set(value, [
           ...(patternsByValue.get(value) ?? []),
-          { name, isAnchored, contextLength, elements },
+          { name, isAnchored, contextLength, lookaheadLength, elements },
         ]);
       }
     }
@@ -85,10 +86,11 @@ export function findMatches(tokens, patterns) {
     TOKEN_FIELDS.forEach((field, fieldIndex) => {
       patterns[fieldIndex]
         .get(token[field])
-        ?.forEach(({ name, isAnchored, contextLength, elements }) => {
+        ?.forEach(({ name, isAnchored, contextLength, lookaheadLength, elements }) => {
           if (isAnchored && !isClauseStart(tokens, start)) return;
           const end = matchElements(tokens, elements, 0, start);
-          if (end > start) matches.push({ name, start: start + contextLength, end });
+          if (end > start)
+            matches.push({ name, start: start + contextLength, end: end - lookaheadLength });
         });
     });
   });

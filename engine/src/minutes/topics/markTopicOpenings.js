@@ -8,18 +8,18 @@ const ECHO_WINDOW = 5;
 const COHESION_WINDOW = 10;
 const LOOKAHEAD = 3;
 const CLOSURE_WINDOW = 5;
-const MIN_SUBSTANCE = 1.5;
+const MIN_CONTENT_COUNT = 1.5;
 // Where people think aloud, one subject takes this many more sentences.
-const MUSING_SUBSTANCE = 16;
+const SPONTANEITY_CONTENT_COUNT = 16;
 
 /** How much of a passage is business, in sentences that name a thing. */
-export function measureSubstance(sentences) {
+export function countContentSentences(sentences) {
   return sumBy(sentences, (sentence) =>
     sentence.nounTerms.length > 0 ? 1 - getProbability(sentence, 'chat', 'next', 'topic') : 0,
   );
 }
 
-function listThings(sentences) {
+function listSpecificTerms(sentences) {
   return getNounTerms(
     sentences
       .flatMap(({ tokens }) => tokens)
@@ -37,7 +37,8 @@ function scoreAnnouncement(sentence, passage, { isAboutSite }) {
     findCue(sentence, 'placeHeading')?.start < 3 &&
     !sentence.dueDate &&
     !previous?.isQuestion &&
-    sentence.phrases[0]?.start < 3;
+    sentence.phrases[0]?.start < 3 &&
+    !sentence.phrases[0].tokens.some(({ isGenericNoun }) => isGenericNoun);
   const isAnswer =
     previous?.isQuestion &&
     previous.speaker !== sentence.speaker &&
@@ -74,12 +75,12 @@ function scoreAnnouncement(sentence, passage, { isAboutSite }) {
 }
 
 /** Whether someone raises a new matter unannounced, once the one before has been settled. */
-function raisesNewMatter(sentence, passage, upcoming, { isAboutSite, isMonologue, musing }) {
+function startsSubtopic(sentence, passage, upcoming, { isAboutSite, isMonologue, spontaneity }) {
   const sameSegment = passage
     .slice(-COHESION_WINDOW)
     .filter(({ segmentIndexes }) => segmentIndexes.includes(sentence.segmentIndexes[0]));
   if (
-    measureSubstance(sameSegment) > 0.5 ||
+    countContentSentences(sameSegment) > 0.5 ||
     sentence.nounTerms.length === 0 ||
     hasCue(sentence, 'consequence')
   )
@@ -114,41 +115,46 @@ function raisesNewMatter(sentence, passage, upcoming, { isAboutSite, isMonologue
   );
   if (
     closure < 0.5 &&
-    !((isMonologue || musing > 0.5) && measureSubstance(passage) > COHESION_WINDOW)
+    !((isMonologue || spontaneity > 0.5) && countContentSentences(passage) > COHESION_WINDOW)
   )
     return false;
   return (
     countSharedTerms(
-      listThings(upcoming),
-      listThings([passage[0], ...passage.slice(-COHESION_WINDOW)]),
+      listSpecificTerms(upcoming),
+      listSpecificTerms([passage[0], ...passage.slice(-COHESION_WINDOW)]),
     ) === 0
   );
 }
 
 /**
- * Sets `opensTopic` on each sentence that announces a subject, and `opensMatter` on those and on
+ * Sets `opensTopic` on each sentence that announces a subject, and `opensSubtopic` on those and on
  * each that turns to another subject without saying so.
  */
-export function markTopicOpenings(sentences, talk) {
+export function markTopicOpenings(sentences, profile) {
   let passage = [];
-  let substance = 0;
+  let contentCount = 0;
   return sentences.map((sentence, index) => {
     // "Next, the roof. The outlets." is one announcement.
     const isSubtitle =
-      passage.length === 1 && passage[0].opensTopic && !hasCue(sentence, 'standardHeading');
-    const mayOpen = !isSubtitle && substance >= (talk.musing * MUSING_SUBSTANCE) / 2;
+      passage.length === 1 &&
+      (passage[0].opensTopic ||
+        (passage[0].opensSubtopic && passage[0].turnIndex === sentence.turnIndex)) &&
+      !hasCue(sentence, 'standardHeading');
+    const mayOpen =
+      !isSubtitle && contentCount >= (profile.spontaneity * SPONTANEITY_CONTENT_COUNT) / 2;
     const opensTopic =
       hasCue(sentence, 'topicCommand') ||
-      (mayOpen && scoreAnnouncement(sentence, passage, talk) >= MIN_ANNOUNCEMENT_SCORE);
-    const mayShift = substance >= MIN_SUBSTANCE + talk.musing * MUSING_SUBSTANCE;
-    const opensMatter =
+      (mayOpen && scoreAnnouncement(sentence, passage, profile) >= MIN_ANNOUNCEMENT_SCORE);
+    const mayShift =
+      contentCount >= MIN_CONTENT_COUNT + profile.spontaneity * SPONTANEITY_CONTENT_COUNT;
+    const opensSubtopic =
       opensTopic ||
       (mayShift &&
-        raisesNewMatter(sentence, passage, sentences.slice(index, index + LOOKAHEAD), talk));
-    const marked = { ...sentence, opensTopic, opensMatter };
-    if (opensMatter) [passage, substance] = [[], 0];
+        startsSubtopic(sentence, passage, sentences.slice(index, index + LOOKAHEAD), profile));
+    const marked = { ...sentence, opensTopic, opensSubtopic };
+    if (opensSubtopic) [passage, contentCount] = [[], 0];
     passage.push(marked);
-    substance += measureSubstance([sentence]);
+    contentCount += countContentSentences([sentence]);
     return marked;
   });
 }

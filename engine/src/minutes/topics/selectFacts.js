@@ -43,7 +43,10 @@ export function readFactTokens(sentence, lexicon) {
         clauseWords.some(({ terms }) => terms.length > 0))
     );
   };
-  const clauses = splitClauses(cleanTokens(sentence.tokens, lexicon));
+  const heading = sentence.cues.find(
+    ({ name, start }) => name === 'standardHeading' && start === 0,
+  );
+  const clauses = splitClauses(cleanTokens(sentence.tokens.slice(heading?.end), lexicon));
   const kept = clauses
     .slice(clauses.findIndex(isFactual), clauses.findLastIndex(isFactual) + 1)
     .flat();
@@ -55,7 +58,7 @@ export function readFactTokens(sentence, lexicon) {
 }
 
 /** How much a sentence tells a reader who was not there. */
-function scoreFact(sentence, { language: { lexicon }, isAboutSite, musing }) {
+function scoreFact(sentence, { language: { lexicon }, isAboutSite, spontaneity }) {
   const tokens = readFactTokens(sentence, lexicon);
   const nounCount = sentence.nounTerms.length + tokens.filter(isActor).length;
   if (sentence.isQuestion || nounCount === 0 || tokens.length < 2) return 0;
@@ -80,9 +83,15 @@ function scoreFact(sentence, { language: { lexicon }, isAboutSite, musing }) {
       isAnaphor(tokens, 0, lexicon) ||
         (tokens[0].pos === 'PRON' && lexicon.words.thirdPersonPronoun.has(tokens[0].norm)),
     ],
-    [0.55, tokens[0].pos === 'AUX' || (tokens[0].pos === 'ADP' && !hasVerb)],
+    [0.55, ['AUX', 'PART'].includes(tokens[0].pos) || (tokens[0].pos === 'ADP' && !hasVerb)],
     [0.5, !hasVerb && !hasFigure && !hasCue(sentence, 'negation', 'defect')],
     [0.7, tokens.some((token) => isPersonalPronoun(token, lexicon)) && !hasFigure],
+    [
+      0.6,
+      tokens.some(({ kind }) => kind === 'futureDate') &&
+        sentence.siteNounCount === 0 &&
+        isAboutSite,
+    ],
     [0.6, countWords(tokens) < 4 && sentence.siteNounCount === 0 && !hasCue(sentence, 'incident')],
     [
       0.65,
@@ -90,12 +99,15 @@ function scoreFact(sentence, { language: { lexicon }, isAboutSite, musing }) {
     ],
     [
       0.4,
-      musing > 0.5 &&
-        (hasCue(sentence, 'musing') ||
+      spontaneity > 0.5 &&
+        (hasCue(sentence, 'discourseFiller') ||
           !hasVerb ||
           tokens.some(({ norm }) => lexicon.words.speakerPronoun.has(norm))),
     ],
-    [0.5, musing > 0.5 && !['DET', 'NOUN', 'PROPN', 'NUM', 'ADJ', 'PRON'].includes(tokens[0].pos)],
+    [
+      0.5,
+      spontaneity > 0.5 && !['DET', 'NOUN', 'PROPN', 'NUM', 'ADJ', 'PRON'].includes(tokens[0].pos),
+    ],
   ];
   const information =
     0.55 +

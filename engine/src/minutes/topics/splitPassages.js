@@ -14,14 +14,16 @@ export function splitPassages(lines, { sentences, meeting }) {
   let [opening] = sentences;
   return splitBefore(sentences, (sentence) => {
     // Whoever says "next item", or names the next room of an inspection, has decided where items start.
-    const isPaced =
+    const hasExplicitBoundaries =
       hasCue(opening, 'topicCommand') ||
-      (meeting.type === 'acceptance' && hasCue(opening, 'placeHeading'));
+      (meeting.type === 'acceptance' &&
+        hasCue(opening, 'placeHeading') &&
+        sentence.tokens[0].pos !== 'ADP');
     const isStart =
       sentence.opensTopic ||
-      (!isPaced &&
+      (!hasExplicitBoundaries &&
         !withinLines.has(sentence) &&
-        (sentence.opensMatter || reviewStarts.has(sentence)));
+        (sentence.opensSubtopic || reviewStarts.has(sentence)));
     if (isStart) opening = sentence;
     return isStart;
   });

@@ -20,7 +20,7 @@ function widenPhrase(phrase, { tokens, phrases }) {
   return widened.length <= MAX_HEADING_LENGTH ? widened : phrase.tokens;
 }
 
-function scorePhrase(phrase, sentence, passage, { musing, sentenceCountsByTerm }) {
+function scorePhrase(phrase, sentence, passage, { spontaneity, sentenceCountsByTerm }) {
   const position = sentence.index - passage[0].index;
   const mentionCount = passage.filter(
     ({ terms }) => terms.includes(phrase.terms.at(-1)) && terms.includes(phrase.terms[0]),
@@ -29,8 +29,8 @@ function scorePhrase(phrase, sentence, passage, { musing, sentenceCountsByTerm }
     sentence.opensTopic ||
     (position === 1 && passage[0].opensTopic && passage[0].phrases.length === 0);
   const factors = [
-    [4 - 2.5 * musing, isAnnounced],
-    [2 - musing, phrase.tokens.some((token) => token.isSiteNoun && !token.isGenericNoun)],
+    [4 - 2.5 * spontaneity, isAnnounced],
+    [2 - spontaneity, phrase.tokens.some((token) => token.isSiteNoun && !token.isGenericNoun)],
     [1.4, phrase.terms.length > 1],
     [0.5, phrase.isAttached],
     [0.4, phrase.tokens.slice(0, -1).some(({ pos }) => pos === 'NUM')],
@@ -40,11 +40,12 @@ function scorePhrase(phrase, sentence, passage, { musing, sentenceCountsByTerm }
   const distinctiveness =
     mentionCount /
     Math.sqrt(Math.min(...phrase.terms.map((term) => sentenceCountsByTerm.get(term))));
-  const earliness = (0.93 ** position * 0.8 ** sentence.phrases.indexOf(phrase)) ** (1 - musing);
+  const earliness =
+    (0.93 ** position * 0.8 ** sentence.phrases.indexOf(phrase)) ** (1 - spontaneity);
   const score =
     (1 - getProbability(sentence, 'chat', 'next')) *
-    distinctiveness ** musing *
-    Math.sqrt(mentionCount) ** (1 - musing) *
+    distinctiveness ** spontaneity *
+    Math.sqrt(mentionCount) ** (1 - spontaneity) *
     earliness;
   return factors.reduce(
     (product, [factor, applies]) => (applies ? product * factor : product),

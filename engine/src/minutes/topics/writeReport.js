@@ -11,14 +11,14 @@ const MIN_CUED_OBJECTION_PROBABILITY = 0.15;
 const MIN_OBJECTION_PROBABILITY = 0.65;
 const MAX_OBJECTION_WORDS = 45;
 
-function isObjection(sentence, { musing }) {
+function isObjection(sentence, { spontaneity }) {
   const probability = getProbability(sentence, 'object');
   if (sentence.isQuestion) return false;
   if (hasCue(sentence, 'formalObjection')) return true;
   if (hasCue(sentence, 'objection', 'notice'))
-    return probability > MIN_CUED_OBJECTION_PROBABILITY + musing / 2;
+    return probability > MIN_CUED_OBJECTION_PROBABILITY + spontaneity / 2;
   return (
-    probability > MIN_OBJECTION_PROBABILITY + musing / 2 &&
+    probability > MIN_OBJECTION_PROBABILITY + spontaneity / 2 &&
     sentence.terms.length > 1 &&
     countWords(sentence.tokens) <= MAX_OBJECTION_WORDS
   );
@@ -39,9 +39,9 @@ function writeObjection(sentence, context) {
     : `${name} ${lexicon.maps.wording.get(kind)}: ${text}`;
 }
 
-function isRejectedProposal(sentence, { sentences, musing }) {
+function isRejectedProposal(sentence, { sentences, spontaneity }) {
   const isProposal =
-    getProbability(sentence, 'propose') > 0.5 + musing / 2 &&
+    getProbability(sentence, 'propose') > 0.5 + spontaneity / 2 &&
     getNounTerms(sentence.action?.complement ?? []).length > 0;
   const replies = sentences.slice(sentence.index + 1, sentence.index + 4);
   return (
@@ -52,16 +52,28 @@ function isRejectedProposal(sentence, { sentences, musing }) {
 }
 
 function writeUpdate({ item, change, dueDate }, wording) {
+  const format = new Intl.DateTimeFormat(wording.get('locale'), {
+    dateStyle: 'long',
+    timeZone: 'UTC',
+  });
   const status =
-    dueDate && change === 'moved'
-      ? `${wording.get('newDate')} ${dueDate.text}`
+    dueDate?.date && change === 'moved'
+      ? `${wording.get('newDate')} ${format.format(new Date(dueDate.date))}`
       : wording.get(change);
   return `${item.number} ${item.title.replace(/\.$/, '')}: ${status}`;
 }
 
+function writeProposal({ action }, { lexicon, formatAction }) {
+  const complement = action.complement.slice(
+    0,
+    action.complement.findLastIndex(({ terms }) => terms?.length > 0) + 1,
+  );
+  return `${lexicon.maps.wording.get('proposal')}: ${formatAction({ ...action, complement })}`;
+}
+
 /** Writes a topic's report in the order spoken: earlier items, facts, objections, what was turned down. */
 export function writeReport(sentences, lines, context) {
-  const { lexicon, formatAction } = context.language;
+  const { lexicon } = context.language;
   const { wording } = lexicon.maps;
   // What a line says is not repeated, but the facts that led to it are.
   const isStated = (sentence) =>
@@ -84,7 +96,7 @@ export function writeReport(sentences, lines, context) {
       else if (facts.includes(sentence))
         texts.push(writeStatement(readFactTokens(sentence, lexicon), sentence.speaker, context));
       else if (!isStated(sentence) && isRejectedProposal(sentence, context))
-        texts.push(`${wording.get('proposal')}: ${formatAction(sentence.action)}`);
+        texts.push(writeProposal(sentence, context.language));
       return texts;
     })
     .map((text) => (text.endsWith('.') ? text : `${text}.`))

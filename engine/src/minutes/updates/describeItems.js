@@ -73,7 +73,7 @@ export function scoreMention(sentence, item) {
   const specificTerms = getTerms(
     sentence.tokens.filter((token) => !token.isPlaceNoun && !token.isGenericNoun),
   );
-  const oddTerms = getTerms(
+  const unrecognizedTerms = getTerms(
     sentence.tokens.filter(
       (token) => !token.isSiteNoun && !token.isGenericNoun && !token.isPlaceNoun,
     ),
@@ -84,7 +84,9 @@ export function scoreMention(sentence, item) {
       includesTerm(isGeneric ? sentence.terms : specificTerms, term)
     )
       return weight;
-    return oddTerms.some((spoken) => isMisheard(spoken, term)) ? MISHEARD_FACTOR * weight : 0;
+    return unrecognizedTerms.some((spoken) => isMisheard(spoken, term))
+      ? MISHEARD_FACTOR * weight
+      : 0;
   });
   const namesOwner =
     termScore > 0 &&

@@ -46,6 +46,9 @@ function extractName(run, clause, { tokens, isCommonNoun }) {
   const titleIndex = run.findIndex(({ norm }) => words.honorific.has(norm));
   if (titleIndex >= 0) {
     const hasSecondPart =
+      (run[titleIndex].norm === 'firma' &&
+        run[titleIndex + 2] === clause.at(-1) &&
+        clause.every(({ pos }) => pos !== 'VERB')) ||
       words.firmWord.has(run[titleIndex + 2]?.norm) ||
       (run.length > titleIndex + 2 && isFirmPrefix(run[titleIndex + 1])) ||
       words.honorific.has(run[titleIndex + 1]?.norm);

@@ -21,10 +21,9 @@ function conjugateThirdPerson({ thirdPerson, norm }) {
   return thirdPerson ?? norm.replace(/(?<=[dt])en?$/, 'et').replace(/e?n$|e$/, 't');
 }
 
-/** Replaces "ich" and "wir" with the name that `getName(isGroup)` gives, and later ones with "man". */
+/** Replaces "ich" and "wir" with the name that `getName(isGroup)` gives. */
 export function toThirdPerson(spokenTokens, getName) {
   const tokens = spokenTokens.map((token) => ({ ...token }));
-  let isNamed = false;
   tokens.forEach((token, index) => {
     const isGroup = words.groupPronoun.has(token.norm);
     if (!isGroup && !words.speakerPronoun.has(token.norm)) return;
@@ -37,8 +36,7 @@ export function toThirdPerson(spokenTokens, getName) {
       );
       for (const other of verb ? [verb, ...coordinated] : [])
         other.text = conjugateThirdPerson(other);
-      token.text = isNamed ? maps.laterPronoun.get(token.norm) : name;
-      isNamed = true;
+      token.text = name;
     } else if (maps.laterPronoun.has(token.norm)) {
       const isReflexive = tokens.some(
         (other) => isSubject(other) && other.clauseIndex === token.clauseIndex,

@@ -1,161 +1,14 @@
 import { findMatches, isClauseStart } from '../../text/patterns.js';
-import { createToken, isNoun, isVerb, isWord, trimTokens } from '../../text/tokens.js';
+import { isVerb } from '../../text/tokens.js';
 import { lexicon } from './lexicon.js';
 import { readComplement } from './readComplement.js';
-import { analyzeTaskVerb, analyzeVerb } from './verbForms.js';
-
-const { maps, patterns, words } = lexicon;
-const AGENT_PRONOUNS = ['i', 'we', 'you', 'he', 'she', 'they', 'someone', 'somebody'];
-const RECIPIENTS = ['me', 'us', 'you'];
-
-const isAgent = (token) =>
-  AGENT_PRONOUNS.includes(token.norm) || ['party', 'trade'].includes(token.kind);
-const isParticiple = (token) =>
-  token?.form === 'past' || (isVerb(token) && maps.irregularParticiple.has(token.norm));
-
-function skipAdverbs(tokens, start) {
-  const isSkipped = (token) =>
-    !words.taskVerb.has(token.norm) &&
-    (['ADV', 'INTJ', 'DATE'].includes(token.pos) || ['all', 'both', 'please'].includes(token.norm));
-  let index = start;
-  while (tokens[index] && isSkipped(tokens[index]) && tokens[index].norm !== 'never') index++;
-  return index;
-}
-
-/** Who acts: the nearest person before the verb that no preposition governs. */
-function findAgent(tokens, verbIndex) {
-  const before = tokens.slice(0, verbIndex);
-  const index = before.findLastIndex(
-    (token, position) =>
-      (isAgent(token) && before[position - 1]?.pos !== 'ADP') ||
-      before[position - 1]?.norm === 'let',
-  );
-  return tokens[index]?.clauseIndex === tokens[verbIndex].clauseIndex ? tokens[index] : undefined;
-}
-
-/** The thing that the clause is about, where it is the subject: "the gate" in "the gate needs fixing". */
-function readSubject(tokens, verbIndex) {
-  const clause = tokens.filter(
-    (token, index) => index <= verbIndex && token.clauseIndex === tokens[verbIndex].clauseIndex,
-  );
-  const end = clause.findIndex(
-    (token) =>
-      token.pos === 'AUX' || ['need', 'want', 'have', 'go', 'come', 'get'].includes(token.lemma),
-  );
-  const start =
-    clause.slice(0, end).findLastIndex(({ lemma }) => words.reportingVerb.has(lemma)) + 1;
-  return trimTokens(
-    clause.slice(start, end),
-    (token) => token.isDiscourseMarker || ['ADV', 'SCONJ', 'PART'].includes(token.pos),
-  );
-}
-
-function readPassive(
-  tokens,
-  auxiliaryIndex,
-  verbIndex,
-  verb = analyzeVerb(tokens[verbIndex]).lemma,
-) {
-  const rest = readComplement(tokens, verbIndex + 1);
-  const byIndex = rest.findIndex(
-    ({ norm }, index) => norm === 'by' && rest.slice(index + 1, index + 3).some(isAgent),
-  );
-  const agent = byIndex < 0 ? undefined : rest.slice(byIndex).find(isAgent);
-  return {
-    agent,
-    verb,
-    isPassive: true,
-    complement: [
-      ...readSubject(tokens, auxiliaryIndex),
-      ...(agent ? rest.slice(0, byIndex) : rest),
-    ],
-  };
-}
-
-/** "Have the heap cleared" is "clear the heap"; "get me a price" is "provide a price". */
-function readCausative(verb, complement) {
-  if (RECIPIENTS.includes(complement[0]?.norm))
-    return { verb: 'provide', complement: complement.slice(1) };
-  const index = complement.findIndex(
-    (token, position) =>
-      position > 0 &&
-      (isParticiple(token) || analyzeTaskVerb(token.norm)?.form === 'past') &&
-      !isNoun(complement[position + 1]),
-  );
-  if (index < 0 || complement.slice(0, index).some((token) => !isWord(token) || isVerb(token)))
-    return { verb: verb === 'get' ? verb : 'have', complement };
-  const rest = complement
-    .toSpliced(index, 1)
-    .map((token, position, all) =>
-      position >= index && token.form === 'past' && all[position - 1].pos === 'CCONJ'
-        ? { ...token, text: token.lemma }
-        : token,
-    );
-  return { verb: analyzeVerb(complement[index]).lemma, complement: rest };
-}
-
-function readVerbPhrase(tokens, start, chains) {
-  const index = skipAdverbs(tokens, start);
-  const token = tokens[index];
-  const mayBeVerb =
-    isNoun(token) &&
-    (tokens[index - 1].norm !== 'to' || ['DET', 'PRON'].includes(tokens[index + 1]?.pos));
-  if (!token || !(isVerb(token) || mayBeVerb || analyzeTaskVerb(token.norm))) return undefined;
-  const chain = chains.find((match) => match.start === index);
-  const chained =
-    chain &&
-    (chain.end > index + 1 || tokens[chain.end]?.form === 'base') &&
-    readVerbPhrase(tokens, chain.end, chains);
-  if (chained) return chained;
-  if (token.norm === 'do' && tokens[index + 1]?.norm === 'with')
-    return { verb: 'provide', isImplied: true, complement: readComplement(tokens, index + 2) };
-  const verb = token.pos === 'AUX' ? token.lemma : analyzeVerb(token).lemma;
-  const nextIndex = skipAdverbs(tokens, index + 1);
-  const next = tokens[nextIndex];
-  const agent = findAgent(tokens, index);
-  if (['be', 'get', 'need'].includes(verb) && isParticiple(next))
-    return readPassive(tokens, index, nextIndex);
-  if (['need', 'want'].includes(verb) && next?.norm.endsWith('ing') && next.pos !== 'PRON')
-    return readPassive(tokens, index, nextIndex);
-  if (verb === 'be' && next?.form === 'gerund') return readVerbPhrase(tokens, nextIndex, chains);
-  if (!agent || agent.norm === 'they') {
-    const transitive = maps.intransitiveTask.get(`${verb} ${tokens[index + 1]?.norm}`);
-    if (transitive && readSubject(tokens, index).length > 0)
-      return readPassive(tokens, index, index + 1, transitive);
-    if (verb === 'be' && token.norm === 'be')
-      return { verb: 'provide', complement: readSubject(tokens, index), isImplied: true };
-  }
-  const complement = readComplement(tokens, index + 1);
-  if (['need', 'want'].includes(verb) && !agent) {
-    const purpose = [createToken('for', { pos: 'ADP' }), ...readSubject(tokens, index)];
-    return {
-      verb: 'provide',
-      isImplied: true,
-      complement:
-        purpose.some(({ isSubjectNoun }) => isSubjectNoun) && complement.every(isWord)
-          ? [...complement, ...purpose]
-          : complement,
-    };
-  }
-  if (['have', 'get', 'need', 'want'].includes(verb)) {
-    const action = readCausative(verb, complement);
-    return {
-      agent,
-      ...action,
-      ...(['need', 'want'].includes(verb) && {
-        agent: undefined,
-        isImplied: action.verb === 'have',
-      }),
-    };
-  }
-  if (!RECIPIENTS.includes(complement[0]?.norm)) return { agent, verb, complement };
-  const isReport = verb === 'let' && complement[1]?.norm === 'know';
-  return {
-    agent,
-    verb: maps.ditransitiveVerb.get(verb) ?? verb,
-    complement: complement.slice(isReport ? 2 : 1),
-  };
-}
+import {
+  isAgent,
+  isParticiple,
+  readCausative,
+  readVerbPhrase,
+  skipAdverbs,
+} from './readVerbPhrase.js';
 
 /** Whether a task's verb can stand here with no lead such as "will" before it. */
 function isUnledVerb(tokens, index) {
@@ -178,7 +31,7 @@ function isUnledVerb(tokens, index) {
 
 /** Lists what a sentence says is to be done, each as `{ agent, verb, complement, isLed }`. */
 export function listActions({ tokens, cues }) {
-  const chains = findMatches(tokens, patterns.auxiliaryChain);
+  const chains = findMatches(tokens, lexicon.patterns.auxiliaryChain);
   const ledStarts = cues.filter(({ name }) => name === 'taskLead').map(({ end }) => end);
   const verbActions = tokens.flatMap((token, index) => {
     const isLed = ledStarts.includes(index);

@@ -1,12 +1,12 @@
 import { hasCue } from './text/patterns.js';
 
 const MIN_SITE_SHARE = 0.33;
-const MIN_MUSING_SHARE = 0.06;
-const MAX_MUSING_SHARE = 0.2;
+const MIN_SPONTANEITY_SHARE = 0.06;
+const MAX_SPONTANEITY_SHARE = 0.2;
 // Keeps one "I think" in a short recording from counting as a habit.
-const MUSING_PRIOR_COUNT = 30;
+const SPONTANEITY_PRIOR_COUNT = 30;
 // However loosely people talk on site, they have met to hand out work.
-const SITE_MUSING_FACTOR = 0.35;
+const SITE_SPONTANEITY_FACTOR = 0.35;
 
 /** Whether the talk is about building work, so that a passage without a word of it is an aside. */
 function isAboutSite(sentences) {
@@ -20,13 +20,13 @@ function isAboutSite(sentences) {
  * How far the talk is thinking aloud (1) as opposed to getting through business (0). In the first
  * kind, most of what sounds like a task or a decision is an idea, and "yeah" only means "go on".
  */
-function measureMusing(sentences) {
+function measureSpontaneity(sentences) {
   const share =
-    sentences.filter((sentence) => hasCue(sentence, 'musing')).length /
-    (sentences.filter(({ terms }) => terms.length > 0).length + MUSING_PRIOR_COUNT);
+    sentences.filter((sentence) => hasCue(sentence, 'discourseFiller')).length /
+    (sentences.filter(({ terms }) => terms.length > 0).length + SPONTANEITY_PRIOR_COUNT);
   return Math.min(
     1,
-    Math.max(0, (share - MIN_MUSING_SHARE) / (MAX_MUSING_SHARE - MIN_MUSING_SHARE)),
+    Math.max(0, (share - MIN_SPONTANEITY_SHARE) / (MAX_SPONTANEITY_SHARE - MIN_SPONTANEITY_SHARE)),
   );
 }
 
@@ -38,11 +38,11 @@ function countSentencesByTerm(sentences) {
 }
 
 /** Describes the meeting as a whole, which sets how much evidence a single line needs. */
-export function describeTalk(sentences) {
-  const isSiteTalk = isAboutSite(sentences);
+export function describeMeeting(sentences) {
+  const isSiteMeeting = isAboutSite(sentences);
   return {
-    isAboutSite: isSiteTalk,
-    musing: measureMusing(sentences) * (isSiteTalk ? SITE_MUSING_FACTOR : 1),
+    isAboutSite: isSiteMeeting,
+    spontaneity: measureSpontaneity(sentences) * (isSiteMeeting ? SITE_SPONTANEITY_FACTOR : 1),
     sentenceCountsByTerm: countSentencesByTerm(sentences),
     isMonologue: sentences.every(({ turnIndex }) => turnIndex === 0),
   };

@@ -1,0 +1,26 @@
+import { mergeTokens, splitBefore } from '../../text/tokens.js';
+import { lexicon } from './lexicon.js';
+
+const { maps } = lexicon;
+
+function parseNumber(word) {
+  if (/^20\d\d$/.test(word)) return { kind: 'year', value: Number(word) };
+  const [, digits, suffix] = word.match(/^(\d+)(st|nd|rd|th)?$/) ?? [];
+  if (digits) return { kind: suffix ? 'ordinal' : 'number', value: Number(digits) };
+  const parts = word.split(/[- ]/);
+  const values = parts.map((part) => Number(maps.number.get(part) ?? maps.ordinal.get(part)));
+  if (values.some(Number.isNaN)) return undefined;
+  const kind = maps.ordinal.has(parts.at(-1)) ? 'ordinal' : 'number';
+  return { kind, value: values[0] + (values[1] ?? 0) };
+}
+
+/** Marks numbers and ordinals, and joins a "twenty fourth" that was written as two words. */
+export function markNumbers(tokens) {
+  const isUnitAfterTens = (token, index) =>
+    maps.number.get(tokens[index - 1].norm) >= 20 && parseNumber(token.norm)?.value < 10;
+  return splitBefore(tokens, (token, index) => !isUnitAfterTens(token, index)).map((parts) => {
+    const token = parts.length > 1 ? mergeTokens(parts) : parts[0];
+    const number = parseNumber(token.norm);
+    return number ? { ...token, ...number, pos: number.kind === 'ordinal' ? 'ADJ' : 'NUM' } : token;
+  });
+}
