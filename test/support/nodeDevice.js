@@ -28,7 +28,7 @@ function openDatabase(path, { isDurable }) {
         writer.exec('COMMIT');
         return result;
       } finally {
-        if (writer.bindToTransaction) writer.exec('ROLLBACK');
+        if (writer.inTransaction) writer.exec('ROLLBACK');
       }
     },
     close: async () => [writer, reader].forEach((sqlite) => sqlite.close()),
