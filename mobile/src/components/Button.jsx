@@ -7,6 +7,7 @@ import { Text } from './Text.jsx';
 const VARIANTS = {
   primary: { surface: 'bg-accent', color: 'onAccent' },
   secondary: { surface: 'bg-subtle', color: 'foreground' },
+  tinted: { surface: 'bg-highlight', color: 'accentText' },
   plain: { color: 'accentText' },
   danger: { surface: 'bg-danger', color: 'onDanger' },
   plainDanger: { color: 'danger' },

@@ -20,7 +20,7 @@ export function ScreenHeader({ title, subtitle, actions }) {
   return (
     <View
       className={clsx(
-        'flex-row items-center gap-1 pr-2',
+        'flex-row items-center pr-1',
         isStackRoot ? 'min-h-16 pl-4 pt-2' : 'min-h-14 py-1 pl-1',
       )}
     >

@@ -21,7 +21,7 @@ export function SegmentedControl({ label, options, value, onValueChange, ...fram
               aria-checked={isSelected}
               onPress={() => onValueChange(option.value)}
               className={clsx(
-                'min-h-12 max-w-full grow items-center justify-center rounded-control border px-3 py-2 active:opacity-70',
+                'min-h-12 max-w-full grow items-center justify-center rounded-control border px-1.5 py-2 active:opacity-70',
                 isSelected ? 'border-accent-text bg-highlight' : 'border-transparent',
               )}
             >

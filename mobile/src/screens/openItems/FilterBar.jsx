@@ -22,7 +22,7 @@ export function FilterBar({ filters, onChange }) {
         onValueChange={(text) => onChange({ searchText: text })}
       />
       <ChipScrollView>
-        {/* A done item is never overdue, so the first and the last chip exclude each other. */}
+        {/* A done item is never overdue, so Overdue and Show done exclude each other. */}
         <Chip
           label={t('openItems.statuses.overdue')}
           isSelected={isOverdue}
@@ -30,12 +30,12 @@ export function FilterBar({ filters, onChange }) {
         />
         <FilterChip {...chipProps} filterName="projectId" selectedName={project?.name ?? null} />
         <FilterChip {...chipProps} filterName="owner" />
-        <FilterChip {...chipProps} filterName="firm" />
         <Chip
           label={t('openItems.filters.showDone')}
           isSelected={includesDone}
           onPress={() => onChange({ includesDone: !includesDone, isOverdue: false })}
         />
+        <FilterChip {...chipProps} filterName="firm" />
       </ChipScrollView>
     </View>
   );

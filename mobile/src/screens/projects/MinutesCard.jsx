@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Mic from 'lucide-react-native/icons/mic';
 import Send from 'lucide-react-native/icons/send';
 import { memo } from 'react';
@@ -8,10 +7,11 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card.jsx';
 import { Detail } from '../../components/Detail.jsx';
+import { IconBadge } from '../../components/IconBadge.jsx';
 import {
+  getMinutesName,
   getMinutesTitle,
   getMinutesTypeIcon,
-  getMinutesTypeName,
 } from '../../components/minutesLabels.js';
 import { MinutesStatusPill } from '../../components/MinutesStatusPill.jsx';
 import { Pill } from '../../components/Pill.jsx';
@@ -25,6 +25,11 @@ export const MinutesCard = memo(function MinutesCard({ minutes }) {
   const { formatDateTime } = useDateFormatters();
   const { id: minutesId, projectId, type, heldAt, timeZone, status, issueNumber } = minutes;
   const isRecording = useSelector(selectRecordingMinutesId) === minutesId;
+  // Without a title, the first line already names the type.
+  const facts = [
+    minutes.title.trim() && getMinutesName(minutes, t),
+    formatDateTime(heldAt, timeZone),
+  ];
 
   function openMinutes() {
     if (isRecording) navigation.navigate('Recorder', { projectId, type });
@@ -32,22 +37,34 @@ export const MinutesCard = memo(function MinutesCard({ minutes }) {
   }
 
   return (
-    <Card isHighlighted={isRecording} onPress={openMinutes}>
-      <View className="gap-1">
-        <Text variant="label" numberOfLines={3}>
-          {getMinutesTitle(minutes, t)}
-        </Text>
-        <Detail icon={CalendarDays} text={formatDateTime(heldAt, timeZone)} />
-      </View>
-      <View className="mt-1 flex-row flex-wrap gap-2">
-        <Pill icon={getMinutesTypeIcon(type)} label={getMinutesTypeName(minutes, t)} />
+    <Card
+      isHighlighted={isRecording}
+      contentClassName="flex-row items-start gap-3 p-4"
+      onPress={openMinutes}
+    >
+      <IconBadge icon={getMinutesTypeIcon(type)} />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
+        <View className="shrink">
+          <Text variant="label" numberOfLines={3}>
+            {getMinutesTitle(minutes, t)}
+          </Text>
+          <View className="flex-row flex-wrap gap-x-2">
+            <Text variant="caption" color="muted" className="shrink">
+              {facts.filter(Boolean).join(' · ')}
+            </Text>
+            {issueNumber !== null && (
+              <Detail
+                icon={Send}
+                color="accentText"
+                text={t('projects.detail.issue', { issueNumber })}
+              />
+            )}
+          </View>
+        </View>
         {isRecording ? (
           <Pill tone="accent" icon={Mic} label={t('projects.detail.recording')} />
         ) : (
           <MinutesStatusPill status={status} />
-        )}
-        {issueNumber !== null && (
-          <Pill icon={Send} label={t('projects.detail.issue', { issueNumber })} />
         )}
       </View>
     </Card>

@@ -1,6 +1,6 @@
 import Building from 'lucide-react-native/icons/building-2';
-import FileSearch from 'lucide-react-native/icons/file-search';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useMemo, useState } from 'react';
@@ -59,11 +59,7 @@ export function ProjectsScreen({ navigation }) {
       layout="list"
       headerActions={
         hasProjects && (
-          <IconButton
-            icon={FileSearch}
-            label={t('projects.searchEverything')}
-            onPress={openSearch}
-          />
+          <IconButton icon={Search} label={t('projects.searchEverything')} onPress={openSearch} />
         )
       }
       floatingAction={{

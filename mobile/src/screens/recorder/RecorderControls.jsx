@@ -17,6 +17,9 @@ import {
 import { selectElapsedSec } from '../../store/recorderSlice.js';
 import { RecorderPhotoButton } from '../attachments/RecorderPhotoButton.jsx';
 
+// An outline would look like the checkboxes above it.
+const StopIcon = ({ color, size }) => <Square color={color} fill={color} size={size} />;
+
 export function RecorderControls({ minutes, isRecording }) {
   const store = useStore();
   const { t } = useTranslation();
@@ -69,7 +72,7 @@ export function RecorderControls({ minutes, isRecording }) {
         />
         <Button
           label={t('recorder.stop')}
-          icon={Square}
+          icon={StopIcon}
           size="large"
           className="min-w-[48%] grow"
           isLoading={isStopping}

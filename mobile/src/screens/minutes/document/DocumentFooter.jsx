@@ -71,7 +71,6 @@ export function DocumentFooter() {
           <Button
             size="small"
             className="flex-1"
-
             label={t('minutes.nextToCheck', { markCount: uncheckedCount })}
             onPress={handleNextMark}
           />

@@ -29,6 +29,7 @@ function AgendaLink({ number, group: { agendaItemId, lines } }) {
   const agendaItem = useMinutesRecord('agendaItem', minutesId, agendaItemId);
   const resolveSpeakers = useSpeakerText(minutesId);
   const heading = resolveSpeakers(agendaItem?.heading ?? '') || t('minutes.lines.untitled');
+  const [firstParagraph] = resolveSpeakers(agendaItem?.body ?? '').split('\n');
   const decisionCount = countLines(lines, 'decision');
   const openItemCount = countLines(lines, 'openItem');
   return (
@@ -36,16 +37,25 @@ function AgendaLink({ number, group: { agendaItemId, lines } }) {
       role="link"
       aria-label={[heading, ...describeLines(lines, t)].join(', ')}
       onPress={() => showRow(agendaItemId)}
-      className="min-h-12 flex-row items-center gap-3 border-t border-accent-text/20 py-2 active:opacity-60"
+      className="min-h-12 flex-row gap-3 border-t border-accent-text/20 py-3 active:opacity-60"
     >
       <Text variant="label" color="accentText" isTabular>
         {number}
       </Text>
-      <Text weight="medium" numberOfLines={2} className="w-0 flex-1">
-        {heading}
-      </Text>
-      {decisionCount > 0 && <Detail icon={Gavel} text={decisionCount} />}
-      {openItemCount > 0 && <Detail icon={ListChecks} text={openItemCount} />}
+      <View className="w-0 flex-1">
+        <View className="flex-row items-center gap-3">
+          <Text weight="medium" numberOfLines={2} className="flex-1">
+            {heading}
+          </Text>
+          {decisionCount > 0 && <Detail icon={Gavel} text={decisionCount} />}
+          {openItemCount > 0 && <Detail icon={ListChecks} text={openItemCount} />}
+        </View>
+        {Boolean(firstParagraph) && (
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {firstParagraph}
+          </Text>
+        )}
+      </View>
     </Pressable>
   );
 }
