@@ -5,7 +5,7 @@ import { readMeetingFile } from '../minutes/readMeetingFile.js';
 import { scoreDraft } from './scoreDraft.js';
 import { scoreSections } from './sections/scoreSections.js';
 
-async function listMeetingFiles(path) {
+export async function listMeetingFiles(path) {
   if ((await stat(path)).isFile()) return [path];
   const names = (await readdir(path)).filter((name) => name.endsWith('.json')).sort();
   if (names.length === 0) throw new Error(`path (${path}) holds no meeting file (*.json)`);

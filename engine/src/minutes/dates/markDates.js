@@ -34,7 +34,7 @@ function readSlots(tokens) {
 function isAttributive(tokens, { name, end }, lexicon) {
   const next = tokens[end];
   if (name !== 'bareOrdinal' || !next) return false;
-  if (tokens[end - 1].isNominalized) return false;
+  if (tokens[end - 1].isNominalized || lexicon.words.afterDateOrdinal.has(next.norm)) return false;
   return isNoun(next) || next.pos === 'ADJ' || lexicon.words.afterAttributiveOrdinal.has(next.norm);
 }
 

@@ -46,9 +46,11 @@ export function parseSentences(transcript, context) {
     ...sentence,
     tokens: markDates(repairMishearings(sentence.tokens, language), { meetingDay, lexicon }),
   }));
+  // Only recognition sets `isUnderstood`, and its full stops are fewer than a writer's.
+  const isRecognized = transcript.some(({ isUnderstood }) => isUnderstood);
   let turnIndex = 0;
   const sentences = markParties(dated, context)
-    .flatMap((sentence) => splitRunOns(sentence, lexicon))
+    .flatMap((sentence) => splitRunOns(sentence, lexicon, isRecognized))
     .map((sentence, index, parts) => {
       if (index > 0 && sentence.speaker !== parts[index - 1].speaker) turnIndex++;
       return annotateSentence({ ...sentence, index, turnIndex }, language);

@@ -4,6 +4,7 @@ import { isVerb, isWord, splitBefore, trimTokens } from '../text/tokens.js';
 const MIN_PART_LENGTH = 3;
 const MIN_UNPUNCTUATED_LENGTH = 12;
 const MIN_SPLICE_COMMA_COUNT = 3;
+const MIN_LONG_SENTENCE_LENGTH = 22;
 const LINKING_TAGS = ['SCONJ', 'CCONJ', 'DET', 'AUX'];
 
 /** Where a new sentence starts in speech that was recognised without punctuation. */
@@ -35,19 +36,24 @@ function listTaskStarts(tokens, { patterns }) {
 }
 
 /** Where recognition put only a comma between two sentences, in a chain of many clauses. */
-function listSplicedStarts(tokens, { patterns, words }) {
-  if (tokens.filter(({ text }) => text === ',').length < MIN_SPLICE_COMMA_COUNT) return [];
-  return findMatches(tokens, patterns.splicedStart)
+function listSplicedStarts(tokens, { patterns, words }, isRecognized) {
+  const hasManyClauses = tokens.filter(({ text }) => text === ',').length >= MIN_SPLICE_COMMA_COUNT;
+  return [
+    ...(hasManyClauses ? findMatches(tokens, patterns.splicedStart) : []),
+    ...(isRecognized && tokens.length >= MIN_LONG_SENTENCE_LENGTH
+      ? findMatches(tokens, patterns.mainClauseStart)
+      : []),
+  ]
     .map(({ start }) => start)
     .filter((start) => !tokens.slice(0, start).some(({ norm }) => words.provisoWord.has(norm)));
 }
 
 /** Splits a sentence that holds several, so that each gets its own label. */
-export function splitRunOns(sentence, lexicon) {
+export function splitRunOns(sentence, lexicon, isRecognized) {
   const { tokens } = sentence;
   const starts = [
     ...listSentenceStarts(tokens, lexicon),
-    ...listSplicedStarts(tokens, lexicon),
+    ...listSplicedStarts(tokens, lexicon, isRecognized),
     ...listTaskStarts(tokens, lexicon),
   ];
   let previousStart = 0;
