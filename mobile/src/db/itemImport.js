@@ -1,7 +1,8 @@
 import { convertToTimestamp } from '@chalkline/domain/localDateTime';
 import { createNumberGenerator } from '@chalkline/domain/openItems';
 import { createOpenItem } from './openItems.js';
-import { deleteRecord } from './records.js';
+import { importPeople } from './people.js';
+import { deleteRecord, listRecords } from './records.js';
 
 // Items without a number become I1, I2 and so on, which shows their origin.
 const NUMBER_PREFIX = 'I';
@@ -12,7 +13,21 @@ function getPastTimestamp(date, now) {
   return timestamp < now ? timestamp : now;
 }
 
-/** Creates the `items` that were read from a spreadsheet, and returns their ids. */
+/** An item belongs to a firm through the project's people. Returns the ids of the new ones. */
+async function addOwnersToPeople(transaction, { projectId, items }) {
+  const listPersonIds = async () =>
+    (await listRecords(transaction, 'person', { projectId })).map(({ id }) => id);
+  const previousIds = await listPersonIds();
+  const contactsByKey = new Map(
+    items
+      .filter(({ firm }) => firm)
+      .map(({ owner, firm }) => [`${owner}/${firm}`, { name: owner, firm }]),
+  );
+  await importPeople(transaction, { projectId, contacts: [...contactsByKey.values()] });
+  return (await listPersonIds()).filter((id) => !previousIds.includes(id));
+}
+
+/** Creates the `items` of a spreadsheet. Returns the argument for `revertItemImport`. */
 export async function importOpenItems(transaction, { projectId, items }) {
   const storedItems = await transaction.getAll('SELECT number FROM openItems WHERE projectId = ?', [
     projectId,
@@ -23,7 +38,7 @@ export async function importOpenItems(transaction, { projectId, items }) {
   );
   const now = new Date().toISOString();
   const openItemIds = [];
-  for (const [order, { raisedOn, isDone, doneOn, ...fields }] of items.entries()) {
+  for (const [order, { firm, raisedOn, isDone, doneOn, ...fields }] of items.entries()) {
     const openItemId = await createOpenItem(transaction, {
       ...fields,
       projectId,
@@ -34,9 +49,10 @@ export async function importOpenItems(transaction, { projectId, items }) {
     });
     openItemIds.push(openItemId);
   }
-  return openItemIds;
+  return { openItemIds, personIds: await addOwnersToPeople(transaction, { projectId, items }) };
 }
 
-export async function revertItemImport(transaction, openItemIds) {
+export async function revertItemImport(transaction, { openItemIds, personIds }) {
+  for (const personId of personIds) await deleteRecord(transaction, 'person', personId);
   for (const openItemId of openItemIds) await deleteRecord(transaction, 'openItem', openItemId);
 }

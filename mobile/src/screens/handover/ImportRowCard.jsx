@@ -6,6 +6,7 @@ import { Detail } from '../../components/Detail.jsx';
 import { Pill } from '../../components/Pill.jsx';
 import { Text } from '../../components/Text.jsx';
 import { useDateFormatters } from '../../i18n/useDateFormatters.js';
+import { formatOwner } from '../openItems/formatOwner.js';
 
 function RowIssue({ rowNumber, issue: { code, fieldName, ...values }, color }) {
   const { t } = useTranslation();
@@ -14,10 +15,10 @@ function RowIssue({ rowNumber, issue: { code, fieldName, ...values }, color }) {
   return <Detail icon={TriangleAlert} color={color} text={text} numberOfLines={6} />;
 }
 
-function ItemPreview({ item: { number, title, owner, location, dueDate, isDone } }) {
+function ItemPreview({ item: { number, title, owner, firm, location, dueDate, isDone } }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
-  const details = [owner, location].filter(Boolean).join(' · ');
+  const details = [formatOwner({ ownerName: owner, firm }), location].filter(Boolean).join(' · ');
   return (
     <>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
