@@ -21,8 +21,8 @@ function MeetingHeading({ minutes }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
   return (
-    <View className="mt-1 flex-row flex-wrap items-baseline justify-between gap-x-3 px-1">
-      <Text variant="heading" role="heading" numberOfLines={2} className="shrink">
+    <View className="mt-1 px-1">
+      <Text variant="heading" role="heading" numberOfLines={2}>
         {getMinutesTitle(minutes, t)}
       </Text>
       <Text variant="caption" color="muted">

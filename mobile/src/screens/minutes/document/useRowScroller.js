@@ -4,6 +4,8 @@ import useLatestCallback from 'use-latest-callback';
 
 const RETRY_DELAY_MS = 100;
 const MAX_ATTEMPT_COUNT = 50;
+// Rows load their records after they mount, which moves the row of `initialKey` for this long.
+const INITIAL_LAYOUT_MS = 4000;
 // A row stops this far down the screen, where a thumb reaches it and the keyboard does not.
 const VIEW_OFFSET_RATIO = 0.2;
 
@@ -12,6 +14,7 @@ export function useRowScroller(rows, initialKey) {
   const viewOffset = useWindowDimensions().height * VIEW_OFFSET_RATIO;
   const listRef = useRef(null);
   const retryRef = useRef({ timer: null, attemptCount: 0 });
+  const layoutDeadlineRef = useRef(Date.now() + INITIAL_LAYOUT_MS);
   const [request, setRequest] = useState(initialKey ? { key: initialKey, isNew: false } : null);
   const rowIndex = rows.findIndex(({ key }) => key === request?.key);
   const isRowListed = rowIndex !== -1;
@@ -38,13 +41,20 @@ export function useRowScroller(rows, initialKey) {
     retry.timer = setTimeout(scrollToRow, RETRY_DELAY_MS);
   });
 
+  const onContentSizeChange = useLatestCallback(() => {
+    if (!initialKey || Date.now() > layoutDeadlineRef.current) return;
+    clearTimeout(retryRef.current.timer);
+    retryRef.current.timer = setTimeout(scrollToRow, RETRY_DELAY_MS);
+  });
+
   // Once the user scrolls, a new row must not take the focus again when the list mounts it anew.
   const onScrollBeginDrag = useLatestCallback(() => {
     clearTimeout(retryRef.current.timer);
+    layoutDeadlineRef.current = 0;
     if (request?.isNew) setRequest(null);
   });
 
   const showRow = useLatestCallback((key, { isNew = false } = {}) => setRequest({ key, isNew }));
-  const listProps = { ref: listRef, onScrollToIndexFailed, onScrollBeginDrag };
+  const listProps = { ref: listRef, onScrollToIndexFailed, onScrollBeginDrag, onContentSizeChange };
   return { activeRow: request, showRow, listProps };
 }
