@@ -28,6 +28,11 @@ export const meeting6 = {
       heading: 'Façade',
       body: 'The cost of the grey mortar will be treated as a variation.\nAbout 20 m² of mineral wool on the north façade was left uncovered and is soaked.',
       turns: [
+        [
+          'tom',
+          'The rest of the bricks are on order.',
+          { update: { number: '05.01', change: 'done' } },
+        ],
         ['martin', 'Tom, we accept your objection. The grey mortar is a variation.'],
         [
           'tom',
