@@ -41,3 +41,21 @@ test('a bucket without its keys is refused', () => {
 test('a value with outer spaces is read without them', () => {
   expect(loadSettings({ ...environment, LOG_LEVEL: 'warn ' }).logLevel).toBe('warn');
 });
+
+test.each([
+  'firm.test,anna@partner.test',
+  '@Firm.test; Anna@Partner.test,',
+  '*@firm.test anna@partner.test',
+])('ALLOWED_EMAILS "%s" is a domain and an address', (ALLOWED_EMAILS) => {
+  const { allowedEmails } = loadSettings({ ...environment, ALLOWED_EMAILS });
+  expect(allowedEmails).toEqual(['@firm.test', 'anna@partner.test']);
+});
+
+test.each([',', 'firm', '*.firm.test', 'https://firm.test'])(
+  'ALLOWED_EMAILS "%s" is refused',
+  (ALLOWED_EMAILS) => {
+    expect(() => loadSettings({ ...environment, ALLOWED_EMAILS })).toThrow(
+      'ALLOWED_EMAILS: expected domains or addresses',
+    );
+  },
+);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { emailAllowlistSchema } from './emailAllowlist.js';
 
 const PLACEHOLDER_SECRET_PATTERN = /^(dev|test)\b|develop|change.?me|example|insecure|secret/i;
 const MIN_DISTINCT_SECRET_CHARACTERS = 8;
@@ -25,6 +26,7 @@ const environmentSchema = z.object({
 
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  ALLOWED_EMAILS: emailAllowlistSchema.optional(),
   TRUST_PROXY: z.string().default('loopback'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),

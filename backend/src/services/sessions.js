@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { AppError } from '@chalkline/domain/errors';
+import { isEmailAllowed } from '../core/emailAllowlist.js';
 import { createRandomToken, hashToken } from '../core/tokens.js';
 import {
   deleteSession,
@@ -37,6 +38,9 @@ export function createGuestSession(context, deviceId) {
 export async function refreshSession(context, refreshToken) {
   const session = await findSessionByTokenHash(context.database, hashToken(refreshToken));
   if (!session) throw new AppError('UNAUTHENTICATED', 'refreshToken is unknown or revoked');
+  if (session.email && !isEmailAllowed(context.settings, session.email)) {
+    throw new AppError('UNAUTHENTICATED', `user (${session.userId}) is not in ALLOWED_EMAILS`);
+  }
   return issueTokens(context, session, refreshToken);
 }
 

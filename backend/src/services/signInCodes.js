@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { AppError } from '@chalkline/domain/errors';
 import { CODE_DIGIT_COUNT, RESEND_AFTER_SEC } from '@chalkline/domain/signIn';
 import { composeCodeMail } from '../core/codeMail.js';
+import { isEmailAllowed } from '../core/emailAllowlist.js';
 import { hashToken } from '../core/tokens.js';
 import {
   deleteOldSignInCodes,
@@ -19,6 +20,12 @@ const QUOTA_PERIOD_SEC = 6 * 60 * 60;
 // The first limit keeps one network from using up the second, which bounds guessing.
 const MAX_UNUSED_CODES_PER_NETWORK = 10;
 const MAX_UNUSED_CODES_PER_EMAIL = 30;
+
+function assertEmailAllowed(settings, email) {
+  if (!isEmailAllowed(settings, email)) {
+    throw new AppError('EMAIL_NOT_ALLOWED', 'email matches no entry of ALLOWED_EMAILS');
+  }
+}
 
 /** `codes` are those of one address, newest first. A code that was used counts for no limit. */
 function assertCodeQuota(codes, networkHash) {
@@ -38,9 +45,10 @@ function assertCodeQuota(codes, networkHash) {
 
 /** Mails a code at once and not from the queue, so that it is never stored in plain text. */
 export async function sendSignInCode(
-  { database, tokens, mailer },
+  { database, tokens, mailer, settings },
   { email, language, deviceId, ip },
 ) {
+  assertEmailAllowed(settings, email);
   const networkHash = tokens.hashCode(email, ip);
   const code = String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');
   const { id } = await database.transaction().execute(async (transaction) => {
@@ -77,6 +85,7 @@ function findCodeError(storedCode, { codeHash, deviceHash }) {
 }
 
 export async function verifySignInCode(context, { email, code, deviceId }) {
+  assertEmailAllowed(context.settings, email);
   const deviceHash = hashToken(deviceId);
   const codeHash = context.tokens.hashCode(email, code);
   // The error is thrown after the commit, so that the failed attempt counts.

@@ -37,6 +37,7 @@ async function start({ hasWorker, printsErrors, settings }) {
     TMPDIR: directory,
     // A developer's .env must not lead tests to real services.
     ...Object.fromEntries(SERVICE_VARIABLE_GROUPS.flat().map((name) => [name, ''])),
+    ALLOWED_EMAILS: '',
     // Other test files compete for the cores.
     WORKER_NICENESS: 0,
     // All of a test's phones share one address.
