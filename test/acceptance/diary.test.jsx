@@ -91,7 +91,7 @@ describe('a German diary drafted from a transcript', () => {
   test('offers its firms to the next diary', async () => {
     await phone.launch();
     await phone.navigate('MinutesEditor', { minutesId: laterMinutesId });
-    await pressButton(/^Copy 2 from/);
+    await pressButton(/^Copy from/);
 
     expect(await screen.findByDisplayValue('Elektro Sauter')).toBeOnTheScreen();
   });

@@ -95,6 +95,7 @@ export function extractSections(draft, draftingContext) {
   };
   const fieldFindings = extractFields(sections, context);
   const findings = [...fieldFindings, ...extractTexts(sections, { fieldFindings, draft }, context)];
+  const fieldSentences = new Set(fieldFindings.flatMap(({ sentences }) => sentences));
   const sectionSentences = new Set(findings.flatMap(({ sentences }) => sentences));
   const legalTerms = sections.flatMap(({ speech }) => speech?.legalTerms?.[language] ?? []);
   const markDecision = (line) => ({
@@ -111,7 +112,7 @@ export function extractSections(draft, draftingContext) {
       line.kind === 'decision' ? markDecision(line) : line,
     ),
     openItems: defectsLabel
-      ? listDefects(draft.openItems, { ...context, sectionSentences })
+      ? listDefects(draft.openItems, { ...context, fieldSentences, sectionSentences })
       : draft.openItems,
     sectionValues: formatSectionValues(findings),
   };

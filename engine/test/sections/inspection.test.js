@@ -94,3 +94,9 @@ test('a finding that is dismissed is no defect', async () => {
 
   expect(openItems).toEqual([]);
 });
+
+test('the announcement of the result is no open item', async () => {
+  const { openItems } = await draftInspection('en', "I'll certify practical completion today.");
+
+  expect(openItems).toEqual([]);
+});

@@ -7,7 +7,7 @@ import { MAX_RECORDING_SEC } from '@chalkline/domain/limits';
 import { assertValidDoneAt } from '@chalkline/domain/openItems';
 import { isSameMinute } from 'date-fns/isSameMinute';
 import { addEntry, findReplaceableEntry, loadChangeContext } from './itemChangeContext.js';
-import { deleteRecord, listRecords, updateRecord } from './records.js';
+import { deleteRecord, updateRecord } from './records.js';
 
 /** An item that minutes report as done was done by their meeting, however late they are edited. */
 function getDefaultDoneAt(minutes) {
@@ -21,14 +21,7 @@ function getDefaultDoneAt(minutes) {
  * reopened after that meeting keeps its present state. `doneAt` restores an earlier done time.
  */
 export async function setItemDone(transaction, { isDone, doneAt, segmentIds, ...ids }) {
-  // A change in signed minutes is dated now, which keeps their wording and signatures valid.
-  const signatures = await listRecords(transaction, 'signature', {
-    minutesId: ids.minutesId ?? null,
-  });
-  const context = await loadChangeContext(
-    transaction,
-    signatures.length > 0 ? { ...ids, minutesId: null } : ids,
-  );
+  const context = await loadChangeContext(transaction, ids);
   const { openItem, minutes, laterEntries } = context;
   const isLatestChange = !laterEntries.some(isCompletionEntry);
   if (isLatestChange && isDone === Boolean(openItem.doneAt)) return;

@@ -11,7 +11,7 @@ function describeName(words, start, context) {
     equalsCue(words[start - 1], vocabulary.firmPrefix) ||
     nameWords.some((word) => isFirmWord(word, context)) ||
     Boolean(findKnownFirm(nameWords, context));
-  const isThing = nameWords.some(
+  const isThing = nameWords.every(
     (word) =>
       [language.lexicon.words.placeWord, language.lexicon.maps.month].some((list) =>
         list.has(word.toLowerCase()),
@@ -85,10 +85,12 @@ export function findFirmBefore(words, start, mention, context) {
   const isListed = (name) =>
     startsWithCapital(words[name.start]) &&
     !listWordsBetween(name).some((word) => /\p{L}/u.test(word));
+  // Where recognition writes capitals, a word without one is no name.
+  const hasCapitals = words.slice(start + 1, mention.start).some(startsWithCapital);
   const isSubject = (name) =>
     startsWithCapital(words[name.start])
       ? isVerbAt(name.end) || isVerbAt(mention.start - 1)
-      : isVerbAt(name.end) && isAdjacent(name);
+      : !hasCapitals && isVerbAt(name.end) && isAdjacent(name);
 
   const names = listNames(words, { start, end: mention.start }, context).filter(
     (name) => mention.hasNoun || isAdjacent(name) || isVerbAt(mention.start - 1),

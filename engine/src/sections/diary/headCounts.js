@@ -1,6 +1,6 @@
 import { deriveRowKey } from '@chalkline/domain/sections';
 import { capitalizeText } from '../../minutes/text/tokens.js';
-import { containsCue, equalsCue } from '../text/cues.js';
+import { containsCue, equalsCue, startsWithCue } from '../text/cues.js';
 import { listContentWords, splitWords } from '../text/words.js';
 import { listCountMentions } from './countMentions.js';
 import { findAdjacentFirm, findFirmAfter, findFirmBefore, listNames } from './findFirm.js';
@@ -59,7 +59,8 @@ function listHeadCounts(context) {
     const isAboutWorkforce =
       followsCount ||
       mentions.some(({ hasNoun }) => hasNoun) ||
-      containsCue(sentence.text, vocabulary.workforceTopic);
+      containsCue(sentence.text, vocabulary.workforceTopic) ||
+      startsWithCue(previousSentence?.text ?? '', vocabulary.workforceTopic);
     const [first] = mentions;
     if (first?.hasNoun && !first.trade && previousSentence && !followsCount) {
       first.firm ??= findFirmInSentence(previousSentence, context);

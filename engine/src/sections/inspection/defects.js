@@ -108,7 +108,10 @@ export function listDefects(openItems, context) {
     item,
     source: findSourceSentence(item, context) ?? context.sentences[0],
   }));
-  const items = addStatedDefects(taskEntries, context).map(
+  // "I will certify practical completion" is the result, and no task.
+  const isTask = ({ item, source }) =>
+    !context.fieldSentences.has(source) || containsCue(item.title, context.vocabulary.remedy);
+  const items = addStatedDefects(taskEntries.filter(isTask), context).map(
     ({ item: { number, ...item }, source }) =>
       isDefect(item, context)
         ? addCommonDeadline(addLocation(item, source, context), context)

@@ -1,6 +1,6 @@
 import { listUnique } from '../../minutes/text/collections.js';
 import { capitalizeText } from '../../minutes/text/tokens.js';
-import { listCueMatches } from '../text/cues.js';
+import { containsCue, listCueMatches } from '../text/cues.js';
 import { mergeSegmentIndexes } from '../text/sources.js';
 
 // For how many sentences a named room stays the location.
@@ -23,10 +23,21 @@ export function findLocationSentence(sentence, { sentences, sectionSentences, vo
   return sectionSentences.has(nearest) ? undefined : nearest;
 }
 
+/** The draft names a task's context in brackets, where a place would repeat the location. */
+function removeBracketedPlaces(title, { location, inspectionDay }) {
+  return title.replace(/ \(([^()]+)\)$/, (bracketedText, content) => {
+    const parts = content
+      .split(', ')
+      .filter((part) => !containsCue(part, [...location, inspectionDay]));
+    return parts.length > 0 ? ` (${parts.join(', ')})` : '';
+  });
+}
+
 /** `source` is the sentence that `item` comes from. */
 export function addLocation(item, source, context) {
   const sentence = findLocationSentence(source, context);
   if (!sentence) return item;
   const location = readLocation(sentence.text, context.vocabulary);
-  return { ...item, location, segmentIndexes: mergeSegmentIndexes([item, sentence]) };
+  const title = removeBracketedPlaces(item.title, context.vocabulary);
+  return { ...item, title, location, segmentIndexes: mergeSegmentIndexes([item, sentence]) };
 }

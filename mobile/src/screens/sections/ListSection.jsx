@@ -29,7 +29,6 @@ function CopyButton({ minutesId, sectionKey }) {
       size="small"
       icon={Copy}
       label={t('sections.copyRows', {
-        rowCount: source.names.length,
         date: formatDate(source.heldAt, source.timeZone),
       })}
       onPress={() => reportFailure(copyRows({ minutesId, sectionKey }))}

@@ -12,7 +12,7 @@ export const conditionSuffix =
 export const wind = '~wind~|~böen';
 export const degreeUnit = 'grad|celsius';
 export const temperatureTopic =
-  '(?:außen|luft|tages|höchst|tiefst)?temperatur(?:en)?|thermometer|(?:höchst|tiefst)werte?|minimum|maximum';
+  '(?:außen|luft|tages|höchst|tiefst)?temperatur(?:en)?|thermometer|~(?:höchst|tiefst)(?:werte?|temperatur)|minimum|maximum';
 export const otherMeasure =
   '~(?:beton|wasser|vorlauf|estrich|asphalt|mischgut|raum|flächen|bauteil|innen)temperatur|innen|drinnen|~b[oö]gen|~winkel|~neigung|gefälle|gedreht|ebene|geschoss';
 export const timePrefix = 'um|gegen|ab|seit|windstärke';

@@ -11,7 +11,8 @@ export const commonWords = createWordSet(`
   heute gestern morgen früh morgens mittag mittags vormittag nachmittag nachmittags abend abends
   tag uhr montag dienstag mittwoch donnerstag freitag samstag sonntag
   baustelle ort einsatz anwesend vertreten besetzt kam kamen kommt kommen gekommen gemacht ging los
-  arbeit arbeiten gearbeitet arbeitszeit arbeitsbeginn arbeitsende beginn ende angefangen begonnen
+  arbeit arbeitet arbeitete arbeiteten arbeiten
+  gearbeitet arbeitszeit arbeitsbeginn arbeitsende beginn ende angefangen begonnen
   aufgenommen aufgesperrt aufgeschlossen aufgehört beendet feierabend schluss firma fa. firmen personal personalstärke kolonne trupp
   mann männer männern leute leuten person personen arbeiter arbeitern mitarbeiter mitarbeitern
   arbeitskräfte arbeitskräften

@@ -18,6 +18,7 @@ const getListedValue = (list, word) => list.indexOf(word.toLowerCase()) + 2;
 
 const FIGURE_RULES = [
   ['null', '0'],
+  ['(?<=nur )einer(?=,|$)', '1'],
   ['(?<!(?:ist|hat|nur|noch) )eins|ein(?:em|en)?(?= Grad| Uhr)', '1'],
   [
     `zu (${GROUP_SIZES.join('|')})`,

@@ -3,7 +3,7 @@ export const condition =
   'sunny|sunshine|overcast|cloudy?|rain(?:y|ing|ed)?|drizzl~|shower[sy]|snow(?:y|ing|ed)?|sleet|hail|fog(?:gy)?|misty?|frosty?|windy|breezy|gust[sy]|gales?|~storm[sy]?';
 // These also describe materials and work, so they count only in a sentence about the weather.
 export const ambiguousCondition =
-  '(?:dry|wet|damp|clear|bright|fine|dull|grey|cold|chilly|freezing|icy|mild|warm|hot|humid|calm|sun|winds?|shower)(?! works?| lining| water)';
+  '(?:dry|wet|damp|clear|bright|fine(?= (?:day|and|all|weather))|(?<=weather(?: was| is|[,:])? )fine|dull|grey|cold|chilly|freezing|icy|mild|warm|hot|humid|calm|sun|winds?|shower)(?! works?| lining| water)';
 export const conditionPrefix =
   'no|not|light|heavy|hard|strong|high|thick|steady|persistent|scattered|occasional|odd|some|partly|mostly|mainly|very|bitterly|then';
 export const conditionSuffix =
@@ -31,7 +31,7 @@ export const timeSuffix = "[ap]\\.?m\\.?|o'clock|hours";
 export const workStart =
   'start~|began|commenced|got (?:there|here|in)|open(?:ed)?|on site (?:at|from)';
 export const workEnd =
-  'finish~|ceased|end(?:ed)?|closed|shut|locked|knocked off|packed up|(?:left|off) site|home|(?:off|out|gone) by|(?:worked|working) (?:till|until)';
+  'finish~|ceased|end(?:ed)?|closed|shut|locked|knocked off|packed up|(?:left|off) site|home|left at|(?:off|out|gone) by|(?:worked|working) (?:till|until)';
 
 export const measure = 'hours?|days?|tons?|tonnes?|met(?:re|er)s?|pallets?|loads?';
 export const definiteArticle = 'the|our';

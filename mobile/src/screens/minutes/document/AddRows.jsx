@@ -1,10 +1,11 @@
+import { getMinutesType } from '@chalkline/domain/minutesTypes';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
 import { useMessages } from '../../../components/useMessages.js';
 import { useCreateLineMutation } from '../../../store/minutes.js';
-import { IGNORE_RESULT } from '../../../store/recordHooks.js';
+import { IGNORE_RESULT, useMinutesFields } from '../../../store/recordHooks.js';
 import { AddAttachmentButton } from '../../attachments/AddAttachmentButton.jsx';
 import { AttachmentTiles } from '../../attachments/AttachmentTiles.jsx';
 import { useDocument } from './documentContext.js';
@@ -57,6 +58,8 @@ export function AddLineRow({ agendaItemId }) {
 export function AddAgendaItemRow() {
   const { t } = useTranslation();
   const addLine = useAddLine();
+  const { type } = useMinutesFields(useDocument().minutesId, (minutes) => ({ type: minutes.type }));
+  if (!getMinutesType(type).hasAgenda) return null;
   return (
     <Button
       variant="secondary"

@@ -58,6 +58,12 @@ export function SignaturePadScreen({ route }) {
         )}
         enterKeyHint="done"
       />
+      <FormField
+        as={Checkbox}
+        control={control}
+        name="isDeclined"
+        label={t('sections.signatures.declined')}
+      />
       {!isDeclined && (
         <FormField
           as={SignatureField}
@@ -67,12 +73,6 @@ export function SignaturePadScreen({ route }) {
           hint={t('sections.pad.hint')}
         />
       )}
-      <FormField
-        as={Checkbox}
-        control={control}
-        name="isDeclined"
-        label={t('sections.signatures.declined')}
-      />
       <DiscardGuard hasUnsavedChanges={isDirty && !isSubmitting} />
     </Screen>
   );
