@@ -20,16 +20,16 @@ const minutesSchema = z
 const COMMANDS = {
   grant: {
     argumentsSchema: z.tuple([emailSchema, minutesSchema]),
-    async run(context, [email, minutes]) {
+    async runAction(context, [email, minutes]) {
       const { minutesRemaining } = await grantCreditByEmail(context, { email, minutes });
       return `${email} now has ${minutesRemaining} minutes.`;
     },
   },
   // Opening the context migrates.
-  migrate: { argumentsSchema: z.tuple([]), run: () => 'The database is up to date.' },
+  migrate: { argumentsSchema: z.tuple([]), runAction: () => 'The database is up to date.' },
   purge: {
     argumentsSchema: z.tuple([]),
-    async run(context) {
+    async runAction(context) {
       await purgeExpiredData(context);
       return 'Expired data is erased. A worker removes its files.';
     },
@@ -47,7 +47,7 @@ if (!parsedArguments) {
 await runCommand(async ({ settings }) => {
   const context = await openContext(settings);
   try {
-    console.log(await command.run(context, parsedArguments));
+    console.log(await command.runAction(context, parsedArguments));
   } finally {
     await context.close();
   }

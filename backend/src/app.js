@@ -24,7 +24,7 @@ export async function createApp({ context, plugins = [] }) {
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  // Response schemas only document, so that one odd record can never block a device's sync.
+  // Response schemas only document, so that one invalid record cannot block a device's sync.
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(sendNotFoundError);
@@ -33,7 +33,7 @@ export async function createApp({ context, plugins = [] }) {
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
-  // A connection that stayed open after its last response would hold up the shutdown.
+  // A connection that stayed open after its last response would delay the shutdown.
   app.addHook('onResponse', async () => {
     if (!app.server.listening) app.server.closeIdleConnections();
   });

@@ -46,9 +46,13 @@ export async function startWorker({ settings }) {
 
   async function stop() {
     // A download can take minutes and is safe to interrupt, so it is not awaited.
-    modelInstaller?.stop();
-    await Promise.all([scheduler.stop(), transcriptionRunner.stop(), backgroundRunner.stop()]);
-    await Promise.all([engine.close(), audioCache.clear(), context.close()]);
+    modelInstaller?.stopTask();
+    await Promise.all([
+      scheduler.stopTask(),
+      transcriptionRunner.stopRunner(),
+      backgroundRunner.stopRunner(),
+    ]);
+    await Promise.all([engine.close(), audioCache.evictAllEntries(), context.close()]);
   }
   return { context, stop };
 }

@@ -2,7 +2,7 @@ import { AppError } from '@chalkline/domain/errors';
 import { authenticateToken } from '../services/sessions.js';
 
 /**
- * Requires a valid access token on every route, so that a new route is closed by default.
+ * Requires a valid access token on every route, so that a new route is protected by default.
  * A route's `config.access` can be "public" or "member" instead. Sets `request.session`, and
  * `request.account`, which services take.
  */

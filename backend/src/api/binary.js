@@ -12,7 +12,7 @@ export function defineBinaryBody(isValid) {
 
 const UNSATISFIABLE_RANGE = -1;
 
-/** Streams a stored object, or the part of it that the Range header names. */
+/** Streams a stored object, or the part of it that the Range header specifies. */
 export async function sendObject(storage, request, reply, { objectKey, sizeBytes, contentType }) {
   const ranges = parseRange(sizeBytes, request.headers.range ?? '');
   if (ranges === UNSATISFIABLE_RANGE) {

@@ -2,24 +2,24 @@ import { AppError } from '@chalkline/domain/errors';
 import { isConnectionError, isStorageFullError } from '../core/outages.js';
 
 // PostgreSQL's class of data exceptions.
-const INVALID_VALUE_PATTERN = /^22...$/;
+const DATA_EXCEPTION_PATTERN = /^22...$/;
 
 function convertToAppError(error) {
   if (error instanceof AppError) return error;
   const { code, statusCode, message } = error;
   if (statusCode === 413) return new AppError('PAYLOAD_TOO_LARGE', message);
-  // An interrupted request has the status 400, and is no refusal.
+  // An interrupted request has the status 400, but the client must retry it.
   if (isConnectionError(error)) {
     return new AppError('SERVICE_UNAVAILABLE', `a connection failed (${code ?? message})`);
   }
   if (statusCode >= 400 && statusCode < 500) return new AppError('VALIDATION_FAILED', message);
-  if (INVALID_VALUE_PATTERN.test(code)) {
+  if (DATA_EXCEPTION_PATTERN.test(code)) {
     return new AppError('VALIDATION_FAILED', `the database cannot store a value (${code})`);
   }
   if (isStorageFullError(error)) {
     return new AppError('SERVER_STORAGE_FULL', `the server has no free storage (${code})`);
   }
-  return new AppError('INTERNAL_ERROR', 'the log has the error, under requestId');
+  return new AppError('INTERNAL_ERROR', 'unexpected error: search the server log for requestId');
 }
 
 export function sendError(error, request, reply) {

@@ -23,7 +23,13 @@ function listRoutes(entity) {
   const previous = z.record(z.string(), z.unknown()).default({});
   const routesByOperation = {
     create: [
-      { method: 'PUT', url, verb: 'Create', body: z.object({ fields: create }), mutate: putRecord },
+      {
+        method: 'PUT',
+        url,
+        verb: 'Create',
+        body: z.object({ fields: create }),
+        mutateRecord: putRecord,
+      },
     ],
     update: [
       {
@@ -31,18 +37,18 @@ function listRoutes(entity) {
         url,
         verb: 'Edit',
         body: z.object({ fields: update, previous }),
-        mutate: patchRecord,
+        mutateRecord: patchRecord,
       },
     ],
     delete: [
-      { method: 'DELETE', url, verb: 'Delete', mutate: deleteRecord },
-      { method: 'POST', url: `${url}/restore`, verb: 'Restore', mutate: restoreRecord },
+      { method: 'DELETE', url, verb: 'Delete', mutateRecord: deleteRecord },
+      { method: 'POST', url: `${url}/restore`, verb: 'Restore', mutateRecord: restoreRecord },
     ],
   };
   return entity.operations.flatMap((operation) => routesByOperation[operation]);
 }
 
-function registerRoute(app, entity, { method, url, verb, body, mutate }) {
+function registerRoute(app, entity, { method, url, verb, body, mutateRecord }) {
   app.route({
     method,
     url,
@@ -57,7 +63,7 @@ function registerRoute(app, entity, { method, url, verb, body, mutate }) {
     },
     async handler(request, reply) {
       await applyMutation(request.account, request.headers['idempotency-key'], (account) =>
-        mutate(account, entity, request.params.id, request.body),
+        mutateRecord(account, entity, request.params.id, request.body),
       );
       return reply.status(204).send();
     },

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { decodeJwt, importPKCS8, SignJWT } from 'jose';
-import { requestStore } from './storeRequest.js';
+import { requestStoreApi } from './storeRequest.js';
 
 /** Looks purchases up with Get Transaction Info of the App Store Server API. */
 export async function createAppStore(settings) {
@@ -21,7 +21,7 @@ export async function createAppStore(settings) {
     const headers = { authorization: `Bearer ${await signApiToken()}` };
     for (const apiUrl of apiUrls) {
       const url = `${apiUrl}/inApps/v1/transactions/${encodeURIComponent(transactionId)}`;
-      const response = await requestStore(url, { headers });
+      const response = await requestStoreApi(url, { headers });
       // The JWS comes from Apple over TLS and not from the device, so decoding it is enough.
       if (response) return decodeJwt(response.signedTransactionInfo);
     }

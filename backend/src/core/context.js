@@ -22,7 +22,7 @@ async function createStores(settings) {
   return stores;
 }
 
-/** Opens the dependencies that services are handed, and migrates the database. */
+/** Opens the dependencies that are passed to services, and migrates the database. */
 export async function openContext(settings) {
   const logger = createLogger(settings);
   const { pool, database } = connectDatabase(settings, logger);

@@ -24,7 +24,7 @@ export function connectDatabase(settings, logger) {
     keepAlive: true,
     // The system's default would notice a silently dropped connection only after two hours.
     keepAliveInitialDelayMillis: 10_000,
-    // Frees an account's lock when the machine that holds it disappears without closing its socket.
+    // Releases an account's lock when the host that holds it fails without closing its socket.
     idle_in_transaction_session_timeout: 60_000,
     types: createTypeParsers(),
   });

@@ -5,7 +5,7 @@ import { MAX_PDF_BYTES, MAX_PICTURE_BYTES, MAX_PICTURE_PIXELS } from '@chalkline
 import sharp from 'sharp';
 
 const PDF_SIGNATURE = '%PDF-';
-// SVG is left out, since it can hold scripts and refer to other files.
+// SVG is excluded, since it can hold scripts and refer to other files.
 const PICTURE_LOADERS = ['Jpeg', 'Uhdr', 'Png', 'Webp', 'Heif', 'Nsgif', 'Tiff'];
 
 sharp.cache(false);
@@ -22,7 +22,7 @@ async function detectPictureType(filePath) {
   if (width * height > MAX_PICTURE_PIXELS) {
     throw new AppError(
       'IMAGE_TOO_LARGE',
-      `${width} x ${height} exceeds ${MAX_PICTURE_PIXELS} pixels`,
+      `width (${width}) * height (${height}) exceeds MAX_PICTURE_PIXELS (${MAX_PICTURE_PIXELS})`,
     );
   }
   return mediaType;
@@ -30,10 +30,11 @@ async function detectPictureType(filePath) {
 
 async function detectPdfType(filePath) {
   const signature = await text(createReadStream(filePath, { end: PDF_SIGNATURE.length - 1 }));
-  if (signature !== PDF_SIGNATURE) throw new AppError('VALIDATION_FAILED', 'the body is not a PDF');
+  if (signature !== PDF_SIGNATURE)
+    throw new AppError('VALIDATION_FAILED', `body does not start with ${PDF_SIGNATURE}`);
   return 'application/pdf';
 }
 
-// `detectContentType(filePath)` goes by content, and throws for a file of another format.
+// `detectContentType(filePath)` reads the content, and throws for a file of another format.
 export const PICTURE_FORMAT = { maxBytes: MAX_PICTURE_BYTES, detectContentType: detectPictureType };
 export const PDF_FORMAT = { maxBytes: MAX_PDF_BYTES, detectContentType: detectPdfType };

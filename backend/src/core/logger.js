@@ -1,12 +1,12 @@
 import { Logger as QueueLogger } from 'graphile-worker';
 import pino from 'pino';
 
-// Other properties are left out: those of a PostgreSQL error quote the row, and so users' text.
+// Other properties are omitted: those of a PostgreSQL error quote the row, and so users' text.
 function serializeError(error) {
   return { type: error.name, code: error.code, message: error.message, stack: error.stack };
 }
 
-// The query string is left out, since that of an audio link holds a token.
+// The query string is omitted, since that of an audio link holds a token.
 function serializeRequest(request) {
   return { method: request.method, path: request.url.split('?')[0] };
 }

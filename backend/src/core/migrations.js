@@ -20,8 +20,8 @@ async function getMigrations() {
 }
 
 /**
- * Moves the sequence of changes up to a number that grows with the clock. A database that was
- * restored from a backup would otherwise issue numbers that devices have passed, and so skip.
+ * Advances `changeSequence` to a value derived from the clock. A database restored from a backup
+ * would otherwise issue numbers below the devices' cursors, and they would skip those changes.
  */
 async function advanceChangeSequence(database) {
   await sql`

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { AppError } from '@chalkline/domain/errors';
 import { importPKCS8, SignJWT } from 'jose';
-import { requestStore } from './storeRequest.js';
+import { requestStoreApi } from './storeRequest.js';
 import { hashToken } from './tokens.js';
 
 const API_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
@@ -23,7 +23,7 @@ export async function createPlayStore(settings) {
       .setExpirationTime('5m')
       .sign(privateKey);
     const body = new URLSearchParams({ grant_type: JWT_GRANT_TYPE, assertion });
-    const response = await requestStore(serviceAccount.token_uri, { method: 'POST', body });
+    const response = await requestStoreApi(serviceAccount.token_uri, { method: 'POST', body });
     if (!response) throw new AppError('SERVICE_UNAVAILABLE', 'PLAY_STORE_KEY_FILE was rejected');
     return response.access_token;
   }
@@ -32,7 +32,7 @@ export async function createPlayStore(settings) {
     /** Returns `{ purchaseId, quantity }` for a paid purchase of `productId`, or null. */
     async findPurchase({ productId, purchaseToken }) {
       if (!purchaseToken) return null;
-      const purchase = await requestStore(
+      const purchase = await requestStoreApi(
         `${applicationUrl}/purchases/products/${productId}/tokens/${encodeURIComponent(purchaseToken)}`,
         { headers: { authorization: `Bearer ${await fetchAccessToken()}` } },
       );

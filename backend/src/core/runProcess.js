@@ -5,11 +5,11 @@ import { loadProductionSettings } from './settings.js';
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM'];
 
-/** Calls `command({ settings })`. On failure, prints the reason and exits with status 1. */
-export async function runCommand(command) {
+/** Calls `callback({ settings })`. On failure, prints the reason and exits with status 1. */
+export async function runCommand(callback) {
   try {
     if (existsSync('.env')) process.loadEnvFile();
-    return await command({ settings: loadProductionSettings(process.env) });
+    return await callback({ settings: loadProductionSettings(process.env) });
   } catch (error) {
     // A refused connection to a host with several addresses is an AggregateError with no message.
     console.error(error.message || error.errors?.[0].message || error);
@@ -17,9 +17,9 @@ export async function runCommand(command) {
   }
 }
 
-/** Runs the service that `start` returns until a signal or an uncaught error stops it. */
-export async function runService(start) {
-  const { context, url, stop } = await runCommand(start);
+/** Runs the service that `startService` returns until a signal or an uncaught error stops it. */
+export async function runService(startService) {
+  const { context, url, stop } = await runCommand(startService);
   const options = { delay: SHUTDOWN_TIMEOUT_MS, logger: context.logger, skip: STOP_SIGNALS };
   const { close } = closeWithGrace(options, async ({ err: error }) => {
     if (error) context.logger.fatal({ error }, 'uncaught error');

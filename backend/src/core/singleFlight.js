@@ -1,9 +1,9 @@
-/** Returns `runSingleFlight(key, task)`. Concurrent calls with one key share one run of `task`. */
+/** Returns `runSingleFlight(key, runTask)`. Concurrent calls with one key share one run of `runTask`. */
 export function createSingleFlight() {
   const pendingRuns = new Map();
-  return function runSingleFlight(key, task) {
+  return function runSingleFlight(key, runTask) {
     if (!pendingRuns.has(key)) {
-      const run = task().finally(() => pendingRuns.delete(key));
+      const run = runTask().finally(() => pendingRuns.delete(key));
       pendingRuns.set(key, run);
     }
     return pendingRuns.get(key);

@@ -4,7 +4,7 @@ const TIMEOUT_MS = 15_000;
 const UNKNOWN_PURCHASE_STATUSES = [400, 404, 410];
 
 /** Returns the JSON response of a store's API, or null if the store rejects the request's ids. */
-export async function requestStore(url, options) {
+export async function requestStoreApi(url, options) {
   try {
     const response = await fetch(url, { ...options, signal: AbortSignal.timeout(TIMEOUT_MS) });
     const body = await response.text();

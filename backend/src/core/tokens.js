@@ -4,7 +4,7 @@ import { jwtVerify, SignJWT } from 'jose';
 
 export const createRandomToken = () => randomBytes(32).toString('base64url');
 
-/** Hashes a random secret for storage. A short one needs `hashCode`, which is keyed. */
+/** Hashes a random secret for storage. A low-entropy one needs `computeKeyedHash`. */
 export const hashToken = (token) => createHash('sha256').update(token).digest('hex');
 
 export async function createTokenSigner(secret) {
@@ -29,7 +29,7 @@ export async function createTokenSigner(secret) {
       }
     },
 
-    hashCode: (email, code) =>
-      createHmac('sha256', secret).update(`${email}:${code}`).digest('hex'),
+    computeKeyedHash: (email, value) =>
+      createHmac('sha256', secret).update(`${email}:${value}`).digest('hex'),
   };
 }

@@ -9,7 +9,7 @@ export async function recordChanges({ database, userId }, entityName, recordIds)
   `.execute(database);
 }
 
-/** Announces every record of `sourceUserId` to the account's devices, as new. */
+/** Adds a change for every record of `sourceUserId`, so that the account's devices pull it. */
 export async function copyChanges({ database, userId }, sourceUserId) {
   await sql`
     insert into changes ("ownerId", "entityName", "recordId")

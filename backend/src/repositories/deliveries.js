@@ -22,7 +22,7 @@ export function listDueDeliveries(database) {
   return database.selectFrom('deliveries').select('id').$call(filterDueDeliveries).execute();
 }
 
-/** Returns the delivery if it is due, and keeps other workers from it for `leaseSec`. */
+/** Returns the delivery if it is due, and leases it for `leaseSec`. */
 export function claimDelivery(database, id, leaseSec) {
   return database
     .updateTable('deliveries')

@@ -8,7 +8,10 @@ export function listGeneratedRecords(database, recordingId) {
     .execute();
 }
 
-export async function markAsGenerated(database, { recordingId, entityName, ids, originalFields }) {
+export async function markRecordsAsGenerated(
+  database,
+  { recordingId, entityName, ids, originalFields },
+) {
   await sql`
     insert into "generatedRecords" ("recordId", "recordingId", "entityName", "originalFields")
     select unnest(${ids}::uuid[]), ${recordingId}::uuid, ${entityName}, ${originalFields ?? null}::json
@@ -16,7 +19,7 @@ export async function markAsGenerated(database, { recordingId, entityName, ids, 
   `.execute(database);
 }
 
-export async function unmarkAsGenerated(database, ids) {
+export async function unmarkRecordsAsGenerated(database, ids) {
   await database
     .deleteFrom('generatedRecords')
     .where('recordId', '=', sql`any(${ids}::uuid[])`)

@@ -27,7 +27,7 @@ export async function deleteExhaustedJobs(database) {
   `.execute(database);
 }
 
-/** Frees the jobs of each worker that has held a job of `taskNames` for `minLockSec`. */
+/** Unlocks the jobs of each worker that has held a job of `taskNames` for `minLockSec`. */
 export async function unlockStaleJobs(database, taskNames, minLockSec) {
   await sql`
     select graphile_worker.force_unlock_workers(array_agg(locked_by)) from graphile_worker.jobs

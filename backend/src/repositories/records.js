@@ -23,7 +23,7 @@ function joinParents(query, entity) {
   );
 }
 
-/** The access rule: a user reaches the records of the projects that they own. */
+/** The access rule: a user can access the records of the projects that they own. */
 function selectAccessibleRecords({ database, userId }, entity) {
   const columnNames = ['id', ...Object.keys(getAllFields(entity)), 'deletedAt'];
   return joinParents(database.selectFrom(entity.table), entity)
@@ -87,7 +87,7 @@ export async function findOwnerId(database, entityName, id) {
   return row?.ownerId;
 }
 
-/** Inserts `records`, with defaults for missing fields. Returns the ids that were not yet taken. */
+/** Inserts `records`, with defaults for missing fields. Returns the ids that did not exist yet. */
 export async function insertRecords(account, entityName, records) {
   const entity = ENTITIES[entityName];
   const insertedIds = [];
@@ -122,7 +122,7 @@ export function updateRecord(account, entityName, id, values) {
   return updateRecords(account, entityName, [id], values);
 }
 
-/** Deletes records for good, with their descendants, instead of leaving tombstones. */
+/** Deletes records permanently, with their descendants, instead of leaving tombstones. */
 export async function eraseRecords(account, entityName, ids) {
   await account.database
     .deleteFrom(ENTITIES[entityName].table)

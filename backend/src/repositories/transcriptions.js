@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { getDatabaseTime } from '../core/database.js';
+import { deleteCheckpoints } from './checkpoints.js';
 
 // A transcription is the server's state of one live recording, read together with its minutes.
 function selectTranscriptions(database) {
@@ -30,13 +31,13 @@ export function findTranscriptionOfMinutes(database, minutesId) {
   return selectTranscriptions(database).where('minutesId', '=', minutesId).executeTakeFirst();
 }
 
-export function listWaitingForCredit({ database, userId }) {
+export function listTranscriptionsAwaitingCredit({ database, userId }) {
   return selectWaitingTranscriptions(database, 'INSUFFICIENT_CREDIT')
     .where('ownerId', '=', userId)
     .execute();
 }
 
-export function listWaitingForLanguages(database, languages) {
+export function listTranscriptionsAwaitingModel(database, languages) {
   return selectWaitingTranscriptions(database, 'LANGUAGE_UNAVAILABLE')
     .where('minutes.language', '=', sql`any(${languages})`)
     .execute();
@@ -57,7 +58,7 @@ export function listQueuedTranscriptions(database) {
     .execute();
 }
 
-/** Lists those past their company's retention period, or whose minutes were deleted long ago. */
+/** Lists those past `audioRetentionDays`, or of minutes deleted over `maxTombstoneAgeSec` ago. */
 export function listExpiredTranscriptions(database, maxTombstoneAgeSec) {
   return selectTranscriptions(database)
     .innerJoin('companies', 'companies.ownerId', 'projects.ownerId')
@@ -108,23 +109,6 @@ export async function deleteTranscription(database, recordingId) {
   await database.deleteFrom('transcriptions').where('recordingId', '=', recordingId).execute();
 }
 
-export async function listCheckpoints(database, recordingId) {
-  const rows = await database
-    .selectFrom('checkpoints')
-    .select('value')
-    .where('recordingId', '=', recordingId)
-    .orderBy('id')
-    .execute();
-  return rows.map(({ value }) => value);
-}
-
-export async function insertCheckpoint(database, recordingId, checkpoint) {
-  await database
-    .insertInto('checkpoints')
-    .values({ recordingId, value: JSON.stringify(checkpoint) })
-    .execute();
-}
-
 /** Discards the checkpoints and revokes the lease, so that the next run starts from zero. */
 export async function resetTranscription(transaction, recordingId) {
   await updateTranscription(transaction, recordingId, {
@@ -133,5 +117,5 @@ export async function resetTranscription(transaction, recordingId) {
     leaseId: null,
     leaseExpiresAt: getDatabaseTime(),
   });
-  await transaction.deleteFrom('checkpoints').where('recordingId', '=', recordingId).execute();
+  await deleteCheckpoints(transaction, recordingId);
 }

@@ -8,7 +8,7 @@ export function createNotFoundError(entityName, id) {
   return new AppError('NOT_FOUND', `${entityName} (${id}) does not exist`, { entityName, id });
 }
 
-/** Returns the record, tombstone or not, if `account` may reach it. */
+/** Returns the record, tombstone or not, if `account` may access it. */
 export async function authorizeRecordAccess(account, entityName, id) {
   const record = await findRecord(account, entityName, id);
   if (!record) throw createNotFoundError(entityName, id);

@@ -19,7 +19,7 @@ import { deleteSignInCodesByEmail } from '../repositories/signInCodes.js';
 import { withAccountLock } from './access.js';
 import { storeConflicts } from './conflicts.js';
 import { enqueueFileRemoval } from './files.js';
-import { startAffordableRecordings } from './processing.js';
+import { startRecordingsAwaitingCredit } from './processing.js';
 import { enqueueAudioRemoval } from './recordings.js';
 
 async function createUser(transaction, email) {
@@ -41,7 +41,7 @@ export async function findOrCreateGuest(transaction, deviceHash) {
   return guest;
 }
 
-/** The member's design stands. The guest's fills its gaps, and other text is kept as conflicts. */
+/** Copies the guest's values into the member's empty fields, and stores other text as conflicts. */
 async function mergeCompanies(memberAccount, guestAccount, { isNewMember }) {
   const memberCompany = await findRecord(memberAccount, 'company', COMPANY_ID);
   const guestCompany = await findRecord(guestAccount, 'company', COMPANY_ID);
@@ -53,7 +53,7 @@ async function mergeCompanies(memberAccount, guestAccount, { isNewMember }) {
     if (!memberCompany[fieldName]) addedFields[fieldName] = guestValue;
     else if (field.type === 'text') conflicts.push({ fieldName, text: guestValue });
   }
-  // A guest's retention period would erase an existing member's old audio unasked.
+  // A guest's retention period would erase an existing member's old audio without consent.
   if (!isNewMember) delete addedFields.audioRetentionDays;
   await updateRecord(memberAccount, 'company', COMPANY_ID, addedFields);
   await storeConflicts(memberAccount, company, memberCompany, conflicts);
@@ -78,7 +78,7 @@ export async function mergeGuestIntoMember(transaction, { deviceHash, email }) {
     await insertCreditEntry(memberAccount, { kind: 'transfer', minutes: guestBalance });
   }
   await deleteUser(transaction, guest.id);
-  await startAffordableRecordings(memberAccount);
+  await startRecordingsAwaitingCredit(memberAccount);
   return member;
 }
 

@@ -10,7 +10,7 @@ export const CURSOR_PATTERN = /^\d{1,15}(\.\d{1,15}\.[a-zA-Z]+\.\d{1,15})?$/;
 const ENTITY_NAMES = Object.keys(ENTITIES);
 const PAGE_SIZE = 2000;
 const MAX_PAGE_BYTES = 4 * 1024 * 1024;
-// Records that are usually large count as several, so that few are measured and then left out.
+// Records that are usually large weigh more, so that few are measured and then excluded.
 const RECORD_WEIGHTS = { sentVersion: 50, signature: 10 };
 
 function parseCursor(cursor, latestSequence) {
@@ -82,7 +82,7 @@ async function readPage(account, cursor) {
 }
 
 export async function getChanges(account, cursor = '0') {
-  // Most polls find nothing new, and one query tells.
+  // Fast path: most polls have no changes, which one query detects.
   if (cursor === String(await getLatestSequence(account))) {
     return { changes: [], removals: [], cursor, hasMore: false };
   }

@@ -27,7 +27,7 @@ function assertAppendable({ uploadedBytes, isUploadComplete }, { recordingId, of
 async function assertPartOrder(database, { recordingId, partIndex }) {
   const lastPartIndex = (await findLastChunk(database, recordingId))?.partIndex ?? -1;
   if (partIndex !== lastPartIndex && partIndex !== lastPartIndex + 1) {
-    const message = `partIndex (${partIndex}) does not follow the last one (${lastPartIndex})`;
+    const message = `partIndex (${partIndex}) does not follow lastPartIndex (${lastPartIndex})`;
     throw new AppError('VALIDATION_FAILED', message);
   }
 }

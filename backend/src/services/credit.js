@@ -27,7 +27,7 @@ export async function chargeRecording(account, { recordingId, minutesId, measure
   return { missingMinutes: 0 };
 }
 
-/** Returns the standing charge of a recording, unless it has already produced a draft. */
+/** Refunds the charge of a recording, unless it has already produced a draft. */
 export async function refundRecording(account, { recordingId, minutesId, draftedAt }) {
   if (draftedAt) return;
   const charge = await deleteCharge(account.database, recordingId);

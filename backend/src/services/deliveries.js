@@ -16,7 +16,7 @@ function enqueueDelivery(database, deliveryId, delaySec = 0) {
   return enqueueJob(database, 'sendDelivery', { deliveryId }, { delaySec });
 }
 
-/** Enqueues one mail for each recipient, and a copy for the sender unless they are one. */
+/** Enqueues one mail for each recipient, and a copy for a sender who is not a recipient. */
 export async function createDeliveries({ settings }, account, sentVersionId, recipients) {
   const sender = await findUser(account.database, account.userId);
   const deliveries = [...new Set([...recipients, sender.email])].map((recipient) => ({
@@ -66,12 +66,12 @@ async function composeMail({ storage, settings }, { id, recipient, version, send
   };
 }
 
-/** A 5xx reply to the login or to the sender is the operator's to fix, so it is retried. */
-function isPermanentRefusal({ responseCode, command }) {
+/** A 5xx reply to AUTH or MAIL FROM is a configuration error, so it is retried. */
+function isPermanentRejection({ responseCode, command }) {
   return responseCode >= 500 && ['RCPT TO', 'DATA'].includes(command);
 }
 
-/** Hands the mail to the SMTP server, and returns the new `{ state, serverReply }`. */
+/** Submits the mail to the SMTP server, and returns the new `{ state, serverReply }`. */
 export async function sendDeliveryMail(context, delivery) {
   const mail = await composeMail(context, delivery);
   try {
@@ -80,7 +80,7 @@ export async function sendDeliveryMail(context, delivery) {
   } catch (error) {
     const { code, responseCode } = error;
     context.logger.warn({ deliveryId: delivery.id, code, responseCode }, 'mail was not accepted');
-    const isFinal = isPermanentRefusal(error) || delivery.attemptCount >= MAX_ATTEMPT_COUNT;
+    const isFinal = isPermanentRejection(error) || delivery.attemptCount >= MAX_ATTEMPT_COUNT;
     return { state: isFinal ? 'refused' : 'waiting', serverReply: error.response ?? null };
   }
 }

@@ -20,7 +20,7 @@ function canJoin(item, addedItem) {
 }
 
 /**
- * Stores generated agenda items, and returns the id that each one ended up in. One with the heading
+ * Stores generated agenda items, and returns the id that each one is stored under. One with the heading
  * of an existing item is appended to that item's text.
  */
 export async function storeAgendaItems(target, generatedItems) {

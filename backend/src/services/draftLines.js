@@ -8,7 +8,7 @@ import { listPreviousOpenItems } from './meetingContext.js';
 
 // `target` is `{ account, recordingId, minutes, replacedIds }`: see storeDraft.
 
-/** Cuts generated text to its field's limit, past which the user could not save an edit of it. */
+/** Truncates generated text to its field's `maxLength`, so that an edit of it passes validation. */
 function truncateText(entityName, record) {
   const truncatedFields = Object.entries(ENTITIES[entityName].fields)
     .filter(([fieldName, field]) => field.type === 'text' && record[fieldName])

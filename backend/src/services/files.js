@@ -10,14 +10,14 @@ import { assertStorageQuota } from './quotas.js';
 
 function assertBodySize(byteCount, maxBytes) {
   if (byteCount > maxBytes) {
-    const message = `the body exceeds maxBytes (${maxBytes})`;
+    const message = `byteCount (${byteCount}) of the body exceeds maxBytes (${maxBytes})`;
     throw new AppError('PAYLOAD_TOO_LARGE', message, { maxBytes });
   }
 }
 
 async function* limitBytes(stream, maxBytes) {
   let byteCount = 0;
-  // Destroying the request would close the connection before the refusal is sent.
+  // Destroying the request would close the connection before the error is sent.
   for await (const bytes of stream.iterator({ destroyOnReturn: false })) {
     byteCount += bytes.length;
     assertBodySize(byteCount, maxBytes);

@@ -1,12 +1,12 @@
 import {
   listGeneratedRecords,
-  markAsGenerated,
-  unmarkAsGenerated,
+  markRecordsAsGenerated,
+  unmarkRecordsAsGenerated,
 } from '../repositories/generatedRecords.js';
 import { insertRecords, updateRecord, updateRecords } from '../repositories/records.js';
 import { findTranscriptionOfMinutes } from '../repositories/transcriptions.js';
 
-// These fields follow the minutes or a neighbouring record, so changing them is no edit.
+// These fields follow the minutes or a neighbouring record, so a change is not a user edit.
 const DERIVED_FIELD_NAMES = ['projectId', 'createdAt', 'order'];
 
 function listIds(generatedRecords, entityName) {
@@ -17,7 +17,7 @@ function listIds(generatedRecords, entityName) {
 
 export async function insertGeneratedRecords(account, recordingId, entityName, records) {
   const ids = await insertRecords(account, entityName, records);
-  await markAsGenerated(account.database, { recordingId, entityName, ids });
+  await markRecordsAsGenerated(account.database, { recordingId, entityName, ids });
 }
 
 /** Writes generated `fields` into an existing `record`, in a way that a later draft can revert. */
@@ -26,7 +26,7 @@ export async function addGeneratedFields(account, recordingId, entityName, recor
     Object.keys(fields).map((name) => [name, record[name]]),
   );
   await updateRecord(account, entityName, record.id, fields);
-  await markAsGenerated(account.database, {
+  await markRecordsAsGenerated(account.database, {
     recordingId,
     entityName,
     ids: [record.id],
@@ -41,12 +41,12 @@ export async function protectEditedRecords(account, entity, id, fields) {
   const referencedIds = editedNames
     .filter((name) => entity.fields[name].type === 'reference' && fields[name])
     .map((name) => fields[name]);
-  await unmarkAsGenerated(account.database, [id, ...referencedIds]);
+  await unmarkRecordsAsGenerated(account.database, [id, ...referencedIds]);
 }
 
 /**
  * Reverts what is untouched of the previous draft, and returns the ids of the deleted records.
- * They become tombstones, so that an edit that is still on a device brings its record back.
+ * They become tombstones, so that an edit that is still on a device restores its record.
  */
 export async function revertGeneratedRecords(account, recordingId) {
   const generatedRecords = await listGeneratedRecords(account.database, recordingId);

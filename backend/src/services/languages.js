@@ -18,7 +18,7 @@ export async function listAvailableLanguages(settings, database) {
   return [...new Set([...(await listLocalLanguages(settings)), ...workerLanguages])];
 }
 
-/** Tells the API processes which languages this worker has a model for, and returns them. */
+/** Stores and returns the languages of this worker's models, which API processes read. */
 export async function reportLocalLanguages({ settings, database }) {
   const languages = await listLocalLanguages(settings);
   await reportWorkerLanguages(database, languages);

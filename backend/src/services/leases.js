@@ -15,8 +15,13 @@ import { enqueueTranscription } from './processing.js';
 // The queue holds a killed worker's job for hours, so a short lease decides which worker has a
 // recording. A lease is the transcription as it was at the start of the run, with a new `leaseId`.
 
+const RENEWALS_PER_LEASE = 3;
+
+export const getLeaseRenewalIntervalMs = ({ jobLeaseSec }) =>
+  (jobLeaseSec * 1000) / RENEWALS_PER_LEASE;
+
 /** Returns how far an unpaid recording may be transcribed within its owner's credit. */
-async function getAffordableSec(account, recordingId) {
+async function getUnreservedCreditSec(account, recordingId) {
   const reservedSec = (await listUnpaidTranscriptions(account))
     .filter((transcription) => transcription.recordingId !== recordingId)
     .reduce((total, { processedSec }) => total + processedSec, 0);
@@ -36,7 +41,7 @@ export function acquireLease({ database, settings }, recordingId) {
       await resetTranscription(transaction, recordingId);
       transcription = await findTranscription(transaction, recordingId);
     }
-    const maxDurationSec = isPaid ? undefined : await getAffordableSec(account, recordingId);
+    const maxDurationSec = isPaid ? undefined : await getUnreservedCreditSec(account, recordingId);
     if (!isPaid && maxDurationSec <= transcription.processedSec) return null;
 
     const leaseFields = { leaseId: randomUUID(), attemptCount: transcription.attemptCount + 1 };
@@ -64,8 +69,8 @@ export function withLease({ database }, lease, callback) {
 }
 
 /**
- * Ends a run that produced no draft, and enqueues the next one if work is left. Only with
- * `countsAsAttempt` does the run bring the recording closer to failing.
+ * Ends a run that produced no draft, and enqueues the next one if work is left. Resets
+ * `attemptCount` unless `countsAsAttempt` is true.
  */
 export function releaseLease(context, lease, { retryDelaySec = 0, countsAsAttempt = false } = {}) {
   return withLease(context, lease, async ({ database }, transcription) => {

@@ -34,7 +34,7 @@ export async function listPreviousOpenItems(account, minutes) {
   return openItems.filter((item) => carriedIds.has(item.id) || wasRaisedEarlier(item));
 }
 
-/** A label names another voice in each meeting, so it is replaced by its person's name or null. */
+/** A speaker label is local to its meeting, so it is replaced by its person's name or null. */
 async function resolveOwner(account, { owner, minutesId }) {
   if (!isSpeakerLabel(owner)) return owner;
   const [speaker] = await listLiveRecords(account, 'speaker', { minutesId, label: owner });
@@ -51,7 +51,7 @@ async function describePreviousOpenItems(account, minutes) {
   return descriptions;
 }
 
-/** Returns what the engine knows of a meeting besides its audio. */
+/** Returns the engine's `meeting` parameter. */
 export async function buildMeetingContext(account, minutesId) {
   const minutes = await findRecord(account, 'minutes', minutesId);
   const project = await findRecord(account, 'project', minutes.projectId);

@@ -4,8 +4,8 @@ import { enqueueJob } from '../repositories/jobs.js';
 import {
   findTranscription,
   findTranscriptionOfMinutes,
-  listWaitingForCredit,
-  listWaitingForLanguages,
+  listTranscriptionsAwaitingCredit,
+  listTranscriptionsAwaitingModel,
   updateTranscription,
 } from '../repositories/transcriptions.js';
 import {
@@ -43,7 +43,7 @@ async function startProcessing(account, transcription) {
       statusReason: 'INSUFFICIENT_CREDIT',
       missingCreditMinutes: missingMinutes,
     });
-    const message = `the balance is ${missingMinutes} minutes short`;
+    const message = `the cost exceeds the balance by missingMinutes (${missingMinutes})`;
     return new AppError('INSUFFICIENT_CREDIT', message, { missingMinutes });
   }
   await setMinutesStatus(account, minutesId, 'processing', { processingStep: 'queued' });
@@ -53,7 +53,7 @@ async function startProcessing(account, transcription) {
 }
 
 /** As `startProcessing`, unless the minutes' language has no model, or has a draft already. */
-async function startIfLanguageAllows({ settings }, account, transcription) {
+async function startProcessingIfSupported({ settings }, account, transcription) {
   const { minutesId, language } = transcription;
   if (language === transcription.draftLanguage) {
     await setMinutesStatus(account, minutesId, 'ready');
@@ -92,7 +92,9 @@ export async function requestProcessing(context, account, minutesId, { recording
       ? transcription.status === 'recorded'
       : transcription.status !== 'processing';
     return {
-      error: canStart ? await startIfLanguageAllows(context, lockedAccount, transcription) : null,
+      error: canStart
+        ? await startProcessingIfSupported(context, lockedAccount, transcription)
+        : null,
       minutes: await authorizeRecordAccess(lockedAccount, 'minutes', minutesId),
     };
   });
@@ -100,25 +102,28 @@ export async function requestProcessing(context, account, minutesId, { recording
   return minutes;
 }
 
-/** Starts the account's recordings that wait for credit, oldest first, as far as it reaches. */
-export async function startAffordableRecordings(account) {
-  for (const transcription of await listWaitingForCredit(account)) {
+/** Starts the account's recordings that wait for credit, oldest first, within the balance. */
+export async function startRecordingsAwaitingCredit(account) {
+  for (const transcription of await listTranscriptionsAwaitingCredit(account)) {
     await startProcessing(account, transcription);
   }
 }
 
 export async function addCredit(account, entry) {
   await insertCreditEntry(account, entry);
-  await startAffordableRecordings(account);
+  await startRecordingsAwaitingCredit(account);
 }
 
 /** Starts the recordings that have waited for a model of one of `languages`. */
-export async function startRecordingsInLanguages(context, languages) {
-  for (const { recordingId } of await listWaitingForLanguages(context.database, languages)) {
+export async function startRecordingsAwaitingModel(context, languages) {
+  for (const { recordingId } of await listTranscriptionsAwaitingModel(
+    context.database,
+    languages,
+  )) {
     await withOwnerLock(context.database, 'recording', recordingId, async (account) => {
       const transcription = await findTranscription(account.database, recordingId);
       if (transcription?.status !== 'recorded') return;
-      await startIfLanguageAllows(context, account, transcription);
+      await startProcessingIfSupported(context, account, transcription);
     });
   }
 }

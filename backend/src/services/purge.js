@@ -54,12 +54,12 @@ async function eraseWithDescendants(account, entityName, ids) {
   await eraseRecords(account, entityName, ids);
 }
 
-/** Calls `erase(account, id)` for each of `tombstones` that was not restored meanwhile. */
-async function purgeTombstones(database, entityName, tombstones, erase) {
+/** Calls `eraseRecord(account, id)` for each of `tombstones` that was not restored meanwhile. */
+async function purgeTombstones(database, entityName, tombstones, eraseRecord) {
   for (const { id, deletedAt } of tombstones) {
     await withOwnerLock(database, entityName, id, async (account) => {
       const record = await findRecord(account, entityName, id);
-      if (record?.deletedAt === deletedAt) await erase(account, id);
+      if (record?.deletedAt === deletedAt) await eraseRecord(account, id);
     });
   }
 }
@@ -72,7 +72,7 @@ async function purgeProjects({ database }) {
   });
 }
 
-/** Keeps the items and photos that live on, and the agenda items whose headings they stand under. */
+/** Keeps the open items and photos that are not deleted, and the headings that those items use. */
 async function eraseMinutesContent(account, minutesId) {
   async function isInUse(entityName, { id, deletedAt }) {
     if (['openItem', 'attachment'].includes(entityName)) return !deletedAt;

@@ -17,7 +17,7 @@ function createAudioDeletedError(recordingId) {
   return new AppError('AUDIO_DELETED', `the audio of recording (${recordingId}) was deleted`);
 }
 
-/** Returns the transcription of a recording that `account` may reach and that is not deleted. */
+/** Returns the transcription of a recording that `account` may access and that is not deleted. */
 export async function authorizeAudioAccess(account, recordingId) {
   await authorizeRecordAccess(account, 'recording', recordingId);
   return getTranscription(account.database, recordingId);
@@ -35,12 +35,12 @@ export async function assertNoLiveRecording(account, { minutesId }) {
   }
 }
 
-export async function openRecording(account, recording) {
+export async function initializeRecording(account, recording) {
   await insertTranscription(account.database, recording.id);
   await setMinutesStatus(account, recording.minutesId, 'recorded');
 }
 
-export function refuseRecordingRestore(_account, recording) {
+export function rejectRecordingRestore(_account, recording) {
   throw createAudioDeletedError(recording.id);
 }
 
@@ -63,7 +63,7 @@ async function eraseTranscript(account, minutesId) {
   await eraseRecords(account, 'conflict', conflictIds);
 }
 
-/** Erases the audio and the transcript for good. The minutes stay. */
+/** Erases the audio and the transcript permanently. The minutes stay. */
 export async function eraseRecordingContent(account, recording) {
   const { database } = account;
   await refundRecording(account, await getTranscription(database, recording.id));

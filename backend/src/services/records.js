@@ -17,37 +17,37 @@ import { linkNewPhoto } from './attachments.js';
 import { storeConflicts } from './conflicts.js';
 import { protectEditedRecords, updateGeneratedItems } from './generatedRecords.js';
 import { assertNoVersions, incrementRevision } from './minutes.js';
-import { startAffordableRecordings } from './processing.js';
+import { startRecordingsAwaitingCredit } from './processing.js';
 import { consumeRecordQuota } from './quotas.js';
 import {
   assertNoLiveRecording,
   eraseRecordingContent,
-  openRecording,
-  refuseRecordingRestore,
+  initializeRecording,
+  rejectRecordingRestore,
 } from './recordings.js';
 
-// What single entities add to the generic rules. Each hook takes `(account, record)`.
+// Entity-specific additions to the generic rules. Each hook takes `(account, record)`.
 const HOOKS = {
   attachment: { afterCreate: linkNewPhoto },
   minutes: {
     afterUpdate: updateGeneratedItems,
     beforeDelete: assertNoVersions,
-    afterRestore: startAffordableRecordings,
+    afterRestore: startRecordingsAwaitingCredit,
   },
-  project: { afterRestore: startAffordableRecordings },
+  project: { afterRestore: startRecordingsAwaitingCredit },
   recording: {
     beforeCreate: assertNoLiveRecording,
-    afterCreate: openRecording,
+    afterCreate: initializeRecording,
     beforeDelete: eraseRecordingContent,
-    afterDelete: startAffordableRecordings,
-    beforeRestore: refuseRecordingRestore,
+    afterDelete: startRecordingsAwaitingCredit,
+    beforeRestore: rejectRecordingRestore,
   },
 };
 
-/** Runs `mutate(account)` under the account's lock, unless `idempotencyKey` was used before. */
-export function applyMutation(account, idempotencyKey, mutate) {
+/** Runs `mutateRecord(account)` under the account's lock, unless `idempotencyKey` was used before. */
+export function applyMutation(account, idempotencyKey, mutateRecord) {
   return withAccountLock(account, async (lockedAccount) => {
-    if (await claimIdempotencyKey(lockedAccount, idempotencyKey)) await mutate(lockedAccount);
+    if (await claimIdempotencyKey(lockedAccount, idempotencyKey)) await mutateRecord(lockedAccount);
   });
 }
 

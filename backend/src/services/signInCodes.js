@@ -17,7 +17,7 @@ import { createSession } from './sessions.js';
 const CODE_TTL_SEC = 10 * 60;
 const MAX_ATTEMPT_COUNT = 5;
 const QUOTA_PERIOD_SEC = 6 * 60 * 60;
-// The first limit keeps one network from using up the second, which bounds guessing.
+// The first limit keeps one network from exhausting the second, which bounds guessing.
 const MAX_UNUSED_CODES_PER_NETWORK = 10;
 const MAX_UNUSED_CODES_PER_EMAIL = 30;
 
@@ -31,15 +31,22 @@ function assertEmailAllowed(settings, email) {
 function assertCodeQuota(codes, networkHash) {
   const isUnused = ({ usedByDeviceHash }) => !usedByDeviceHash;
   const networkCodes = codes.filter((code) => code.networkHash === networkHash);
-  const getWaitSec = (code, periodSec) =>
+  const getRetryDelaySec = (code, periodSec) =>
     code && isUnused(code) ? Math.ceil(periodSec - code.ageSec) : 0;
   const retryAfterSec = Math.max(
-    getWaitSec(networkCodes[0], RESEND_AFTER_SEC),
-    getWaitSec(networkCodes.filter(isUnused)[MAX_UNUSED_CODES_PER_NETWORK - 1], QUOTA_PERIOD_SEC),
-    getWaitSec(codes.filter(isUnused)[MAX_UNUSED_CODES_PER_EMAIL - 1], QUOTA_PERIOD_SEC),
+    getRetryDelaySec(networkCodes[0], RESEND_AFTER_SEC),
+    getRetryDelaySec(
+      networkCodes.filter(isUnused)[MAX_UNUSED_CODES_PER_NETWORK - 1],
+      QUOTA_PERIOD_SEC,
+    ),
+    getRetryDelaySec(codes.filter(isUnused)[MAX_UNUSED_CODES_PER_EMAIL - 1], QUOTA_PERIOD_SEC),
   );
   if (retryAfterSec > 0) {
-    throw new AppError('RATE_LIMITED', `no new code for ${retryAfterSec} s`, { retryAfterSec });
+    throw new AppError(
+      'RATE_LIMITED',
+      `code quota is exhausted for retryAfterSec (${retryAfterSec})`,
+      { retryAfterSec },
+    );
   }
 }
 
@@ -49,13 +56,13 @@ export async function sendSignInCode(
   { email, language, deviceId, ip },
 ) {
   assertEmailAllowed(settings, email);
-  const networkHash = tokens.hashCode(email, ip);
+  const networkHash = tokens.computeKeyedHash(email, ip);
   const code = String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');
   const { id } = await database.transaction().execute(async (transaction) => {
     assertCodeQuota(await lockSignInCodes(transaction, email), networkHash);
     return insertSignInCode(transaction, {
       email,
-      codeHash: tokens.hashCode(email, code),
+      codeHash: tokens.computeKeyedHash(email, code),
       deviceHash: deviceId ? hashToken(deviceId) : null,
       networkHash,
     });
@@ -71,13 +78,16 @@ export async function sendSignInCode(
   return { expiresInSec: CODE_TTL_SEC, resendAfterSec: RESEND_AFTER_SEC };
 }
 
-/** Returns the AppError that refuses `codeHash`, or null. */
+/** Returns the AppError that rejects `codeHash`, or null. */
 function findCodeError(storedCode, { codeHash, deviceHash }) {
   const invalidError = new AppError('CODE_INVALID', 'code is not the latest unused code of email');
   if (!storedCode) return invalidError;
   const { ageSec, attemptCount, usedByDeviceHash, sessionId } = storedCode;
   if (ageSec > CODE_TTL_SEC || attemptCount >= MAX_ATTEMPT_COUNT) {
-    return new AppError('CODE_EXPIRED', 'the code is too old or was mistyped too often');
+    return new AppError(
+      'CODE_EXPIRED',
+      `ageSec (${Math.round(ageSec)}) or attemptCount (${attemptCount}) has reached its limit`,
+    );
   }
   // The device that used the code may repeat the request, until it signs out.
   const isUsable = !usedByDeviceHash || (usedByDeviceHash === deviceHash && sessionId !== null);
@@ -87,7 +97,7 @@ function findCodeError(storedCode, { codeHash, deviceHash }) {
 export async function verifySignInCode(context, { email, code, deviceId }) {
   assertEmailAllowed(context.settings, email);
   const deviceHash = hashToken(deviceId);
-  const codeHash = context.tokens.hashCode(email, code);
+  const codeHash = context.tokens.computeKeyedHash(email, code);
   // The error is thrown after the commit, so that the failed attempt counts.
   const { error, session } = await context.database.transaction().execute(async (transaction) => {
     const storedCodes = await lockSignInCodes(transaction, email);

@@ -1,9 +1,8 @@
+import { insertCheckpoint, listCheckpoints } from '../repositories/checkpoints.js';
 import { listChunks } from '../repositories/chunks.js';
 import { enqueueJob } from '../repositories/jobs.js';
 import { updateRecord } from '../repositories/records.js';
 import {
-  insertCheckpoint,
-  listCheckpoints,
   listQueuedTranscriptions,
   resetTranscription,
   updateTranscription,
@@ -14,7 +13,7 @@ import { storeDraft } from './drafts.js';
 import { withLease } from './leases.js';
 import { buildMeetingContext } from './meetingContext.js';
 import { setMinutesStatus } from './minutes.js';
-import { enqueueTranscription, getPriority, startAffordableRecordings } from './processing.js';
+import { enqueueTranscription, getPriority, startRecordingsAwaitingCredit } from './processing.js';
 
 // Switching recordings has a cost, so a run yields only to one that is this much shorter.
 const PREEMPTION_MARGIN_MINUTES = 10;
@@ -75,13 +74,13 @@ export function completeTranscription(context, lease, draft) {
   });
 }
 
-/** Ends processing with the error code `statusReason`, and returns the charge. */
+/** Ends processing with the error code `statusReason`, and refunds the charge. */
 export function failTranscription(context, lease, statusReason) {
   return withLease(context, lease, async (account, transcription) => {
     const status = statusReason === 'LANGUAGE_UNAVAILABLE' ? 'recorded' : 'failed';
     await resetTranscription(account.database, lease.recordingId);
     await setMinutesStatus(account, lease.minutesId, status, { statusReason });
     await refundRecording(account, transcription);
-    await startAffordableRecordings(account);
+    await startRecordingsAwaitingCredit(account);
   });
 }

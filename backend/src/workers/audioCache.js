@@ -5,7 +5,7 @@ const MAX_IDLE_MS = 5 * 60 * 1000;
 
 /** Keeps local copies of recordings, so that each run of a live meeting fetches only new chunks. */
 export function createAudioCache(storage) {
-  // An entry is taken out while it is in use, so that it cannot be evicted.
+  // An entry is removed from this map while it is in use, so that it cannot be evicted.
   const idleEntries = new Map();
 
   async function evictEntry(recordingId) {
@@ -48,6 +48,6 @@ export function createAudioCache(storage) {
       }
     },
 
-    clear: () => Promise.all([...idleEntries.keys()].map(evictEntry)),
+    evictAllEntries: () => Promise.all([...idleEntries.keys()].map(evictEntry)),
   };
 }

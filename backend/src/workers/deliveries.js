@@ -4,6 +4,7 @@ import {
   saveDeliveryResult,
   sendDeliveryMail,
 } from '../services/deliveries.js';
+import { getLeaseRenewalIntervalMs } from '../services/leases.js';
 import { startPeriodicTask } from './periodicTask.js';
 
 export async function sendDelivery(context, deliveryId) {
@@ -11,9 +12,9 @@ export async function sendDelivery(context, deliveryId) {
   if (!delivery) return;
   const leaseRenewal = startPeriodicTask(context, {
     name: 'delivery lease renewal',
-    intervalMs: (context.settings.jobLeaseSec * 1000) / 3,
-    task: () => renewDeliveryLease(context, deliveryId),
+    intervalMs: getLeaseRenewalIntervalMs(context.settings),
+    runTask: () => renewDeliveryLease(context, deliveryId),
   });
-  const result = await sendDeliveryMail(context, delivery).finally(leaseRenewal.stop);
+  const result = await sendDeliveryMail(context, delivery).finally(leaseRenewal.stopTask);
   await saveDeliveryResult(context, delivery, result);
 }

@@ -14,7 +14,7 @@ export function startModelInstaller(context) {
   return startPeriodicTask(context, {
     name: 'model installation',
     intervalMs: CHECK_INTERVAL_MS,
-    async task() {
+    async runTask() {
       const languages = (await listUsedLanguages(context)).filter(isDue);
       if (languages.length === 0) return;
       for (const language of languages) attemptTimesMs.set(language, Date.now());

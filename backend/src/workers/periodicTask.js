@@ -1,15 +1,15 @@
 /**
- * Runs `task` now, and again `intervalMs` after each run. A failure is logged and ends nothing.
- * `stop` resolves once the current run has finished.
+ * Calls `runTask` now, and again `intervalMs` after each run. A failure is only logged.
+ * `stopTask` resolves once the current run has finished.
  */
-export function startPeriodicTask({ logger }, { name, intervalMs, task }) {
+export function startPeriodicTask({ logger }, { name, intervalMs, runTask }) {
   let isStopped = false;
   let timer;
   let currentRun;
 
-  async function runTask() {
+  async function runIteration() {
     try {
-      await task();
+      await runTask();
     } catch (error) {
       logger.warn({ error }, `${name} failed`);
     }
@@ -17,12 +17,12 @@ export function startPeriodicTask({ logger }, { name, intervalMs, task }) {
   }
 
   function startRun() {
-    currentRun = runTask();
+    currentRun = runIteration();
   }
 
   startRun();
   return {
-    stop() {
+    stopTask() {
       isStopped = true;
       clearTimeout(timer);
       return currentRun;

@@ -39,7 +39,7 @@ async function waitForDatabase({ pool }, signal) {
 }
 
 /**
- * Runs the jobs of `options.taskList`. `stop` aborts their `abortSignal` at once.
+ * Runs the jobs of `options.taskList`. `stopRunner` aborts their `abortSignal` at once.
  * A runner ends when the database is unreachable as a job finishes, so it is then restarted.
  */
 export function startQueueRunner(context, options) {
@@ -48,7 +48,7 @@ export function startQueueRunner(context, options) {
   const periodicTask = startPeriodicTask(context, {
     name: 'queue runner',
     intervalMs: RESTART_DELAY_MS,
-    async task() {
+    async runTask() {
       const runner = await createRunner(context, options);
       const startError = await getStartError(runner);
       if (startError) {
@@ -62,9 +62,9 @@ export function startQueueRunner(context, options) {
     },
   });
   return {
-    stop() {
+    stopRunner() {
       stopController.abort();
-      return periodicTask.stop();
+      return periodicTask.stopTask();
     },
   };
 }

@@ -21,7 +21,7 @@ export function startRunMonitor(context, lease) {
     if (progress) await saveProgress(context, lease, progress);
   }
 
-  async function shouldYield() {
+  async function isPreempted() {
     const previousIds = waitingIds;
     const recordingIds = await listPreemptingRecordingIds(context, lease, processedSec);
     waitingIds = recordingIds;
@@ -31,8 +31,8 @@ export function startRunMonitor(context, lease) {
   const periodicTask = startPeriodicTask(context, {
     name: 'run monitor',
     intervalMs: MONITOR_INTERVAL_MS,
-    async task() {
-      if (!(await renewLease(context, lease)) || (await shouldYield())) abortController.abort();
+    async runTask() {
+      if (!(await renewLease(context, lease)) || (await isPreempted())) abortController.abort();
       await flushProgress();
     },
   });
@@ -41,7 +41,7 @@ export function startRunMonitor(context, lease) {
     signal: abortController.signal,
 
     reportProgress(progress) {
-      ({ processedSec } = progress);
+      processedSec = progress.processedSec;
       const elapsedSec = (performance.now() - startTimeMs) / 1000;
       unsavedProgress = {
         ...progress,
@@ -49,8 +49,8 @@ export function startRunMonitor(context, lease) {
       };
     },
 
-    async stop() {
-      await periodicTask.stop();
+    async stopMonitor() {
+      await periodicTask.stopTask();
       await flushProgress();
     },
   };

@@ -1,7 +1,7 @@
 import { enqueueAbandonedDeliveries } from '../services/deliveries.js';
 import { reportLocalLanguages } from '../services/languages.js';
-import { enqueueAbandonedTranscriptions } from '../services/leases.js';
-import { startRecordingsInLanguages } from '../services/processing.js';
+import { enqueueAbandonedTranscriptions, getLeaseRenewalIntervalMs } from '../services/leases.js';
+import { startRecordingsAwaitingModel } from '../services/processing.js';
 import { schedulePurge, unlockAbandonedRemovals } from '../services/purge.js';
 import { startPeriodicTask } from './periodicTask.js';
 
@@ -9,12 +9,12 @@ import { startPeriodicTask } from './periodicTask.js';
 export function startScheduler(context, audioCache) {
   return startPeriodicTask(context, {
     name: 'scheduler',
-    intervalMs: (context.settings.jobLeaseSec * 1000) / 3,
-    async task() {
+    intervalMs: getLeaseRenewalIntervalMs(context.settings),
+    async runTask() {
       await enqueueAbandonedTranscriptions(context);
       await enqueueAbandonedDeliveries(context);
       await unlockAbandonedRemovals(context);
-      await startRecordingsInLanguages(context, await reportLocalLanguages(context));
+      await startRecordingsAwaitingModel(context, await reportLocalLanguages(context));
       await schedulePurge(context);
       await audioCache.evictIdleEntries();
     },

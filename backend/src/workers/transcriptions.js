@@ -9,7 +9,7 @@ import {
 } from '../services/transcriptions.js';
 import { startRunMonitor } from './runMonitor.js';
 
-// Attempts in a row that saved no checkpoint. Those that killed their worker count too.
+// Consecutive attempts that saved no checkpoint. Those that killed their worker count too.
 const MAX_ATTEMPT_COUNT = 6;
 
 /** Returns the draft, or null for an unpaid recording, of which only checkpoints are kept. */
@@ -31,7 +31,7 @@ async function runEngine(context, lease, shutdownSignal) {
       }),
     );
   } finally {
-    await monitor.stop();
+    await monitor.stopMonitor();
   }
 }
 
@@ -47,7 +47,7 @@ async function handleFailure(context, lease, error) {
   }
   if (error instanceof AppError) return failTranscription(context, lease, error.code);
   context.logger.error({ error, recordingId, attemptCount }, 'transcription failed');
-  // An outage is no fault of the recording, which waits for as long as it lasts.
+  // An outage does not count as an attempt, so the recording is retried until it ends.
   if (isConnectionError(error) || isStorageFullError(error)) {
     return releaseLease(context, lease, { retryDelaySec: context.settings.jobLeaseSec });
   }

@@ -96,22 +96,22 @@ function restoreRecord(account, entity, id) {
 }
 
 const ROUTES = [
-  { operation: 'create', method: 'PUT', suffix: '', mutate: putRecord },
-  { operation: 'update', method: 'PATCH', suffix: '', mutate: patchRecord },
-  { operation: 'delete', method: 'DELETE', suffix: '', mutate: deleteRecord },
-  { operation: 'delete', method: 'POST', suffix: '/restore', mutate: restoreRecord },
+  { operation: 'create', method: 'PUT', suffix: '', mutateRecord: putRecord },
+  { operation: 'update', method: 'PATCH', suffix: '', mutateRecord: patchRecord },
+  { operation: 'delete', method: 'DELETE', suffix: '', mutateRecord: deleteRecord },
+  { operation: 'delete', method: 'POST', suffix: '/restore', mutateRecord: restoreRecord },
 ];
 
 export function registerRecordRoutes(app) {
   for (const entity of Object.values(ENTITIES)) {
     const routes = ROUTES.filter(({ operation }) => entity.operations.includes(operation));
-    for (const { method, suffix, mutate } of routes) {
+    for (const { method, suffix, mutateRecord } of routes) {
       app.route({
         method,
         url: `${entity.path}/:id${suffix}`,
         async handler({ account, headers, params, body }) {
           if (account.idempotencyKeys.has(headers['idempotency-key'])) return;
-          mutate(account, entity, params.id, body);
+          mutateRecord(account, entity, params.id, body);
           account.idempotencyKeys.add(headers['idempotency-key']);
         },
       });
