@@ -16,8 +16,11 @@ const VARIANTS = {
 const SIZES = {
   small: 'min-h-12 px-3',
   medium: 'min-h-14 px-5',
-  large: 'min-h-16 px-5',
+  large: 'min-h-16 px-2',
 };
+
+// Buttons stay on screen in footers, where larger labels would leave no room for the content.
+const MAX_LABEL_SCALE = 1.6;
 
 export function Button({
   label,
@@ -51,7 +54,12 @@ export function Button({
     >
       {isLoading && <Spinner color={color} />}
       {icon && !isLoading && <Icon icon={icon} color={color} size={20} />}
-      <Text variant="label" color={color} className="shrink text-center">
+      <Text
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Pressable>

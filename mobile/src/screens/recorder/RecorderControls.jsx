@@ -2,6 +2,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
 import Square from 'lucide-react-native/icons/square';
+import { Children } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'react-redux';
@@ -19,6 +20,17 @@ import { RecorderPhotoButton } from '../attachments/RecorderPhotoButton.jsx';
 
 // An outline would look like the checkboxes above it.
 const StopIcon = ({ color, size }) => <Square color={color} fill={color} size={size} />;
+
+/** Gives each button half of the row, or a row of its own if its label needs more. */
+function ButtonRow({ children }) {
+  return (
+    <View className="-m-1 flex-row flex-wrap">
+      {Children.map(children, (button) => (
+        <View className="min-w-[49.9%] grow p-1">{button}</View>
+      ))}
+    </View>
+  );
+}
 
 export function RecorderControls({ minutes, isRecording }) {
   const store = useStore();
@@ -43,13 +55,12 @@ export function RecorderControls({ minutes, isRecording }) {
 
   return (
     <>
-      <View className="flex-row gap-2">
+      <ButtonRow>
         <Button
           label={t('recorder.mark')}
           icon={Bookmark}
           variant="secondary"
           size="large"
-          className="min-w-[48%] shrink grow"
           onPress={() => runCommand(addMarker)}
         />
         {minutes && (
@@ -57,28 +68,25 @@ export function RecorderControls({ minutes, isRecording }) {
             projectId={minutes.projectId}
             minutesId={minutes.id}
             getOffsetSec={() => selectElapsedSec(store.getState())}
-            className="min-w-[48%] grow"
           />
         )}
-      </View>
-      <View className="flex-row flex-wrap gap-2">
+      </ButtonRow>
+      <ButtonRow>
         <Button
           label={t(isRecording ? 'recorder.pause' : 'recorder.resume')}
           icon={isRecording ? Pause : Mic}
           variant="secondary"
           size="large"
-          className="min-w-[48%] grow"
           onPress={togglePause}
         />
         <Button
           label={t('recorder.stop')}
           icon={StopIcon}
           size="large"
-          className="min-w-[48%] grow"
           isLoading={isStopping}
           onPress={() => runCommand(stopRecording, 'recorder.saveFailed')}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 }

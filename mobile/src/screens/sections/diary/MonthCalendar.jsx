@@ -11,6 +11,7 @@ import { useDateFormatters } from '../../../i18n/useDateFormatters.js';
 import { CalendarDay, DAY_STYLES } from './CalendarDay.jsx';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 function MonthHeader({ month, addMonth }) {
@@ -62,7 +63,8 @@ export function MonthCalendar({ today, recordedDates, missingDates, onMonthChang
   const dayCounts = { recorded: new Set(recordedDates).size, missing: missingDates.length };
 
   return (
-    <Card contentClassName="pt-2">
+    // Seven touch targets need nearly the whole width of a small phone.
+    <Card className="max-[359px]:-mx-3" contentClassName="pt-2">
       <Calendar
         initialDate={today}
         maxDate={today}
@@ -70,6 +72,7 @@ export function MonthCalendar({ today, recordedDates, missingDates, onMonthChang
         hideExtraDays
         allowSelectionOutOfRange
         theme={CALENDAR_THEME}
+        style={CALENDAR_STYLE}
         markedDates={markedDates}
         customHeader={MonthHeader}
         dayComponent={CalendarDay}
