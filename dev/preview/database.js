@@ -1,6 +1,14 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { adaptConnection } from '../../mobile/src/device/database.js';
 
+/** `npm run screenshots` defines the interceptor, to reach the loading and error states. */
+function makeInterceptable(readRows) {
+  return (sql, params) => {
+    const runRead = () => readRows(sql, params);
+    return globalThis.databaseReadInterceptor?.interceptRead(runRead) ?? runRead();
+  };
+}
+
 // The browser build has no exclusive transactions. db/ serializes its writes, so plain ones serve.
 async function open(name) {
   const sqlite = await openDatabaseAsync(name);
@@ -14,7 +22,13 @@ async function open(name) {
     return result;
   }
 
-  return { ...connection, withTransaction, close: () => sqlite.closeAsync() };
+  return {
+    ...connection,
+    getAll: makeInterceptable(connection.getAll),
+    getFirst: makeInterceptable(connection.getFirst),
+    withTransaction,
+    close: () => sqlite.closeAsync(),
+  };
 }
 
 export const database = { open, remove: (name) => deleteDatabaseAsync(name) };
