@@ -9,14 +9,23 @@ import {
   submitRecording,
   uploadChunk,
   waitForStatus,
-  waitUntil,
 } from './support/recordings.js';
+import { waitUntil } from './support/waitUntil.js';
 import { useTestServer } from './support/useTestServer.js';
 
 const server = useTestServer();
 
 const mergeGuest = ({ deviceId }, member) =>
   signInMember(server, { deviceId, email: member?.session.user.email });
+
+async function mergeCompanies(memberFields, guestFields) {
+  const member = await signInMember(server);
+  await member.patchRecord('company', COMPANY_ID, memberFields);
+  const guest = await createGuest(server);
+  await guest.patchRecord('company', COMPANY_ID, guestFields);
+  await mergeGuest(guest, member);
+  return member;
+}
 
 describe('signing in', () => {
   test("sends the guest's records to the member's other devices", async () => {
@@ -33,10 +42,10 @@ describe('signing in', () => {
     const guest = await createGuest(server);
     const { key } = await uploadPicture(guest);
     const member = await mergeGuest(guest);
-    expect((await member.request('GET', `/files/${key}`)).status).toBe(200);
+    expect((await member.sendRequest('GET', `/files/${key}`)).status).toBe(200);
   });
 
-  test('lets an upload go on', async () => {
+  test("lets the member resume the guest's upload", async () => {
     const guest = await createGuest(server);
     const { recordingId } = await createRecording(guest);
     await uploadChunk(guest, recordingId, Buffer.alloc(100));
@@ -49,22 +58,28 @@ describe('signing in', () => {
     const guest = await createGuest(server);
     const projectId = await guest.createRecord('project');
     const headers = { 'idempotency-key': randomUUID() };
-    await guest.request('DELETE', `/projects/${projectId}`, undefined, headers);
+    await guest.sendRequest('DELETE', `/projects/${projectId}`, undefined, headers);
     await guest.restoreRecord('project', projectId);
     const member = await mergeGuest(guest);
-    await member.request('DELETE', `/projects/${projectId}`, undefined, headers);
+    await member.sendRequest('DELETE', `/projects/${projectId}`, undefined, headers);
     expect(await member.listRecords('project')).toHaveLength(1);
   });
 
-  test("fills the gaps of the member's design, and keeps the guest's other text", async () => {
-    const member = await signInMember(server);
-    await member.patchRecord('company', COMPANY_ID, { name: 'Hale Architects' });
-    const guest = await createGuest(server);
-    await guest.patchRecord('company', COMPANY_ID, { name: 'Hale', footerText: 'Leeds' });
-    await mergeGuest(guest, member);
+  test("copies the guest's design into the member's empty fields", async () => {
+    const member = await mergeCompanies(
+      { name: 'Hale Architects' },
+      { name: 'Hale', footerText: 'Leeds' },
+    );
     expect(await member.listRecords('company')).toMatchObject([
       { name: 'Hale Architects', footerText: 'Leeds' },
     ]);
+  });
+
+  test("stores the guest's differing design text as a conflict", async () => {
+    const member = await mergeCompanies(
+      { name: 'Hale Architects' },
+      { name: 'Hale', footerText: 'Leeds' },
+    );
     expect(await member.listRecords('conflict')).toMatchObject([
       { fieldName: 'name', text: 'Hale' },
     ]);
@@ -78,14 +93,14 @@ describe('signing in', () => {
     expect(await member.listRecords('company')).toMatchObject([{ audioRetentionDays: null }]);
   });
 
-  test('moves what is left of the trial into a new account', async () => {
+  test('transfers the remaining trial credit to a new account', async () => {
     const guest = await createGuest(server);
     await server.setCredit(guest.userId, 12);
     const member = await mergeGuest(guest);
     expect(await member.getBalance()).toBe(12);
   });
 
-  test('moves no second trial into an account', async () => {
+  test('transfers no second trial to an account', async () => {
     const member = await signInMember(server);
     await mergeGuest(await createGuest(server), member);
     expect(await member.getBalance()).toBe(30);
@@ -98,7 +113,7 @@ describe('signing in', () => {
     const member = await mergeGuest(guest);
     await server.startProcess('worker');
     await waitForStatus(member, minutesId, 'failed');
-    const { body } = await member.request('GET', '/credit/history');
+    const { body } = await member.sendRequest('GET', '/credit/history');
     expect(body.entries).toMatchObject([
       { kind: 'refund', minutes: 1, minutesId },
       { kind: 'transfer', minutes: 29 },
@@ -108,15 +123,21 @@ describe('signing in', () => {
   test("ends the guest's session", async () => {
     const guest = await createGuest(server);
     await mergeGuest(guest);
-    expect((await guest.request('GET', '/credit')).status).toBe(401);
+    expect((await guest.sendRequest('GET', '/credit')).status).toBe(401);
   });
 
-  test('leaves the device a new, empty guest without a trial', async () => {
+  test('leaves the device a new guest without records', async () => {
     const guest = await createGuest(server);
     await guest.createRecord('project');
     await mergeGuest(guest);
     const newGuest = await createGuest(server, guest.deviceId);
     expect(await newGuest.listRecords('project')).toEqual([]);
+  });
+
+  test("gives the device's new guest no trial", async () => {
+    const guest = await createGuest(server);
+    await mergeGuest(guest);
+    const newGuest = await createGuest(server, guest.deviceId);
     expect(await newGuest.getBalance()).toBe(0);
   });
 });
@@ -132,11 +153,11 @@ describe('deleting an account', () => {
     const photo = await createPhoto(member, { projectId });
     const { pdfKey } = await sendVersion(member, minutesId);
     objectIds = [recordingId, photo.key, pdfKey];
-    await member.request('DELETE', '/account');
+    await member.sendRequest('DELETE', '/account');
   });
 
   test('ends its sessions', async () => {
-    expect((await member.request('GET', '/credit')).status).toBe(401);
+    expect((await member.sendRequest('GET', '/credit')).status).toBe(401);
   });
 
   test('erases its versions', async () => {

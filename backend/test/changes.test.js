@@ -45,7 +45,7 @@ test('the pages of a pull hold each record once', async () => {
 
 test('an edit to a record of an earlier page arrives in the same pull', async () => {
   const { guest, projectId } = await createGuestWithTwoPages();
-  const { body: firstPage } = await guest.request('GET', '/changes');
+  const { body: firstPage } = await guest.sendRequest('GET', '/changes');
   await guest.patchRecord('project', projectId, { lat: 51.5 });
   expect(firstPage.hasMore).toBe(true);
   expect(listIds(await guest.pullChanges(firstPage.cursor))).toContain(projectId);
@@ -73,7 +73,7 @@ test('a cursor that is ahead of a restored server yields none of its older recor
 
 test('a malformed cursor is refused', async () => {
   const guest = await createGuest(server);
-  expect((await guest.request('GET', '/changes?since=yesterday')).errorCode).toBe(
+  expect((await guest.sendRequest('GET', '/changes?since=yesterday')).errorCode).toBe(
     'VALIDATION_FAILED',
   );
 });

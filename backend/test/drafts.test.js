@@ -26,7 +26,7 @@ const storeWeather = (value) =>
   });
 
 describe('a draft', () => {
-  test('files a line under its agenda item, with the segment that it cites', async () => {
+  test('links a line to its agenda item and to the segment that it cites', async () => {
     await storeDraft(server, minutesId);
     const [{ agendaItemId, segmentIds }] = await guest.listRecords('decision');
     expect((await guest.findRecord('agendaItem', agendaItemId)).heading).toBe('Windows');
@@ -85,7 +85,7 @@ describe('a draft', () => {
     expect((await guest.findRecord('openItem', openItemId)).doneAt).toBeNull();
   });
 
-  test('cuts a line to the length that the user can save', async () => {
+  test("truncates a line to its field's maximum length", async () => {
     await storeDraft(server, minutesId, {
       openItems: [{ title: 'Reseal', owner: 'x'.repeat(500), segmentIndexes: [0] }],
     });
@@ -168,7 +168,7 @@ describe('a second draft', () => {
     expect(await listValues('openItem', 'number')).toEqual(['07.01']);
   });
 
-  test('takes back what the first appended to typed text', async () => {
+  test('reverts what the first appended to typed text', async () => {
     await guest.createRecord('agendaItem', { minutesId, heading: 'Roof', body: 'Typed.' });
     await storeDraft(server, minutesId);
     await storeDraft(server, minutesId, { agendaItems: [] });
@@ -239,7 +239,7 @@ describe('the engine is given', () => {
     },
   );
 
-  test('the marked moments', async () => {
+  test('the marker offsets', async () => {
     await guest.createRecord('marker', { minutesId, offsetSec: 12.5 });
     expect((await getMeeting()).markerOffsetsSec).toEqual([12.5]);
   });

@@ -23,11 +23,11 @@ async function createOversizedPng(sideLength) {
 }
 
 test.each(['jpeg', 'png', 'webp', 'avif', 'gif', 'tiff'])(
-  'a %s picture comes back unchanged, with its type',
+  'a %s picture is returned unchanged, with its type',
   async (format) => {
     const bytes = await createPicture(format);
     const { key } = await uploadPicture(member, bytes);
-    const { body, headers } = await member.request('GET', `/files/${key}`);
+    const { body, headers } = await member.sendRequest('GET', `/files/${key}`);
     expect(body).toEqual(bytes);
     expect(headers.get('content-type')).toBe(`image/${format}`);
   },
@@ -37,7 +37,7 @@ test("a key's bytes never change", async () => {
   const firstBytes = await createPicture('png', 'red');
   const { key } = await uploadPicture(member, firstBytes);
   await uploadPicture(member, await createPicture('png', 'blue'), key);
-  expect((await member.request('GET', `/files/${key}`)).body).toEqual(firstBytes);
+  expect((await member.sendRequest('GET', `/files/${key}`)).body).toEqual(firstBytes);
 });
 
 test.each([
@@ -56,24 +56,24 @@ test.each([
 });
 
 test('a file that is not uploaded is not found', async () => {
-  expect((await member.request('GET', `/files/${randomUUID()}`)).status).toBe(404);
+  expect((await member.sendRequest('GET', `/files/${randomUUID()}`)).status).toBe(404);
 });
 
 test("another user's file is not found", async () => {
   const { key } = await uploadPicture(member);
   const guest = await createGuest(server);
-  expect((await guest.request('GET', `/files/${key}`)).status).toBe(404);
+  expect((await guest.sendRequest('GET', `/files/${key}`)).status).toBe(404);
 });
 
 test('a guest cannot upload a PDF', async () => {
   const guest = await createGuest(server);
-  expect((await guest.request('PUT', `/pdfs/${randomUUID()}`, PDF_BYTES)).errorCode).toBe(
+  expect((await guest.sendRequest('PUT', `/pdfs/${randomUUID()}`, PDF_BYTES)).errorCode).toBe(
     'MEMBER_REQUIRED',
   );
 });
 
 test('a picture is refused as a PDF', async () => {
-  const response = await member.request('PUT', `/pdfs/${randomUUID()}`, await createPicture());
+  const response = await member.sendRequest('PUT', `/pdfs/${randomUUID()}`, await createPicture());
   expect(response.errorCode).toBe('VALIDATION_FAILED');
 });
 

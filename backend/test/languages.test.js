@@ -20,9 +20,12 @@ test('a language without a model is not among the capabilities', async () => {
   expect((await sendRequest(server, 'GET', '/capabilities')).body.languages).toEqual([]);
 });
 
-test('a recording in a language without a model waits, uncharged', async () => {
+test('a recording in a language without a model waits', async () => {
   expect(recording.response.errorCode).toBe('LANGUAGE_UNAVAILABLE');
   expect((await guest.getMinutes(recording.minutesId)).status).toBe('recorded');
+});
+
+test('a recording that waits for a model is not charged', async () => {
   expect(await guest.getBalance()).toBe(30);
 });
 

@@ -21,7 +21,7 @@ const fetchAudio = (path, headers) => sendRequest(server, 'GET', path, { headers
 async function createLink(parts = [audio]) {
   const guest = await createGuest(server);
   const { recordingId } = await submitRecording(guest, parts);
-  const { body } = await guest.request('GET', `/recordings/${recordingId}/audio-link`);
+  const { body } = await guest.sendRequest('GET', `/recordings/${recordingId}/audio-link`);
   return { guest, recordingId, path: body.path };
 }
 
@@ -34,7 +34,7 @@ function measureBytes(bytes) {
 }
 
 test.each([
-  ['one ADTS part that was cut off', [truncatedAudio]],
+  ['one ADTS part that was truncated', [truncatedAudio]],
   ['three ADTS parts', [truncatedAudio, audio, audio]],
   ['an imported Opus file', [await readFile(SPEECH_PATH)]],
 ])('%s plays as one file of the measured duration', async (_description, parts) => {
@@ -43,7 +43,7 @@ test.each([
   expect(await measureBytes((await fetchAudio(path)).body)).toBeCloseTo(measuredDurationSec, 0);
 });
 
-test('a Range request gets those bytes', async () => {
+test('a Range request returns only that range', async () => {
   const { path } = await createLink();
   const { body: allBytes } = await fetchAudio(path);
   const response = await fetchAudio(path, { range: 'bytes=10-19' });
@@ -59,18 +59,20 @@ test('a range past the end is refused', async () => {
 test('an unfinished recording has no link', async () => {
   const guest = await createGuest(server);
   const { recordingId } = await uploadRecording(guest, [audio]);
-  expect((await guest.request('GET', `/recordings/${recordingId}/audio-link`)).errorCode).toBe(
+  expect((await guest.sendRequest('GET', `/recordings/${recordingId}/audio-link`)).errorCode).toBe(
     'UPLOAD_INCOMPLETE',
   );
 });
 
 test("a link's token opens no other recording", async () => {
   const { guest, recordingId, path } = await createLink();
-  const other = await submitRecording(guest, [audio]);
-  expect((await fetchAudio(path.replace(recordingId, other.recordingId))).status).toBe(401);
+  const otherRecording = await submitRecording(guest, [audio]);
+  expect((await fetchAudio(path.replace(recordingId, otherRecording.recordingId))).status).toBe(
+    401,
+  );
 });
 
-test("a link's token is no access token", async () => {
+test("a link's token is not an access token", async () => {
   const { path } = await createLink();
   const headers = { authorization: `Bearer ${path.split('token=')[1]}` };
   expect((await sendRequest(server, 'GET', '/credit', { headers })).status).toBe(401);
@@ -78,11 +80,11 @@ test("a link's token is no access token", async () => {
 
 test('a link ends with its session', async () => {
   const { guest, path } = await createLink();
-  await guest.request('POST', '/auth/sign-out', { refreshToken: guest.session.refreshToken });
+  await guest.sendRequest('POST', '/auth/sign-out', { refreshToken: guest.session.refreshToken });
   expect((await fetchAudio(path)).status).toBe(401);
 });
 
-test('a link to a deleted recording says so', async () => {
+test('a link to a deleted recording returns AUDIO_DELETED', async () => {
   const { guest, recordingId, path } = await createLink();
   await guest.deleteRecord('recording', recordingId);
   expect((await fetchAudio(path)).errorCode).toBe('AUDIO_DELETED');

@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 describe('chunks', () => {
-  test('a wrong offset is answered with the right one', async () => {
+  test('a wrong offset returns OFFSET_MISMATCH with uploadedBytes', async () => {
     const { recordingId } = await uploadRecording(guest, [Buffer.alloc(100)]);
     const { body } = await uploadChunk(guest, recordingId, Buffer.alloc(100), { offset: 0 });
     expect(body.error).toMatchObject({ code: 'OFFSET_MISMATCH', details: { uploadedBytes: 100 } });
@@ -47,7 +47,7 @@ describe('chunks', () => {
     expect(response.errorCode).toBe(expectedCode);
   });
 
-  test('minutes take no second recording', async () => {
+  test('a second recording of the same minutes is refused', async () => {
     const { minutesId } = await createRecording(guest);
     await expect(guest.createRecord('recording', { minutesId })).rejects.toThrow('already have');
   });
@@ -78,18 +78,24 @@ describe('the check of an upload', () => {
     expect((await requestProcessing(guest, recording)).status).toBe(202);
   });
 
-  test.each([
+  describe.each([
     ['AUDIO_EMPTY', []],
     ['AUDIO_UNREADABLE', [Buffer.from('This is no audio.')]],
     ['AUDIO_TOO_LONG', [repeatAudio(audio, 270)]],
-  ])('fails the minutes with %s, at no cost', async (expectedCode, parts) => {
-    const { minutesId, response } = await submitRecording(guest, parts);
-    expect(response.errorCode).toBe(expectedCode);
-    expect(await guest.getMinutes(minutesId)).toMatchObject({
-      status: 'failed',
-      statusReason: expectedCode,
+  ])('that finds %s', (expectedCode, parts) => {
+    test('fails the minutes with that code', async () => {
+      const { minutesId, response } = await submitRecording(guest, parts);
+      expect(response.errorCode).toBe(expectedCode);
+      expect(await guest.getMinutes(minutesId)).toMatchObject({
+        status: 'failed',
+        statusReason: expectedCode,
+      });
     });
-    expect(await guest.getBalance()).toBe(30);
+
+    test('charges nothing', async () => {
+      await submitRecording(guest, parts);
+      expect(await guest.getBalance()).toBe(30);
+    });
   });
 });
 
@@ -118,13 +124,13 @@ describe('the charge', () => {
     expect(await guest.getBalance()).toBe(1);
   });
 
-  test('is returned when the recording is deleted before its draft', async () => {
+  test('is refunded when the recording is deleted before its draft', async () => {
     const { recordingId } = await submitRecording(guest, [audio]);
     await guest.deleteRecord('recording', recordingId);
     expect(await guest.getBalance()).toBe(30);
   });
 
-  test('stands when the recording is deleted after its draft', async () => {
+  test('is kept when the recording is deleted after its draft', async () => {
     const { minutesId, recordingId } = await submitRecording(guest, [audio]);
     await storeDraft(server, minutesId);
     await guest.deleteRecord('recording', recordingId);
@@ -161,7 +167,7 @@ describe('with too little credit', () => {
     });
   });
 
-  test('processing starts by itself once credit arrives', async () => {
+  test('processing starts automatically once credit arrives', async () => {
     const { minutesId } = await submitRecording(guest, [audio]);
     await server.setCredit(guest.userId, 2);
     expect(await guest.getMinutes(minutesId)).toMatchObject({
@@ -170,7 +176,7 @@ describe('with too little credit', () => {
     });
   });
 
-  test('processing starts by itself after a refund', async () => {
+  test('processing starts automatically after a refund', async () => {
     await server.setCredit(guest.userId, 2);
     const paid = await submitRecording(guest, [audio]);
     const waiting = await submitRecording(guest, [audio]);
@@ -194,7 +200,7 @@ describe('with too little credit', () => {
   });
 });
 
-test('a late Retry leaves ready minutes alone', async () => {
+test('a retry does not change ready minutes', async () => {
   const { minutesId } = await submitRecording(guest, [audio]);
   await storeDraft(server, minutesId);
   expect((await requestProcessing(guest, { minutesId })).body.status).toBe('ready');

@@ -21,7 +21,7 @@ function createReceipt(platform, storeFields) {
   return { platform, productId: 'credit_120', transactionId: id, purchaseToken: id };
 }
 
-const redeemReceipt = (client, receipt) => client.request('POST', '/credit/purchases', receipt);
+const redeemReceipt = (client, receipt) => client.sendRequest('POST', '/credit/purchases', receipt);
 
 describe.each(['ios', 'android'])('a purchase on %s', (platform) => {
   test('adds the minutes of its product, times its quantity', async () => {
@@ -39,11 +39,11 @@ describe.each(['ios', 'android'])('a purchase on %s', (platform) => {
     const receipt = createReceipt(platform);
     const buyer = await signInMember(server);
     await redeemReceipt(buyer, receipt);
-    await buyer.request('DELETE', '/account');
+    await buyer.sendRequest('DELETE', '/account');
     expect((await redeemReceipt(member, receipt)).body.minutesRemaining).toBe(0);
   });
 
-  test('is refused if the store does not know it', async () => {
+  test('is refused if the store has no such purchase', async () => {
     const receipt = createReceipt(platform);
     stores.purchases.clear();
     expect((await redeemReceipt(member, receipt)).errorCode).toBe('PURCHASE_INVALID');
@@ -54,7 +54,7 @@ describe.each(['ios', 'android'])('a purchase on %s', (platform) => {
     expect((await redeemReceipt(member, receipt)).errorCode).toBe('PURCHASE_INVALID');
   });
 
-  test('is not called invalid while the store fails', async () => {
+  test('returns SERVICE_UNAVAILABLE while the store fails', async () => {
     const receipt = createReceipt(platform, { status: 500 });
     expect((await redeemReceipt(member, receipt)).errorCode).toBe('SERVICE_UNAVAILABLE');
   });
@@ -99,7 +99,7 @@ describe('the grant command', () => {
     });
   });
 
-  test('prints its usage for minutes that are no whole number', async () => {
+  test('prints its usage for minutes that are not an integer', async () => {
     expect((await runGrant(member.session.user.email, '1.000')).stderr).toContain('Usage');
   });
 });

@@ -3,7 +3,8 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { signInMember } from './support/apiClient.js';
 import { storeDraft } from './support/drafts.js';
 import { createPhoto, hasStoredObject, sendVersion } from './support/files.js';
-import { uploadRecording, waitUntil } from './support/recordings.js';
+import { uploadRecording } from './support/recordings.js';
+import { waitUntil } from './support/waitUntil.js';
 import { useTestServer } from './support/useTestServer.js';
 
 const server = useTestServer();
@@ -18,7 +19,7 @@ async function createProject() {
   return { member, projectId, minutesId, recordingId, objectIds: [recordingId, photo.key, pdfKey] };
 }
 
-async function advanceClock(dayCount) {
+async function backdateTimestamps(dayCount) {
   const columns = {
     projects: 'deletedAt',
     minutes: 'deletedAt',
@@ -51,7 +52,7 @@ async function runScheduledPurge() {
   await waitForDueJobs();
 }
 
-const checkObjects = ({ objectIds }) =>
+const listObjectExistence = ({ objectIds }) =>
   Promise.all(objectIds.map((id) => hasStoredObject(server, id)));
 
 describe('the scheduled purge', () => {
@@ -66,9 +67,9 @@ describe('the scheduled purge', () => {
     );
     await withRetention.member.patchRecord('company', COMPANY_ID, { audioRetentionDays: 30 });
     await expired.member.deleteRecord('project', expired.projectId);
-    await advanceClock(2);
+    await backdateTimestamps(2);
     await recentlyDeleted.member.deleteRecord('project', recentlyDeleted.projectId);
-    await advanceClock(29);
+    await backdateTimestamps(29);
     await runScheduledPurge();
   });
 
@@ -77,13 +78,13 @@ describe('the scheduled purge', () => {
     expect(changes.map(({ entityName }) => entityName)).toEqual(['company']);
   });
 
-  test('tells devices of the erased project', async () => {
+  test('emits a removal for the erased project', async () => {
     const { removals } = await expired.member.pullChanges();
     expect(removals).toContainEqual({ entityName: 'project', id: expired.projectId });
   });
 
   test("removes the erased project's audio, photos and PDFs", async () => {
-    expect(await checkObjects(expired)).toEqual([false, false, false]);
+    expect(await listObjectExistence(expired)).toEqual([false, false, false]);
   });
 
   test('lets a device with unsent work create the erased project again', async () => {
@@ -93,16 +94,16 @@ describe('the scheduled purge', () => {
 
   test('keeps a project that was deleted 29 days ago', async () => {
     expect(await recentlyDeleted.member.listRecords('sentVersion')).toHaveLength(1);
-    expect(await checkObjects(recentlyDeleted)).toEqual([true, true, true]);
+    expect(await listObjectExistence(recentlyDeleted)).toEqual([true, true, true]);
   });
 
   test("erases audio and transcript after the company's retention period", async () => {
     expect(await withRetention.member.listRecords('transcriptSegment')).toEqual([]);
-    expect(await checkObjects(withRetention)).toEqual([false, true, true]);
+    expect(await listObjectExistence(withRetention)).toEqual([false, true, true]);
   });
 
   test('keeps audio where no retention period is set', async () => {
-    expect(await checkObjects(untouched)).toEqual([true, true, true]);
+    expect(await listObjectExistence(untouched)).toEqual([true, true, true]);
   });
 });
 
@@ -168,19 +169,19 @@ describe('minutes that were deleted 31 days ago', () => {
     objectIds = [recordingId, photo.key];
     await member.deleteRecord('attachment', photo.id);
     await member.deleteRecord('minutes', minutesId);
-    await advanceClock(31);
+    await backdateTimestamps(31);
     await runScheduledPurge();
   });
 
   test('lose their audio and photos', async () => {
-    expect(await checkObjects({ objectIds })).toEqual([false, false]);
+    expect(await listObjectExistence({ objectIds })).toEqual([false, false]);
   });
 
   test.each(['decision', 'transcriptSegment'])('lose each %s', async (entityName) => {
     expect(await member.listRecords(entityName)).toEqual([]);
   });
 
-  test('keep only the heading that a carried item stands under', async () => {
+  test('keep only the heading of a carried item', async () => {
     expect(await member.listRecords('agendaItem')).toMatchObject([
       { id: agendaItemId, heading: 'Lift', body: '' },
     ]);

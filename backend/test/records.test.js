@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 describe('edits', () => {
-  test('values come back as they were sent', async () => {
+  test('values survive a round trip unchanged', async () => {
     const fields = {
       projectId,
       number: 'A-17 Façade',
@@ -49,18 +49,28 @@ describe('edits', () => {
   test('a late repeat of an idempotency key has no effect', async () => {
     const headers = { 'idempotency-key': randomUUID() };
     const sendFirstEdit = () =>
-      guest.request('PATCH', `/decisions/${decisionId}`, { fields: { text: 'First' } }, headers);
+      guest.sendRequest(
+        'PATCH',
+        `/decisions/${decisionId}`,
+        { fields: { text: 'First' } },
+        headers,
+      );
     await sendFirstEdit();
     await guest.patchRecord('decision', decisionId, { text: 'Second' }, { text: 'First' });
     await sendFirstEdit();
     expect((await guest.findRecord('decision', decisionId)).text).toBe('Second');
   });
 
-  test('a refused request does not use up its idempotency key', async () => {
+  test('a refused request does not consume its idempotency key', async () => {
     const headers = { 'idempotency-key': randomUUID() };
     const [id, lateMinutesId] = [randomUUID(), randomUUID()];
     const sendCreate = () =>
-      guest.request('PUT', `/decisions/${id}`, { fields: { minutesId: lateMinutesId } }, headers);
+      guest.sendRequest(
+        'PUT',
+        `/decisions/${id}`,
+        { fields: { minutesId: lateMinutesId } },
+        headers,
+      );
     await sendCreate();
     await guest.createRecord('minutes', { id: lateMinutesId, projectId });
     await sendCreate();
@@ -127,34 +137,34 @@ describe('tombstones', () => {
 
 describe('another user', () => {
   test.each([
-    ['read', (other) => other.request('GET', `/minutes/${minutesId}`)],
-    ['edit', (other) => other.patchRecord('decision', decisionId, { text: 'Changed' })],
-    ['delete', (other) => other.deleteRecord('decision', decisionId)],
-    ['overwrite', (other) => other.putRecord('project', projectId)],
-    ['add to', (other) => other.putRecord('decision', randomUUID(), { minutesId })],
+    ['read', (otherGuest) => otherGuest.sendRequest('GET', `/minutes/${minutesId}`)],
+    ['edit', (otherGuest) => otherGuest.patchRecord('decision', decisionId, { text: 'Changed' })],
+    ['delete', (otherGuest) => otherGuest.deleteRecord('decision', decisionId)],
+    ['overwrite', (otherGuest) => otherGuest.putRecord('project', projectId)],
+    ['add to', (otherGuest) => otherGuest.putRecord('decision', randomUUID(), { minutesId })],
   ])('cannot %s a record', async (_verb, sendRequest) => {
     expect((await sendRequest(await createGuest(server))).errorCode).toBe('NOT_FOUND');
   });
 
   test('cannot move their minutes into the project', async () => {
-    const other = await createGuest(server);
-    const otherMinutes = await createMinutes(other);
-    const response = await other.patchRecord('minutes', otherMinutes.minutesId, { projectId });
+    const otherGuest = await createGuest(server);
+    const otherMinutes = await createMinutes(otherGuest);
+    const response = await otherGuest.patchRecord('minutes', otherMinutes.minutesId, { projectId });
     expect(response.errorCode).toBe('NOT_FOUND');
   });
 
   test('cannot reference a file', async () => {
     const { key } = await uploadPicture(guest);
-    const other = await createGuest(server);
-    expect((await other.patchRecord('company', COMPANY_ID, { logoKey: key })).errorCode).toBe(
+    const otherGuest = await createGuest(server);
+    expect((await otherGuest.patchRecord('company', COMPANY_ID, { logoKey: key })).errorCode).toBe(
       'NOT_FOUND',
     );
   });
 
   test('has a company of their own under the same id', async () => {
-    const other = await createGuest(server);
-    await other.patchRecord('company', COMPANY_ID, { name: 'Other Ltd' });
-    expect(await other.listRecords('company')).toMatchObject([
+    const otherGuest = await createGuest(server);
+    await otherGuest.patchRecord('company', COMPANY_ID, { name: 'Other Ltd' });
+    expect(await otherGuest.listRecords('company')).toMatchObject([
       { id: COMPANY_ID, name: 'Other Ltd' },
     ]);
     expect(await guest.listRecords('company')).toMatchObject([{ id: COMPANY_ID, name: null }]);

@@ -1,14 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
-import {
-  createEmail,
-  createGuest,
-  createMinutes,
-  hashBytes,
-  signInMember,
-} from './support/apiClient.js';
+import { createGuest, createMinutes, hashBytes, signInMember } from './support/apiClient.js';
+import { createEmail } from '../../test/support/createEmail.js';
 import { PDF_BYTES, sendVersion } from './support/files.js';
-import { waitUntil } from './support/recordings.js';
+import { waitUntil } from './support/waitUntil.js';
 import { useTestServer } from './support/useTestServer.js';
 
 const server = useTestServer({ settings: { MAILS_PER_DAY: 10 } });

@@ -3,16 +3,17 @@ import { once } from 'node:events';
 import { rename } from 'node:fs/promises';
 import http from 'node:http';
 import { describe, expect, test } from 'vitest';
-import { createEmail, createMinutes, sendRequest, signInMember } from './support/apiClient.js';
+import { createMinutes, sendRequest, signInMember } from './support/apiClient.js';
+import { createEmail } from '../../test/support/createEmail.js';
 import { runEntry } from './support/commands.js';
-import { waitUntil } from './support/recordings.js';
+import { waitUntil } from './support/waitUntil.js';
 import { useTestServer } from './support/useTestServer.js';
 
 // An empty variable gives the default limit.
 const settings = { GUEST_REQUESTS_PER_HOUR: '', CODE_REQUESTS_PER_HOUR: '' };
 const server = useTestServer({ hasWorker: false, settings });
 
-const getPath = (path) => sendRequest(server, 'GET', path);
+const fetchPath = (path) => sendRequest(server, 'GET', path);
 
 /** Sends `count` requests as the reverse proxy would forward them from `address`. */
 function postFromAddress(address, count, path, createBody) {
@@ -27,20 +28,20 @@ describe('operation', () => {
   test.each(['/health', '/ready', '/docs', '/docs/static/swagger-ui-bundle.js'])(
     '%s needs no token',
     async (path) => {
-      expect((await getPath(path)).status).toBe(200);
+      expect((await fetchPath(path)).status).toBe(200);
     },
   );
 
   test('/ready fails while the storage is missing', async () => {
     const directory = server.environment.STORAGE_DIRECTORY;
     await rename(directory, `${directory}-unmounted`);
-    const { status } = await getPath('/ready');
+    const { status } = await fetchPath('/ready');
     await rename(`${directory}-unmounted`, directory);
     expect(status).toBe(503);
   });
 
   test('the OpenAPI document describes request bodies', async () => {
-    const { paths } = (await getPath('/docs/json')).body;
+    const { paths } = (await fetchPath('/docs/json')).body;
     const { schema } = paths['/minutes/{id}/send'].post.requestBody.content['application/json'];
     expect(schema.required).toEqual(['id', 'fields']);
   });
@@ -48,15 +49,18 @@ describe('operation', () => {
   test('production has no route for unpaid credit', async () => {
     const member = await signInMember(server);
     expect(
-      (await member.request('POST', '/dev/credit', { productId: 'credit_120' })).errorCode,
+      (await member.sendRequest('POST', '/dev/credit', { productId: 'credit_120' })).errorCode,
     ).toBe('NOT_FOUND');
   });
 
-  test('without store keys, nobody can pay', async () => {
+  test('without store keys, the capabilities list no platform', async () => {
+    expect((await fetchPath('/capabilities')).body.billing.platforms).toEqual([]);
+  });
+
+  test('without store keys, a purchase is refused', async () => {
     const member = await signInMember(server);
     const receipt = { platform: 'ios', productId: 'credit_120', transactionId: '1' };
-    expect((await getPath('/capabilities')).body.billing.platforms).toEqual([]);
-    expect((await member.request('POST', '/credit/purchases', receipt)).errorCode).toBe(
+    expect((await member.sendRequest('POST', '/credit/purchases', receipt)).errorCode).toBe(
       'BILLING_UNAVAILABLE',
     );
   });
@@ -71,7 +75,7 @@ describe('operation', () => {
     const { accessToken, refreshToken, user } = member.session;
     const { minutesId } = await createMinutes(member);
     await server.runQuery("alter table minutes add check (title <> 'Confidential')");
-    await getPath(`/recordings/${randomUUID()}/audio?token=${refreshToken}`);
+    await fetchPath(`/recordings/${randomUUID()}/audio?token=${refreshToken}`);
     const { body } = await member.patchRecord('minutes', minutesId, { title: 'Confidential' });
 
     const log = await waitUntil(async () => {

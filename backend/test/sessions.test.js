@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import {
-  createEmail,
   createGuest,
   requestCode,
   sendRequest,
   signInMember,
   verifyCode,
 } from './support/apiClient.js';
+import { createEmail } from '../../test/support/createEmail.js';
 import { useTestServer } from './support/useTestServer.js';
 
 const server = useTestServer({ hasWorker: false });
@@ -62,15 +62,15 @@ describe('sessions', () => {
   test('sign-out revokes the access token', async () => {
     const member = await signInMember(server);
     await revokeSession(member.session);
-    expect((await member.request('GET', '/credit')).status).toBe(401);
+    expect((await member.sendRequest('GET', '/credit')).status).toBe(401);
   });
 
-  test("sign-out leaves another device's session alone", async () => {
+  test("sign-out does not revoke another device's session", async () => {
     const email = createEmail();
     const phone = await signInMember(server, { email });
     const tablet = await signInMember(server, { email });
     await revokeSession(phone.session);
-    expect((await tablet.request('GET', '/credit')).status).toBe(200);
+    expect((await tablet.sendRequest('GET', '/credit')).status).toBe(200);
   });
 });
 
@@ -117,7 +117,7 @@ describe('sign-in codes', () => {
     expect((await verifyCode(server, credentials)).errorCode).toBe('CODE_INVALID');
   });
 
-  test('five wrong attempts end a code', async () => {
+  test('five wrong attempts invalidate a code', async () => {
     const { email, code } = await createCredentials();
     await Promise.all(Array.from({ length: 5 }, () => verifyCode(server, { email, code: '1' })));
     expect((await verifyCode(server, { email, code })).errorCode).toBe('CODE_EXPIRED');

@@ -49,7 +49,7 @@ describe('a spoken meeting', () => {
     expect((await requestProcessing(guest, recording)).body.status).toBe('ready');
   });
 
-  test('leaves no checkpoint behind', async () => {
+  test('has its checkpoints deleted', async () => {
     expect(await server.runQuery('select id from checkpoints')).toEqual([]);
   });
 });
@@ -93,7 +93,7 @@ describe('a meeting that is still running', () => {
     expect(await guest.getMinutes(minutesId)).toMatchObject({ status: 'recorded', progress: null });
   });
 
-  test('is transcribed no further than the credit reaches, over all recordings', async () => {
+  test('is transcribed only up to the balance, over all recordings', async () => {
     const guest = await createGuest(server);
     await server.setCredit(guest.userId, 1);
     const first = await uploadRecording(guest, [speech, speech]);

@@ -7,8 +7,8 @@ import {
   repeatAudio,
   submitRecording,
   waitForStatus,
-  waitUntil,
 } from './support/recordings.js';
+import { waitUntil } from './support/waitUntil.js';
 import { useTestServer } from './support/useTestServer.js';
 
 // Each test starts with a worker that is early in an hour of speech, and none waits for its end.
@@ -57,7 +57,7 @@ test.each(['SIGTERM', 'SIGKILL'])(
   },
 );
 
-test('a worker goes on after an outage of the database', async () => {
+test('a worker resumes after an outage of the database', async () => {
   const setConnectionsAllowed = (isAllowed) =>
     runMaintenanceStatement(
       server.databaseUrl,
@@ -95,7 +95,7 @@ test('the minutes show the step, the progress and the time left', async () => {
   expect(minutes.progress).toBeGreaterThan(0);
 });
 
-test('a recording that keeps killing its worker fails, and is refunded', async () => {
+test('a recording that repeatedly crashes its worker fails, and is refunded', async () => {
   await server.stopProcess('worker');
   await server.runQuery('update transcriptions set "attemptCount" = 6');
   await server.startProcess('worker');

@@ -1,12 +1,12 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import {
-  createEmail,
   createGuest,
   requestCode,
   sendRequest,
   signInMember,
   verifyCode,
 } from '../../backend/test/support/apiClient.js';
+import { createEmail } from '../support/createEmail.js';
 import { useTestServer } from '../../backend/test/support/useTestServer.js';
 
 const settings = { ALLOWED_EMAILS: 'firm.test, anna@partner.test' };

@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import http from 'node:http';
 import * as limits from '@chalkline/domain/limits';
 import { beforeEach, expect, test } from 'vitest';
-import { createEmail, sendRequest, signInMember } from '../../backend/test/support/apiClient.js';
+import { sendRequest, signInMember } from '../../backend/test/support/apiClient.js';
+import { createEmail } from '../support/createEmail.js';
 import { sendVersion } from '../../backend/test/support/files.js';
 import { createRecording, uploadChunk } from '../../backend/test/support/recordings.js';
 import { useTestServer } from '../../backend/test/support/useTestServer.js';
@@ -62,7 +63,7 @@ test('audio past the byte limit is refused', async () => {
   expect((await uploadByte(limits.MAX_AUDIO_BYTES)).body.error.details.name).toBe('audioBytes');
 });
 
-test('a started recording goes on past the storage quota', async () => {
+test('a started recording continues past the storage quota', async () => {
   await uploadChunk(member, recording.recordingId, Buffer.alloc(2 * MEGABYTE));
   expect((await uploadByte(2 * MEGABYTE)).status).toBe(200);
 });
@@ -100,7 +101,7 @@ test('an account with two million records can create no more', async () => {
 test('large records are spread over several pages', async () => {
   const fields = { minutesId: recording.minutesId, segmentIds: Array(20_000).fill(randomUUID()) };
   for (let index = 0; index < 12; index += 1) await member.createRecord('decision', fields);
-  const { headers } = await member.request('GET', '/changes');
+  const { headers } = await member.sendRequest('GET', '/changes');
   expect(Number(headers.get('content-length'))).toBeLessThan(6 * MEGABYTE);
   expect(await member.listRecords('decision')).toHaveLength(12);
 });

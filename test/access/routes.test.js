@@ -28,7 +28,7 @@ const routes = (await describeApi()).routes
   .filter(({ name }) => !PUBLIC_ROUTE_PATTERN.test(name));
 const server = useTestServer({ hasWorker: false });
 let owner;
-let stranger;
+let otherMember;
 let signer;
 
 async function createAccount() {
@@ -53,7 +53,7 @@ async function callRoute(route, { session, ttlSec = 3600, tokenSigner = signer }
 
 beforeAll(async () => {
   signer = await createTokenSigner(server.environment.TOKEN_SECRET);
-  [owner, stranger] = await Promise.all([createAccount(), createAccount()]);
+  [owner, otherMember] = await Promise.all([createAccount(), createAccount()]);
 });
 
 afterEach(async () => {
@@ -106,9 +106,9 @@ test.each(routes.filter(({ name }) => MEMBER_ROUTES.includes(name)))(
 
 describe("with another user's token", () => {
   test.each(routes.filter(({ name }) => !ROUTES_WITHOUT_IDS.includes(name)))(
-    '$method $url finds nothing',
+    '$method $url returns 404',
     async (route) => {
-      expect((await callRoute(route, stranger)).status).toBe(404);
+      expect((await callRoute(route, otherMember)).status).toBe(404);
     },
   );
 
@@ -121,29 +121,31 @@ describe("with another user's token", () => {
   test.each(fieldCases)('$method $url refuses a foreign $fieldName', async (route) => {
     const { method, entity, fieldName, field } = route;
     const foreignId = owner.records[field.entityName]?.id ?? owner.records.sentVersion.pdfKey;
-    const records = structuredClone(stranger.records);
+    const records = structuredClone(otherMember.records);
     if (method === 'PUT') records[entity.name].id = randomUUID();
     const { path, body } = buildRequest(route, records, { [fieldName]: foreignId });
 
-    const response = await stranger.request(method, path, body);
+    const response = await otherMember.sendRequest(method, path, body);
     expect(response.body.error).toMatchObject({ code: 'NOT_FOUND', details: { id: foreignId } });
   });
 
   test('processing refuses a foreign recordingId', async () => {
-    const path = `/minutes/${stranger.records.minutes.id}/process`;
+    const path = `/minutes/${otherMember.records.minutes.id}/process`;
     const body = { recordingId: owner.records.recording.id };
-    expect((await stranger.request('POST', path, body)).errorCode).toBe('NOT_FOUND');
+    expect((await otherMember.sendRequest('POST', path, body)).errorCode).toBe('NOT_FOUND');
   });
 
   test('sending refuses the id of a foreign version', async () => {
     const route = routes.find(({ name }) => name === 'POST /minutes/:id/send');
-    const { path, body } = buildRequest(route, stranger.records);
+    const { path, body } = buildRequest(route, otherMember.records);
     const { id } = owner.records.sentVersion;
-    expect((await stranger.request('POST', path, { ...body, id })).errorCode).toBe('NOT_FOUND');
+    expect((await otherMember.sendRequest('POST', path, { ...body, id })).errorCode).toBe(
+      'NOT_FOUND',
+    );
   });
 
   test.each(['/changes', '/credit/history'])('%s names no foreign minutes', async (path) => {
-    const { body } = await stranger.request('GET', path);
+    const { body } = await otherMember.sendRequest('GET', path);
     expect(JSON.stringify(body)).not.toContain(owner.records.minutes.id);
   });
 });

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import { createEmail, sendRequest, verifyCode } from '../../backend/test/support/apiClient.js';
+import { sendRequest, verifyCode } from '../../backend/test/support/apiClient.js';
+import { createEmail } from '../support/createEmail.js';
 import { useTestServer } from '../../backend/test/support/useTestServer.js';
 
 const server = useTestServer({ hasWorker: false });
 // The addresses appear only in the header that a reverse proxy sets.
 const createRequester = (index) => ({ deviceId: randomUUID(), address: `192.0.2.${index}` });
 const owner = createRequester(1);
-const stranger = createRequester(2);
+const otherRequester = createRequester(2);
 let email;
 
 beforeEach(() => {
@@ -30,26 +31,26 @@ async function exhaustCodeQuota(requester) {
   }
 }
 
-test("a stranger's requests do not use up the owner's codes", async () => {
-  await exhaustCodeQuota(stranger);
+test("another device's requests do not exhaust the owner's code quota", async () => {
+  await exhaustCodeQuota(otherRequester);
   expect((await postCodeRequest(owner)).status).toBe(200);
 });
 
-test("a stranger's request does not replace the owner's code", async () => {
+test("another device's request does not replace the owner's code", async () => {
   const credentials = await requestOwnerCredentials();
-  await postCodeRequest(stranger);
+  await postCodeRequest(otherRequester);
   expect((await verifyCode(server, credentials)).status).toBe(200);
 });
 
-test("a stranger's wrong attempts do not end the owner's code", async () => {
+test("another device's wrong attempts do not invalidate the owner's code", async () => {
   const credentials = await requestOwnerCredentials();
-  const wrongCredentials = { email, deviceId: stranger.deviceId, code: '1' };
+  const wrongCredentials = { email, deviceId: otherRequester.deviceId, code: '1' };
   await Promise.all(Array.from({ length: 5 }, () => verifyCode(server, wrongCredentials)));
   expect((await verifyCode(server, credentials)).status).toBe(200);
 });
 
-test('a code works only on the device that asked for it', async () => {
-  const credentials = { ...(await requestOwnerCredentials()), deviceId: stranger.deviceId };
+test('a code works only on the device that requested it', async () => {
+  const credentials = { ...(await requestOwnerCredentials()), deviceId: otherRequester.deviceId };
   expect((await verifyCode(server, credentials)).errorCode).toBe('CODE_INVALID');
 });
 

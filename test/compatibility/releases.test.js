@@ -68,7 +68,9 @@ describe.each(await readdir(RELEASES_DIRECTORY))('with the data of release %s', 
   test("the phone's unsent audio reaches the server", async () => {
     const { id, sizeBytes } = expected.unsentRecording;
     phone.setOnline(true);
-    await phone.flush();
-    expect((await member.request('GET', `/recordings/${id}`)).body.uploadedBytes).toBe(sizeBytes);
+    await phone.flushSync();
+    expect((await member.sendRequest('GET', `/recordings/${id}`)).body.uploadedBytes).toBe(
+      sizeBytes,
+    );
   });
 });

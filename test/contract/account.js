@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
-import { createEmail, startClient } from '../sync/support/client.js';
+import { startClient } from '../sync/support/client.js';
+import { createEmail } from '../support/createEmail.js';
 import { createMeeting } from '../sync/support/records.js';
 
 /** Opens an account with one meeting. Tests call its routes through the app's own `server`. */

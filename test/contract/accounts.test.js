@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { TRIAL_MINUTES } from '@chalkline/domain/limits';
 import { expect, test } from 'vitest';
 import { createHttpClient } from '../../mobile/src/sync/httpClient.js';
-import { createEmail, readSignInCode } from '../sync/support/client.js';
+import { readSignInCode } from '../sync/support/client.js';
+import { createEmail } from '../support/createEmail.js';
 import { openAccount } from './account.js';
 import { describeEachBackend } from './backends.js';
 
@@ -81,13 +82,13 @@ describeEachBackend((backend) => {
     expect((await postJson('/auth/refresh', { refreshToken })).user).toEqual(user);
   });
 
-  test('signing out ends the access token', async () => {
+  test('signing out revokes the access token', async () => {
     const { session } = await signIn();
     await postJson('/auth/sign-out', { refreshToken: session.refreshToken });
     await expect(getCredit(session)).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
   });
 
-  test('deleting the account ends the refresh token', async () => {
+  test('deleting the account revokes the refresh token', async () => {
     const { accessToken, refreshToken } = (await signIn()).session;
     await sendRequest({ method: 'DELETE', path: '/account', accessToken });
     await expect(postJson('/auth/refresh', { refreshToken })).rejects.toMatchObject({

@@ -21,7 +21,7 @@ describeEachBackend((backend) => {
     };
   }
 
-  test('an uploaded picture comes back byte for byte', async () => {
+  test('an uploaded picture is downloaded byte for byte', async () => {
     const { server } = await openAccount(backend);
     const key = randomUUID();
     await server.uploadPicture(key, ONE_PIXEL_PNG);

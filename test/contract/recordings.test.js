@@ -63,7 +63,7 @@ describeEachBackend((backend) => {
     ]);
   });
 
-  test('short credit gets a 402 with the missing minutes', async () => {
+  test('insufficient credit gets a 402 with the missing minutes', async () => {
     const { processMinutes } = await uploadAudio(AUDIO);
     await backend.setCredit('all', 0);
     await expect(processMinutes()).rejects.toMatchObject({

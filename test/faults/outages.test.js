@@ -1,11 +1,8 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createGuest, signInMember } from '../../backend/test/support/apiClient.js';
 import { hasStoredObject, sendVersion, uploadPicture } from '../../backend/test/support/files.js';
-import {
-  submitRecording,
-  waitForStatus,
-  waitUntil,
-} from '../../backend/test/support/recordings.js';
+import { submitRecording, waitForStatus } from '../../backend/test/support/recordings.js';
+import { waitUntil } from '../../backend/test/support/waitUntil.js';
 import { startFaultyServer } from './support/faultyServer.js';
 import { readSpeech } from './support/scenario.js';
 
@@ -23,7 +20,7 @@ const waitForLogText = (text) => waitUntil(async () => (await server.readLog()).
 test('a dropped database connection is reported as an outage, not as a fault of the request', async () => {
   const guest = await createGuest(server);
   server.databaseProxy.cutConnections();
-  const { errorCode } = await guest.request('GET', '/credit');
+  const { errorCode } = await guest.sendRequest('GET', '/credit');
   server.databaseProxy.allowConnections();
   expect(errorCode).toBe('SERVICE_UNAVAILABLE');
 });
@@ -42,7 +39,7 @@ test('a worker whose first request for a job failed takes jobs later', async () 
   expect(await waitForStatus(guest, minutesId, 'ready')).toMatchObject({ statusReason: null });
 });
 
-test("a full disk does not use up a recording's last attempt", async () => {
+test("a full disk does not consume a recording's last attempt", async () => {
   const guest = await createGuest(server);
   const { minutesId } = await server.killAndRestartProcess('worker', async () => {
     const recording = await submitRecording(guest, [speech]);
@@ -62,7 +59,7 @@ test('a file is removed although a killed worker holds its removal job', async (
   const guest = await createGuest(server);
   const { key } = await uploadPicture(guest);
   await server.killAndRestartProcess('worker', async () => {
-    await guest.request('DELETE', '/account');
+    await guest.sendRequest('DELETE', '/account');
     await server.runQuery(`
       update graphile_worker._private_jobs
       set locked_by = 'killed', locked_at = now() - interval '3 minutes' where key like 'removeFile:%'`);

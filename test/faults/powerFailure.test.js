@@ -1,7 +1,7 @@
 import { readdirSync, truncateSync } from 'node:fs';
 import path from 'node:path';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { waitUntil } from '../../backend/test/support/recordings.js';
+import { waitUntil } from '../../backend/test/support/waitUntil.js';
 import { useTestServer } from '../../backend/test/support/useTestServer.js';
 import { readServerAudio } from './support/invariants.js';
 import { startPhone } from './support/phone.js';

@@ -12,7 +12,7 @@ let projectId;
 let lastMinutesId;
 
 const addMinutes = (week) =>
-  client.write(createMinutes, { projectId, type: 'site_meeting', heldAt: getHeldAt(week) });
+  client.runMutation(createMinutes, { projectId, type: 'site_meeting', heldAt: getHeldAt(week) });
 
 function processLastMinutes() {
   return server.seedDraft({
@@ -41,7 +41,7 @@ test('new minutes take over the items of a meeting that is processed after they 
   await client.syncNow();
   await processLastMinutes();
   await client.syncNow();
-  expect(await client.read(listMeetingItems, minutesId)).toMatchObject([
+  expect(await client.runQuery(listMeetingItems, minutesId)).toMatchObject([
     { title: 'Order the tiles' },
   ]);
 });
@@ -50,7 +50,7 @@ test('minutes begun offline take over items that the phone had not yet fetched',
   await processLastMinutes();
   const minutesId = await addMinutes(2);
   await client.syncNow();
-  expect(await client.read(listMeetingItems, minutesId)).toMatchObject([
+  expect(await client.runQuery(listMeetingItems, minutesId)).toMatchObject([
     { title: 'Order the tiles' },
   ]);
 });

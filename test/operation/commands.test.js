@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { createTemporaryDirectory, removeDirectory } from '@chalkline/backend/core/localFiles';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { runEntry } from '../../backend/test/support/commands.js';
-import { waitUntil } from '../../backend/test/support/recordings.js';
+import { waitUntil } from '../../backend/test/support/waitUntil.js';
 import { createTestDatabase } from '../support/testServer/database.js';
 
 const SCRIPT_NAMES = ['start', 'start', 'worker', 'worker'];

@@ -25,7 +25,7 @@ function connectSupervisor(onMail) {
   });
 
   return {
-    call: (commandName, ...commandArguments) =>
+    callCommand: (commandName, ...commandArguments) =>
       new Promise((resolve, reject) => {
         callCount += 1;
         pendingCalls.set(callCount, { resolve, reject });
@@ -59,9 +59,9 @@ export async function startTestServer({
   settings = {},
 } = {}) {
   const mails = [];
-  const { call, stop } = connectSupervisor((mail) => mails.push(decodeMail(mail)));
+  const { callCommand, stop } = connectSupervisor((mail) => mails.push(decodeMail(mail)));
   const options = { hasWorker, printsErrors, settings };
-  const { url, environment } = await call('start', options).catch(async (error) => {
+  const { url, environment } = await callCommand('startServices', options).catch(async (error) => {
     await stop();
     throw error;
   });
@@ -75,23 +75,23 @@ export async function startTestServer({
     listMails: () => [...mails],
     /** Waits for a matching mail that no earlier call returned, and returns the newest one. */
     async waitForMail({ to, subject, hasAttachment, timeoutMs = MAIL_TIMEOUT_MS }) {
-      return mails[await call('waitForMail', { to, subject, hasAttachment, timeoutMs })];
+      return mails[await callCommand('waitForMail', { to, subject, hasAttachment, timeoutMs })];
     },
     /** Makes the SMTP server answer `address` with `responseCode`, or accept it again with null. */
-    setSmtpReply: (address, responseCode) => call('setSmtpReply', address, responseCode),
+    setSmtpReply: (address, responseCode) => callCommand('setSmtpReply', address, responseCode),
 
     /** Sets the balance of `userId`, or with "all" of every account that exists. */
-    setCredit: (userId, minutes) => call('setCredit', userId, minutes),
+    setCredit: (userId, minutes) => callCommand('setCredit', userId, minutes),
     /** Stores `draft`, or the engine's draft of `transcript`, for minutes that the server has. */
     seedDraft: ({ minutesId, transcript, draft }) =>
-      call('seedDraft', { minutesId, transcript, draft }),
+      callCommand('seedDraft', { minutesId, transcript, draft }),
     /** Runs SQL with $1 parameters, and returns the rows. */
-    runQuery: (text, values = []) => call('runQuery', text, values),
+    runQuery: (text, values = []) => callCommand('runQuery', text, values),
 
     /** `name` is "api" or "worker", with a suffix for more of them. An API keeps its address. */
-    startProcess: (name, extraSettings = {}) => call('startProcess', name, extraSettings),
+    startProcess: (name, extraSettings = {}) => callCommand('startProcess', name, extraSettings),
     /** Returns the exit code. */
-    stopProcess: (name, signal = 'SIGTERM') => call('stopProcess', name, signal),
-    readLog: () => call('readLog'),
+    stopProcess: (name, signal = 'SIGTERM') => callCommand('stopProcess', name, signal),
+    readLog: () => callCommand('readLog'),
   };
 }

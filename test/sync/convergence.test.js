@@ -4,7 +4,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { listEntries, listRefusedEntries } from '../../mobile/src/db/outbox.js';
 import { describeEachBackend } from '../contract/backends.js';
-import { cloneDevice, createEmail, startClient } from './support/client.js';
+import { cloneDevice, startClient } from './support/client.js';
+import { createEmail } from '../support/createEmail.js';
 import { FAULT_NAMES, interceptFetch } from './support/network.js';
 import { createEditor, EDIT_KINDS, listAllRecords } from './support/randomEdits.js';
 import { PDF_BYTES } from './support/records.js';
@@ -86,7 +87,7 @@ async function runSteps(steps, { clients, editor, network }) {
     const client = clients[deviceIndex];
     if (kind) await editor.applyEdit(client, { ...kind, ...choices });
     else if (faultNames) await startSync(client, faultNames);
-    else if (isRestart) await client.restart();
+    else if (isRestart) await client.restartSession();
     else await deliverLateMessages();
   }
   await deliverLateMessages();
@@ -94,11 +95,13 @@ async function runSteps(steps, { clients, editor, network }) {
 
 async function drainOutbox(client) {
   await client.syncNow();
-  for (const { id, operation, entityName, errorCode } of await client.read(listRefusedEntries)) {
+  for (const { id, operation, entityName, errorCode } of await client.runQuery(
+    listRefusedEntries,
+  )) {
     expect(EXPECTED_REFUSALS).toContain(`${operation} ${entityName}: ${errorCode}`);
     await (await client.getContext()).sync.discardEntry(id);
   }
-  if ((await client.read(listEntries)).length > 0) await drainOutbox(client);
+  if ((await client.runQuery(listEntries)).length > 0) await drainOutbox(client);
 }
 
 async function pullAllRecords(client) {
@@ -138,7 +141,7 @@ async function checkConvergence(backend, steps, appliedKinds) {
     expect(await listLostTexts(phone, editor)).toEqual([]);
   } finally {
     await Promise.all([phone, tablet, newDevice].map((client) => client.dispose()));
-    network.restore();
+    network.restoreFetch();
   }
 }
 

@@ -15,16 +15,16 @@ test('the migrations give each field of each entity a column', async ({ phone })
 });
 
 test('a failed write leaves neither a row nor an outbox entry', async ({ phone }) => {
-  const write = phone.write(async (transaction) => {
+  const write = phone.runMutation(async (transaction) => {
     await createRecord(transaction, 'project', buildProject());
     await createRecord(transaction, 'project', { name: '' });
   });
   await expect(write).rejects.toThrow();
-  expect([await phone.listRecords('project'), await phone.read(listEntries)]).toEqual([[], []]);
+  expect([await phone.listRecords('project'), await phone.runQuery(listEntries)]).toEqual([[], []]);
 });
 
 test('a full database is reported as full device storage', async ({ phone }) => {
-  const write = phone.write(async (transaction) => {
+  const write = phone.runMutation(async (transaction) => {
     await transaction.getFirst('PRAGMA max_page_count = 1');
     await createRecord(transaction, 'project', { ...buildProject(), glossary: 'a'.repeat(50_000) });
   });

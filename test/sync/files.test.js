@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { listRefusedEntries } from '../../mobile/src/db/outbox.js';
-import { createEmail } from './support/client.js';
+import { createEmail } from '../support/createEmail.js';
 import { test, waitUntil } from './support/fixtures.js';
 import { addFile, createSentVersion } from './support/records.js';
 
@@ -49,7 +49,7 @@ test('a refused picture fails with the reason, without retries', async ({ backen
   backend.failRequests({ pattern: /POST \/attachments/, code: 'IMAGE_UNREADABLE' });
   const key = await addFile(phone, 'picture', PHOTO_BYTES);
   phone.setOnline(true);
-  await phone.flush();
+  await phone.flushSync();
   expect(await requestFile(phone, key)).toMatchObject({
     loadState: 'failed',
     errorCode: 'IMAGE_UNREADABLE',
@@ -72,8 +72,8 @@ test('a refused PDF shows as the refusal of its version', async ({ backend, phon
   backend.failRequests({ pattern: /pdfs/, code: 'PAYLOAD_TOO_LARGE' });
   await createSentVersion(phone, meeting.minutesId);
   phone.setOnline(true);
-  await phone.flush();
-  expect(await phone.read(listRefusedEntries)).toMatchObject([
+  await phone.flushSync();
+  expect(await phone.runQuery(listRefusedEntries)).toMatchObject([
     { entityName: 'sentVersion', errorCode: 'PAYLOAD_TOO_LARGE' },
   ]);
 });

@@ -1,9 +1,8 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 import { createAuthenticator } from '../../mobile/src/sync/authenticator.js';
 import { createHttpClient } from '../../mobile/src/sync/httpClient.js';
 import { test } from './support/fixtures.js';
+import { startLocalServer } from '../support/localServer.js';
 
 function requestCapabilities(serverUrl, options) {
   const sendRequest = createHttpClient({ serverUrl, signal: new AbortController().signal });
@@ -11,13 +10,11 @@ function requestCapabilities(serverUrl, options) {
 }
 
 async function startHtmlServer(status, headers) {
-  const server = createServer((_request, response) => {
+  const { url } = await startLocalServer((_request, response) => {
     response.writeHead(status, { 'Content-Type': 'text/html', Connection: 'close', ...headers });
     response.end('<h1>Log in to the site Wi-Fi</h1>');
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => server.close());
-  return `http://127.0.0.1:${server.address().port}`;
+  return url;
 }
 
 test.for([200, 401, 403, 404])(

@@ -100,7 +100,7 @@ test('text typed without having seen a deletion restores the project', async ({
 
 test('entities and fields of a newer server are ignored', async ({ phone, meeting }) => {
   const expected = { ...(await phone.getRecord('project', meeting.projectId)), name: 'School' };
-  await phone.write(applyIncomingChanges, [
+  await phone.runMutation(applyIncomingChanges, [
     { entityName: 'invoice', record: { id: 'invoice-1' } },
     { entityName: 'project', record: { ...expected, budget: 5 } },
   ]);

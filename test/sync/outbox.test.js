@@ -11,7 +11,7 @@ test('keystrokes coalesce into one entry with the first previous value', async (
   for (const text of ['W', 'Wh', 'White']) {
     await phone.updateRecord('decision', meeting.decisionId, { text });
   }
-  expect(await phone.read(listEntries)).toMatchObject([
+  expect(await phone.runQuery(listEntries)).toMatchObject([
     { fields: { text: 'White' }, previous: { text: 'Grey render' } },
   ]);
 });
@@ -32,7 +32,7 @@ test('a keystroke after a lost response is not merged into the sent entry', asyn
 
 test('an edit is sent without a call while the phone is online', async ({ backend, phone }) => {
   phone.setOnline(true);
-  await phone.flush();
+  await phone.flushSync();
   const projectId = await phone.createRecord('project', buildProject());
   expect(await waitUntil(() => backend.getRecord(projectId))).toMatchObject(buildProject());
 });
@@ -60,7 +60,7 @@ test('a refused entry blocks only its own record', async ({ backend, phone, meet
   await phone.deleteRecord('decision', meeting.decisionId);
   await phone.updateRecord('minutes', meeting.minutesId, { title: 'Week 11' });
   await phone.syncNow();
-  expect(await phone.read(listEntries)).toMatchObject([
+  expect(await phone.runQuery(listEntries)).toMatchObject([
     { entityName: 'decision', operation: 'update', errorCode: 'LIMIT_EXCEEDED' },
     { entityName: 'decision', operation: 'delete', errorCode: null },
   ]);
@@ -70,7 +70,7 @@ test('children wait for their refused parent, and follow its retry', async ({ ba
   backend.failRequests({ pattern: /PUT \/projects/, code: 'LIMIT_EXCEEDED', count: 1 });
   const { decisionId } = await createMeeting(phone);
   await phone.syncNow();
-  const [entry] = await phone.read(listRefusedEntries);
+  const [entry] = await phone.runQuery(listRefusedEntries);
   await (await phone.getContext()).sync.retryEntry(entry.id);
   await phone.syncNow();
   expect(backend.getRecord(decisionId).text).toBe('Grey render');
@@ -84,18 +84,18 @@ test('discarding a refused edit restores the earlier value', async ({
   backend.failRequests({ pattern: /PATCH/, code: 'LIMIT_EXCEEDED' });
   await phone.updateRecord('decision', meeting.decisionId, { text: 'White' });
   await phone.syncNow();
-  const [entry] = await phone.read(listRefusedEntries);
+  const [entry] = await phone.runQuery(listRefusedEntries);
   await (await phone.getContext()).sync.discardEntry(entry.id);
   expect((await phone.getRecord('decision', meeting.decisionId)).text).toBe('Grey render');
 });
 
 test.for(['UNAUTHENTICATED', 'RATE_LIMITED', 'INTERNAL_ERROR', 'SERVER_STORAGE_FULL'])(
-  '%s is no refusal',
+  '%s leaves the entry queued for a retry',
   async (code, { backend, phone, meeting }) => {
     backend.failRequests({ pattern: /PATCH/, code });
     await phone.updateRecord('decision', meeting.decisionId, { text: 'White' });
     await expect(phone.syncNow()).rejects.toMatchObject({ code });
-    expect(await phone.read(listEntries)).toMatchObject([{ errorCode: null }]);
+    expect(await phone.runQuery(listEntries)).toMatchObject([{ errorCode: null }]);
   },
 );
 

@@ -7,7 +7,7 @@ import { createFinishedRecording, createMeeting, startRecording } from './suppor
 
 async function flushOnline(phone) {
   phone.setOnline(true);
-  await phone.flush();
+  await phone.flushSync();
 }
 
 function waitForStatus(phone, minutesId, expectedStatus) {
@@ -62,9 +62,9 @@ test('an upload resumes at its offset after a restart', async ({ backend, phone,
   const recording = await startRecording(phone, meeting.minutesId);
   await recording.addChunk();
   await flushOnline(phone);
-  await phone.restart();
+  await phone.restartSession();
   await recording.addChunk();
-  await recording.finish();
+  await recording.finishUpload();
   await waitForStatus(phone, meeting.minutesId, 'processing');
   expect(backend.listRequests(/chunks/)).toHaveLength(2);
 });
@@ -76,7 +76,7 @@ test('a file above the chunk limit is sent in requests within the limit', async 
 }) => {
   const recording = await startRecording(phone, meeting.minutesId);
   await recording.addChunk({ sizeBytes: MAX_CHUNK_BYTES + 1 });
-  await recording.finish();
+  await recording.finishUpload();
   await flushOnline(phone);
   await waitForStatus(phone, meeting.minutesId, 'processing');
   const sizes = backend.listRequests(/chunks/).map(({ body }) => body.length);
@@ -92,7 +92,7 @@ test('a part that was corrupted on the server is sent again', async ({
   await recording.addChunk();
   await flushOnline(phone);
   backend.listRequests(/chunks/)[0].body.fill(0);
-  await recording.finish();
+  await recording.finishUpload();
   await waitForStatus(phone, meeting.minutesId, 'processing');
   expect(backend.getAudio(recording.id)).toEqual(recording.getBytes());
 });
@@ -118,7 +118,7 @@ test('a marker reaches the server before processing starts', async ({
   await recording.addChunk();
   await flushOnline(phone);
   await phone.createRecord('marker', { minutesId, offsetSec: 12 });
-  await recording.finish();
+  await recording.finishUpload();
   await waitForStatus(phone, minutesId, 'processing');
   expect(backend.listRequests(/markers|process/)[0].line).toContain('/markers');
 });
@@ -144,13 +144,13 @@ test('the cached balance follows a charge', async ({ phone, meeting }) => {
   await flushOnline(phone);
   await createFinishedRecording(phone, meeting.minutesId);
   await waitUntil(
-    async () => (await phone.read(getCachedValue, 'creditHistory'))?.entries.length === 2,
+    async () => (await phone.runQuery(getCachedValue, 'creditHistory'))?.entries.length === 2,
   );
-  expect((await phone.read(getCachedValue, 'credit')).minutesRemaining).toBe(28);
+  expect((await phone.runQuery(getCachedValue, 'credit')).minutesRemaining).toBe(28);
 });
 
 test('a recording with no chunk fails with its reason', async ({ phone, meeting }) => {
-  await (await startRecording(phone, meeting.minutesId)).finish();
+  await (await startRecording(phone, meeting.minutesId)).finishUpload();
   await flushOnline(phone);
   expect((await phone.getRecord('minutes', meeting.minutesId)).statusReason).toBe('AUDIO_EMPTY');
 });
@@ -167,7 +167,7 @@ test('a refused upload reports its reason', async ({ backend, phone, meeting }) 
   backend.failRequests({ pattern: /chunks/, code: 'LIMIT_EXCEEDED' });
   await createFinishedRecording(phone, meeting.minutesId);
   await flushOnline(phone);
-  expect(await phone.read(getUploadProgress, meeting.minutesId)).toMatchObject({
+  expect(await phone.runQuery(getUploadProgress, meeting.minutesId)).toMatchObject({
     uploadState: 'failed',
     errorCode: 'LIMIT_EXCEEDED',
   });
@@ -193,10 +193,18 @@ test('with Wi-Fi only, audio waits on a mobile network', async ({ backend, phone
   phone.settings.isWifiOnly = true;
   await createFinishedRecording(phone, meeting.minutesId);
   phone.setOnline(true, false);
-  await phone.flush();
+  await phone.flushSync();
   expect(backend.listRequests(/chunks/)).toEqual([]);
+});
+
+test('with Wi-Fi only, audio uploads once Wi-Fi returns', async ({ backend, phone, meeting }) => {
+  phone.settings.isWifiOnly = true;
+  const recording = await createFinishedRecording(phone, meeting.minutesId);
+  phone.setOnline(true, false);
+  await phone.flushSync();
   phone.setOnline(true, true);
   await waitForStatus(phone, meeting.minutesId, 'processing');
+  expect(backend.getAudio(recording.id)).toEqual(recording.getBytes());
 });
 
 test('a discarded recording is deleted on the server', async ({ backend, phone, meeting }) => {
@@ -204,7 +212,7 @@ test('a discarded recording is deleted on the server', async ({ backend, phone, 
   await recording.addChunk();
   await flushOnline(phone);
   await phone.deleteRecord('recording', recording.id);
-  await phone.flush();
+  await phone.flushSync();
   expect(backend.getAudio(recording.id)).toHaveLength(0);
 });
 
@@ -213,7 +221,7 @@ test('a discarded recording is deleted on the phone', async ({ phone, meeting })
   await recording.addChunk();
   await flushOnline(phone);
   await phone.deleteRecord('recording', recording.id);
-  await phone.flush();
+  await phone.flushSync();
   expect(await recording.hasLocalAudio()).toBe(false);
 });
 

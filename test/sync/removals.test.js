@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { listEntries, listRefusedEntries } from '../../mobile/src/db/outbox.js';
-import { createEmail } from './support/client.js';
+import { createEmail } from '../support/createEmail.js';
 import { test } from './support/fixtures.js';
 import {
   addFile,
@@ -46,7 +46,7 @@ test('unsent text under a purged project is created again with its parents', asy
   await phone.syncNow();
   await tablet.syncNow();
   expect(await tablet.listRecords('decision')).toMatchObject([{ text: 'White' }]);
-  expect(await phone.read(listEntries)).toEqual([]);
+  expect(await phone.runQuery(listEntries)).toEqual([]);
 });
 
 test('an unsent recording under a purged project still arrives', async ({
@@ -58,7 +58,7 @@ test('an unsent recording under a purged project still arrives', async ({
   backend.purgeProject(meeting.projectId);
   await phone.syncNow();
   phone.setOnline(true);
-  await phone.flush();
+  await phone.flushSync();
   expect(backend.getAudio(recording.id)).toEqual(recording.getBytes());
 });
 
@@ -72,7 +72,7 @@ test('an unsent version under a purged project still arrives', async ({
   backend.purgeProject(meeting.projectId);
   await phone.syncNow();
   phone.setOnline(true);
-  await phone.flush();
+  await phone.flushSync();
   expect(backend.getRecord(versionId)).toMatchObject({ minutesId: meeting.minutesId });
 });
 
@@ -101,7 +101,7 @@ test('a correction of an erased transcript stays visible as a refused entry', as
   await phone.updateRecord('transcriptSegment', segment.id, { text: 'Until Monday.' });
   backend.purgeProject(meeting.projectId);
   await phone.syncNow();
-  expect(await phone.read(listRefusedEntries)).toMatchObject([
+  expect(await phone.runQuery(listRefusedEntries)).toMatchObject([
     { fields: { text: 'Until Monday.' } },
   ]);
 });

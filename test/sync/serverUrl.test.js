@@ -1,7 +1,8 @@
 import { expect, onTestFinished } from 'vitest';
 import { normalizeServerUrl } from '../../mobile/src/sync/serverUrl.js';
 import { startInMemoryBackend } from '../support/inMemoryBackend/index.js';
-import { createEmail, startClient } from './support/client.js';
+import { startClient } from './support/client.js';
+import { createEmail } from '../support/createEmail.js';
 import { test } from './support/fixtures.js';
 import { createMeeting } from './support/records.js';
 
@@ -16,11 +17,11 @@ test.for([
   ['HTTPS://example.com:443/chalkline/', 'https://example.com/chalkline'],
   ['example.com:8443', 'https://example.com:8443'],
   ['', null],
-])('the address "%s" means %s', ([input, expected]) => {
+])('the address "%s" is normalized to %s', ([input, expected]) => {
   expect(normalizeServerUrl(input)).toBe(expected);
 });
 
-test.for(['ftp://example.com', 'our server', 'anna@example.com'])('"%s" is no address', (input) => {
+test.for(['ftp://example.com', 'our server', 'anna@example.com'])('"%s" is rejected', (input) => {
   expect(() => normalizeServerUrl(input)).toThrow('is not an HTTP address');
 });
 
@@ -38,7 +39,7 @@ test('an address where no server works is not saved', async ({ backend, phone })
   const otherBackend = await startOtherBackend();
   otherBackend.failRequests();
   await expect(phone.session.changeServer(otherBackend.url)).rejects.toThrow();
-  await phone.restart();
+  await phone.restartSession();
   expect(phone.session.getState().serverUrl).toBe(backend.url);
 });
 

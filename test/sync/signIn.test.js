@@ -1,5 +1,6 @@
 import { expect, onTestFinished, vi } from 'vitest';
-import { createEmail, startClient } from './support/client.js';
+import { startClient } from './support/client.js';
+import { createEmail } from '../support/createEmail.js';
 import { test } from './support/fixtures.js';
 import {
   addFile,
@@ -24,7 +25,7 @@ test('the first launch is an active guest and needs no request', async ({ backen
 test('a member stays signed in after a restart', async ({ backend, phone }) => {
   const email = createEmail();
   await phone.signIn(backend, email);
-  await phone.restart();
+  await phone.restartSession();
   expect(phone.session.getState()).toMatchObject({ status: 'active', isGuest: false, email });
 });
 
@@ -45,15 +46,15 @@ test("signing in joins the guest's records and the member's", async ({
   expect(projectIds).toEqual([projectId, meeting.projectId]);
 });
 
-test('an upload under way continues after signing in', async ({ backend, phone, meeting }) => {
+test('a running upload continues after signing in', async ({ backend, phone, meeting }) => {
   const recording = await startRecording(phone, meeting.minutesId);
   await recording.addChunk();
   phone.setOnline(true);
-  await phone.flush();
+  await phone.flushSync();
   await recording.addChunk();
   await phone.signIn(backend, createEmail());
   await recording.addChunk();
-  await phone.flush();
+  await phone.flushSync();
   expect(backend.getAudio(recording.id)).toEqual(recording.getBytes());
 });
 
@@ -82,7 +83,7 @@ test('edits made after a lost sign-in response reach the member', async ({
   expect(backend.getRecord(meeting.decisionId).text).toBe('White');
 });
 
-test('concurrent requests that meet a 401 share one refresh', async ({ backend, phone }) => {
+test('concurrent requests that receive a 401 share one refresh', async ({ backend, phone }) => {
   await phone.syncNow();
   backend.expireAccessTokens();
   const { server } = await phone.getContext();
@@ -116,13 +117,13 @@ test("a guest's session is renewed without asking", async ({ backend, phone, mee
 
 test("a member's refused refresh expires the session", async ({ backend, phone }) => {
   await expireSession(backend, phone);
-  await phone.restart();
+  await phone.restartSession();
   expect(phone.session.getState().status).toBe('expired');
 });
 
 test('an expired session keeps its data', async ({ backend, phone, meeting }) => {
   await expireSession(backend, phone);
-  await phone.restart();
+  await phone.restartSession();
   expect(await phone.listRecords('project')).toMatchObject([{ id: meeting.projectId }]);
 });
 
@@ -144,7 +145,7 @@ test("an expired session's unsent work survives a guest session", async ({
   await phone.session.continueAsGuest();
   await phone.signIn(backend, email);
   phone.setOnline(true);
-  await phone.flush();
+  await phone.flushSync();
   expect(backend.getRecord(meeting.decisionId).text).toBe('White');
   expect(backend.getAudio(recording.id)).toEqual(recording.getBytes());
   expect(backend.getFile(key)).toEqual(Buffer.from('photo'));

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { expect } from 'vitest';
 import { countUnsentWork } from '../../mobile/src/db/unsentWork.js';
-import { createEmail } from './support/client.js';
+import { createEmail } from '../support/createEmail.js';
 import { test, waitUntil } from './support/fixtures.js';
 import {
   addFile,
@@ -19,7 +19,7 @@ test('the warning counts unsent recordings, edits, photos and versions', async (
   const storageKey = await addFile(phone, 'picture', Buffer.from('original'));
   const displayKey = await addFile(phone, 'picture', Buffer.from('display'));
   await phone.createRecord('attachment', buildPhoto({ projectId, storageKey, displayKey }));
-  expect(await phone.read(countUnsentWork)).toEqual({
+  expect(await phone.runQuery(countUnsentWork)).toEqual({
     recordingCount: 1,
     editCount: 1,
     fileCount: 1,
@@ -37,7 +37,7 @@ test('signing out removes the database and all media', async ({ phone, meeting }
 test('a restart after signing out opens no account', async ({ backend, phone }) => {
   await phone.signIn(backend, createEmail());
   await phone.session.signOut();
-  await phone.restart();
+  await phone.restartSession();
   expect(phone.session.getState().status).toBe('signedOut');
 });
 
@@ -49,7 +49,7 @@ test('a sign-out without a server is revoked there later', async ({ backend, pho
   await phone.session.signOut();
   await waitUntil(() => backend.listRequests(/sign-out/).length > 0);
   backend.clearFailures();
-  await phone.restart();
+  await phone.restartSession();
   await waitUntil(() => !phone.device.secrets.values.has('revocations'));
   expect((await fetch(`${backend.url}/credit`, { headers: { authorization } })).status).toBe(401);
 });
@@ -65,7 +65,7 @@ test('a refresh response that arrives during sign-out is dropped', async ({
   const sync = phone.syncNow();
   await network.waitForHeldResponse();
   await Promise.allSettled([sync, phone.session.signOut()]);
-  await phone.restart();
+  await phone.restartSession();
   expect(phone.session.getState().status).toBe('signedOut');
 });
 

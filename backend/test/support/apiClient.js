@@ -1,5 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { ENTITIES } from '@chalkline/domain/entities';
+import { createEmail } from '../../../test/support/createEmail.js';
 
 export const HELD_AT = '2026-03-10T09:00:00.000Z';
 
@@ -13,8 +14,6 @@ const REQUIRED_FIELDS = {
 };
 
 export const hashBytes = (bytes) => createHash('sha256').update(bytes).digest('hex');
-
-export const createEmail = () => `${randomUUID()}@firm.test`;
 
 /** Returns `{ status, headers, body, errorCode }`. A buffer is sent as an octet stream. */
 export async function sendRequest(server, method, path, { body, headers } = {}) {
@@ -37,12 +36,12 @@ export async function sendRequest(server, method, path, { body, headers } = {}) 
 }
 
 function assertSuccess({ status, body }) {
-  if (status >= 300) throw new Error(`status (${status}) is no success: ${body.error.message}`);
+  if (status >= 300) throw new Error(`status (${status}) is not 2xx: ${body.error.message}`);
   return body;
 }
 
 function createClient(server, session, deviceId) {
-  function request(method, path, body, headers) {
+  function sendAuthorizedRequest(method, path, body, headers) {
     const authorization = `Bearer ${session.accessToken}`;
     return sendRequest(server, method, path, {
       body,
@@ -52,7 +51,7 @@ function createClient(server, session, deviceId) {
   const getPath = (entityName, id) => `${ENTITIES[entityName].path}/${id}`;
 
   function putRecord(entityName, id, fields) {
-    return request('PUT', getPath(entityName, id), {
+    return sendAuthorizedRequest('PUT', getPath(entityName, id), {
       fields: { ...REQUIRED_FIELDS[entityName], ...fields },
     });
   }
@@ -62,7 +61,9 @@ function createClient(server, session, deviceId) {
     const result = { changes: [], removals: [], cursor: since, hasMore: true };
     while (result.hasMore) {
       const path = result.cursor ? `/changes?since=${result.cursor}` : '/changes';
-      const { changes, removals, cursor, hasMore } = assertSuccess(await request('GET', path));
+      const { changes, removals, cursor, hasMore } = assertSuccess(
+        await sendAuthorizedRequest('GET', path),
+      );
       result.changes.push(...changes);
       result.removals.push(...removals);
       Object.assign(result, { cursor, hasMore });
@@ -79,7 +80,7 @@ function createClient(server, session, deviceId) {
     session,
     deviceId,
     userId: session.user.id,
-    request,
+    sendRequest: sendAuthorizedRequest,
     putRecord,
     pullChanges,
     async createRecord(entityName, { id = randomUUID(), ...fields } = {}) {
@@ -87,9 +88,10 @@ function createClient(server, session, deviceId) {
       return id;
     },
     patchRecord: (entityName, id, fields, previous) =>
-      request('PATCH', getPath(entityName, id), { fields, previous }),
-    deleteRecord: (entityName, id) => request('DELETE', getPath(entityName, id)),
-    restoreRecord: (entityName, id) => request('POST', `${getPath(entityName, id)}/restore`),
+      sendAuthorizedRequest('PATCH', getPath(entityName, id), { fields, previous }),
+    deleteRecord: (entityName, id) => sendAuthorizedRequest('DELETE', getPath(entityName, id)),
+    restoreRecord: (entityName, id) =>
+      sendAuthorizedRequest('POST', `${getPath(entityName, id)}/restore`),
     /** Finds tombstones too. */
     findRecord: async (entityName, id) =>
       (await listAllRecords(entityName)).find((record) => record.id === id),
@@ -97,8 +99,9 @@ function createClient(server, session, deviceId) {
       (await listAllRecords(entityName))
         .filter(({ deletedAt }) => !deletedAt)
         .sort((first, second) => (first.order ?? 0) - (second.order ?? 0)),
-    getMinutes: async (id) => assertSuccess(await request('GET', `/minutes/${id}`)),
-    getBalance: async () => assertSuccess(await request('GET', '/credit')).minutesRemaining,
+    getMinutes: async (id) => assertSuccess(await sendAuthorizedRequest('GET', `/minutes/${id}`)),
+    getBalance: async () =>
+      assertSuccess(await sendAuthorizedRequest('GET', '/credit')).minutesRemaining,
   };
 }
 

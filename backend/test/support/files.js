@@ -12,7 +12,7 @@ export function createPicture(format = 'jpeg', background = 'grey') {
 }
 
 export async function uploadPicture(client, bytes, key = randomUUID()) {
-  const response = await client.request(
+  const response = await client.sendRequest(
     'POST',
     `/attachments?key=${key}`,
     bytes ?? (await createPicture()),
@@ -31,7 +31,7 @@ export async function createPhoto(client, fields) {
 /** Uploads a PDF and sends a version of the minutes with it. */
 export async function sendVersion(member, minutesId, { id = randomUUID(), ...overrides } = {}) {
   const pdfKey = randomUUID();
-  await member.request('PUT', `/pdfs/${pdfKey}`, PDF_BYTES);
+  await member.sendRequest('PUT', `/pdfs/${pdfKey}`, PDF_BYTES);
   const fields = {
     minutesId,
     kind: 'shared',
@@ -47,7 +47,7 @@ export async function sendVersion(member, minutesId, { id = randomUUID(), ...ove
   return {
     id,
     pdfKey,
-    response: await member.request('POST', `/minutes/${minutesId}/send`, { id, fields }),
+    response: await member.sendRequest('POST', `/minutes/${minutesId}/send`, { id, fields }),
   };
 }
 

@@ -1,12 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { MAX_CHUNK_BYTES } from '@chalkline/domain/limits';
 import { createMinutes, hashBytes } from './apiClient.js';
+import { waitUntil } from './waitUntil.js';
 
 export const SPEECH_PATH = 'test/fixtures/audio/site-meeting.opus';
 // 30 seconds at the phone's bit rate.
 export const CHUNK_BYTES = 120_000;
-const POLL_INTERVAL_MS = 100;
 
 function encodeAdts(inputArguments) {
   const outputArguments = '-ac 1 -ar 16000 -aac_coder fast -b:a 32k -f adts -'.split(' ');
@@ -28,15 +27,6 @@ export const repeatAudio = (audio, count) => Buffer.concat(Array(count).fill(aud
 export const describeParts = (parts) =>
   parts.map((bytes) => ({ sizeBytes: bytes.length, sha256: hashBytes(bytes) }));
 
-/** Returns the first truthy result of `getValue`. The test's own timeout limits the wait. */
-export async function waitUntil(getValue) {
-  for (;;) {
-    const value = await getValue();
-    if (value) return value;
-    await sleep(POLL_INTERVAL_MS);
-  }
-}
-
 export async function createRecording(client, recordingFields) {
   const { projectId, minutesId } = await createMinutes(client);
   return {
@@ -47,7 +37,7 @@ export async function createRecording(client, recordingFields) {
 }
 
 export function uploadChunk(client, recordingId, bytes, { offset = 0, partIndex = 0 } = {}) {
-  return client.request(
+  return client.sendRequest(
     'PUT',
     `/recordings/${recordingId}/chunks?offset=${offset}&partIndex=${partIndex}`,
     bytes,
@@ -71,7 +61,7 @@ export async function uploadRecording(client, parts, recordingFields) {
 }
 
 export function requestProcessing(client, { minutesId, recordingId, parts }) {
-  return client.request('POST', `/minutes/${minutesId}/process`, { recordingId, parts });
+  return client.sendRequest('POST', `/minutes/${minutesId}/process`, { recordingId, parts });
 }
 
 /** Uploads `parts` and asks for processing. The result has the `response` to that request. */

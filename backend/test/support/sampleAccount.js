@@ -54,14 +54,14 @@ export async function createSampleAccount(server, email) {
 export async function readAccountContent(member) {
   const { changes } = await member.pullChanges();
   const content = { balance: await member.getBalance(), records: {}, fileHashes: {} };
-  const hashResponse = async (path) => hashBytes((await member.request('GET', path)).body);
+  const hashResponse = async (path) => hashBytes((await member.sendRequest('GET', path)).body);
 
   for (const { entityName, record } of changes) {
     content.records[entityName] = { ...content.records[entityName], [record.id]: record };
     const key = record.pdfKey ?? record.storageKey;
     if (key) content.fileHashes[key] = await hashResponse(`/files/${key}`);
     if (entityName === 'recording') {
-      const { body } = await member.request('GET', `/recordings/${record.id}/audio-link`);
+      const { body } = await member.sendRequest('GET', `/recordings/${record.id}/audio-link`);
       content.fileHashes[record.id] = await hashResponse(body.path);
     }
   }

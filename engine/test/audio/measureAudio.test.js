@@ -3,7 +3,7 @@ import path from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { measureAudio } from '../../src/audio/measureAudio.js';
 import { convertMeeting, MEETING_PATH, writeTestFile } from '../support/audioFixtures.js';
-import { startLocalServer } from '../support/localServer.js';
+import { startLocalServer } from '../../../test/support/localServer.js';
 
 async function measureFiles(...paths) {
   return (await measureAudio(paths.map((filePath) => ({ path: filePath })))).durationSec;

@@ -6,7 +6,7 @@ import { listActiveLanguages, listActiveModels } from '../../src/models/activeMo
 import { MODEL_CATALOGUE } from '../../src/models/catalogue.js';
 import { installModels } from '../../src/models/installModels.js';
 import { createTestDirectory } from '../support/audioFixtures.js';
-import { startLocalServer } from '../support/localServer.js';
+import { startLocalServer } from '../../../test/support/localServer.js';
 
 const RECOMMENDED_MODELS = MODEL_CATALOGUE.filter(({ tier }) => tier === 'recommended');
 

@@ -35,7 +35,7 @@ const FAULTS = {
   },
 };
 
-/** A reverse proxy for `targetUrl` that disturbs a share of the requests. */
+/** A reverse proxy for `targetUrl` that injects faults into a percentage of the requests. */
 export async function startHttpProxy(targetUrl, random) {
   let faultPercentage = 0;
 

@@ -6,7 +6,7 @@ import { ENTITIES } from '@chalkline/domain/entities';
 import { CAPTURE_DIRECTORY_NAME, readCapturedAudio } from './microphone.js';
 
 // A kill can end a recording before its first whole word.
-const CUT_OFF_OUTCOMES = ['failed AUDIO_EMPTY', 'failed NO_SPEECH'];
+const TRUNCATED_OUTCOMES = ['failed AUDIO_EMPTY', 'failed NO_SPEECH'];
 
 function readObject(server, objectKey) {
   return readFileSync(path.join(server.environment.STORAGE_DIRECTORY, objectKey));
@@ -30,9 +30,9 @@ async function assertAudioEqual({ server, phone }, { id, minutesId }) {
 }
 
 function assertOutcome({ phone, scenario, hasCredit }, { id, status, statusReason }) {
-  const isCutOff = readCapturedAudio(phone.directory, id).length < scenario.speechBytes;
+  const isTruncated = readCapturedAudio(phone.directory, id).length < scenario.speechBytes;
   const outcome = `${status} ${statusReason}`;
-  if (isCutOff && CUT_OFF_OUTCOMES.includes(outcome)) return;
+  if (isTruncated && TRUNCATED_OUTCOMES.includes(outcome)) return;
   assert.equal(outcome, hasCredit ? 'ready null' : 'recorded INSUFFICIENT_CREDIT');
 }
 
@@ -74,7 +74,7 @@ async function assertItemStored({ server, phone }, { entityName, record, file })
 // A lost SMTP reply repeats a mail, so the count has no upper bound.
 function assertVersionMailed({ server }, { record, file }) {
   const mails = server.listMails().filter(({ to }) => to === record.sentTo[0]);
-  assert.ok(mails.length > 0, 'the version was not mailed');
+  assert.ok(mails.length > 0, `sentVersion (${record.id}) was not mailed`);
   for (const { attachments } of mails) assert.deepEqual(attachments[0].content, file.bytes);
 }
 
@@ -93,7 +93,10 @@ export async function assertInvariants(round) {
     if (minutes.status === 'ready') readyCount += 1;
     capturedBytes += recording.sizeBytes;
   }
-  assert.ok(capturedBytes >= scenario.speechBytes, `capturedBytes (${capturedBytes}) is too low`);
+  assert.ok(
+    capturedBytes >= scenario.speechBytes,
+    `capturedBytes (${capturedBytes}) is below speechBytes (${scenario.speechBytes})`,
+  );
   await assertChargedOnce(round, readyCount);
   for (const item of scenario.savedItems) await assertItemStored(round, item);
   assert.deepEqual(await phone.runCommand('listRecords', 'conflict'), []);

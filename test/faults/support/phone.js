@@ -30,7 +30,7 @@ function launchProcess(processArguments) {
       child.send(command, () => {});
       return waitForResponse();
     },
-    kill() {
+    killProcess() {
       child.kill('SIGKILL');
       return exited;
     },
@@ -43,7 +43,7 @@ export async function startPhone(serverUrl) {
   let clockOffsetMs = 0;
   const launchApp = async () => launchProcess([directory, serverUrl, clockOffsetMs]);
   let currentApp = launchApp();
-  const killApp = async () => (await currentApp).kill();
+  const killApp = async () => (await currentApp).killProcess();
 
   /** Repeats a command of phoneProcess.js until it succeeds, as a user would. */
   async function runCommand(commandName, argument) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { TRIAL_MINUTES } from '@chalkline/domain/limits';
-import { createEmail } from '../../../backend/test/support/apiClient.js';
+import { createEmail } from '../../support/createEmail.js';
 import { buildProject } from '../../sync/support/records.js';
 import { startHttpProxy } from './httpProxy.js';
 import { startPhone } from './phone.js';
@@ -96,7 +96,8 @@ export async function waitUntilSettled(phone) {
     isProcessing = status.minutes.some((minutes) => minutes.status === 'processing');
     if (isSettled(status)) return;
     const hasRefusal = [...status.entries, ...status.uploads].some(({ errorCode }) => errorCode);
-    if (hasRefusal || signal.aborted) throw new Error(`sync is stuck: ${JSON.stringify(status)}`);
+    if (hasRefusal || signal.aborted)
+      throw new Error(`sync was rejected or timed out, with status ${JSON.stringify(status)}`);
     await sleep(SETTLE_POLL_INTERVAL_MS);
   }
 }

@@ -1,5 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
-import { createEmail } from '../../../backend/test/support/apiClient.js';
+import { createEmail } from '../../support/createEmail.js';
 import { createPicture } from '../../../backend/test/support/files.js';
 import { SPEECH_PATH } from '../../../backend/test/support/recordings.js';
 import { readAdtsRange } from '../../fakes/adtsSource.js';

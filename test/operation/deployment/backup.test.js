@@ -55,7 +55,7 @@ afterAll(async () => {
 
 test('a restored server opens a sent PDF', async () => {
   const [{ pdfKey }] = await member.listRecords('sentVersion');
-  expect((await member.request('GET', `/files/${pdfKey}`)).body).toEqual(PDF_BYTES);
+  expect((await member.sendRequest('GET', `/files/${pdfKey}`)).body).toEqual(PDF_BYTES);
 });
 
 test('a restored server has all records, files, audio and credit', async () => {

@@ -74,11 +74,14 @@ test('each recording is transcribed once', async () => {
 test('a picture uploaded to one API is served by the other', async () => {
   const bytes = await createPicture();
   const { key } = await uploadPicture(member, bytes);
-  expect((await member.request('GET', `/files/${key}`)).body).toEqual(bytes);
+  expect((await member.sendRequest('GET', `/files/${key}`)).body).toEqual(bytes);
 });
 
 test('a range of the audio is served from the bucket', async () => {
-  const link = await member.request('GET', `/recordings/${recordings[0].recordingId}/audio-link`);
+  const link = await member.sendRequest(
+    'GET',
+    `/recordings/${recordings[0].recordingId}/audio-link`,
+  );
   const headers = { range: 'bytes=4-7' };
   expect(String((await sendRequest(cluster, 'GET', link.body.path, { headers })).body)).toBe(
     'ftyp',

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import net from 'node:net';
 import { S3 } from '@aws-sdk/client-s3';
 import { createTemporaryDirectory, removeDirectory } from '@chalkline/backend/core/localFiles';
-import { waitUntil } from '../../../backend/test/support/recordings.js';
+import { waitUntil } from '../../../backend/test/support/waitUntil.js';
 
 const BUCKET_NAME = 'minutes';
 const PORT_FLAGS = ['s3', 'master', 'volume', 'filer'].flatMap((name) => [

@@ -64,7 +64,7 @@ export function storeDraft(account, minutesId) {
   setStatus(account, minutesId, 'ready');
 }
 
-/** Charges by the duration that the device reported. Returns the minutes of credit that lack. */
+/** Charges by the duration that the device reported. Returns `missingCreditMinutes`. */
 export function startProcessing(account, { id, minutesId, durationSec }) {
   const upload = requireUpload(account, id);
   const costMinutes = upload.isCharged ? 0 : calculateCostMinutes(durationSec);
@@ -86,9 +86,13 @@ export function startProcessing(account, { id, minutesId, durationSec }) {
 function verifyParts(upload, parts) {
   const uploadedBytes = joinChunks(upload.chunks).length;
   if (!parts || parts.reduce((total, { sizeBytes }) => total + sizeBytes, 0) > uploadedBytes) {
-    throw new AppError('UPLOAD_INCOMPLETE', `uploadedBytes (${uploadedBytes}) is short`, {
-      uploadedBytes,
-    });
+    throw new AppError(
+      'UPLOAD_INCOMPLETE',
+      `uploadedBytes (${uploadedBytes}) is below the size of parts`,
+      {
+        uploadedBytes,
+      },
+    );
   }
   for (const [index, { sha256 }] of parts.entries()) {
     const bytes = joinChunks(upload.chunks.filter(({ partIndex }) => partIndex === index));
@@ -111,7 +115,7 @@ function processMinutes(account, minutesId, { recordingId, parts }) {
   if (parts && requireRecord(account, 'minutes', minutesId).status !== 'recorded') return;
   const missingMinutes = startProcessing(account, requireRecord(account, 'recording', recordingId));
   if (missingMinutes > 0) {
-    throw new AppError('INSUFFICIENT_CREDIT', `balance is ${missingMinutes} minutes short`, {
+    throw new AppError('INSUFFICIENT_CREDIT', `missingMinutes (${missingMinutes}) is above 0`, {
       missingMinutes,
     });
   }

@@ -54,7 +54,7 @@ export function createProcessGroup({ printsErrors }) {
   return {
     startProcess,
     stopProcess,
-    killAll: () =>
+    killAllProcesses: () =>
       Promise.all([...runningProcesses.keys()].map((name) => stopProcess(name, 'SIGKILL'))),
     readLog: () => logLines.join('\n'),
   };

@@ -17,7 +17,7 @@ let context;
 let environment;
 let smtpServer;
 
-async function start({ hasWorker, printsErrors, settings }) {
+async function startServices({ hasWorker, printsErrors, settings }) {
   processes = createProcessGroup({ printsErrors });
   const directory = await createTemporaryDirectory();
   cleanupSteps.push(() => removeDirectory(directory));
@@ -58,7 +58,7 @@ async function start({ hasWorker, printsErrors, settings }) {
 }
 
 const commands = {
-  start,
+  startServices,
   waitForMail: (filter) => smtpServer.waitForMailIndex(filter),
   setSmtpReply: (address, responseCode) => smtpServer.setReply(address, responseCode),
   setCredit: (userId, minutes) => setCredit(context, userId, minutes),
@@ -82,6 +82,6 @@ process.on('message', async ({ callId, commandName, commandArguments }) => {
 await new Promise((resolve) => {
   for (const eventName of ['disconnect', 'SIGTERM', 'SIGINT']) process.on(eventName, resolve);
 });
-await processes?.killAll();
+await processes?.killAllProcesses();
 for (const runCleanupStep of cleanupSteps) await runCleanupStep();
 process.exit(0);

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   createRecord,
   deleteRecord,
@@ -9,8 +8,6 @@ import {
 } from '../../../mobile/src/db/records.js';
 import { createSession } from '../../../mobile/src/sync/session.js';
 import { createNodeDevice } from '../../support/nodeDevice.js';
-
-export const createEmail = () => `${randomUUID()}@example.com`;
 
 export async function readSignInCode(backend, email) {
   return (await backend.waitForMail({ to: email })).code;
@@ -35,9 +32,9 @@ export async function startClient(
     onClose() {},
   });
   const getContext = session.getAccountContext;
-  const read = async (query, ...params) => query((await getContext()).database, ...params);
-  const write = async (mutate, ...params) =>
-    (await getContext()).database.write((transaction) => mutate(transaction, ...params));
+  const runQuery = async (query, ...params) => query((await getContext()).database, ...params);
+  const runMutation = async (mutation, ...params) =>
+    (await getContext()).database.write((transaction) => mutation(transaction, ...params));
   const setOnline = (isConnected, isWifi = isConnected) =>
     device.network.setState({ isConnected, isWifi });
 
@@ -53,20 +50,20 @@ export async function startClient(
     session,
     settings,
     getContext,
-    read,
-    write,
+    runQuery,
+    runMutation,
     setOnline,
     requestCode,
     signIn: async (backend, email) => session.signIn(await requestCode(backend, email)),
     syncNow: async () => (await getContext()).sync.syncNow(),
-    flush: async () => (await getContext()).sync.flush(),
-    getRecord: (...params) => read(getRecord, ...params),
-    listRecords: (...params) => read(listRecords, ...params),
-    createRecord: (...params) => write(createRecord, ...params),
-    updateRecord: (...params) => write(updateRecord, ...params),
-    deleteRecord: (...params) => write(deleteRecord, ...params),
-    restoreRecord: (...params) => write(restoreRecord, ...params),
-    async restart() {
+    flushSync: async () => (await getContext()).sync.flush(),
+    getRecord: (...params) => runQuery(getRecord, ...params),
+    listRecords: (...params) => runQuery(listRecords, ...params),
+    createRecord: (...params) => runMutation(createRecord, ...params),
+    updateRecord: (...params) => runMutation(updateRecord, ...params),
+    deleteRecord: (...params) => runMutation(deleteRecord, ...params),
+    restoreRecord: (...params) => runMutation(restoreRecord, ...params),
+    async restartSession() {
       await session.stop();
       await session.start();
     },

@@ -15,7 +15,7 @@ export const test = baseTest.extend({
   network: async ({ backend }, use) => {
     const network = interceptFetch(backend.url);
     await use(network);
-    network.restore();
+    network.restoreFetch();
   },
   phone: async ({ backend }, use) => {
     const phone = await startClient(backend.url);

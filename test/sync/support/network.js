@@ -10,7 +10,7 @@ function throwNetworkError() {
   throw new TypeError('fetch failed');
 }
 
-/** Wraps the global `fetch`, so that a test can disturb the requests to `serverUrl`. */
+/** Wraps the global `fetch`, so that a test can inject faults into requests to `serverUrl`. */
 export function interceptFetch(serverUrl) {
   const originalFetch = globalThis.fetch;
   const lateDeliveries = [];
@@ -18,7 +18,7 @@ export function interceptFetch(serverUrl) {
   let onResponseHeld = () => {};
 
   // The body is read at once, so that a held response shows the server's earlier state.
-  async function sendRequest(url, { signal, ...options }) {
+  async function fetchBuffered(url, { signal, ...options }) {
     const response = await originalFetch(url, options);
     const body = await response.arrayBuffer();
     return new Response(response.status === 204 ? null : body, response);
@@ -26,14 +26,14 @@ export function interceptFetch(serverUrl) {
 
   const faults = {
     lostRequest: async () => throwNetworkError(),
-    lostResponse: (send) => send().then(throwNetworkError),
-    repeatedRequest: (send) => send().then(send),
-    async lateRequest(send) {
-      lateDeliveries.push(send);
+    lostResponse: (sendRequest) => sendRequest().then(throwNetworkError),
+    repeatedRequest: (sendRequest) => sendRequest().then(sendRequest),
+    async lateRequest(sendRequest) {
+      lateDeliveries.push(sendRequest);
       throwNetworkError();
     },
-    async lateResponse(send, signal) {
-      const response = await send();
+    async lateResponse(sendRequest, signal) {
+      const response = await sendRequest();
       // An abort releases the response, like a native request that completes as it is cancelled.
       await new Promise((resolve) => {
         lateDeliveries.push(resolve);
@@ -49,7 +49,7 @@ export function interceptFetch(serverUrl) {
     if (!url.startsWith(serverUrl)) return originalFetch(url, options);
     const faultName = chooseFault(`${options.method} ${url.slice(serverUrl.length)}`);
     if (!faultName) return originalFetch(url, options);
-    return faults[faultName](() => sendRequest(url, options), options.signal);
+    return faults[faultName](() => fetchBuffered(url, options), options.signal);
   };
 
   return {
@@ -68,9 +68,9 @@ export function interceptFetch(serverUrl) {
         onResponseHeld = resolve;
       }),
     async deliverLateMessages() {
-      for (const deliver of lateDeliveries.splice(0)) await deliver();
+      for (const deliverMessage of lateDeliveries.splice(0)) await deliverMessage();
     },
-    restore() {
+    restoreFetch() {
       globalThis.fetch = originalFetch;
     },
   };

@@ -26,7 +26,7 @@ export const EDIT_KINDS = Object.values(ENTITIES).flatMap((entity) =>
 
 /** Lists tombstones too. Oldest first, so that a seed picks the same records in every run. */
 export function listAllRecords(client, entityName) {
-  return client.read(async (database) => {
+  return client.runQuery(async (database) => {
     const rows = await database.getAll(
       `SELECT * FROM ${ENTITIES[entityName].table} ORDER BY rowid`,
     );

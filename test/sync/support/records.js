@@ -46,7 +46,7 @@ export async function addFile(client, kind, bytes) {
   const key = randomUUID();
   const { mediaDirectory } = await client.getContext();
   await client.device.files.writeBytes(getFilePath(mediaDirectory, key), bytes);
-  await client.write(enqueueFileUpload, { key, kind });
+  await client.runMutation(enqueueFileUpload, { key, kind });
   return key;
 }
 
@@ -70,14 +70,14 @@ export async function startRecording(client, minutesId) {
     const bytes = randomBytes(sizeBytes);
     chunks.push({ path, bytes });
     await client.device.files.writeBytes(path, bytes);
-    await client.write(addRecordingChunk, { recordingId: id, partIndex, path, sizeBytes });
+    await client.runMutation(addRecordingChunk, { recordingId: id, partIndex, path, sizeBytes });
     return { path, bytes };
   }
 
   return {
     id,
     addChunk,
-    finish: () => client.write(finishRecordingUpload, id),
+    finishUpload: () => client.runMutation(finishRecordingUpload, id),
     getBytes: () => Buffer.concat(chunks.map(({ bytes }) => bytes)),
     hasLocalAudio: async () => (await client.device.files.getSize(chunks[0].path)) !== null,
   };
@@ -88,6 +88,6 @@ export async function createFinishedRecording(client, minutesId) {
   await recording.addChunk();
   await recording.addChunk();
   await recording.addChunk({ partIndex: 1 });
-  await recording.finish();
+  await recording.finishUpload();
   return recording;
 }
