@@ -9,11 +9,11 @@ const ALLOWED_DEMUXERS = 'aac,aiff,amr,asf,caf,flac,matroska,mov,mp3,ogg,w64,wav
 
 /**
  * Runs ffmpeg on the first audio stream of an untrusted file, and yields its standard output.
- * An exit code is no error here: a cut-off file yields what it holds, and a non-audio file nothing.
+ * The exit code is ignored: a truncated file yields its intact audio, and a non-audio file nothing.
  */
 export async function* runFfmpeg(inputPath, outputArguments, options = {}) {
   const { ffmpegPath = process.env.FFMPEG_PATH || 'ffmpeg', startSec = 0 } = options;
-  // A missing file is the caller's fault, and must not pass for audio without content.
+  // Throws ENOENT, so that a missing file is not reported as empty audio.
   await stat(inputPath);
   const ffmpegArguments = [
     ['-nostdin', '-loglevel', 'quiet'],

@@ -2,7 +2,7 @@ import { text } from 'node:stream/consumers';
 import { createNoAudioError, runFfmpeg } from './ffmpeg.js';
 
 // Reads every packet without decoding it. Headers can't be used: ADTS and a streamed WebM have no
-// duration, and a cut-off file has a wrong one.
+// duration, and a truncated file has a wrong one.
 const COPY_ARGUMENTS = ['-codec', 'copy', '-progress', 'pipe:1', '-f', 'null', '-'];
 
 async function measurePart(part, ffmpegPath) {
@@ -11,7 +11,7 @@ async function measurePart(part, ffmpegPath) {
   return lastMatch ? Number(lastMatch[1]) / 1e6 : 0;
 }
 
-/** Returns the parts' total duration. A part that was cut off before its first frame counts as 0. */
+/** Returns the parts' total duration. A part that was truncated before its first frame counts as 0. */
 export async function measureAudio(parts, { ffmpegPath } = {}) {
   let durationSec = 0;
   for (const part of parts) durationSec += await measurePart(part, ffmpegPath);

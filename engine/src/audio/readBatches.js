@@ -6,7 +6,7 @@ const MAX_BATCH_LENGTH = 28 * SAMPLE_RATE;
 
 /**
  * Streams one file from `startSample` as batches that end in a pause, so that each can be
- * transcribed on its own. The remainder is held back unless the file `isComplete`.
+ * transcribed on its own. The remainder is omitted unless the file `isComplete`.
  */
 export async function* readBatches(inputPath, { startSample = 0, isComplete = true, ffmpegPath }) {
   const startSec = startSample / SAMPLE_RATE;

@@ -1,18 +1,18 @@
-import { agglomerate, findNearestPair } from './agglomerate.js';
+import { agglomerateClusters, findNearestPair } from './agglomerateClusters.js';
 import {
   createCluster,
   findNearestClusterIndex,
   mergeClusters,
   reassignVoices,
 } from './clusters.js';
-import { discountRepeats } from './discountRepeats.js';
+import { downweightDuplicates } from './downweightDuplicates.js';
 import { measureSeparation } from './measureSeparation.js';
 import { computeSquaredDistance, sumBy, sumWeights } from './vectors.js';
 
 const MAX_SPEAKER_COUNT = 12;
 const INITIAL_CLUSTER_COUNT = 16;
 const SECTION_SPEECH_SEC = 360;
-// Shorter turns are given to a speaker at the end, and can't found one.
+// Shorter turns are assigned to a speaker at the end, and cannot form a cluster.
 const MIN_CLUSTERED_SPEECH_SEC = 1;
 
 function measureWardDistance(first, second) {
@@ -33,8 +33,8 @@ function splitIntoSections(voices) {
 
 /** Starts from too many clusters, and merges them until every two are different speakers. */
 function clusterSection(voices) {
-  let clusters = agglomerate(
-    discountRepeats(voices).map((voice) => createCluster([voice])),
+  let clusters = agglomerateClusters(
+    downweightDuplicates(voices).map((voice) => createCluster([voice])),
     { measureDistance: measureWardDistance, mergeClusters, maxCount: INITIAL_CLUSTER_COUNT },
   );
   while (clusters.length > 1) {
@@ -60,7 +60,7 @@ function linkSections(clusters) {
   const computeAverage = (members, getValue) =>
     sumBy(members, (member) => member.weight * getValue(member)) / sumWeights(members);
 
-  const speakers = agglomerate(
+  const speakers = agglomerateClusters(
     clusters.map((cluster, index) => [{ ...cluster, index }]),
     {
       measureDistance: (firstMembers, secondMembers) =>

@@ -25,8 +25,8 @@ export function createCluster(voices) {
     vector,
     weight: sumWeights(voices),
     speechSec: sumBy(voices, (voice) => voice.speechSec),
-    windowCount: sumBy(voices, (voice) => voice.share * voice.windows.length),
-    scatter: sumBy(voices, (voice) => voice.share * computeScatter(voice)),
+    windowCount: sumBy(voices, (voice) => voice.weightFactor * voice.windows.length),
+    scatter: sumBy(voices, (voice) => voice.weightFactor * computeScatter(voice)),
     ...(voices[0].covariance && poolCovariances(voices)),
   };
 }
@@ -35,21 +35,21 @@ export function mergeClusters(first, second) {
   return createCluster([...first.voices, ...second.voices]);
 }
 
-function findCheapestIndex(clusters, getCost) {
+function findMinCostIndex(clusters, getCost) {
   const costs = clusters.map(getCost);
   return costs.indexOf(Math.min(...costs));
 }
 
 export function findNearestClusterIndex(clusters, voice) {
-  return findCheapestIndex(clusters, ({ vector }) => computeSquaredDistance(vector, voice.vector));
+  return findMinCostIndex(clusters, ({ vector }) => computeSquaredDistance(vector, voice.vector));
 }
 
-/** One k-means step with Hartigan's cost, which discounts a voice's pull on its own centroid. */
+/** One k-means step with Hartigan's cost, which corrects for a voice's weight in its own centroid. */
 export function reassignVoices(clusters) {
   const groups = clusters.map(() => []);
   for (const ownCluster of clusters) {
     for (const voice of ownCluster.voices) {
-      const index = findCheapestIndex(clusters, (cluster) => {
+      const index = findMinCostIndex(clusters, (cluster) => {
         const cost = cluster.weight * computeSquaredDistance(cluster.vector, voice.vector);
         if (cluster !== ownCluster) return cost / (cluster.weight + voice.weight);
         return cluster.voices.length > 1 ? cost / (cluster.weight - voice.weight) : 0;

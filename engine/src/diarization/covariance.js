@@ -40,19 +40,19 @@ function computeCholeskyFactor(covariance, size, shrinkage) {
   return new CholeskyDecomposition(matrix).lowerTriangularMatrix;
 }
 
-function getSize(covariance) {
+function getDimension(covariance) {
   return Math.floor(Math.sqrt(2 * covariance.length));
 }
 
 export function computeLogDeterminant(covariance) {
-  return 2 * sumBy(computeCholeskyFactor(covariance, getSize(covariance), 0).diag(), Math.log);
+  return 2 * sumBy(computeCholeskyFactor(covariance, getDimension(covariance), 0).diag(), Math.log);
 }
 
 /**
  * Returns a linear map of a vector's first `size` values, under which `covariance` becomes the
- * same in every direction and sums to 1. It damps what varies within one voice.
+ * same in every direction and sums to 1. It attenuates within-speaker variation.
  */
-export function createWhitener(covariance, size = getSize(covariance)) {
+export function createWhitener(covariance, size = getDimension(covariance)) {
   const factor = computeCholeskyFactor(covariance, size, WHITENING_SHRINKAGE);
   const rows = inverse(factor.mul(Math.sqrt(size)))
     .to2DArray()

@@ -11,16 +11,16 @@ const MAX_PAUSE_FRAMES = 20;
 const CUT_COST = 0.2;
 const CUT_COST_AT_PAUSE = 0.12;
 
-// Frames 22 dB below the nearby peak describe the room more than the voice.
+// Frames 22 dB below the nearby peak are mostly noise and reverberation.
 const MIN_RELATIVE_LEVEL = 0.08;
 const PEAK_RADIUS_FRAMES = 50;
 
 function cutBlocks(samples, levels, region) {
   const frameCount = region.end - region.start;
   const blockCount = Math.max(1, Math.round(frameCount / BLOCK_FRAMES));
-  const getBorder = (index) => region.start + Math.round((frameCount * index) / blockCount);
+  const getBoundaryFrame = (index) => region.start + Math.round((frameCount * index) / blockCount);
   const blocks = Array.from({ length: blockCount }, (_, index) => {
-    const [start, end] = [getBorder(index), getBorder(index + 1)];
+    const [start, end] = [getBoundaryFrame(index), getBoundaryFrame(index + 1)];
     const nearbyLevels = levels.slice(
       Math.max(region.start, start - PEAK_RADIUS_FRAMES),
       Math.min(region.end, end + PEAK_RADIUS_FRAMES),

@@ -23,7 +23,7 @@ const NEURAL_EMBEDDER = {
     start,
     end,
     speechSec: weight,
-    // A short window says more here than its MFCC mean does, so that "Sure" can be a turn.
+    // Short windows weigh more than with MFCCs, so that one word ("Sure") can be a turn.
     weight: Math.sqrt(weight),
     vector: computeNeuralEmbedding(samples.slice(start * FRAME_LENGTH, end * FRAME_LENGTH), model),
   }),

@@ -8,9 +8,9 @@ const COVARIANCE_TOLERANCE = { floor: 0.4, noise: 9 };
 const NEURAL_TOLERANCE = { floor: 0.16, noise: 0.52 };
 
 // Moving relative to the microphone shifts the MFCCs' mean but not their covariance.
-const COVARIANCE_SHARE = 0.7;
+const COVARIANCE_WEIGHT = 0.7;
 
-// Steadies the variance of clusters with few windows.
+// Regularizes the variance of clusters with few windows.
 const PRIOR_VARIANCE = 0.1;
 const PRIOR_WINDOW_COUNT = 5;
 
@@ -23,7 +23,7 @@ function compareCentroids(first, second, tolerance) {
   return distance / computeTolerance(tolerance, first.weight, second.weight);
 }
 
-/** A lively voice scatters more, so its clusters must lie further apart. */
+/** Normalizes by the pooled within-cluster variance, which differs between speakers. */
 function compareMeans(first, second) {
   const scatter = first.scatter + second.scatter + PRIOR_VARIANCE * PRIOR_WINDOW_COUNT;
   const degreesOfFreedom = first.windowCount + second.windowCount - 2 + PRIOR_WINDOW_COUNT;
@@ -41,7 +41,7 @@ function compareCovariances(first, second) {
 export function measureSeparation(first, second) {
   if (!first.covariance) return compareCentroids(first, second, NEURAL_TOLERANCE);
   return (
-    compareMeans(first, second) ** (1 - COVARIANCE_SHARE) *
-    compareCovariances(first, second) ** COVARIANCE_SHARE
+    compareMeans(first, second) ** (1 - COVARIANCE_WEIGHT) *
+    compareCovariances(first, second) ** COVARIANCE_WEIGHT
   );
 }

@@ -11,7 +11,7 @@ function startServer(concurrency) {
       ...process.env,
       // The recognizer decodes on libuv's thread pool, one segment on each thread.
       UV_THREADPOOL_SIZE: String(concurrency),
-      // Otherwise glibc keeps freed audio buffers in each thread's arena, and memory creeps up.
+      // Otherwise glibc keeps freed audio buffers in each thread's arena, and memory use grows.
       MALLOC_MMAP_THRESHOLD_: String(256 * 1024),
     },
     execArgv: [],

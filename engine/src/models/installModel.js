@@ -36,7 +36,7 @@ async function activateModel(model, { modelDirectory, onProgress }) {
   await markModelActive(model, modelDirectory, relativePaths);
 }
 
-/** Tries the files that are there. If they fail, a download may still replace them. */
+/** Activates the existing files. If they fail the self-test, a download may replace them. */
 async function activateOrReplaceModel(model, options) {
   try {
     await activateModel(model, options);
@@ -47,7 +47,7 @@ async function activateOrReplaceModel(model, options) {
   }
 }
 
-/** Fetches the model unless its files are there, and activates it if it passes the self-test. */
+/** Fetches the model unless its files exist, and activates it if it passes the self-test. */
 export async function installModel(model, options) {
   const { modelDirectory } = options;
   const releaseLock = await lockfile.lock(path.join(modelDirectory, `.${model.id}`), LOCK_OPTIONS);

@@ -15,7 +15,7 @@ export function getModelIds(models) {
 
 /**
  * Chooses a model for each job. A recording keeps the models that it started with (`previousIds`)
- * while they are active and fit its language, because embeddings of two models don't compare.
+ * while they are active and fit its language, because embeddings of two models are incomparable.
  */
 export function selectModels(activeModels, language, previousIds = {}) {
   const candidates = [...activeModels, MFCC_STATISTICS].filter(

@@ -1,9 +1,9 @@
 import { loadDictionary } from './dictionary.js';
-import { countEdits, describePhrase, isSameText, scoreNearMiss } from './scoreNearMiss.js';
+import { countEdits, describePhrase, isSameText, scoreFuzzyMatch } from './scoreFuzzyMatch.js';
 
 const MAX_PHRASE_WORDS = 3;
 const MIN_TERM_LETTERS = 4;
-// "Block A" and "Level 2" differ from their neighbours by one character, so nothing is near them.
+// "Block A" and "Level 2" differ from their neighbours by one character, so they are not matched.
 const IDENTIFIER_PATTERN = /\p{N}|(^|\s)\p{L}(\s|$)/u;
 
 function listTerms({ attendees, glossary }) {
@@ -47,8 +47,8 @@ function findMatches(phrases, terms) {
   const matches = phrases
     .flatMap((phrase) =>
       terms
-        .filter((term) => scoreNearMiss(phrase, term) > 0)
-        .map((term) => ({ phrase, term, score: scoreNearMiss(phrase, term) })),
+        .filter((term) => scoreFuzzyMatch(phrase, term) > 0)
+        .map((term) => ({ phrase, term, score: scoreFuzzyMatch(phrase, term) })),
     )
     .filter((match) => !hasExtraWord(match, phrases))
     .sort(
@@ -82,7 +82,7 @@ function correctText(text, terms, isKnownWord) {
 }
 
 /**
- * Replaces near misses of the meeting's glossary, attendee names and firms ("brainage").
+ * Replaces fuzzy matches of the meeting's glossary, attendee names and firms ("brainage").
  * A changed segment keeps the model's words in `recognizedText`.
  */
 export async function correctTerms(segments, meeting) {

@@ -21,13 +21,18 @@ test.each(['aac', 'webm', 'm4a', 'mp3', 'wav', 'flac', 'ogg'])(
   },
 );
 
-test('measures what a cut-off file holds, not what its header claims', async () => {
+test('measures a truncated file by its packets, not by its header', async () => {
   const bytes = await readFile(await convertMeeting('audio.wav', ['-t', '10']));
   const filePath = await writeTestFile('cut.wav', bytes.subarray(0, bytes.length / 2));
   expect(await measureFiles(filePath)).toBeCloseTo(5, 0);
 });
 
-test('sums the parts, and counts an empty one as 0', async () => {
+test('sums the durations of the parts', async () => {
+  const filePath = await convertMeeting('audio.aac', ['-t', '10']);
+  expect(await measureFiles(filePath, filePath)).toBeCloseTo(20, 0);
+});
+
+test('counts an empty part as 0 seconds', async () => {
   const filePath = await convertMeeting('audio.aac', ['-t', '10']);
   const emptyPath = await writeTestFile('empty.aac', '');
   expect(await measureFiles(filePath, emptyPath, filePath)).toBeCloseTo(20, 0);

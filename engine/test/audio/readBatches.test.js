@@ -22,7 +22,7 @@ test('a batch ends in a pause', async () => {
   expect(computeRms(samples.subarray(-SAMPLE_RATE / 10))).toBeLessThan(computeRms(samples) / 30);
 });
 
-test('the remainder of a growing file is held back', async () => {
+test('the remainder of a growing file is not yielded', async () => {
   const filePath = await convertMeeting('audio.aac', ['-t', '30']);
   expect(await listBatches(filePath, { isComplete: false })).toHaveLength(1);
 });

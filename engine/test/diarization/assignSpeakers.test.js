@@ -34,7 +34,7 @@ function createRotation(speakerCount, durationSec) {
   return Array.from({ length: durationSec / TURN_SEC }, (_, index) => index % speakerCount);
 }
 
-test.each([1, 2, 5, 12])('finds %i speakers without being told', (speakerCount) => {
+test.each([1, 2, 5, 12])('estimates a speaker count of %i', (speakerCount) => {
   const expected = createRotation(speakerCount, 600);
   expect(findSpeakerIndexes(expected)).toEqual(expected);
 });

@@ -64,14 +64,14 @@ test('concurrent installations download once', async () => {
   expect(requestedPaths).toEqual(['/test/silero_vad.onnx']);
 });
 
-test('a corrupt download leaves nothing behind', async () => {
+test('a corrupt download leaves the model directory empty', async () => {
   const { options } = await createInstallation(serveBytes(sileroBytes.subarray(1)));
   const { failures } = await installModels(options);
   expect(failures[0].message).toContain('SHA-256');
   expect(await readdir(options.modelDirectory)).toEqual([]);
 });
 
-test('an interrupted download leaves nothing behind', async () => {
+test('an interrupted download leaves the model directory empty', async () => {
   const { options } = await createInstallation((request, response) => {
     response.writeHead(200, { 'content-length': sileroBytes.length });
     response.write(sileroBytes.subarray(0, 100_000), () => response.destroy());
@@ -107,7 +107,7 @@ test('an unpacked archive that fails the self-test stays inactive', async () => 
   expect(await listActiveModels(options)).toEqual([]);
 });
 
-test('a file copied by hand becomes active with no download', async () => {
+test('a manually copied file becomes active with no download', async () => {
   const handleRequest = vi.fn(resetConnection);
   const { options } = await createInstallation(handleRequest);
   await writeFile(path.join(options.modelDirectory, 'silero_vad_v5.onnx'), sileroBytes);

@@ -36,7 +36,7 @@ test.each([
   'The whole roofing job needs a drainage plan.',
   'Is a soffit in anthracite a problem?',
   '',
-])('leaves "%s" alone', async (text) => {
+])('does not change "%s"', async (text) => {
   expect(await correctSegment(text)).toEqual({ text });
 });
 
@@ -45,7 +45,7 @@ test('corrects a German word that sounds like a term', async () => {
   expect(text).toBe('Die Bewehrung fehlt.');
 });
 
-test('leaves similar and inflected German words alone', async () => {
+test('does not change similar or inflected German words', async () => {
   const text = 'Die Richtung des Estrichs und die Dichtungen.';
   expect(await correctSegment(text, GERMAN_MEETING)).toEqual({ text });
 });

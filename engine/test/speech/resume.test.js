@@ -17,9 +17,9 @@ function createCheckpointStore() {
   return { checkpoints, onCheckpoint };
 }
 
-async function truncateFile(filePath, share) {
+async function truncateFile(filePath, fraction) {
   const bytes = await readFile(filePath);
-  return writeTestFile('partial', bytes.subarray(0, Math.floor(bytes.length * share)));
+  return writeTestFile('partial', bytes.subarray(0, Math.floor(bytes.length * fraction)));
 }
 
 async function splitMeeting() {
@@ -30,15 +30,18 @@ async function splitMeeting() {
   ];
 }
 
-test.each(['aac', 'webm'])('a .%s meeting followed live is whole after Stop', async (extension) => {
-  const filePath = await convertMeeting(`audio.${extension}`);
-  const store = createCheckpointStore();
-  await transcribeFiles([await truncateFile(filePath, 0.7)], { ...store, isComplete: false });
-  expect(store.checkpoints).toHaveLength(1);
+test.each(['aac', 'webm'])(
+  'a .%s recording that is transcribed incrementally has a complete transcript',
+  async (extension) => {
+    const filePath = await convertMeeting(`audio.${extension}`);
+    const store = createCheckpointStore();
+    await transcribeFiles([await truncateFile(filePath, 0.7)], { ...store, isComplete: false });
+    expect(store.checkpoints).toHaveLength(1);
 
-  const { transcript } = await transcribeFiles([filePath], store);
-  expect(computeMeetingErrorRate(transcript)).toBeLessThan(0.1);
-});
+    const { transcript } = await transcribeFiles([filePath], store);
+    expect(computeMeetingErrorRate(transcript)).toBeLessThan(0.1);
+  },
+);
 
 test('maxDurationSec stops the work before that position', async () => {
   const store = createCheckpointStore();
@@ -75,7 +78,7 @@ test('checkpoints made under the wrong language are not used', async () => {
   expect(computeMeetingErrorRate(transcript)).toBeLessThan(0.1);
 });
 
-test('times run on across parts', async () => {
+test('segment times are continuous across parts', async () => {
   const { transcript } = await transcribeFiles(await splitMeeting());
   expect(Math.abs(transcript.at(-1).endSec - MEETING_SCRIPT.turns.at(-1).end)).toBeLessThan(1);
 });

@@ -1,7 +1,7 @@
 import { sumBy } from '../../diarization/vectors.js';
 
-function formatPercent(share) {
-  return `${(100 * share).toFixed(1)}%`;
+function formatPercent(fraction) {
+  return `${(100 * fraction).toFixed(1)}%`;
 }
 
 function formatWords({ errorCount, wordCount }) {
@@ -13,7 +13,7 @@ function formatSpeakers({ speakerCount, expectedSpeakerCount, speakerTimeRight, 
   return `${speakerCount} speakers of ${expectedSpeakerCount}, ${time}, ${formatPercent(coverage)} covered`;
 }
 
-function formatFigures({ name, words, speakers, isNoise, actualText }) {
+function formatMetrics({ name, words, speakers, isNoise, actualText }) {
   const figures = [
     words && formatWords(words),
     speakers && formatSpeakers(speakers),
@@ -48,7 +48,7 @@ export function formatSpeechReport({ directory, clipScores, joinedScores }) {
   return [
     ...(misses.length > 0 ? ['Misses', ...misses.map(formatMiss), ''] : []),
     `Figures for ${directory}${models ? ` (${Object.values(models).join(', ')})` : ''}`,
-    ...figures.map(formatFigures),
+    ...figures.map(formatMetrics),
     '',
   ].join('\n');
 }

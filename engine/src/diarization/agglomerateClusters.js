@@ -14,7 +14,7 @@ export function findNearestPair(count, getDistance) {
  * Hierarchical clustering: merges the nearest two clusters while they are nearer than
  * `minDistance`, or while more than `maxCount` remain.
  */
-export function agglomerate(initialClusters, options) {
+export function agglomerateClusters(initialClusters, options) {
   const { measureDistance, mergeClusters, maxCount, minDistance = 0 } = options;
   const clusters = [];
   // distances[second][first], so that a merge measures only the new cluster.

@@ -1,17 +1,17 @@
 import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
 
-// The least share of matching letters, by what else speaks for a correction.
-const MIN_SIMILARITY = { nonWordSameSound: 0.6, nonWord: 0.75, sameSound: 0.8 };
+// The minimum fraction of matching letters, by the other evidence for a correction.
+const MIN_SIMILARITY = { nonWordHomophone: 0.6, nonWord: 0.75, homophone: 0.8 };
 // Shorter terms need both kinds of evidence: "Barry" is one letter from "Harry".
 const MIN_LONG_TERM_LENGTH = 7;
 const MAX_LENGTH_DIFFERENCE = 2;
 
-/** Returns what scoreNearMiss compares of a term or of recognized words. */
+/** Returns what scoreFuzzyMatch compares of a term or of recognized words. */
 export function describePhrase(text) {
   const letters = text.toLowerCase().replace(/[^\p{L}]/gu, '');
   const unaccented = letters.replaceAll('ß', 'ss').normalize('NFD').replace(/\p{M}/gu, '');
-  return { text, letters, sound: doubleMetaphone(unaccented)[0] };
+  return { text, letters, phoneticKey: doubleMetaphone(unaccented)[0] };
 }
 
 export function isSameText(phrase, term) {
@@ -29,18 +29,18 @@ function isInflection(first, second) {
 }
 
 function getMinSimilarity(phrase, term) {
-  const hasSameSound = phrase.sound === term.sound;
-  if (phrase.hasNonWord && hasSameSound) return MIN_SIMILARITY.nonWordSameSound;
+  const isHomophone = phrase.phoneticKey === term.phoneticKey;
+  if (phrase.hasNonWord && isHomophone) return MIN_SIMILARITY.nonWordHomophone;
   if (term.letters.length < MIN_LONG_TERM_LENGTH) return Infinity;
   if (phrase.hasNonWord) return MIN_SIMILARITY.nonWord;
-  return hasSameSound ? MIN_SIMILARITY.sameSound : Infinity;
+  return isHomophone ? MIN_SIMILARITY.homophone : Infinity;
 }
 
 /**
- * Returns how many letters of `term` a recognized `phrase` matches, or 0 if it is no near miss.
- * A single dictionary word is never one: "carry" must not become "Gary".
+ * Returns how many letters of `term` a recognized `phrase` matches, or 0 if they are dissimilar.
+ * A single dictionary word never matches: "carry" must not become "Gary".
  */
-export function scoreNearMiss(phrase, term) {
+export function scoreFuzzyMatch(phrase, term) {
   if (phrase.letters === term.letters) {
     return phrase.hasNonWord || isSameText(phrase, term) ? term.letters.length : 0;
   }
@@ -49,8 +49,8 @@ export function scoreNearMiss(phrase, term) {
 
   const length = Math.max(phrase.letters.length, term.letters.length);
   const similarity = 1 - countEdits(phrase, term) / length;
-  const isNear = similarity >= getMinSimilarity(phrase, term);
-  return isNear && !isInflection(phrase.letters, term.letters)
+  const isSimilar = similarity >= getMinSimilarity(phrase, term);
+  return isSimilar && !isInflection(phrase.letters, term.letters)
     ? similarity * term.letters.length
     : 0;
 }
