@@ -154,6 +154,12 @@ describe('sign-in codes', () => {
     expect((await postJson('/auth/email', { email })).status).toBe(200);
   });
 
+  test('an address that the SMTP server rejects permanently returns EMAIL_REJECTED', async () => {
+    const email = createEmail();
+    await server.setSmtpReply(email, 550);
+    expect((await postJson('/auth/email', { email })).errorCode).toBe('EMAIL_REJECTED');
+  });
+
   test('the database holds no code in plain text', async () => {
     const { email, code } = await createCredentials();
     const [row] = await server.runQuery('select * from "signInCodes" where email = $1', [email]);

@@ -54,13 +54,16 @@ describe('the form', () => {
     expect(await screen.findByText('Enter an address like name@firm.com.')).toBeOnTheScreen();
   });
 
-  test('a mail that the SMTP server refuses is reported', async () => {
-    await server.setSmtpReply(email, 550);
+  test.each([
+    [451, /The e-mail could not be sent/],
+    [550, /did not accept this address/],
+  ])('the SMTP reply %i shows its cause', async (responseCode, expectedText) => {
+    await server.setSmtpReply(email, responseCode);
 
     await enterText('E-mail address', email);
     await pressButton('Send code');
 
-    expect(await screen.findByText(/The e-mail could not be sent/)).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   test("the mail's pasted subject signs in", async () => {

@@ -3,6 +3,7 @@ import { AppError } from '@chalkline/domain/errors';
 import { CODE_DIGIT_COUNT, RESEND_AFTER_SEC } from '@chalkline/domain/signIn';
 import { composeCodeMail } from '../core/codeMail.js';
 import { isEmailAllowed } from '../core/emailAllowlist.js';
+import { convertSmtpError } from '../core/mailer.js';
 import { hashToken } from '../core/tokens.js';
 import {
   deleteOldSignInCodes,
@@ -52,7 +53,7 @@ function assertCodeQuota(codes, networkHash) {
 
 /** Mails a code at once and not from the queue, so that it is never stored in plain text. */
 export async function sendSignInCode(
-  { database, tokens, mailer, settings },
+  { database, tokens, mailer, settings, logger },
   { email, language, deviceId, ip },
 ) {
   assertEmailAllowed(settings, email);
@@ -72,8 +73,8 @@ export async function sendSignInCode(
     await mailer.sendMail({ to: { address: email }, ...content });
   } catch (error) {
     await deleteSignInCode(database, id);
-    const reason = [error.code, error.responseCode].filter(Boolean).join(' ');
-    throw new AppError('MAIL_UNAVAILABLE', `the SMTP server did not accept the code (${reason})`);
+    logger.warn({ code: error.code, responseCode: error.responseCode }, 'code was not mailed');
+    throw convertSmtpError(error);
   }
   return { expiresInSec: CODE_TTL_SEC, resendAfterSec: RESEND_AFTER_SEC };
 }
