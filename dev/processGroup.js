@@ -1,12 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-/** Runs Node scripts that live and end together: on Ctrl-C, or when one of them exits. */
+/** Runs Node scripts that terminate together: on Ctrl-C, or when one of them exits. */
 export function createProcessGroup(environment) {
   const children = new Set();
   let isStopping = false;
 
-  async function stopAll(exitCode) {
+  async function stopAllProcesses(exitCode) {
     if (isStopping) return;
     isStopping = true;
     const exits = [...children].map((child) => once(child, 'exit'));
@@ -15,7 +15,8 @@ export function createProcessGroup(environment) {
     process.exit(exitCode);
   }
 
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopAll(0));
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
+    process.on(signal, () => stopAllProcesses(0));
   process.on('exit', () => children.forEach((child) => child.kill()));
 
   /** A process with `isTask` may end, or fail, without stopping the others. */
@@ -32,7 +33,7 @@ export function createProcessGroup(environment) {
       children.delete(child);
       if (isTask && code === 0) return;
       if (!isStopping) console.error(`The ${name} exited (${signal ?? `code ${code}`}).`);
-      if (!isTask) stopAll(1);
+      if (!isTask) stopAllProcesses(1);
     });
   }
 

@@ -23,7 +23,7 @@ beforeAll(async () => {
 
 afterAll(async () => {
   await Promise.all(connections.map(({ pool }) => pool.end()));
-  await testDatabase.drop();
+  await testDatabase.dropDatabase();
 });
 
 test('concurrent migrations of an empty database all succeed', () => {

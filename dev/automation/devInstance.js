@@ -12,7 +12,7 @@ const START_SCRIPT_PATH = path.join(import.meta.dirname, '..', 'start.js');
 const OUTPUT_TIMEOUT_MS = 600_000;
 const POLL_INTERVAL_MS = 100;
 
-/** Runs `npm run dev` on free ports, with a database and storage that `remove` deletes again. */
+/** Runs `npm run dev` on free ports, with its own database and storage. */
 export async function spawnDevInstance(variables = {}) {
   const database = await createTestDatabase();
   const instanceName = new URL(database.url).pathname.replace(`/${DATABASE_NAME_PREFIX}`, '');
@@ -56,7 +56,7 @@ export async function spawnDevInstance(variables = {}) {
     return exitCode;
   }
 
-  function interrupt() {
+  function interruptProcess() {
     child.kill('SIGINT');
     return waitForExitCode();
   }
@@ -69,12 +69,12 @@ export async function spawnDevInstance(variables = {}) {
     dataDirectory: getDataDirectory(instanceName),
     readOutput: () => output,
     waitForExitCode,
-    interrupt,
+    interruptProcess,
     waitUntilStarted: () => waitForOutput('Chalkline is running'),
     waitForSample: () => waitForOutput('The sample project is ready'),
-    async remove() {
-      await interrupt();
-      await database.drop();
+    async removeInstance() {
+      await interruptProcess();
+      await database.dropDatabase();
       await rm(getDataDirectory(instanceName), { recursive: true, force: true });
     },
   };

@@ -9,7 +9,7 @@ function makeInterceptable(readRows) {
   };
 }
 
-// The browser build has no exclusive transactions. db/ serializes its writes, so plain ones serve.
+// The browser build has no exclusive transactions. db/ serializes its writes, so plain ones suffice.
 async function open(name) {
   const sqlite = await openDatabaseAsync(name);
   const connection = adaptConnection(sqlite);

@@ -13,7 +13,7 @@ import {
 } from '../../mobile/src/db/records.js';
 import { setCredit } from '../../test/support/testServer/seeds.js';
 import { getDateAfter } from './buildDraft.js';
-import { holdMeeting, MEETING_TIME } from './holdMeeting.js';
+import { seedMeeting, MEETING_TIME } from './seedMeeting.js';
 import { COMPANY, IMPORTED_ITEMS, MEETINGS, PROJECT, SAMPLE_EMAIL } from './project.js';
 import { storeMediaFile } from './reviewMinutes.js';
 import { withSamplePhone } from './samplePhone.js';
@@ -65,7 +65,7 @@ export async function createSample({ serverContext, serverUrl }) {
       createProject(phone, transaction),
     );
     for (const [meetingIndex, meeting] of MEETINGS.entries()) {
-      await holdMeeting(
+      await seedMeeting(
         { phone, serverContext },
         { projectId, meeting, heldAt: getHeldAt(meetingIndex) },
       );

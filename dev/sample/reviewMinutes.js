@@ -19,7 +19,7 @@ async function findItem(reader, { projectId }, number) {
 }
 
 // Later minutes start with the attendees of the first.
-async function namePeople(transaction, { id: minutesId, projectId }) {
+async function assignPeople(transaction, { id: minutesId, projectId }) {
   const hasAttendees = (await listRecords(transaction, 'attendee', { minutesId })).length > 0;
   const speakers = await listRecords(transaction, 'speaker', { minutesId });
   for (const [order, { presence, speakerLabel, ...person }] of Object.values(PEOPLE).entries()) {
@@ -69,7 +69,7 @@ async function attachPhoto(phone, transaction, minutes, { fileName, itemNumber, 
 /** Does what the author does in the editor: names speakers, accepts proposals and adds a photo. */
 export function reviewMinutes(phone, minutes, meeting) {
   return phone.database.write(async (transaction) => {
-    await namePeople(transaction, minutes);
+    await assignPeople(transaction, minutes);
     await updateCarriedItems(transaction, minutes, meeting);
     if (meeting.photo) await attachPhoto(phone, transaction, minutes, meeting.photo);
   });

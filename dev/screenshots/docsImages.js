@@ -92,5 +92,5 @@ try {
   await composeScreens(pictures, instance.dataDirectory);
 } finally {
   await session?.close();
-  await instance.remove();
+  await instance.removeInstance();
 }

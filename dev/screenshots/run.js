@@ -58,7 +58,7 @@ try {
     failures.push(...(await runFlows(FLOWS_BY_ACCOUNT[account], sessionOptions)));
   }
 } finally {
-  await instance.remove();
+  await instance.removeInstance();
 }
 
 // Only the flows of all accounts together visit every route.

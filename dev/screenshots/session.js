@@ -57,7 +57,7 @@ function createCaptureActions({ page, user, routeNames, variants, outputDirector
     await waitForScreen();
   }
 
-  async function captureOffline() {
+  async function captureOfflineState() {
     await page.context().setOffline(true);
     await captureScreen('offline');
     await page.context().setOffline(false);
@@ -78,11 +78,11 @@ function createCaptureActions({ page, user, routeNames, variants, outputDirector
   }
 
   /** Opens a screen through `buttonNames`, with pictures of its loading and error states. */
-  async function openWithStates(...buttonNames) {
+  async function openScreenWithStates(...buttonNames) {
     await captureLoadingAndError(() => user.pressButtons(...buttonNames));
   }
 
-  return { captureScreen, captureOffline, captureLoadingAndError, openWithStates };
+  return { captureScreen, captureOfflineState, captureLoadingAndError, openScreenWithStates };
 }
 
 /** Opens a fresh install of the app, and returns what a flow needs. */

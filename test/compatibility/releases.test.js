@@ -37,7 +37,7 @@ describe.each(await readdir(RELEASES_DIRECTORY))('with the data of release %s', 
   afterAll(async () => {
     await phone?.dispose();
     await server?.stop();
-    await database?.drop();
+    await database?.dropDatabase();
     await removeDirectory(directory);
   });
 

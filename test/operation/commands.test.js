@@ -28,7 +28,9 @@ beforeAll(async () => {
   };
 });
 
-afterAll(() => Promise.all([database.drop(), removeDirectory(environment.STORAGE_DIRECTORY)]));
+afterAll(() =>
+  Promise.all([database.dropDatabase(), removeDirectory(environment.STORAGE_DIRECTORY)]),
+);
 
 /** Runs an npm script until it has started or exited. `pid` is that of the started Node process. */
 async function startScript(scriptName) {

@@ -35,7 +35,7 @@ beforeAll(async () => {
 
 afterAll(async () => {
   await preview?.close();
-  await instance?.remove();
+  await instance?.removeInstance();
 });
 
 const expectVisible = (locator, options) =>
@@ -159,7 +159,7 @@ describe('SIGINT', () => {
 
   beforeAll(async () => {
     descendantPids = isLinux ? listDescendantPids(instance.pid) : [];
-    exitCode = await instance.interrupt();
+    exitCode = await instance.interruptProcess();
   });
 
   test('ends the command with exit code 0', () => {

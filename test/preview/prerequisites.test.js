@@ -22,7 +22,7 @@ beforeAll(async () => {
 
 afterAll(async () => {
   blockingServer.close();
-  await instance?.remove();
+  await instance?.removeInstance();
 });
 
 test('npm run dev fails when a prerequisite is missing', () => {

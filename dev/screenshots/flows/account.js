@@ -40,12 +40,12 @@ export async function captureProjectDeletion({ user, captureScreen }) {
   await user.pressButtons('Back');
 }
 
-export async function captureAccount({ user, captureScreen, captureOffline }) {
+export async function captureAccount({ user, captureScreen, captureOfflineState }) {
   await user.selectTab('Settings');
   for (const rowName of ['Credit', 'Server address', 'Delete account']) {
     await user.pressButtons(rowName);
     await captureScreen('default', 2);
-    await captureOffline();
+    await captureOfflineState();
     await user.pressButtons('Back');
   }
   await user.pressButtons('Sign out');

@@ -26,13 +26,13 @@ export async function captureEmptyTabs({ user, captureScreen, captureLoadingAndE
   await user.selectTab('Projects');
 }
 
-export async function captureFirstProject({ user, captureScreen, openWithStates }) {
+export async function captureFirstProject({ user, captureScreen, openScreenWithStates }) {
   await user.pressButtons('New project');
   await captureScreen('empty');
   await user.pressButtons('Create project');
   await captureScreen('error');
   await user.enterText('Project name', 'Harbour School');
-  await openWithStates('Create project');
+  await openScreenWithStates('Create project');
   await captureScreen('empty');
   await user.pressButtons('Project options');
   await captureScreen('menu');
@@ -40,7 +40,7 @@ export async function captureFirstProject({ user, captureScreen, openWithStates 
   await captureScreen('empty', 2);
   await user.pressButtons('Back');
 
-  await openWithStates('People');
+  await openScreenWithStates('People');
   await captureScreen('empty');
   await user.pressButtons('Add from contacts');
   await captureScreen('empty');

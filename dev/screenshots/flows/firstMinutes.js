@@ -2,7 +2,7 @@ import { createPagePhoto } from '../../../test/support/pictureFixtures.js';
 
 const PROCESSING_TIMEOUT_MS = 480_000;
 
-export async function captureFirstDraft({ user, captureScreen, openWithStates }) {
+export async function captureFirstDraft({ user, captureScreen, openScreenWithStates }) {
   await user.pressButtons('Site meeting no. 1');
   await user.getControl('Summary', 'heading').waitFor({ timeout: PROCESSING_TIMEOUT_MS });
   await captureScreen('draft', 6);
@@ -19,7 +19,7 @@ export async function captureFirstDraft({ user, captureScreen, openWithStates })
   await user.pressButtons('Back', 'Add attendees');
   await captureScreen('empty');
   await user.pressButtons('Back');
-  await openWithStates('Versions');
+  await openScreenWithStates('Versions');
   await captureScreen('empty');
   await user.pressButtons('Back');
 }
@@ -43,10 +43,10 @@ export async function capturePhotoTools({ user, captureScreen }) {
   await user.pressButtons('Back', 'Back');
 }
 
-export async function captureSignIn({ user, captureScreen, captureOffline }) {
+export async function captureSignIn({ user, captureScreen, captureOfflineState }) {
   await user.pressButtons('Send');
   await captureScreen('email');
-  await captureOffline();
+  await captureOfflineState();
   const code = await user.requestCode(`martin.${Date.now() % 1000}@example.com`);
   await captureScreen('code');
   await user.enterText('6-digit code', code);

@@ -4,11 +4,16 @@ A-2,Label the distribution boards,Marek Novak,soon
 A-3,,Priya Shah,2031-03-21
 `;
 
-export async function captureHandover({ user, captureScreen, captureOffline, openWithStates }) {
+export async function captureHandover({
+  user,
+  captureScreen,
+  captureOfflineState,
+  openScreenWithStates,
+}) {
   await user.pressButtons('Project options');
-  await openWithStates('Export project');
+  await openScreenWithStates('Export project');
   await captureScreen();
-  await captureOffline();
+  await captureOfflineState();
 
   await user.pressButtons('Back', 'Project options', 'Import open items');
   await captureScreen('empty');

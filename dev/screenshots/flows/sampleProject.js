@@ -10,16 +10,16 @@ export async function signInAsSampleMember(user) {
 export async function captureSampleProject({
   user,
   captureScreen,
-  captureOffline,
-  openWithStates,
+  captureOfflineState,
+  openScreenWithStates,
 }) {
   await signInAsSampleMember(user);
   await captureScreen();
-  await captureOffline();
+  await captureOfflineState();
   await user.pressButtons(PROJECT.name);
   await user.getControl('Site meeting no. 7').waitFor();
   await captureScreen('default', 2);
-  await openWithStates('Decisions');
+  await openScreenWithStates('Decisions');
   await captureScreen();
   await user.pressButtons('Back', 'People');
   await captureScreen();
@@ -33,8 +33,8 @@ export async function captureSampleProject({
 export async function captureSampleMinutes({
   user,
   captureScreen,
-  captureOffline,
-  openWithStates,
+  captureOfflineState,
+  openScreenWithStates,
 }) {
   await user.pressButtons('Site meeting no. 7');
   await captureScreen('series', 6);
@@ -50,8 +50,8 @@ export async function captureSampleMinutes({
 
   await user.pressButtons('Site meeting no. 5', 'Versions');
   await captureScreen('default', 2);
-  await captureOffline();
-  await openWithStates('Objections');
+  await captureOfflineState();
+  await openScreenWithStates('Objections');
   await captureScreen();
   await user.pressButtons('Back', 'Back', 'Export PDF');
   await user.getPdfPages().first().waitFor();
@@ -59,19 +59,24 @@ export async function captureSampleMinutes({
   await user.pressButtons('Back', 'Back');
 }
 
-export async function captureOpenItems({ user, captureScreen, captureOffline, openWithStates }) {
+export async function captureOpenItems({
+  user,
+  captureScreen,
+  captureOfflineState,
+  openScreenWithStates,
+}) {
   await user.selectTab('Open items');
   await captureScreen();
-  await captureOffline();
+  await captureOfflineState();
   await user.pressButtons('Owner');
   await captureScreen('filter');
   await user.pressButtons('Close');
-  await openWithStates(/Submit the fire alarm drawings/);
+  await openScreenWithStates(/Submit the fire alarm drawings/);
   await captureScreen('default', 3);
   await user.pressButtons('Back', 'New item');
   await captureScreen();
   await user.pressButtons('Back');
-  await openWithStates('Export this list');
+  await openScreenWithStates('Export this list');
   await captureScreen();
   await user.pressButtons('Back');
   await user.selectTab('Projects');

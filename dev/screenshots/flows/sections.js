@@ -1,5 +1,5 @@
-export async function captureDiary({ user, captureScreen, openWithStates }) {
-  await openWithStates(/^(Site d|D)iary$/);
+export async function captureDiary({ user, captureScreen, openScreenWithStates }) {
+  await openScreenWithStates(/^(Site d|D)iary$/);
   await captureScreen('empty');
   await user.pressButtons('Dictate today');
   await captureScreen('diary');

@@ -50,7 +50,7 @@ beforeAll(async () => {
 
 afterAll(async () => {
   await phone?.dispose();
-  await emptyDatabase?.drop();
+  await emptyDatabase?.dropDatabase();
 });
 
 test('a restored server opens a sent PDF', async () => {

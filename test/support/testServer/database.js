@@ -16,8 +16,9 @@ export async function createTestDatabase() {
     const { href: url } = Object.assign(new URL(serverUrl), { pathname: databaseName });
     try {
       await createDatabaseIfMissing(url);
-      const drop = () => runMaintenanceStatement(url, (name) => `drop database ${name} (force)`);
-      return { url, drop };
+      const dropDatabase = () =>
+        runMaintenanceStatement(url, (name) => `drop database ${name} (force)`);
+      return { url, dropDatabase };
     } catch (error) {
       errors.push(error);
     }

@@ -22,7 +22,7 @@ async function startServices({ hasWorker, printsErrors, settings }) {
   const directory = await createTemporaryDirectory();
   cleanupSteps.push(() => removeDirectory(directory));
   const database = await createTestDatabase();
-  cleanupSteps.push(database.drop);
+  cleanupSteps.push(database.dropDatabase);
   smtpServer = await startSmtpServer((mail) => process.send({ mail }));
   environment = {
     DATABASE_URL: database.url,

@@ -21,7 +21,7 @@ async function syncPhone({ sync }) {
   await sync.syncNow();
 }
 
-/** Mails the minutes as they would have gone out on the day of their meeting. */
+/** Mails the minutes, backdated to the day of their meeting. */
 async function sendMinutes(phone, { id, heldAt }) {
   const snapshot = await buildSnapshot(phone.database, id);
   const issuedOn = getDateAfter(heldAt, 0);
@@ -39,7 +39,7 @@ async function sendMinutes(phone, { id, heldAt }) {
 }
 
 /** Takes `meeting` from its upload to its sent minutes. The account must have no credit. */
-export async function holdMeeting({ phone, serverContext }, { projectId, meeting, heldAt }) {
+export async function seedMeeting({ phone, serverContext }, { projectId, meeting, heldAt }) {
   const { database } = phone;
   const file = { uri: getMediaUrl(`${meeting.name}.opus`) };
   const minutesId = await importRecording(phone, { file, projectId, type: 'site_meeting', heldAt });
@@ -47,7 +47,7 @@ export async function holdMeeting({ phone, serverContext }, { projectId, meeting
     updateRecord(transaction, 'minutes', minutesId, { nextMeetingTime: MEETING_TIME }),
   );
   await syncPhone(phone);
-  // Without credit the audio stays unprocessed, and the written draft takes the engine's place.
+  // Without credit the audio stays unprocessed, and the fixed draft replaces the engine's.
   await seedDraft(serverContext, { minutesId, draft: await buildDraft(meeting, heldAt) });
   await syncPhone(phone);
 
