@@ -1,5 +1,10 @@
 import { COMPANY_ID } from '@chalkline/domain/entities/company';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { openContext } from '../src/core/context.js';
+import { loadSettings } from '../src/core/settings.js';
+import { updateRecord } from '../src/repositories/records.js';
+import { withAccountLock } from '../src/services/access.js';
+import { purgeExpiredData } from '../src/services/purge.js';
 import { signInMember } from './support/apiClient.js';
 import { storeDraft } from './support/drafts.js';
 import { createPhoto, hasStoredObject, sendVersion } from './support/files.js';
@@ -186,4 +191,23 @@ describe('minutes that were deleted 31 days ago', () => {
       { id: agendaItemId, heading: 'Lift', body: '' },
     ]);
   });
+});
+
+test('minutes that are restored during a purge keep their recording', async () => {
+  const member = await signInMember(server);
+  const { minutesId } = await uploadRecording(member, [Buffer.alloc(100)], { source: 'file' });
+  await server.runQuery(`update minutes set "deletedAt" = '2000-01-01' where id = $1`, [minutesId]);
+  const context = await openContext(loadSettings({ ...server.environment, LOG_LEVEL: 'silent' }));
+  onTestFinished(context.close);
+  const lockWaitQuery = `select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+
+  let runningPurge;
+  await withAccountLock({ database: context.database, userId: member.userId }, async (account) => {
+    runningPurge = purgeExpiredData(context);
+    await waitUntil(async () => (await server.runQuery(lockWaitQuery)).length > 0);
+    await updateRecord(account, 'minutes', minutesId, { deletedAt: null });
+  });
+  await runningPurge;
+
+  expect(await member.listRecords('recording')).toHaveLength(1);
 });

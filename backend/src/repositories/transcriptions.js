@@ -58,8 +58,8 @@ export function listQueuedTranscriptions(database) {
     .execute();
 }
 
-/** Lists those past `audioRetentionDays`, or of minutes deleted over `maxTombstoneAgeSec` ago. */
-export function listExpiredTranscriptions(database, maxTombstoneAgeSec) {
+/** Selects those past `audioRetentionDays`, or of minutes deleted over `maxTombstoneAgeSec` ago. */
+function selectExpiredTranscriptions(database, maxTombstoneAgeSec) {
   return selectTranscriptions(database)
     .innerJoin('companies', 'companies.ownerId', 'projects.ownerId')
     .where(
@@ -67,8 +67,17 @@ export function listExpiredTranscriptions(database, maxTombstoneAgeSec) {
         status = 'ready' and "draftedAt" < now() - make_interval(days => "audioRetentionDays")
         or minutes."deletedAt" < ${getDatabaseTime(-maxTombstoneAgeSec)}
       )`,
-    )
-    .execute();
+    );
+}
+
+export function listExpiredTranscriptions(database, maxTombstoneAgeSec) {
+  return selectExpiredTranscriptions(database, maxTombstoneAgeSec).execute();
+}
+
+export function findExpiredTranscription(database, recordingId, maxTombstoneAgeSec) {
+  return selectExpiredTranscriptions(database, maxTombstoneAgeSec)
+    .where('recordingId', '=', recordingId)
+    .executeTakeFirst();
 }
 
 export async function insertTranscription(database, recordingId) {

@@ -12,7 +12,10 @@ import {
   updateRecord,
 } from '../repositories/records.js';
 import { allowVersionPurge } from '../repositories/sentVersions.js';
-import { listExpiredTranscriptions } from '../repositories/transcriptions.js';
+import {
+  findExpiredTranscription,
+  listExpiredTranscriptions,
+} from '../repositories/transcriptions.js';
 import { withOwnerLock } from './access.js';
 import { enqueueFileRemoval } from './files.js';
 import { enqueueAudioRemoval } from './recordings.js';
@@ -100,9 +103,12 @@ async function purgeMinutes({ database }) {
 
 async function purgeRecordings({ database }) {
   for (const { recordingId } of await listExpiredTranscriptions(database, PURGE_AFTER_SEC)) {
-    await withOwnerLock(database, 'recording', recordingId, (account) =>
-      deleteRecord(account, ENTITIES.recording, recordingId),
-    );
+    await withOwnerLock(database, 'recording', recordingId, async (account) => {
+      // The user may have restored the minutes or extended the retention period since the listing.
+      if (await findExpiredTranscription(account.database, recordingId, PURGE_AFTER_SEC)) {
+        await deleteRecord(account, ENTITIES.recording, recordingId);
+      }
+    });
   }
 }
 
