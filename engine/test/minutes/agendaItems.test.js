@@ -96,3 +96,19 @@ test('Bedenken name who raised them', async () => {
   ]);
   expect(agendaItems[0].body).toBe('Pia Lindqvist meldet Bedenken gegen das geringe Gefälle an.');
 });
+
+test('an assent with a condition is reported as a condition', async () => {
+  const { agendaItems } = await draftDialogue([
+    ...ROOF,
+    'B: We could take the flue through the roof.',
+    "C: That works for me, as long as it's clear of the valley.",
+  ]);
+  expect(agendaItems[0].body).toMatch(/Pia Lindqvist.*as long as it is clear of the valley/);
+});
+
+test('a figure that its speaker corrects is reported in its last form', async () => {
+  const { agendaItems } = await draftDialogue([
+    'C: There are five, no, sorry, four cracked panes in the atrium.',
+  ]);
+  expect(agendaItems[0].body).toBe('There are four cracked panes in the atrium.');
+});

@@ -119,3 +119,14 @@ test.each(['en', 'de'])(
     await fc.assert(property, { numRuns: 60, seed: 1 });
   },
 );
+
+test('a marked moment yields a suggestion even where nothing was understood', async () => {
+  const transcript = [
+    { speaker: 'Speaker 1', startSec: 0, endSec: 5, text: '', isUnderstood: false },
+  ];
+  const { suggestions } = await draftMinutes({
+    transcript,
+    meeting: { ...MEETING, markerOffsetsSec: [3] },
+  });
+  expect(suggestions).toMatchObject([{ text: 'Marked moment', segmentIndexes: [0] }]);
+});

@@ -122,6 +122,14 @@ export function describeReferents(
               sentence.tokens
                 .slice(0, phrase.start)
                 .some((_, index) => isAnaphor(sentence.tokens, index, language.lexicon)),
+            governsAnaphor:
+              sentence !== anchor &&
+              sentence.tokens.some(
+                (token, index) =>
+                  index >= phrase.end &&
+                  token.clauseIndex === phrase.tokens[0].clauseIndex &&
+                  isAnaphor(sentence.tokens, index, language.lexicon),
+              ),
             isLastPhrase: sentence.phrases.findLast(({ isAttached }) => !isAttached) === phrase,
             isTaskObject:
               sentence !== anchor &&

@@ -7,10 +7,11 @@ import { rankReferents } from './rankReferents.js';
 
 // How far a subject may score below "the line is complete", by how many things the line names.
 // A line that lacks its subject is useless, whereas one subject too many only makes it longer.
-const SCORE_MARGINS = [4, 2, 0.8];
+const SCORE_MARGINS = [4, 2, 1.3, 0.5];
 const CLAUSE_MARGIN = -1;
 const SECOND_SUBJECT_PENALTY = 1.8;
 const MAX_SETTLEMENT = 0.85;
+const MIN_COMPOUND_LENGTH = 12;
 const MAX_SUBJECT_COUNT = 2;
 
 /** Writes a noun phrase as a label: "the gate on the ramp" becomes "gate on the ramp". */
@@ -19,10 +20,19 @@ export function formatLabel(tokens, language) {
   return joinTokens(phrase.map(language.toMidSentence).flatMap(language.neutralizeDeterminer));
 }
 
+/** "The schedule" names nothing, "the panel" one thing, and "the panel schedule" or "Verteilerplan" two. */
+function countNamedThings(tokens) {
+  const terms = getNounTerms(tokens.filter((token) => !token.isGenericNoun));
+  const isQualified =
+    tokens.some(({ isGenericNoun }) => isGenericNoun) ||
+    terms.some((term) => term.length >= MIN_COMPOUND_LENGTH);
+  return terms.length + Number(terms.length > 0 && isQualified);
+}
+
 /** The phrases that are likely enough to be a line's subject, each with the `margin` by which. */
 function listLikelySubjects({ tokens: lineTokens, isClause }, anchor, context) {
   const weights = context.referentWeights.subject;
-  const nounCount = getNounTerms(lineTokens.filter((token) => !token.isGenericNoun)).length;
+  const nounCount = countNamedThings(lineTokens);
   const minScore =
     weighFeatures(describeCompleteLine(lineTokens), weights) -
     (isClause ? CLAUSE_MARGIN : (SCORE_MARGINS[nounCount] ?? 0));
@@ -61,7 +71,12 @@ export function findSubject(line, anchor, context) {
       referent.margin < subject.labels.length * SECOND_SUBJECT_PENALTY
     )
       break;
-    if (!candidates && subject.labels.length > 0 && referent.features.isGeneric) continue;
+    if (
+      !candidates &&
+      subject.labels.length > 0 &&
+      (referent.features.isGeneric || countNamedThings(lineTokens) > 1)
+    )
+      continue;
     const attachedTerms = getNounTerms(referent.extendedTokens.slice(referent.tokens.length));
     const tokens =
       getCoverage(attachedTerms, [...getTerms(lineTokens), ...subject.terms]) > 0

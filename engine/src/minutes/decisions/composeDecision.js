@@ -102,7 +102,7 @@ function hasNounSubject(tokens) {
 export function composeDecision(sentence, context) {
   const { language } = context;
   const contentTokens = readDecisionTokens(sentence, language.lexicon);
-  const spokenTokens = sentence.isQuestion ? language.toAssertion(contentTokens) : contentTokens;
+  const spokenTokens = language.toAssertion(contentTokens, sentence.isQuestion);
   const { tokens, text, source, candidates, isClause } = writeChoice(
     sentence,
     spokenTokens,

@@ -3,7 +3,7 @@ import { findBest } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { getTerms } from '../text/terms.js';
 import { composeDecision, readDecisionTokens } from './composeDecision.js';
-import { linkExchanges } from './linkExchanges.js';
+import { isConditionalAssent, linkExchanges } from './linkExchanges.js';
 import { scoreDecision } from './scoreDecision.js';
 
 /** The sentence of an exchange that says best what was decided. */
@@ -17,6 +17,7 @@ function selectStatement(members, getContent) {
       0.3 * Math.min(sentence.nounTerms.length, 1) +
       0.2 * Math.min(sentence.siteNounCount, 1) -
       0.2 * sentence.isQuestion -
+      isConditionalAssent(sentence) -
       0.7 * hasCue(sentence, 'drawback') -
       0.015 * sentence.tokens.length,
   );

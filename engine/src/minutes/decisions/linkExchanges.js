@@ -1,4 +1,4 @@
-import { getProbability } from '../classifier/labels.js';
+import { getProbability, TASK_LABELS } from '../classifier/labels.js';
 import { findBest, listUnique } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { countSharedTerms } from '../text/terms.js';
@@ -23,6 +23,15 @@ function mayDecide(sentence, { sentences, spontaneity }) {
   );
 }
 
+/** "Fine by me, as long as it drains" qualifies a proposal, and is none itself. */
+export function isConditionalAssent(sentence) {
+  return (
+    hasCue(sentence, 'condition') &&
+    (hasCue(sentence, 'assent') || getProbability(sentence, 'agree', 'object') > 0.5) &&
+    getProbability(sentence, 'decide', 'hypothetical', ...TASK_LABELS) < 0.5
+  );
+}
+
 /** The sentence that "agreed" or "let's do that" refers to. */
 function findProposal(assent, { sentences, getContent }) {
   const window = sentences.slice(Math.max(0, assent.index - MAX_LOOKBACK), assent.index);
@@ -33,7 +42,7 @@ function findProposal(assent, { sentences, getContent }) {
         window.findLastIndex(({ opensTopic }) => opensTopic),
       ),
     )
-    .filter((sentence) => getContent(sentence).length > 0);
+    .filter((sentence) => getContent(sentence).length > 0 && !isConditionalAssent(sentence));
   const isSettling = getProbability(assent, 'decide') > 0.4 || hasCue(assent, 'settled');
   const scoreProposal = (sentence) =>
     getProbability(sentence, 'propose', 'decide') +

@@ -37,11 +37,18 @@ export function annotateTokens(tokens, language) {
   const { lexicon, stemWord } = language;
   let clauseIndex = 0;
   return tokens.map((spokenToken, index) => {
-    if (index > 0 && isWord(tokens[index - 1]) && isClauseBoundary(tokens, index, lexicon))
-      clauseIndex++;
+    const opensClause =
+      index > 0 && isWord(tokens[index - 1]) && isClauseBoundary(tokens, index, lexicon);
+    if (opensClause) clauseIndex++;
     const isDiscourseMarker = lexicon.words.discourseMarker.has(spokenToken.norm);
-    const token = { ...spokenToken, clauseIndex, isDiscourseMarker, isSentenceStart: index === 0 };
-    if (isNoun(token) && isTrade(token, lexicon)) token.kind = 'trade';
+    const token = {
+      ...spokenToken,
+      clauseIndex,
+      opensClause,
+      isDiscourseMarker,
+      isSentenceStart: index === 0,
+    };
+    if ((isNoun(token) || token.pos === 'PRON') && isTrade(token, lexicon)) token.kind = 'trade';
     const parts = isContentWord(token, lexicon) ? token.lemma.split('-') : [];
     token.terms = parts
       .filter((part) => part.length >= MIN_TERM_LENGTH && !lexicon.words.particle.has(part))

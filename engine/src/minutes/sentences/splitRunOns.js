@@ -8,8 +8,10 @@ const MIN_LONG_SENTENCE_LENGTH = 22;
 const LINKING_TAGS = ['SCONJ', 'CCONJ', 'DET', 'AUX'];
 
 /** Where a new sentence starts in speech that was recognised without punctuation. */
-function listSentenceStarts(tokens, { patterns, words }) {
-  const isRunOn = tokens.length >= MIN_UNPUNCTUATED_LENGTH && tokens.every(isWord);
+function listSentenceStarts({ tokens, isTerminated }, { patterns, words }, isRecognized) {
+  const minLength =
+    isRecognized || !isTerminated ? MIN_UNPUNCTUATED_LENGTH : MIN_LONG_SENTENCE_LENGTH;
+  const isRunOn = tokens.length >= minLength && tokens.every(isWord);
   return [
     ...findMatches(tokens, patterns.commandStart),
     ...(isRunOn ? findMatches(tokens, patterns.sentenceStart) : []),
@@ -52,7 +54,7 @@ function listSplicedStarts(tokens, { patterns, words }, isRecognized) {
 export function splitRunOns(sentence, lexicon, isRecognized) {
   const { tokens } = sentence;
   const starts = [
-    ...listSentenceStarts(tokens, lexicon),
+    ...listSentenceStarts(sentence, lexicon, isRecognized),
     ...listSplicedStarts(tokens, lexicon, isRecognized),
     ...listTaskStarts(tokens, lexicon),
   ];

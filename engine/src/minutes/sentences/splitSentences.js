@@ -75,6 +75,7 @@ export function splitSentences(transcript, language) {
       .filter((sentence) => sentence.some(isWord))
       .map((sentence) => ({
         speaker,
+        isTerminated: isTerminator(sentence.at(-1)),
         isQuestion: sentence.at(-1).text === '?',
         isCutOff: ['—', '–', '-', '…', '...'].includes(sentence.at(-1).text),
         tokens: language.tagTokens(trimTokens(sentence, () => false)),

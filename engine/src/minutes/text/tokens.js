@@ -22,6 +22,7 @@ export function createToken(text, properties = {}) {
       terms: undefined,
       segmentIndex: undefined,
       clauseIndex: undefined,
+      opensClause: false,
       isUnknownWord: false,
       isSentenceStart: false,
       isDiscourseMarker: false,
@@ -83,5 +84,5 @@ export function splitBefore(elements, isBoundary) {
 }
 
 export function splitClauses(tokens) {
-  return splitBefore(tokens, (token, index) => token.clauseIndex !== tokens[index - 1].clauseIndex);
+  return splitBefore(tokens, ({ opensClause }) => opensClause);
 }

@@ -82,7 +82,7 @@ function startsSubtopic(sentence, passage, upcoming, { isAboutSite, isMonologue,
   if (
     countContentSentences(sameSegment) > 0.5 ||
     sentence.nounTerms.length === 0 ||
-    hasCue(sentence, 'consequence')
+    hasCue(sentence, 'consequence', 'recap')
   )
     return false;
   if (isAboutSite && upcoming.slice(0, 2).every(({ siteNounCount }) => siteNounCount === 0))

@@ -1,6 +1,7 @@
-import { getProbability } from '../classifier/labels.js';
+import { getProbability, TASK_LABELS } from '../classifier/labels.js';
 import { cleanTokens, isListenerPronoun } from '../compose/cleanTokens.js';
 import { writeStatement } from '../compose/writeStatement.js';
+import { isConditionalAssent } from '../decisions/linkExchanges.js';
 import { getSpeakerParty } from '../sentences/attendees.js';
 import { hasCue } from '../text/patterns.js';
 import { getNounTerms } from '../text/terms.js';
@@ -15,6 +16,8 @@ function isObjection(sentence, { spontaneity }) {
   const probability = getProbability(sentence, 'object');
   if (sentence.isQuestion) return false;
   if (hasCue(sentence, 'formalObjection')) return true;
+  if (isConditionalAssent(sentence) && sentence.nounTerms.length > 0 && spontaneity < 0.5)
+    return true;
   if (hasCue(sentence, 'objection', 'notice'))
     return probability > MIN_CUED_OBJECTION_PROBABILITY + spontaneity / 2;
   return (
@@ -24,12 +27,25 @@ function isObjection(sentence, { spontaneity }) {
   );
 }
 
+/** The reason for an objection is reported with it, even if it is an "if". */
+function explainsObjection(sentence, { sentences, language }) {
+  const previous = sentences[sentence.index - 1];
+  if (previous?.turnIndex !== sentence.turnIndex || !hasCue(previous, 'formalObjection'))
+    return false;
+  return (
+    sentence.siteNounCount > 0 &&
+    !sentence.isQuestion &&
+    !sentence.tokens.some((token) => isListenerPronoun(token, language.lexicon))
+  );
+}
+
 /** An objection names who raised it. Words addressed to someone are quoted, since "you" is not known. */
 function writeObjection(sentence, context) {
   const { lexicon } = context.language;
   const tokens = cleanTokens(sentence.tokens, lexicon);
   const { name } = getSpeakerParty(sentence.speaker, context.parties);
-  const kind = ['objection', 'notice'].find((cueName) => hasCue(sentence, cueName)) ?? 'concern';
+  const kind =
+    ['objection', 'notice', 'condition'].find((cueName) => hasCue(sentence, cueName)) ?? 'concern';
   const isAddressed = tokens.some((token) => isListenerPronoun(token, lexicon));
   const text = isAddressed
     ? `"${capitalizeText(joinTokens(tokens))}"`
@@ -80,6 +96,8 @@ export function writeReport(sentences, lines, context) {
     lines.some(
       (line) =>
         [line.statement, line.correction].includes(sentence) ||
+        (line.sources.includes(sentence) &&
+          getProbability(sentence, 'decide', ...TASK_LABELS) > 0.7) ||
         (line.sentences.includes(sentence) &&
           (line.isCommand || getProbability(sentence, 'report') < 0.5)),
     );
@@ -93,7 +111,10 @@ export function writeReport(sentences, lines, context) {
         .filter((line) => line.item && line.sentences[0] === sentence)
         .map((update) => writeUpdate(update, wording));
       if (isObjection(sentence, context)) texts.push(writeObjection(sentence, context));
-      else if (facts.includes(sentence))
+      else if (
+        facts.includes(sentence) ||
+        (!isStated(sentence) && explainsObjection(sentence, context))
+      )
         texts.push(writeStatement(readFactTokens(sentence, lexicon), sentence.speaker, context));
       else if (!isStated(sentence) && isRejectedProposal(sentence, context))
         texts.push(writeProposal(sentence, context.language));

@@ -93,7 +93,11 @@ export function formatChoice(chosen, matter) {
 }
 
 /** Adjectives go with the article, since their endings would be wrong without it. */
-export function toLabelPhrase(tokens) {
+export function toLabelPhrase(spokenTokens) {
+  const tokens =
+    spokenTokens.length > 1 && words.vagueNoun.has(spokenTokens[0].norm) && isNoun(spokenTokens[1])
+      ? spokenTokens.slice(1)
+      : spokenTokens;
   const isInflected = tokens[0].pos === 'DET' || /e[mn]$/.test(tokens[0].norm);
   const start = tokens.findIndex(
     (token) => isNoun(token) || token.pos === 'NUM' || token.kind === 'ordinal',
@@ -106,9 +110,13 @@ export function toLabelPhrase(tokens) {
   );
 }
 
-/** Turns "kann das Rohr hier laufen" into "das Rohr kann hier laufen". */
-export function toAssertion(tokens) {
-  const subjectEnd = tokens.findIndex((token) => isNoun(token) || token.pos === 'PRON') + 1;
-  if (!isVerb(tokens[0]) || subjectEnd === 0) return tokens;
-  return [...tokens.slice(1, subjectEnd), toMidSentence(tokens[0]), ...tokens.slice(subjectEnd)];
+/** Puts the subject first: "kann das Rohr hier laufen", "dann läuft das Rohr hier". */
+export function toAssertion(tokens, isQuestion) {
+  const isFronted = words.frontedAdverb.has(tokens[0]?.norm);
+  const [verb, ...rest] = tokens.slice(Number(isFronted));
+  const headIndex = rest.findIndex(({ pos }) => !['DET', 'ADJ', 'NUM'].includes(pos));
+  const isSimpleSubject =
+    isNoun(rest[headIndex]) && !isNoun(rest[headIndex + 1]) && rest[headIndex + 1]?.pos !== 'NUM';
+  if (!(isQuestion || isFronted) || !isVerb(verb) || !isSimpleSubject) return tokens;
+  return rest.toSpliced(headIndex + 1, 0, toMidSentence(verb));
 }

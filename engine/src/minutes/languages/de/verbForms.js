@@ -51,7 +51,13 @@ function indexVerbForms() {
     for (const [word, form, thirdPerson] of listForms(entry)) {
       if (typeof word !== 'string') continue;
       const known = verbsByWord.get(respell(word));
-      if (known && (word !== lemma || commonLemmas.includes(known.lemma) || known.lemma === lemma))
+      if (
+        known &&
+        (word !== lemma ||
+          words.auxiliary.has(known.lemma) ||
+          words.modal.has(known.lemma) ||
+          known.lemma === lemma)
+      )
         continue;
       const isParticiple = entry.PA2?.includes(word);
       verbsByWord.set(respell(word), {

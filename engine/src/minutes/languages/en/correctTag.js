@@ -67,7 +67,12 @@ export function correctTag(token, index, tokens) {
     if (token.pos === 'VERB') return token.norm.endsWith('ed') ? 'ADJ' : 'NOUN';
     if (token.pos === 'ADJ' && isLast && token.isUnknownWord) return 'NOUN';
   }
-  if (token.pos === 'VERB' && words.nounLikeVerb.has(token.norm) && next?.pos !== 'DET')
+  if (
+    token.pos === 'VERB' &&
+    (words.nounLikeVerb.has(token.norm) ||
+      (taskVerb?.form !== 'base' && isNoun(previous) && words.siteNoun.has(token.norm))) &&
+    next?.pos !== 'DET'
+  )
     return 'NOUN';
   // After a singular noun a verb would end in -s: "the scissor lift".
   const continuesCompound =

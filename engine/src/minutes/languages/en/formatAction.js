@@ -1,4 +1,5 @@
 import { isAnaphor } from '../../compose/cleanTokens.js';
+import { findMatches } from '../../text/patterns.js';
 import { createToken, isCapitalized, isNoun, isVerb, joinTokens } from '../../text/tokens.js';
 import { lexicon } from './lexicon.js';
 
@@ -82,15 +83,18 @@ export function toLabelPhrase(tokens) {
       tokens.findIndex(
         ({ pos, norm }) =>
           pos !== 'DET' &&
+          !words.vagueNoun.has(norm) &&
           !(pos === 'ADJ' && words.stopAdjective.has(norm) && !maps.ordinal.has(norm)),
       ),
     ),
   );
 }
 
-/** Turns "could the pipe run here" into "the pipe is to run here". */
-export function toAssertion(tokens) {
-  if (tokens[0]?.pos !== 'AUX') return tokens;
+/** Turns "could the pipe run here" into "the pipe is to run here", and "let us not" into "do not". */
+export function toAssertion(tokens, isQuestion) {
+  const [prohibition] = findMatches(tokens, lexicon.patterns.prohibition);
+  if (prohibition?.start === 0) return [createToken('do not'), ...tokens.slice(prohibition.end)];
+  if (!isQuestion || tokens[0]?.pos !== 'AUX') return tokens;
   const verbIndex = tokens.findIndex(
     (token, index) =>
       index > 1 &&

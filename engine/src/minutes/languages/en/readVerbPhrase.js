@@ -117,6 +117,13 @@ export function readVerbPhrase(tokens, start, chains) {
     return readPassive(tokens, index, nextIndex);
   if (['need', 'want'].includes(verb) && next?.norm.endsWith('ing') && next.pos !== 'PRON')
     return readPassive(tokens, index, nextIndex);
+  // "Should have had" is about the past.
+  if (
+    verb === 'have' &&
+    (isParticiple(next) || ['had', 'been'].includes(next?.norm)) &&
+    tokens[index - 1]?.norm !== 'will'
+  )
+    return undefined;
   if (verb === 'be' && next?.form === 'gerund') return readVerbPhrase(tokens, nextIndex, chains);
   if (!agent || agent.norm === 'they') {
     const transitive = maps.intransitiveTask.get(`${verb} ${tokens[index + 1]?.norm}`);
@@ -150,6 +157,7 @@ export function readVerbPhrase(tokens, start, chains) {
   }
   if (!RECIPIENTS.includes(complement[0]?.norm)) return { agent, verb, complement };
   const isReport = verb === 'let' && complement[1]?.norm === 'know';
+  if (verb === 'let' && !isReport) return undefined;
   return {
     agent,
     verb: maps.ditransitiveVerb.get(verb) ?? verb,
