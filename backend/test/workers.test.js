@@ -95,11 +95,18 @@ test('the minutes show the step, the progress and the time left', async () => {
   expect(minutes.progress).toBeGreaterThan(0);
 });
 
-test('a recording that repeatedly crashes its worker fails, and is refunded', async () => {
+async function exhaustAttempts() {
   await server.stopProcess('worker');
   await server.runQuery('update transcriptions set "attemptCount" = 6');
   await server.startProcess('worker');
-  const minutes = await waitForStatus(guest, recording.minutesId, 'failed');
-  expect(minutes.statusReason).toBe('PROCESSING_FAILED');
+  return waitForStatus(guest, recording.minutesId, 'failed');
+}
+
+test('a recording that repeatedly crashes its worker fails', async () => {
+  expect((await exhaustAttempts()).statusReason).toBe('PROCESSING_FAILED');
+});
+
+test('a recording that repeatedly crashes its worker is refunded', async () => {
+  await exhaustAttempts();
   expect(await guest.getBalance()).toBe(100);
 });

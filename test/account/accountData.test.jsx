@@ -6,13 +6,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { enqueueFileUpload, getFilePath } from '../../mobile/src/db/files.js';
 import {
   completeSignIn,
-  createEmail,
   enterCode,
   launchGuest,
   launchMember,
   openSettings,
   requestCode,
 } from '../support/accountFlows.js';
+import { createEmail } from '../support/createEmail.js';
 import { startTestServer } from '../support/testServer.js';
 import {
   pressButton,

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createStoreBilling } from '../../mobile/billing/storeBilling.js';
 import { completePayment, createStoreState } from '../fakes/iapModule.js';
-import { createEmail, launchGuest } from '../support/accountFlows.js';
+import { launchGuest } from '../support/accountFlows.js';
+import { createEmail } from '../support/createEmail.js';
 import { startTestServer } from '../support/testServer.js';
 import {
   pressButton,

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import {
   completeSignIn,
-  createEmail,
   enterCode,
   launchGuest,
   openSettings,
   requestCode,
 } from '../support/accountFlows.js';
+import { createEmail } from '../support/createEmail.js';
 import { startTestServer } from '../support/testServer.js';
 import { enterText, pressButton } from '../support/userFlows.js';
 

@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { createPhone } from './phone.jsx';
 import { enterText, pressButton, signIn, waitForRoute } from './userFlows.js';
-
-export const createEmail = () => `${randomUUID()}@example.com`;
+import { createEmail } from './createEmail.js';
 
 /** `options` are those of `createPhone`. */
 export async function launchGuest(testServer, options) {
