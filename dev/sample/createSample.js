@@ -61,7 +61,7 @@ export async function createSample({ serverContext, serverUrl }) {
     const { id: userId } = await findUserByEmail(serverContext.database, SAMPLE_EMAIL);
     await setCredit(serverContext, userId, 0);
     await phone.sync.syncNow();
-    const projectId = await phone.database.write((transaction) =>
+    const projectId = await phone.database.runTransaction((transaction) =>
       createProject(phone, transaction),
     );
     for (const [meetingIndex, meeting] of MEETINGS.entries()) {

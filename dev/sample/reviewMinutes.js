@@ -68,7 +68,7 @@ async function attachPhoto(phone, transaction, minutes, { fileName, itemNumber, 
 
 /** Does what the author does in the editor: names speakers, accepts proposals and adds a photo. */
 export function reviewMinutes(phone, minutes, meeting) {
-  return phone.database.write(async (transaction) => {
+  return phone.database.runTransaction(async (transaction) => {
     await assignPeople(transaction, minutes);
     await updateCarriedItems(transaction, minutes, meeting);
     if (meeting.photo) await attachPhoto(phone, transaction, minutes, meeting.photo);

@@ -29,11 +29,11 @@ export async function withSamplePhone({ serverContext, serverUrl }, callback) {
     onClose() {},
   });
   try {
-    await session.start();
+    await session.startSession();
     await session.signIn({ email: SAMPLE_EMAIL, code: await createSignInCode(serverContext) });
     return await callback({ ...(await session.getAccountContext()), device });
   } finally {
-    await session.stop();
+    await session.stopSession();
     await closePrintBrowser();
     device.dispose();
   }

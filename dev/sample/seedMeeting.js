@@ -43,7 +43,7 @@ export async function seedMeeting({ phone, serverContext }, { projectId, meeting
   const { database } = phone;
   const file = { uri: getMediaUrl(`${meeting.name}.opus`) };
   const minutesId = await importRecording(phone, { file, projectId, type: 'site_meeting', heldAt });
-  await database.write((transaction) =>
+  await database.runTransaction((transaction) =>
     updateRecord(transaction, 'minutes', minutesId, { nextMeetingTime: MEETING_TIME }),
   );
   await syncPhone(phone);
@@ -56,7 +56,7 @@ export async function seedMeeting({ phone, serverContext }, { projectId, meeting
   if (!meeting.isUnsent) await sendMinutes(phone, minutes);
   if (meeting.objection) {
     const raisedOn = getDateAfter(heldAt, DAYS_UNTIL_OBJECTION);
-    await database.write((transaction) =>
+    await database.runTransaction((transaction) =>
       createObjection(transaction, { ...meeting.objection, minutesId, raisedOn }),
     );
   }

@@ -2,11 +2,10 @@ import { createHash } from 'node:crypto';
 import path from 'node:path';
 import { screen } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
-import { changeHeldAt } from '../../mobile/src/db/openItems.js';
+import { changeHeldAt } from '../../mobile/src/db/changeHeldAt.js';
 import { launchMember } from '../support/accountFlows.js';
 import { createEmail } from '../support/createEmail.js';
-import { previewMinutes, sendPreview } from '../support/exportFlows.js';
-import { pressAndReadSharedFile } from '../support/handoverFlows.js';
+import { pressAndReadSharedFile, previewMinutes, sendPreview } from '../support/exportFlows.js';
 import { readPdfText } from '../support/readPdf.js';
 import { startTestServer } from '../support/testServer.js';
 import {

@@ -38,7 +38,7 @@ async function storePhoneData(server, directory) {
   await phone.updateRecord('decision', decisionId, { text: UNSENT_TEXT });
   const recording = await startRecording(phone, minutesId);
   const { bytes } = await recording.addChunk();
-  await phone.session.stop();
+  await phone.session.stopSession();
   return { id: recording.id, sizeBytes: bytes.length };
 }
 

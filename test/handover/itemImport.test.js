@@ -3,7 +3,7 @@ import { MAX_IMPORT_ROW_COUNT } from '@chalkline/domain/limits';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import { importOpenItems, revertItemImport } from '../../mobile/src/db/itemImport.js';
-import { listOpenItems } from '../../mobile/src/db/openItems.js';
+import { listOpenItems } from '../../mobile/src/db/openItemList.js';
 import { updateRecord } from '../../mobile/src/db/records.js';
 import { parseCellDate } from '../../mobile/src/spreadsheets/cellDates.js';
 import { buildImportPreview } from '../../mobile/src/spreadsheets/importPreview.js';
@@ -16,7 +16,7 @@ const readFixture = (name) =>
 const CSV_TEXT = readFixture('open-items.csv').toString();
 const project = useProjectDatabase();
 
-const listStoredItems = () => project.read(listOpenItems, { includesDone: true });
+const listStoredItems = () => project.runQuery(listOpenItems, { includesDone: true });
 const replaceDelimiter = (delimiter) => CSV_TEXT.replace(/,(?! )/g, delimiter);
 
 async function previewFile(content, mappingChanges) {
@@ -35,7 +35,10 @@ async function readItems(content, mappingChanges) {
 }
 
 async function importFile(content) {
-  return project.write(importOpenItems, { projectId: project.id, items: await readItems(content) });
+  return project.runMutation(importOpenItems, {
+    projectId: project.id,
+    items: await readItems(content),
+  });
 }
 
 describe('reading a file', () => {
@@ -197,7 +200,7 @@ describe('importing', () => {
 
   test('a second import skips an item, even one that was edited since', async () => {
     const [openItemId] = (await importFile('Task\nPaint')).openItemIds;
-    await project.write(updateRecord, 'openItem', openItemId, { title: 'Paint the hall' });
+    await project.runMutation(updateRecord, 'openItem', openItemId, { title: 'Paint the hall' });
 
     expect(await previewFile('Task\nPaint\nSand')).toMatchObject({
       knownRowCount: 1,
@@ -220,7 +223,7 @@ describe('importing', () => {
   });
 
   test('an import that was undone can be repeated', async () => {
-    await project.write(revertItemImport, await importFile(CSV_TEXT));
+    await project.runMutation(revertItemImport, await importFile(CSV_TEXT));
 
     await importFile(CSV_TEXT);
 

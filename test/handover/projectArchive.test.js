@@ -2,7 +2,7 @@ import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { strFromU8, unzipSync } from 'fflate';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { collectArchive, writeArchive } from '../../mobile/src/archive/projectArchive.js';
-import { setItemDueDate } from '../../mobile/src/db/openItems.js';
+import { setItemDueDate } from '../../mobile/src/db/itemChanges.js';
 import { upsertRows } from '../../mobile/src/db/rows.js';
 import { createDocumentContext } from '../pdf/support/context.js';
 import { buildPhoto, buildSentVersion } from '../sync/support/records.js';
@@ -23,7 +23,7 @@ beforeEach(async () => {
 afterEach(() => context.dispose());
 
 const addServerRecord = (entityName, fields) =>
-  context.database.write((transaction) =>
+  context.database.runTransaction((transaction) =>
     upsertRows(transaction, entityName, [{ id: randomUUID(), ...fields }]),
   );
 
@@ -85,7 +85,7 @@ test('the deliveries say who got which PDF and when', async () => {
 
 test('the history has the first due date of an item and its move', async () => {
   const openItemId = await context.addOpenItem({ minutesId, dueDate: '2026-03-13' });
-  await context.database.write((transaction) =>
+  await context.database.runTransaction((transaction) =>
     setItemDueDate(transaction, { openItemId, dueDate: '2026-03-20' }),
   );
 

@@ -5,7 +5,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 import { readSheets } from '../../mobile/src/spreadsheets/readSheets.js';
 import { launchMember } from '../support/accountFlows.js';
-import { pressAndReadSharedFile } from '../support/handoverFlows.js';
+import { pressAndReadSharedFile } from '../support/exportFlows.js';
 import { createPhone } from '../support/phone.jsx';
 import { startTestServer } from '../support/testServer.js';
 import {

@@ -8,7 +8,7 @@ import { getRecord } from '../../mobile/src/db/records.js';
 import { acceptUpdateProposal, revertUpdateProposal } from '../../mobile/src/db/updateProposals.js';
 import { getHeldAt, useProjectDatabase } from '../support/useProjectDatabase.js';
 
-const { read, write, addMinutes, addItem, addPerson, addServerRecord, listItems } =
+const { runQuery, runMutation, addMinutes, addItem, addPerson, addServerRecord, listItems } =
   useProjectDatabase();
 let minutesIds;
 let openItemId;
@@ -18,9 +18,11 @@ beforeEach(async () => {
   openItemId = await addItem({ minutesId: minutesIds[0], dueDate: '2025-01-17' });
 });
 
-const getItem = () => read(getRecord, 'openItem', openItemId);
-const setDoneState = (isDone, minutesId) => write(setItemDone, { openItemId, isDone, minutesId });
-const moveItem = (dueDate, minutesId) => write(setItemDueDate, { openItemId, dueDate, minutesId });
+const getItem = () => runQuery(getRecord, 'openItem', openItemId);
+const setDoneState = (isDone, minutesId) =>
+  runMutation(setItemDone, { openItemId, isDone, minutesId });
+const moveItem = (dueDate, minutesId) =>
+  runMutation(setItemDueDate, { openItemId, dueDate, minutesId });
 
 /** Lists `fieldName` of the item's state at each of the three meetings. */
 async function listStates(fieldName) {
@@ -29,7 +31,7 @@ async function listStates(fieldName) {
 }
 
 async function listChangeKinds() {
-  const { events } = await read(getOpenItemDetail, openItemId);
+  const { events } = await runQuery(getOpenItemDetail, openItemId);
   const kinds = events.flatMap(({ entries }) => entries.map(({ kind }) => kind));
   return kinds.filter((kind) => kind !== 'carried');
 }
@@ -63,7 +65,7 @@ describe('a completion', () => {
   });
 
   test('on minutes dated ahead keeps createdAt from passing doneAt', async () => {
-    await write(changeHeldAt, minutesIds[0], '2999-01-01T09:00:00.000Z');
+    await runMutation(changeHeldAt, minutesIds[0], '2999-01-01T09:00:00.000Z');
     await setDoneState(true);
     const { createdAt, doneAt } = await getItem();
     expect(createdAt).toBe(doneAt);
@@ -74,14 +76,14 @@ describe('the done time', () => {
   beforeEach(() => setDoneState(true));
 
   test('can be the minute in which the item was raised', async () => {
-    await write(changeHeldAt, minutesIds[0], '2025-01-06T09:00:42.000Z');
-    await write(setItemDoneAt, { openItemId, doneAt: '2025-01-06T09:00:00.000Z' });
+    await runMutation(changeHeldAt, minutesIds[0], '2025-01-06T09:00:42.000Z');
+    await runMutation(setItemDoneAt, { openItemId, doneAt: '2025-01-06T09:00:00.000Z' });
     expect(await getItem()).toMatchObject({ doneAt: '2025-01-06T09:00:42.000Z' });
   });
 
   test('limits how far createdAt follows the meeting', async () => {
-    await write(setItemDoneAt, { openItemId, doneAt: getHeldAt(2) });
-    await write(changeHeldAt, minutesIds[0], getHeldAt(5));
+    await runMutation(setItemDoneAt, { openItemId, doneAt: getHeldAt(2) });
+    await runMutation(changeHeldAt, minutesIds[0], getHeldAt(5));
     expect(await getItem()).toMatchObject({ createdAt: getHeldAt(2) });
   });
 });
@@ -111,7 +113,8 @@ describe('a new due date', () => {
 });
 
 describe('a new owner', () => {
-  const assignItem = (owner, minutesId) => write(setItemOwner, { openItemId, owner, minutesId });
+  const assignItem = (owner, minutesId) =>
+    runMutation(setItemOwner, { openItemId, owner, minutesId });
 
   async function listOwnerNames(ids = minutesIds) {
     const itemLists = await Promise.all(ids.map(listItems));
@@ -157,13 +160,13 @@ describe('a new owner', () => {
 
   test('leaves the earlier name in place when the raising minutes are deleted', async () => {
     await assignItem('Ben', minutesIds[2]);
-    await write(deleteMinutes, minutesIds[0]);
+    await runMutation(deleteMinutes, minutesIds[0]);
     expect(await listOwnerNames(minutesIds.slice(1))).toEqual(['Anna', 'Ben']);
   });
 
   test('of an item that only unsent minutes list corrects those minutes', async () => {
     const minutesId = await addMinutes(4, 'meeting');
-    await write(setItemOwner, { openItemId: await addItem({ minutesId }), owner: 'Ben' });
+    await runMutation(setItemOwner, { openItemId: await addItem({ minutesId }), owner: 'Ben' });
     expect(await listOwnerNames([minutesId])).toEqual(['Ben']);
   });
 });
@@ -171,7 +174,7 @@ describe('a new owner', () => {
 describe('an accepted proposal', () => {
   async function acceptProposal(fields) {
     const suggestion = { kind: 'update', openItemId, minutesId: minutesIds[2], ...fields };
-    return write(acceptUpdateProposal, {
+    return runMutation(acceptUpdateProposal, {
       suggestionId: await addServerRecord('suggestion', suggestion),
     });
   }
@@ -194,8 +197,11 @@ describe('an accepted proposal', () => {
   });
 
   test.each(['done', 'moved'])('of "%s" can be undone', async (change) => {
-    const expected = await read(getOpenItemDetail, openItemId);
-    await write(revertUpdateProposal, await acceptProposal({ change, dueDate: '2025-03-20' }));
-    expect(await read(getOpenItemDetail, openItemId)).toEqual(expected);
+    const expected = await runQuery(getOpenItemDetail, openItemId);
+    await runMutation(
+      revertUpdateProposal,
+      await acceptProposal({ change, dueDate: '2025-03-20' }),
+    );
+    expect(await runQuery(getOpenItemDetail, openItemId)).toEqual(expected);
   });
 });

@@ -14,7 +14,7 @@ import {
 import { getHeldAt, useProjectDatabase } from '../support/useProjectDatabase.js';
 
 const project = useProjectDatabase();
-const { read, write, addMinutes, addItem, addPerson, addVersion, listItems } = project;
+const { runQuery, runMutation, addMinutes, addItem, addPerson, addVersion, listItems } = project;
 let firstMinutesId;
 
 beforeEach(async () => {
@@ -23,17 +23,17 @@ beforeEach(async () => {
 
 async function addAttendee(personFields, presence) {
   const personId = await addPerson(personFields);
-  await write(createRecord, 'attendee', { minutesId: firstMinutesId, personId, presence });
+  await runMutation(createRecord, 'attendee', { minutesId: firstMinutesId, personId, presence });
   return personId;
 }
 
 describe('new minutes', () => {
   const listRecordsOfNextMinutes = async (entityName, type) =>
-    read(listRecords, entityName, { minutesId: await addMinutes(2, type) });
+    runQuery(listRecords, entityName, { minutesId: await addMinutes(2, type) });
 
   test('keep the last place', async () => {
-    await write(updateRecord, 'minutes', firstMinutesId, { place: 'Site hut' });
-    expect(await read(getRecord, 'minutes', await addMinutes(2))).toMatchObject({
+    await runMutation(updateRecord, 'minutes', firstMinutesId, { place: 'Site hut' });
+    expect(await runQuery(getRecord, 'minutes', await addMinutes(2))).toMatchObject({
       place: 'Site hut',
     });
   });
@@ -46,12 +46,14 @@ describe('new minutes', () => {
   });
 
   test('leave out a person who was removed from the project', async () => {
-    await write(deleteRecord, 'person', await addAttendee({ name: 'Anna' }));
+    await runMutation(deleteRecord, 'person', await addAttendee({ name: 'Anna' }));
     expect(await listRecordsOfNextMinutes('attendee')).toEqual([]);
   });
 
   test('start with the standing agenda', async () => {
-    await write(updateRecord, 'project', project.id, { standingAgenda: ' Safety\r\n\nProgress ' });
+    await runMutation(updateRecord, 'project', project.id, {
+      standingAgenda: ' Safety\r\n\nProgress ',
+    });
     expect(await listRecordsOfNextMinutes('agendaItem')).toMatchObject([
       { heading: 'Safety' },
       { heading: 'Progress' },
@@ -59,16 +61,16 @@ describe('new minutes', () => {
   });
 
   test('of a diary have no standing agenda', async () => {
-    await write(updateRecord, 'project', project.id, { standingAgenda: 'Safety' });
+    await runMutation(updateRecord, 'project', project.id, { standingAgenda: 'Safety' });
     expect(await listRecordsOfNextMinutes('agendaItem', 'site_diary')).toEqual([]);
   });
 
   test('are counted on from the starting number', async () => {
-    await write(updateRecord, 'project', project.id, {
+    await runMutation(updateRecord, 'project', project.id, {
       firstSequenceNumbers: { site_meeting: 23 },
     });
     await addMinutes(2);
-    expect(await read(getRecord, 'minutes', await addMinutes(3))).toMatchObject({
+    expect(await runQuery(getRecord, 'minutes', await addMinutes(3))).toMatchObject({
       sequenceNumber: 24,
     });
   });
@@ -79,7 +81,10 @@ describe('an open item', () => {
 
   beforeEach(async () => {
     const minutesId = firstMinutesId;
-    const agendaItemId = await write(createRecord, 'agendaItem', { minutesId, heading: 'Roof' });
+    const agendaItemId = await runMutation(createRecord, 'agendaItem', {
+      minutesId,
+      heading: 'Roof',
+    });
     openItemId = await addItem({ minutesId, agendaItemId });
   });
 
@@ -91,13 +96,16 @@ describe('an open item', () => {
 
   test('is filed under the agenda item with its heading', async () => {
     const minutesId = await addMinutes(2);
-    const agendaItemId = await write(createRecord, 'agendaItem', { minutesId, heading: 'roof ' });
+    const agendaItemId = await runMutation(createRecord, 'agendaItem', {
+      minutesId,
+      heading: 'roof ',
+    });
     expect(await listItems(minutesId)).toMatchObject([{ agendaItemId }]);
   });
 
   test('stays in later minutes when those that raised it are deleted', async () => {
     const minutesId = await addMinutes(7);
-    await write(deleteRecord, 'minutes', firstMinutesId);
+    await runMutation(deleteRecord, 'minutes', firstMinutesId);
     expect(await listItems(minutesId)).toMatchObject([{ id: openItemId, heading: 'Roof' }]);
   });
 
@@ -106,28 +114,28 @@ describe('an open item', () => {
   });
 
   test('is reported as done once when it was completed between meetings', async () => {
-    await write(setItemDone, { openItemId, isDone: true });
+    await runMutation(setItemDone, { openItemId, isDone: true });
     const request = { projectId: project.id, type: 'site_meeting' };
-    const nextItems = await listItems(await write(createMinutes, request));
-    const laterItems = await listItems(await write(createMinutes, request));
+    const nextItems = await listItems(await runMutation(createMinutes, request));
+    const laterItems = await listItems(await runMutation(createMinutes, request));
     expect([nextItems, laterItems]).toMatchObject([[{ state: { status: 'done' } }], []]);
   });
 
   test('is not carried past the meeting that completed it', async () => {
-    await write(setItemDone, { openItemId, isDone: true, minutesId: await addMinutes(2) });
+    await runMutation(setItemDone, { openItemId, isDone: true, minutesId: await addMinutes(2) });
     expect(await listItems(await addMinutes(3))).toEqual([]);
   });
 
   test('leaves minutes that are dated back before it was raised', async () => {
     const minutesId = await addMinutes(2);
-    await write(changeHeldAt, minutesId, getHeldAt(0));
+    await runMutation(changeHeldAt, minutesId, getHeldAt(0));
     expect(await listItems(minutesId)).toEqual([]);
   });
 
   test('returns when that date is corrected', async () => {
     const minutesId = await addMinutes(2);
-    await write(changeHeldAt, minutesId, getHeldAt(0));
-    await write(changeHeldAt, minutesId, getHeldAt(3));
+    await runMutation(changeHeldAt, minutesId, getHeldAt(0));
+    await runMutation(changeHeldAt, minutesId, getHeldAt(3));
     expect(await listItems(minutesId)).toMatchObject([{ id: openItemId }]);
   });
 });
@@ -135,7 +143,7 @@ describe('an open item', () => {
 test('an item of a general meeting stays out of site meetings after losing its minutes', async () => {
   const openItemId = await addItem({ minutesId: await addMinutes(1, 'meeting') });
   await addMinutes(2, 'meeting');
-  await write(updateRecord, 'openItem', openItemId, { minutesId: null });
+  await runMutation(updateRecord, 'openItem', openItemId, { minutesId: null });
   expect(await listItems(await addMinutes(3))).toEqual([]);
 });
 
@@ -169,7 +177,7 @@ describe('the distribution list', () => {
   });
 
   test('holds the attendees and those who were added last time', async () => {
-    expect(await read(listDistributionAddresses, await addMinutes(2))).toEqual([
+    expect(await runQuery(listDistributionAddresses, await addMinutes(2))).toEqual([
       'anna@example.com',
       'bank@example.com',
     ]);
@@ -177,17 +185,21 @@ describe('the distribution list', () => {
 
   test('drops an attendee who was removed', async () => {
     const minutesId = await addMinutes(2);
-    const [attendee] = await read(listRecords, 'attendee', { minutesId });
-    await write(deleteRecord, 'attendee', attendee.id);
-    expect(await read(listDistributionAddresses, minutesId)).toEqual(['bank@example.com']);
+    const [attendee] = await runQuery(listRecords, 'attendee', { minutesId });
+    await runMutation(deleteRecord, 'attendee', attendee.id);
+    expect(await runQuery(listDistributionAddresses, minutesId)).toEqual(['bank@example.com']);
   });
 });
 
 describe('an objection', () => {
   const addObjection = () =>
-    write(createObjection, { minutesId: firstMinutesId, raisedBy: 'Anna', raisedOn: '2025-01-08' });
+    runMutation(createObjection, {
+      minutesId: firstMinutesId,
+      raisedBy: 'Anna',
+      raisedOn: '2025-01-08',
+    });
   const listReportedObjections = (minutesId) =>
-    read(listRecords, 'objection', { reportedInMinutesId: minutesId });
+    runQuery(listRecords, 'objection', { reportedInMinutesId: minutesId });
 
   beforeEach(() => addVersion(firstMinutesId));
 
@@ -205,7 +217,7 @@ describe('an objection', () => {
 
   test('moves on when the minutes that reported it were discarded', async () => {
     const id = await addObjection();
-    await write(deleteRecord, 'minutes', await addMinutes(2));
+    await runMutation(deleteRecord, 'minutes', await addMinutes(2));
     expect(await listReportedObjections(await addMinutes(2))).toMatchObject([{ id }]);
   });
 });

@@ -9,10 +9,10 @@ import { getHeldAt, useProjectDatabase } from '../support/useProjectDatabase.js'
 import { buildProject } from '../sync/support/records.js';
 
 const project = useProjectDatabase();
-const { read, write, addMinutes, addItem, addPerson, addServerRecord } = project;
+const { runQuery, runMutation, addMinutes, addItem, addPerson, addServerRecord } = project;
 
 const listNumbers = async (filters) =>
-  (await read(listOpenItems, filters)).map(({ number }) => number);
+  (await runQuery(listOpenItems, filters)).map(({ number }) => number);
 
 test('numbers are in natural order', async () => {
   for (const number of ['A-10', '10.01', 'a-2', '2.10', '02.9']) await addItem({ number });
@@ -21,7 +21,7 @@ test('numbers are in natural order', async () => {
 
 test('spellings of a name are one owner', async () => {
   for (const owner of ['Müller', ' müller', 'Mu\u0308ller']) await addItem({ owner });
-  expect(await read(listFilterOptions, { filterName: 'owner', filters: {} })).toMatchObject([
+  expect(await runQuery(listFilterOptions, { filterName: 'owner', filters: {} })).toMatchObject([
     { itemCount: 3 },
   ]);
 });
@@ -31,7 +31,9 @@ test('the owner follows a later change of the speaker mapping', async () => {
   const speakerId = await addServerRecord('speaker', { minutesId, label: 'Speaker 2' });
   await addItem({ minutesId, owner: 'Speaker 2' });
   await listNumbers();
-  await write(updateRecord, 'speaker', speakerId, { personId: await addPerson({ name: 'Anna' }) });
+  await runMutation(updateRecord, 'speaker', speakerId, {
+    personId: await addPerson({ name: 'Anna' }),
+  });
   expect(await listNumbers({ owner: 'anna' })).toEqual(['01.01']);
 });
 
@@ -39,7 +41,7 @@ test('the firm follows a later change of the person', async () => {
   const personId = await addPerson({ name: 'Anna Müller', firm: 'Nordbau' });
   await addItem({ number: '1', owner: 'Anna Müller' });
   await listNumbers();
-  await write(updateRecord, 'person', personId, { firm: 'Südbau' });
+  await runMutation(updateRecord, 'person', personId, { firm: 'Südbau' });
   expect(await listNumbers({ firm: 'SÜDBAU' })).toEqual(['1']);
 });
 
@@ -64,21 +66,24 @@ test('done items are listed only on request', async () => {
 test('a deleted item is not listed', async () => {
   const openItemId = await addItem();
   await listNumbers();
-  await write(deleteRecord, 'openItem', openItemId);
+  await runMutation(deleteRecord, 'openItem', openItemId);
   expect(await listNumbers()).toEqual([]);
 });
 
 test('the items of a deleted project are not listed', async () => {
   await addItem();
-  await write(deleteRecord, 'project', project.id);
+  await runMutation(deleteRecord, 'project', project.id);
   expect(await listNumbers()).toEqual([]);
 });
 
 test('a page runs through the projects by name, and counts the rest', async () => {
-  const projectId = await write(createRecord, 'project', { ...buildProject(), name: 'Ärztehaus' });
+  const projectId = await runMutation(createRecord, 'project', {
+    ...buildProject(),
+    name: 'Ärztehaus',
+  });
   for (const number of ['1', '2']) await addItem({ number });
   await addItem({ projectId, number: '9' });
-  expect(await read(getOpenItemPage, { filters: {}, limit: 2 })).toMatchObject({
+  expect(await runQuery(getOpenItemPage, { filters: {}, limit: 2 })).toMatchObject({
     openItems: [{ number: '9' }, { number: '1' }],
     totalCount: 3,
   });

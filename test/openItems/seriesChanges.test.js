@@ -18,11 +18,11 @@ let secondId;
 let openItemId;
 
 const listItemIds = async (minutesId) => (await project.listItems(minutesId)).map(({ id }) => id);
-const changeType = (minutesId, type) => project.write(changeMinutesType, { minutesId, type });
+const changeType = (minutesId, type) => project.runMutation(changeMinutesType, { minutesId, type });
 
 async function addNote(minutesId) {
   const [{ carriedEntryId }] = await project.listItems(minutesId);
-  await project.write(updateRecord, 'openItemEntry', carriedEntryId, { note: 'Ordered' });
+  await project.runMutation(updateRecord, 'openItemEntry', carriedEntryId, { note: 'Ordered' });
 }
 
 beforeEach(async () => {
@@ -33,7 +33,7 @@ beforeEach(async () => {
 
 describe('removing an item from the minutes that raised it', () => {
   test('also removes it from a later draft that only lists it', async () => {
-    await project.write(removeRaisedItem, openItemId);
+    await project.runMutation(removeRaisedItem, openItemId);
     expect(await listItemIds(secondId)).toEqual([]);
   });
 
@@ -42,40 +42,43 @@ describe('removing an item from the minutes that raised it', () => {
     ['have a note on it', addNote],
   ])('leaves it in later minutes that %s', async (description, prepareMinutes) => {
     await prepareMinutes(secondId);
-    await project.write(removeRaisedItem, openItemId);
+    await project.runMutation(removeRaisedItem, openItemId);
     expect(await listItemIds(secondId)).toEqual([openItemId]);
   });
 
   test('by making it a decision leaves it in later sent minutes', async () => {
     await project.addVersion(secondId);
-    await project.write(convertLine, { entityName: 'openItem', id: openItemId });
+    await project.runMutation(convertLine, { entityName: 'openItem', id: openItemId });
     expect(await listItemIds(secondId)).toEqual([openItemId]);
   });
 
   test('lasts when those minutes get another date', async () => {
     await project.addVersion(secondId);
-    await project.write(removeRaisedItem, openItemId);
-    await project.write(changeHeldAt, firstId, getHeldAt(2));
+    await project.runMutation(removeRaisedItem, openItemId);
+    await project.runMutation(changeHeldAt, firstId, getHeldAt(2));
     expect(await listItemIds(firstId)).toEqual([]);
   });
 
   test('can be undone after later minutes were sent', async () => {
     await project.addVersion(secondId);
     const expected = await project.listItems(firstId);
-    await project.write(applyChanges, await project.write(removeRaisedItem, openItemId));
+    await project.runMutation(
+      applyChanges,
+      await project.runMutation(removeRaisedItem, openItemId),
+    );
     expect(await project.listItems(firstId)).toEqual(expected);
   });
 });
 
 describe('deleting an item', () => {
   test('removes it from unsent minutes', async () => {
-    await project.write(deleteOpenItem, openItemId);
+    await project.runMutation(deleteOpenItem, openItemId);
     expect(await listItemIds(secondId)).toEqual([]);
   });
 
   test('is refused once sent minutes list it', async () => {
     await project.addVersion(secondId);
-    await expect(project.write(deleteOpenItem, openItemId)).rejects.toMatchObject({
+    await expect(project.runMutation(deleteOpenItem, openItemId)).rejects.toMatchObject({
       code: 'OPEN_ITEM_ISSUED',
     });
   });
@@ -85,7 +88,7 @@ describe('minutes that get another type', () => {
   test('take the next number of that type', async () => {
     const minutesId = await project.addMinutes(4, 'meeting');
     await changeType(minutesId, 'site_meeting');
-    expect(await project.read(getRecord, 'minutes', minutesId)).toMatchObject({
+    expect(await project.runQuery(getRecord, 'minutes', minutesId)).toMatchObject({
       sequenceNumber: 3,
     });
   });
@@ -93,7 +96,9 @@ describe('minutes that get another type', () => {
   test('keep their number once they were sent', async () => {
     await project.addVersion(secondId);
     await changeType(secondId, 'meeting');
-    expect(await project.read(getRecord, 'minutes', secondId)).toMatchObject({ sequenceNumber: 2 });
+    expect(await project.runQuery(getRecord, 'minutes', secondId)).toMatchObject({
+      sequenceNumber: 2,
+    });
   });
 
   test('carry the items of that type', async () => {
@@ -121,25 +126,29 @@ describe('minutes that get another type', () => {
 });
 
 test('moved minutes keep the due date that was agreed at their meeting', async () => {
-  await project.write(setItemDueDate, { openItemId, minutesId: secondId, dueDate: '2025-02-14' });
-  const projectId = await project.write(createRecord, 'project', buildProject());
-  await project.write(moveMinutes, { minutesId: firstId, projectId });
+  await project.runMutation(setItemDueDate, {
+    openItemId,
+    minutesId: secondId,
+    dueDate: '2025-02-14',
+  });
+  const projectId = await project.runMutation(createRecord, 'project', buildProject());
+  await project.runMutation(moveMinutes, { minutesId: firstId, projectId });
   expect(await project.listItems(firstId)).toMatchObject([{ state: { dueDate: '2025-01-10' } }]);
 });
 
 test('an item added on site reaches minutes that were prepared ahead', async () => {
   const heldAt = new Date(Date.now() + 24 * 60 * 60 * 1000).toISOString();
   const request = { projectId: project.id, type: 'site_meeting', heldAt };
-  const minutesId = await project.write(createMinutes, request);
+  const minutesId = await project.runMutation(createMinutes, request);
   const siteItemId = await project.addItem({ title: 'Crack in the lintel' });
   expect(await listItemIds(minutesId)).toContain(siteItemId);
 });
 
 test('the drafted items of a meeting that is imported late reach a later draft', async () => {
-  await project.write(carryLateItems);
+  await project.runMutation(carryLateItems);
   const minutesId = await project.addMinutes(2);
   const item = { projectId: project.id, minutesId, number: '03.01', createdAt: getHeldAt(2) };
   const draftedItemId = await project.addServerRecord('openItem', item);
-  await project.write(carryLateItems);
+  await project.runMutation(carryLateItems);
   expect(await listItemIds(secondId)).toContain(draftedItemId);
 });

@@ -68,7 +68,7 @@ test('attendees are grouped by presence', async () => {
 
 test('a suggestion is not printed', async () => {
   const suggestion = { id: randomUUID(), minutesId, kind: 'decision', text: 'Perhaps slate' };
-  await context.database.write((transaction) =>
+  await context.database.runTransaction((transaction) =>
     upsertRows(transaction, 'suggestion', [suggestion]),
   );
 

@@ -9,7 +9,7 @@ import { buildPhoto } from '../sync/support/records.js';
 const project = useProjectDatabase();
 let minutesId;
 
-const getSnapshot = (id) => project.read(buildSnapshot, id);
+const getSnapshot = (id) => project.runQuery(buildSnapshot, id);
 
 function addPhoto(fields) {
   const photo = buildPhoto({
@@ -17,7 +17,7 @@ function addPhoto(fields) {
     createdAt: new Date().toISOString(),
     ...fields,
   });
-  return project.write(createRecord, 'attachment', photo);
+  return project.runMutation(createRecord, 'attachment', photo);
 }
 
 beforeEach(async () => {
@@ -26,9 +26,9 @@ beforeEach(async () => {
 
 test('the heading of a removed agenda item is not printed with its items', async () => {
   const agendaItem = { minutesId, heading: 'Internal fee dispute' };
-  const agendaItemId = await project.write(createRecord, 'agendaItem', agendaItem);
+  const agendaItemId = await project.runMutation(createRecord, 'agendaItem', agendaItem);
   await project.addItem({ minutesId, agendaItemId, title: 'Send the invoice' });
-  await project.write(deleteRecord, 'agendaItem', agendaItemId);
+  await project.runMutation(deleteRecord, 'agendaItem', agendaItemId);
   expect((await getSnapshot(minutesId)).openItems).toMatchObject([{ heading: '' }]);
 });
 
@@ -59,16 +59,16 @@ test('an item keeps its photo when the minutes that only carried it are deleted'
   const openItemId = await project.addItem({ minutesId, title: 'Crack' });
   const deletedId = await project.addMinutes(2);
   const id = await addPhoto({ minutesId: deletedId, openItemId, createdAt: getHeldAt(2) });
-  await project.write(deleteMinutes, deletedId);
+  await project.runMutation(deleteMinutes, deletedId);
   expect((await getSnapshot(await project.addMinutes(3))).attachments).toMatchObject([{ id }]);
 });
 
 test('an attendee who was excused last time is present once named as a speaker', async () => {
   const personId = await project.addPerson({ name: 'Helen Marsh' });
-  await project.write(createRecord, 'attendee', { minutesId, personId, presence: 'excused' });
+  await project.runMutation(createRecord, 'attendee', { minutesId, personId, presence: 'excused' });
   const laterId = await project.addMinutes(2);
   const speaker = { minutesId: laterId, label: 'Speaker 1' };
   const speakerId = await project.addServerRecord('speaker', speaker);
-  await project.write(assignSpeaker, { speakerId, minutesId: laterId, personId });
+  await project.runMutation(assignSpeaker, { speakerId, minutesId: laterId, personId });
   expect((await getSnapshot(laterId)).attendees).toMatchObject([{ presence: 'present' }]);
 });

@@ -9,14 +9,17 @@ import { useProjectDatabase } from '../support/useProjectDatabase.js';
 const project = useProjectDatabase();
 
 async function findMatches(searchText, kind = null) {
-  await project.read(indexNextBatch);
-  const { groups } = await project.read(searchRecords, { searchText, kind, limit: 20 });
+  await project.runQuery(indexNextBatch);
+  const { groups } = await project.runQuery(searchRecords, { searchText, kind, limit: 20 });
   return groups.flatMap((group) => group.matches.map((match) => ({ ...match, kind: group.kind })));
 }
 
 async function addDecision(text, week = 1) {
   const minutesId = await project.addMinutes(week);
-  return { minutesId, id: await project.write(createRecord, 'decision', { minutesId, text }) };
+  return {
+    minutesId,
+    id: await project.runMutation(createRecord, 'decision', { minutesId, text }),
+  };
 }
 
 async function addTranscript(texts, week = 1) {
@@ -58,7 +61,9 @@ test('every part of a spoken word is found', async () => {
 
   await fc.assert(
     fc.asyncProperty(partsArbitrary, async (parts) => {
-      await project.write(updateRecord, 'transcriptSegment', segmentId, { text: parts.join('') });
+      await project.runMutation(updateRecord, 'transcriptSegment', segmentId, {
+        text: parts.join(''),
+      });
       expect(await findMatches(parts[1], 'transcript')).toHaveLength(1);
     }),
   );
@@ -66,9 +71,9 @@ test('every part of a spoken word is found', async () => {
 
 test('one search covers every kind of record', async () => {
   const { minutesId } = await addDecision('Use zinc');
-  await project.write(updateRecord, 'project', project.id, { name: 'Zinc works' });
-  await project.write(updateRecord, 'minutes', minutesId, { title: 'Zinc review' });
-  await project.write(createRecord, 'agendaItem', { minutesId, body: 'The zinc is late' });
+  await project.runMutation(updateRecord, 'project', project.id, { name: 'Zinc works' });
+  await project.runMutation(updateRecord, 'minutes', minutesId, { title: 'Zinc review' });
+  await project.runMutation(createRecord, 'agendaItem', { minutesId, body: 'The zinc is late' });
   await project.addItem({ title: 'Order zinc' });
   await addTranscript(['Where is the zinc?'], 2);
 
@@ -93,7 +98,7 @@ test('a transcript is shown by the segment with the most search words', async ()
 
 test('a decision is found by the name of its speaker', async () => {
   const { minutesId } = await addDecision('Speaker 2 approves the sample');
-  await project.read(indexNextBatch);
+  await project.runQuery(indexNextBatch);
   const personId = await project.addPerson({ name: 'Jürgen Weiß' });
   await project.addServerRecord('speaker', { minutesId, label: 'Speaker 2', personId });
 
@@ -101,13 +106,16 @@ test('a decision is found by the name of its speaker', async () => {
 });
 
 test.each([
-  ['is edited', ({ id }) => project.write(updateRecord, 'decision', id, { text: 'Use lead' })],
-  ['is deleted', ({ id }) => project.write(deleteRecord, 'decision', id)],
-  ['loses its minutes', ({ minutesId }) => project.write(deleteRecord, 'minutes', minutesId)],
-  ['loses its project', () => project.write(deleteRecord, 'project', project.id)],
+  [
+    'is edited',
+    ({ id }) => project.runMutation(updateRecord, 'decision', id, { text: 'Use lead' }),
+  ],
+  ['is deleted', ({ id }) => project.runMutation(deleteRecord, 'decision', id)],
+  ['loses its minutes', ({ minutesId }) => project.runMutation(deleteRecord, 'minutes', minutesId)],
+  ['loses its project', () => project.runMutation(deleteRecord, 'project', project.id)],
 ])('a decision that %s is no longer found', async (description, changeDecision) => {
   const decision = await addDecision('Use zinc');
-  await project.read(indexNextBatch);
+  await project.runQuery(indexNextBatch);
 
   await changeDecision(decision);
 
@@ -116,19 +124,24 @@ test.each([
 
 test('an erased transcript leaves the index without another search', async () => {
   await addTranscript(['Off the record']);
-  await project.read(indexNextBatch);
+  await project.runQuery(indexNextBatch);
 
-  await project.write((transaction) => transaction.run('DELETE FROM transcriptSegments'));
+  await project.runMutation((transaction) => transaction.run('DELETE FROM transcriptSegments'));
 
-  const rows = await project.read((reader) => reader.getAll('SELECT words FROM searchTranscripts'));
+  const rows = await project.runQuery((reader) =>
+    reader.getAll('SELECT words FROM searchTranscripts'),
+  );
   expect(rows).toEqual([]);
 });
 
 test('minutes beyond the first batch are reported as not indexed', async () => {
   for (let week = 1; week <= 12; week += 1) await addTranscript(['Zinc'], week);
-  await project.read(indexNextBatch);
+  await project.runQuery(indexNextBatch);
 
-  const { unindexedCount } = await project.read(searchRecords, { searchText: 'zinc', limit: 3 });
+  const { unindexedCount } = await project.runQuery(searchRecords, {
+    searchText: 'zinc',
+    limit: 3,
+  });
 
   expect(unindexedCount).toBe(2);
 });
@@ -146,7 +159,7 @@ test('a project lists its decisions, the latest meeting first', async () => {
   await addDecision('Use zinc', 1);
   await addDecision('Use lead', 2);
 
-  const decisions = await project.read(listProjectDecisions, project.id);
+  const decisions = await project.runQuery(listProjectDecisions, project.id);
 
   expect(decisions.map(({ text }) => text)).toEqual(['Use lead', 'Use zinc']);
 });

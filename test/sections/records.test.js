@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 const runWrite = (write, argument) =>
-  context.database.write((transaction) => write(transaction, argument));
+  context.database.runTransaction((transaction) => write(transaction, argument));
 const listOfMinutes = (entityName) => listRecords(context.database, entityName, { minutesId });
 const listValues = async () => (await listOfMinutes('sectionValue')).map(({ value }) => value);
 

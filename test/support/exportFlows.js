@@ -46,12 +46,20 @@ export async function previewMinutes(phone, minutesId) {
   return readShownPdf();
 }
 
+/** Presses the button `name`, and returns the file that the share sheet then receives. */
+export async function pressAndReadSharedFile(phone, name) {
+  const { sharedFiles } = phone.native;
+  const fileCount = sharedFiles.length;
+  await pressButton(name);
+  await waitFor(() => expect(sharedFiles.length).toBeGreaterThan(fileCount), {
+    timeout: PRINT_TIMEOUT_MS,
+  });
+  return sharedFiles.at(-1);
+}
+
 /** Shares the PDF on screen, and returns the file that the share sheet received. */
-export async function sharePreview(phone) {
-  const fileCount = phone.native.sharedFiles.length;
-  await pressButton('Share');
-  await waitFor(() => expect(phone.native.sharedFiles.length).toBeGreaterThan(fileCount));
-  return phone.native.sharedFiles.at(-1);
+export function sharePreview(phone) {
+  return pressAndReadSharedFile(phone, 'Share');
 }
 
 export async function enterRecipients(text) {

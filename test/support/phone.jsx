@@ -37,7 +37,7 @@ function getFocusedScreen() {
 const getStore = () => screen.UNSAFE_getByType(Provider).props.store;
 const getContext = () => getStore().dispatch((dispatch, getState, extra) => extra.getContext());
 const readDatabase = async (read) => read((await getContext()).database);
-const writeDatabase = (write) => readDatabase((database) => database.write(write));
+const writeDatabase = (write) => readDatabase((database) => database.runTransaction(write));
 
 /** Reads and writes the running app's own database, so seeded records sync like typed ones. */
 const DATABASE_ACCESS = {

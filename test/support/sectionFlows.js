@@ -43,7 +43,7 @@ export async function draftGermanMinutes(testServer, { type, heldAt, turns }) {
   return { phone, projectId, minutesId };
 }
 
-export async function drawSignature() {
+async function drawSignature() {
   await screen.findByLabelText('Signature');
   // A gesture attaches its latest callbacks after the render.
   await act(() => new Promise((resolve) => setImmediate(resolve)));

@@ -18,34 +18,35 @@ export function getHeldAt(week) {
 export function useProjectDatabase() {
   let device;
   let database;
-  const read = (query, ...params) => query(database, ...params);
-  const write = (mutate, ...params) =>
-    database.write((transaction) => mutate(transaction, ...params));
+  const runQuery = (query, ...params) => query(database, ...params);
+  const runMutation = (mutate, ...params) =>
+    database.runTransaction((transaction) => mutate(transaction, ...params));
 
   const project = {
-    read,
-    write,
+    runQuery,
+    runMutation,
     addMinutes: (week, type = 'site_meeting') =>
-      write(createMinutes, { projectId: project.id, type, heldAt: getHeldAt(week) }),
-    addItem: (fields) => write(createOpenItem, { projectId: project.id, ...fields }),
-    addPerson: (fields) => write(createRecord, 'person', { projectId: project.id, ...fields }),
+      runMutation(createMinutes, { projectId: project.id, type, heldAt: getHeldAt(week) }),
+    addItem: (fields) => runMutation(createOpenItem, { projectId: project.id, ...fields }),
+    addPerson: (fields) =>
+      runMutation(createRecord, 'person', { projectId: project.id, ...fields }),
     addVersion: (minutesId, fields) =>
-      write(createRecord, 'sentVersion', {
+      runMutation(createRecord, 'sentVersion', {
         ...buildSentVersion(minutesId, randomUUID()),
         ...fields,
       }),
     async addServerRecord(entityName, fields) {
       const id = randomUUID();
-      await write(upsertRows, entityName, [{ id, ...fields }]);
+      await runMutation(upsertRows, entityName, [{ id, ...fields }]);
       return id;
     },
-    listItems: (minutesId) => read(listMeetingItems, minutesId),
+    listItems: (minutesId) => runQuery(listMeetingItems, minutesId),
   };
 
   beforeEach(async () => {
     device = createNodeDevice();
     database = await openDatabase(device, 'test.db');
-    project.id = await write(createRecord, 'project', buildProject());
+    project.id = await runMutation(createRecord, 'project', buildProject());
   });
   afterEach(async () => {
     await database.close();

@@ -23,7 +23,7 @@ export async function openDatabase(device, name) {
   const enqueueTask = createSerialQueue();
   const listeners = new Set();
 
-  async function runTransaction(callback) {
+  async function executeTransaction(callback) {
     const changedTags = new Set();
     let result;
     try {
@@ -46,7 +46,7 @@ export async function openDatabase(device, name) {
   return {
     ...createReader(connection),
     /** Runs `callback(transaction)` atomically, after all earlier writes. Calls must not nest. */
-    write: (callback) => enqueueTask(() => runTransaction(callback)),
+    runTransaction: (callback) => enqueueTask(() => executeTransaction(callback)),
     /** Calls `listener(tags)` after each commit that marked a tag as changed. */
     subscribe(listener) {
       listeners.add(listener);

@@ -44,6 +44,6 @@ async function refreshBatch(transaction) {
 /** Rebuilds the stale rows of openItemIndex. It writes, so `database` cannot be a transaction. */
 export async function refreshOpenItemIndex(database) {
   while (await database.getFirst('SELECT 1 FROM staleOpenItems LIMIT 1')) {
-    await database.write(refreshBatch);
+    await database.runTransaction(refreshBatch);
   }
 }

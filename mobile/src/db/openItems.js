@@ -8,10 +8,6 @@ import { carryOpenItems } from './carriedItems.js';
 import { createRecord, getRecord } from './records.js';
 import { getNextSequenceNumber, listLaterDrafts } from './series.js';
 
-export { changeHeldAt } from './changeHeldAt.js';
-export { setItemDone, setItemDoneAt, setItemDueDate } from './itemChanges.js';
-export { listOpenItems } from './openItemList.js';
-
 /**
  * Suggests "07.03" for an item of meeting 7, and "07.S1" for one added on site after it. The
  * latter cannot collide with the numbers that the server gives while it processes that meeting.

@@ -1,7 +1,7 @@
 import { listProjectDecisions } from './decisions.js';
 import { loadEntriesByItemId } from './itemEntries.js';
 import { resolvePreviousOwners } from './itemTexts.js';
-import { listOpenItems } from './openItems.js';
+import { listOpenItems } from './openItemList.js';
 import { getRecord, listRecords } from './records.js';
 import { listVersionsWithDeliveries } from './versions.js';
 

@@ -88,7 +88,7 @@ export async function countUnindexedMinutes(reader) {
 /** Indexes a batch of the newest stale minutes, and returns how many remain. */
 export async function indexNextBatch(database) {
   for (const { part } of await database.getAll(`SELECT DISTINCT part FROM ${STALE_MINUTES}`)) {
-    await database.write((transaction) => indexPartBatch(transaction, part));
+    await database.runTransaction((transaction) => indexPartBatch(transaction, part));
   }
   return countUnindexedMinutes(database);
 }

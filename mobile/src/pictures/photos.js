@@ -11,7 +11,7 @@ const PICKER_TARGET_KEY = 'pickerTarget';
 
 async function addPhoto(context, uri, target) {
   const picture = await importPicture(context, uri);
-  return context.database.write(async (transaction) => {
+  return context.database.runTransaction(async (transaction) => {
     await enqueueFileUpload(transaction, { key: picture.displayKey, kind: 'picture' });
     await enqueueFileUpload(transaction, { key: picture.storageKey, kind: 'picture' });
     const createdAt = new Date().toISOString();
@@ -40,7 +40,9 @@ export async function addPhotos(context, { uris, target }) {
 }
 
 function setPickerTarget({ database }, target) {
-  return database.write((transaction) => setCachedValue(transaction, PICKER_TARGET_KEY, target));
+  return database.runTransaction((transaction) =>
+    setCachedValue(transaction, PICKER_TARGET_KEY, target),
+  );
 }
 
 /** Returns the URIs picked from `source`. Android may kill the app meanwhile, so `target` is stored. */

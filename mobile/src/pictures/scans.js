@@ -61,7 +61,7 @@ function replaceDisplayPicture(context, { attachmentId, kind }, createJpeg) {
   return withImportedFiles(context, async (importFile) => {
     const { uri, width, height } = await createJpeg();
     const { key } = await importFile(uri);
-    await context.database.write(async (transaction) => {
+    await context.database.runTransaction(async (transaction) => {
       const fields = { kind, displayKey: key, width, height, annotations: [] };
       await updateRecord(transaction, 'attachment', attachmentId, fields);
       await enqueueFileUpload(transaction, { key, kind: 'picture' });

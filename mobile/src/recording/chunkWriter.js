@@ -18,7 +18,7 @@ export function createChunkWriter({ database, mediaDirectory, device }, initialC
 
   async function commitCheckpoint(changes, chunk) {
     const nextCheckpoint = { ...checkpoint, ...changes };
-    await database.write(async (transaction) => {
+    await database.runTransaction(async (transaction) => {
       if (chunk) await addRecordingChunk(transaction, chunk);
       await saveCheckpoint(transaction, nextCheckpoint);
     });

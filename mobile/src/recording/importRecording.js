@@ -38,7 +38,7 @@ export async function importRecording(context, { file, ...minutesFields }) {
   try {
     await device.files.importFile(file.uri, path);
     const sizeBytes = await device.files.getSize(path);
-    return await database.write((transaction) =>
+    return await database.runTransaction((transaction) =>
       createImportRecords(transaction, { recordingId, path, sizeBytes, minutesFields }),
     );
   } catch (error) {

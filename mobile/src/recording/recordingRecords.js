@@ -11,7 +11,7 @@ export function createRecording(
   { database },
   { projectId, type, language, heldAt, consentConfirmedAt },
 ) {
-  return database.write(async (transaction) => {
+  return database.runTransaction(async (transaction) => {
     const minutesId = await createMinutes(transaction, { projectId, type, language, heldAt });
     const recordingId = await createRecord(transaction, 'recording', {
       minutesId,
@@ -39,7 +39,7 @@ export function estimateDurationSec({ device }, { sizeBytes }) {
 }
 
 export function enqueueRecording({ database }, { recordingId, sizeBytes, gaps }, durationSec) {
-  return database.write(async (transaction) => {
+  return database.runTransaction(async (transaction) => {
     const fields = { durationSec: Math.round(durationSec), sizeBytes, gaps };
     await updateRecord(transaction, 'recording', recordingId, fields);
     await finishRecordingUpload(transaction, recordingId);
@@ -56,7 +56,7 @@ async function isSentOrSigned(reader, minutesId) {
 /** Deletes the recording with its minutes, unless those were sent or signed meanwhile. */
 export async function deleteRecording({ database, mediaDirectory, device }, checkpoint) {
   const { recordingId, minutesId, sourcePath } = checkpoint;
-  await database.write(async (transaction) => {
+  await database.runTransaction(async (transaction) => {
     await deleteRecord(transaction, 'recording', recordingId);
     if (!(await isSentOrSigned(transaction, minutesId)))
       await deleteMinutes(transaction, minutesId);
@@ -67,5 +67,5 @@ export async function deleteRecording({ database, mediaDirectory, device }, chec
 }
 
 export function createMarker({ database }, fields) {
-  return database.write((transaction) => createRecord(transaction, 'marker', fields));
+  return database.runTransaction((transaction) => createRecord(transaction, 'marker', fields));
 }

@@ -49,7 +49,7 @@ export async function createVersion(context, request) {
     snapshot,
     ...mailFields,
   };
-  return context.database.write(async (transaction) => {
+  return context.database.runTransaction(async (transaction) => {
     const versionsOfPdf = await listRecords(transaction, 'sentVersion', { pdfKey });
     if (versionsOfPdf.length === 0) await storePdf(context, transaction, rendered);
     await createRecord(transaction, 'sentVersion', { id, ...fields });

@@ -1,7 +1,7 @@
 import { AppError } from '@chalkline/domain/errors';
 import { MAX_IMPORT_BYTES } from '@chalkline/domain/limits';
 import { importOpenItems, revertItemImport } from '../db/itemImport.js';
-import { listOpenItems } from '../db/openItems.js';
+import { listOpenItems } from '../db/openItemList.js';
 import { readSheets } from '../spreadsheets/readSheets.js';
 import { baseApi } from './baseApi.js';
 import { runInTransaction } from './records.js';

@@ -12,7 +12,7 @@ async function storeLogo({ database, device, mediaDirectory }, uri) {
   });
   const logoKey = device.random.createUuid();
   await device.files.writeBytes(getFilePath(mediaDirectory, logoKey), bytes);
-  await database.write(async (transaction) => {
+  await database.runTransaction(async (transaction) => {
     await enqueueFileUpload(transaction, { key: logoKey, kind: 'picture' });
     await updateRecord(transaction, 'company', COMPANY_ID, { logoKey });
   });

@@ -1,17 +1,11 @@
+import { changeHeldAt } from '../db/changeHeldAt.js';
+import { setItemDone, setItemDoneAt, setItemDueDate } from '../db/itemChanges.js';
 import { setItemOwner } from '../db/itemOwner.js';
 import { deleteOpenItem, removeRaisedItem } from '../db/itemRemoval.js';
 import { listMeetingItems } from '../db/meetingItems.js';
 import { getOpenItemDetail } from '../db/openItemDetail.js';
 import { getOpenItemPage, listFilterOptions } from '../db/openItemList.js';
-import {
-  changeHeldAt,
-  createOpenItem,
-  getNextItemNumber,
-  listNumberKeys,
-  setItemDone,
-  setItemDoneAt,
-  setItemDueDate,
-} from '../db/openItems.js';
+import { createOpenItem, getNextItemNumber, listNumberKeys } from '../db/openItems.js';
 import { baseApi } from './baseApi.js';
 import { runInTransaction } from './records.js';
 

@@ -13,7 +13,7 @@ const getEntityTags = (result, error, { entityName }) => [entityName];
 /** Makes an endpoint's `query` from `write(transaction, argument)`, which runs atomically. */
 export function runInTransaction(write) {
   return (argument) => (context) =>
-    context.database.write((transaction) => write(transaction, argument));
+    context.database.runTransaction((transaction) => write(transaction, argument));
 }
 
 export const {

@@ -82,7 +82,7 @@ export function createServices({ billing, device, serverUrl }) {
     if (referenceCount > 1) return startup;
     startup = enqueueTask(async () => {
       store.dispatch(mergePreferences(await loadPreferences(device)));
-      await session.start();
+      await session.startSession();
     });
     return startup;
   }
@@ -93,7 +93,7 @@ export function createServices({ billing, device, serverUrl }) {
     if (referenceCount > 0) return;
     // A root component that mounts after a background run has to wait for the database again.
     store.dispatch(closeSession());
-    await enqueueTask(session.stop);
+    await enqueueTask(session.stopSession);
   }
 
   function clearQueriesAndStop() {

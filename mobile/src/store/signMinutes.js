@@ -39,7 +39,7 @@ export async function signMinutes(context, request) {
   // The version comes first, so that a failed print leaves no signature without its document.
   const rendered = await renderSnapshotPdf(context, { ...state.snapshot, signatures });
   const version = await createVersion(context, { rendered, kind: 'signed' });
-  await context.database.write((transaction) =>
+  await context.database.runTransaction((transaction) =>
     createRecord(transaction, 'signature', { id, ...fields }),
   );
   return { versionId: version.id, missingPictureCount: rendered.missingPictureCount };

@@ -1,7 +1,7 @@
 import { setCachedValue } from '../db/cachedValues.js';
 
 function cacheValue(database, { key, tag }, value) {
-  return database.write(async (transaction) => {
+  return database.runTransaction(async (transaction) => {
     await setCachedValue(transaction, key, value);
     transaction.markChanged(tag);
   });

@@ -21,7 +21,7 @@ export function createFileTransfers(context, { canUpload, onPdfUploaded }) {
       const bytes = await device.files.readBytes(getPath(key));
       await (kind === 'pdf' ? server.uploadPdf(key, bytes) : server.uploadPicture(key, bytes));
     }
-    await database.write((transaction) => removeFileTransfer(transaction, key));
+    await database.runTransaction((transaction) => removeFileTransfer(transaction, key));
     if (kind === 'pdf') onPdfUploaded();
   }
 
@@ -29,7 +29,7 @@ export function createFileTransfers(context, { canUpload, onPdfUploaded }) {
     const bytes = await server.downloadFile(key);
     await assertFreeSpace(device.files, bytes.length);
     await device.files.writeBytes(getPath(key), bytes);
-    await database.write((transaction) => removeFileTransfer(transaction, key));
+    await database.runTransaction((transaction) => removeFileTransfer(transaction, key));
   }
 
   function downloadFile({ key }) {
@@ -60,7 +60,7 @@ export function createFileTransfers(context, { canUpload, onPdfUploaded }) {
     const transfer = await getFileTransfer(database, key);
     const isLocal = transfer?.direction !== 'download' && (await hasFile(key));
     if (!isLocal && !transfer) {
-      await database.write((transaction) => enqueueFileDownload(transaction, key));
+      await database.runTransaction((transaction) => enqueueFileDownload(transaction, key));
     }
     return { isLocal, transfer };
   }
@@ -81,7 +81,7 @@ export function createFileTransfers(context, { canUpload, onPdfUploaded }) {
 
   /** Tries the transfer of `key` again at once, or all transfers without a `key`. */
   async function retryTransfers(key) {
-    await database.write((transaction) => resetFileTransfers(transaction, key));
+    await database.runTransaction((transaction) => resetFileTransfers(transaction, key));
     for (const queue of [uploads, downloads]) {
       if (key) queue.cancelRetryTimer(key);
       else queue.cancelRetryTimers();

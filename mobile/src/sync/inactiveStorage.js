@@ -50,7 +50,7 @@ async function importStorage(device, storageId, target) {
   const source = await openStorage(device, storageId);
   const importedKey = `isImported.${storageId}`;
   try {
-    await target.database.write(async (transaction) => {
+    await target.database.runTransaction(async (transaction) => {
       if (await getCachedValue(transaction, importedKey)) return;
       await copyEntries(transaction, { source });
       await copyUploads(transaction, { device, source, target });

@@ -43,7 +43,7 @@ export async function retryProcessing(
   await recordsTask.runTask();
   const upload = await findUpload(database, minutesId);
   if (upload && !upload.isSubmitted) {
-    await database.write((transaction) =>
+    await database.runTransaction((transaction) =>
       updateUpload(transaction, upload.recordingId, { errorCode: null }),
     );
     recordingsTask.triggerRun();

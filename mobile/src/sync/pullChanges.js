@@ -17,7 +17,7 @@ async function loadCursor(database, userId) {
 
 async function storePage({ database, device, mediaDirectory, accountStore }, page) {
   const { user } = accountStore.getAccount();
-  const obsoletePaths = await database.write(async (transaction) => {
+  const obsoletePaths = await database.runTransaction(async (transaction) => {
     await applyIncomingChanges(transaction, page.changes);
     await setCachedValue(transaction, CURSOR_KEY, { userId: user.id, cursor: page.cursor });
     return applyRemovals(transaction, page.removals, mediaDirectory);
@@ -55,8 +55,8 @@ export async function pullChanges(context) {
     changeCount += page.changes.length + page.removals.length;
     page = await storePageAndFetchNext(context, page);
   }
-  await database.write(applyServerRecords);
-  await database.write(recreateMissingRecords);
-  await database.write(carryLateItems);
+  await database.runTransaction(applyServerRecords);
+  await database.runTransaction(recreateMissingRecords);
+  await database.runTransaction(carryLateItems);
   return changeCount;
 }

@@ -20,7 +20,7 @@ async function isPdfUploaded(database, pdfKey) {
     const error = new AppError(transfer.errorCode, `upload of pdfKey (${pdfKey}) failed`);
     if (isRefusal(error)) throw error;
     // A PDF has no retry control, so its backoff is reset here.
-    await database.write((transaction) => resetFileTransfers(transaction, pdfKey));
+    await database.runTransaction((transaction) => resetFileTransfers(transaction, pdfKey));
   }
   return false;
 }
@@ -29,14 +29,16 @@ async function isPdfUploaded(database, pdfKey) {
 async function pushEntry({ database, server }, { id, entityName, fields }) {
   try {
     if (fields.pdfKey && !(await isPdfUploaded(database, fields.pdfKey))) return false;
-    const entry = await database.write((transaction) => markEntryAttempted(transaction, id));
+    const entry = await database.runTransaction((transaction) =>
+      markEntryAttempted(transaction, id),
+    );
     if (entry) await server.sendMutation(entry);
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    await database.write((transaction) => setEntryError(transaction, id, error));
+    await database.runTransaction((transaction) => setEntryError(transaction, id, error));
     return false;
   }
-  await database.write(async (transaction) => {
+  await database.runTransaction(async (transaction) => {
     await removeEntry(transaction, id);
     // The recording's chunks wait for this confirmation.
     if (entityName === 'recording') transaction.markChanged('recordingChunk');

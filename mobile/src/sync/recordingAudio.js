@@ -69,5 +69,5 @@ export async function removeAudio({ database, device }, recordingId) {
   const chunks = await listRecordingChunks(database, recordingId);
   const paths = chunks.map(({ path }) => path);
   await removeFiles(device, paths);
-  await database.write((transaction) => removeUpload(transaction, recordingId));
+  await database.runTransaction((transaction) => removeUpload(transaction, recordingId));
 }

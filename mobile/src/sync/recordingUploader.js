@@ -22,7 +22,7 @@ export function createRecordingUploader(context, { canUpload, pushWaitingEdits, 
   const hashers = new Map();
 
   const saveUpload = (recordingId, values) =>
-    database.write((transaction) => updateUpload(transaction, recordingId, values));
+    database.runTransaction((transaction) => updateUpload(transaction, recordingId, values));
 
   function getHasher(recordingId) {
     if (!hashers.has(recordingId)) hashers.set(recordingId, createPartHasher(context, recordingId));

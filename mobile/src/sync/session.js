@@ -76,7 +76,7 @@ export function createSession(options) {
       const session = await server.verifyCode(credentials);
       await context.abortRequests();
       await accountStore.saveSession(await chooseStorageId(session.user), session);
-      await database?.write(clearEntryErrors);
+      await database?.runTransaction(clearEntryErrors);
     } finally {
       await activateAccount();
     }
@@ -130,12 +130,12 @@ export function createSession(options) {
     deleteAccount: serializeTransition(deleteAccount),
     continueAsGuest: serializeTransition(continueAsGuest),
     changeServer: serializeTransition(changeServer),
-    start() {
+    startSession() {
       controller = new AbortController();
       revocations = startRevocations({ device, signal: controller.signal });
       return enqueueTransition(loadAccount);
     },
-    async stop() {
+    async stopSession() {
       controller?.abort();
       await context.abortRequests();
       await enqueueTransition(context.closeAccount);

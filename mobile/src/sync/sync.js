@@ -33,7 +33,7 @@ export function createSync(options) {
   async function restartTasks() {
     recordsTask.triggerRun();
     creditTask.triggerRun();
-    await database.write(clearUploadErrors);
+    await database.runTransaction(clearUploadErrors);
     recordingsTask.triggerRun();
     await files.retryTransfers();
   }
@@ -114,11 +114,11 @@ export function createSync(options) {
     retryProcessing: (minutesId) => retryProcessing(context, tasks, minutesId),
 
     async retryEntry(entryId) {
-      await database.write((transaction) => retryEntry(transaction, entryId));
+      await database.runTransaction((transaction) => retryEntry(transaction, entryId));
       await recordsTask.triggerRun();
     },
     async discardEntry(entryId) {
-      const paths = await database.write((transaction) =>
+      const paths = await database.runTransaction((transaction) =>
         discardEntry(transaction, entryId, mediaDirectory),
       );
       await removeFiles(device, paths);

@@ -29,7 +29,9 @@ export function createTransferQueue(
     if (signal.aborted || !isEnabled()) return;
     if (retryCount >= RETRY_DELAYS_SEC.length || !isRetryable(error)) {
       const errorCode = getErrorCode(error);
-      await database.write((transaction) => markTransferFailed(transaction, key, errorCode));
+      await database.runTransaction((transaction) =>
+        markTransferFailed(transaction, key, errorCode),
+      );
       return;
     }
     const retryTransfer = () => {
@@ -37,7 +39,7 @@ export function createTransferQueue(
       task.triggerRun();
     };
     retryTimers.set(key, setTimeout(retryTransfer, RETRY_DELAYS_SEC[retryCount] * 1000));
-    await database.write((transaction) => incrementRetryCount(transaction, key));
+    await database.runTransaction((transaction) => incrementRetryCount(transaction, key));
   }
 
   async function runTransfers() {

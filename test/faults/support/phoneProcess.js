@@ -59,7 +59,7 @@ const COMMANDS = {
   async saveRecord({ database, mediaDirectory }, { entityName, record, file }) {
     if (file && (await getRecord(database, entityName, record.id))) return;
     if (file) await device.files.writeBytes(getFilePath(mediaDirectory, file.key), file.bytes);
-    await database.write(async (transaction) => {
+    await database.runTransaction(async (transaction) => {
       if (file) await enqueueFileUpload(transaction, file);
       await createRecord(transaction, entityName, record);
     });
@@ -78,7 +78,7 @@ const COMMANDS = {
 };
 
 process.on('disconnect', () => process.exit());
-await session.start();
+await session.startSession();
 process.on('message', async ({ commandName, argument }) => {
   try {
     const result = await COMMANDS[commandName](await session.getAccountContext(), argument);

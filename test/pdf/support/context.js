@@ -29,7 +29,7 @@ export async function createDocumentContext({ language = 'en', platform } = {}) 
   const bindToTransaction =
     (write) =>
     (...parameters) =>
-      database.write((transaction) => write(transaction, ...parameters));
+      database.runTransaction((transaction) => write(transaction, ...parameters));
   const insertRecord = bindToTransaction(createRecord);
   const changeRecord = bindToTransaction(updateRecord);
   const createdAt = '2026-01-05T08:00:00.000Z';

@@ -34,7 +34,7 @@ export async function startClient(
   const getContext = session.getAccountContext;
   const runQuery = async (query, ...params) => query((await getContext()).database, ...params);
   const runMutation = async (mutation, ...params) =>
-    (await getContext()).database.write((transaction) => mutation(transaction, ...params));
+    (await getContext()).database.runTransaction((transaction) => mutation(transaction, ...params));
   const setOnline = (isConnected, isWifi = isConnected) =>
     device.network.setState({ isConnected, isWifi });
 
@@ -44,7 +44,7 @@ export async function startClient(
   }
 
   setOnline(isOnline);
-  await session.start();
+  await session.startSession();
   return {
     device,
     session,
@@ -64,11 +64,11 @@ export async function startClient(
     deleteRecord: (...params) => runMutation(deleteRecord, ...params),
     restoreRecord: (...params) => runMutation(restoreRecord, ...params),
     async restartSession() {
-      await session.stop();
-      await session.start();
+      await session.stopSession();
+      await session.startSession();
     },
     async dispose() {
-      await session.stop();
+      await session.stopSession();
       device.dispose();
     },
   };
