@@ -6,6 +6,8 @@ import { installModels } from '../src/models/installModels.js';
 import { createModelProgressBar } from '../src/models/progressBar.js';
 
 const USAGE = 'Usage: npm run -s minutes -- FILE [--language en|de] [--held-at ISO]';
+const UNRELIABLE_WARNING =
+  'Little was understood, so much of the draft may be wrong. Check --language and the recording.';
 const MESSAGE_BY_CODE = {
   AUDIO_EMPTY: 'The file is empty.',
   AUDIO_UNREADABLE: 'The file holds no audio that can be read.',
@@ -81,7 +83,9 @@ async function draftFromAudio(filePath, overrides) {
 try {
   const { filePath, overrides } = parseCommandLine();
   const createDraft = /\.json$/i.test(filePath) ? draftFromMeetingFile : draftFromAudio;
-  console.log(JSON.stringify(await createDraft(filePath, overrides), null, 2));
+  const draft = await createDraft(filePath, overrides);
+  if (draft.isReliable === false) console.error(UNRELIABLE_WARNING);
+  console.log(JSON.stringify(draft, null, 2));
 } catch (error) {
   console.error(MESSAGE_BY_CODE[error.code] ?? error.message);
   process.exitCode = 1;

@@ -1,5 +1,6 @@
 import os from 'node:os';
 import { createInferenceClient } from './inference/client.js';
+import { demoteToSuggestions } from './speech/reliability.js';
 import { transcribeAudio } from './speech/transcribeAudio.js';
 
 async function loadDrafting(language) {
@@ -18,7 +19,7 @@ async function processAudio(request, runtime) {
 
   onProgress?.({ step: 'drafting', processedSec: transcription.durationSec });
   const draft = await draftMinutes({ transcript: transcription.transcript, meeting });
-  return { ...draft, ...transcription };
+  return { ...(transcription.isReliable ? draft : demoteToSuggestions(draft)), ...transcription };
 }
 
 /** Starts the engine, whose models stay loaded until `close()`. docs/speech.md has the request. */

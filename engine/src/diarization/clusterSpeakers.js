@@ -80,7 +80,9 @@ function linkSections(clusters) {
  * linked, so the thresholds mean the same, and the time stays small, at any length of recording.
  */
 export function clusterSpeakers(voices) {
-  const longVoices = voices.filter(({ speechSec }) => speechSec >= MIN_CLUSTERED_SPEECH_SEC);
+  const longVoices = voices.filter(
+    ({ speechSec, mayBeNoise }) => speechSec >= MIN_CLUSTERED_SPEECH_SEC && !mayBeNoise,
+  );
   if (longVoices.length === 0) return voices.map(() => 0);
   const sectionClusters = splitIntoSections(longVoices).flatMap(clusterSection);
   const speakers = reassignVoices(linkSections(sectionClusters));

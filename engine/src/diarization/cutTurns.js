@@ -1,6 +1,6 @@
 import { normalizeLoudness } from '../audio/normalizeLoudness.js';
 import { FRAME_LENGTH } from '../audio/samples.js';
-import { detectSpeech } from '../speech/detectSpeech.js';
+import { detectFaintSpeech, detectSpeech } from '../speech/detectSpeech.js';
 import { cutWindows } from './cutWindows.js';
 import { getEmbedder } from './embedders.js';
 import { partitionSpans } from './partitionSpans.js';
@@ -10,6 +10,7 @@ const MAX_TURN_FRAMES = 1500;
 const MAX_PAUSE_FRAMES = 90;
 const LEADING_FRAMES = 30;
 const TRAILING_FRAMES = 40;
+const MIN_GAP_FRAMES = 100;
 
 // Speakers seldom change without a pause, so a cut there costs twice as much.
 const CUT_COST_DECAY_FRAMES = 20;
@@ -31,14 +32,9 @@ function padTurn(groups, index, frameCount) {
   };
 }
 
-/**
- * Cuts a batch of audio into turns of one speaker each, before recognition, which gives no word
- * times. Returns `{ start, end, clipStart, clipEnd, voice }`: the turn and the clip to decode as
- * sample indexes, and the statistics that assignSpeakers clusters.
- */
-export function cutTurns({ samples, models }) {
+function cutDetectedTurns(samples, models, detectRegions) {
   const normalized = normalizeLoudness(samples);
-  const regions = detectSpeech(normalized, models.voiceActivity);
+  const regions = detectRegions(normalized, models.voiceActivity);
   if (regions.length === 0) return [];
 
   const { cutCost, embedWindow, describeVoice } = getEmbedder(models.speakerEmbedding);
@@ -56,4 +52,34 @@ export function cutTurns({ samples, models }) {
     ...padTurn(groups, index, frameCount),
     voice: describeVoice(group),
   }));
+}
+
+/** The gap is normalized on its own, so that loud neighbours don't hold its gain down. */
+function cutFaintTurns(samples, models, gap) {
+  if (gap.end - gap.start < MIN_GAP_FRAMES * FRAME_LENGTH) return [];
+  const turns = cutDetectedTurns(samples.subarray(gap.start, gap.end), models, detectFaintSpeech);
+  return turns.map(({ start, end, clipStart, clipEnd, voice }) => ({
+    start: gap.start + start,
+    end: gap.start + end,
+    clipStart: gap.start + clipStart,
+    clipEnd: gap.start + clipEnd,
+    voice,
+    isFaint: true,
+  }));
+}
+
+/**
+ * Cuts a batch of audio into turns of one speaker each, before recognition, which gives no word
+ * times. Returns `{ start, end, clipStart, clipEnd, voice, isFaint }`: the turn and the clip to
+ * decode as sample indexes, the statistics that assignSpeakers clusters, and whether only the
+ * second pass, over the gaps between the other turns, found it.
+ */
+export function cutTurns({ samples, models }) {
+  const turns = cutDetectedTurns(samples, models, detectSpeech);
+  const gaps = Array.from({ length: turns.length + 1 }, (_, index) => ({
+    start: turns[index - 1]?.end ?? 0,
+    end: turns[index]?.start ?? samples.length,
+  }));
+  const faintTurns = gaps.flatMap((gap) => cutFaintTurns(samples, models, gap));
+  return [...turns, ...faintTurns].sort((first, second) => first.start - second.start);
 }

@@ -18,7 +18,7 @@ function createProjection(storedVoices) {
 
 /** Turns the checkpoints' voices into weighted points in one space for the whole recording. */
 export function decodeVoices(storedVoices) {
-  const projectVector = createProjection(storedVoices);
+  const projectVector = createProjection(storedVoices.filter(({ mayBeNoise }) => !mayBeNoise));
   return storedVoices.map((stored) => {
     const windows = stored.windows.map(({ weight, vector }) => ({
       weight,
@@ -28,6 +28,7 @@ export function decodeVoices(storedVoices) {
     return {
       windows,
       speechSec,
+      mayBeNoise: stored.mayBeNoise,
       weight: 1 / (1 / speechSec + 1 / MAX_TURN_WEIGHT),
       vector: computeCentroid(windows),
       covariance: stored.covariance && decodeVector(stored.covariance),

@@ -1,8 +1,8 @@
 import { createBirpc } from 'birpc';
 import { Piscina } from 'piscina';
 import { testModel } from '../models/testModel.js';
+import { recognizeBatch } from '../speech/recognizeBatch.js';
 import { decodeSpeech, loadRecognizer } from '../speech/recognizer.js';
-import { transcribeTurn } from '../speech/transcribeTurn.js';
 
 const concurrency = Number(process.argv[2]);
 
@@ -17,18 +17,13 @@ const segmentationPool = new Piscina({
   atomics: 'disabled',
 });
 
-async function transcribeBatch(samples, models) {
+async function transcribeBatch(samples, models, batchIndex) {
   const [turns] = await Promise.all([
     segmentationPool.run({ samples, models }),
     loadRecognizer(models.speech),
   ]);
   const decodeClip = (clip) => decodeSpeech(clip, models.speech);
-  return Promise.all(
-    turns.map(async ({ voice, ...span }) => ({
-      voice,
-      segments: await transcribeTurn(samples, span, decodeClip),
-    })),
-  );
+  return recognizeBatch({ samples, turns, batchIndex }, decodeClip);
 }
 
 createBirpc(

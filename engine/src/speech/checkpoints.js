@@ -1,8 +1,9 @@
 import { SAMPLE_RATE } from '../audio/samples.js';
 
 // A checkpoint is one transcribed batch:
-// { models, partIndex, startSample, endSample, levels, turns }.
+// { models, partIndex, startSample, endSample, levels, turns, comparisons }.
 // A turn is { voice, segments: [{ startSec, endSec, text }] }, with times within the batch.
+// `comparisons` holds the results of compareDecodings for a sample of the segments.
 
 /**
  * Returns the checkpoints made with `modelIds` that follow on from the start of their part, in

@@ -4,6 +4,9 @@ import { cacheByModel } from '../inference/cacheByModel.js';
 
 const WINDOW_LENGTH = 512;
 const BUFFER_SEC = 60;
+const RESET_INTERVAL_FRAMES = 300;
+// Shorter regions of faint speech are mostly knocks and clicks.
+const MIN_FAINT_FRAMES = 20;
 
 const loadDetector = cacheByModel((model) => {
   const sileroVad = {
@@ -37,4 +40,22 @@ export function detectSpeech(samples, model) {
     detector.pop();
   }
   return regions;
+}
+
+/**
+ * As detectSpeech, for audio in which it found nothing. The detector's recurrent state adapts to a
+ * near speaker or a long pause, and then takes faint speech for background, so it is reset often.
+ */
+export function detectFaintSpeech(samples, model) {
+  const regions = [];
+  for (let offset = 0; offset * FRAME_LENGTH < samples.length; offset += RESET_INTERVAL_FRAMES) {
+    const interval = samples.subarray(
+      offset * FRAME_LENGTH,
+      (offset + RESET_INTERVAL_FRAMES) * FRAME_LENGTH,
+    );
+    for (const { start, end } of detectSpeech(interval, model)) {
+      regions.push({ start: offset + start, end: offset + end });
+    }
+  }
+  return regions.filter(({ start, end }) => end - start >= MIN_FAINT_FRAMES);
 }

@@ -7,6 +7,7 @@ import { getModelIds, selectModels } from '../models/selectModels.js';
 import { collectTurns, sumDurationSec } from './checkpoints.js';
 import { correctTerms } from './correctTerms.js';
 import { joinSentences } from './joinSentences.js';
+import { isTranscriptReliable } from './reliability.js';
 import { transcribeParts } from './transcribeParts.js';
 
 function applyDefaults(request) {
@@ -20,7 +21,7 @@ function applyDefaults(request) {
   };
 }
 
-/** Returns `{ transcript, durationSec, models, waveform }`, or null while audio remains. */
+/** Returns `{ transcript, isReliable, durationSec, models, waveform }`, or null if audio remains. */
 export async function transcribeAudio(partialRequest, runtime) {
   const request = applyDefaults(partialRequest);
   request.signal?.throwIfAborted();
@@ -44,6 +45,7 @@ export async function transcribeAudio(partialRequest, runtime) {
   const segments = joinSentences(assignSpeakers(turns));
   return {
     transcript: await correctTerms(segments, request.meeting),
+    isReliable: isTranscriptReliable(checkpoints.flatMap(({ comparisons = [] }) => comparisons)),
     durationSec,
     models: getModelIds(models),
     waveform: createWaveform(checkpoints.flatMap(({ levels }) => levels)),

@@ -17,25 +17,26 @@ export async function transcribeParts(request, { models, inference, ffmpegPath, 
 
   async function* readPendingBatches() {
     let positionSec = sumDurationSec(checkpoints);
+    let batchIndex = checkpoints.length;
     for (const [partIndex, { path }] of parts.entries()) {
       const startSample = checkpoints.findLast((saved) => saved.partIndex === partIndex)?.endSample;
       for await (const batch of readBatches(path, { startSample, isComplete, ffmpegPath })) {
         positionSec += batch.samples.length / SAMPLE_RATE;
         hasRemainingAudio = positionSec > maxDurationSec;
         if (hasRemainingAudio) return;
-        yield { partIndex, ...batch };
+        yield { partIndex, batchIndex: batchIndex++, ...batch };
       }
     }
   }
 
-  async function createCheckpoint({ partIndex, startSample, samples }) {
+  async function createCheckpoint({ partIndex, batchIndex, startSample, samples }) {
     return {
       models: modelIds,
       partIndex,
       startSample,
       endSample: startSample + samples.length,
       levels: computeWaveformLevels(samples),
-      turns: await inference.call('transcribeBatch', samples, models),
+      ...(await inference.call('transcribeBatch', samples, models, batchIndex)),
     };
   }
 

@@ -4,7 +4,8 @@ import { prepareClip } from './prepareClip.js';
 
 const MIN_SPLIT_LENGTH = 4 * SAMPLE_RATE;
 
-async function recognizeClip(clip, decodeClip) {
+/** Returns the clip's text, or '' if that is implausible. */
+export async function recognizeClip(clip, decodeClip) {
   const text = await decodeClip(prepareClip(clip));
   return isPlausibleText(text, clip.length / SAMPLE_RATE) ? text : '';
 }

@@ -53,6 +53,14 @@ test('there are never more than twelve speakers', () => {
   expect(new Set(findSpeakerIndexes(createRotation(15, 600))).size).toBe(12);
 });
 
+test('turns that may be noise do not become a speaker', () => {
+  const turns = createRotation(2, 600).map((speakerIndex, turnIndex) => {
+    const turn = createTurn(speakerIndex, turnIndex);
+    return { ...turn, voice: { ...turn.voice, mayBeNoise: speakerIndex === 1 } };
+  });
+  expect(new Set(assignSpeakers(turns).map(({ speaker }) => speaker)).size).toBe(1);
+});
+
 test('a segment with no text is marked as not understood', () => {
   const turn = { ...createTurn(0, 0), segments: [{ startSec: 1, endSec: 2, text: '' }] };
   expect(assignSpeakers([turn])).toEqual([

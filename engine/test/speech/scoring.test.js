@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { scoreSpeakers } from '../../src/evaluation/speech/speakerTime.js';
-import { countWordErrors } from '../../src/evaluation/speech/wordErrors.js';
+import { countWordErrors } from '../../src/speech/wordErrors.js';
 
 function createTurns(...rows) {
   return rows.map(([speaker, startSec, endSec]) => ({ speaker, startSec, endSec }));

@@ -1,7 +1,9 @@
 import { beforeAll, describe, expect, test } from 'vitest';
+import { scoreSpeakers } from '../../src/evaluation/speech/speakerTime.js';
 import {
   convertMeeting,
   createAudio,
+  getFixturePath,
   MEETING_PATH,
   MEETING_SCRIPT,
   writeTestFile,
@@ -9,6 +11,23 @@ import {
 import { computeMeetingErrorRate, setUpEngine } from '../support/testEngine.js';
 
 const transcribeFiles = setUpEngine();
+
+const listTurns = (speaker) => MEETING_SCRIPT.turns.filter((turn) => turn.speaker === speaker);
+
+function createAttenuationFilter(speaker) {
+  return listTurns(speaker)
+    .map(({ start, end }) => `volume=-30dB:enable='between(t,${start},${end})'`)
+    .join();
+}
+
+function createNoisyMeeting(speechFilter, noiseAmplitude) {
+  const filters = [
+    `${speechFilter}[speech]`,
+    `anoisesrc=color=pink:seed=1:amplitude=${noiseAmplitude}[noise]`,
+    '[speech][noise]amix=duration=first',
+  ];
+  return convertMeeting('noisy.wav', ['-filter_complex', filters.join(';')]);
+}
 
 describe('the spoken meeting', () => {
   let result;
@@ -25,6 +44,10 @@ describe('the spoken meeting', () => {
     expect(times).toEqual(times.toSorted((first, second) => first - second));
   });
 
+  test('is reliable', () => {
+    expect(result.isReliable).toBe(true);
+  });
+
   test('records a model for each job', () => {
     expect(Object.keys(result.models)).toEqual(['voiceActivity', 'speech', 'speakerEmbedding']);
   });
@@ -35,13 +58,31 @@ describe('the spoken meeting', () => {
 });
 
 test('a speaker 30 dB quieter than the others is transcribed', async () => {
-  const filters = MEETING_SCRIPT.turns
-    .filter(({ speaker }) => speaker === 'S2')
-    .map(({ start, end }) => `volume=-30dB:enable='between(t,${start},${end})'`);
   const { transcript } = await transcribeFiles([
-    await convertMeeting('quiet.wav', ['-af', filters.join()]),
+    await convertMeeting('quiet.wav', ['-af', createAttenuationFilter('S2')]),
   ]);
   expect(computeMeetingErrorRate(transcript)).toBeLessThan(0.1);
+});
+
+test('most speech of a speaker quieter than the room noise is within a segment', async () => {
+  const filePath = await createNoisyMeeting(createAttenuationFilter('S3'), 0.015);
+  const { transcript } = await transcribeFiles([filePath]);
+  const expectedTurns = listTurns('S3').map(({ speaker, start, end }) => ({
+    speaker,
+    startSec: start,
+    endSec: end,
+  }));
+  expect(scoreSpeakers(expectedTurns, transcript).coverage).toBeGreaterThan(0.5);
+});
+
+test('muffled English in noise is reliable', async () => {
+  const filePath = await createNoisyMeeting('lowpass=3000', 0.1);
+  expect((await transcribeFiles([filePath])).isReliable).toBe(true);
+});
+
+test('German speech marked as English is unreliable', async () => {
+  const filePath = getFixturePath('german-meeting.opus');
+  expect((await transcribeFiles([filePath])).isReliable).toBe(false);
 });
 
 test.each([

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll } from 'vitest';
-import { countWordErrors } from '../../src/evaluation/speech/wordErrors.js';
+import { countWordErrors } from '../../src/speech/wordErrors.js';
 import { createEngine } from '../../src/index.js';
 import { installModels } from '../../src/models/installModels.js';
 import { MEETING_SCRIPT } from './audioFixtures.js';

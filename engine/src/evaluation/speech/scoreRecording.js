@@ -1,5 +1,5 @@
+import { countWordErrors } from '../../speech/wordErrors.js';
 import { scoreSpeakers } from './speakerTime.js';
-import { countWordErrors } from './wordErrors.js';
 
 async function transcribeRecording(engine, path, language) {
   try {
