@@ -34,6 +34,9 @@ export const ERROR_STATUS = {
   MAIL_UNAVAILABLE: 503,
   SERVER_STORAGE_FULL: 507,
 
+  // Only a statusReason of ready minutes, and never a response.
+  TRANSCRIPT_UNRELIABLE: null,
+
   // Raised on the device, so they have no HTTP status.
   NETWORK_UNAVAILABLE: null,
   SERVER_URL_MISSING: null,

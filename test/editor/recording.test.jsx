@@ -284,6 +284,23 @@ describe('processing again in the other language', () => {
     expect(await serverClient.getCredit()).toMatchObject({ minutesRemaining });
   });
 
+  test('an unreliable transcript offers it', async () => {
+    const { phone, minutesId } = await recordAndUploadMeeting();
+    await storeDraft({ server, phone, minutesId, draft: { isReliable: false } });
+    await pressButton('Process again in German');
+    await screen.findByText(/Processing the recording|Waiting for this language/);
+    expect(await phone.getRecord('minutes', minutesId)).toMatchObject({ language: 'de' });
+  });
+
+  test('keeping the draft of an unreliable transcript removes the notice', async () => {
+    const { phone, minutesId } = await recordAndUploadMeeting();
+    await storeDraft({ server, phone, minutesId, draft: { isReliable: false } });
+    await screen.findByText('Little was understood as English');
+    await pressButton('Keep this draft');
+    await waitFor(() => expect(screen.queryByText(/^Little was understood/)).toBeNull());
+    expect(await phone.getRecord('minutes', minutesId)).toMatchObject({ status: 'ready' });
+  });
+
   test('keeps the language when the server cannot be reached', async () => {
     const { phone, expectMinutes } = await openDraftedMinutes(server);
     phone.setOnline(false);

@@ -74,6 +74,7 @@ export async function storeDraft(account, { recordingId, minutesId }, draft) {
     draftedAt: new Date().toISOString(),
   });
   await setMinutesStatus(account, minutesId, 'ready', {
+    statusReason: draft.isReliable === false ? 'TRANSCRIPT_UNRELIABLE' : null,
     nextMeetingDate: minutes.nextMeetingDate ?? draft.nextMeeting ?? null,
   });
 }

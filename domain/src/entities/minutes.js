@@ -48,7 +48,7 @@ export const minutes = {
   serverFields: {
     // Minutes without a recording are "ready". Creating a recording makes them "recorded".
     status: withDefault(defineEnum(['recorded', 'processing', 'ready', 'failed']), 'ready'),
-    // The error code that explains why the minutes wait or failed.
+    // The error code that explains why the minutes wait, failed or need checking.
     statusReason: makeOptional(defineString(z.string())),
     missingCreditMinutes: makeOptional(defineNumber(z.int())),
     processingStep: makeOptional(defineEnum(['queued', 'transcribing', 'diarizing', 'drafting'])),

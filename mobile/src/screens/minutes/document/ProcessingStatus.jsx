@@ -23,6 +23,7 @@ import {
 } from '../../../store/syncStatus.js';
 import { getProcessingState } from './processingState.js';
 import { ProgressCard } from './ProgressCard.jsx';
+import { UnreliableTranscriptNotice } from './UnreliableTranscriptNotice.jsx';
 import { useNeedsWifi } from './useNeedsWifi.js';
 
 const WAITING_ICONS = {
@@ -127,5 +128,11 @@ function UnfinishedStatus({ minutesId }) {
 /** Says what happens to the recording until the minutes are ready. */
 export function ProcessingStatus({ minutesId }) {
   const isReady = useIsReady(minutesId);
-  return isReady ? <OfflineNotice /> : <UnfinishedStatus minutesId={minutesId} />;
+  if (!isReady) return <UnfinishedStatus minutesId={minutesId} />;
+  return (
+    <>
+      <OfflineNotice />
+      <UnreliableTranscriptNotice minutesId={minutesId} />
+    </>
+  );
 }
