@@ -1,5 +1,5 @@
 import { BYTES_PER_SAMPLE, convertToSamples, decodeAudio } from './decodeAudio.js';
-import { findQuietestIndex, SAMPLE_RATE } from './samples.js';
+import { findMinEnergyIndex, SAMPLE_RATE } from './samples.js';
 
 const MIN_BATCH_LENGTH = 18 * SAMPLE_RATE;
 const MAX_BATCH_LENGTH = 28 * SAMPLE_RATE;
@@ -21,7 +21,7 @@ export async function* readBatches(inputPath, { startSample = 0, isComplete = tr
 
     const bytes = Buffer.concat(chunks);
     const samples = convertToSamples(bytes);
-    const length = findQuietestIndex(samples, MIN_BATCH_LENGTH, MAX_BATCH_LENGTH);
+    const length = findMinEnergyIndex(samples, MIN_BATCH_LENGTH, MAX_BATCH_LENGTH);
     yield { startSample: position, samples: samples.slice(0, length) };
     position += length;
     chunks = [bytes.subarray(length * BYTES_PER_SAMPLE)];

@@ -32,7 +32,7 @@ export function computeLocalMean(values, index, radius) {
 }
 
 /** Returns the sample index in the middle of the quietest stretch between two sample indexes. */
-export function findQuietestIndex(samples, startIndex, endIndex) {
+export function findMinEnergyIndex(samples, startIndex, endIndex) {
   const levels = computeLevels(samples.subarray(startIndex, endIndex), FRAME_LENGTH);
   const costs = levels.map(
     (_, frame) =>

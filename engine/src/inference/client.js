@@ -49,7 +49,7 @@ export function createInferenceClient({ concurrency }) {
   let server = startServer(concurrency);
   let isClosed = false;
   return {
-    async call(functionName, ...parameters) {
+    async callFunction(functionName, ...parameters) {
       if (isClosed) throw new Error(`${functionName} was called after close()`);
       if (server.rpc.$closed) server = startServer(concurrency);
       return server.rpc[functionName](...parameters);

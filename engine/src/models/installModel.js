@@ -17,7 +17,7 @@ const LOCK_OPTIONS = {
 async function runSelfTest(description) {
   const inference = createInferenceClient({ concurrency: 1 });
   try {
-    await inference.call('testModel', description);
+    await inference.callFunction('testModel', description);
   } catch (error) {
     const files = Object.values(description.paths).join(', ');
     throw new Error(`self-test of ${files} failed: ${error.message}`, { cause: error });

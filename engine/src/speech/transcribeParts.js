@@ -36,7 +36,7 @@ export async function transcribeParts(request, { models, inference, ffmpegPath, 
       startSample,
       endSample: startSample + samples.length,
       levels: computeWaveformLevels(samples),
-      ...(await inference.call('transcribeBatch', samples, models, batchIndex)),
+      ...(await inference.callFunction('transcribeBatch', samples, models, batchIndex)),
     };
   }
 

@@ -1,4 +1,4 @@
-import { findQuietestIndex, SAMPLE_RATE } from '../audio/samples.js';
+import { findMinEnergyIndex, SAMPLE_RATE } from '../audio/samples.js';
 import { isPlausibleText } from './isPlausibleText.js';
 import { prepareClip } from './prepareClip.js';
 
@@ -12,7 +12,7 @@ export async function recognizeClip(clip, decodeClip) {
 
 function splitSpan(samples, span) {
   const margin = Math.floor((span.end - span.start) / 4);
-  const splitIndex = findQuietestIndex(samples, span.start + margin, span.end - margin);
+  const splitIndex = findMinEnergyIndex(samples, span.start + margin, span.end - margin);
   return [
     { ...span, end: splitIndex, clipEnd: splitIndex },
     { ...span, start: splitIndex, clipStart: splitIndex },

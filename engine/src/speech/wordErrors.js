@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import numberToWords from 'number-to-words';
 
 /** "25" and "twenty five" are the same words when spoken, and so are "Mr" and "mister". */
-function spellOutEnglish(text) {
+function normalizeEnglishText(text) {
   return text
     .replace(/\b\d{1,9}\b/g, (digits) => numberToWords.toWords(digits))
     .replace(/\bmr\b/gi, 'mister')
@@ -10,7 +10,7 @@ function spellOutEnglish(text) {
 }
 
 function splitWords(text, language) {
-  const spokenText = language === 'en' ? spellOutEnglish(text) : text;
+  const spokenText = language === 'en' ? normalizeEnglishText(text) : text;
   return (
     spokenText
       .toLowerCase()

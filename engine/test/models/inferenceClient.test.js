@@ -9,14 +9,24 @@ vi.mock('node:child_process', async (importOriginal) => {
   return { ...original, fork: vi.fn(original.fork) };
 });
 
-test('a killed inference process fails its call, and the next call starts a new one', async () => {
+async function killProcessDuringCall() {
   await installModels();
   const [silero] = await listActiveModels();
   const inference = createInferenceClient({ concurrency: 1 });
   onTestFinished(() => inference.close());
 
-  const pendingCall = inference.call('testModel', silero);
+  const pendingCall = inference.callFunction('testModel', silero);
   fork.mock.results.at(-1).value.kill('SIGKILL');
+  return { inference, silero, pendingCall };
+}
+
+test('a killed inference process fails its pending call', async () => {
+  const { pendingCall } = await killProcessDuringCall();
   await expect(pendingCall).rejects.toThrow('inference process ended (SIGKILL)');
-  await expect(inference.call('testModel', silero)).resolves.toBeUndefined();
+});
+
+test('the call after a kill starts a new inference process', async () => {
+  const { inference, silero, pendingCall } = await killProcessDuringCall();
+  await Promise.allSettled([pendingCall]);
+  await expect(inference.callFunction('testModel', silero)).resolves.toBeUndefined();
 });

@@ -17,10 +17,10 @@ test('case, punctuation and digits are no word errors', () => {
 
 test('only one label counts for a speaker who was split in two', () => {
   const score = scoreSpeakers(createTurns(['A', 0, 10]), createTurns(['1', 0, 3], ['2', 3, 10]));
-  expect(score.speakerTimeRight).toBeCloseTo(0.7);
+  expect(score.speakerAccuracy).toBeCloseTo(0.7);
 });
 
 test('overlapping speech is not scored', () => {
   const score = scoreSpeakers(createTurns(['A', 0, 10], ['B', 4, 6]), createTurns(['1', 0, 10]));
-  expect(score.speakerTimeRight).toBe(1);
+  expect(score.speakerAccuracy).toBe(1);
 });

@@ -8,8 +8,8 @@ function formatWords({ errorCount, wordCount }) {
   return `WER ${formatPercent(errorCount / wordCount)} (${errorCount} of ${wordCount} words)`;
 }
 
-function formatSpeakers({ speakerCount, expectedSpeakerCount, speakerTimeRight, coverage }) {
-  const time = `speaker time ${formatPercent(speakerTimeRight)} right`;
+function formatSpeakers({ speakerCount, expectedSpeakerCount, speakerAccuracy, coverage }) {
+  const time = `speaker time ${formatPercent(speakerAccuracy)} right`;
   return `${speakerCount} speakers of ${expectedSpeakerCount}, ${time}, ${formatPercent(coverage)} covered`;
 }
 

@@ -25,7 +25,7 @@ function sumBestMatching(rows) {
 
 /**
  * Compares two lists of `{ speaker, startSec, endSec }` where exactly one person speaks.
- * `coverage` is the share of that time that lies in a segment, and `speakerTimeRight` the share of
+ * `coverage` is the share of that time that lies in a segment, and `speakerAccuracy` the share of
  * the covered time with the right label, under the best one-to-one matching of labels.
  */
 export function scoreSpeakers(expectedTurns, segments) {
@@ -49,7 +49,7 @@ export function scoreSpeakers(expectedTurns, segments) {
   return {
     expectedSpeakerCount: expectedSpeakers.length,
     speakerCount: actualSpeakers.length,
-    speakerTimeRight: sumBestMatching(overlaps) / Math.max(1, coveredCount),
+    speakerAccuracy: sumBestMatching(overlaps) / Math.max(1, coveredCount),
     coverage: coveredCount / Math.max(1, stepCount),
   };
 }
