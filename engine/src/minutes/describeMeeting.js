@@ -17,7 +17,7 @@ function isAboutSite(sentences) {
 }
 
 /**
- * How far the talk is thinking aloud (1) as opposed to getting through business (0). In the first
+ * How spontaneous the speech is, from 0 (terse business) to 1 (open discussion). In the second
  * kind, most of what sounds like a task or a decision is an idea, and "yeah" only means "go on".
  */
 function measureSpontaneity(sentences) {

@@ -21,7 +21,7 @@ export function formatLabel(tokens, language) {
 }
 
 /** "The schedule" names nothing, "the panel" one thing, and "the panel schedule" or "Verteilerplan" two. */
-function countNamedThings(tokens) {
+function countSpecificNouns(tokens) {
   const terms = getNounTerms(tokens.filter((token) => !token.isGenericNoun));
   const isQualified =
     tokens.some(({ isGenericNoun }) => isGenericNoun) ||
@@ -32,7 +32,7 @@ function countNamedThings(tokens) {
 /** The phrases that are likely enough to be a line's subject, each with the `margin` by which. */
 function listLikelySubjects({ tokens: lineTokens, isClause }, anchor, context) {
   const weights = context.referentWeights.subject;
-  const nounCount = countNamedThings(lineTokens);
+  const nounCount = countSpecificNouns(lineTokens);
   const minScore =
     weighFeatures(describeCompleteLine(lineTokens), weights) -
     (isClause ? CLAUSE_MARGIN : (SCORE_MARGINS[nounCount] ?? 0));
@@ -74,7 +74,7 @@ export function findSubject(line, anchor, context) {
     if (
       !candidates &&
       subject.labels.length > 0 &&
-      (referent.features.isGeneric || countNamedThings(lineTokens) > 1)
+      (referent.features.isGeneric || countSpecificNouns(lineTokens) > 1)
     )
       continue;
     const attachedTerms = getNounTerms(referent.extendedTokens.slice(referent.tokens.length));

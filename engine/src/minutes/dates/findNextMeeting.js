@@ -6,8 +6,11 @@ const MIN_SCORE = 0.6;
 const EXCHANGE_LENGTH = 6;
 
 /** Finds the date of the next meeting, with the sentences that fix it. */
-export function findNextMeeting({ sentences, meetingDay }) {
-  const isAhead = ({ dueDate }) => dueDate?.date > meetingDay;
+export function findNextMeeting({ sentences, meetingDay, spontaneity }) {
+  // In spontaneous speech, a bare "the first" is rarely a day.
+  const isAhead = ({ dueDate }) =>
+    dueDate?.date > meetingDay &&
+    !(spontaneity > 0.5 && dueDate.rule === 'bareOrdinal' && !dueDate.weekday);
   const readExchange = (opening) => {
     const window = sentences.slice(opening.index, opening.index + EXCHANGE_LENGTH);
     const end = window.findIndex(

@@ -39,21 +39,21 @@ function writeChoice(sentence, tokens, { language }) {
     return undefined;
   const { clauseIndex } = sentence.tokens[lead.start];
   const chosen = tokens.filter((token) => sentence.tokens.indexOf(token) >= lead.end);
-  // A clause before the choice gives its reason. Only a bare noun phrase names its matter.
-  const isMatter = (clause) =>
+  // A clause before the choice gives its reason. Only a bare noun phrase names its subject.
+  const isSubjectClause = (clause) =>
     clause.at(-1).clauseIndex === clauseIndex ||
     !clause.some(isVerb) ||
     clause.some(({ norm }) => language.lexicon.words.provisoWord.has(norm));
   const before = splitClauses(tokens.filter((token) => !chosen.includes(token)))
-    .filter(isMatter)
+    .filter(isSubjectClause)
     .flat();
-  const matter = before.slice(
+  const subject = before.slice(
     0,
     before.findLastIndex(
       (token) => token.isSubjectNoun || (token.clauseIndex < clauseIndex && isWord(token)),
     ) + 1,
   );
-  const kept = [...matter, ...chosen];
+  const kept = [...subject, ...chosen];
   if (
     !hasContent(chosen) ||
     isAnaphor(chosen, 0, language.lexicon) ||
@@ -61,7 +61,7 @@ function writeChoice(sentence, tokens, { language }) {
     kept.some((token) => isPersonalPronoun(token, language.lexicon))
   )
     return undefined;
-  return { tokens: kept, text: language.formatChoice(chosen, matter) };
+  return { tokens: kept, text: language.formatChoice(chosen, subject) };
 }
 
 /** "We'll box the pipes in" becomes an instruction, since "we" is the whole meeting. */

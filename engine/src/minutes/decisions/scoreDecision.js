@@ -31,7 +31,7 @@ const WEIGHTS = {
   spontaneousSupport: -0.7,
   spontaneousJointPlan: 1.6,
   spontaneousPlanCount: 0.3,
-  spontaneousNamesThing: 0.5,
+  spontaneousHasNoun: 0.5,
   spontaneousAboutMeeting: -2.5,
 };
 
@@ -69,7 +69,7 @@ function measureDissent(statement, following) {
 }
 
 /**
- * Where people think aloud, wording and assent say little. Decisions then come in bursts, when the
+ * In spontaneous speech, wording and assent say little. Decisions then come in bursts, when the
  * talk turns to "what we are going to do".
  */
 function describeSpontaneity({ members, statement }, evidence, { sentences, spontaneity }) {
@@ -89,7 +89,7 @@ function describeSpontaneity({ members, statement }, evidence, { sentences, spon
       spontaneity * (evidence.assent + evidence.isSettled + 2 * evidence.isConcluded),
     spontaneousJointPlan: spontaneity * members.some((sentence) => hasCue(sentence, 'jointPlan')),
     spontaneousPlanCount: spontaneity * Math.min(planCount, MAX_PLAN_COUNT),
-    spontaneousNamesThing: spontaneity * (statement.nounTerms.length > 0),
+    spontaneousHasNoun: spontaneity * (statement.nounTerms.length > 0),
     spontaneousAboutMeeting:
       spontaneity * hasCue(statement, 'immediate', 'topicLead', 'deferral', 'procedure'),
   };

@@ -85,7 +85,7 @@ function scoreTarget(line, leadIn, parties) {
   return reference + (reference > 0 && isByPromiser ? 0.6 : 0) - (line.dueDate ? 0 : 0.5);
 }
 
-/** Whether `containingLine`, the line that a dated sentence already belongs to, is a matter of its own. */
+/** Whether `containingLine`, the line that a dated sentence already belongs to, is a separate task. */
 function isDistinct(containingLine, target, leadIn) {
   if (!containingLine || containingLine.confidence < MIN_TARGET_CONFIDENCE) return false;
   if (

@@ -15,7 +15,7 @@ const MAX_DEFECT_WORDS = 18;
 function selectStatement({ statements }, lexicon) {
   return findBest(statements, ({ action, spokenAction, probability }) => {
     if (!action) return probability * 2;
-    const saysNothing =
+    const isContentless =
       lexicon.words.lightVerb.has(spokenAction.verb) &&
       getNounTerms(spokenAction.complement).length === 0;
     const hasPronoun = action.complement.some((token) => isPersonalPronoun(token, lexicon));
@@ -23,7 +23,7 @@ function selectStatement({ statements }, lexicon) {
       (scoreAction(action, lexicon) + scoreAction(spokenAction, lexicon)) / 2 +
       probability * 3 -
       0.5 * hasPronoun -
-      saysNothing
+      isContentless
     );
   });
 }

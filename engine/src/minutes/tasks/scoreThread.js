@@ -27,7 +27,7 @@ const WEIGHTS = {
   hasLedAction: 0.6,
   hasTaskVerb: 0.9,
   followsDefect: 0.6,
-  namesNothing: -2,
+  hasNoNoun: -2,
   rejection: -4,
   isObjection: -3,
   hasRemoteObject: -1.5,
@@ -60,7 +60,7 @@ function measureRejection({ statements, replies }, sentences) {
   );
 }
 
-/** Where people think aloud, a task without a date has to be spelled out, and meant for later. */
+/** In spontaneous speech, a task without a date has to be spelled out, and meant for later. */
 function describeSpontaneity({ statements }, spontaneity, sentences) {
   const { index } = statements[0].sentence;
   const leadIn = sentences.slice(
@@ -138,7 +138,7 @@ function describeThread(
     hasLedAction: statements.some(({ action }) => action?.isLed),
     hasTaskVerb,
     followsDefect: cited.some((sentence) => hasCue(sentence, 'defect')),
-    namesNothing: title.terms.length + title.subjectTerms.length === 0,
+    hasNoNoun: title.terms.length + title.subjectTerms.length === 0,
     rejection: measureRejection(thread, sentences),
     isObjection: hasCue(title.statement, 'objection') && !dueDate,
     hasRemoteObject: Boolean(title.action?.antecedent?.features?.crossesSubtopic),

@@ -1,7 +1,7 @@
 import { hasCue } from '../text/patterns.js';
 import { splitBefore } from '../text/tokens.js';
 
-/** Splits a meeting at each new matter, but never within the exchange that led to a line. */
+/** Splits a meeting at each subtopic, but never within the exchange that led to a line. */
 export function splitPassages(lines, { sentences, meeting }) {
   const reviewStarts = new Set(
     lines.filter(({ kind }) => kind === 'update').map((line) => line.sentences[0]),

@@ -15,7 +15,7 @@ function measureDone(sentence, item) {
     hasCue(sentence, 'finished') &&
     !hasCue(sentence, 'negation', 'unfinished') &&
     getProbability(sentence, 'accept', 'moved', ...TASK_LABELS) < 0.5;
-  const tellsOfPast =
+  const isPastEvent =
     sentence.isPast ||
     sentence.tokens.some(
       ({ kind, pos, terms }) =>
@@ -25,7 +25,7 @@ function measureDone(sentence, item) {
   return (
     getProbability(sentence, 'done') +
     (isPlain ? 0.35 : 0) +
-    Number(isAffirmative) * getProbability(sentence, 'report') * (tellsOfPast ? 0.5 : 0.3)
+    Number(isAffirmative) * getProbability(sentence, 'report') * (isPastEvent ? 0.5 : 0.3)
   );
 }
 

@@ -66,13 +66,13 @@ function extractName(run, clause, { tokens, isCommonNoun }) {
   const isAddressed =
     clause.length === 1 &&
     findMatches(tokens, patterns.afterName).some(({ start }) => start === end);
-  const isThing = isSiteWord({ terms: [stemWord(run.at(-1).norm)] });
+  const isSiteNoun = isSiteWord({ terms: [stemWord(run.at(-1).norm)] });
   const isAssigned =
-    !isThing &&
+    !isSiteNoun &&
     findMatches(tokens, patterns.assignedName).some(({ start }) => tokens[start] === first);
   const followsTrade =
     second &&
-    !isThing &&
+    !isSiteNoun &&
     clause.length === 2 &&
     tokens.slice(0, tokens.indexOf(first)).some(({ norm }) => words.trade.has(norm));
   return isAddressed || isAssigned || followsTrade || isBareSubject(run, clause) ? run : [];

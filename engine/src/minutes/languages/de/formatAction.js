@@ -82,10 +82,10 @@ export function formatAction({ verb, complement, dependentClause }) {
   return dependentClause ? `${text}, ${joinTokens(dependentClause)}` : text;
 }
 
-/** Writes what was chosen, after the `matter` that it was chosen for, if that was spoken. */
-export function formatChoice(chosen, matter) {
+/** Writes what was chosen, after the `subject` that it was chosen for, if that was spoken. */
+export function formatChoice(chosen, subject) {
   const [choice, ...details] = splitClauses(chosen);
-  const complement = removeMatches([...matter, ...choice], patterns.taskPadding);
+  const complement = removeMatches([...subject, ...choice], patterns.taskPadding);
   return (
     formatAction({ verb: 'verwenden', complement }) +
     joinTokens(details.flat()).replace(/^(?=\p{L})/u, ' ')

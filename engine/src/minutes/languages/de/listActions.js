@@ -76,7 +76,7 @@ function readConjunct(conjunct, agentTokens) {
     patterns.padding,
   );
   const isDelegated = token.lemma !== 'lassen' && conjunct.some(({ lemma }) => lemma === 'lassen');
-  return { verb: isDelegated ? `${verb} lassen` : verb, complement: trimClause(rest) };
+  return { verb: isDelegated && verb ? `${verb} lassen` : verb, complement: trimClause(rest) };
 }
 
 /** "Bauen es aus und setzen es neu" becomes one action whose complement holds the first step. */

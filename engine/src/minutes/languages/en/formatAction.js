@@ -70,10 +70,10 @@ export function formatAction({ verb, complement, dependentClause = [] }) {
   return `${maps.verbReplacement.get(verb) ?? verb} ${joinTokens(ordered)}`.trim();
 }
 
-/** Writes what was chosen, after the `matter` that it was chosen for, if that was spoken. */
-export function formatChoice(chosen, matter) {
+/** Writes what was chosen, after the `subject` that it was chosen for, if that was spoken. */
+export function formatChoice(chosen, subject) {
   const choice = `proceed with ${joinTokens(chosen.map(neutralizeDeterminer))}`;
-  return matter.length > 0 ? `${joinTokens(matter)}, ${choice}` : choice;
+  return subject.length > 0 ? `${joinTokens(subject)}, ${choice}` : choice;
 }
 
 export function toLabelPhrase(tokens) {

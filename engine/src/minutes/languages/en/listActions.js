@@ -38,7 +38,7 @@ export function listActions({ tokens, cues }) {
     const action = (isLed || isUnledVerb(tokens, index)) && readVerbPhrase(tokens, index, chains);
     return action ? { ...action, isLed, clauseIndex: token.clauseIndex } : [];
   });
-  const neededThings = cues
+  const neededObjects = cues
     .filter(({ name, end }) => name === 'needLead' && !['to', 'you'].includes(tokens[end]?.norm))
     .map(({ end }) => ({
       ...readCausative('have', readComplement(tokens, end)),
@@ -48,6 +48,6 @@ export function listActions({ tokens, cues }) {
     }));
   const isNeed = (action) =>
     ['have', 'get'].includes(action.verb) &&
-    neededThings.some(({ clauseIndex }) => clauseIndex === action.clauseIndex);
-  return [...neededThings, ...verbActions.filter((action) => !isNeed(action))];
+    neededObjects.some(({ clauseIndex }) => clauseIndex === action.clauseIndex);
+  return [...neededObjects, ...verbActions.filter((action) => !isNeed(action))];
 }

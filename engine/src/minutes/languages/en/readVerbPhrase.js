@@ -15,7 +15,8 @@ export const isParticiple = (token) =>
 export function skipAdverbs(tokens, start) {
   const isSkipped = (token) =>
     !words.taskVerb.has(token.norm) &&
-    (['ADV', 'INTJ', 'DATE'].includes(token.pos) || ['all', 'both', 'please'].includes(token.norm));
+    (['ADV', 'INTJ', 'DATE'].includes(token.pos) ||
+      ['all', 'both', 'each', 'please'].includes(token.norm));
   let index = start;
   while (tokens[index] && isSkipped(tokens[index]) && tokens[index].norm !== 'never') index++;
   return index;
