@@ -79,7 +79,10 @@ const result = {
   label: { en: 'Result', de: 'Ergebnis' },
   speech: {
     extractor: 'choices',
-    legalTerms: { en: ['acceptance|accepted|practical completion'], de: ['abnahme|abgenommen'] },
+    legalTerms: {
+      en: ['accept~|reject~|refus~|sign~( ~){0,3} off|practical(ly)? complet~'],
+      de: ['abnahme(reif)?|abgenommen|ab(zu)?nehmen|(nehmen?|nimmt) … ab|verweiger~'],
+    },
   },
   fields: [
     {
@@ -127,7 +130,10 @@ const reservations = {
   omitWhen: REFUSAL,
   speech: {
     extractor: 'choices',
-    legalTerms: { en: ['reserv~|damages|penalty'], de: ['vorbehalt~|vertragsstrafe'] },
+    legalTerms: {
+      en: ['reserv~|waiv~|damages|penalt~'],
+      de: ['vorbehalt~|beh[aä]lte?n? … vor|verzicht~|~strafen?|pönale'],
+    },
   },
   fields: [
     defineReservation({
@@ -168,7 +174,10 @@ const warranty = {
   omitWhen: REFUSAL,
   speech: {
     extractor: 'warranty',
-    legalTerms: { en: ['warranty|(liability|rectification) period'], de: ['gewährleistung~'] },
+    legalTerms: {
+      en: ['warranty|guarantee|(liability|rectification) period'],
+      de: ['gewährleistung~|verjährung~'],
+    },
   },
   fields: [
     { key: 'startDate', kind: 'date', label: { en: 'Starts', de: 'Beginn' }, hasLegalForce: true },
@@ -195,8 +204,15 @@ const remarks = defineTextSection({
     cues: {
       en: [
         'hand(ed|ing) over|here (is|are) the … (keys?|manuals?|certificates?)|meter read~|disputes?',
+        'not a (defect|snag)|within tolerance|(was|were|been) (measured|tested|commissioned)',
+        'disagrees?|(contract|completion) date|(last|previous) (inspection|visit)',
       ],
-      de: ['übergeben?|ausgehändigt|zählerst[aä]nde?|bestreite[nt]?|erkennen? … nicht an'],
+      de: [
+        'übergeben?|ausgehändigt|zählerst[aä]nde?|bestreite[nt]?|erkennen? … nicht an',
+        'kein mangel|(in|innerhalb) der toleranz|(ist|sind|wurden?) … (gemessen|geprüft)',
+        'widerspr[ei]ch~|(vertrags|fertigstellungs)termin|vorbegehung',
+        '~(erklärung|bescheinigung|nachweis)(en?)? (habe ich|haben wir|lieg(t|en) vor)',
+      ],
     },
   },
 });

@@ -5,7 +5,7 @@
 //   isOptional   The PDF omits it while it is empty.
 //   omitWhen     `{ sectionKey, fieldKey, value }`: a choice with which it does not apply.
 //   speech       `{ extractor, ...options }`: how engine/src/sections/ fills it. A drafted decision
-//                with one of its `legalTerms` is dropped, since the user has not confirmed it.
+//                with one of its `legalTerms` becomes a suggestion, which the user must confirm.
 //
 // A field has a `key`, a `kind` of fieldKinds.js and, beside other fields, a `label`. It may have:
 //   options        For a choice: `{ value, label, cues }`. In one sentence, the last match wins.

@@ -66,7 +66,7 @@ const deliveries = defineTextSection({
       en: [
         'deliver~|arrived|dropped off|(un|off)loaded|came in|turned up|\\d+ (loads?|pallets?|packs?) of',
       ],
-      de: ['~geliefert|~lieferung|eingetroffen|(an)?gekommen|abgeladen|kam(en)?|paletten?'],
+      de: ['~geliefert|liefert|~lieferung|eingetroffen|(an)?gekommen|abgeladen|kam(en)?|paletten?'],
     },
   },
 });
@@ -78,8 +78,13 @@ const workDone = defineTextSection({
     priority: 1,
     isDefault: true,
     headings: {
-      en: ['works? (done|carried out|completed)|progress|activities'],
-      de: ['ausgeführte (arbeiten|leistungen)|leistungen|baufortschritt|tätigkeiten'],
+      en: [
+        'works? (done|carried out|completed)|progress|activities|what (did we (do|get done)|we did)',
+      ],
+      de: [
+        'ausgeführte (arbeiten|leistungen)|leistungen|baufortschritt|tätigkeiten',
+        'was (haben wir|wurde) (heute )?(geschafft|gemacht)',
+      ],
     },
     cues: {
       en: [
@@ -109,9 +114,9 @@ const obstructions = defineTextSection({
     cues: {
       en: [
         'delay~|obstruct~|(held|holding|hold) … up|hold-?ups?|stood (down|idle)|standing time',
-        "rained off|(had to|could not|couldn't|unable to) (stop|wait|work|start|get|pour|lift)",
+        'rained off|had to (stop|wait)|(could not|unable to) (work|start|get|pour|lift|lay|dig|fix)',
         'waiting (for|on)|lost … (hours?|minutes|day|morning|afternoon)|broken? down|breakdown',
-        'not (turn|show) up|not (arrive|come)|no (access|power|water)|stopped|blocked|late',
+        '(not|never) (turn|show)(ed)? up|never showed|no[- ]show|not (arrive|come)|no (access|power|water)|stopped|blocked|late',
       ],
       de: [
         '~behinder~|verzöger~|verspät~|zu spät|stillstand|stand(en)? … still|unterbr[eo]ch~',

@@ -3,6 +3,9 @@ import { containsCue, replaceCues, startsWithCue } from './text/cues.js';
 import { hasFigure, listContentWords } from './text/words.js';
 
 const MIN_CONTENT_WORDS = 2;
+// A dictation's opening line names the project and the speaker. A longer one reports something.
+const MAX_FRAMING_WORDS = 8;
+const MAX_SMALL_TALK_SITE_NOUNS = 1;
 const MAX_CHAT_PROBABILITY = 0.4;
 
 /** Of equal priorities, the later section wins. */
@@ -33,17 +36,26 @@ export function classifyRemainder(sentence, fieldValues, sections, { meeting, vo
   const sentenceSection = findCuedSection(sentence.todayText, sections, meeting.language);
   if (sentenceSection?.speech.isExceptional) return sentenceSection;
   const cuedSection = findCuedSection(remainder, sections, meeting.language);
-  return hasSiteNoun ? (cuedSection ?? sections.find(({ speech }) => speech.isDefault)) : null;
+  const isAboutWeather = containsCue(sentence.text, [
+    vocabulary.condition,
+    vocabulary.degreeUnit,
+    vocabulary.temperatureWord,
+  ]);
+  const reportsMore = hasSiteNoun || (contentWords.length >= MIN_CONTENT_WORDS && !isAboutWeather);
+  return reportsMore ? (cuedSection ?? sections.find(({ speech }) => speech.isDefault)) : null;
 }
 
 /** Small talk, speculation and the dictation's opening line. */
 function isOmitted(sentence, { vocabulary }) {
   const { text, tokens, siteNounCount, probabilities } = sentence;
   const isSubstantial = siteNounCount > 0 || hasFigure(text);
+  const contentWordCount = listContentWords(text, vocabulary).length;
   return (
-    containsCue(text, [vocabulary.framing, vocabulary.hypothetical]) ||
+    containsCue(text, vocabulary.speculation) ||
+    (containsCue(text, vocabulary.framing) && contentWordCount <= MAX_FRAMING_WORDS) ||
+    (containsCue(text, vocabulary.smallTalk) && siteNounCount <= MAX_SMALL_TALK_SITE_NOUNS) ||
     tokens.every(({ pos }) => ['DATE', 'PUNCT'].includes(pos)) ||
-    listContentWords(text, vocabulary).length < (siteNounCount > 0 ? 1 : MIN_CONTENT_WORDS) ||
+    contentWordCount < (siteNounCount > 0 ? 1 : MIN_CONTENT_WORDS) ||
     (!isSubstantial && probabilities.chat > MAX_CHAT_PROBABILITY)
   );
 }
@@ -61,18 +73,33 @@ function findHeadedSection(sentence, cuedSection, previous) {
     : null;
 }
 
+/** A delay, instruction or incident is told in several sentences, of which few have a cue. */
+function findEventSection(sentence, sections, { sentences, meeting, hasDefaultHeading }) {
+  // Unless the work done has its own heading, the other sentences may be reporting that.
+  if (!hasDefaultHeading) return undefined;
+  const segmentText = sentences
+    .filter(({ segmentIndexes }) => segmentIndexes.includes(sentence.segmentIndexes[0]))
+    .map(({ text }) => text)
+    .join('. ');
+  const eventSections = sections.filter(({ speech }) => speech.isExceptional);
+  return findCuedSection(segmentText, eventSections, meeting.language);
+}
+
 export function classifySentence(sentence, previous, sections, context) {
   const { meeting, vocabulary } = context;
   const findSection = (flag) => sections.find(({ speech }) => speech[flag]);
   const cuedSection = findCuedSection(sentence.text, sections, meeting.language);
   const headedSection = findHeadedSection(sentence, cuedSection, previous);
-  const isAnswer = headedSection && !previous.text;
-  if (!isAnswer && !cuedSection && isOmitted(sentence, context)) return null;
+  const isHeadedEntry = headedSection && (!previous.text || hasFigure(sentence.text));
+  if (!isHeadedEntry && !cuedSection && isOmitted(sentence, context)) return null;
   if (headedSection) return { section: headedSection, isHeaded: true };
   // The draft has it as a decision or an open item.
   if (!cuedSection && context.lineSentences.has(sentence)) return null;
   if (sentence.isOtherDay && !cuedSection?.speech.isExceptional)
     return { section: findSection('isFallback') };
+  const eventSection = findEventSection(sentence, sections, context);
+  if (eventSection && (!cuedSection || cuedSection.speech.isDefault))
+    return { section: eventSection };
   if (cuedSection) return { section: cuedSection };
   const continuesPrevious =
     previous?.sentence.index === sentence.index - 1 &&

@@ -9,10 +9,10 @@ import { extractScope } from './inspection/scope.js';
 import { extractWarranty } from './inspection/warranty.js';
 import * as de from './languages/de/index.js';
 import * as en from './languages/en/index.js';
+import { reviewDecisions } from './reviewDecisions.js';
 import { extractStatements } from './statements.js';
-import { containsCue } from './text/cues.js';
 import { prepareSentences } from './text/prepareSentences.js';
-import { findSourceSentence, mergeSegmentIndexes } from './text/sources.js';
+import { listRepeatedSentences, mergeSegmentIndexes } from './text/sources.js';
 
 const VOCABULARIES = { en, de };
 
@@ -29,6 +29,8 @@ const FIELD_EXTRACTORS = {
 function hasLegalForce({ section, fieldKey }) {
   return Boolean(section.fields.find(({ key }) => key === fieldKey).hasLegalForce);
 }
+
+const collectSentences = (findings) => new Set(findings.flatMap(({ sentences }) => sentences));
 
 function extractFields(sections, context) {
   return sections
@@ -50,10 +52,10 @@ function extractTexts(sections, { fieldFindings, draft }, context) {
     }
   }
   // As free text, a legal statement would be printed without the user's confirmation.
-  const legalSentences = fieldFindings.filter(hasLegalForce).flatMap(({ sentences }) => sentences);
-  const sentences = context.sentences.filter((sentence) => !legalSentences.includes(sentence));
+  const legalSentences = collectSentences(fieldFindings.filter(hasLegalForce));
+  const sentences = context.sentences.filter((sentence) => !legalSentences.has(sentence));
   const lineSentences = new Set(
-    [...draft.decisions, ...draft.openItems].map((line) => findSourceSentence(line, context)),
+    listRepeatedSentences([...draft.decisions, ...draft.openItems], context),
   );
   const textSections = sections.filter(({ speech }) => speech?.extractor === 'statements');
   return extractStatements(textSections, valuesBySentence, {
@@ -94,25 +96,22 @@ export function extractSections(draft, draftingContext) {
     sentences: prepareSentences(draftingContext, vocabulary),
   };
   const fieldFindings = extractFields(sections, context);
-  const findings = [...fieldFindings, ...extractTexts(sections, { fieldFindings, draft }, context)];
-  const fieldSentences = new Set(fieldFindings.flatMap(({ sentences }) => sentences));
-  const sectionSentences = new Set(findings.flatMap(({ sentences }) => sentences));
-  const legalTerms = sections.flatMap(({ speech }) => speech?.legalTerms?.[language] ?? []);
-  const markDecision = (line) => ({
-    ...line,
-    isInSection:
-      sectionSentences.has(findSourceSentence(line, context)) ||
-      legalTerms.some((cue) => containsCue(line.text, cue)),
-  });
+  const textFindings = extractTexts(sections, { fieldFindings, draft }, context);
+  const findings = [...fieldFindings, ...textFindings];
+  const fieldSentences = collectSentences(fieldFindings);
+  const sectionSentences = collectSentences(findings);
+  // A sentence that only gave a figure to a field is not stored with its wording.
+  const storedSentences = collectSentences([
+    ...fieldFindings.filter(hasLegalForce),
+    ...textFindings,
+  ]);
+  const contractor = fieldFindings.find(({ fieldKey }) => fieldKey === 'contractor')?.value;
 
   return {
     ...draft,
-    decisions: draft.decisions.map(markDecision),
-    suggestions: draft.suggestions.map((line) =>
-      line.kind === 'decision' ? markDecision(line) : line,
-    ),
+    ...reviewDecisions(draft, { sections, storedSentences }, context),
     openItems: defectsLabel
-      ? listDefects(draft.openItems, { ...context, fieldSentences, sectionSentences })
+      ? listDefects(draft.openItems, { ...context, fieldSentences, sectionSentences, contractor })
       : draft.openItems,
     sectionValues: formatSectionValues(findings),
   };

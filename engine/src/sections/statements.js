@@ -18,9 +18,9 @@ function readHeading(text, sections, { meeting, vocabulary }) {
 
 function listStatements(sections, fieldValuesBySentence, context) {
   const entries = context.sentences
-    .filter(({ isQuestion }) => !isQuestion)
     .map((sentence) => ({ sentence, text: removeOpeners(sentence.text, context.vocabulary) }))
-    .map((entry) => ({ ...entry, heading: readHeading(entry.text, sections, context) }));
+    .map((entry) => ({ ...entry, heading: readHeading(entry.text, sections, context) }))
+    .filter(({ sentence, heading }) => !sentence.isQuestion || heading?.text === '');
   // A speaker who announces the default section has said all that belongs in it there.
   const hasDefaultHeading = entries.some(({ heading }) => heading?.section.speech.isDefault);
 

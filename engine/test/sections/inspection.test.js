@@ -100,3 +100,37 @@ test('the announcement of the result is no open item', async () => {
 
   expect(openItems).toEqual([]);
 });
+
+test('a defect that nobody takes on belongs to the contractor', async () => {
+  const { openItems } = await draftInspection(
+    'en',
+    'The contractor is Hale Roofing.',
+    'The mirror is cracked.',
+  );
+
+  expect(openItems).toMatchObject([{ owner: 'Hale Roofing' }]);
+});
+
+test('a dismissed finding is kept as a remark', async () => {
+  const draft = await draftInspection('en', 'The fall of the floor is within tolerance.');
+
+  expect(listValues(draft, 'remarks')).toEqual(['The fall of the floor is within tolerance.']);
+});
+
+test.each([
+  ['en', 'Decision: we accept the works.'],
+  ['en', 'Decision: we sign the roof off.'],
+  ['en', 'Decision: we waive our claim for the delay.'],
+  ['de', 'Beschluss: Wir nehmen das Dach so ab.'],
+  ['de', 'Beschluss: Die Pönale wird gezogen.'],
+])('in %s, "%s" is not stored as a decision', async (language, text) => {
+  const { decisions } = await draftInspection(language, text);
+
+  expect(decisions.filter(({ isInSection }) => !isInSection)).toEqual([]);
+});
+
+test('a decision in legal terms that fills no field becomes a suggestion', async () => {
+  const { suggestions } = await draftInspection('en', 'Decision: we sign the roof off.');
+
+  expect(suggestions).toMatchObject([{ kind: 'decision', isInSection: false }]);
+});

@@ -50,3 +50,29 @@ test('the evaluation counts a figure without a label as invented', async () => {
     'temperatures   1 of 1 in the right field  wrong 0  invented 1',
   ]);
 });
+
+test.each([
+  'The engineer would not pass the rebar.',
+  'Once the scaffold was clear we took the sheeting down.',
+  'Four scaffolders from Albers dismantled the loading tower.',
+])('"%s" is kept in a text section', async (text) => {
+  const { sectionValues } = await draftDiary(text);
+
+  expect(sectionValues.map(({ fieldKey }) => fieldKey)).toContain('text');
+});
+
+test.each([
+  'I am off to watch the football with Gary.',
+  'If the ground were contaminated we would have to redesign the piles.',
+])('"%s" stays out of the sections', async (text) => {
+  expect((await draftDiary(text)).sectionValues).toEqual([]);
+});
+
+test('the cause of a delay is filed with the delay', async () => {
+  const draft = await draftDiary(
+    'Work done. Kerbs laid.',
+    'There is an old tank under the slab. The piling is delayed.',
+  );
+
+  expect(listValues(draft, 'obstructions')).toEqual([expect.stringContaining('old tank')]);
+});

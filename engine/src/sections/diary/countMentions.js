@@ -3,6 +3,7 @@ import { MASK } from '../text/otherDays.js';
 import { findClause, hasFigure, isContentWord, isSeparator, splitWords } from '../text/words.js';
 
 const NEARBY_WORD_COUNT = 7;
+const COUNT = /^[1-9]\d{0,2}$/;
 
 /** Reads "men", "steel fixers" or "of our own lads" after a number. */
 function readCountedNoun(words, start, vocabulary) {
@@ -23,7 +24,9 @@ function readCountedNoun(words, start, vocabulary) {
 function isBareCount(words, index, vocabulary) {
   const { countPrefix, timeSuffix, rangeWord, degreeUnit } = vocabulary;
   const [previousWord, nextWord] = [words[index - 1], words[index + 1]];
-  if (equalsCue(nextWord, [timeSuffix, rangeWord, degreeUnit, 'of'])) return false;
+  if (equalsCue(nextWord, [timeSuffix, degreeUnit, 'of'])) return false;
+  if (equalsCue(nextWord, rangeWord) && words.slice(index + 2, index + 4).some(hasFigure))
+    return false;
   if (isContentWord(nextWord, vocabulary) && !nextWord.endsWith('ing')) return false;
   return (
     index === 0 ||
@@ -31,6 +34,21 @@ function isBareCount(words, index, vocabulary) {
     isContentWord(previousWord, vocabulary) ||
     endsWithCue(words.slice(0, index).join(' '), countPrefix)
   );
+}
+
+/** In "tilers 6 cleaners 3", the last number shows that each count follows its name. */
+function isInNameFirstList(words, index, vocabulary) {
+  const isNameWord = (word) =>
+    isContentWord(word, vocabulary) || equalsCue(word, vocabulary.groupSuffix);
+  if (!COUNT.test(words[index]) || !isNameWord(words[index - 1])) return false;
+  const nameEnd = words.findIndex((word, position) => position > index && !isNameWord(word));
+  if (
+    nameEnd <= index + 1 ||
+    equalsCue(words[index + 1], [vocabulary.measure, vocabulary.degreeUnit])
+  )
+    return false;
+  const isLastEntry = COUNT.test(words[nameEnd]) && isSeparator(words[nameEnd + 1] ?? ',');
+  return isLastEntry || isInNameFirstList(words, nameEnd, vocabulary);
 }
 
 function getNearbyText(words, index, { conjunction }) {
@@ -57,9 +75,11 @@ export function listCountMentions(words, vocabulary) {
       (mentions.length > 0 ||
         (equalsCue(words[index + 2], vocabulary.conjunction) && hasFigure(words[index + 3])) ||
         equalsCue(words[index - 1], vocabulary.countPrefix));
-    if (!isArticle && word !== MASK && !/^[1-9]\d{0,2}$/.test(word)) return;
-    const noun = readCountedNoun(words, index + 1, vocabulary);
-    if (!noun && (isArticle || !isBareCount(words, index, vocabulary))) return;
+    if (!isArticle && word !== MASK && !COUNT.test(word)) return;
+    const followsName =
+      mentions.at(-1)?.end !== index && isInNameFirstList(words, index, vocabulary);
+    const noun = followsName ? null : readCountedNoun(words, index + 1, vocabulary);
+    if (!noun && !followsName && (isArticle || !isBareCount(words, index, vocabulary))) return;
     mentions.push({
       start: index,
       end: index + 1 + (noun?.length ?? 0),

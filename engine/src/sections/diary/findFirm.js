@@ -9,6 +9,7 @@ function describeName(words, start, context) {
   if (nameWords.length === 0) return null;
   const isCertain =
     equalsCue(words[start - 1], vocabulary.firmPrefix) ||
+    equalsCue(words[start + nameWords.length], vocabulary.groupSuffix) ||
     nameWords.some((word) => isFirmWord(word, context)) ||
     Boolean(findKnownFirm(nameWords, context));
   const isThing = nameWords.every(
@@ -75,6 +76,17 @@ function isExplainedByTrade(words, name, nextName, { definiteArticle, trade }) {
   );
 }
 
+/** "The drainage" is the work, where "the drainage gang" and "the roofers" are people. */
+function isWorkName(words, { start, end }, { definiteArticle, trade, groupSuffix, person }) {
+  return (
+    end - start === 1 &&
+    !startsWithCapital(words[start]) &&
+    equalsCue(words[start - 1], definiteArticle) &&
+    !equalsCue(words[start], trade) &&
+    !equalsCue(words[end], [groupSuffix, person])
+  );
+}
+
 /** Finds the firm in "Voltec were on the roof with 4 men", among the words from `start`. */
 export function findFirmBefore(words, start, mention, context) {
   const { vocabulary } = context;
@@ -84,7 +96,8 @@ export function findFirmBefore(words, start, mention, context) {
     !listWordsBetween(name).some((word) => isContentWord(word, vocabulary));
   const isListed = (name) =>
     startsWithCapital(words[name.start]) &&
-    !listWordsBetween(name).some((word) => /\p{L}/u.test(word));
+    (!listWordsBetween(name).some((word) => /\p{L}/u.test(word)) ||
+      endsWithCue(listWordsBetween(name).join(' '), vocabulary.groupPrefix));
   // Where recognition writes capitals, a word without one is no name.
   const hasCapitals = words.slice(start + 1, mention.start).some(startsWithCapital);
   const isSubject = (name) =>
@@ -92,15 +105,16 @@ export function findFirmBefore(words, start, mention, context) {
       ? isVerbAt(name.end) || isVerbAt(mention.start - 1)
       : !hasCapitals && isVerbAt(name.end) && isAdjacent(name);
 
-  const names = listNames(words, { start, end: mention.start }, context).filter(
+  const allNames = listNames(words, { start, end: mention.start }, context);
+  const names = allNames.filter(
     (name) => mention.hasNoun || isAdjacent(name) || isVerbAt(mention.start - 1),
   );
   const isNamed = (name) => name.isCertain || isSubject(name) || isListed(name);
   const firm =
     names.findLast((name) => isAdjacent(name) && isNamed(name)) ??
-    names.findLast(({ isCertain }) => isCertain) ??
+    names.findLast((name) => name.isCertain && !isWorkName(words, name, vocabulary)) ??
     names.find(isSubject);
-  const previousName = names[names.indexOf(firm) - 1];
+  const previousName = allNames[allNames.indexOf(firm) - 1];
   return previousName && isExplainedByTrade(words, previousName, firm, vocabulary)
     ? { ...previousName, isCertain: true }
     : firm;

@@ -1,6 +1,6 @@
 import { deriveRowKey } from '@chalkline/domain/sections';
 import { capitalizeText } from '../../minutes/text/tokens.js';
-import { containsCue, equalsCue, startsWithCue } from '../text/cues.js';
+import { applyRules, containsCue, equalsCue, replaceCues, startsWithCue } from '../text/cues.js';
 import { listContentWords, splitWords } from '../text/words.js';
 import { listCountMentions } from './countMentions.js';
 import { findAdjacentFirm, findFirmAfter, findFirmBefore, listNames } from './findFirm.js';
@@ -16,13 +16,23 @@ function continuesFirm(previous, mention, words, vocabulary) {
   );
 }
 
+/** "Voltec had 4 men, and 7 after lunch". */
+function changesCount(previous, mention, words, vocabulary) {
+  if (!previous?.firm || mention.trade) return false;
+  const linkText = words.slice(previous.end, mention.start).join(' ');
+  return (
+    containsCue(mention.nearbyText, vocabulary.countChange) &&
+    listContentWords(replaceCues(linkText, vocabulary.countChange, ''), vocabulary).length === 0
+  );
+}
+
 function findOwnStaff({ nearbyText }, { ownStaff, ownStaffName }) {
   return containsCue(nearbyText, ownStaff) ? { name: ownStaffName } : null;
 }
 
 function assignFirms(sentence, context) {
   const { vocabulary } = context;
-  const words = splitWords(sentence.figureText);
+  const words = splitWords(applyRules(sentence.figureText, vocabulary.countRules));
   const mentions = [];
   for (const mention of listCountMentions(words, vocabulary)) {
     const previous = mentions.findLast(({ firm, hasNoun }) => firm || hasNoun);
@@ -32,7 +42,9 @@ function assignFirms(sentence, context) {
       findFirmBefore(words, start, mention, context) ??
       findAdjacentFirm(words, mention, context);
     const isAddition = !namedFirm && continuesFirm(previous, mention, words, vocabulary);
-    const firm = isAddition ? previous.firm : (namedFirm ?? findOwnStaff(mention, vocabulary));
+    const isChange = !namedFirm && changesCount(previous, mention, words, vocabulary);
+    const firm =
+      isAddition || isChange ? previous.firm : (namedFirm ?? findOwnStaff(mention, vocabulary));
     mentions.push({ ...mention, firm, isAddition, sentence });
   }
   return mentions;
@@ -80,15 +92,20 @@ function getRowName({ firm, trade, nearbyText }, { total }) {
   return trade && !containsCue(nearbyText, total) ? capitalizeText(trade) : '';
 }
 
-/** Gives each firm or trade one row. A later count for the same firm replaces the earlier one. */
+/**
+ * Gives each firm or trade one row. Of a firm's counts in one sentence it keeps the highest, and a
+ * later sentence replaces that.
+ */
 export function extractHeadCounts({ fields: [nameField, countField] }, context) {
   const rows = new Map();
   for (const headCount of listHeadCounts(context)) {
     const { count, isAddition, sentence } = headCount;
     const name = getRowName(headCount, context.vocabulary);
-    const earlierCount =
-      isAddition && rows.get(name)?.sentence === sentence ? rows.get(name).count : 0;
-    rows.set(name, { count: earlierCount + count, sentence });
+    const earlierCount = rows.get(name)?.sentence === sentence ? rows.get(name).count : 0;
+    rows.set(name, {
+      count: isAddition ? earlierCount + count : Math.max(earlierCount, count),
+      sentence,
+    });
   }
   // Beside the firms' counts, the site's total would be counted twice.
   if (rows.size > 1) rows.delete('');

@@ -1,5 +1,12 @@
 import { isNoun } from '../../minutes/text/tokens.js';
-import { containsCue, endsWithCue, equalsCue, getTextAround, startsWithCue } from '../text/cues.js';
+import {
+  containsCue,
+  endsWithCue,
+  equalsCue,
+  getTextAround,
+  listCueMatches,
+  startsWithCue,
+} from '../text/cues.js';
 import { MASK } from '../text/otherDays.js';
 import { findClause, hasFigure, isContentWord, isSeparator, splitWords } from '../text/words.js';
 
@@ -36,6 +43,15 @@ function listLeadingWords({ before }, vocabulary) {
   return words.slice(start).filter((word) => isContentWord(word, vocabulary));
 }
 
+/** Without punctuation, the weather ends where people are named. */
+function followsWorkforce(
+  { before },
+  { degreeUnit, temperatureTopic, temperatureWord, trade, person },
+) {
+  const lastCue = listCueMatches(before, [degreeUnit, temperatureTopic, temperatureWord]).at(-1);
+  return containsCue(before.slice(lastCue?.index).split(',').at(-1), [...trade, person]);
+}
+
 /** Whether a number without a unit is neither a time of day nor a count of something. */
 function isBareTemperature(number, { tokens }, vocabulary) {
   const { before, after } = number;
@@ -62,6 +78,7 @@ function isBareTemperature(number, { tokens }, vocabulary) {
       tokens.some((token) => isNoun(token) && token.text.endsWith(subject)));
   return (
     !isDuration &&
+    !followsWorkforce(number, vocabulary) &&
     !hasOtherSubject &&
     (!isContentWord(nextWord, vocabulary) || isTemperatureWord(nextWord))
   );
@@ -76,7 +93,18 @@ function describesBuildingPart(number, { tokens, text }, vocabulary) {
   )
     return false;
   const leadingWords = listLeadingWords(number, vocabulary);
-  return tokens.some((token) => token.isSiteNoun && leadingWords.includes(token.text));
+  return (
+    containsCue(leadingWords.join(' '), vocabulary.material) ||
+    tokens.some((token) => token.isSiteNoun && leadingWords.includes(token.text))
+  );
+}
+
+/** "Showers, 11 first thing" gives a temperature without naming its unit. */
+function hasImpliedUnit(text, { condition, weatherTopic, dayPart }) {
+  return (
+    containsCue(text, [condition, weatherTopic]) &&
+    containsCue(text, [`\\d+ (?:${dayPart})`, `(?:${dayPart}) \\d+`])
+  );
 }
 
 function readSentence(sentence, followsTemperature, vocabulary) {
@@ -93,6 +121,7 @@ function readSentence(sentence, followsTemperature, vocabulary) {
       vocabulary.temperatureTopic,
       `${MASK} (?:${vocabulary.degreeUnit})`,
     ]) ||
+    hasImpliedUnit(figureText, vocabulary) ||
     (followsTemperature && containsCue(figureText, vocabulary.temperatureChange));
   if (!isAboutTemperature || containsCue(figureText, vocabulary.temperatureLimit)) return [];
 

@@ -28,7 +28,8 @@ function formatTime(spokenTime, earliestTime = '') {
 function concernsWholeSite(match, vocabulary) {
   const { before, after } = getTextAround(match);
   const { generalSubject, person, degreeUnit, trade } = vocabulary;
-  if (equalsCue(splitWords(after)[0], [person, degreeUnit, ...trade])) return false;
+  const endsInNumber = /[ –-]\d+$/.test(match[0]);
+  if (endsInNumber && equalsCue(splitWords(after)[0], [person, degreeUnit, ...trade])) return false;
   const { gap } = match.groups;
   // In "5 degrees when we started, 13 by noon", the comma ends the clause.
   if (match[0].includes(',') && hasFigure(before.split(',').at(-1))) return false;
@@ -42,7 +43,8 @@ function concernsWholeSite(match, vocabulary) {
   const subject = [...splitWords(before.split(',').at(-1)), splitWords(match[0])[0]].findLast(
     (word) => isContentWord(word, vocabulary) || equalsCue(word, generalSubject),
   );
-  return !subject || equalsCue(subject, generalSubject);
+  // Without punctuation, the weather runs straight into the hours.
+  return !subject || equalsCue(subject, [generalSubject, degreeUnit, vocabulary.temperatureWord]);
 }
 
 /** "Finished 4 walls" has a count where "finished at 4" has a time. */
@@ -55,6 +57,18 @@ function isCount(match, vocabulary) {
   );
 }
 
+/** "8 till 5" and "7 to 16 hours" need no verb, since they cannot be a range of anything else. */
+function isLoneTimeRange(text, rangeCue, vocabulary) {
+  const [match] = listCueMatches(text, rangeCue);
+  if (!match || listContentWords(text, vocabulary).length > 0) return false;
+  const { startTime, endTime } = match.groups;
+  return (
+    match[0].includes(':') ||
+    containsCue(match[0], vocabulary.timeSuffix) ||
+    Number(endTime) < Number(startTime)
+  );
+}
+
 function listTimeMatches(sentence, vocabulary) {
   const { workingTime, workStart, workEnd, rangeWord, timeSuffix, timePrefix } = vocabulary;
   const captureTime = (name) => `(?<${name}>${TIME}(?: ?(?:${timeSuffix}))?)`;
@@ -63,7 +77,10 @@ function listTimeMatches(sentence, vocabulary) {
     `(?:${timePrefix}) ${captureTime(name)}(?<gap>(?: (?!${vocabulary.conjunction})\\p{L}+){0,3}?) (?:${verb})`,
   ];
   const range = `${captureTime('startTime')}(?<gap>(?: \\p{L}+){0,3}?)(?: (?:${rangeWord}) (?:\\p{L}+ )?| ?[-–] ?)${captureTime('endTime')}`;
-  if (!containsCue(sentence.figureText, [workingTime, workStart, workEnd])) return [];
+  const isAboutHours =
+    containsCue(sentence.figureText, [workingTime, workStart, workEnd]) ||
+    isLoneTimeRange(sentence.figureText, range, vocabulary);
+  if (!isAboutHours) return [];
   return [range, ...listCues('startTime', workStart), ...listCues('endTime', workEnd)]
     .flatMap((cue) => listCueMatches(sentence.figureText, cue))
     .filter((match) => concernsWholeSite(match, vocabulary) && !isCount(match, vocabulary))

@@ -8,7 +8,7 @@ import {
   mergeSegmentIndexes,
 } from '../text/sources.js';
 import { listContentWords, removeOpeners } from '../text/words.js';
-import { addLocation, findLocationSentence, readLocation } from './locations.js';
+import { addLocation, findLocation, readLocation } from './locations.js';
 
 // How many sentences after a defect still reply to it.
 const REPLY_RANGE = 4;
@@ -21,10 +21,11 @@ function statesDefect({ text, isQuestion }, { defect, malfunction, negation, hyp
   );
 }
 
-function isDefect(item, { sentences, vocabulary }) {
+function isDefect(item, source, { sentences, vocabulary }) {
   if (containsCue(item.title, [vocabulary.paperwork, vocabulary.allDefects])) return false;
   return (
     containsCue(item.title, [vocabulary.remedy, ...vocabulary.location]) ||
+    containsCue(source.text, [vocabulary.remedy, vocabulary.malfunction]) ||
     listCitedSentences(item, sentences).some((sentence) => statesDefect(sentence, vocabulary))
   );
 }
@@ -39,7 +40,7 @@ function listDiscussion(sentence, { sentences, vocabulary }) {
 }
 
 /** "It is loose" needs the sentence before it. The deadline is the first one given in reply. */
-function describeDefect([sentence, ...replies], { sentences, vocabulary }) {
+function describeDefect([sentence, ...replies], { sentences, vocabulary, contractor }) {
   const previous = sentences[sentence.index - 1];
   const statement = removeOpeners(sentence.text, vocabulary);
   const needsSubject =
@@ -51,7 +52,7 @@ function describeDefect([sentence, ...replies], { sentences, vocabulary }) {
     title: capitalizeText(
       needsSubject ? `${removeOpeners(previous.text, vocabulary)}: ${statement}` : statement,
     ),
-    owner: null,
+    owner: contractor ?? null,
     dueDate: reply?.dueDate.date ?? null,
     duePhrase: reply?.dueDate.text ?? null,
     agendaItemIndex: null,
@@ -67,20 +68,20 @@ function addStatedDefects(taskEntries, context) {
   const entries = [...taskEntries];
   for (const sentence of sentences.filter((candidate) => statesDefect(candidate, vocabulary))) {
     const discussion = listDiscussion(sentence, context);
-    const locationSentence = findLocationSentence(sentence, context);
+    const location = findLocation(sentence, context);
     const isListed = entries.some(({ item, source }) => {
       if (containsCue(source.text, vocabulary.allDefects)) return false;
       const sharedWordCount = countSharedWords(item.title, sentence.text, vocabulary);
-      const isSamePlace = findLocationSentence(source, context) === locationSentence;
+      const isSameLocation = findLocation(source, context) === location;
       const isReply =
-        isSamePlace &&
+        isSameLocation &&
         source.speaker !== sentence.speaker &&
         listDiscussion(source, context).includes(sentence) &&
         statesDefect(source, vocabulary);
       return (
         isReply ||
         discussion.includes(source) ||
-        sharedWordCount >= (isSamePlace ? 1 : MIN_SHARED_WORDS)
+        sharedWordCount >= (isSameLocation ? 1 : MIN_SHARED_WORDS)
       );
     });
     const isDismissed = discussion.some(({ text }) => containsCue(text, vocabulary.dismissal));
@@ -113,7 +114,7 @@ export function listDefects(openItems, context) {
     !context.fieldSentences.has(source) || containsCue(item.title, context.vocabulary.remedy);
   const items = addStatedDefects(taskEntries.filter(isTask), context).map(
     ({ item: { number, ...item }, source }) =>
-      isDefect(item, context)
+      isDefect(item, source, context)
         ? addCommonDeadline(addLocation(item, source, context), context)
         : item,
   );

@@ -3,9 +3,11 @@ import { FIGURE, isContentWord, splitWords } from './words.js';
 
 /** Turns "5 men, no, sorry, 6" into "6 men". */
 function correctFigures(text, vocabulary) {
-  const { correction, correctionLeadIn, person } = vocabulary;
+  const { correction, correctionLeadIn, opener, person, presenceVerb } = vocabulary;
   const marker = `[ ,–—-]+(?:(?:${correction})[ ,:]+)+(?:(?:${correctionLeadIn}) ){0,3}`;
-  const cue = `${FIGURE}((?:,? [\\p{L}°']+){0,6}?)${marker}(${FIGURE})( \\p{L}+)?`;
+  // In "6, no, 1 was ill, so 5", a reason precedes the corrected figure.
+  const reason = `(?:[^, ]+ (?:${presenceVerb}) [^,\\d]+, (?:(?:${opener}) )?(?=${FIGURE}(?: (?:${person}))?$))?`;
+  const cue = `${FIGURE}((?:,? [\\p{L}°']+){0,6}?)${marker}${reason}(${FIGURE})( \\p{L}+)?`;
   return replaceCues(text, cue, (spokenText, keptWords, figure, nextText = '') => {
     const [unit] = splitWords(keptWords);
     const nextWord = nextText.trim();

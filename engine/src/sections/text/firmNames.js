@@ -51,5 +51,7 @@ export function findKnownFirm(nameWords, context) {
 export function formatFirmName(nameWords, context) {
   const capitalizeWord = (word) =>
     isContentWord(word, context.vocabulary) ? capitalizeText(word) : word;
-  return findKnownFirm(nameWords, context) ?? nameWords.map(capitalizeWord).join(' ');
+  return (
+    findKnownFirm(nameWords, context) ?? nameWords.map(capitalizeWord).join(' ').replace(/'s$/, '')
+  );
 }

@@ -24,7 +24,10 @@ function findScope(words, marker, todayIndexes, vocabulary) {
     (word, index) => isClauseBoundary(word) || todayIndexes.includes(index),
   );
   const followsFigure = words.slice(clause.start, marker.start).some(hasFigure);
-  const opensStatement = equalsCue(words[marker.end], vocabulary.statementOpener);
+  const todayIndex = todayIndexes.find((index) => index >= marker.end);
+  const opensStatement =
+    equalsCue(words[marker.end], vocabulary.statementOpener) ||
+    (hasFigure(words[marker.end]) && todayIndex === undefined);
   const start = Math.max(clause.start, marker.start - MAX_WORDS_BEFORE);
   if (followsFigure && !opensStatement) return { start, end: marker.end };
 
@@ -33,7 +36,6 @@ function findScope(words, marker, todayIndexes, vocabulary) {
     isAside && !opensStatement ? clause.end : words.length,
     marker.end + MAX_WORDS_AFTER,
   ];
-  const todayIndex = todayIndexes.find((index) => index >= marker.end);
   if (todayIndex !== undefined) {
     const todayClause = findClause(words, todayIndex, isClauseBoundary);
     limits.push(todayClause.start > marker.start ? todayClause.start : todayIndex);

@@ -6,7 +6,7 @@ import { applyFigureCorrections, joinCorrectionMarkers } from './corrections.js'
 import { equalsCue } from './cues.js';
 import { separateToday } from './otherDays.js';
 
-const MIN_PART_LENGTH = 4;
+const MIN_PART_LENGTH = 2;
 
 /** Where recognition set no full stop, the pause between two segments is the best boundary. */
 function splitAtPauses(sentence, vocabulary) {

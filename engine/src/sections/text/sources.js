@@ -2,6 +2,7 @@ import { findBest, listUnique } from '../../minutes/text/collections.js';
 import { listContentWords } from './words.js';
 
 const STEM_LENGTH = 5;
+const MIN_REPEATED_SHARE = 0.6;
 
 function listStems(text, vocabulary) {
   const words = listContentWords(text.replace(/[()]/g, ''), vocabulary);
@@ -24,6 +25,19 @@ export function findSourceSentence(line, { sentences, vocabulary }) {
   return findBest(listCitedSentences(line, sentences), ({ text }) =>
     countSharedWords(line.title ?? line.text, text, vocabulary),
   );
+}
+
+/** Lists the sentences of which one of `lines` repeats most. */
+export function listRepeatedSentences(lines, context) {
+  const { vocabulary } = context;
+  return lines.flatMap((line) => {
+    const sentence = findSourceSentence(line, context);
+    if (!sentence) return [];
+    const sharedWordCount = countSharedWords(line.title ?? line.text, sentence.text, vocabulary);
+    return sharedWordCount >= MIN_REPEATED_SHARE * listStems(sentence.text, vocabulary).length
+      ? sentence
+      : [];
+  });
 }
 
 /** `sources` are sentences or lines. */

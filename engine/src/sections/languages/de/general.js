@@ -14,6 +14,8 @@ export const commonWords = createWordSet(`
   arbeit arbeitet arbeitete arbeiteten arbeiten
   gearbeitet arbeitszeit arbeitsbeginn arbeitsende beginn ende angefangen begonnen
   aufgenommen aufgesperrt aufgeschlossen aufgehört beendet feierabend schluss firma fa. firmen personal personalstärke kolonne trupp
+  truppe mannschaft partie jungs eingepackt zusammengepackt zugesperrt immer offen geöffnet
+  lief dauerte abends ganze volle komplette kleine große neue
   mann männer männern leute leuten person personen arbeiter arbeitern mitarbeiter mitarbeitern
   arbeitskräfte arbeitskräften
 `);
@@ -42,27 +44,31 @@ export const statementOpener = 'waren|war|hatten?|soll(?:en)?|wird|werden|komm(?
 export const exclusion =
   '(?:nicht|statt|anstatt|davon|darunter|gefühlte?)(?: mit| der)?(?: zugesagten| geplanten| üblichen)?';
 
-export const opener = 'also|gut|ja|okay|und|ach|genau|so,';
+export const opener = 'also|gut|ja|okay|und|ach|genau|jedenfalls|vorab|so,';
 export const headingSuffix = 'heute|im einsatz|vor ort';
 export const afterSubject =
   'waren?|ist|sind|wurden?|gab|hat|haben|kam(?:en)?|de[rs]|vo[nm]|durch|für';
 export const denial = '(?:gab es )?keine|nichts|entfällt|fehlanzeige';
 export const anaphor = 'er|sie|das (?:ist|war|hat)|dadurch|deshalb';
 export const framing =
-  '~tagebuch|~tagesbericht|der bericht|das war es|ende des (?:eintrags|berichts)';
+  '~tagebuch|~tagesbericht|der bericht|^(?:~,? ){0,2}das war es|ende des (?:eintrags|berichts)';
+export const smallTalk =
+  'fußball|bundesliga|~bier|kneipe|stammtisch|geburtstag|hochzeit|(?:sommer|schützen|grill|dorf)fest|~feier|(?:vereins|kegel|grill|kameradschafts)abend|meiner? (?:frau|tochter)|mein (?:sohn|hund)|diktiere?';
 export const hypothetical = 'wenn|falls|ob|würden?|könnten?|sobald|sofern|bevor';
+export const speculation =
+  '(?:wenn|falls) … (?:wäre|würde|müsste|könnte|hätte)n?|mal sehen|womöglich';
 export const verbNegation = 'nicht';
 export const negation = 'kein~|nicht|nichts|ohne';
 
 export const hasCapitalNouns = true;
 export const isTradeFirst = true;
-export const firmPrefix = 'firma|fa\\.';
+export const firmPrefix = 'firma|fa\\.|kolonne';
 export const firmPartner = 'söhne|sohn|partner|co';
 export const firmWord =
-  '~(?:(?:tief|hoch|akustik|beton|kanal|fassaden|heizungs|lüftungs|landschafts|anlagen|innenaus)bau|technik)|gebrüder|abbruch|rohbau|erdbau|lüftung|bauunternehm~';
+  '~(?:(?:tief|hoch|akustik|beton|kanal|fassaden|heizungs|lüftungs|landschafts|anlagen|innenaus)bau|technik|kolonne|trupp|dienst|service|verkehrssicherung|reinigung)|gebrüder|abbruch|rohbau|erdbau|lüftung|bauunternehm~';
 export const trade = [
   '~(?:bauer|leger|decker|maurer|maler|putzer|elektriker|schlosser|schreiner|tischler|zimmerer)n?',
-  '~(?:helfer|fahrer|führer|flechter|bieger|facharbeiter|hilfsarbeiter|klempner|spengler|glaser|vermesser|schweißer|gärtner|gipser)n?',
+  '~(?:helfer|fahrer|führer|flechter|bieger|facharbeiter|hilfsarbeiter|klempner|spengler|glaser|vermesser|schweißer|gärtner|gipser|stromer)n?',
   '~(?:monteur|installateur|stuckateur|polier|lehrling|maschinist|gesell)(?:en?)?',
   '~(?:techniker|mechaniker|lackierer|isolierer|abdichter|pflasterer|schaler|betonierer|tapezierer|reiniger|werker|rüster|rohbauer)n?|steinmetz(?:en?)?',
   'zimmerleuten?|azubis?|auszubildende[nr]?|vorarbeitern?',

@@ -24,13 +24,13 @@ export const location = [
 export const defect =
   '(?:haar)?risse?|~gerissen|macken?|abgeschlagen~|kratzer|[vz]erkratzt|abgeplatzt|abplatzung~|dellen?|~flecke?n?|undicht|tropft|locker|lose|wackelt|fehlt|fehlen|kaputt|defekt|beschädigt|uneben|klemmt|schleift|hohl|(?:nächster|weiterer) mangel';
 export const malfunction =
-  '(?:schließt|öffnet|funktioniert|rastet)(?: ~)? nicht|nicht (?:dicht|versiegelt|befestigt|gestrichen|angeschlossen|verfugt)';
+  '(?:schließt|öffnet|funktioniert|rastet)(?: ~)? nicht|nicht (?:dicht|versiegelt|befestigt|gestrichen|angeschlossen|verfugt|gehalten)|(?:naht|fuge) … offen';
 export const remedy =
   'neue?[nrs]?|~bessern|~tauschen|nach(?:arbeiten|stellen|ziehen|streichen)|einstellen|erneuern|ersetzen|reparieren|beseitigen|abdichten|befestigen|montieren|reinigen';
 export const dismissal =
   'kein mangel|(?:in|innerhalb) der toleranz|(?:schon|bereits) (?:behoben|erledigt)';
 export const paperwork =
-  '~schicken|~senden|~reichen|~unterlagen|~bescheinigung~|~nachweis~|~pläne|~rechnung|dokumentation|~protokoll~|~anleitung~';
+  '~schicken|~senden|~reichen|~unterlagen|~bescheinigung~|~nachweis~|~pläne|~rechnung|dokumentation|~protokoll~|~anleitung~|~liste';
 export const allDefects =
   '(?:alle|aller|sämtliche|sämtlicher|die|der) (?:\\p{L}+ )?mängel|mängelbeseitigung|für alles';
 export const pronounSubject =

@@ -13,7 +13,8 @@ export const commonWords = createWordSet(`
   site work worked working start started starting began finish finished end ended open opened
   commenced ceased closed shut locked knocked packed left went home came come turned sent brought present
   man men lad lads guy guys blokes people person operative operatives worker workers staff
-  everyone labour labor workforce manpower headcount attendance crew gang team strong firm company
+  everyone labour labor workforce manpower headcount attendance crew gang team squad lot boys strong
+  firm company kicked clocked wrapped ran night whole entire new small big ours counting
 `);
 
 export const conjunction = 'and|but|whereas|so';
@@ -43,10 +44,13 @@ export const opener = 'right|okay|so|well|and|oh|also|anyway|yeah|then';
 export const headingSuffix = 'today|on site|wise';
 export const afterSubject = 'were|was|are|is|has|have|had|of|on|from|with|room|[a-z]+ed';
 export const denial = 'none|nothing(?: to report)?|nil|no';
-export const anaphor = 'it|he|she|that|which|so';
+export const anaphor = 'it|he|she|that|which|so|except';
 export const framing =
-  '(?:site |daily )?(?:diary|log)|daily report|that is (?:it|all)|end of (?:report|entry)';
+  '(?:site |daily )?(?:diary|log)|daily (?:report|record)|(?:doing|dictating|recording) this … (?:van|car|cabin|home)|^(?:~,? ){0,2}that is (?:it|all)|end of (?:report|entry)';
+export const smallTalk =
+  'football|rugby|cricket|golf|pub|pints?|beers?|birthday|wedding|(?:staff|leaving|christmas) do|telly|my (?:wife|husband|kids|dog|tea|dinner)|the phone out|want this down|nothing to do with us';
 export const hypothetical = 'if|unless|whether|would|might|once|as soon as|before we';
+export const speculation = 'might|if … (?:would|could)|(?:would|could) … if|guessing|i suppose';
 export const verbNegation = 'not|cannot';
 export const negation = 'no|not|nothing|without|never';
 
@@ -55,7 +59,7 @@ export const isTradeFirst = false;
 export const firmPrefix = 'firm|company|subcontractor';
 export const firmPartner = 'sons?|co|partners|daughters';
 export const firmWord =
-  '\\p{L}+works|security|ceilings|drainage|fencing|paving|surfacing|landscaping|decorators|fabrications|shopfitting|systems|solutions|brickwork|carpentry|demolition|piling|plastering|decorating|tiling|cladding|formwork|brothers|electrics?';
+  '\\p{L}+works|management|security|ceilings|drainage|fencing|paving|surfacing|landscaping|decorators|fabrications|shopfitting|systems|solutions|brickwork|carpentry|demolition|piling|plastering|decorating|tiling|cladding|formwork|brothers|electrics?';
 export const trade = [
   '(?:roof|plumb|join|carpent|plaster|paint|scaffold|~lay|til|glazi|dry ?lin|fitt|~fix|weld)ers?',
   '(?:(?:ground|steel|iron)work|labou?r|install|landscap|screed|render|cladd|clean|driv|rigg|engine|lagg)ers?',

@@ -10,8 +10,9 @@ const FIGURE_RULES = [
   ['a dozen', '12'],
   ['a pair of', '2'],
   ['([2-9])0[ -]([1-9])(?![:.]\\d)', '$1$2'],
+  ['(?:oh|0) (\\d) hundred', '0$1:00'],
   [
-    '(\\d) hundred(?: and)?(?: (\\d\\d?))?',
+    '(\\d\\d?) hundred(?: and)?(?: (\\d\\d?))?',
     (text, hundreds, rest = 0) => hundreds * 100 + Number(rest),
   ],
   ['(\\d+) point (\\d)', '$1.$2'],
