@@ -17,7 +17,7 @@ export function SingleTabGuard({ children }) {
 
   if (lockState === 'waiting') {
     return (
-      <p style={{ margin: 'auto', padding: 24, font: '18px sans-serif', background: 'white' }}>
+      <p className="preview-notice">
         The Chalkline preview is open in another tab. Close that tab to continue here.
       </p>
     );

@@ -29,6 +29,7 @@ async function runFlows(flows, sessionOptions) {
     }
     return session.pageErrors;
   } catch (error) {
+    if (session.page.isClosed()) throw error;
     await session.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'failure.png') });
     return [...session.pageErrors, `${error.stack}\nfailure.png shows the screen.`];
   } finally {

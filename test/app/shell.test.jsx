@@ -9,6 +9,14 @@ async function launchPhone(options) {
   return phone;
 }
 
+async function scrollToSecondCard({ pagerWidth }) {
+  const nativeEvent = {
+    contentOffset: { x: Dimensions.get('window').width, y: 0 },
+    layoutMeasurement: { width: pagerWidth },
+  };
+  fireEvent.scroll(await screen.findByRole('heading'), { nativeEvent });
+}
+
 describe('the tour', () => {
   test('leads through four cards to Projects', async () => {
     await launchPhone({ hasSeenTour: false });
@@ -23,9 +31,14 @@ describe('the tour', () => {
 
   test('follows a swipe', async () => {
     await launchPhone({ hasSeenTour: false });
-    const contentOffset = { x: Dimensions.get('window').width, y: 0 };
-    fireEvent.scroll(await screen.findByRole('heading'), { nativeEvent: { contentOffset } });
+    await scrollToSecondCard({ pagerWidth: Dimensions.get('window').width });
     expect(screen.getByRole('heading')).toHaveTextContent('Record the meeting');
+  });
+
+  test('ignores the scrolling that a rotation causes', async () => {
+    await launchPhone({ hasSeenTour: false });
+    await scrollToSecondCard({ pagerWidth: Dimensions.get('window').height });
+    expect(screen.getByRole('heading')).toHaveTextContent('Start with a project');
   });
 
   test('does not return after it was skipped', async () => {

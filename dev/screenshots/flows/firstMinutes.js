@@ -47,7 +47,7 @@ export async function captureSignIn({ user, captureScreen, captureOfflineState }
   await user.pressButtons('Send');
   await captureScreen('email');
   await captureOfflineState();
-  const code = await user.requestCode(`martin.${Date.now() % 1000}@example.com`);
+  const code = await user.requestCode('martin@example.com');
   await captureScreen('code');
   await user.enterText('6-digit code', code);
 }

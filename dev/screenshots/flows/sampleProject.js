@@ -36,8 +36,9 @@ export async function captureSampleMinutes({
   captureOfflineState,
   openScreenWithStates,
 }) {
-  await user.pressButtons('Site meeting no. 7');
-  await captureScreen('series', 6);
+  await openScreenWithStates('Site meeting no. 7');
+  await user.getControl('Next to check').waitFor();
+  await captureScreen('series', 4);
   await user.pressButtons(/^Martin Oakes.*Excused/);
   await captureScreen();
   await user.pressButtons('Priya Shah');
@@ -53,7 +54,9 @@ export async function captureSampleMinutes({
   await captureOfflineState();
   await openScreenWithStates('Objections');
   await captureScreen();
-  await user.pressButtons('Back', 'Back', 'Export PDF');
+  await user.pressButtons('Back', 'Back', 'Back', 'Site meeting no. 6');
+  await user.getControl('Export PDF').waitFor();
+  await openScreenWithStates('Export PDF');
   await user.getPdfPages().first().waitFor();
   await captureScreen();
   await user.pressButtons('Back', 'Back');

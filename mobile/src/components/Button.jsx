@@ -19,9 +19,6 @@ const SIZES = {
   large: 'min-h-16 px-2',
 };
 
-// Buttons stay on screen in footers, where larger labels would leave no room for the content.
-const MAX_LABEL_SCALE = 1.6;
-
 export function Button({
   label,
   icon,
@@ -57,7 +54,7 @@ export function Button({
       <Text
         variant="label"
         color={color}
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+
         className="shrink text-center"
       >
         {label}

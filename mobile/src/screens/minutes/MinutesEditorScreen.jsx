@@ -11,26 +11,33 @@ import { PlaybackProvider } from './playback/PlaybackProvider.jsx';
 function MinutesEditor({ minutesId, lineId }) {
   const { t } = useTranslation();
   const outlineQuery = useGetMinutesOutlineQuery(minutesId, SELECT_DATA);
-  const { name, projectId, isMissing } = useGetRecordQuery(
+  const { name, projectId, isMissing, ...minutesQuery } = useGetRecordQuery(
     { entityName: 'minutes', id: minutesId },
     {
-      selectFromResult: ({ data: minutes }) => ({
+      selectFromResult: ({ data: minutes, error }) => ({
+        error,
         name: minutes && getMinutesName(minutes, t),
         projectId: minutes?.projectId,
         isMissing: minutes === null || Boolean(minutes?.deletedAt),
       }),
     },
   );
-  const { data: project } = useGetRecordQuery(
+  const { data: project, ...projectQuery } = useGetRecordQuery(
     { entityName: 'project', id: projectId },
     { ...SELECT_DATA, skip: !projectId },
   );
 
   const isDeleted = isMissing || Boolean(project?.deletedAt);
   if (isDeleted || !project || !outlineQuery.data) {
+    const failedQueries = [outlineQuery, minutesQuery, projectQuery].filter(({ error }) => error);
+    const query = {
+      data: isDeleted ? null : undefined,
+      error: failedQueries[0]?.error,
+      refetch: () => failedQueries.forEach(({ refetch }) => refetch()),
+    };
     return (
       <Screen>
-        <QueryView query={{ ...outlineQuery, data: isDeleted ? null : undefined }} />
+        <QueryView query={query} />
       </Screen>
     );
   }

@@ -36,6 +36,7 @@ export function TourScreen({ navigation }) {
   const scrolledIndexRef = useRef(0);
   const [pageWidth, setPageWidth] = useState(useWindowDimensions().width);
   const [pageIndex, setPageIndex] = useState(0);
+  const contentWidthRef = useRef(pageWidth * TOUR_STEPS.length);
   const isLastPage = pageIndex === TOUR_STEPS.length - 1;
 
   function showPage(index) {
@@ -43,9 +44,17 @@ export function TourScreen({ navigation }) {
     pagerRef.current?.scrollTo({ x: index * pageWidth });
   }
 
-  function handleScroll({ nativeEvent }) {
-    const position = nativeEvent.contentOffset.x / pageWidth;
-    const nearestIndex = Math.round(position);
+  function handleContentSizeChange(contentWidth) {
+    contentWidthRef.current = contentWidth;
+    scrolledIndexRef.current = pageIndex;
+    pagerRef.current?.scrollTo({ x: pageIndex * pageWidth, animated: false });
+  }
+
+  function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+    // Rotating a tablet moves the offset before the pages have their new width.
+    const widthDifference = layoutMeasurement.width - contentWidthRef.current / TOUR_STEPS.length;
+    if (Math.abs(widthDifference) > 1) return;
+    const nearestIndex = Math.round(contentOffset.x / pageWidth);
     if (nearestIndex !== scrolledIndexRef.current) setPageIndex(nearestIndex);
     scrolledIndexRef.current = nearestIndex;
   }
@@ -85,7 +94,7 @@ export function TourScreen({ navigation }) {
         scrollEventThrottle={32}
         onScroll={handleScroll}
         onLayout={(event) => setPageWidth(event.nativeEvent.layout.width)}
-        onContentSizeChange={() => showPage(pageIndex)}
+        onContentSizeChange={handleContentSizeChange}
         className="-m-4 flex-1"
       >
         {TOUR_STEPS.map((step, index) => (
