@@ -55,7 +55,7 @@ export async function createSentVersion(client, minutesId) {
   return client.createRecord('sentVersion', buildSentVersion(minutesId, pdfKey));
 }
 
-/** Starts a recording whose chunks are random bytes. */
+/** Starts a recording whose chunks are random unless `bytes` is given. */
 export async function startRecording(client, minutesId) {
   const id = await client.createRecord('recording', {
     minutesId,
@@ -64,13 +64,21 @@ export async function startRecording(client, minutesId) {
   });
   const chunks = [];
 
-  async function addChunk({ partIndex = 0, sizeBytes = 1000 } = {}) {
+  async function addChunk({
+    partIndex = 0,
+    sizeBytes = 1000,
+    bytes = randomBytes(sizeBytes),
+  } = {}) {
     const { mediaDirectory } = await client.getContext();
     const path = `${mediaDirectory}/recordings/${id}/${chunks.length}.aac`;
-    const bytes = randomBytes(sizeBytes);
     chunks.push({ path, bytes });
     await client.device.files.writeBytes(path, bytes);
-    await client.runMutation(addRecordingChunk, { recordingId: id, partIndex, path, sizeBytes });
+    await client.runMutation(addRecordingChunk, {
+      recordingId: id,
+      partIndex,
+      path,
+      sizeBytes: bytes.length,
+    });
     return { path, bytes };
   }
 
