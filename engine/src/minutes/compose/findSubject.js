@@ -50,7 +50,8 @@ function listLikelySubjects({ tokens: lineTokens, isClause }, anchor, context) {
       (referent) =>
         isPlausible(referent) &&
         !referent.features.isStandardHeading &&
-        !referent.features.isAlternative,
+        !referent.features.isAlternative &&
+        !(referent.features.isGeneric && nounCount > 1),
     )
     .map((referent, index) => ({
       ...referent,

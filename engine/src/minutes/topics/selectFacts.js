@@ -61,7 +61,8 @@ export function readFactTokens(sentence, lexicon) {
 function scoreFact(sentence, { language: { lexicon }, isAboutSite, spontaneity }) {
   const tokens = readFactTokens(sentence, lexicon);
   const nounCount = sentence.nounTerms.length + tokens.filter(isActor).length;
-  if (sentence.isQuestion || nounCount === 0 || tokens.length < 2) return 0;
+  if (sentence.isQuestion || tokens[0]?.pos === 'PART' || nounCount === 0 || tokens.length < 2)
+    return 0;
   if (
     countWords(tokens) > MAX_WORD_COUNT ||
     tokens.some((token) => isListenerPronoun(token, lexicon))

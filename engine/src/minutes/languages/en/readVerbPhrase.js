@@ -105,7 +105,7 @@ export function readVerbPhrase(tokens, start, chains) {
   const chain = chains.find((match) => match.start === index);
   const chained =
     chain &&
-    (chain.end > index + 1 || tokens[chain.end]?.form === 'base') &&
+    (chain.end > index + 1 || analyzeTaskVerb(tokens[chain.end]?.norm ?? '')?.form === 'base') &&
     readVerbPhrase(tokens, chain.end, chains);
   if (chained) return chained;
   if (token.norm === 'do' && tokens[index + 1]?.norm === 'with')
