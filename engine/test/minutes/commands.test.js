@@ -80,3 +80,10 @@ test('the German commands yield an agenda item, a decision and an open item', as
     openItems: [{ title: 'Ablauf abdichten', owner: 'Herr Brenner', dueDate: '2026-03-13' }],
   });
 });
+
+test('a German owner is told from the noun after it without punctuation', async () => {
+  const { openItems } = await draftGermanDialogue([
+    'A: Aufgabe für Gary Sand bis Freitag bestellen',
+  ]);
+  expect(openItems).toMatchObject([{ title: 'Sand bestellen', owner: 'Gary' }]);
+});

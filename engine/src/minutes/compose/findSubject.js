@@ -1,6 +1,6 @@
 import { weighFeatures } from '../text/collections.js';
 import { countSharedTerms, getCoverage, getNounTerms, getTerms } from '../text/terms.js';
-import { joinTokens, trimTokens } from '../text/tokens.js';
+import { isNoun, joinTokens, trimTokens } from '../text/tokens.js';
 import { describeCompleteLine } from './describeReferents.js';
 import { countTextWords, MAX_LINE_WORDS } from './limitWords.js';
 import { rankReferents } from './rankReferents.js';
@@ -16,7 +16,15 @@ const MAX_SUBJECT_COUNT = 2;
 
 /** Writes a noun phrase as a label: "the gate on the ramp" becomes "gate on the ramp". */
 export function formatLabel(tokens, language) {
-  const phrase = language.toLabelPhrase(trimTokens(tokens, () => false));
+  // "Next item roof" and "Thema Dach" are about the roof.
+  const start = tokens.findIndex(
+    (token, index) =>
+      isNoun(token) &&
+      language.lexicon.words.vagueNoun.has(token.norm) &&
+      tokens[index + 1]?.isSubjectNoun &&
+      !tokens.slice(0, index).some(isNoun),
+  );
+  const phrase = language.toLabelPhrase(trimTokens(tokens.slice(start + 1), () => false));
   return joinTokens(phrase.map(language.toMidSentence).flatMap(language.neutralizeDeterminer));
 }
 

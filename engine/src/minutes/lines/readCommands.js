@@ -44,7 +44,18 @@ function readOwner(sentence, cue, { parties, language }) {
         window[index - 1].party ||
         (!isCapitalized(token) && language.lexicon.words.taskVerb.has(token.norm))),
   );
-  const name = length < 0 ? window : window.slice(0, length);
+  const spoken = length < 0 ? window : window.slice(0, length);
+  // With no pause after it, a name takes a second noun only as in "Herr Kaya" or "Hale Roofing".
+  const isDelimited =
+    !tokens[cue.end + spoken.length] ||
+    ['PUNCT', 'PART'].includes(tokens[cue.end + spoken.length].pos);
+  const { honorific, firmWord } = language.lexicon.words;
+  const isWholeName =
+    isDelimited ||
+    spoken.some(
+      ({ norm, pos, kind }) => pos === 'DET' || kind || honorific.has(norm) || firmWord.has(norm),
+    );
+  const name = isWholeName ? spoken : spoken.slice(0, 1);
   const end = cue.end + name.length;
   const actor = name.findLast(({ kind }) => kind === 'party' || kind === 'trade');
   if (actor) return { owner: resolveActor(actor, sentence, parties), end };

@@ -93,11 +93,7 @@ export function formatChoice(chosen, subject) {
 }
 
 /** Adjectives go with the article, since their endings would be wrong without it. */
-export function toLabelPhrase(spokenTokens) {
-  const tokens =
-    spokenTokens.length > 1 && words.vagueNoun.has(spokenTokens[0].norm) && isNoun(spokenTokens[1])
-      ? spokenTokens.slice(1)
-      : spokenTokens;
+export function toLabelPhrase(tokens) {
   const isInflected = tokens[0].pos === 'DET' || /e[mn]$/.test(tokens[0].norm);
   const start = tokens.findIndex(
     (token) => isNoun(token) || token.pos === 'NUM' || token.kind === 'ordinal',

@@ -83,7 +83,6 @@ export function toLabelPhrase(tokens) {
       tokens.findIndex(
         ({ pos, norm }) =>
           pos !== 'DET' &&
-          !words.vagueNoun.has(norm) &&
           !(pos === 'ADJ' && words.stopAdjective.has(norm) && !maps.ordinal.has(norm)),
       ),
     ),
