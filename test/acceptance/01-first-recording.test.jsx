@@ -20,7 +20,7 @@ afterAll(() => server.stop());
 
 async function recordFirstMeeting() {
   const phone = createPhone({ serverUrl: server.url, hasSeenTour: false });
-  await phone.launch();
+  await phone.launchApp();
   for (const label of ['Next', 'Next', 'Next', 'Get started']) await pressButton(label);
   await pressButton('New project');
   await enterText('Project name', 'Harbour School');
@@ -51,7 +51,7 @@ describe('once the worker has run', () => {
   });
 
   beforeEach(async () => {
-    await phone.launch();
+    await phone.launchApp();
     await pressButton(/Harbour School/);
   });
 
@@ -64,7 +64,7 @@ describe('once the worker has run', () => {
     ['decision', 'What was decided', /tiles/i],
     ['open item', 'Task', /repair/i],
   ])('the editor shows the spoken %s', async (description, label, spokenWord) => {
-    await phone.navigate('MinutesEditor', { minutesId });
+    await phone.navigateToScreen('MinutesEditor', { minutesId });
 
     await waitFor(() => {
       const texts = screen.getAllByLabelText(label).map((input) => input.props.value);

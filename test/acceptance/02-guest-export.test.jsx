@@ -19,7 +19,7 @@ afterAll(() => server.stop());
 
 async function pressEditorButtonAsGuest(name) {
   const { phone, minutesId } = await launchGuestWithMinutes(server);
-  await phone.navigate('MinutesEditor', { minutesId });
+  await phone.navigateToScreen('MinutesEditor', { minutesId });
   await pressButton(name);
   return phone;
 }
@@ -33,7 +33,7 @@ test.each(['Export PDF', 'Send'])('"%s" asks a guest to sign in', async (name) =
 test('the Export screen itself makes no PDF for a guest', async () => {
   const { phone, minutesId } = await launchGuestWithMinutes(server);
 
-  await phone.navigate('Export', { minutesId, intent: 'share' });
+  await phone.navigateToScreen('Export', { minutesId, intent: 'share' });
   await screen.findByText('Sign in to continue');
   await phone.syncNow();
 

@@ -14,12 +14,13 @@ afterAll(() => server.stop());
 /** The balance becomes 0 on the server, after the phone has cached the trial's 30 minutes. */
 async function launchAndExhaustCredit({ email } = {}) {
   const phone = createPhone({ serverUrl: server.url });
-  await phone.launch();
+  await phone.launchApp();
   const projectId = await seedProject(phone);
   await phone.syncNow();
   if (email) await signIn(phone, server, email);
   await server.setCredit('all', 0);
-  const openRecorder = () => phone.navigate('Recorder', { projectId, type: 'site_meeting' });
+  const openRecorder = () =>
+    phone.navigateToScreen('Recorder', { projectId, type: 'site_meeting' });
   return { phone, openRecorder };
 }
 
@@ -33,7 +34,7 @@ async function expectStartDisabled() {
 test('opening the app shows the banner', async () => {
   const { phone } = await launchAndExhaustCredit();
 
-  await phone.launch();
+  await phone.launchApp();
 
   expect(await screen.findByText('No credit left')).toBeOnTheScreen();
 });
@@ -48,11 +49,11 @@ test('Recorder fetches the balance and disables Start', async () => {
 
 test('offline, a last synced balance of 0 disables Start', async () => {
   const { phone, openRecorder } = await launchAndExhaustCredit();
-  await phone.launch();
+  await phone.launchApp();
   await screen.findByText('No credit left');
 
   phone.setOnline(false);
-  await phone.launch();
+  await phone.launchApp();
   await openRecorder();
 
   await expectStartDisabled();

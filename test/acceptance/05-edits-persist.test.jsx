@@ -45,7 +45,7 @@ test.each(EDITS)('an edited $name persists after a restart', async (edit) => {
   const { phone, minutesId } = await editReadyMinutes(edit);
 
   phone.forceQuit();
-  await phone.launch();
+  await phone.launchApp();
   await phone.syncNow();
   await openEditor(phone, minutesId);
 

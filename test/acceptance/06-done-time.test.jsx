@@ -28,7 +28,7 @@ afterAll(() => server.stop());
 
 beforeEach(async () => {
   phone = createPhone({ serverUrl: server.url });
-  await phone.launch();
+  await phone.launchApp();
   const projectId = await seedProject(phone);
   const minutesId = await seedMinutes(phone, { projectId, heldAt: heldAt.toISOString() });
   openItemId = await seedOpenItem(phone, { projectId, minutesId, title: 'Seal the roof' });
@@ -47,7 +47,7 @@ describe('a completed item whose done time is set to yesterday 14:00', () => {
 
   test('shows it among the done items after a restart', async () => {
     await findDoneTime();
-    await phone.launch();
+    await phone.launchApp();
     await showOpenItemsTab();
     await pressButton('Show done');
 

@@ -31,7 +31,7 @@ describe('after minutes are sent and a decision is edited', () => {
     ({ phone, projectId, minutesId, email } = await launchMemberWithMinutes(server));
     await server.setSmtpReply(unknownRecipient, 550);
     await phone.updateRecord('minutes', minutesId, { nextMeetingDate: '2026-03-17' });
-    await phone.navigate('MinutesEditor', { minutesId });
+    await phone.navigateToScreen('MinutesEditor', { minutesId });
     await pressButton('Send');
     previewChecksum = hash('sha256', await readShownPdf());
     await enterRecipients(`Weber, Anna <${client}>; ${unknownRecipient}`);
@@ -49,8 +49,8 @@ describe('after minutes are sent and a decision is edited', () => {
   });
 
   async function openScreen(name) {
-    await phone.launch();
-    await phone.navigate(name, { minutesId });
+    await phone.launchApp();
+    await phone.navigateToScreen(name, { minutesId });
   }
 
   test('Versions opens the sent PDF with the old text', async () => {
@@ -111,7 +111,7 @@ describe('after minutes are sent and a decision is edited', () => {
   });
 
   test('the next minutes preselect the recipients', async () => {
-    await phone.launch();
+    await phone.launchApp();
     await previewMinutes(phone, await seedMinutes(phone, { projectId }));
     await pressButton('Send');
 
@@ -120,7 +120,7 @@ describe('after minutes are sent and a decision is edited', () => {
 
   describe('minutes of another type', () => {
     beforeEach(async () => {
-      await phone.launch();
+      await phone.launchApp();
       await previewMinutes(phone, await seedMinutes(phone, { projectId, type: 'meeting' }));
       await pressButton('Send');
     });
@@ -139,9 +139,9 @@ describe('after minutes are sent and a decision is edited', () => {
 
   test('another phone opens the same PDF', async () => {
     const otherPhone = createPhone({ serverUrl: server.url });
-    await otherPhone.launch();
+    await otherPhone.launchApp();
     await signIn(otherPhone, server, email);
-    await otherPhone.navigate('Versions', { minutesId });
+    await otherPhone.navigateToScreen('Versions', { minutesId });
     await pressButton('Open PDF');
 
     expect(hash('sha256', await readShownPdf())).toBe(previewChecksum);
@@ -168,7 +168,7 @@ test('changed minutes name the replaced issue in subject, file name and PDF', as
   const { phone, minutesId, decisionId } = await openPreview();
   const client = createAddress('client');
   await sharePreview(phone);
-  await phone.navigate('Versions', { minutesId });
+  await phone.navigateToScreen('Versions', { minutesId });
   await phone.updateRecord('decision', decisionId, { text: 'Use slate' });
 
   await pressButton('Send issue 2');
@@ -218,7 +218,7 @@ test('a send made offline waits, and is sent after a restart online', async () =
 
   phone.forceQuit();
   phone.setOnline(true);
-  await phone.launch();
+  await phone.launchApp();
 
   expect((await server.waitForMail({ to: client })).attachments).toHaveLength(1);
 });

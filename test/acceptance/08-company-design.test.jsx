@@ -15,7 +15,7 @@ let pages;
 beforeAll(async () => {
   server = await startTestServer({ hasWorker: false });
   const { phone, minutesId } = await launchMemberWithMinutes(server);
-  await phone.navigate('CompanyDesign');
+  await phone.navigateToScreen('CompanyDesign');
   await enterText('Cover title', 'Aktennotiz');
   await enterText('Approval sentence', APPROVAL_TEXT);
   await enterText('Footer', FOOTER_TEXT);
@@ -24,7 +24,7 @@ beforeAll(async () => {
   await pressButton('Choose a logo');
   await screen.findByRole('button', { name: 'Remove the logo' });
 
-  await phone.navigate('MinutesEditor', { minutesId });
+  await phone.navigateToScreen('MinutesEditor', { minutesId });
   await pressButton('Export PDF');
   await readShownPdf();
   pages = await readPdfPages((await sharePreview(phone)).bytes);
@@ -54,7 +54,7 @@ test('the page has the chosen paper size', () => {
 
 test('the preview of the design follows the typed cover title', async () => {
   const { phone } = await launchMemberWithMinutes(server);
-  await phone.navigate('CompanyDesign');
+  await phone.navigateToScreen('CompanyDesign');
 
   await enterText('Cover title', 'Aktennotiz');
 

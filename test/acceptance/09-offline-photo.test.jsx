@@ -67,8 +67,8 @@ test('a pending photo uploads after a force-quit', async () => {
   phone.forceQuit();
   phone.setOnline(true);
 
-  await phone.launch();
-  await phone.navigate('MinutesEditor', { minutesId });
+  await phone.launchApp();
+  await phone.navigateToScreen('MinutesEditor', { minutesId });
 
   expect(await findLoadedTile()).toBeOnTheScreen();
 });
@@ -91,7 +91,7 @@ describe('on a second phone of the account', () => {
     await signIn(firstPhone, server, email);
     await firstPhone.syncNow();
     const phone = createPhone({ serverUrl: server.url });
-    await phone.launch();
+    await phone.launchApp();
     await signIn(phone, server, email);
     await phone.syncNow();
     return { phone, minutesId, attachment };
@@ -101,7 +101,7 @@ describe('on a second phone of the account', () => {
     const { phone, minutesId } = await launchSecondPhone('gap@example.com');
     const droppedRequests = dropFirstResponse(phone, /^\/files\//);
 
-    await phone.navigate('MinutesEditor', { minutesId });
+    await phone.navigateToScreen('MinutesEditor', { minutesId });
 
     expect(await findLoadedTile()).toBeOnTheScreen();
     expect(droppedRequests).toHaveLength(1);
@@ -110,7 +110,7 @@ describe('on a second phone of the account', () => {
   test('a tap loads a photo whose retries are exhausted', async () => {
     const { phone, minutesId, attachment } = await launchSecondPhone('retry@example.com');
     phone.native.shouldDropResponse = ({ path }) => path.startsWith('/files/');
-    await phone.navigate('MinutesEditor', { minutesId });
+    await phone.navigateToScreen('MinutesEditor', { minutesId });
     await findPendingTile();
     // This skips the minute of backoff, which the transfer queue's own tests cover.
     await phone.writeDatabase((transaction) =>

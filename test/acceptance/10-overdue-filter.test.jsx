@@ -33,7 +33,7 @@ function expectListedTitles(expected) {
 beforeAll(async () => {
   server = await startTestServer({ hasWorker: false });
   phone = createPhone({ serverUrl: server.url });
-  await phone.launch();
+  await phone.launchApp();
   await seedProjectWithItems('Depot', [
     { title: 'Fix the gate', owner: 'Müller', dueDate: getDate(-1) },
     { title: 'Fix the ramp', owner: 'Müller', dueDate: getDate(0) },
@@ -51,7 +51,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 beforeEach(async () => {
-  await phone.launch();
+  await phone.launchApp();
   await showOpenItemsTab();
 });
 

@@ -45,7 +45,7 @@ test.each(['WIFI', 'NONE'])(
   async (networkType) => {
     phone.setNetworkType(networkType);
 
-    await phone.launch();
+    await phone.launchApp();
     await openSettings(phone);
 
     expect(screen.getByText(email)).toBeOnTheScreen();
@@ -55,7 +55,7 @@ test.each(['WIFI', 'NONE'])(
 test('after signing out and a restart, Projects is not reachable', async () => {
   await signOut(phone);
 
-  await phone.launch();
+  await phone.launchApp();
 
   expect(phone.getRoute().name).toBe('Welcome');
   expect(screen.queryByText('Projects', { includeHiddenElements: true })).toBeNull();
@@ -63,7 +63,7 @@ test('after signing out and a restart, Projects is not reachable', async () => {
 
 test("continuing as a guest opens Projects without the member's data", async () => {
   await signOut(phone);
-  await phone.launch();
+  await phone.launchApp();
 
   await pressButton('Continue as guest');
 
@@ -72,7 +72,7 @@ test("continuing as a guest opens Projects without the member's data", async () 
 
 test('signing in again restores the projects', async () => {
   await signOut(phone);
-  await phone.launch();
+  await phone.launchApp();
 
   await pressButton('Sign in');
   await completeSignIn(server, email);
@@ -110,7 +110,7 @@ test('signing out despite the warning removes the database and the audio', async
 });
 
 test('signing out is refused while a recording runs', async () => {
-  await phone.navigate('Recorder', { projectId, type: 'site_meeting' });
+  await phone.navigateToScreen('Recorder', { projectId, type: 'site_meeting' });
   await startRecording(phone);
   await openSettings(phone);
 

@@ -48,8 +48,8 @@ describe('a diary dictated in English', () => {
   });
 
   test('prints a head count as it was corrected in the editor', async () => {
-    await phone.launch();
-    await phone.navigate('MinutesEditor', { minutesId });
+    await phone.launchApp();
+    await phone.navigateToScreen('MinutesEditor', { minutesId });
     await enterText('People: Electricians', '6');
     await screen.findByText('Total 10');
 
@@ -89,8 +89,8 @@ describe('a German diary drafted from a transcript', () => {
   });
 
   test('offers its firms to the next diary', async () => {
-    await phone.launch();
-    await phone.navigate('MinutesEditor', { minutesId: laterMinutesId });
+    await phone.launchApp();
+    await phone.navigateToScreen('MinutesEditor', { minutesId: laterMinutesId });
     await pressButton(/^Copy from/);
 
     expect(await screen.findByDisplayValue('Elektro Sauter')).toBeOnTheScreen();
@@ -100,8 +100,8 @@ describe('a German diary drafted from a transcript', () => {
     let pages;
 
     beforeAll(async () => {
-      await phone.launch();
-      await phone.navigate('DiaryExport', {
+      await phone.launchApp();
+      await phone.navigateToScreen('DiaryExport', {
         projectId,
         fromDate: '2026-03-09',
         toDate: '2026-03-13',
@@ -131,12 +131,12 @@ describe('the calendar of the previous month', () => {
 
   beforeEach(async () => {
     phone = createPhone();
-    await phone.launch();
+    await phone.launchApp();
     projectId = await seedProject(phone);
     const now = new Date();
     const heldAt = new Date(now.getFullYear(), now.getMonth() - 1, 10, 12).toISOString();
     await seedMinutes(phone, { projectId, type, heldAt });
-    await phone.navigate('DiaryCalendar', { projectId });
+    await phone.navigateToScreen('DiaryCalendar', { projectId });
     await pressButton('Previous month');
   });
 

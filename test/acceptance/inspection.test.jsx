@@ -69,8 +69,8 @@ describe('a German inspection drafted from a transcript', () => {
   let phone, minutesId;
 
   async function openScreen(name) {
-    await phone.launch();
-    await phone.navigate(name, { minutesId });
+    await phone.launchApp();
+    await phone.navigateToScreen(name, { minutesId });
   }
 
   beforeAll(async () => {
@@ -79,7 +79,7 @@ describe('a German inspection drafted from a transcript', () => {
   });
 
   test('prints nothing with legal force before it is confirmed', async () => {
-    await phone.launch();
+    await phone.launchApp();
 
     const pdfText = await readPdfText(await previewMinutes(phone, minutesId));
 
@@ -122,7 +122,7 @@ describe('a German inspection drafted from a transcript', () => {
     });
 
     test('the signed versions reach the server', async () => {
-      await phone.launch();
+      await phone.launchApp();
       await phone.syncNow();
 
       const rows = await server.runQuery(

@@ -57,7 +57,7 @@ async function getRoofItem() {
 }
 
 async function holdMeeting(week) {
-  await phone.launch();
+  await phone.launchApp();
   const minutesId = await recordWeek(week);
   const itemBeforeReview = await getRoofItem();
   if (week.proposal) {
@@ -129,7 +129,7 @@ test('the first mail carries the spoken next meeting as an .ics file', () => {
 });
 
 describe('after the third meeting', () => {
-  beforeEach(() => phone.launch());
+  beforeEach(() => phone.launchApp());
 
   test('the later meetings make no copies of the items', async () => {
     const openItems = await phone.listRecords('openItem', { projectId });
@@ -144,13 +144,13 @@ describe('after the third meeting', () => {
   });
 
   test('the history of the repair leads through all three meetings', async () => {
-    await phone.navigate('OpenItemDetail', { openItemId: (await getRoofItem()).id });
+    await phone.navigateToScreen('OpenItemDetail', { openItemId: (await getRoofItem()).id });
 
     expect(await screen.findAllByText(/Mar 2026 · Site meeting no\. \d/)).toHaveLength(3);
   });
 
   test('a spoken word leads from Search to the transcript of its meeting', async () => {
-    await phone.navigate('Search', { searchText: 'kitchen' });
+    await phone.navigateToScreen('Search', { searchText: 'kitchen' });
     await pressButton(/Speaker \d · 00:\d\d/);
 
     expect(await waitForRoute(phone, 'Transcript')).toMatchObject({
@@ -160,7 +160,7 @@ describe('after the third meeting', () => {
 
   test('the archive holds the three mailed PDFs', async () => {
     const computeChecksum = (bytes) => createHash('sha256').update(bytes).digest('hex');
-    await phone.navigate('ExportProject', { projectId });
+    await phone.navigateToScreen('ExportProject', { projectId });
 
     const { bytes } = await pressAndReadSharedFile(phone, 'Export as ZIP');
 

@@ -36,7 +36,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 async function signInOnScreen(phone, email) {
-  await phone.navigate('SignIn');
+  await phone.navigateToScreen('SignIn');
   await completeSignIn(server, email);
   await phone.syncNow();
 }
@@ -70,7 +70,7 @@ describe("a guest's sign-in", () => {
   test('moves the trial into a new account', async () => {
     const phone = await signInOnNewPhone(createEmail());
 
-    await phone.navigate('Credit');
+    await phone.navigateToScreen('Credit');
 
     expect(await screen.findByText('Left from your trial')).toBeOnTheScreen();
     expect(screen.getByText('+30 min')).toBeOnTheScreen();
@@ -98,7 +98,7 @@ describe("a guest's sign-in", () => {
       request.path.startsWith('/recordings/') && phone.native.requests.some(isChunkUpload);
     const minutesId = await recordMeeting(phone, { projectId: await seedProject(phone) });
     await waitFor(() => expect(phone.native.requests.some(isChunkUpload)).toBe(true));
-    await phone.navigate('SignIn');
+    await phone.navigateToScreen('SignIn');
     await completeSignIn(server, createEmail());
 
     phone.native.shouldDropResponse = () => false;
@@ -111,7 +111,7 @@ describe("a guest's sign-in", () => {
     const email = createEmail();
     const phone = await launchGuest(server);
     await seedProject(phone);
-    await phone.navigate('SignIn');
+    await phone.navigateToScreen('SignIn');
     phone.native.shouldDropResponse = (request) => request.path === '/auth/verify';
     await enterCode(await requestCode(server, email));
     await screen.findByText(/The connection dropped while you were signing in/);

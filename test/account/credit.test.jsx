@@ -42,7 +42,7 @@ async function launchWithStore(testServer) {
 async function openCreditAsMember(testServer) {
   await launchWithStore(testServer);
   await signIn(phone, testServer, createEmail());
-  await phone.navigate('Credit');
+  await phone.navigateToScreen('Credit');
   await findBalance(30);
 }
 
@@ -177,10 +177,10 @@ describe('a purchase that could not be verified', () => {
   });
 
   test('is credited automatically on the next launch', async () => {
-    await phone.launch();
+    await phone.launchApp();
 
     await screen.findByText('Your purchase was added to your credit.');
-    await phone.navigate('Credit');
+    await phone.navigateToScreen('Credit');
     expect(await findBalance(150)).toBeOnTheScreen();
   });
 
@@ -195,7 +195,7 @@ describe('a purchase that could not be verified', () => {
 test('a guest is offered no product', async () => {
   await launchWithStore(server);
 
-  await phone.navigate('Credit');
+  await phone.navigateToScreen('Credit');
 
   await screen.findByText('Sign in to continue');
   expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();

@@ -14,7 +14,7 @@ describe('preferences', () => {
   });
 
   async function launchSettings() {
-    await phone.launch();
+    await phone.launchApp();
     await openSettings(phone);
   }
 
@@ -89,14 +89,14 @@ describe('the server address', () => {
   afterAll(() => Promise.all([server.stop(), firmServer.stop()]));
 
   async function connectToServer(phone, address) {
-    await phone.navigate('ServerAddress');
+    await phone.navigateToScreen('ServerAddress');
     await enterText('Address', address);
     await pressButton('Connect');
   }
 
   test("the first one receives the guest's work", async () => {
     const phone = createPhone();
-    await phone.launch();
+    await phone.launchApp();
     const id = await seedProject(phone);
 
     await connectToServer(phone, ` ${firmServer.url}/ `);
@@ -108,7 +108,7 @@ describe('the server address', () => {
 
   test("another one closes the first account's screens", async () => {
     const { phone } = await launchMember(server);
-    await phone.navigate('ProjectDetail', { projectId: await seedProject(phone) });
+    await phone.navigateToScreen('ProjectDetail', { projectId: await seedProject(phone) });
 
     await connectToServer(phone, firmServer.url);
 
@@ -121,7 +121,7 @@ describe('the server address', () => {
     await connectToServer(phone, firmServer.url);
     await screen.findByText('Create your first project');
 
-    await phone.navigate('ServerAddress');
+    await phone.navigateToScreen('ServerAddress');
     await pressButton(`Switch back to ${server.url}`);
 
     expect(await screen.findByText('Harbour School')).toBeOnTheScreen();

@@ -144,7 +144,7 @@ describe('afterwards', () => {
   });
 
   test('a gated screen shows its content', async () => {
-    await phone.navigate('Credit');
+    await phone.navigateToScreen('Credit');
     await screen.findByText('Sign in to continue');
 
     await pressButton('Sign in');

@@ -31,7 +31,7 @@ describe('Retry', () => {
 
   test('opens the same account after the keychain could not be read', async () => {
     const phone = createPhone();
-    await phone.launch();
+    await phone.launchApp();
     await seedProject(phone);
     const keychainSpy = jest.spyOn(phone.native.secrets, 'get').mockImplementation(() => {
       throw new Error('User interaction is not allowed');
@@ -47,12 +47,12 @@ describe('Retry', () => {
 
   test('shows the screens again after a rendering error', async () => {
     const phone = createPhone();
-    await phone.launch();
+    await phone.launchApp();
     await seedProject(phone);
     const cardSpy = jest.spyOn(accountCard, 'AccountCard').mockImplementation(() => {
       throw new Error('rendering failed');
     });
-    await phone.navigate('SettingsTab');
+    await phone.navigateToScreen('SettingsTab');
     await screen.findByText('This could not be loaded');
 
     cardSpy.mockRestore();

@@ -24,7 +24,7 @@ beforeEach(async () => {
   setupAllComponents();
   registerCSS(css, { inlineRem: 16 });
   phone = createPhone();
-  await phone.launch();
+  await phone.launchApp();
 });
 
 test('the main action is a cyan button of 56 pt', async () => {

@@ -12,7 +12,7 @@ let phone;
 
 beforeEach(async () => {
   phone = createPhone();
-  await phone.launch();
+  await phone.launchApp();
 });
 
 async function runCardAction(cardText, actionName) {
@@ -78,7 +78,7 @@ describe('the project form', () => {
 
 test('a new project is preset to the phone’s language', async () => {
   phone.native.languageTag = 'de-DE';
-  await phone.launch();
+  await phone.launchApp();
   await pressButton('Neues Projekt');
   expect(await screen.findByRole('radio', { name: 'Deutsch' })).toBeChecked();
 });

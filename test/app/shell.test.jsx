@@ -5,7 +5,7 @@ import { pressButton, waitForRoute } from '../support/userFlows.js';
 
 async function launchPhone(options) {
   const phone = createPhone(options);
-  await phone.launch();
+  await phone.launchApp();
   return phone;
 }
 
@@ -45,14 +45,14 @@ describe('the tour', () => {
     const phone = await launchPhone({ hasSeenTour: false });
     await pressButton('Skip');
     await screen.findByText('Create your first project');
-    await phone.launch();
+    await phone.launchApp();
     expect(phone.getRoute().name).toBe('Projects');
   });
 
   test('returns to the previous screen when it is opened again', async () => {
     const phone = await launchPhone();
-    await phone.navigate('RecentlyDeleted');
-    await phone.navigate('Tour');
+    await phone.navigateToScreen('RecentlyDeleted');
+    await phone.navigateToScreen('Tour');
     await pressButton('Skip');
     expect(phone.getRoute().name).toBe('RecentlyDeleted');
   });
@@ -61,7 +61,7 @@ describe('the tour', () => {
 test('a German phone gets the app in German', async () => {
   const phone = createPhone();
   phone.native.languageTag = 'de-AT';
-  await phone.launch();
+  await phone.launchApp();
   expect(await screen.findByRole('tab', { name: 'Offene Punkte' })).toBeOnTheScreen();
 });
 

@@ -14,7 +14,7 @@ const getProjectName = async () => (await phone.getRecord('project', projectId))
 beforeEach(async () => {
   backend = await startInMemoryBackend();
   phone = createPhone({ serverUrl: backend.url });
-  await phone.launch();
+  await phone.launchApp();
   projectId = await seedProject(phone, { name: 'Harbour School' });
   await phone.syncNow();
 });
@@ -32,13 +32,13 @@ describe('Projects', () => {
 
   test('offers a guest without credit to sign in', async () => {
     backend.setCredit('all', 0);
-    await phone.launch();
+    await phone.launchApp();
     await screen.findByText('No credit left');
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 
   test('asks for the server address when the build has none', async () => {
-    await createPhone().launch();
+    await createPhone().launchApp();
     expect(await screen.findByRole('button', { name: 'Enter server address' })).toBeOnTheScreen();
   });
 });

@@ -237,7 +237,7 @@ describe('Next to check', () => {
     const { phone, minutesId } = await openDraftedMinutes(server);
     await pressButton('Next to check (4)');
     await screen.findByText('3 to check');
-    await phone.launch();
+    await phone.launchApp();
     await openEditor(phone, minutesId);
     expect(await screen.findByText('3 to check')).toBeOnTheScreen();
   });
@@ -478,7 +478,7 @@ describe('transcript', () => {
   test('it opens at the given segment, and shows earlier ones on request', async () => {
     const { phone, minutesId, listValues } = await openDraftedMinutes(server);
     const segmentId = (await listValues('transcriptSegment', 'id')).at(-1);
-    await phone.navigate('Transcript', { minutesId, segmentId });
+    await phone.navigateToScreen('Transcript', { minutesId, segmentId });
     await screen.findByText('Someone has to order new glass.');
     expect(screen.queryByText('Now the façade.')).toBeNull();
     await pressButton('Show earlier passages');

@@ -49,7 +49,7 @@ const DRAFT = {
 };
 
 export async function openEditor(phone, minutesId) {
-  await phone.navigate('MinutesEditor', { minutesId });
+  await phone.navigateToScreen('MinutesEditor', { minutesId });
   await screen.findByLabelText('Title');
 }
 
@@ -63,7 +63,7 @@ export async function storeDraft({ server, phone, minutesId, draft }) {
 /** Launches the app with empty minutes. `listValues` reads one field of their records. */
 export async function launchWithMinutes(server) {
   const phone = createPhone({ serverUrl: server.url });
-  await phone.launch();
+  await phone.launchApp();
   const projectId = await seedProject(phone);
   const minutesId = await seedMinutes(phone, { projectId, heldAt: '2026-03-10T09:00:00.000Z' });
 

@@ -86,7 +86,7 @@ describe('playback', () => {
     const { phone, expectPlayer } = await openPlayableMinutes();
     await pressButton('Play the recording');
     await expectPlayer({ playing: true });
-    await phone.navigate('ProjectForm');
+    await phone.navigateToScreen('ProjectForm');
     await expectPlayer({ playing: false, isRemoved: true });
   });
 
@@ -124,7 +124,7 @@ describe('playback', () => {
 
   test('no player is created during a recording', async () => {
     const { phone, projectId, minutesId } = await openDraftedMinutes(server);
-    await phone.navigate('Recorder', { projectId, type: 'site_meeting' });
+    await phone.navigateToScreen('Recorder', { projectId, type: 'site_meeting' });
     await startRecording(phone);
     await openEditor(phone, minutesId);
     await pressButton('Play the recording');

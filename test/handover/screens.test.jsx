@@ -25,7 +25,7 @@ describe('a guest without a network', () => {
   beforeEach(async () => {
     phone = createPhone();
     phone.setOnline(false);
-    await phone.launch();
+    await phone.launchApp();
     projectId = await seedProject(phone);
   });
 
@@ -36,7 +36,7 @@ describe('a guest without a network', () => {
 
   async function pickFile(filePath) {
     phone.native.pickerPaths.push(filePath);
-    await phone.navigate('ImportOpenItems', { projectId });
+    await phone.navigateToScreen('ImportOpenItems', { projectId });
     await pressButton('Choose a file');
   }
 
@@ -54,7 +54,7 @@ describe('a guest without a network', () => {
 
   test('a search result opens its line in the editor', async () => {
     const expected = await seedDecision('Clean the Façade');
-    await phone.navigate('Search', { searchText: '' });
+    await phone.navigateToScreen('Search', { searchText: '' });
 
     await enterText('Search all projects', 'facade');
     await pressButton(/Façade/);
@@ -67,14 +67,14 @@ describe('a guest without a network', () => {
     for (let index = 0; index < 110; index += 1)
       await seedMinutes(phone, { projectId, type: 'site_diary' });
 
-    await phone.navigate('Search', { searchText: 'zinc' });
+    await phone.navigateToScreen('Search', { searchText: 'zinc' });
 
     expect(await screen.findByText('Use zinc')).toBeOnTheScreen();
   });
 
   test('Search shows an edit after going back to it', async () => {
     const { lineId } = await seedDecision('Use zinc');
-    await phone.navigate('Search', { searchText: 'zinc' });
+    await phone.navigateToScreen('Search', { searchText: 'zinc' });
     await pressButton(/zinc/);
     await waitForRoute(phone, 'MinutesEditor');
 
@@ -86,7 +86,7 @@ describe('a guest without a network', () => {
 
   test('a decision of the project opens its line in the editor', async () => {
     const expected = await seedDecision('Use zinc');
-    await phone.navigate('ProjectDecisions', { projectId });
+    await phone.navigateToScreen('ProjectDecisions', { projectId });
 
     await pressButton(/Use zinc/);
 
@@ -143,7 +143,7 @@ describe('a guest without a network', () => {
   test.each(['ExportOpenItems', 'ExportProject'])(
     '%s offers only to sign in',
     async (routeName) => {
-      await phone.navigate(routeName, { projectId, filters: { projectId } });
+      await phone.navigateToScreen(routeName, { projectId, filters: { projectId } });
       await screen.findByText(/^Sign in with your e-mail address to export/);
 
       expect(screen.queryByRole('button', { name: /Share|Export/ })).toBeNull();
@@ -176,7 +176,7 @@ describe('a member', () => {
 
   async function exportWithMissingPhoto() {
     await seedPhoto(randomUUID());
-    await phone.navigate('ExportProject', { projectId });
+    await phone.navigateToScreen('ExportProject', { projectId });
     await pressButton('Export as ZIP');
     await screen.findByText('1 file is missing');
   }
@@ -195,7 +195,9 @@ describe('a member', () => {
       owner: 'Priya Shah',
     });
     await phone.createRecord('openItem', { projectId, createdAt, number: '2', owner: 'Novak' });
-    await phone.navigate('ExportOpenItems', { filters: { firm: null, today: '2026-03-17' } });
+    await phone.navigateToScreen('ExportOpenItems', {
+      filters: { firm: null, today: '2026-03-17' },
+    });
     await pressButton('Excel', 'radio');
 
     const { bytes } = await pressAndReadSharedFile(phone, /^Hale Roofing/);
@@ -209,7 +211,7 @@ describe('a member', () => {
     const expected = new Uint8Array(readFileSync(PHOTO_PATH));
     await (await phone.getContext()).server.uploadPicture(key, expected);
     await seedPhoto(key);
-    await phone.navigate('ExportProject', { projectId });
+    await phone.navigateToScreen('ExportProject', { projectId });
 
     const files = await pressAndReadArchive('Export as ZIP');
 

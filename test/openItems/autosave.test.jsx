@@ -39,7 +39,7 @@ afterAll(() => server.stop());
 
 beforeEach(async () => {
   phone = createPhone({ serverUrl: server.url });
-  await phone.launch();
+  await phone.launchApp();
   const projectId = await seedProject(phone);
   const minutesId = await seedMinutes(phone, { projectId });
   await phone.syncNow();
@@ -53,7 +53,7 @@ beforeEach(async () => {
   const personId = await phone.createRecord('person', { projectId, name: 'Anna' });
   await phone.updateRecord('speaker', speaker.id, { personId });
   [{ id: openItemId }] = await phone.listRecords('openItem');
-  await phone.navigate('OpenItemDetail', { openItemId });
+  await phone.navigateToScreen('OpenItemDetail', { openItemId });
   await screen.findByDisplayValue('Call Anna');
 });
 
@@ -76,7 +76,7 @@ test('text survives being suspended and then killed', async () => {
   const { dispatch } = phone.getStore();
   await Promise.all(dispatch(baseApi.util.getRunningMutationsThunk()));
   phone.forceQuit();
-  await phone.launch();
+  await phone.launchApp();
 
   await expectStoredFields({ location: 'Roof' });
 });

@@ -34,7 +34,7 @@ afterAll(() => server.stop());
 
 beforeEach(async () => {
   phone = createPhone({ serverUrl: server.url });
-  await phone.launch();
+  await phone.launchApp();
   projectId = await seedProject(phone);
   firstMinutesId = await seedMinutes(phone, { projectId, heldAt: '2025-03-04T11:00:00.000Z' });
   await seedOpenItem(phone, {
@@ -46,7 +46,7 @@ beforeEach(async () => {
 });
 
 test('Recorder completes a carried item at the running meeting', async () => {
-  await phone.navigate('Recorder', { projectId, type: 'site_meeting' });
+  await phone.navigateToScreen('Recorder', { projectId, type: 'site_meeting' });
   const minutesId = await startRecording(phone);
   await pressButton('Seal the roof', 'checkbox');
 
@@ -56,7 +56,7 @@ test('Recorder completes a carried item at the running meeting', async () => {
 test('a completion in the editor of issued minutes does not rewrite them', async () => {
   phone.setOnline(false);
   await phone.createRecord('sentVersion', buildSentVersion(firstMinutesId, randomUUID()));
-  await phone.navigate('MinutesEditor', { minutesId: firstMinutesId });
+  await phone.navigateToScreen('MinutesEditor', { minutesId: firstMinutesId });
   await screen.findByText(/It stays as it was issued/);
   await pressButton('01.01 done', 'checkbox');
 
@@ -81,7 +81,7 @@ describe('with next week’s minutes', () => {
 
   beforeEach(async () => {
     minutesId = await seedMinutes(phone, { projectId, heldAt: '2025-03-11T11:00:00.000Z' });
-    await phone.navigate('MinutesEditor', { minutesId });
+    await phone.navigateToScreen('MinutesEditor', { minutesId });
   });
 
   test('a carried item takes this meeting’s note', async () => {
@@ -114,7 +114,7 @@ describe('with next week’s minutes', () => {
 
   test('a completion in last week’s editor does not rewrite last week', async () => {
     await phone.goBack();
-    await phone.navigate('MinutesEditor', { minutesId: firstMinutesId });
+    await phone.navigateToScreen('MinutesEditor', { minutesId: firstMinutesId });
     await pressButton('01.01 done', 'checkbox');
 
     await expectItemInMinutes(firstMinutesId, {

@@ -25,7 +25,7 @@ function expectRecords(entityName, expected) {
 
 beforeEach(async () => {
   phone = createPhone();
-  await phone.launch();
+  await phone.launchApp();
   projectId = await seedProject(phone);
 });
 
@@ -42,7 +42,7 @@ describe('the Open items tab', () => {
   }
 
   test('opens from a project with that project as its filter', async () => {
-    await phone.navigate('ProjectDetail', { projectId });
+    await phone.navigateToScreen('ProjectDetail', { projectId });
     await pressButton('1 open item');
 
     await expectOnlyFacadeItem();
@@ -110,7 +110,7 @@ describe('a new item', () => {
       await pressButton('Camera');
       await appKill;
 
-      await phone.launch();
+      await phone.launchApp();
 
       expect(await screen.findByDisplayValue('Crack in the lintel')).toBeOnTheScreen();
       expect(screen.getByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
@@ -130,7 +130,7 @@ test('a photo of a carried item joins the minutes in which it was added', async 
     createMinutes(transaction, { projectId, type: 'site_meeting' }),
   );
   await queuePicture(phone);
-  await phone.navigate('MinutesEditor', { minutesId });
+  await phone.navigateToScreen('MinutesEditor', { minutesId });
   await pressButton('Show all fields');
   await pressButton('Photos and history');
   await screen.findByText('History');
@@ -145,7 +145,7 @@ describe('an item’s detail', () => {
   beforeEach(async () => {
     minutesId = await seedMinutes(phone, { projectId, heldAt: '2025-03-03T09:00:00.000Z' });
     const openItemId = await seedOpenItem(phone, { projectId, minutesId, dueDate: '2025-03-13' });
-    await phone.navigate('OpenItemDetail', { openItemId });
+    await phone.navigateToScreen('OpenItemDetail', { openItemId });
   });
 
   test('shows a move in its history', async () => {
@@ -178,7 +178,7 @@ describe('People', () => {
     emails: [{ address: 'anna@example.com' }],
   };
 
-  beforeEach(() => phone.navigate('People', { projectId }));
+  beforeEach(() => phone.navigateToScreen('People', { projectId }));
 
   async function importContact() {
     phone.native.contacts = [contact, { id: '2', fullName: 'Dentist' }];
@@ -228,7 +228,7 @@ describe('People', () => {
 });
 
 describe('Meeting setup', () => {
-  beforeEach(() => phone.navigate('MeetingSetup', { projectId }));
+  beforeEach(() => phone.navigateToScreen('MeetingSetup', { projectId }));
 
   test('saves the period for objections as a number', async () => {
     await enterText('Days to object', ' 14');
@@ -253,7 +253,9 @@ describe('Meeting setup', () => {
 
 describe('Objections', () => {
   test('are not offered for unsent minutes', async () => {
-    await phone.navigate('Objections', { minutesId: await seedMinutes(phone, { projectId }) });
+    await phone.navigateToScreen('Objections', {
+      minutesId: await seedMinutes(phone, { projectId }),
+    });
 
     expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
   });
@@ -262,7 +264,7 @@ describe('Objections', () => {
     const minutesId = await seedMinutes(phone, { projectId });
     const version = { ...buildSentVersion(minutesId, randomUUID()), id: randomUUID() };
     await phone.writeDatabase((transaction) => upsertRows(transaction, 'sentVersion', [version]));
-    await phone.navigate('Objections', { minutesId });
+    await phone.navigateToScreen('Objections', { minutesId });
     await pressButton('Record objection');
     await enterText('Raised by', 'Weber Roofing');
     await enterText('Objection', 'We did not agree to that date.');

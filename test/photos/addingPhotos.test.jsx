@@ -190,7 +190,7 @@ if (Platform.OS === 'android') {
     await chooseSource('Take a photo');
     await appKill;
 
-    await phone.launch();
+    await phone.launchApp();
 
     expect(await screen.findByText(/Your photo was added/)).toBeOnTheScreen();
     expect(await phone.listRecords('attachment', { minutesId })).toHaveLength(1);

@@ -361,7 +361,7 @@ describe('a killed app', () => {
   test('the next launch saves every byte', async () => {
     const phone = await killDuringRecording();
 
-    await phone.launch();
+    await phone.launchApp();
 
     await expectAllAudioSaved(phone);
   });
@@ -369,7 +369,7 @@ describe('a killed app', () => {
   test('the next launch queues the recording with a message', async () => {
     const phone = await killDuringRecording();
 
-    await phone.launch();
+    await phone.launchApp();
     await screen.findByText(/Chalkline was closed during a recording/);
 
     expect(await isRecordingQueued(phone)).toBe(true);
@@ -381,7 +381,7 @@ describe('a killed app', () => {
     const sourcePath = path.join(phone.native.documentDirectory, sourceName);
     truncateSync(sourcePath, statSync(sourcePath).size - 50);
 
-    await phone.launch();
+    await phone.launchApp();
 
     expect((await readParts(phone)).map(decodeDurationSec)).toEqual([75]);
   });
@@ -390,11 +390,11 @@ describe('a killed app', () => {
     const phone = await killDuringRecording();
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     phone.native.freeBytes = 0;
-    await phone.launch();
+    await phone.launchApp();
     await screen.findByText(/An unfinished recording is kept/);
 
     phone.native.freeBytes = 1_000_000;
-    await phone.launch();
+    await phone.launchApp();
 
     await expectAllAudioSaved(phone);
   });

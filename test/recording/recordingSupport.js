@@ -10,9 +10,9 @@ const DECODED_BYTES_PER_SECOND = 8000;
 export async function openRecorder({ serverUrl, language = 'en', ...nativeState } = {}) {
   const phone = createPhone({ serverUrl });
   Object.assign(phone.native, nativeState);
-  await phone.launch();
+  await phone.launchApp();
   const projectId = await seedProject(phone, { language });
-  await phone.navigate('Recorder', { projectId, type: 'site_meeting' });
+  await phone.navigateToScreen('Recorder', { projectId, type: 'site_meeting' });
   return { phone, projectId };
 }
 

@@ -150,8 +150,11 @@ test('a language without a model on the server gets a notice', async () => {
 describe('an audio file', () => {
   async function openImportScreen() {
     const phone = createPhone({ serverUrl: server.url });
-    await phone.launch();
-    await phone.navigate('ImportAudio', { projectId: await seedProject(phone), type: 'meeting' });
+    await phone.launchApp();
+    await phone.navigateToScreen('ImportAudio', {
+      projectId: await seedProject(phone),
+      type: 'meeting',
+    });
     return phone;
   }
 

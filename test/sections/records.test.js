@@ -22,8 +22,8 @@ beforeEach(async () => {
   return () => context.dispose();
 });
 
-const runWrite = (write, argument) =>
-  context.database.runTransaction((transaction) => write(transaction, argument));
+const runMutation = (mutateRecords, argument) =>
+  context.database.runTransaction((transaction) => mutateRecords(transaction, argument));
 const listOfMinutes = (entityName) => listRecords(context.database, entityName, { minutesId });
 const listValues = async () => (await listOfMinutes('sectionValue')).map(({ value }) => value);
 
@@ -37,7 +37,7 @@ describe('with firms in an earlier diary', () => {
       sectionKey,
     };
     for (const name of ['Hale', 'Voltec']) {
-      const rowKey = await runWrite(addSectionRow, { ...list, name });
+      const rowKey = await runMutation(addSectionRow, { ...list, name });
       await context.createRecord('sectionValue', {
         ...list,
         rowKey,
@@ -48,26 +48,26 @@ describe('with firms in an earlier diary', () => {
   });
 
   test('copying takes their names without their head counts', async () => {
-    await runWrite(copyPreviousRows, { minutesId, sectionKey });
+    await runMutation(copyPreviousRows, { minutesId, sectionKey });
 
     expect(await listValues()).toEqual(['Hale', 'Voltec']);
   });
 
   test('copying skips a firm that is listed already', async () => {
-    await runWrite(addSectionRow, { minutesId, sectionKey, name: 'voltec ' });
-    await runWrite(copyPreviousRows, { minutesId, sectionKey });
+    await runMutation(addSectionRow, { minutesId, sectionKey, name: 'voltec ' });
+    await runMutation(copyPreviousRows, { minutesId, sectionKey });
 
     expect(await listValues()).toEqual(['voltec ', 'Hale']);
   });
 
   test('a removed row is restored in its position', async () => {
-    await runWrite(copyPreviousRows, { minutesId, sectionKey });
-    const deletedIds = await runWrite(deleteSectionRow, {
+    await runMutation(copyPreviousRows, { minutesId, sectionKey });
+    const deletedIds = await runMutation(deleteSectionRow, {
       minutesId,
       sectionKey,
       rowKey: deriveRowKey('Hale'),
     });
-    await runWrite(restoreSectionRow, deletedIds);
+    await runMutation(restoreSectionRow, deletedIds);
 
     expect(await listValues()).toEqual(['Hale', 'Voltec']);
   });

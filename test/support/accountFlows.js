@@ -6,7 +6,7 @@ import { createEmail } from './createEmail.js';
 /** `options` are those of `createPhone`. */
 export async function launchGuest(testServer, options) {
   const phone = createPhone({ serverUrl: testServer.url, ...options });
-  await phone.launch();
+  await phone.launchApp();
   return phone;
 }
 
@@ -33,7 +33,7 @@ export async function completeSignIn(testServer, email) {
 }
 
 export async function openSettings(phone) {
-  await phone.navigate('SettingsTab');
+  await phone.navigateToScreen('SettingsTab');
   await waitForRoute(phone, 'Settings');
 }
 

@@ -20,7 +20,7 @@ export const createAddress = (name) => `${name}-${randomUUID().slice(0, 8)}@exam
 /** Launches a guest's phone that has minutes with one decision. */
 export async function launchGuestWithMinutes(testServer) {
   const phone = createPhone({ serverUrl: testServer.url });
-  await phone.launch();
+  await phone.launchApp();
   const projectId = await seedProject(phone);
   const minutesId = await seedMinutes(phone, { projectId, heldAt: '2026-03-10T11:00:00.000Z' });
   const decisionId = await phone.createRecord('decision', { minutesId, text: 'Use brown tiles' });
@@ -42,7 +42,7 @@ export async function readShownPdf() {
 
 /** Opens Export, and returns the bytes of the preview. */
 export async function previewMinutes(phone, minutesId) {
-  await phone.navigate('Export', { minutesId, intent: 'send' });
+  await phone.navigateToScreen('Export', { minutesId, intent: 'send' });
   return readShownPdf();
 }
 

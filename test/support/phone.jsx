@@ -36,8 +36,9 @@ function getFocusedScreen() {
 
 const getStore = () => screen.UNSAFE_getByType(Provider).props.store;
 const getContext = () => getStore().dispatch((dispatch, getState, extra) => extra.getContext());
-const readDatabase = async (read) => read((await getContext()).database);
-const writeDatabase = (write) => readDatabase((database) => database.runTransaction(write));
+const readDatabase = async (queryRecords) => queryRecords((await getContext()).database);
+const writeDatabase = (mutateRecords) =>
+  readDatabase((database) => database.runTransaction(mutateRecords));
 
 /** Reads and writes the running app's own database, so seeded records sync like typed ones. */
 const DATABASE_ACCESS = {
@@ -92,7 +93,7 @@ export function createPhone({ serverUrl, billing = localBilling, hasSeenTour = t
     microphone: createMicrophoneControls(native),
     /** Launches without waiting for a screen, for an app that cannot start. */
     mountApp,
-    async launch() {
+    async launchApp() {
       mountApp();
       await waitFor(getFocusedScreen);
     },
@@ -112,7 +113,7 @@ export function createPhone({ serverUrl, billing = localBilling, hasSeenTour = t
     unlockScreen: () => setAppState('active'),
     setOnline: (isOnline) => setNetworkType(isOnline ? 'WIFI' : 'NONE'),
     setNetworkType,
-    async navigate(name, params) {
+    async navigateToScreen(name, params) {
       act(() => getFocusedScreen().navigation.navigate(name, params));
     },
     async goBack() {

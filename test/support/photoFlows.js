@@ -9,10 +9,10 @@ import { pressButton, seedMinutes, seedProject } from './userFlows.js';
 /** Launches a new phone, and opens empty minutes in the editor. */
 export async function openEmptyMinutes(phoneOptions) {
   const phone = createPhone(phoneOptions);
-  await phone.launch();
+  await phone.launchApp();
   const projectId = await seedProject(phone);
   const minutesId = await seedMinutes(phone, { projectId });
-  await phone.navigate('MinutesEditor', { minutesId });
+  await phone.navigateToScreen('MinutesEditor', { minutesId });
   return { phone, projectId, minutesId };
 }
 

@@ -72,7 +72,7 @@ export async function stopRecording(phone) {
 
 /** Records `durationSec` of the microphone's input, and ends in the editor. Returns `minutesId`. */
 export async function recordMeeting(phone, { projectId, type = 'site_meeting', durationSec = 60 }) {
-  await phone.navigate('Recorder', { projectId, type });
+  await phone.navigateToScreen('Recorder', { projectId, type });
   const minutesId = await startRecording(phone);
   phone.microphone.advanceClock(durationSec);
   await stopRecording(phone);

@@ -1,14 +1,14 @@
 import { addMonths } from 'date-fns/addMonths';
-import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { parseCount } from '../fieldKinds.js';
+import { formatIsoDate } from '../localDateTime.js';
 import { defineTextSection, defineType } from './defineType.js';
 
 /** The period ends on the day with the start's number, or on the last day of a shorter month. */
 function computeWarrantyEnd({ startDate, periodMonths }) {
   const monthCount = parseCount(periodMonths);
   if (!startDate || !monthCount) return '';
-  return formatISO(addMonths(parseISO(startDate), monthCount), { representation: 'date' });
+  return formatIsoDate(addMonths(parseISO(startDate), monthCount));
 }
 
 const REFUSAL = { sectionKey: 'result', fieldKey: 'outcome', value: 'refused' };

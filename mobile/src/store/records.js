@@ -10,10 +10,10 @@ import { baseApi } from './baseApi.js';
 
 const getEntityTags = (result, error, { entityName }) => [entityName];
 
-/** Makes an endpoint's `query` from `write(transaction, argument)`, which runs atomically. */
-export function runInTransaction(write) {
+/** Makes an endpoint's `query` from `mutateRecords(transaction, argument)`, which runs atomically. */
+export function runInTransaction(mutateRecords) {
   return (argument) => (context) =>
-    context.database.runTransaction((transaction) => write(transaction, argument));
+    context.database.runTransaction((transaction) => mutateRecords(transaction, argument));
 }
 
 export const {

@@ -27,9 +27,9 @@ export async function createDocumentContext({ language = 'en', platform } = {}) 
   const device = { ...createNodeDevice(), printer: createNodePrinter(platform) };
   const database = await openDatabase(device, 'documents.db');
   const bindToTransaction =
-    (write) =>
+    (mutateRecords) =>
     (...parameters) =>
-      database.runTransaction((transaction) => write(transaction, ...parameters));
+      database.runTransaction((transaction) => mutateRecords(transaction, ...parameters));
   const insertRecord = bindToTransaction(createRecord);
   const changeRecord = bindToTransaction(updateRecord);
   const createdAt = '2026-01-05T08:00:00.000Z';
