@@ -30,7 +30,8 @@ export function auditScreen() {
       const range = new Range();
       range.setStart(textNode, match.index);
       range.setEnd(textNode, match.index + match[0].length);
-      return [...range.getClientRects()].filter(({ width }) => width > 0).length > 1;
+      const fragments = [...range.getClientRects()].filter(({ width }) => width > 0);
+      return fragments.some(({ top }) => top !== fragments[0].top);
     });
   }
 

@@ -20,7 +20,7 @@ function ToolbarButton({ icon, label, onPress }) {
       role="button"
       aria-label={label}
       onPress={onPress}
-      className="min-h-12 min-w-12 items-center justify-center px-1 active:opacity-60"
+      className="min-h-12 min-w-12 items-center justify-center active:opacity-60 min-[360px]:px-1"
     >
       <Icon icon={icon} />
       <Text variant="caption" weight="medium" maxFontSizeMultiplier={1.2}>
