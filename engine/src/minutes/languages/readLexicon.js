@@ -31,7 +31,7 @@ export function readLexicon(url) {
     map,
     pattern,
     cue,
-    date,
+    date = {},
     misheard = {},
   } = parseSections(readFileSync(url, 'utf8'));
   return {

@@ -7,7 +7,7 @@ import { findBest } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { getNounTerms } from '../text/terms.js';
 import { capitalizeText, countWords, isDate, isWord, splitClauses } from '../text/tokens.js';
-import { readFactTokens } from '../topics/selectFacts.js';
+import { readFactTokens } from '../topics/readFactTokens.js';
 
 const MAX_DEFECT_WORDS = 18;
 

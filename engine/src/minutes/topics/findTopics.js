@@ -1,16 +1,15 @@
-import { getProbability } from '../classifier/labels.js';
 import { isConfident } from '../lines/confidence.js';
-import { sumBy } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
-import { matchStandingAgenda } from './matchStandingAgenda.js';
 import { countContentSentences } from './markTopicOpenings.js';
+import { matchStandingAgenda } from './matchStandingAgenda.js';
+import { moveReturns } from './moveReturns.js';
+import { isPreamble, isSmallTalk } from './smallTalk.js';
 import { splitPassages } from './splitPassages.js';
 import { writeHeading } from './writeHeading.js';
 import { writeReport } from './writeReport.js';
 
-const MIN_TOPIC_CONTENT_COUNT = 2.5;
-const MAX_CHAT_SHARE = 0.6;
-const MAX_OFF_SITE_CHAT_SHARE = 0.25;
+const MIN_TOPIC_CONTENT_COUNT = 4;
+const MIN_SUBJECT_CONTENT_COUNT = 3;
 
 function describePassage(sentences, lines, context) {
   const ownLines = lines.filter((line) => sentences.includes(line.sentences[0]));
@@ -20,25 +19,17 @@ function describePassage(sentences, lines, context) {
     ...writeHeading(sentences, context),
     isRequired: isCommanded || ownLines.length > 0,
   };
-  const isReview =
-    !isCommanded && ownLines.length > 0 && ownLines.every(({ kind }) => kind === 'update');
-  if (isReview)
+  const updateCount = ownLines.filter(({ kind }) => kind === 'update').length;
+  if (!isCommanded && updateCount > ownLines.length / 2)
     return {
       ...passage,
       heading: context.language.lexicon.maps.wording.get('previousItems'),
       headingTerms: [],
+      isAnnounced: true,
+      isReview: true,
     };
-  return { ...passage, heading: matchStandingAgenda(passage, context) ?? passage.heading };
-}
-
-function isSmallTalk({ sentences, isRequired }, { isAboutSite, spontaneity }) {
-  if (isRequired || hasCue(sentences[0], 'standardHeading')) return false;
-  const spoken = sentences.filter(({ terms }) => terms.length > 0);
-  const isOffSite =
-    isAboutSite &&
-    countContentSentences(spoken.filter(({ siteNounCount }) => siteNounCount > 0)) < 1;
-  const chatShare = sumBy(spoken, (sentence) => getProbability(sentence, 'chat')) / spoken.length;
-  return chatShare > (isOffSite && spontaneity === 0 ? MAX_OFF_SITE_CHAT_SHARE : MAX_CHAT_SHARE);
+  const heading = matchStandingAgenda(passage, context);
+  return heading ? { ...passage, heading, isAnnounced: true } : passage;
 }
 
 function isPartOfHeading(terms, otherTerms) {
@@ -57,51 +48,64 @@ function isSameTopic(first, second) {
   );
 }
 
-/** Joins a passage to the earlier topic that it returns to, and a brief aside to the topic before it. */
-function groupPassages(passages) {
+/** A brief passage that nobody announced is not an agenda item of its own. */
+function isAside({ isAnnounced, subjects, sentences }) {
+  const minCount = subjects.length > 0 ? MIN_SUBJECT_CONTENT_COUNT : MIN_TOPIC_CONTENT_COUNT;
+  return !isAnnounced && countContentSentences(sentences) < minCount;
+}
+
+function addPassage(topic, { sentences, isRequired }) {
+  topic.sentences = [...topic.sentences, ...sentences].sort(
+    (first, second) => first.index - second.index,
+  );
+  topic.isRequired ||= isRequired;
+}
+
+/** Joins a passage to the earlier topic that it returns to, and an aside to the topic it follows. */
+function groupPassages(passages, { sentences }) {
   const topics = [];
-  let current;
   for (const passage of passages) {
-    const isAside =
-      !passage.isRequired &&
-      !passage.sentences[0].opensTopic &&
-      countContentSentences(passage.sentences) < MIN_TOPIC_CONTENT_COUNT;
+    const previous = sentences[passage.sentences[0].index - 1];
     const topic =
-      topics.find((earlier) => isSameTopic(earlier, passage)) ?? (isAside ? current : undefined);
-    if (topic)
-      Object.assign(topic, {
-        sentences: [...topic.sentences, ...passage.sentences],
-        isRequired: topic.isRequired || passage.isRequired,
-      });
+      topics.find((earlier) => isSameTopic(earlier, passage)) ??
+      topics.find(
+        (earlier) => isAside(passage) && !earlier.isReview && earlier.sentences.includes(previous),
+      );
+    if (topic) addPassage(topic, passage);
     else topics.push(passage);
-    current = topic ?? passage;
   }
   return topics;
 }
 
-/** A topic's report or, where nothing was said besides its outcome, that outcome. */
-function writeBody(topic, lines, nextMeeting, context) {
-  const report = writeReport(
-    topic.sentences.filter((sentence) => !nextMeeting.sentences.includes(sentence)),
-    lines,
-    context,
+/** Files a task from the talk before the meeting under the first topic, and drops that talk. */
+function removePreamble([first, ...others], lines, context) {
+  if (others.length === 0 || first.isAnnounced || !isPreamble(first, context))
+    return first ? [first, ...others] : [];
+  const sentences = first.sentences.filter((sentence) =>
+    lines.some((line) => line.sentences[0] === sentence),
   );
-  const outcome = lines.find((line) => topic.sentences.includes(line.sentences[0]));
-  return report || !outcome
-    ? report
-    : `${context.language.lexicon.maps.wording.get(outcome.kind)} – ${outcome.text}.`;
+  others[0].unreported = sentences;
+  addPassage(others[0], { ...first, sentences });
+  return others;
+}
+
+function writeBody({ sentences, unreported = [] }, lines, nextMeeting, context) {
+  const discussed = sentences.filter(
+    (sentence) => ![...unreported, ...nextMeeting.sentences].includes(sentence),
+  );
+  return writeReport(discussed, lines, context);
 }
 
 /** Divides a meeting into agenda items, in the order of the standing agenda. Small talk is left out. */
 export function findTopics(lines, nextMeeting, context) {
   const draftLines = lines.filter(isConfident);
-  const passages = splitPassages(draftLines, context)
+  const passages = moveReturns(splitPassages(draftLines, context), draftLines, context)
     .map((sentences) => describePassage(sentences, draftLines, context))
     .filter((passage) => !isSmallTalk(passage, context));
   const agenda = context.meeting.standingAgenda ?? [];
   const getAgendaIndex = ({ heading }) =>
     agenda.includes(heading) ? agenda.indexOf(heading) : agenda.length;
-  return groupPassages(passages)
+  return groupPassages(removePreamble(passages, draftLines, context), context)
     .map((topic) => ({ ...topic, body: writeBody(topic, draftLines, nextMeeting, context) }))
     .filter(({ body, isRequired }) => body || isRequired)
     .sort((first, second) => getAgendaIndex(first) - getAgendaIndex(second));

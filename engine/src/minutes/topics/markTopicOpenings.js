@@ -9,7 +9,7 @@ const COHESION_WINDOW = 10;
 const LOOKAHEAD = 3;
 const CLOSURE_WINDOW = 5;
 const MIN_CONTENT_COUNT = 1.5;
-// In spontaneous speech, one subject takes this many more sentences.
+// Where people think aloud, one subject takes this many more sentences.
 const SPONTANEITY_CONTENT_COUNT = 16;
 
 /** How much of a passage is business, in sentences that name a thing. */
@@ -74,7 +74,7 @@ function scoreAnnouncement(sentence, passage, { isAboutSite }) {
   );
 }
 
-/** Whether someone starts a subtopic unannounced, once the one before has been settled. */
+/** Whether someone raises a new matter unannounced, once the one before has been settled. */
 function startsSubtopic(sentence, passage, upcoming, { isAboutSite, isMonologue, spontaneity }) {
   const sameSegment = passage
     .slice(-COHESION_WINDOW)

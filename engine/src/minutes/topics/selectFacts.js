@@ -1,108 +1,75 @@
 import { getProbability } from '../classifier/labels.js';
-import {
-  cleanTokens,
-  isAnaphor,
-  isListenerPronoun,
-  isPersonalPronoun,
-} from '../compose/cleanTokens.js';
-import { isActor } from '../tasks/findStatementOwner.js';
+import { isPersonalPronoun } from '../compose/cleanTokens.js';
 import { sortByDescending } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
-import { countWords, isVerb, isWord, splitClauses, trimTokens } from '../text/tokens.js';
+import { getNounTerms } from '../text/terms.js';
+import { countWords, isVerb, splitClauses } from '../text/tokens.js';
+import { isFigure } from './readFactTokens.js';
+import { hasDanglingPronoun, hasDependentOpener, isClause } from './standsAlone.js';
+import { getSubjects } from './subjects.js';
+import { toReportStyle } from './toReportStyle.js';
+import { getVocabulary, hasVocabularyCue } from './vocabulary.js';
 
 const MIN_SCORE = 0.42;
-const MIN_SOLE_SCORE = 0.2;
+const MIN_SOLE_SCORE = 0.25;
 const MIN_FACT_COUNT = 6;
 const SENTENCES_PER_FACT = 25;
 const MAX_WORD_COUNT = 40;
+const MAX_LABEL_WORD_COUNT = 7;
+const MAX_PART_COUNT = 3;
 
-const isFigure = (token, { words }) =>
-  (token.pos === 'NUM' && !words.proForm.has(token.norm)) || token.pos === 'DATE';
+const isFalseStart = ({ pos, norm }) => pos === 'INTJ' || /^[b-df-hj-np-tv-xz]h?$/.test(norm);
 
-/** A sentence without the personal remarks at its ends. A condition or a figure always stays. */
-export function readFactTokens(sentence, lexicon) {
-  const isFactual = (clause) => {
-    const clauseWords = clause.filter(isWord);
-    if (
-      clauseWords.some(
-        (token) =>
-          token.isSubjectNoun ||
-          isFigure(token, lexicon) ||
-          lexicon.words.conditionWord.has(token.norm),
-      )
-    )
-      return true;
-    const isDenial =
-      clauseWords.length > 1 &&
-      sentence.cues.some(
-        ({ name, start }) => name === 'negation' && clause.includes(sentence.tokens[start]),
-      );
-    return (
-      isDenial ||
-      (!clauseWords.some((token) => isPersonalPronoun(token, lexicon)) &&
-        clauseWords.some(({ terms }) => terms.length > 0))
-    );
-  };
-  const heading = sentence.cues.find(
-    ({ name, start }) => name === 'standardHeading' && start === 0,
-  );
-  const clauses = splitClauses(cleanTokens(sentence.tokens.slice(heading?.end), lexicon));
-  const kept = clauses
-    .slice(clauses.findIndex(isFactual), clauses.findLastIndex(isFactual) + 1)
-    .flat();
-  return trimTokens(
-    kept,
-    (token) => lexicon.words.connective.has(token.norm),
-    () => false,
+function isReportable(sentence, tokens, context) {
+  const previous = context.sentences[sentence.index - 1];
+  const elaboratesProposal =
+    previous?.turnIndex === sentence.turnIndex &&
+    getProbability(previous, 'propose', 'hypothetical') > 0.6 &&
+    !sentence.isPast;
+  return !(
+    tokens.length < 2 ||
+    countWords(tokens) > MAX_WORD_COUNT ||
+    sentence.isQuestion ||
+    elaboratesProposal ||
+    (sentence.isCutOff && tokens.at(-1).norm === sentence.tokens.at(-1).norm) ||
+    hasCue(sentence, 'topicCommand', 'minuting', 'absence', 'anecdote') ||
+    hasVocabularyCue(sentence.tokens, 'tentative', context)
   );
 }
 
 /** How much a sentence tells a reader who was not there. */
-function scoreFact(sentence, { language: { lexicon }, isAboutSite, spontaneity }) {
-  const tokens = readFactTokens(sentence, lexicon);
-  const nounCount = sentence.nounTerms.length + tokens.filter(isActor).length;
-  if (sentence.isQuestion || tokens[0]?.pos === 'PART' || nounCount === 0 || tokens.length < 2)
-    return 0;
-  if (
-    countWords(tokens) > MAX_WORD_COUNT ||
-    tokens.some((token) => isListenerPronoun(token, lexicon))
-  )
-    return 0;
-  if (
-    (sentence.isCutOff && tokens.at(-1) === sentence.tokens.at(-1)) ||
-    hasCue(sentence, 'topicCommand', 'minuting')
-  )
-    return 0;
+function scoreFact(sentence, tokens, context) {
+  if (!isReportable(sentence, tokens, context)) return 0;
+  const {
+    language: { lexicon },
+    isAboutSite,
+    spontaneity,
+  } = context;
   const hasFigure = tokens.some((token) => isFigure(token, lexicon));
-  const hasVerb = tokens.some(isVerb);
+  const isFinding = hasCue(sentence, 'defect', 'incident');
+  const isOffSite =
+    isAboutSite && sentence.siteNounCount + getSubjects(sentence, context).length === 0;
   const isAnnouncement =
-    hasCue(sentence, 'topicLead') ||
-    !(hasCue(sentence, 'defect', 'negation') || (hasFigure && countWords(tokens) > 6));
+    hasVocabularyCue(sentence.tokens, 'raising', context) ||
+    hasVocabularyCue(sentence.tokens, 'meetingTitle', context) ||
+    !(
+      isFinding ||
+      hasCue(sentence, 'negation') ||
+      (countWords(tokens) > MAX_LABEL_WORD_COUNT &&
+        (hasFigure || (!isOffSite && sentence.phrases.length > 1 && tokens.some(isVerb))))
+    );
   const factors = [
-    [
-      0.55,
-      isAnaphor(tokens, 0, lexicon) ||
-        (tokens[0].pos === 'PRON' && lexicon.words.thirdPersonPronoun.has(tokens[0].norm)),
-    ],
-    [0.55, ['AUX', 'PART'].includes(tokens[0].pos) || (tokens[0].pos === 'ADP' && !hasVerb)],
-    [0.5, !hasVerb && !hasFigure && !hasCue(sentence, 'negation', 'defect')],
     [0.7, tokens.some((token) => isPersonalPronoun(token, lexicon)) && !hasFigure],
-    [
-      0.6,
-      tokens.some(({ kind }) => kind === 'futureDate') &&
-        sentence.siteNounCount === 0 &&
-        isAboutSite,
-    ],
-    [0.6, countWords(tokens) < 4 && sentence.siteNounCount === 0 && !hasCue(sentence, 'incident')],
-    [
-      0.65,
-      isAboutSite && sentence.siteNounCount === 0 && !hasFigure && !hasCue(sentence, 'incident'),
-    ],
+    [0.6, tokens.some(({ norm }) => getVocabulary(context).words.deicticWord.has(norm))],
+    [0.3, tokens[0].pos === 'ADP' && countWords(tokens) < 5 && !isFinding],
+    [0.3, spontaneity > 0.5 && tokens.some(isFalseStart)],
+    [0.5, isOffSite && tokens.some(({ kind }) => kind === 'futureDate')],
+    [0.6, isOffSite && !hasFigure && !isFinding],
     [
       0.4,
       spontaneity > 0.5 &&
         (hasCue(sentence, 'discourseFiller') ||
-          !hasVerb ||
+          !tokens.some(isVerb) ||
           tokens.some(({ norm }) => lexicon.words.speakerPronoun.has(norm))),
     ],
     [
@@ -111,12 +78,14 @@ function scoreFact(sentence, { language: { lexicon }, isAboutSite, spontaneity }
     ],
   ];
   const information =
-    0.55 +
-    0.15 * Math.min(nounCount, 3) +
-    0.3 * hasFigure +
-    0.4 * hasCue(sentence, 'defect', 'incident');
+    0.55 + 0.15 * Math.min(getNounTerms(tokens).length, 3) + 0.3 * hasFigure + 0.4 * isFinding;
+  // A choice or promise that did not become a line was uncertain or taken back, so it is no fact.
+  // A defect is one, however firmly it is stated.
   const probability =
-    getProbability(sentence, 'report', 'done', 'moved', 'object', 'decide', 'assign', 'commit') +
+    getProbability(sentence, 'report', 'done', 'moved', 'object') +
+    (isFinding && !hasCue(sentence, 'negation', 'settled')
+      ? getProbability(sentence, 'decide')
+      : 0) +
     (isAnnouncement ? 0 : 0.7 * getProbability(sentence, 'topic'));
   return factors.reduce(
     (score, [factor, applies]) => (applies ? score * factor : score),
@@ -124,18 +93,75 @@ function scoreFact(sentence, { language: { lexicon }, isAboutSite, spontaneity }
   );
 }
 
-/** The few sentences of a topic that are worth reporting. */
+/** A clause with its own subject, or a note such as "No accidents" or "Two loads of sand". */
+function standsAlone({ sentence, tokens }, context) {
+  if (hasDependentOpener(tokens, context) || hasDanglingPronoun(tokens, context)) return false;
+  const isSpecific = sentence.siteNounCount + hasCue(sentence, 'defect') > 1;
+  if (context.isMonologue) return true;
+  if (getVocabulary(context).words.deicticOpener.has(tokens[0].norm) && !isSpecific) return false;
+  if (getNounTerms(tokens).length === 0) return false;
+  const isNote =
+    hasCue(sentence, 'incident') ||
+    (sentence.phrases.length > 1 && isSpecific && getProbability(sentence, 'report') > 0.6);
+  return (
+    isNote ||
+    (!isVerb(tokens[0]) && splitClauses(tokens).some((clause) => isClause(clause, context)))
+  );
+}
+
+/** Whether a sentence only names the thing that the next one is about: "The loading bay gate." */
+function isLabel({ sentence, tokens }, context) {
+  return (
+    sentence.phrases.length > 0 &&
+    sentence.opensTopic &&
+    tokens.length > 0 &&
+    !tokens.some((token) => isVerb(token) || token.pos === 'PRON') &&
+    countWords(tokens) <= MAX_LABEL_WORD_COUNT &&
+    getProbability(sentence, 'topic') > 0.4 &&
+    !hasCue(sentence, 'topicLead', 'topicCommand') &&
+    !hasVocabularyCue(sentence.tokens, 'meetingTitle', context)
+  );
+}
+
+/** Joins each sentence that cannot stand alone to the fact or label that its speaker gave just before. */
+function linkFacts(candidates, context) {
+  const facts = [];
+  candidates.forEach((candidate, index) => {
+    if (candidate.score < MIN_SOLE_SCORE) return;
+    if (standsAlone(candidate, context)) {
+      facts.push({ parts: [candidate] });
+      return;
+    }
+    const previous = candidates[index - 1];
+    const isContinuation =
+      candidate.score >= MIN_SCORE &&
+      !candidate.tokens.some(({ norm }) => getVocabulary(context).words.personPronoun.has(norm)) &&
+      previous?.sentence.index === candidate.sentence.index - 1 &&
+      previous.sentence.turnIndex === candidate.sentence.turnIndex;
+    if (!isContinuation) return;
+    const parts = facts.at(-1)?.parts;
+    if (parts?.at(-1) === previous && parts.length < MAX_PART_COUNT) parts.push(candidate);
+    else if (isLabel(previous, context) && isClause(candidate.tokens, context))
+      facts.push({ label: previous.sentence.phrases[0], parts: [candidate] });
+  });
+  return facts;
+}
+
+/**
+ * The few facts of a topic that are worth reporting, as `{ label, parts }`. The parts,
+ * `{ sentence, tokens }`, make sense only together, and after the noun phrase `label` if there is one.
+ */
 export function selectFacts(sentences, context) {
-  const scores = new Map(sentences.map((sentence) => [sentence, scoreFact(sentence, context)]));
-  return sortByDescending(sentences, (sentence) => scores.get(sentence))
+  const candidates = sentences.map((sentence) => {
+    const tokens = toReportStyle(sentence, context);
+    return { sentence, tokens, score: scoreFact(sentence, tokens, context) };
+  });
+  const maxCount =
+    MIN_FACT_COUNT + Math.floor(sentences.length / (context.isMonologue ? 2 : SENTENCES_PER_FACT));
+  return sortByDescending(linkFacts(candidates, context), ({ parts }) => parts[0].score)
     .filter(
-      (sentence, rank) =>
-        scores.get(sentence) >=
-        (rank === 0 && sentence.siteNounCount > 0 ? MIN_SOLE_SCORE : MIN_SCORE),
+      ({ parts: [{ score, sentence }] }, rank) =>
+        score >= MIN_SCORE || (rank === 0 && sentence.siteNounCount > 0),
     )
-    .slice(
-      0,
-      MIN_FACT_COUNT +
-        Math.floor(sentences.length / (context.isMonologue ? 2 : SENTENCES_PER_FACT)),
-    );
+    .slice(0, maxCount);
 }

@@ -1,90 +1,117 @@
-import { getProbability } from '../classifier/labels.js';
-import { cleanTokens } from '../compose/cleanTokens.js';
 import { formatLabel } from '../compose/findSubject.js';
-import { readArgument } from '../lines/readCommands.js';
 import { isLabel } from '../sentences/findNounPhrases.js';
-import { findBest } from '../text/collections.js';
-import { findCue } from '../text/patterns.js';
+import { sortByDescending, sumBy } from '../text/collections.js';
+import { hasCue } from '../text/patterns.js';
 import { getTerms } from '../text/terms.js';
-import { capitalizeText, isVerb, splitClauses } from '../text/tokens.js';
+import { capitalizeText } from '../text/tokens.js';
+import { findMainPhrase, MAX_HEADING_LENGTH } from './findMainPhrase.js';
+import { readAnnouncement, readSpokenHeading } from './readAnnouncement.js';
+import { listSubjects, weighSubjects } from './subjects.js';
+import { getVocabulary } from './vocabulary.js';
 
-const MAX_HEADING_LENGTH = 6;
-const MAX_CANDIDATE_SENTENCES = 100;
+const MIN_SUBJECT_WEIGHT = 1.4;
+const MIN_ADDED_WEIGHT = 2.4;
+const MIN_ADDED_SHARE = 0.3;
+const MIN_DOMINANT_SHARE = 0.45;
+const OPENING_LENGTH = 5;
+const CLOSING_LENGTH = 8;
+const MIN_OTHER_BUSINESS_POSITION = 0.7;
+const INVITATION_DISTANCE = 3;
 
-/** A phrase with what is attached to it or joined by "and", as far as a heading has room. */
-function widenPhrase(phrase, { tokens, phrases }) {
-  const joined = phrases.find(
-    ({ start }) => start === phrase.end + 1 && tokens[phrase.end].pos === 'CCONJ',
-  );
-  const widened = joined ? tokens.slice(phrase.start, joined.end) : phrase.extendedTokens;
-  return widened.length <= MAX_HEADING_LENGTH ? widened : phrase.tokens;
+/** The subjects that a passage mentions more than once, the most frequent first. */
+function rankSubjects(passage, context) {
+  const earlyWeights = weighSubjects(passage.slice(0, OPENING_LENGTH), context);
+  const entries = [...weighSubjects(passage, context)];
+  const totalWeight = sumBy(entries, ([, weight]) => weight);
+  return sortByDescending(entries, ([, weight]) => weight)
+    .filter(([, weight]) => weight >= MIN_SUBJECT_WEIGHT)
+    .map(([subject, weight]) => ({
+      subject,
+      weight,
+      share: weight / totalWeight,
+      isEarly: earlyWeights.get(subject) > 0.5,
+    }));
 }
 
-function scorePhrase(phrase, sentence, passage, { spontaneity, sentenceCountsByTerm }) {
-  const position = sentence.index - passage[0].index;
-  const mentionCount = passage.filter(
-    ({ terms }) => terms.includes(phrase.terms.at(-1)) && terms.includes(phrase.terms[0]),
-  ).length;
-  const isAnnounced =
-    sentence.opensTopic ||
-    (position === 1 && passage[0].opensTopic && passage[0].phrases.length === 0);
-  const factors = [
-    [4 - 2.5 * spontaneity, isAnnounced],
-    [2 - spontaneity, phrase.tokens.some((token) => token.isSiteNoun && !token.isGenericNoun)],
-    [1.4, phrase.terms.length > 1],
-    [0.5, phrase.isAttached],
-    [0.4, phrase.tokens.slice(0, -1).some(({ pos }) => pos === 'NUM')],
-    [0.4, phrase.tokens.length === 1 && phrase.tokens[0].isPlaceNoun && sentence.tokens.length > 4],
-  ];
-  // What is spoken of all through the meeting does not tell one topic from another.
-  const distinctiveness =
-    mentionCount /
-    Math.sqrt(Math.min(...phrase.terms.map((term) => sentenceCountsByTerm.get(term))));
-  const earliness =
-    (0.93 ** position * 0.8 ** sentence.phrases.indexOf(phrase)) ** (1 - spontaneity);
-  const score =
-    (1 - getProbability(sentence, 'chat', 'next')) *
-    distinctiveness ** spontaneity *
-    Math.sqrt(mentionCount) ** (1 - spontaneity) *
-    earliness;
-  return factors.reduce(
-    (product, [factor, applies]) => (applies ? product * factor : product),
-    score,
-  );
-}
+const isDominant = ({ weight, share }) => weight >= MIN_ADDED_WEIGHT && share >= MIN_DOMINANT_SHARE;
 
-function findMainPhrase(passage, context) {
-  const candidates = passage
-    .slice(0, MAX_CANDIDATE_SENTENCES)
-    .flatMap((sentence) => sentence.phrases.map((phrase) => ({ phrase, sentence })));
-  const best = findBest(candidates, ({ phrase, sentence }) =>
-    scorePhrase(phrase, sentence, passage.slice(0, MAX_CANDIDATE_SENTENCES), context),
-  );
-  return best && widenPhrase(best.phrase, best.sentence);
-}
-
-function readSpokenHeading([opening], context) {
-  const cue = findCue(opening, 'topicCommand');
-  const standard = findCue(opening, 'standardHeading');
-  if (standard && !cue) return opening.tokens.slice(standard.start, standard.end);
-  const argument = cue && readArgument(opening, cue.end, context).argument;
-  if (!argument) return undefined;
-  const tokens = cleanTokens(argument.tokens, context.language.lexicon);
-  const isHeading = (candidate) =>
-    candidate?.length > 0 &&
-    candidate.length <= MAX_HEADING_LENGTH &&
-    !candidate.slice(1).some(isVerb);
-  return [tokens, splitClauses(tokens)[0]].find(isHeading);
-}
-
-/** Names a passage by what was announced, or else by the thing most spoken of. */
-export function writeHeading(passage, context) {
-  const { wording } = context.language.lexicon.maps;
-  const tokens = readSpokenHeading(passage, context) ?? findMainPhrase(passage, context);
-  if (!tokens) return { heading: wording.get('general'), headingTerms: [] };
+function describePhrase(tokens, context) {
   return {
     heading: capitalizeText(formatLabel(tokens, context.language)),
     headingTerms: getTerms(tokens.filter(({ isPlaceNoun }) => !isPlaceNoun)),
     hasLabel: tokens.some(isLabel),
+    subjects: listSubjects(tokens, context),
   };
+}
+
+function describeSubject(subject, { language }) {
+  return {
+    heading: subject,
+    headingTerms: subject.toLowerCase().split(' ').map(language.stemWord),
+    subjects: [subject],
+  };
+}
+
+/** Adds a subject that fills much of the passage: "Roof and scaffolding", "Block B: concrete". */
+function addSubject(description, rankedSubjects, context) {
+  const { maps, capitalizesNouns } = getVocabulary(context);
+  const added = rankedSubjects.find(
+    ({ subject, weight, share }) =>
+      !description.subjects.includes(subject) &&
+      weight >= MIN_ADDED_WEIGHT &&
+      share >= MIN_ADDED_SHARE,
+  );
+  if (!added || context.meeting.type === 'acceptance') return description;
+  const conjunction = ` ${maps.wording.get('conjunction')} `;
+  const parts = [
+    description.heading,
+    capitalizesNouns ? added.subject : added.subject.toLowerCase(),
+  ];
+  const joiner = parts.some((part) => part.includes(conjunction)) ? '; ' : conjunction;
+  const isPlace = description.subjects.length === 0 && (added.isEarly || description.isAnnounced);
+  if (isPlace && added.share < MIN_DOMINANT_SHARE) return description;
+  const heading = parts.join(isPlace ? ': ' : joiner);
+  return heading.split(' ').length > MAX_HEADING_LENGTH ? description : { ...description, heading };
+}
+
+function describeMainSubject(passage, rankedSubjects, context) {
+  const announcement = readAnnouncement(passage, context);
+  const announced = announcement && describePhrase(announcement.tokens, context);
+  const subject = rankedSubjects.find(({ isEarly }) => isEarly)?.subject;
+  if (announced && (announcement.isPlain || !subject || announced.subjects.includes(subject)))
+    return { ...announced, isAnnounced: announcement.isPlain };
+  const dominant = rankedSubjects.find(isDominant);
+  if (subject || dominant) return describeSubject(subject ?? dominant.subject, context);
+  const tokens = findMainPhrase(passage, context);
+  return tokens
+    ? describePhrase(tokens, context)
+    : describeSubject(context.language.lexicon.maps.wording.get('general'), context);
+}
+
+/** Whether a meeting ends on other business: the chair asks for it, or no one subject prevails. */
+function isOtherBusiness(passage, { isAnnounced }, rankedSubjects, context) {
+  const { sentences, isMonologue, isAboutSite, meeting } = context;
+  const [{ index }] = passage;
+  const isLast =
+    sentences.length - passage.at(-1).index <= CLOSING_LENGTH &&
+    index > MIN_OTHER_BUSINESS_POSITION * sentences.length;
+  if (!isLast || isMonologue || meeting.type === 'acceptance') return false;
+  const isInvited = sentences
+    .slice(Math.max(0, index - INVITATION_DISTANCE), index + 1)
+    .some((sentence) => hasCue(sentence, 'otherBusiness'));
+  const isMixed =
+    isAboutSite && !isAnnounced && passage.slice(1).some(({ opensSubtopic }) => opensSubtopic);
+  return (isInvited || isMixed) && !rankedSubjects.some(isDominant);
+}
+
+/** Names a passage by what was announced, else by its trade, else by the thing most spoken of. */
+export function writeHeading(passage, context) {
+  const spoken = readSpokenHeading(passage, context);
+  if (spoken) return { ...describePhrase(spoken, context), isAnnounced: true };
+  const rankedSubjects = rankSubjects(passage, context);
+  const description = describeMainSubject(passage, rankedSubjects, context);
+  if (!isOtherBusiness(passage, description, rankedSubjects, context))
+    return addSubject(description, rankedSubjects, context);
+  const heading = getVocabulary(context).maps.wording.get('otherBusiness');
+  return { ...describeSubject(heading, context), isAnnounced: true };
 }

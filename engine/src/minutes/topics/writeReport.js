@@ -1,59 +1,18 @@
 import { getProbability, TASK_LABELS } from '../classifier/labels.js';
-import { cleanTokens, isListenerPronoun } from '../compose/cleanTokens.js';
+import { formatLabel } from '../compose/findSubject.js';
 import { writeStatement } from '../compose/writeStatement.js';
-import { isConditionalAssent } from '../decisions/linkExchanges.js';
 import { getSpeakerParty } from '../sentences/attendees.js';
+import { listUnique } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { getNounTerms } from '../text/terms.js';
-import { capitalizeText, countWords, joinTokens } from '../text/tokens.js';
-import { readFactTokens, selectFacts } from './selectFacts.js';
+import { capitalizeText, createToken } from '../text/tokens.js';
+import { explainsObjection, isContested, isObjection, writeObjection } from './objections.js';
+import { selectFacts } from './selectFacts.js';
+import { toReportStyle } from './toReportStyle.js';
+import { getVocabulary } from './vocabulary.js';
 
-const MIN_CUED_OBJECTION_PROBABILITY = 0.15;
-const MIN_OBJECTION_PROBABILITY = 0.65;
-const MAX_OBJECTION_WORDS = 45;
-
-function isObjection(sentence, { spontaneity }) {
-  const probability = getProbability(sentence, 'object');
-  if (sentence.isQuestion) return false;
-  if (hasCue(sentence, 'formalObjection')) return true;
-  if (isConditionalAssent(sentence) && sentence.nounTerms.length > 0 && spontaneity < 0.5)
-    return true;
-  if (hasCue(sentence, 'objection', 'notice'))
-    return probability > MIN_CUED_OBJECTION_PROBABILITY + spontaneity / 2;
-  return (
-    probability > MIN_OBJECTION_PROBABILITY + spontaneity / 2 &&
-    sentence.terms.length > 1 &&
-    countWords(sentence.tokens) <= MAX_OBJECTION_WORDS
-  );
-}
-
-/** The reason for an objection is reported with it, even if it is an "if". */
-function explainsObjection(sentence, { sentences, language }) {
-  const previous = sentences[sentence.index - 1];
-  if (previous?.turnIndex !== sentence.turnIndex || !hasCue(previous, 'formalObjection'))
-    return false;
-  return (
-    sentence.siteNounCount > 0 &&
-    !sentence.isQuestion &&
-    !sentence.tokens.some((token) => isListenerPronoun(token, language.lexicon))
-  );
-}
-
-/** An objection names who raised it. Words addressed to someone are quoted, since "you" is not known. */
-function writeObjection(sentence, context) {
-  const { lexicon } = context.language;
-  const tokens = cleanTokens(sentence.tokens, lexicon);
-  const { name } = getSpeakerParty(sentence.speaker, context.parties);
-  const kind =
-    ['objection', 'notice', 'condition'].find((cueName) => hasCue(sentence, cueName)) ?? 'concern';
-  const isAddressed = tokens.some((token) => isListenerPronoun(token, lexicon));
-  const text = isAddressed
-    ? `"${capitalizeText(joinTokens(tokens))}"`
-    : writeStatement(tokens, sentence.speaker, context);
-  return !isAddressed && (text.includes(name) || context.isMonologue)
-    ? text
-    : `${name} ${lexicon.maps.wording.get(kind)}: ${text}`;
-}
+const EXCUSE_DISTANCE = 2;
+const ANTECEDENT_DISTANCE = 5;
 
 function isRejectedProposal(sentence, { sentences, spontaneity }) {
   const isProposal =
@@ -87,39 +46,91 @@ function writeProposal({ action }, { lexicon, formatAction }) {
   return `${lexicon.maps.wording.get('proposal')}: ${formatAction({ ...action, complement })}`;
 }
 
-/** Writes a topic's report in the order spoken: earlier items, facts, objections, what was turned down. */
+function writeFact({ label, parts }, context) {
+  const [{ sentence }] = parts;
+  const tokens = parts.flatMap(({ tokens: [first, ...rest] }, index) => [
+    ...(index > 0 ? [createToken(';')] : []),
+    index > 0 ? context.language.toMidSentence(first, 0, [first, ...rest]) : first,
+    ...rest,
+  ]);
+  const statement = writeStatement(tokens, sentence.speaker, context);
+  if (label)
+    return `${capitalizeText(formatLabel(label.extendedTokens, context.language))}: ${statement}`;
+  const { name } = getSpeakerParty(sentence.speaker, context.parties);
+  return isContested(sentence, context) && !context.isMonologue && !statement.includes(name)
+    ? `${name} ${getVocabulary(context).maps.wording.get('statement')}: ${statement}`
+    : statement;
+}
+
+function writeOutcome({ kind, text }, { language }) {
+  return `${language.lexicon.maps.wording.get(kind)} – ${text}`;
+}
+
+/** What a line says is not repeated, nor why its date was corrected. The facts that led to it are. */
+function isStated(sentence, lines) {
+  const isExcuse = ({ correction }) =>
+    correction?.turnIndex === sentence.turnIndex &&
+    Math.abs(correction.index - sentence.index) <= EXCUSE_DISTANCE;
+  const isFinding =
+    getProbability(sentence, 'report') +
+      hasCue(sentence, 'defect') * getProbability(sentence, 'topic') >=
+    0.5;
+  return lines.some(
+    (line) =>
+      line.statement === sentence ||
+      isExcuse(line) ||
+      (line.sources.includes(sentence) &&
+        getProbability(sentence, 'decide', ...TASK_LABELS) > 0.7) ||
+      (line.sentences.includes(sentence) && (line.isCommand || !isFinding)),
+  );
+}
+
+/** The decision that an objection refers to without naming it: "That's a variation." */
+function findOpposedDecision(objection, lines) {
+  if (objection.siteNounCount > Number(hasCue(objection, 'notice'))) return undefined;
+  return lines.find(
+    ({ kind, sentences }) =>
+      kind === 'decision' &&
+      sentences[0].index <= objection.index + 2 * hasCue(objection, 'condition') &&
+      objection.index - sentences.at(-1).index <= ANTECEDENT_DISTANCE,
+  );
+}
+
+function writeSentence(sentence, facts, lines, context) {
+  if (isObjection(sentence, context)) {
+    const decision = findOpposedDecision(sentence, lines);
+    return [decision && writeOutcome(decision, context), writeObjection(sentence, context)];
+  }
+  const fact = facts.find(({ parts }) => parts.some((part) => part.sentence === sentence));
+  if (fact) return fact.parts[0].sentence === sentence ? [writeFact(fact, context)] : [];
+  if (isStated(sentence, lines)) return [];
+  if (explainsObjection(sentence, context))
+    return [writeStatement(toReportStyle(sentence, context), sentence.speaker, context)];
+  return isRejectedProposal(sentence, context) ? [writeProposal(sentence, context.language)] : [];
+}
+
+/**
+ * Writes a topic's report in the order spoken: earlier items, facts, objections, what was turned
+ * down. Where nothing was said besides the topic's outcome, the report is that outcome.
+ */
 export function writeReport(sentences, lines, context) {
-  const { lexicon } = context.language;
-  const { wording } = lexicon.maps;
-  // What a line says is not repeated, but the facts that led to it are.
-  const isStated = (sentence) =>
-    lines.some(
-      (line) =>
-        [line.statement, line.correction].includes(sentence) ||
-        (line.sources.includes(sentence) &&
-          getProbability(sentence, 'decide', ...TASK_LABELS) > 0.7) ||
-        (line.sentences.includes(sentence) &&
-          (line.isCommand || getProbability(sentence, 'report') < 0.5)),
-    );
+  const { wording } = context.language.lexicon.maps;
+  const ownLines = lines.filter((line) => sentences.includes(line.sentences[0]));
   const facts = selectFacts(
-    sentences.filter((sentence) => !isStated(sentence)),
+    sentences.filter((sentence) => !isStated(sentence, lines) && !isObjection(sentence, context)),
     context,
   );
-  return sentences
-    .flatMap((sentence) => {
-      const texts = lines
+  const report = sentences
+    .flatMap((sentence) => [
+      ...ownLines
         .filter((line) => line.item && line.sentences[0] === sentence)
-        .map((update) => writeUpdate(update, wording));
-      if (isObjection(sentence, context)) texts.push(writeObjection(sentence, context));
-      else if (
-        facts.includes(sentence) ||
-        (!isStated(sentence) && explainsObjection(sentence, context))
-      )
-        texts.push(writeStatement(readFactTokens(sentence, lexicon), sentence.speaker, context));
-      else if (!isStated(sentence) && isRejectedProposal(sentence, context))
-        texts.push(writeProposal(sentence, context.language));
-      return texts;
-    })
-    .map((text) => (text.endsWith('.') ? text : `${text}.`))
-    .join(' ');
+        .map((update) => writeUpdate(update, wording)),
+      ...writeSentence(sentence, facts, lines, context),
+    ])
+    .filter(Boolean);
+  const outcome = ownLines.find(({ kind }) => kind === 'decision') ?? ownLines[0];
+  const hasOnlyProposals = report.every((text) => text.startsWith(wording.get('proposal')));
+  const texts =
+    hasOnlyProposals && outcome ? [writeOutcome(outcome, context), ...report] : listUnique(report);
+  return texts.map((text) => (text.endsWith('.') ? text : `${text}.`)).join(' ');
 }

@@ -1,0 +1,75 @@
+import { getProbability } from '../classifier/labels.js';
+import { sumBy } from '../text/collections.js';
+import { isNoun } from '../text/tokens.js';
+import { getVocabulary } from './vocabulary.js';
+
+const MIN_COMPOUND_PART_LENGTH = 4;
+
+const subjectsBySentence = new WeakMap();
+
+/** The subject of the longest known first or last part of a compound. */
+function findCompoundSubject(stem, subjectsByKeyword) {
+  for (let length = stem.length - 3; length >= MIN_COMPOUND_PART_LENGTH; length--) {
+    const subject =
+      subjectsByKeyword.get(stem.slice(0, length)) ?? subjectsByKeyword.get(stem.slice(-length));
+    if (subject) return subject;
+  }
+  return undefined;
+}
+
+/** The trades and building elements that `tokens` mention, once for each mention. */
+export function listSubjects(tokens, context) {
+  if (!context.isAboutSite) return [];
+  const { subjectsByKeyword, hasCompounds, toKey } = getVocabulary(context);
+  return tokens.flatMap((token, index) => {
+    if (token.party) return [];
+    if (hasCompounds) {
+      const stem = toKey(token.norm);
+      return (
+        (isNoun(token) &&
+          (subjectsByKeyword.get(stem) ?? findCompoundSubject(stem, subjectsByKeyword))) ||
+        []
+      );
+    }
+    const { norm, lemma } = token;
+    const next = tokens[index + 1];
+    const keyword = [`${norm} ${next?.norm}`, `${norm} ${next?.lemma}`, norm, lemma].find((key) =>
+      subjectsByKeyword.has(key),
+    );
+    return subjectsByKeyword.get(keyword) ?? [];
+  });
+}
+
+export function getSubjects(sentence, context) {
+  if (!subjectsBySentence.has(sentence))
+    subjectsBySentence.set(sentence, listSubjects(sentence.tokens, context));
+  return subjectsBySentence.get(sentence);
+}
+
+function weighKeys(sentences, listKeys) {
+  const weights = new Map();
+  for (const sentence of sentences) {
+    const weight = 1 - getProbability(sentence, 'chat', 'next');
+    for (const key of listKeys(sentence)) weights.set(key, (weights.get(key) ?? 0) + weight);
+  }
+  return weights;
+}
+
+/** Maps each subject to how often `sentences` mention it outside small talk. */
+export function weighSubjects(sentences, context) {
+  return weighKeys(sentences, (sentence) => getSubjects(sentence, context));
+}
+
+/** A vector of the nouns and subjects of `sentences`, for measureSimilarity. */
+export function createProfile(sentences, context) {
+  return weighKeys(sentences, (sentence) => [
+    ...sentence.nounTerms,
+    ...getSubjects(sentence, context),
+  ]);
+}
+
+/** The cosine similarity of two profiles. */
+export function measureSimilarity(first, second) {
+  const product = sumBy([...first], ([key, weight]) => weight * (second.get(key) ?? 0));
+  return product && product / Math.hypot(...first.values()) / Math.hypot(...second.values());
+}
