@@ -76,7 +76,7 @@ export function OpenItemsScreen({ route, navigation }) {
         query={list.query}
         data={list.rows}
         renderItem={renderRow}
-        onEndReached={list.loadMore}
+        onEndReached={list.loadNextPage}
         windowSize={9}
         empty={hasFilters ? noMatches : noItems}
         header={

@@ -59,7 +59,7 @@ export function useOpenItemList(requestedProjectId) {
   const page = useLatestData(query);
   const rows = useMemo(() => page && buildRows(page), [page]);
 
-  function loadMore() {
+  function loadNextPage() {
     if (!query.isFetching && page?.totalCount > limit) setLimit(limit + PAGE_SIZE);
   }
 
@@ -72,6 +72,6 @@ export function useOpenItemList(requestedProjectId) {
     changeFilters,
     clearFilters: () => changeFilters(NO_FILTERS),
     retainItem,
-    loadMore,
+    loadNextPage,
   };
 }

@@ -86,7 +86,7 @@ export function SearchScreen({ route }) {
 
   return (
     <Screen title={t('search.title')} layout="list">
-      <View className="gap-2 px-4 pb-1">
+      <View className="gap-2 px-4 pb-1 pt-2">
         <SearchBox
           label={t('search.label')}
           value={request.searchText}
@@ -101,7 +101,7 @@ export function SearchScreen({ route }) {
         query={search.query}
         data={search.rows}
         renderItem={renderRow}
-        onEndReached={search.loadMore}
+        onEndReached={search.loadNextPage}
         keyboardDismissMode="on-drag"
         empty={getEmptyState()}
       />

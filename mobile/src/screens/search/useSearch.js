@@ -33,7 +33,7 @@ export function useSearch(initialText) {
   });
   const rows = useMemo(() => results && buildRows(results.groups, !kind), [results, kind]);
 
-  function loadMore() {
+  function loadNextPage() {
     if (!kind || searchQuery.isFetching || !results?.groups[0]?.hasMore) return;
     setRequest({ ...request, pageCount: pageCount + 1 });
   }
@@ -46,6 +46,6 @@ export function useSearch(initialText) {
     words: results?.words ?? [],
     unindexedCount,
     indexError: indexQuery.error,
-    loadMore,
+    loadNextPage,
   };
 }
