@@ -3,8 +3,8 @@ import { ENTITIES } from '@chalkline/domain/entities';
 import { ERROR_STATUS } from '@chalkline/domain/errors';
 import { expect, test } from 'vitest';
 import { createI18n, resolveLanguage } from '../../mobile/src/i18n/createI18n.js';
-import de from '../../mobile/src/i18n/de/index.js';
-import en from '../../mobile/src/i18n/en/index.js';
+import de from '../../mobile/src/i18n/de.json';
+import en from '../../mobile/src/i18n/en.json';
 
 const SOURCE_DIRECTORY = new URL('../../mobile/src/', import.meta.url);
 

@@ -1,8 +1,8 @@
 import { LANGUAGES } from '@chalkline/domain/languages';
 import { getMinutesType, MINUTES_TYPES } from '@chalkline/domain/minutesTypes';
 import { createInstance } from 'i18next';
-import de from './de/index.js';
-import en from './en/index.js';
+import de from './de.json';
+import en from './en.json';
 
 const FALLBACK_LANGUAGE = 'en';
 
