@@ -34,7 +34,11 @@ export async function draftMinutes({ transcript, meeting }) {
   const tasks = findTasks(usedSentences, context);
   const decisions = findDecisions(usedSentences, context);
 
-  const corrected = applyCorrections([...commands, ...updates, ...tasks, ...decisions], context);
+  const corrected = applyCorrections(
+    [...commands, ...updates, ...tasks, ...decisions],
+    nextMeeting,
+    context,
+  );
   const merged = mergeDuplicates(removeReversed(corrected, context), context);
   const lines = demoteIsolatedLines(merged, context);
   const suggestions = selectSuggestions(lines, context);

@@ -71,3 +71,15 @@ test('background that nobody speaks of is never reported as discussed', async ()
   });
   expect(JSON.stringify(draft)).not.toMatch(/window|gutter|04\.0|safety|purlin/i);
 });
+
+test('an earlier item that is moved keeps its new date past the closing words', async () => {
+  const turns = [
+    'A: Is the gutter repaired?',
+    'C: No, we could not repair the gutter because of the rain. The repair is moved to the twentieth of March.',
+    'A: That is all for today.',
+  ];
+  expect(await draftDialogue(turns, { previousOpenItems })).toMatchObject({
+    updates: [{ number: '04.02', change: 'moved', dueDate: '2026-03-20' }],
+    decisions: [],
+  });
+});

@@ -3,10 +3,34 @@ import { findBest } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 
 const MIN_SCORE = 0.6;
+const CLOSING_LENGTH = 5;
+const MIN_MEETING_LENGTH = 15;
 const EXCHANGE_LENGTH = 6;
 
+/** A bare date with which the chair closes the meeting: "Fortnight today, then." */
+function findClosingDate(datedSentences, sentences) {
+  const [last, previous] = datedSentences.toReversed();
+  if (
+    last?.speaker !== sentences[0]?.speaker ||
+    !(last?.index >= sentences.length - CLOSING_LENGTH)
+  )
+    return undefined;
+  const isEcho =
+    previous?.dueDate.date === last.dueDate.date && last.index - previous.index <= CLOSING_LENGTH;
+  const isTask =
+    last.dueDate.kind === 'deadline' ||
+    last.siteNounCount > 0 ||
+    getProbability(last, 'request', 'commit', 'assign') > 0.5;
+  return isEcho ||
+    isTask ||
+    last.dueDate.rule === 'tomorrow' ||
+    sentences.length < MIN_MEETING_LENGTH
+    ? undefined
+    : last;
+}
+
 /** Finds the date of the next meeting, with the sentences that fix it. */
-export function findNextMeeting({ sentences, meetingDay, spontaneity }) {
+export function findNextMeeting({ sentences, meetingDay, spontaneity, isMonologue }) {
   // In spontaneous speech, a bare "the first" is rarely a day.
   const isAhead = ({ dueDate }) =>
     dueDate?.date > meetingDay &&
@@ -34,7 +58,10 @@ export function findNextMeeting({ sentences, meetingDay, spontaneity }) {
       getProbability(sentence, 'request', 'commit', 'assign') * 0.5,
     MIN_SCORE,
   );
-  if (!opening) return { date: null, sentences: [] };
+  if (!opening) {
+    const closing = isMonologue ? undefined : findClosingDate(sentences.filter(isAhead), sentences);
+    return { date: closing?.dueDate.date ?? null, sentences: closing ? [closing] : [] };
+  }
   const dated = readExchange(opening).filter(isAhead);
   const settled =
     dated.findLast(

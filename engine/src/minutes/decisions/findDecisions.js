@@ -18,7 +18,7 @@ function selectStatement(members, getContent) {
       0.2 * Math.min(sentence.siteNounCount, 1) -
       0.2 * sentence.isQuestion -
       isConditionalAssent(sentence) -
-      0.7 * hasCue(sentence, 'drawback') -
+      0.7 * hasCue(sentence, 'drawback', 'personalRemark') -
       0.015 * sentence.tokens.length,
   );
 }

@@ -126,12 +126,16 @@ export function scoreDecision(exchange, context) {
     isConcluded: members.some((sentence) => drawsConclusion(sentence, context.sentences)),
     smallTalk: getProbability(statement, 'chat') + hasCue(statement, 'immediate'),
     isDefect:
-      hasCue(statement, 'defect', 'drawback') &&
+      hasCue(statement, 'defect', 'drawback', 'personalRemark') &&
       !hasCue(statement, 'resolution', 'settled', 'conclusion') &&
       !statement.action?.isLed,
     isRestated: members.filter((sentence) => getProbability(sentence, 'decide') > 0.15).length > 1,
     dissent: measureDissent(statement, following),
-    isLeftOpen: [...members, ...following].some((sentence) => hasCue(sentence, 'undecided')),
+    isLeftOpen: [
+      ...members,
+      ...following,
+      ...window.slice(topicIndex, topicIndex + 1).filter(({ nounTerms }) => nounTerms.length === 0),
+    ].some((sentence) => hasCue(sentence, 'undecided')),
     isHedged: hasCue(statement, 'hedge') && members.length === 1,
     isMinuting: hasCue(statement, 'minuting') && statement.siteNounCount === 0,
     isHistory: hasCue(statement, 'anecdote') || hasCue(members.at(-1), 'pastDecision'),

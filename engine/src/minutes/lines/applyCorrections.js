@@ -8,13 +8,17 @@ const LEAD_IN_LENGTH = 3;
 const MIN_EVIDENCE = 0.2;
 const MIN_TARGET_CONFIDENCE = 0.3;
 const MIN_SCORE = 2.6;
-const NEARBY_DISTANCE = 5;
+const NEARBY_DISTANCE = 7;
 
 /** The sentence with those that lead up to it: "That drawing. I said Monday. Make it Friday." */
-function readLeadIn(sentence, sentences) {
+function readLeadIn(sentence, sentences, isMonologue) {
   const turn = sentences
     .slice(Math.max(0, sentence.index - LEAD_IN_LENGTH), sentence.index + 1)
-    .filter(({ turnIndex }) => turnIndex === sentence.turnIndex);
+    .filter(({ turnIndex, segmentIndexes }) =>
+      isMonologue
+        ? segmentIndexes.includes(sentence.segmentIndexes[0])
+        : turnIndex === sentence.turnIndex,
+    );
   return turn.slice(
     Math.max(
       0,
@@ -31,14 +35,16 @@ function measureEvidence(leadIn) {
     getProbability(sentence, 'next', 'hypothetical', 'done') > 0.6
   )
     return 0;
-  const isPlainReport = getProbability(sentence, 'report') > 0.7 && !hasCue(sentence, 'correction');
+  // "Monday, then." reopens the date that was just given.
+  const isBareDate = sentence.terms.length === 0;
+  const isPlainReport = getProbability(sentence, 'report') > 0.5 && !hasCue(sentence, 'correction');
   const hasCorrectionCue = leadIn.some((other) =>
     hasCue(other, 'correction', 'interruption', 'absence'),
   );
   return Math.min(
     1,
     getMaximum(leadIn, (other) => getProbability(other, 'correct', 'moved')) +
-      (hasCorrectionCue && !isPlainReport ? 0.45 : 0),
+      (isPlainReport ? 0 : MIN_EVIDENCE + 0.35 * (hasCorrectionCue || isBareDate)),
   );
 }
 
@@ -82,7 +88,7 @@ function scoreTarget(line, leadIn, parties) {
   const isByPromiser =
     line.sentences.find(({ dueDate }) => dueDate)?.speaker === sentence.speaker ||
     isSameParty(getSpeakerParty(sentence.speaker, parties), line.owner);
-  return reference + (reference > 0 && isByPromiser ? 0.6 : 0) - (line.dueDate ? 0 : 0.5);
+  return reference + (reference > 0 && isByPromiser ? 0.8 : -0.3) - (line.dueDate ? 0 : 0.5);
 }
 
 /** Whether `containingLine`, the line that a dated sentence already belongs to, is a separate task. */
@@ -92,6 +98,13 @@ function isDistinct(containingLine, target, leadIn) {
     containingLine.kind === 'update' ||
     containingLine.isCommand ||
     !leadIn.includes(containingLine.sentences[0])
+  )
+    return true;
+  if (
+    !containingLine.hasOwnObject &&
+    containingLine.verbTerms.length > 0 &&
+    containingLine.action?.source?.index > target.sentences.at(-1).index &&
+    countSharedTerms(containingLine.terms, target.terms) === 0
   )
     return true;
   const hasOtherVerb =
@@ -104,11 +117,24 @@ function isDistinct(containingLine, target, leadIn) {
   );
 }
 
+/** "Monday." in reply to "Make it Monday" confirms that date, and corrects no other. */
+function isEcho({ index, terms, dueDate, speaker }, sentences) {
+  const before = sentences.slice(Math.max(0, index - 2), index);
+  return (
+    terms.length === 0 &&
+    before.some((other) => other.speaker !== speaker && other.dueDate?.date === dueDate.date)
+  );
+}
+
 /** Gives a task or an earlier item the date that a later remark corrects it to. */
-export function applyCorrections(spokenLines, { sentences, parties }) {
+export function applyCorrections(spokenLines, nextMeeting, { sentences, parties, isMonologue }) {
   let lines = spokenLines.map(addRelatedTerms);
-  for (const sentence of sentences.filter(({ dueDate }) => dueDate)) {
-    const leadIn = readLeadIn(sentence, sentences);
+  const remarks = sentences.filter(
+    (sentence) =>
+      sentence.dueDate && !nextMeeting.sentences.includes(sentence) && !isEcho(sentence, sentences),
+  );
+  for (const sentence of remarks) {
+    const leadIn = readLeadIn(sentence, sentences, isMonologue);
     const evidence = measureEvidence(leadIn);
     if (evidence < MIN_EVIDENCE) continue;
     const dated = lines.filter(({ kind }) => kind !== 'decision');

@@ -19,9 +19,18 @@ function isReply(thread, sentence, sentences) {
     );
   if (getProbability(sentence, 'next', 'hypothetical', 'done') > 0.5 || hasCue(sentence, 'absence'))
     return false;
+  const isByPromiser = thread.sentences.some(
+    ({ dueDate, speaker }) => dueDate && speaker === sentence.speaker,
+  );
   // Once a task has its date, only talk that stays on the task can change it.
   if (isDated)
-    return foreignCount === 0 || (foreignCount === 1 && getProbability(sentence, 'accept') > 0.5);
+    return (
+      foreignCount === 0 ||
+      (foreignCount === 1 &&
+        sentence.nounTerms.length === 0 &&
+        isByPromiser &&
+        sentences[sentence.index - 1].speaker !== sentence.speaker)
+    );
   return (
     foreignCount <= 1 &&
     getProbability(sentence, 'report', 'chat') < (sentence.nounTerms.length === 0 ? 0.85 : 0.5)

@@ -1,6 +1,7 @@
+import { getProbability } from '../classifier/labels.js';
 import { cleanTokens, isPersonalPronoun, trimPhrase } from '../compose/cleanTokens.js';
 import { findSubject } from '../compose/findSubject.js';
-import { limitWords } from '../compose/limitWords.js';
+import { countTextWords, limitWords, MAX_LINE_WORDS } from '../compose/limitWords.js';
 import { scoreAction } from '../compose/selectAction.js';
 import { writeStatement } from '../compose/writeStatement.js';
 import { findBest } from '../text/collections.js';
@@ -28,23 +29,35 @@ function selectStatement({ statements }, lexicon) {
   });
 }
 
-/** "That's for the joiner" says no more than that the fault just described is to be put right. */
-function writeDefect({ source, isVague }, context) {
+/** The short sentence of report that an action refers to, if it can be repeated as it is. */
+function readProblemTokens(source, lexicon) {
+  if (!source || source.isQuestion) return [];
+  const tokens = readFactTokens(source, lexicon).filter((token) => token !== source.dueDate);
+  return countWords(tokens) > MAX_DEFECT_WORDS ||
+    tokens.some((token) => isPersonalPronoun(token, lexicon))
+    ? []
+    : tokens;
+}
+
+/**
+ * Repeats the problem where the action has no verb of its own ("That's for the joiner"), or where
+ * its object is uncertain.
+ */
+function writeDefect(action, sentence, context) {
+  const { source, isVague, candidates } = action;
   const { lexicon } = context.language;
   const tokens =
-    isVague && source && hasCue(source, 'defect') && !source.isQuestion
-      ? readFactTokens(source, lexicon).filter((token) => token !== source.dueDate)
-      : [];
-  if (
-    tokens.length === 0 ||
-    countWords(tokens) > MAX_DEFECT_WORDS ||
-    tokens.some((token) => isPersonalPronoun(token, lexicon))
-  )
-    return undefined;
-  return {
-    tokens,
-    text: `${lexicon.maps.wording.get('rectify')}: ${writeStatement(tokens, source.speaker, context)}`,
-  };
+    (isVague || candidates) && source !== sentence ? readProblemTokens(source, lexicon) : [];
+  if (tokens.length === 0) return undefined;
+  const problem = writeStatement(tokens, source.speaker, context);
+  if (isVague)
+    return hasCue(source, 'defect')
+      ? { tokens, text: `${lexicon.maps.wording.get('rectify')}: ${problem}` }
+      : undefined;
+  const instruction = writeAction(action, context);
+  const text = `${problem}: ${instruction.text}`;
+  const isUsable = getProbability(source, 'report') > 0.5 && countTextWords(text) <= MAX_LINE_WORDS;
+  return isUsable ? { tokens: [...tokens, ...instruction.tokens], text } : undefined;
 }
 
 function writeAction(action, { language }) {
@@ -77,7 +90,7 @@ function writeFragment({ tokens: spokenTokens, speaker }, context) {
 export function composeTitle(thread, context) {
   const { action, sentence } = selectStatement(thread, context.language.lexicon);
   const { tokens, text, candidates } = action
-    ? (writeDefect(action, context) ?? writeAction(action, context))
+    ? (writeDefect(action, sentence, context) ?? writeAction(action, context))
     : writeFragment(sentence, context);
   const subject = findSubject({ tokens, text, candidates }, sentence, context);
   const label = subject.labels.join(', ');

@@ -70,6 +70,8 @@ export function continuesThread(thread, statement, { sentences, language }) {
 
   const spokenTerms = getSpokenTerms(statement);
   const foreignSentences = listForeignSentences(thread, sentence, sentences);
+  // "And that gutter, Friday's no good" takes back the date of another task.
+  if (foreignSentences.includes(sentence) && hasCue(sentence, 'supersededDate')) return false;
   if (spokenTerms.length === 0) {
     const hasNewAntecedent = foreignSentences.includes(action?.source);
     if (isAnswer)
@@ -97,7 +99,8 @@ export function continuesThread(thread, statement, { sentences, language }) {
     return foreignSentences.length <= 2;
   const previous = thread.sentences.at(-1);
   const isAdjacentInTurn =
-    sentence.index === previous.index + 1 && sentence.speaker === previous.speaker;
+    sentence.index === previous.index + 1 &&
+    sentence.segmentIndexes[0] === previous.segmentIndexes.at(-1);
   // "With dimensions." adds to a request, and "I'll call them" spells out a "leave it with me".
   if (
     isAdjacentInTurn &&

@@ -63,8 +63,11 @@ export function findMentionedParty(anchor, { sentences, parties }, pronoun) {
     sentence.tokens
       .slice(0, sentence === anchor && pronoun ? anchor.tokens.indexOf(pronoun) : undefined)
       .filter(
-        (token) =>
-          isActor(token) && !(token.party?.isPerson && token === findIsolatedActor(sentence)),
+        (token, index) =>
+          isActor(token) &&
+          !['in', 'at', 'nach', 'aus'].includes(sentence.tokens[index - 1]?.norm) &&
+          sentence.tokens[index - 2]?.lemma !== 'come' &&
+          !(token.party?.isPerson && token === findIsolatedActor(sentence)),
       )
       .map((token) => resolveActor(token, sentence, parties)),
   );

@@ -2,9 +2,10 @@ import { getProbability, TASK_LABELS } from '../classifier/labels.js';
 import { getSpeakerParty, isSameParty } from '../sentences/attendees.js';
 import { sumBy } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
-import { countSharedTerms, getCoverage } from '../text/terms.js';
+import { countSharedTerms, getCoverage, includesTerm } from '../text/terms.js';
 import { scoreMention } from './describeItems.js';
 
+const MAX_RARE_COUNT = 3;
 const REVIEW_DISTANCE = 9;
 const MIN_ANCHOR_SCORE = 0.85;
 const DISTANCE_DECAY = 0.85;
@@ -33,7 +34,7 @@ const isPromise = (sentence) => sentence.dueDate && getProbability(sentence, 'do
 
 function measureMoved(sentence) {
   const promise = isPromise(sentence)
-    ? 0.3 + getProbability(sentence, 'accept', 'correct', ...TASK_LABELS)
+    ? 0.3 + getProbability(sentence, 'accept', 'correct', 'decide', ...TASK_LABELS)
     : 0;
   return (
     getProbability(sentence, 'moved') +
@@ -55,7 +56,11 @@ function isInReview(anchor, item, mentionedItems, sentences) {
 }
 
 /** Reads a passage as "done" or "moved", with a `score` for how surely it is about the item at all. */
-export function assessPassage(passage, item, { parties, sentences, mentionedItems }) {
+export function assessPassage(
+  passage,
+  item,
+  { parties, sentences, mentionedItems, sentenceCountsByTerm },
+) {
   const sumDecayed = (measure) =>
     sumBy(passage, (sentence, index) => measure(sentence) * DISTANCE_DECAY ** index);
   const [done, moved] = [
@@ -67,11 +72,15 @@ export function assessPassage(passage, item, { parties, sentences, mentionedItem
   );
   const [anchor] = passage;
   const foreignShare = 1 - getCoverage(anchor.nounTerms, item.terms);
+  const isRareMention = anchor.nounTerms.some(
+    (term) => includesTerm(item.terms, term) && sentenceCountsByTerm.get(term) <= MAX_RARE_COUNT,
+  );
   const isAskedAbout = getProbability(anchor, 'topic', 'question', 'done', 'moved');
   const mention =
     Math.min(scoreMention(anchor, item), 2) -
     0.5 * foreignShare +
     0.4 * isAskedAbout +
+    0.45 * (isOwnerHeard && isRareMention) +
     (isInReview(anchor, item, mentionedItems, sentences) ? 0.2 : -0.3);
   const isDone = done > moved;
   const last = passage.findLast(

@@ -17,7 +17,9 @@ function parseNumber(word) {
 /** Marks numbers and ordinals, and joins a "twenty fourth" that was written as two words. */
 export function markNumbers(tokens) {
   const isUnitAfterTens = (token, index) =>
-    maps.number.get(tokens[index - 1].norm) >= 20 && parseNumber(token.norm)?.value < 10;
+    token.segmentIndex === tokens[index - 1].segmentIndex &&
+    maps.number.get(tokens[index - 1].norm) >= 20 &&
+    parseNumber(token.norm)?.value < 10;
   return splitBefore(tokens, (token, index) => !isUnitAfterTens(token, index)).map((parts) => {
     const token = parts.length > 1 ? mergeTokens(parts) : parts[0];
     const number = parseNumber(token.norm);
