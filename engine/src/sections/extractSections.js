@@ -51,18 +51,21 @@ function extractTexts(sections, { fieldFindings, draft }, context) {
       valuesBySentence.set(sentence, [...(valuesBySentence.get(sentence) ?? []), value]);
     }
   }
-  // As free text, a legal statement would be printed without the user's confirmation.
   const legalSentences = collectSentences(fieldFindings.filter(hasLegalForce));
   const sentences = context.sentences.filter((sentence) => !legalSentences.has(sentence));
   const lineSentences = new Set(
     listRepeatedSentences([...draft.decisions, ...draft.openItems], context),
   );
   const textSections = sections.filter(({ speech }) => speech?.extractor === 'statements');
+  // No list of cues covers every wording of a legal statement, so any text may contain one.
+  const isProposed = sections.some(({ fields }) => fields.some((field) => field.hasLegalForce));
   return extractStatements(textSections, valuesBySentence, {
     ...context,
     sentences,
     lineSentences,
-  }).filter(({ value }) => value);
+  })
+    .filter(({ value }) => value)
+    .map((finding) => ({ ...finding, isProposed }));
 }
 
 function formatSectionValues(findings) {
@@ -72,7 +75,7 @@ function formatSectionValues(findings) {
     fieldKey: finding.fieldKey,
     order: finding.order ?? 0,
     value: finding.value,
-    isProposed: hasLegalForce(finding),
+    isProposed: finding.isProposed ?? hasLegalForce(finding),
     segmentIndexes: mergeSegmentIndexes(finding.sentences),
   }));
   return sectionValues.filter(

@@ -42,7 +42,7 @@ test.each([
   expect(listValues(await draftInspection(language, text), 'warranty')).toEqual(expected);
 });
 
-test('only the values with legal force are proposals', async () => {
+test('the result is a proposal, unlike the contractor', async () => {
   const { sectionValues } = await draftInspection(
     'en',
     'The contractor is Hale Roofing.',
@@ -109,6 +109,16 @@ test('a defect that nobody takes on belongs to the contractor', async () => {
   );
 
   expect(openItems).toMatchObject([{ owner: 'Hale Roofing' }]);
+});
+
+test.each([
+  ['en', 'Keys handed over and we sign it off.'],
+  ['en', 'Keys handed over, so the building is ours now.'],
+  ['de', 'Schlüssel übergeben, damit ist die Sache für uns erledigt.'],
+])('in %s, the remark "%s" is only proposed', async (language, text) => {
+  const { sectionValues } = await draftInspection(language, text);
+
+  expect(sectionValues).toMatchObject([{ sectionKey: 'remarks', isProposed: true }]);
 });
 
 test('a dismissed finding is kept as a remark', async () => {

@@ -3,12 +3,14 @@ import { MASK } from '../text/otherDays.js';
 import { findClause, hasFigure, isContentWord, isSeparator, splitWords } from '../text/words.js';
 
 const NEARBY_WORD_COUNT = 7;
+// A German clause ends in its verb.
+const PREDICATE_WORD_COUNT = 9;
 const COUNT = /^[1-9]\d{0,2}$/;
 
 /** Reads "men", "steel fixers" or "of our own lads" after a number. */
 function readCountedNoun(words, start, vocabulary) {
   const { person, trade, ownStaff } = vocabulary;
-  const cue = `^((?:of )?(?:(?:${ownStaff}) )+|\\p{L}+ )??(?:(${trade.join('|')})|${person})`;
+  const cue = `^((?:of )?(?:(?:${ownStaff}) )+|\\p{L}+ )??(?:(${trade.join('|')}|(?:${vocabulary.firmWord}) (?:${vocabulary.workerNoun}))|${person})`;
   const [match] = listCueMatches(words.slice(start, start + NEARBY_WORD_COUNT).join(' '), cue);
   if (!match) return null;
   const [text, qualifier, tradeName] = match;
@@ -47,7 +49,14 @@ function isInNameFirstList(words, index, vocabulary) {
     equalsCue(words[index + 1], [vocabulary.measure, vocabulary.degreeUnit])
   )
     return false;
-  const isLastEntry = COUNT.test(words[nameEnd]) && isSeparator(words[nameEnd + 1] ?? ',');
+  const isLastEntry =
+    COUNT.test(words[nameEnd]) &&
+    (isSeparator(words[nameEnd + 1] ?? ',') ||
+      equalsCue(words[nameEnd + 1], [
+        vocabulary.conjunction,
+        vocabulary.negation,
+        vocabulary.nobody,
+      ]));
   return isLastEntry || isInNameFirstList(words, nameEnd, vocabulary);
 }
 
@@ -58,7 +67,10 @@ function getNearbyText(words, index, { conjunction }) {
     (word) => isSeparator(word) || equalsCue(word, conjunction),
   );
   return words
-    .slice(Math.max(start, index - NEARBY_WORD_COUNT), Math.min(end, index + NEARBY_WORD_COUNT + 1))
+    .slice(
+      Math.max(start, index - NEARBY_WORD_COUNT),
+      Math.min(end, index + PREDICATE_WORD_COUNT + 1),
+    )
     .join(' ');
 }
 
@@ -69,10 +81,11 @@ function getNearbyText(words, index, { conjunction }) {
 export function listCountMentions(words, vocabulary) {
   const mentions = [];
   words.forEach((word, index) => {
-    // "A labourer" is a count only in a list of counts, or after a word such as "with".
+    // "A labourer" is a count only on its own, in a list of counts, or after a word such as "with".
     const isArticle =
       equalsCue(word, vocabulary.singleArticle) &&
       (mentions.length > 0 ||
+        words.length === 2 ||
         (equalsCue(words[index + 2], vocabulary.conjunction) && hasFigure(words[index + 3])) ||
         equalsCue(words[index - 1], vocabulary.countPrefix));
     if (!isArticle && word !== MASK && !COUNT.test(word)) return;

@@ -1,6 +1,8 @@
-import { endsWithCue, equalsCue, listCueMatches } from '../text/cues.js';
+import { endsWithCue, equalsCue, listCueMatches, startsWithCue } from '../text/cues.js';
 import { findKnownFirm, formatFirmName, isFirmWord, readName } from '../text/firmNames.js';
-import { isContentWord, splitWords, startsWithCapital } from '../text/words.js';
+import { isContentWord, isSeparator, splitWords, startsWithCapital } from '../text/words.js';
+
+const HEADING_WORD_COUNT = 2;
 
 /** A name `isCertain` to be a firm's or a trade's by its words. Any other name needs its context. */
 function describeName(words, start, context) {
@@ -22,6 +24,7 @@ function describeName(words, start, context) {
         vocabulary.degreeUnit,
         vocabulary.condition,
         vocabulary.total,
+        vocabulary.numberLabel,
       ]),
   );
   return {
@@ -37,7 +40,7 @@ function describeName(words, start, context) {
 export function findFirmAfter(words, mention, context) {
   const [match] = listCueMatches(
     words.slice(mention.end).join(' '),
-    `^${context.vocabulary.firmPreposition}`,
+    `^(?:${context.vocabulary.firmPreposition})`,
   );
   const firm = match && describeName(words, mention.end + splitWords(match[0]).length, context);
   return firm && !firm.isThing ? firm : null;
@@ -50,6 +53,22 @@ export function findAdjacentFirm(words, mention, context) {
   const qualifierIndex = mention.start + 1;
   const isNamed = qualifierIndex < mention.end - 1 && startsWithCapital(words[qualifierIndex]);
   return isNamed ? describeName(words.slice(0, mention.end - 1), qualifierIndex, context) : null;
+}
+
+/** Finds the firm in "Lightning protection, 2 men", where all that precedes the count is a name. */
+export function findHeadingFirm(words, mention, context) {
+  const nameWords = words.slice(0, mention.start - 1);
+  const isHeading =
+    mention.hasNoun &&
+    !mention.trade &&
+    isSeparator(words[mention.start - 1]) &&
+    nameWords.length === HEADING_WORD_COUNT &&
+    nameWords.every(
+      (word) => describeName([word], 0, context)?.isThing === false && !word.endsWith('ed'),
+    );
+  return isHeading
+    ? { name: formatFirmName(nameWords, context), start: 0, end: nameWords.length }
+    : null;
 }
 
 export function listNames(words, { start, end }, context) {
@@ -82,7 +101,7 @@ function isWorkName(words, { start, end }, { definiteArticle, trade, groupSuffix
     end - start === 1 &&
     !startsWithCapital(words[start]) &&
     equalsCue(words[start - 1], definiteArticle) &&
-    !equalsCue(words[start], trade) &&
+    !equalsCue(words[start], [...trade, '~ers']) &&
     !equalsCue(words[end], [groupSuffix, person])
   );
 }
@@ -94,8 +113,12 @@ export function findFirmBefore(words, start, mention, context) {
   const listWordsBetween = (name) => words.slice(name.end, mention.start);
   const isAdjacent = (name) =>
     !listWordsBetween(name).some((word) => isContentWord(word, vocabulary));
+  // "voltec 4 men hale 6 men"
+  const opensEntry = (name) =>
+    mention.hasNoun && !mention.trade && name.start === start && !name.name.endsWith('ing');
   const isListed = (name) =>
-    startsWithCapital(words[name.start]) &&
+    (startsWithCapital(words[name.start]) || opensEntry(name)) &&
+    (mention.hasNoun || !equalsCue(words[name.start - 1], vocabulary.definiteArticle)) &&
     (!listWordsBetween(name).some((word) => /\p{L}/u.test(word)) ||
       endsWithCue(listWordsBetween(name).join(' '), vocabulary.groupPrefix));
   // Where recognition writes capitals, a word without one is no name.
@@ -103,7 +126,13 @@ export function findFirmBefore(words, start, mention, context) {
   const isSubject = (name) =>
     startsWithCapital(words[name.start])
       ? isVerbAt(name.end) || isVerbAt(mention.start - 1)
-      : !hasCapitals && isVerbAt(name.end) && isAdjacent(name);
+      : !hasCapitals &&
+        !isWorkName(words, name, vocabulary) &&
+        isAdjacent(name) &&
+        startsWithCue(listWordsBetween(name).join(' '), [
+          vocabulary.presenceVerb,
+          vocabulary.workforceTopic,
+        ]);
 
   const allNames = listNames(words, { start, end: mention.start }, context);
   const names = allNames.filter(

@@ -3,7 +3,13 @@ import { capitalizeText } from '../../minutes/text/tokens.js';
 import { applyRules, containsCue, equalsCue, replaceCues, startsWithCue } from '../text/cues.js';
 import { listContentWords, splitWords } from '../text/words.js';
 import { listCountMentions } from './countMentions.js';
-import { findAdjacentFirm, findFirmAfter, findFirmBefore, listNames } from './findFirm.js';
+import {
+  findAdjacentFirm,
+  findFirmAfter,
+  findFirmBefore,
+  findHeadingFirm,
+  listNames,
+} from './findFirm.js';
 
 /** "Voltec had 2 fitters and 1 apprentice", or "Voltec had 6 yesterday, but only 3 today". */
 function continuesFirm(previous, mention, words, vocabulary) {
@@ -40,12 +46,17 @@ function assignFirms(sentence, context) {
     const namedFirm =
       findFirmAfter(words, mention, context) ??
       findFirmBefore(words, start, mention, context) ??
-      findAdjacentFirm(words, mention, context);
+      findAdjacentFirm(words, mention, context) ??
+      findHeadingFirm(words, mention, context);
     const isAddition = !namedFirm && continuesFirm(previous, mention, words, vocabulary);
     const isChange = !namedFirm && changesCount(previous, mention, words, vocabulary);
     const firm =
       isAddition || isChange ? previous.firm : (namedFirm ?? findOwnStaff(mention, vocabulary));
-    mentions.push({ ...mention, firm, isAddition, sentence });
+    const firmText =
+      namedFirm && !namedFirm.isCertain
+        ? words.slice(namedFirm.start, mention.start).join(' ')
+        : '';
+    mentions.push({ ...mention, firm, firmText, isAddition, sentence });
   }
   return mentions;
 }
@@ -60,55 +71,72 @@ function findFirmInSentence({ todayText }, context) {
   return firms.length === 1 ? firms[0] : null;
 }
 
+/** "Skips, 2" counts things, where "Drylining, 2" counts the people of a trade. */
+function namesSiteObject({ firm, sentence }) {
+  const isName = ({ text }) => text.toLowerCase() === firm.name.toLowerCase();
+  return (
+    !/[iu]ng$/.test(firm.name) && sentence.tokens.some((token) => token.isSiteNoun && isName(token))
+  );
+}
+
+/** A count needs a firm or a trade. A name that may be neither needs more evidence of people. */
+function isHeadCount(mention, isAboutWorkforce, { notAttendance, total, firmPronoun }) {
+  const { count, hasNoun, firm, firmText, trade, nearbyText } = mention;
+  if (count === null || containsCue(`${firmText} ${nearbyText}`, notAttendance)) return false;
+  if (firm)
+    return (
+      firm.isCertain || (namesSiteObject(mention) ? hasNoun && !trade : hasNoun || isAboutWorkforce)
+    );
+  // "They brought an apprentice" is part of a firm's count.
+  return (
+    Boolean(trade) && !containsCue(nearbyText, total) && !startsWithCue(nearbyText, firmPronoun)
+  );
+}
+
 function listHeadCounts(context) {
   const { sentences, vocabulary } = context;
   const headCounts = [];
+  const mentionsBySentence = sentences.map((sentence) => assignFirms(sentence, context));
   for (const sentence of sentences.filter(({ isQuestion }) => !isQuestion)) {
     const previousSentence = sentences[sentence.index - 1];
     const followsCount =
       Boolean(previousSentence) && headCounts.at(-1)?.sentence === previousSentence;
-    const mentions = assignFirms(sentence, context);
+    const mentions = mentionsBySentence[sentence.index];
+    const [nextMention] = mentionsBySentence[sentence.index + 1] ?? [];
     const isAboutWorkforce =
       followsCount ||
+      nextMention?.firm?.isCertain ||
       mentions.some(({ hasNoun }) => hasNoun) ||
       containsCue(sentence.text, vocabulary.workforceTopic) ||
       startsWithCue(previousSentence?.text ?? '', vocabulary.workforceTopic);
     const [first] = mentions;
-    if (first?.hasNoun && !first.trade && previousSentence && !followsCount) {
+    const refersBack =
+      containsCue(sentence.text, vocabulary.firmPronoun) ||
+      listContentWords(sentence.text, vocabulary).length === 0;
+    if (first?.hasNoun && !first.trade && previousSentence && !followsCount && refersBack) {
       first.firm ??= findFirmInSentence(previousSentence, context);
     }
-    const isHeadCount = ({ count, hasNoun, firm, nearbyText }) =>
-      count !== null &&
-      (hasNoun || firm?.isCertain || (firm && isAboutWorkforce)) &&
-      !containsCue(nearbyText, vocabulary.notAttendance);
-    headCounts.push(...mentions.filter(isHeadCount));
+    headCounts.push(
+      ...mentions.filter((mention) => isHeadCount(mention, isAboutWorkforce, vocabulary)),
+    );
   }
   return headCounts;
 }
 
-/** Returns '' for the count of the whole site. */
-function getRowName({ firm, trade, nearbyText }, { total }) {
-  if (firm) return firm.name;
-  return trade && !containsCue(nearbyText, total) ? capitalizeText(trade) : '';
-}
-
 /**
  * Gives each firm or trade one row. Of a firm's counts in one sentence it keeps the highest, and a
- * later sentence replaces that.
+ * later sentence replaces that. A count without a firm or trade gets no row.
  */
 export function extractHeadCounts({ fields: [nameField, countField] }, context) {
   const rows = new Map();
-  for (const headCount of listHeadCounts(context)) {
-    const { count, isAddition, sentence } = headCount;
-    const name = getRowName(headCount, context.vocabulary);
+  for (const { firm, trade, count, isAddition, sentence } of listHeadCounts(context)) {
+    const name = firm?.name ?? capitalizeText(trade);
     const earlierCount = rows.get(name)?.sentence === sentence ? rows.get(name).count : 0;
     rows.set(name, {
       count: isAddition ? earlierCount + count : Math.max(earlierCount, count),
       sentence,
     });
   }
-  // Beside the firms' counts, the site's total would be counted twice.
-  if (rows.size > 1) rows.delete('');
   return [...rows].flatMap(([name, { count, sentence }], order) => {
     const row = { rowKey: deriveRowKey(name), order, sentences: [sentence] };
     return [

@@ -9,27 +9,17 @@ import {
 } from '../text/cues.js';
 import { MASK } from '../text/otherDays.js';
 import { findClause, hasFigure, isContentWord, isSeparator, splitWords } from '../text/words.js';
+import { getContextText, isAirTemperature } from './airTemperature.js';
 
 const NUMBER = /(?<![\p{L}\d.,:])-?\d{1,3}(?:[.,]\d)?(?![\d:]|[.,]\d|[abd-z])/giu;
 const MAX_CELSIUS = 50;
 const MAX_FAHRENHEIT = 125;
-const NEARBY_WORDS_BEFORE = 4;
-const NEARBY_WORDS_AFTER = 2;
 
 function describeNumber(match, vocabulary) {
   const { before, after } = getTextAround(match);
   const degrees = Number(match[0].replace(',', '.'));
   const hasUnit = /^ ?(?:°|C\b)/.test(after) || startsWithCue(after, vocabulary.degreeUnit);
   return { text: match[0], degrees, before, after, isExplicit: hasUnit || degrees < 0 };
-}
-
-/** Angles and the temperatures of materials are given in degrees too. */
-function isOtherMeasure({ before, after }, { otherMeasure }) {
-  const nearbyWords = [
-    ...splitWords(before.split(',').at(-1)).slice(-NEARBY_WORDS_BEFORE),
-    ...splitWords(after.split(',')[0]).slice(0, NEARBY_WORDS_AFTER),
-  ];
-  return containsCue(nearbyWords.join(' '), otherMeasure);
 }
 
 /** Lists the content words between a number and the figure, comma or conjunction before it. */
@@ -52,6 +42,14 @@ function followsWorkforce(
   return containsCue(before.slice(lastCue?.index).split(',').at(-1), [...trade, person]);
 }
 
+function isNearTemperatureCue(number, { degreeUnit, temperatureTopic, temperatureWord, dayPart }) {
+  const text = getContextText(number);
+  return (
+    /°|-\d|\dC/.test(text) ||
+    containsCue(text, [degreeUnit, temperatureTopic, temperatureWord, dayPart])
+  );
+}
+
 /** Whether a number without a unit is neither a time of day nor a count of something. */
 function isBareTemperature(number, { tokens }, vocabulary) {
   const { before, after } = number;
@@ -65,6 +63,11 @@ function isBareTemperature(number, { tokens }, vocabulary) {
     startsWithCue(after, `\\p{L}+ (?:plus )?-?\\d+ (?:${degreeUnit})`)
   )
     return true;
+  const startsTimeRange = startsWithCue(
+    after,
+    `(?:${vocabulary.rangeWord}) \\d+(?::\\d+| (?:${timeSuffix}))`,
+  );
+  if (startsTimeRange || endsWithCue(before + number.text, vocabulary.location)) return false;
   const isDuration = endsWithCue(
     before,
     `(?:(?:${workingTime})(?: from| von)?|(?:${condition}) (?:from|von|bis))(?: [\\d:]+ \\p{L}+)?`,
@@ -77,6 +80,7 @@ function isBareTemperature(number, { tokens }, vocabulary) {
       endsWithCue(before, `(?:${vocabulary.presenceVerb})`) ||
       tokens.some((token) => isNoun(token) && token.text.endsWith(subject)));
   return (
+    isNearTemperatureCue(number, vocabulary) &&
     !isDuration &&
     !followsWorkforce(number, vocabulary) &&
     !hasOtherSubject &&
@@ -84,26 +88,11 @@ function isBareTemperature(number, { tokens }, vocabulary) {
   );
 }
 
-/** "The roof is at 30 degrees", with no word about the weather. */
-function describesBuildingPart(number, { tokens, text }, vocabulary) {
-  const { condition, ambiguousCondition, temperatureTopic, weatherTopic, lowMarker } = vocabulary;
-  if (
-    number.degrees < 0 ||
-    containsCue(text, [condition, ambiguousCondition, temperatureTopic, weatherTopic, lowMarker])
-  )
-    return false;
-  const leadingWords = listLeadingWords(number, vocabulary);
-  return (
-    containsCue(leadingWords.join(' '), vocabulary.material) ||
-    tokens.some((token) => token.isSiteNoun && leadingWords.includes(token.text))
-  );
-}
-
 /** "Showers, 11 first thing" gives a temperature without naming its unit. */
 function hasImpliedUnit(text, { condition, weatherTopic, dayPart }) {
   return (
     containsCue(text, [condition, weatherTopic]) &&
-    containsCue(text, [`\\d+ (?:${dayPart})`, `(?:${dayPart}) \\d+`])
+    containsCue(text, [`\\d+ (?:${dayPart})`, `(?:${dayPart})(?: \\p{L}+)? \\d+`])
   );
 }
 
@@ -111,10 +100,7 @@ function readSentence(sentence, followsTemperature, vocabulary) {
   const { figureText } = sentence;
   const numbers = [...figureText.matchAll(NUMBER)]
     .map((match) => describeNumber(match, vocabulary))
-    .filter(
-      (number) =>
-        !isOtherMeasure(number, vocabulary) && !describesBuildingPart(number, sentence, vocabulary),
-    );
+    .filter((number) => isAirTemperature(number, sentence, vocabulary));
   const isAboutTemperature =
     numbers.some(({ isExplicit }) => isExplicit) ||
     containsCue(figureText, [
@@ -122,8 +108,10 @@ function readSentence(sentence, followsTemperature, vocabulary) {
       `${MASK} (?:${vocabulary.degreeUnit})`,
     ]) ||
     hasImpliedUnit(figureText, vocabulary) ||
-    (followsTemperature && containsCue(figureText, vocabulary.temperatureChange));
-  if (!isAboutTemperature || containsCue(figureText, vocabulary.temperatureLimit)) return [];
+    (followsTemperature &&
+      containsCue(figureText, vocabulary.temperatureChange) &&
+      !containsCue(figureText, [...vocabulary.trade, vocabulary.person, vocabulary.workingTime]));
+  if (!isAboutTemperature) return [];
 
   const isFahrenheit = /fahrenheit|° ?F\b/i.test(figureText);
   return numbers

@@ -1,102 +1,121 @@
 import {
+  applyRules,
   containsCue,
   endsWithCue,
-  equalsCue,
-  getTextAround,
   listCueMatches,
   startsWithCue,
 } from '../text/cues.js';
-import { hasFigure, isContentWord, listContentWords, splitWords } from '../text/words.js';
+import { FIGURE } from '../text/words.js';
+import { formatTime, listTimeMentions } from './timeMentions.js';
+import { concernsWholeSite, getSubjectText } from './timeSubjects.js';
 
-const TIME = String.raw`(?:[01]?\d|2[0-3])(?:[:.]?[0-5]\d)?(?![:.]?\d)`;
-const FEW_WORDS = String.raw`(?<gap>(?: \p{L}+\.?){0,4}?)[,:]? `;
 // Without a start to compare with, "finished at 5" means the afternoon.
 const DEFAULT_START_TIME = '09:00';
+const DAY_SHIFT = { earliestStart: '05:00', latestStart: '10:00', earliestEnd: '14:00' };
 
-function formatTime(spokenTime, earliestTime = '') {
-  const [, hourText, minute = '00'] = spokenTime.match(/^(\d\d??)[:.]?(\d\d)?(?![\d:]|\.\d)/);
-  const hour = Number(hourText);
-  const format = (hourOfDay) => `${String(hourOfDay).padStart(2, '0')}:${minute}`;
-  const isImpliedAfternoon =
-    !/^0|a\.?m/i.test(spokenTime) &&
-    format(hour) <= earliestTime &&
-    format(hour + 12) > earliestTime;
-  return format(hour < 12 && (/p\.?m/i.test(spokenTime) || isImpliedAfternoon) ? hour + 12 : hour);
+/** Returns 'startTime' or 'endTime' for a time whose verb is about the whole site, or null. */
+function classifyTime(mention, vocabulary) {
+  const { workStart, workEnd, verbNegation } = vocabulary;
+  const before = getSubjectText(mention, vocabulary);
+  const hasLeadingVerb = containsCue(before, [workStart, workEnd]);
+  // A verb between two figures belongs to the second, unless a preposition introduces the first.
+  const ownsNextVerb = !mention.precedesFigure || endsWithCue(before, vocabulary.timePrefix);
+  const [trailingMatch] = ownsNextVerb
+    ? listCueMatches(mention.after, `^(?:\\S+ )*?(?:${workStart}|${workEnd})`)
+    : [];
+  const phrase = hasLeadingVerb ? before : `${before} ${trailingMatch?.[0] ?? mention.after}`;
+  const verb = listCueMatches(phrase, `(?<end>${workEnd})|${workStart}`).at(-1);
+  if (!verb || !concernsWholeSite(phrase, vocabulary) || startsWithCue(mention.after, verbNegation))
+    return null;
+  return verb.groups.end ? 'endTime' : 'startTime';
 }
 
-/** "We started at 7" gives the site's hours, and "the pour started at 9" does not. */
-function concernsWholeSite(match, vocabulary) {
-  const { before, after } = getTextAround(match);
-  const { generalSubject, person, degreeUnit, trade } = vocabulary;
-  const endsInNumber = /[ –-]\d+$/.test(match[0]);
-  if (endsInNumber && equalsCue(splitWords(after)[0], [person, degreeUnit, ...trade])) return false;
-  const { gap } = match.groups;
-  // In "5 degrees when we started, 13 by noon", the comma ends the clause.
-  if (match[0].includes(',') && hasFigure(before.split(',').at(-1))) return false;
-  if (listContentWords(gap, vocabulary).length > 0 || containsCue(gap, vocabulary.conjunction))
-    return false;
-  if (
-    endsWithCue(before, `(?:${vocabulary.negation})(?: \\p{L}+){0,2}`) ||
-    startsWithCue(after, `(?<=^ )(?:\\p{L}+ )?(?:${vocabulary.verbNegation})`)
-  )
-    return false;
-  const subject = [...splitWords(before.split(',').at(-1)), splitWords(match[0])[0]].findLast(
-    (word) => isContentWord(word, vocabulary) || equalsCue(word, generalSubject),
-  );
-  // Without punctuation, the weather runs straight into the hours.
-  return !subject || equalsCue(subject, [generalSubject, degreeUnit, vocabulary.temperatureWord]);
-}
-
-/** "Finished 4 walls" has a count where "finished at 4" has a time. */
-function isCount(match, vocabulary) {
-  const [nextWord] = splitWords(getTextAround(match).after);
+function isRange([start, end], { rangeWord, temperatureChange }) {
   return (
-    / \d+$/.test(match[0]) &&
-    (isContentWord(nextWord, vocabulary) || nextWord === 'of') &&
-    !containsCue(match[0], [vocabulary.timePrefix, vocabulary.rangeWord])
+    start.sentence === end?.sentence &&
+    start.nextIndex === end.startIndex &&
+    endsWithCue(start.after, `(?:${rangeWord})(?: \\S+){0,2}`) &&
+    (end.isExplicit || !containsCue(start.after, temperatureChange))
   );
 }
 
-/** "8 till 5" and "7 to 16 hours" need no verb, since they cannot be a range of anything else. */
-function isLoneTimeRange(text, rangeCue, vocabulary) {
-  const [match] = listCueMatches(text, rangeCue);
-  if (!match || listContentWords(text, vocabulary).length > 0) return false;
-  const { startTime, endTime } = match.groups;
+/** "8 till 5" and "7:30 to 16" need no verb, unlike the temperatures "7 to 16". */
+function spansDayShift([start, end], vocabulary) {
+  const { degreeUnit, temperatureTopic } = vocabulary;
+  const startTime = formatTime(start, vocabulary);
+  const crossesNoon =
+    Number(end.hour) <= Number(start.hour) &&
+    !containsCue(start.sentence.text, [degreeUnit, temperatureTopic]);
   return (
-    match[0].includes(':') ||
-    containsCue(match[0], vocabulary.timeSuffix) ||
-    Number(endTime) < Number(startTime)
+    (start.isExplicit || end.isExplicit || crossesNoon) &&
+    startTime >= DAY_SHIFT.earliestStart &&
+    startTime <= DAY_SHIFT.latestStart &&
+    formatTime(end, vocabulary, startTime) >= DAY_SHIFT.earliestEnd
   );
 }
 
-function listTimeMatches(sentence, vocabulary) {
-  const { workingTime, workStart, workEnd, rangeWord, timeSuffix, timePrefix } = vocabulary;
-  const captureTime = (name) => `(?<${name}>${TIME}(?: ?(?:${timeSuffix}))?)`;
-  const listCues = (name, verb) => [
-    `(?:${verb})${FEW_WORDS}${captureTime(name)}`,
-    `(?:${timePrefix}) ${captureTime(name)}(?<gap>(?: (?!${vocabulary.conjunction})\\p{L}+){0,3}?) (?:${verb})`,
-  ];
-  const range = `${captureTime('startTime')}(?<gap>(?: \\p{L}+){0,3}?)(?: (?:${rangeWord}) (?:\\p{L}+ )?| ?[-–] ?)${captureTime('endTime')}`;
-  const isAboutHours =
-    containsCue(sentence.figureText, [workingTime, workStart, workEnd]) ||
-    isLoneTimeRange(sentence.figureText, range, vocabulary);
-  if (!isAboutHours) return [];
-  return [range, ...listCues('startTime', workStart), ...listCues('endTime', workEnd)]
-    .flatMap((cue) => listCueMatches(sentence.figureText, cue))
-    .filter((match) => concernsWholeSite(match, vocabulary) && !isCount(match, vocabulary))
-    .map(({ groups }) => ({ ...groups, sentences: [sentence] }));
+/** A range is the site's hours if it is said of the work, or has no subject and spans a day shift. */
+function isShift([start, end], vocabulary) {
+  const { workingTime, workStart, workEnd, interruption } = vocabulary;
+  const phrases = [getSubjectText(start, vocabulary), start.after];
+  const text = [...phrases, end.precedesFigure ? '' : end.after].join(' ');
+  return (
+    phrases.every((phrase) => concernsWholeSite(phrase, vocabulary)) &&
+    !containsCue(end.after, interruption) &&
+    (containsCue(text, [workingTime, workStart, workEnd]) ||
+      spansDayShift([start, end], vocabulary))
+  );
+}
+
+/** Rewrites "Hours, 7-16" and "hours between 7 and 16" in the form of "Hours 7 to 16". */
+function normalizeHours(text, vocabulary) {
+  const { rangeWord, workingTime, workStart, workEnd, today } = vocabulary;
+  const { between, timeSuffix, conjunction } = vocabulary;
+  const heading = `^(\\D*(?:${workingTime}|${workStart}|${workEnd})(?: (?:${today}))?),`;
+  const dash = /(?<=\d|[\d ][ap]m)(?:[-–]| [-–] )(?=\d)/gi;
+  const [link] = rangeWord.split('|');
+  return applyRules(text.replace(dash, ` ${link} `), [
+    [heading, '$1'],
+    [`((?:${between}) ${FIGURE}(?: (?:${timeSuffix}))?) (?:${conjunction})`, `$1 ${link}`],
+  ]);
+}
+
+/** Returns the start and the end that were given apart. A time after its verb is the more certain. */
+function findLoneTimes(mentions, vocabulary) {
+  const followsVerb = ({ before }) =>
+    containsCue(before, [vocabulary.workStart, vocabulary.workEnd]);
+  // "The pour started at 9 and finished at 2."
+  const inheritsOtherSubject = ({ sentence, before }) => {
+    const first = mentions.find((mention) => mention.sentence === sentence && followsVerb(mention));
+    return (
+      startsWithCue(before, vocabulary.workEnd) &&
+      !containsCue(before, vocabulary.generalSubject) &&
+      !classifyTime(first, vocabulary)
+    );
+  };
+  return ['startTime', 'endTime'].map((fieldKey) => {
+    const candidates = mentions.filter(
+      (mention) => classifyTime(mention, vocabulary) === fieldKey && !inheritsOtherSubject(mention),
+    );
+    return candidates.find(followsVerb) ?? candidates[0];
+  });
 }
 
 export function extractWorkingHours(section, { sentences, vocabulary }) {
-  const matches = sentences.flatMap((sentence) => listTimeMatches(sentence, vocabulary));
+  const mentions = sentences.flatMap((sentence) =>
+    listTimeMentions(normalizeHours(sentence.figureText, vocabulary), vocabulary).map(
+      (mention) => ({ ...mention, sentence }),
+    ),
+  );
   // A stated range outranks a lone time, which may be another figure after "started".
-  const range = matches.find(({ startTime, endTime }) => startTime && endTime);
-  const start = range ?? matches.find(({ startTime }) => startTime);
-  const end = range ?? matches.find(({ endTime }) => endTime);
-  const startTime = start && formatTime(start.startTime);
-  const endTime = end && formatTime(end.endTime, startTime ?? DEFAULT_START_TIME);
+  const shift = mentions
+    .map((mention, index) => [mention, mentions[index + 1]])
+    .find((pair) => isRange(pair, vocabulary) && isShift(pair, vocabulary));
+  const [start, end] = shift ?? findLoneTimes(mentions, vocabulary);
+  const startTime = start && formatTime(start, vocabulary);
+  const endTime = end && formatTime(end, vocabulary, startTime ?? DEFAULT_START_TIME);
   return [
-    { fieldKey: 'startTime', value: startTime, sentences: start?.sentences },
-    { fieldKey: 'endTime', value: endTime, sentences: end?.sentences },
+    { fieldKey: 'startTime', value: startTime, sentences: [start?.sentence] },
+    { fieldKey: 'endTime', value: endTime, sentences: [end?.sentence] },
   ];
 }

@@ -20,6 +20,12 @@ function continuesName(words, start, index, context) {
   }
   if (!isContentWord(word, context.vocabulary)) return false;
   if (isFirmWord(word, context) || startsWithCapital(word)) return true;
+  // "The timber frame crew"
+  if (
+    equalsCue(words[start - 1], context.vocabulary.definiteArticle) &&
+    equalsCue(words[index + 1], context.vocabulary.groupSuffix)
+  )
+    return true;
   // Without capitals, a trade that opens the name is followed by its owner: "elektro sauter".
   return (
     context.vocabulary.isTradeFirst &&

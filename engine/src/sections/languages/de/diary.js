@@ -9,45 +9,60 @@ export const conditionPrefix =
 export const conditionSuffix =
   'am (?:morgen|vormittag|nachmittag)|(?:bis|ab) (?:\\d+(?::\\d+)? uhr|mittag)';
 
+export const outdoors =
+  'drau(?:ß|ss)en|(?:außen|luft)temperatur~|~thermometer(?! im)|schatten|auto';
 export const wind = '~wind~|~böen';
 export const degreeUnit = 'grad|celsius';
 export const temperatureTopic =
   '(?:außen|luft|tages|höchst|tiefst)?temperatur(?:en)?|thermometer|~(?:höchst|tiefst)(?:werte?|temperatur)|minimum|maximum';
 export const otherMeasure =
-  '~(?:beton|wasser|vorlauf|estrich|asphalt|mischgut|raum|flächen|bauteil|innen)temperatur|innen|drinnen|~b[oö]gen|~winkel|~neigung|gefälle|gedreht|ebene|geschoss';
+  '~(?:beton|wasser|vorlauf|estrich|asphalt|mischgut|raum|flächen|bauteil|innen)temperatur|innen|drinnen|^(?:die|der|sie|er) (?:ist|war|hat(?:te)?|läuft|steht)|(?:ein)?gestellt|~geheizt|~b[oö]gen|~winkel|~neigung|gefälle|gedreht|ebene|geschoss';
 export const material =
-  '~(?:beton|mörtel|estrich|asphalt|bitumen|mischgut|binder|wasser|raum|heizung)|vorlauf|schienen~|thermostat';
+  '~(?:beton|mörtel|estrich|asphalt|bitumen|mischgut|binder|wasser|raum|heizung)|vorlauf|schienen~|thermostat|klima~|heiz~|container|~trockner';
 export const timePrefix = 'um|gegen|ab|seit|windstärke';
 export const temperatureChange =
   'tagsüber|nachts|~mittags?|später|maximal|minimal|(?:ge)?stieg(?:en)?|gefallen|hoch|rauf|runter';
-export const temperatureWord = `${temperatureChange}|mehr|immerhin|knapp|fast|höchstens|vielleicht|sogar|mild|warm|kalt|heiß`;
+export const temperatureWord = `${temperatureChange}|spitze|werte|tagesverlauf|anfangs|mehr|immerhin|knapp|fast|höchstens|vielleicht|sogar|mild|warm|kalt|heiß`;
 export const lowMarker = 'tiefst~|minim~|morgens?|früh|nachts?';
 export const dayPart = 'früh|morgens|nachts|tagsüber|~mittags';
-export const temperatureLimit = 'brauch~|benötig~|mindestens|erst ab|angesagt|gemeldet';
+export const temperatureLimit =
+  'brauch~|benötig~|mindestens|erst ab|angesagt|gemeldet|soll(?:en)? es|^unter|wenn|falls|sobald';
 
 export const workingTime =
   'arbeitszeit~|gearbeitet|arbeiten|besetzt|baustelle|vor ort|~betrieb|~schicht';
 export const generalSubject =
-  'wir|alle|arbeits(?:zeit|beginn|ende)~|feierabend|gearbeitet|~betrieb|~schicht';
+  'wir|alle|arbeits(?:zeit|beginn|ende)~|feierabend|gearbeitet|~betrieb|~schicht|ich|(?:der|die) (?:erste|letzte)n?';
+export const hoursWord =
+  'erst|pünktlich|wegen (?:de[rms] )?\\p{L}+|punkt|kurz|spät|bereits|durch~|normale?|regulär|langer|kurzer|üblich|tor|gings?|gingen|zirka|wars';
+export const otherSubject = 'er';
+export const between = 'zwischen';
+export const interruption =
+  '^(?:\\S+ ){0,2}(?:~pause|nicht|kein~|unterbrochen|stillstand|~regen|geregnet|gesperrt)';
+export const afternoon = 'abends|nachmittags|am (?:abend|nachmittag)';
 export const rangeWord = 'bis';
 export const timeSuffix = 'uhr';
 export const workStart =
-  '(?:arbeits)?beginn|angefangen|begonnen|start|los|aufgesperrt|aufgeschlossen|aufgenommen';
+  '(?:arbeits|schicht|bau|dienst)?beginn|anfang|ange?fangen|beg[oa]nnen|(?:ge)?start(?:et)?|los(?:gelegt|gegangen)?|aufgemacht|ersten? (?:war|kam)(?:en)?|ab(?= (?:auf der baustelle|vor ort|gearbeitet))|auf(?:gesperrt|sperren|geschlossen|schließen)|aufgenommen';
 export const workEnd =
-  '(?:arbeits)?ende|feierabend|schluss|aufgehört|beendet|(?:ein|zusammen)gepackt|zugesperrt|gearbeitet bis';
+  '(?:arbeits|schicht|dienst)?(?:ende|schluss)|feierabend|endeten?|abgeschlossen|vom hof|abgebrochen|abgerückt|(?:zu|dicht)gemacht|letzten? (?:ging|war|ist|sind)(?:en)?|aufgehört|beendet|(?:ein|zusammen)gepackt|zugesperrt|gearbeitet(?: wurde| haben wir)? bis|bis(?= gearbeitet)';
 
-export const measure = 'stunden?|tage?|tonnen?|meter|paletten?';
+export const measure = 'stunden?|tage?|tonnen?|meter|paletten?|minuten|prozent';
+export const numberLabel =
+  '~(?:nummer|abschnitt|achse|reihe|feld|pfahl|schacht|station|position|index|phase)(?:e?[nr]?)';
 export const definiteArticle = 'der|die|unsere?';
 export const singleArticle = 'ein(?:e[mnr]?)?';
 export const firmPreposition =
   '(?:(?:vor ort|da|hier|heute) )*(?:vo[nm](?: de[rmn])?(?: firma| fa\\.)?|der firma)|(?:hatte|stellte)(?: die firma)?';
-export const presenceVerb = 'hatten?|hat|mit|waren?|ist|sind|kam(?:en)?';
+export const presenceVerb = 'hatten?|hat|mit|war(?:en)?|ist|sind|kam(?:en)?|(?:rückte|stellte)n?';
 export const placePreposition =
   'im|am|beim|zum|zur|(?:in|an|auf|über|unter|für)(?: de[rmn]| die| das)?';
 export const groupSuffix = 'kolonne|truppe?|mannschaft|partie|jungs';
+export const workerNoun = 'leuten?|(?:mit)?arbeitern?';
+export const firmPronoun = 'sie|die (?:waren|hatten|haben|sind|kamen)';
+export const nobody = 'niemand';
 export const groupPrefix = '~stärke|kolonne (?:mit|von)';
 export const countPrefix =
-  'hatten?|hat|mit|nur|noch|und|plus|waren|auch|heute|ort|dazu|sowie|sondern|es';
+  'hatten?|hat|mit|nur|noch|und|plus|waren|auch|heute|ort|dazu|sowie|sondern|es|personal|davon';
 export const countChange = 'später|danach|nachmittags?|(?:ab|nach dem) mittag~';
 export const workforceTopic = 'personal~|arbeitskräfte|anwesend|vor ort|firmen|firma';
 export const supportingRole =
@@ -56,14 +71,23 @@ export const ownStaff = 'eigene~|unsere~|von uns';
 export const ownStaffName = 'Eigenes Personal';
 export const total = 'insgesamt|gesamt~|zusammen|summe|macht';
 export const notAttendance =
-  'brauch~|benötig~|soll~|müss~|erwart~|~gefordert|angekündigt|krank~|fehl(?:t|en|ten?)|zu wenig|~verletz~|geschnitten|gestürzt|umgeknickt|nach hause|heim|unterwiesen|ohne|besuch~|ermahnt';
+  'brauch~|benötig~|soll~|müss~|erwart~|~gefordert|angekündigt|krank~|fehl(?:t|en|ten?)|zu wenig|~verletz~|geschnitten|gestürzt|umgeknickt|nach hause|heim|unterwiesen|ohne|besuch~|ermahnt|nicht (?:gekommen|erschienen|da)|abgesagt|bestellt|unterweisung|will|woll(?:en|ten?)|wurden? ~geliefert|~(?:gemeinde|stadt)rat|anwohner~|nachbarn|studenten|(?:zu|an)ge(?:schaut|sehen|guckt)|rundgang|besichtig~';
 
 // Each rule rewrites a count that is given indirectly, as `[cue, replacement]`.
 export const countRules = [
   ['(\\d+) stück', '$1'],
+  // "Sepp mit 2 Helfern, also 3" states the sum.
   [
-    '\\d+(?: \\p{L}+)? (?:zugesagt|versprochen|angekündigt),?(?: aber)? (?:geschickt|gekommen|da|es)(?: \\p{L}+){1,4} (\\d+)',
-    '$1',
+    '(?<=^\\D+)(?:das (?:ist|sind) (?:\\S+ ){1,2})?(?:und|plus|mit) (?:sein~|ihr~|ein~|\\d+)(?: \\d+)?[^,\\d]*, (?:also|macht) (?:mit )?(\\d+)(?: mann| personen)?',
+    'mit $1 Mann',
+  ],
+  ['und (\\p{L}+(?: \\p{L}+)?) mit (?:je|jeweils) (\\d+ \\p{L}+)', 'mit $2, $1 mit $2'],
+  ['vo[nm](?: \\p{L}+){1,5} (?:niemand|keiner)', ','],
+  ['die beiden', '2'],
+  ['(?<=(?:war|kam|heute) )alleine?', 'mit 1 Mann'],
+  [
+    '\\d+( \\p{L}+)? (?:zugesagt|versprochen|angekündigt),?(?: aber)? (?:geschickt|gekommen|da|es)(?: \\p{L}+){1,4} (\\d+)',
+    '$2$1',
   ],
   [
     'und (\\d+) (?:seiner|ihrer) (?:leute|männer|jungs)',

@@ -15,7 +15,7 @@ export const commonWords = createWordSet(`
   gearbeitet arbeitszeit arbeitsbeginn arbeitsende beginn ende angefangen begonnen
   aufgenommen aufgesperrt aufgeschlossen aufgehört beendet feierabend schluss firma fa. firmen personal personalstärke kolonne trupp
   truppe mannschaft partie jungs eingepackt zusammengepackt zugesperrt immer offen geöffnet
-  lief dauerte abends ganze volle komplette kleine große neue
+  lief dauerte abends ganze volle komplette kleine große neue woche niemand rückte rückten stellte
   mann männer männern leute leuten person personen arbeiter arbeitern mitarbeiter mitarbeitern
   arbeitskräfte arbeitskräften
 `);
@@ -38,16 +38,16 @@ export const weekdays = [
 export const today = 'heute|heutigen?';
 // "Morgen" is also the morning.
 export const otherDay =
-  '~gestern|übermorgen|(?<!(?:heute|am|guten|den|ganzen|frühen|zum|vom) )morgen|vortag|(?:nächste|letzte|kommende|vorige)n? woche|wochenende|~vorhersage';
+  '~gestern|übermorgen|(?<!(?:heute|am|guten|den|ganzen|frühen|zum|vom|gegen) )morgen|vortag|(?:nächste|letzte|kommende|vorige)n? woche|wochenende|~vorhersage';
 export const comparison = 'als|wie|seit|von|vom|wie am|als am';
 export const statementOpener = 'waren|war|hatten?|soll(?:en)?|wird|werden|komm(?:t|en)|sind|ist';
 export const exclusion =
-  '(?:nicht|statt|anstatt|davon|darunter|gefühlte?)(?: mit| der)?(?: zugesagten| geplanten| üblichen)?';
+  '(?:nicht|statt|anstatt|davon(?! \\d+ vo[nm] )|darunter|gefühlte?)(?: mit| der)?(?: zugesagten| geplanten| üblichen)?';
 
 export const opener = 'also|gut|ja|okay|und|ach|genau|jedenfalls|vorab|so,';
 export const headingSuffix = 'heute|im einsatz|vor ort';
 export const afterSubject =
-  'waren?|ist|sind|wurden?|gab|hat|haben|kam(?:en)?|de[rs]|vo[nm]|durch|für';
+  'war(?:en)?|ist|sind|wurden?|gab|hat|haben|kam(?:en)?|de[rs]|vo[nm]|durch|für';
 export const denial = '(?:gab es )?keine|nichts|entfällt|fehlanzeige';
 export const anaphor = 'er|sie|das (?:ist|war|hat)|dadurch|deshalb';
 export const framing =
@@ -65,12 +65,12 @@ export const isTradeFirst = true;
 export const firmPrefix = 'firma|fa\\.|kolonne';
 export const firmPartner = 'söhne|sohn|partner|co';
 export const firmWord =
-  '~(?:(?:tief|hoch|akustik|beton|kanal|fassaden|heizungs|lüftungs|landschafts|anlagen|innenaus)bau|technik|kolonne|trupp|dienst|service|verkehrssicherung|reinigung)|gebrüder|abbruch|rohbau|erdbau|lüftung|bauunternehm~';
+  '~(?:(?:tief|hoch|akustik|beton|kanal|fassaden|heizungs|lüftungs|landschafts|anlagen|innenaus)bau|\\p{L}firma|technik|kolonne|trupp|dienst|service|verkehrssicherung|reinigung)|gebrüder|abbruch|rohbau|erdbau|lüftung|bauunternehm~';
 export const trade = [
   '~(?:bauer|leger|decker|maurer|maler|putzer|elektriker|schlosser|schreiner|tischler|zimmerer)n?',
-  '~(?:helfer|fahrer|führer|flechter|bieger|facharbeiter|hilfsarbeiter|klempner|spengler|glaser|vermesser|schweißer|gärtner|gipser|stromer)n?',
+  '~(?:helfer|fahrer|führer|flechter|bieger|facharbeiter|hilfsarbeiter|klempner|spengler|glaser|vermesser|schweißer|gärtner|gipser|einweiser|anschläger|sicherungsposten|stromer)n?',
   '~(?:monteur|installateur|stuckateur|polier|lehrling|maschinist|gesell)(?:en?)?',
-  '~(?:techniker|mechaniker|lackierer|isolierer|abdichter|pflasterer|schaler|betonierer|tapezierer|reiniger|werker|rüster|rohbauer)n?|steinmetz(?:en?)?',
+  '~(?:techniker|mechaniker|lackierer|isolierer|abdichter|beschichter|pflasterer|schaler|betonierer|tapezierer|reiniger|werker|rüster|rohbauer)n?|steinmetz(?:en?)?',
   'zimmerleuten?|azubis?|auszubildende[nr]?|vorarbeitern?',
 ];
 export const person =

@@ -11,13 +11,24 @@ const TENS = [
   'achtzig',
   'neunzig',
 ];
-const GROUP_SIZES = ['zweit', 'dritt', 'viert', 'fünft', 'sechst', 'siebt'];
+const GROUP_SIZES = [
+  'zweit',
+  'dritt',
+  'viert',
+  'fünft',
+  'sechst',
+  'siebt',
+  'acht',
+  'neunt',
+  'zehnt',
+];
 
 // Both lists begin at 2.
 const getListedValue = (list, word) => list.indexOf(word.toLowerCase()) + 2;
 
 const FIGURE_RULES = [
   ['null', '0'],
+  ['zwoa?', '2'],
   ['(?<=nur )einer(?=,|$)', '1'],
   ['(?<!(?:ist|hat|nur|noch) )eins|ein(?:em|en)?(?= Grad| Uhr)', '1'],
   [
@@ -29,6 +40,7 @@ const FIGURE_RULES = [
   ['(\\d+) (?:grad )?unter 0|(\\d+) grad (?:minus|kälte)', '-$1$2 Grad'],
   [`halb ${HOUR}`, (text, hour) => `${hour - 1 || 12}:30`],
   [`(?:viertel vor|dreiviertel|3 viertel) ${HOUR}`, (text, hour) => `${hour - 1 || 12}:45`],
+  [`(5|10|20) nach ${HOUR}`, (text, minute, hour) => `${hour}:${minute.padStart(2, '0')}`],
   [`viertel nach ${HOUR}`, '$1:15'],
   [`${HOUR} uhr ([1-5][05])(?! grad| mann| ?°)`, '$1:$2 Uhr'],
 ];
@@ -43,7 +55,7 @@ export function writeFigures(text, numbers) {
       `(?:(ein|${numberWords})und)?(${TENS.join('|')})`,
       (word, ones, tens) => `${getListedValue(TENS, tens)}${ones ? getDigits(ones) : 0}`,
     ],
-    [numberWords, getDigits],
+    [`(?!(?<=(?<!bis )zu )acht)(?:${numberWords})`, getDigits],
     ...FIGURE_RULES,
   ]);
 }

@@ -9,45 +9,63 @@ export const conditionPrefix =
 export const conditionSuffix =
   'spells|later|at first|all day|on and off|overnight|(?:in the|this|all) (?:morning|afternoon)|(?:until|till|after|from) (?:\\d+(?::\\d+)?(?! degrees| to)|lunch|noon|midday)';
 
+export const outdoors =
+  'outside|outdoors?|ambient|air temp~|thermometer(?! in)|shade|(?:van|car|truck|dash~) (?:said|show~|read~|was (?:say|show|read)ing)';
 export const wind = 'wind~|gust~|blowing';
 export const degreeUnit = 'degrees?|deg|celsius|centigrade|fahrenheit';
 export const temperatureTopic =
   'temp|temperatures?|thermometer|(?:low|high)s? (?:of|was|-?\\d+)|minimum|maximum|(?:min|max) -?\\d+';
 export const otherMeasure =
-  '(?:concrete|mix|water|flow|screed|asphalt|tarmac|room|surface|slab)(?: temperature| was| at| came)|inside|indoors|bends?|elbows?|angles?|pitch|slope|rotated|out of (?:plumb|square)|level|floor';
+  '(?:concrete|mix|water|flow|screed|asphalt|tarmac|room|surface|slab)(?: temperature| was| at| came)|inside|indoors|internal|set (?:to|at|on)|(?:kept|held|hold~|keep~|maintain~|heat~)(?: it| the \\p{L}+)? (?:at|to)|bends?|elbows?|angles?|pitch|slope|batter~|tilt~|rotated|out of (?:plumb|square)|level|floor';
 export const material =
-  'concrete|mortar|grout|mix|screed|asphalt|tarmac|bitumen|binder|water|resin|rails?|cubes?|room|cabin|heating|thermostat';
+  'concrete|mortar|grout|mix|screed|asphalt|tarmac|bitumen|binder|water|resin|rails?|cubes?|room|cabin|heat(?:ing|ers?)|thermostat|air[ -]?con~|boiler|chiller|oven|dehumidifiers?|core|probe';
 export const timePrefix =
   '(?<!(?:peak|peaked|peaking|out|sat) )at(?: about| around)?|by|until|till|after|before|since|force';
 export const temperatureChange =
   '(?:up|down) to|ris(?:ing|en)|rose|(?:climb|dropp|reach|peak|warm|topp)(?:ed|ing)|falling|fell|above';
-export const temperatureWord = `${temperatureChange}|first|thing|overnight|later|early|max|min|high|low|tops|maybe|barely|nearly|hit|mild|warm|cold|hot`;
+export const temperatureWord = `${temperatureChange}|first|thing|overnight|later|early|max|min|high|low|tops|maybe|barely|(?:cold|warm|hott|high|low)est|arrival|mid|best|peak|top|mercury|nearly|hit|mild|warm|cold|hot`;
 export const lowMarker =
   'lows?|lowest|min|minimum|morning|overnight|night|first thing|dawn|early|down to';
 export const dayPart =
-  'first thing|overnight|(?:this|in the) (?:morning|afternoon)|(?:by|at) (?:lunch~|midday|noon|dawn)';
-export const temperatureLimit = 'needs?|requires?|must|at least|unless|if it';
+  'first thing|overnight|(?:this|in the) (?:morning|afternoon)|(?:by|at|after|around) (?:lunch~|dinner~|midday|noon|dawn|(?:the |mid[ -]?)?afternoon)|early(?: on)?';
+export const temperatureLimit =
+  'needs?|requires?|must|at least|unless|if|once|until it|^(?:below|under)|(?:meant|supposed|due|expected) to|going to (?:be|drop|get|hit|reach)|will|spec|specification';
 
-export const workingTime = 'hours|work~|(?<!early |later )on(?: site)?|open|shift';
-export const generalSubject = 'we|first|last|everyone|lads|hours|shift|gates?';
-export const rangeWord = 'to|till|until|through';
+export const workingTime =
+  'hours|work~|(?<!early |later )on(?: site)?|open|~shift|day(?= was| ran)|(?:here|there|in) from';
+export const generalSubject =
+  'we|i|first(?! fix| load| pour)|last(?! load| pour)|every(?:one|body)|lads|hours|~shift|gates?|site(?= open| clos| shut)';
+export const hoursWord =
+  'early|late|sharp|prompt(?:ly)?|straight|finally|long|short|standard|ish|approx|crews|(?:because of|due to|to beat|for) the \\p{L}+|operations|tools|myself|get|go|make|made|gone|way';
+export const otherSubject = 'he|she';
+export const between = 'between';
+export const interruption = '^(?:for )?(?:lunch|break|dinner)';
+export const afternoon = '(?:in the|this) (?:afternoon|evening)|(?:at|last) night';
+export const rangeWord = 'to|till|til|until|through';
 export const timeSuffix = "[ap]\\.?m\\.?|o'clock|hours";
 export const workStart =
-  'start~|began|commenced|kicked off|clocked (?:on|in)|got (?:there|here|in|going)|first (?:man |one )?in|open(?:ed)?|on site (?:at|from)';
+  'start~|began|commenced|kick(?:ed)?[ -]?off|(?:clocked|signed|booked) (?:on|in)|g[eo]t (?:there|here|in|going|cracking|under ?way)|first (?:man |one |1 )?in|open(?:ed)?|unlocked|arrived|on site$|(?:on site|in|here|on) (?:at|from|by|for|since)';
 export const workEnd =
-  'finish~|ceased|end(?:ed)?|closed|shut|locked|(?:knocked|clocked) off|(?:packed|wrapped) up|called it a day|(?:left|off) site|home|left at|last (?:man |one )?out|(?:off|out|gone) by|(?:worked|working) (?:till|until)';
+  'finish~|ceased|work stopped|stopped work|end(?:ed)?|closed|shut|locked|(?:knock|clock|sign|book)(?:ed|ing)?[ -](?:off|out)|packed (?:up|in|away)|wrapped(?: up)?|called it(?: a day)?|tools down|downed tools|(?:done|away|off|out|gone|cleared) (?:at|by|for)|(?:left|off) site|home|left at|last (?:man |one )?out|(?:worked|working|stayed|carried|went|here|on site)(?: on| through| late)? (?:till|until|through to)';
 
-export const measure = 'hours?|days?|tons?|tonnes?|met(?:re|er)s?|pallets?|loads?';
+export const measure =
+  'hours?|days?|tons?|tonnes?|met(?:re|er)s?|pallets?|loads?|minutes?|percent|mph';
+export const numberLabel =
+  '(?:number|section|phase|bay|grid|row|lane|pile|pier|zone|stage|junction|revision|item)s?';
 export const definiteArticle = 'the|our';
 export const singleArticle = 'an?|his|her';
 export const firmPreposition = '(?:(?:on site|here|in|today) )*from(?: the)?|for';
-export const presenceVerb = 'had|has|have|with|sent|brought|were|was|is|are|got';
+export const presenceVerb =
+  'had|has|have|with|sent|brought|were|was|is|are|got|turned|came|fielded|numbered';
 export const placePreposition =
   '(?:on|in|at|to|for|of|along|behind)(?: the)?(?: north| south| east| west| front| rear| main| top| first| second| third)?';
 export const groupSuffix = 'gang|crew|team|squad|lot|lads|boys';
+export const workerNoun = 'operatives?|workers?|lads|guys|men';
+export const firmPronoun = 'they|of them';
+export const nobody = 'nobody|none';
 export const groupPrefix = '(?:gang|crew|team) of';
 export const countPrefix =
-  '(?:gang|crew|team)(?: of)?|(?:down|up) to|had|has|have|with|sent|brought|(?:only|just)(?: the)?|and|plus|were|also|today|site|another';
+  '(?:gang|crew|team)(?: of)?|(?:down|up) to|had|has|have|with|sent|brought|fielded|numbered|(?:only|just)(?: the)?|and|plus|were|also|today|site|another|staff|labou?r|made up of';
 export const countChange =
   '(?:up|down|dropped|rose|rising|increased) to|later|after (?:lunch|dinner)|afternoon';
 export const workforceTopic = 'labou?r|workforce|manpower|head ?count|attendance|on site';
@@ -57,11 +75,21 @@ export const ownStaff = 'our|ours|own|of us';
 export const ownStaffName = 'Own staff';
 export const total = 'total|altogether|in all|all told|overall|that (?:is|makes)';
 export const notAttendance =
-  '(?:spoke|met|talked|meeting|checked) with|need~|want~|should|will|would|expect~|promised \\d+|asked|told|of them (?!today|on site)\\p{L}+|short|sick|ill|absent|missing|injur~|cut (?:his|her)|hurt|tripped|slipped|fell|(?:sent|went) home|induct~|without|visit~|warned';
+  '(?:spoke|met|talked|meeting|checked) with|need~|want~|should|will|would|expect~|promised \\d+|asked|told|of them (?!today|on site)\\p{L}+|short|sick|ill|absent|missing|injur~|cut (?:his|her)|hurt|tripped|slipped|fell|(?:sent|went) home|induct~|without|visit~|warned|(?:meant|supposed|due) to|(?:never|not) (?:show(?:ed)?|c[ao]me|turn(?:ed)?)|cancelled|toolbox|brief(?:ed|ing)|it took|from the client|to inspect|(?:were|was) delivered|committee|council|residents?|neighbou?rs?|students?|public|a look|look(?:ed)? (?:a?round|at)|watch(?:ed|ing)?|tour|walked a?round';
 
 // Each rule rewrites a count that is given indirectly, as `[cue, replacement]`.
 export const countRules = [
   ['a couple of', '2'],
+  ['(\\d+)[ -](?:man|person) (?:gang|crew|team)', '$1 men'],
+  // "Kev and his 2 lads, so 3" states the sum.
+  [
+    '(?<=^\\D+)(?:that is \\S+ )?(?:and|plus|with) (?:his|her|an?|\\d+)(?: \\d+)?[^,\\d]*, (?:so (\\d+)|(\\d+) (?:in all|altogether))(?: men)?',
+    'with $1$2 men',
+  ],
+  ['(\\p{L}+) and (\\p{L}+(?: \\p{L}+)?) had (\\d+(?: \\p{L}+)?) each', '$1 had $3, $2 had $3'],
+  ['\\d+( \\p{L}+)? (?:promised|booked|planned|due)(?: in)?,? but (?:only )?(\\d+)', '$2$1'],
+  ["(\\d+) of (\\p{L}+)'s (men|lads|guys|boys|people)", '$1 $3 from $2'],
+  ['on (?:his|her) own', 'with 1 man'],
   ['(?<!\\d )(?:x ?|times )(\\d+)', ', $1,'],
   [
     '(?:promised|booked|planned)(?: us| me)? \\d+(?:,? \\p{L}+){0,4} (?:sent|got|had|only) (\\d+)',

@@ -1,7 +1,7 @@
 import { applyRules } from '../../text/cues.js';
 
 const HOUR = String.raw`([01]?\d|2[0-3])`;
-const PRONOUN_ONE = String.raw`(?<=\b(?:no|the|this|that|which|other|cold|hot|wet|warm|good|quiet|busy) )one|one(?= of)`;
+const PRONOUN_ONE = String.raw`(?<=\b(?:no|(?<!just |only )the|this|that|which|other|cold|hot|wet|warm|good|quiet|busy) )one|one(?= of)`;
 const COMPOUND_ORDINAL = '~ty[ -](?:first|second|third|(?:four|fif|six|seven|eigh|nin)th)';
 
 const FIGURE_RULES = [
@@ -9,7 +9,8 @@ const FIGURE_RULES = [
   ['half a dozen', '6'],
   ['a dozen', '12'],
   ['a pair of', '2'],
-  ['([2-9])0[ -]([1-9])(?![:.]\\d)', '$1$2'],
+  ['a hundred', '1 hundred'],
+  ['(?<![:.])([2-9])0[ -]([1-9])(?![:.]\\d)', '$1$2'],
   ['(?:oh|0) (\\d) hundred', '0$1:00'],
   [
     '(\\d\\d?) hundred(?: and)?(?: (\\d\\d?))?',
@@ -25,6 +26,7 @@ const FIGURE_RULES = [
   [`(?:a )?quarter past ${HOUR}`, '$1:15'],
   [`(?:a )?quarter to ${HOUR}`, (text, hour) => `${hour - 1}:45`],
   [`(5|10|20|25) past ${HOUR}`, (text, minute, hour) => `${hour}:${minute.padStart(2, '0')}`],
+  [`(?<=at )(5|10|20|25) to ([1-9])`, (text, minute, hour) => `${hour - 1 || 12}:${60 - minute}`],
   ['(\\d+) (\\d+[ -](?:tons?|tonnes?|met(?:re|er)s?|yards?|foot|mil))', '$1 × $2'],
   [`(?<![-:.])${HOUR} ([1-5][05])(?! degrees| men)`, '$1:$2'],
   ['(\\d+)[ -]handed', '$1 strong'],
