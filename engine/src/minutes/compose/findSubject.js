@@ -1,4 +1,5 @@
 import { weighFeatures } from '../text/collections.js';
+import { hasCue } from '../text/patterns.js';
 import { countSharedTerms, getCoverage, getNounTerms, getTerms } from '../text/terms.js';
 import { isNoun, joinTokens, trimTokens } from '../text/tokens.js';
 import { describeCompleteLine } from './describeReferents.js';
@@ -44,14 +45,14 @@ function listLikelySubjects({ tokens: lineTokens, isClause }, anchor, context) {
   const minScore =
     weighFeatures(describeCompleteLine(lineTokens), weights) -
     (isClause ? CLAUSE_MARGIN : (SCORE_MARGINS[nounCount] ?? 0));
-  const isPlausible = ({ features }) =>
+  const isPlausible = ({ features, tokens, sentence }) =>
     nounCount === 0 ||
     (!features.crossesSubtopic &&
       (features.opensTopic || features.crossesSettlement < MAX_SETTLEMENT) &&
-      (features.isSiteNoun ||
+      (tokens.findLast(isNoun).isSiteNoun ||
         features.isPlace ||
-        features.mentions > 0 ||
-        features.opensTopic ||
+        (features.mentions > 0 && !features.opensTopic) ||
+        (features.opensTopic && (!features.isPrepositional || hasCue(sentence, 'topicLead'))) ||
         !context.isAboutSite));
   return rankReferents(anchor, { lineTokens }, weights, context)
     .filter(
@@ -92,6 +93,7 @@ export function findSubject(line, anchor, context) {
         ? referent.tokens
         : referent.extendedTokens;
     const label = formatLabel(tokens, context.language);
+    if (text.toLowerCase().includes(label.toLowerCase())) continue;
     if (
       countSharedTerms(referent.terms, subject.terms) > 0 ||
       countTextWords([text, ...subject.labels, label].join(' ')) > MAX_LINE_WORDS

@@ -82,7 +82,7 @@ export function resolveAction(action, sentence, context) {
     features.isSiteNoun >= antecedent.features.isSiteNoun;
   const runnerUp = others.find(isAlternative);
   // A wrong object would put words in the speaker's mouth, so a close call names both as context.
-  if (runnerUp && antecedent.score - runnerUp.score < MIN_SCORE_LEAD) {
+  if (runnerUp && !isVague && antecedent.score - runnerUp.score < MIN_SCORE_LEAD) {
     return {
       ...action,
       verb,

@@ -17,6 +17,7 @@ const WEIGHTS = {
   isSettled: 0.7,
   isResolved: 1.5,
   isReplacement: 1,
+  onlyCancels: -4,
   isConcluded: 1.5,
   smallTalk: -1.5,
   isDefect: -2,
@@ -123,6 +124,10 @@ export function scoreDecision(exchange, context) {
       hasCue(statement, 'reversal') &&
       statement.siteNounCount > 0 &&
       statement.tokens.at(-1).clauseIndex > 0,
+    onlyCancels:
+      hasCue(statement, 'reversal') &&
+      statement.nounTerms.length <= 1 &&
+      window.slice(0, 2).some((sentence) => getProbability(sentence, 'decide') > 0.15),
     isConcluded: members.some((sentence) => drawsConclusion(sentence, context.sentences)),
     smallTalk: getProbability(statement, 'chat') + hasCue(statement, 'immediate'),
     isDefect:

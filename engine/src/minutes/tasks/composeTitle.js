@@ -56,7 +56,9 @@ function writeDefect(action, sentence, context) {
       : undefined;
   const instruction = writeAction(action, context);
   const text = `${problem}: ${instruction.text}`;
-  const isUsable = getProbability(source, 'report') > 0.5 && countTextWords(text) <= MAX_LINE_WORDS;
+  const isUsable =
+    getProbability(source, 'report', 'decide', 'moved') > 0.5 &&
+    countTextWords(text) <= MAX_LINE_WORDS;
   return isUsable ? { tokens: [...tokens, ...instruction.tokens], text } : undefined;
 }
 
