@@ -59,3 +59,11 @@ test('a German report drops the pronoun that repeats its subject', async () => {
   ]);
   expect(agendaItems[0].body).toBe('Die Dachrinne ist an zwei Stellen undicht.');
 });
+
+test('a statement that is later taken back is not reported', async () => {
+  const report = await draftReport([
+    'B: The walkway is 600 mm wide along the parapet.',
+    'A: Scrap the walkway, the client does not want it.',
+  ]);
+  expect(report).not.toContain('600 mm');
+});

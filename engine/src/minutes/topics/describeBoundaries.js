@@ -10,6 +10,7 @@ import { hasVocabularyCue } from './vocabulary.js';
 const WINDOW_LENGTH = 12;
 const NEAR_LENGTH = 4;
 export const REVIEW_GAP_LENGTH = 6;
+const MAX_RESPONSE_PROBABILITY = 0.6;
 const RESPONSE_LABELS = ['accept', 'agree', 'reject', 'commit', 'correct', 'propose', 'object'];
 
 /** The sentences at which a topic may start: each announcement, and else one for each segment. */
@@ -26,6 +27,12 @@ function listCandidates(sentences) {
       ) ?? []
     );
   });
+}
+
+function mayStartTopic(sentence) {
+  return (
+    sentence.opensTopic || getProbability(sentence, ...RESPONSE_LABELS) < MAX_RESPONSE_PROBABILITY
+  );
 }
 
 function countWordsBySpeaker(sentences) {
@@ -104,13 +111,15 @@ function describeDialogue(sentence, context) {
 
 /** Lists `{ sentence, features }` for each sentence at which a topic may start. */
 export function describeBoundaries(lines, context) {
-  return listCandidates(context.sentences).map((sentence) => ({
-    sentence,
-    features: {
-      bias: 1,
-      ...describeDialogue(sentence, context),
-      ...describeCohesion(sentence, context),
-      ...describeLines(sentence, lines),
-    },
-  }));
+  return listCandidates(context.sentences)
+    .filter(mayStartTopic)
+    .map((sentence) => ({
+      sentence,
+      features: {
+        bias: 1,
+        ...describeDialogue(sentence, context),
+        ...describeCohesion(sentence, context),
+        ...describeLines(sentence, lines),
+      },
+    }));
 }

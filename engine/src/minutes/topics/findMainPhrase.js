@@ -45,7 +45,7 @@ function scorePhrase(phrase, sentence, passage, context) {
   const score =
     (1 - getProbability(sentence, 'chat', 'next')) *
     distinctiveness ** spontaneity *
-    Math.sqrt(mentionCount) ** (1 - spontaneity) *
+    mentionCount ** (0.75 * (1 - spontaneity)) *
     earliness;
   return factors.reduce(
     (product, [factor, applies]) => (applies ? product * factor : product),

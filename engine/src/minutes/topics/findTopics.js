@@ -8,15 +8,23 @@ import { splitPassages } from './splitPassages.js';
 import { writeHeading } from './writeHeading.js';
 import { writeReport } from './writeReport.js';
 
+// A heading comes from a topic's first mention, and not from a return after a longer gap.
+const MAX_GAP_LENGTH = 10;
 const MIN_TOPIC_CONTENT_COUNT = 4;
 const MIN_SUBJECT_CONTENT_COUNT = 3;
 
 function describePassage(sentences, lines, context) {
   const ownLines = lines.filter((line) => sentences.includes(line.sentences[0]));
+  const firstMention = sentences.filter(
+    ({ index }, position) => index - position - sentences[0].index <= MAX_GAP_LENGTH,
+  );
   const isCommanded = hasCue(sentences[0], 'topicCommand');
   const passage = {
     sentences,
-    ...writeHeading(sentences, context),
+    ...writeHeading(
+      firstMention.some(({ phrases }) => phrases.length > 0) ? firstMention : sentences,
+      context,
+    ),
     isRequired: isCommanded || ownLines.length > 0,
   };
   const updateCount = ownLines.filter(({ kind }) => kind === 'update').length;

@@ -1,12 +1,10 @@
 import { getProbability } from '../classifier/labels.js';
-import { isPersonalPronoun } from '../compose/cleanTokens.js';
 import { sortByDescending } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
-import { getNounTerms } from '../text/terms.js';
+import { getCoverage, getNounTerms } from '../text/terms.js';
 import { countWords, isVerb, splitClauses } from '../text/tokens.js';
-import { isFigure } from './readFactTokens.js';
+import { MAX_LABEL_WORD_COUNT, scoreFact } from './scoreFact.js';
 import { hasDanglingPronoun, hasDependentOpener, isClause } from './standsAlone.js';
-import { getSubjects } from './subjects.js';
 import { toReportStyle } from './toReportStyle.js';
 import { getVocabulary, hasVocabularyCue } from './vocabulary.js';
 
@@ -14,82 +12,16 @@ const MIN_SCORE = 0.42;
 const MIN_SOLE_SCORE = 0.25;
 const MIN_FACT_COUNT = 6;
 const SENTENCES_PER_FACT = 25;
-const MAX_WORD_COUNT = 40;
-const MAX_LABEL_WORD_COUNT = 7;
 const MAX_PART_COUNT = 3;
+const STATEMENT_LABELS = ['report', 'done', 'moved', 'object', 'decide', 'topic'];
+const MIN_STATEMENT_PROBABILITY = 0.2;
 
-const isFalseStart = ({ pos, norm }) => pos === 'INTJ' || /^[b-df-hj-np-tv-xz]h?$/.test(norm);
-
-function isReportable(sentence, tokens, context) {
-  const previous = context.sentences[sentence.index - 1];
-  const elaboratesProposal =
-    previous?.turnIndex === sentence.turnIndex &&
-    getProbability(previous, 'propose', 'hypothetical') > 0.6 &&
-    !sentence.isPast;
-  return !(
-    tokens.length < 2 ||
-    countWords(tokens) > MAX_WORD_COUNT ||
-    sentence.isQuestion ||
-    elaboratesProposal ||
-    (sentence.isCutOff && tokens.at(-1).norm === sentence.tokens.at(-1).norm) ||
-    hasCue(sentence, 'topicCommand', 'minuting', 'absence', 'anecdote') ||
-    hasVocabularyCue(sentence.tokens, 'tentative', context)
-  );
-}
-
-/** How much a sentence tells a reader who was not there. */
-function scoreFact(sentence, tokens, context) {
-  if (!isReportable(sentence, tokens, context)) return 0;
-  const {
-    language: { lexicon },
-    isAboutSite,
-    spontaneity,
-  } = context;
-  const hasFigure = tokens.some((token) => isFigure(token, lexicon));
-  const isFinding = hasCue(sentence, 'defect', 'incident');
-  const isOffSite =
-    isAboutSite && sentence.siteNounCount + getSubjects(sentence, context).length === 0;
-  const isAnnouncement =
-    hasVocabularyCue(sentence.tokens, 'raising', context) ||
-    hasVocabularyCue(sentence.tokens, 'meetingTitle', context) ||
-    !(
-      isFinding ||
-      hasCue(sentence, 'negation') ||
-      (countWords(tokens) > MAX_LABEL_WORD_COUNT &&
-        (hasFigure || (!isOffSite && sentence.phrases.length > 1 && tokens.some(isVerb))))
-    );
-  const factors = [
-    [0.7, tokens.some((token) => isPersonalPronoun(token, lexicon)) && !hasFigure],
-    [0.6, tokens.some(({ norm }) => getVocabulary(context).words.deicticWord.has(norm))],
-    [0.3, tokens[0].pos === 'ADP' && countWords(tokens) < 5 && !isFinding],
-    [0.3, spontaneity > 0.5 && tokens.some(isFalseStart)],
-    [0.5, isOffSite && tokens.some(({ kind }) => kind === 'futureDate')],
-    [0.6, isOffSite && !hasFigure && !isFinding],
-    [
-      0.4,
-      spontaneity > 0.5 &&
-        (hasCue(sentence, 'discourseFiller') ||
-          !tokens.some(isVerb) ||
-          tokens.some(({ norm }) => lexicon.words.speakerPronoun.has(norm))),
-    ],
-    [
-      0.5,
-      spontaneity > 0.5 && !['DET', 'NOUN', 'PROPN', 'NUM', 'ADJ', 'PRON'].includes(tokens[0].pos),
-    ],
-  ];
-  const information =
-    0.55 + 0.15 * Math.min(getNounTerms(tokens).length, 3) + 0.3 * hasFigure + 0.4 * isFinding;
-  // A choice or promise that did not become a line was uncertain or taken back, so it is no fact.
-  // A defect is one, however firmly it is stated.
-  const probability =
-    getProbability(sentence, 'report', 'done', 'moved', 'object') +
-    (isFinding && !hasCue(sentence, 'negation', 'settled')
-      ? getProbability(sentence, 'decide')
-      : 0) +
-    (isAnnouncement ? 0 : 0.7 * getProbability(sentence, 'topic'));
-  return factors.reduce(
-    (score, [factor, applies]) => (applies ? score * factor : score),
-    information * probability,
+/** Whether a later "scrap the ramp" names what a sentence describes. */
+function isWithdrawn(sentence, reversals) {
+  if (sentence.isPast || hasCue(sentence, 'defect')) return false;
+  return reversals.some(
+    ({ index, phrases }) =>
+      index > sentence.index && getCoverage(phrases[0]?.terms ?? [], sentence.nounTerms) === 1,
   );
 }
 
@@ -135,7 +67,6 @@ function linkFacts(candidates, context) {
     const previous = candidates[index - 1];
     const isContinuation =
       candidate.score >= MIN_SCORE &&
-      !candidate.tokens.some(({ norm }) => getVocabulary(context).words.personPronoun.has(norm)) &&
       previous?.sentence.index === candidate.sentence.index - 1 &&
       previous.sentence.turnIndex === candidate.sentence.turnIndex;
     if (!isContinuation) return;
@@ -152,10 +83,20 @@ function linkFacts(candidates, context) {
  * `{ sentence, tokens }`, make sense only together, and after the noun phrase `label` if there is one.
  */
 export function selectFacts(sentences, context) {
-  const candidates = sentences.map((sentence) => {
-    const tokens = toReportStyle(sentence, context);
-    return { sentence, tokens, score: scoreFact(sentence, tokens, context) };
-  });
+  const reversals = context.sentences.filter(
+    (sentence) =>
+      hasCue(sentence, 'reversal') && getProbability(sentence, 'reject', 'decide') > 0.5,
+  );
+  const candidates = sentences
+    .filter(
+      (sentence) =>
+        getProbability(sentence, ...STATEMENT_LABELS) > MIN_STATEMENT_PROBABILITY &&
+        !isWithdrawn(sentence, reversals),
+    )
+    .map((sentence) => {
+      const tokens = toReportStyle(sentence, context);
+      return { sentence, tokens, score: scoreFact(sentence, tokens, context) };
+    });
   const maxCount =
     MIN_FACT_COUNT + Math.floor(sentences.length / (context.isMonologue ? 2 : SENTENCES_PER_FACT));
   return sortByDescending(linkFacts(candidates, context), ({ parts }) => parts[0].score)

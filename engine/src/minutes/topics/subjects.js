@@ -1,5 +1,4 @@
 import { getProbability } from '../classifier/labels.js';
-import { sumBy } from '../text/collections.js';
 import { isNoun } from '../text/tokens.js';
 import { getVocabulary } from './vocabulary.js';
 
@@ -70,6 +69,7 @@ export function createProfile(sentences, context) {
 
 /** The cosine similarity of two profiles. */
 export function measureSimilarity(first, second) {
-  const product = sumBy([...first], ([key, weight]) => weight * (second.get(key) ?? 0));
+  let product = 0;
+  for (const [key, weight] of first) product += weight * (second.get(key) ?? 0);
   return product && product / Math.hypot(...first.values()) / Math.hypot(...second.values());
 }

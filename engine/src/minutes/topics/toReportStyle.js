@@ -15,16 +15,27 @@ function isRestrictive(tokens, context) {
   );
 }
 
-/** Ends a sentence before its first figure of speech or "you", or drops it if that changes its sense. */
+/** Whether a pronoun means someone whom the sentence does not name: "you", or "he" on its own. */
+function isUnknownPerson(token, tokens, context) {
+  if (isListenerPronoun(token, context.language.lexicon)) return true;
+  return (
+    getVocabulary(context).words.personPronoun.has(token.norm) &&
+    !tokens.slice(0, tokens.indexOf(token)).some(({ party, kind }) => party || kind === 'trade')
+  );
+}
+
+/** Ends a sentence before a figure of speech or an unknown person, or drops it if its sense is lost. */
 function removeInformalEnd(tokens, context) {
   const clauses = splitClauses(tokens);
   const end = clauses.findIndex(
     (clause) =>
       hasVocabularyCue(clause, 'informal', context) ||
-      clause.some((token) => isListenerPronoun(token, context.language.lexicon)),
+      clause.some((token) => isUnknownPerson(token, tokens, context)),
   );
   if (end < 0) return tokens;
-  return isRestrictive(clauses.slice(end).flat(), context) ? [] : clauses.slice(0, end).flat();
+  const kept = clauses.slice(0, end).flat();
+  const isIncomplete = hasVocabularyCue(kept, 'reporting', context);
+  return isIncomplete || isRestrictive(clauses.slice(end).flat(), context) ? [] : kept;
 }
 
 /** Drops a first clause such as "It's no good," if a whole statement follows it. */

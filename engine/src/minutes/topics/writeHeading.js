@@ -35,7 +35,12 @@ function rankSubjects(passage, context) {
 
 const isDominant = ({ weight, share }) => weight >= MIN_ADDED_WEIGHT && share >= MIN_DOMINANT_SHARE;
 
-function describePhrase(tokens, context) {
+function describePhrase(spokenTokens, context) {
+  const { headingLead } = getVocabulary(context).words;
+  const tokens =
+    spokenTokens.length > 1 && headingLead.has(spokenTokens[0].norm)
+      ? spokenTokens.slice(1)
+      : spokenTokens;
   return {
     heading: capitalizeText(formatLabel(tokens, context.language)),
     headingTerms: getTerms(tokens.filter(({ isPlaceNoun }) => !isPlaceNoun)),

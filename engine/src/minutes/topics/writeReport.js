@@ -7,6 +7,7 @@ import { hasCue } from '../text/patterns.js';
 import { getNounTerms } from '../text/terms.js';
 import { capitalizeText, createToken } from '../text/tokens.js';
 import { explainsObjection, isContested, isObjection, writeObjection } from './objections.js';
+import { reportsDefect } from './scoreFact.js';
 import { selectFacts } from './selectFacts.js';
 import { toReportStyle } from './toReportStyle.js';
 import { getVocabulary } from './vocabulary.js';
@@ -71,15 +72,13 @@ function isStated(sentence, lines) {
   const isExcuse = ({ correction }) =>
     correction?.turnIndex === sentence.turnIndex &&
     Math.abs(correction.index - sentence.index) <= EXCUSE_DISTANCE;
-  const isFinding =
-    getProbability(sentence, 'report') +
-      hasCue(sentence, 'defect') * getProbability(sentence, 'topic') >=
-    0.5;
+  const isFinding = getProbability(sentence, 'report') >= 0.5 || reportsDefect(sentence);
   return lines.some(
     (line) =>
       line.statement === sentence ||
       isExcuse(line) ||
       (line.sources.includes(sentence) &&
+        !isFinding &&
         getProbability(sentence, 'decide', ...TASK_LABELS) > 0.7) ||
       (line.sentences.includes(sentence) && (line.isCommand || !isFinding)),
   );
@@ -96,9 +95,9 @@ function findOpposedDecision(objection, lines) {
   );
 }
 
-function writeSentence(sentence, facts, lines, context) {
+function writeSentence(sentence, { facts, lines, ownLines }, context) {
   if (isObjection(sentence, context)) {
-    const decision = findOpposedDecision(sentence, lines);
+    const decision = findOpposedDecision(sentence, ownLines);
     return [decision && writeOutcome(decision, context), writeObjection(sentence, context)];
   }
   const fact = facts.find(({ parts }) => parts.some((part) => part.sentence === sentence));
@@ -125,7 +124,7 @@ export function writeReport(sentences, lines, context) {
       ...ownLines
         .filter((line) => line.item && line.sentences[0] === sentence)
         .map((update) => writeUpdate(update, wording)),
-      ...writeSentence(sentence, facts, lines, context),
+      ...writeSentence(sentence, { facts, lines, ownLines }, context),
     ])
     .filter(Boolean);
   const outcome = ownLines.find(({ kind }) => kind === 'decision') ?? ownLines[0];
