@@ -1,5 +1,7 @@
+import { applyMatches } from './applyMatches.js';
 import { loadDictionary } from './dictionary.js';
-import { countEdits, describePhrase, isSameText, scoreFuzzyMatch } from './scoreFuzzyMatch.js';
+import { countEdits, describePhrase, scoreFuzzyMatch } from './scoreFuzzyMatch.js';
+import { correctVocabulary } from './vocabulary/correctVocabulary.js';
 
 const MAX_PHRASE_WORDS = 3;
 const MIN_TERM_LETTERS = 4;
@@ -42,9 +44,9 @@ function hasExtraWord({ phrase, term }, phrases) {
     .some((part) => countEdits(part, term) <= countEdits(phrase, term));
 }
 
-/** Returns the best `{ phrase, term }` matches that don't overlap. */
+/** Returns the `{ phrase, term }` matches, best first. */
 function findMatches(phrases, terms) {
-  const matches = phrases
+  return phrases
     .flatMap((phrase) =>
       terms
         .filter((term) => scoreFuzzyMatch(phrase, term) > 0)
@@ -56,44 +58,30 @@ function findMatches(phrases, terms) {
         second.score - first.score ||
         countEdits(first.phrase, first.term) - countEdits(second.phrase, second.term),
     );
-
-  const accepted = [];
-  for (const match of matches) {
-    const { start, end } = match.phrase;
-    if (accepted.every(({ phrase }) => phrase.end <= start || end <= phrase.start)) {
-      accepted.push(match);
-    }
-  }
-  return accepted;
 }
 
-function correctText(text, terms, isKnownWord) {
-  const matches = findMatches(listPhrases(text, isKnownWord), terms);
-  let corrected = text;
-  // From the end, so that a replacement leaves the earlier positions valid.
-  matches.sort((first, second) => second.phrase.start - first.phrase.start);
-  for (const { phrase, term } of matches) {
-    if (isSameText(phrase, term)) continue;
-    const initial = /^\p{Lu}/u.test(phrase.text) ? term.text[0].toUpperCase() : term.text[0];
-    const replacement = initial + term.text.slice(1);
-    corrected = corrected.slice(0, phrase.start) + replacement + corrected.slice(phrase.end);
-  }
-  return corrected;
+function correctProjectTerms(text, terms, isKnownWord) {
+  if (terms.length === 0) return text;
+  return applyMatches(text, findMatches(listPhrases(text, isKnownWord), terms));
 }
 
 /**
- * Replaces fuzzy matches of the meeting's glossary, attendee names and firms ("brainage").
- * A changed segment keeps the model's words in `recognizedText`.
+ * Replaces fuzzy matches of the meeting's glossary, attendee names and firms, and then, in English,
+ * of general construction terms. A changed segment keeps the model's words in `recognizedText`.
  */
 export async function correctTerms(segments, meeting) {
   const terms = listTerms(meeting);
-  if (terms.length === 0) return segments;
   const dictionary = await loadDictionary(meeting.language);
-  const termWords = new Set(terms.flatMap(({ text }) => text.toLowerCase().split(/\P{L}+/u)));
+  const projectWords = new Set(terms.flatMap(({ text }) => text.toLowerCase().split(/\P{L}+/u)));
   // undefined where the language has no dictionary
-  const isKnownWord = (word) => termWords.has(word.toLowerCase()) || dictionary?.has(word);
-  return segments.map((segment) => {
-    const text = correctText(segment.text, terms, isKnownWord);
+  const isKnownWord = (word) => projectWords.has(word.toLowerCase()) || dictionary?.has(word);
+
+  let texts = segments.map(({ text }) => correctProjectTerms(text, terms, isKnownWord));
+  if (meeting.language === 'en') {
+    texts = await correctVocabulary(texts, { meeting, dictionary, projectWords });
+  }
+  return segments.map((segment, index) => {
+    const text = texts[index];
     return text === segment.text ? segment : { ...segment, text, recognizedText: segment.text };
   });
 }

@@ -14,7 +14,7 @@ export function describePhrase(text) {
   return { text, letters, phoneticKey: doubleMetaphone(unaccented)[0] };
 }
 
-export function isSameText(phrase, term) {
+function isSameText(phrase, term) {
   return phrase.text.toLowerCase() === term.text.toLowerCase();
 }
 
