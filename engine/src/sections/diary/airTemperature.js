@@ -51,7 +51,13 @@ export function isAirTemperature(number, { tokens }, vocabulary) {
   // What precedes the last word about the weather belongs to another statement.
   const weatherIndex = words.findLastIndex((word) => equalsCue(word, [condition, weatherTopic]));
   const phrase = words.slice(weatherIndex + 1).join(' ');
-  const nextText = splitWords(number.after.split(',')[0]).slice(0, 2).join(' ');
+  // A condition that follows is a clause of its own: "18 once the sun came out".
+  const clauseEnding = replaceCues(
+    number.after.split(',')[0],
+    `(?:${vocabulary.hypothetical}) .*`,
+    '',
+  );
+  const nextText = splitWords(clauseEnding).slice(0, 2).join(' ');
   if (containsCue(`${phrase} ${nextText}`, [vocabulary.otherMeasure, vocabulary.temperatureLimit]))
     return false;
   if (containsCue(`${phrase} ${nextText}`, outdoors)) return true;

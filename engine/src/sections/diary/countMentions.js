@@ -1,10 +1,12 @@
 import { containsCue, endsWithCue, equalsCue, listCueMatches } from '../text/cues.js';
+import { isAgentNoun } from '../text/firmNames.js';
 import { MASK } from '../text/otherDays.js';
 import { findClause, hasFigure, isContentWord, isSeparator, splitWords } from '../text/words.js';
 
 const NEARBY_WORD_COUNT = 7;
 // A German clause ends in its verb.
 const PREDICATE_WORD_COUNT = 9;
+const MAX_TRADE_WORDS = 3;
 const COUNT = /^[1-9]\d{0,2}$/;
 
 /** Reads "men", "steel fixers" or "of our own lads" after a number. */
@@ -20,6 +22,26 @@ function readCountedNoun(words, start, vocabulary) {
   return isQualified && !isMeasure
     ? { length: splitWords(text).length, trade: tradeName && text }
     : null;
+}
+
+/** Reads a trade of several words, "heat pump engineers", or one known only by its form, "caulkers". */
+function readAgentNoun(words, start, vocabulary) {
+  const { trade, workerNoun, measure, degreeUnit, notQualifier } = vocabulary;
+  for (let end = start + 1; end <= start + MAX_TRADE_WORDS; end += 1) {
+    const word = words[end - 1];
+    if (equalsCue(word, workerNoun)) return { length: end - start };
+    if (!isContentWord(word, vocabulary) || equalsCue(word, [measure, degreeUnit])) break;
+    const isListed = equalsCue(word, trade);
+    if (isListed || isAgentNoun(word, vocabulary)) {
+      return {
+        length: end - start,
+        trade: words.slice(start, end).join(' '),
+        isInferred: !isListed,
+      };
+    }
+    if (equalsCue(word, notQualifier)) break;
+  }
+  return null;
 }
 
 /** Whether a number without a noun could count people, as in "Voltec had 3" or "3 from Voltec". */
@@ -76,7 +98,8 @@ function getNearbyText(words, index, { conjunction }) {
 
 /**
  * Lists the numbers among `words` that may count people, as `{ start, end, count, trade, hasNoun,
- * nearbyText }`. `count` is null for the figure of another day.
+ * isInferred, nearbyText }`. `count` is null for the figure of another day. A trade `isInferred` if
+ * only its form suggests people.
  */
 export function listCountMentions(words, vocabulary) {
   const mentions = [];
@@ -91,13 +114,18 @@ export function listCountMentions(words, vocabulary) {
     if (!isArticle && word !== MASK && !COUNT.test(word)) return;
     const followsName =
       mentions.at(-1)?.end !== index && isInNameFirstList(words, index, vocabulary);
-    const noun = followsName ? null : readCountedNoun(words, index + 1, vocabulary);
+    const noun = followsName
+      ? null
+      : (readCountedNoun(words, index + 1, vocabulary) ??
+        readAgentNoun(words, index + 1, vocabulary));
+    if (isArticle && noun?.isInferred) return;
     if (!noun && !followsName && (isArticle || !isBareCount(words, index, vocabulary))) return;
     mentions.push({
       start: index,
       end: index + 1 + (noun?.length ?? 0),
       count: isArticle ? 1 : Number(word) || null,
       trade: noun?.trade,
+      isInferred: Boolean(noun?.isInferred),
       hasNoun:
         Boolean(noun) || endsWithCue(words.slice(0, index).join(' '), vocabulary.groupPrefix),
       nearbyText: getNearbyText(words, index, vocabulary),

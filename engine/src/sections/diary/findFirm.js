@@ -1,11 +1,16 @@
 import { endsWithCue, equalsCue, listCueMatches, startsWithCue } from '../text/cues.js';
-import { findKnownFirm, formatFirmName, isFirmWord, readName } from '../text/firmNames.js';
-import { isContentWord, isSeparator, splitWords, startsWithCapital } from '../text/words.js';
-
-const HEADING_WORD_COUNT = 2;
+import {
+  MAX_NAME_WORDS,
+  findKnownFirm,
+  formatFirmName,
+  isAgentNoun,
+  isFirmWord,
+  readName,
+} from '../text/firmNames.js';
+import { hasFigure, isContentWord, splitWords, startsWithCapital } from '../text/words.js';
 
 /** A name `isCertain` to be a firm's or a trade's by its words. Any other name needs its context. */
-function describeName(words, start, context) {
+export function describeName(words, start, context) {
   const { vocabulary, language } = context;
   const nameWords = readName(words, start, context);
   if (nameWords.length === 0) return null;
@@ -36,6 +41,23 @@ function describeName(words, start, context) {
   };
 }
 
+/** Without capitals, a name runs up to a verb or a common word: "oak tree timber frames". */
+function extendName(words, firm, context) {
+  const { vocabulary } = context;
+  const isNameWord = (word) =>
+    isContentWord(word, vocabulary) &&
+    (isFirmWord(word, context) || !equalsCue(word, [vocabulary.notNameWord, '~ing']));
+  let { end } = firm;
+  while (isNameWord(words[end])) end += 1;
+  const nameWords = words.slice(firm.start, end);
+  // Before a count or its verb, the words may be the next firm's.
+  const precedesCount = hasFigure(words[end]) || equalsCue(words[end], vocabulary.presenceVerb);
+  if (startsWithCapital(nameWords[0]) || precedesCount || nameWords.length > MAX_NAME_WORDS)
+    return firm;
+  const isCertain = firm.isCertain || nameWords.some((word) => isFirmWord(word, context));
+  return { ...firm, name: formatFirmName(nameWords, context), end, isCertain };
+}
+
 /** Finds the firm in "4 men from Voltec". */
 export function findFirmAfter(words, mention, context) {
   const [match] = listCueMatches(
@@ -43,7 +65,7 @@ export function findFirmAfter(words, mention, context) {
     `^(?:${context.vocabulary.firmPreposition})`,
   );
   const firm = match && describeName(words, mention.end + splitWords(match[0]).length, context);
-  return firm && !firm.isThing ? firm : null;
+  return firm && !firm.isThing ? extendName(words, firm, context) : null;
 }
 
 /** Finds the firm in "4 Voltec men" and in "4 Mann Firma Voltec". */
@@ -53,22 +75,6 @@ export function findAdjacentFirm(words, mention, context) {
   const qualifierIndex = mention.start + 1;
   const isNamed = qualifierIndex < mention.end - 1 && startsWithCapital(words[qualifierIndex]);
   return isNamed ? describeName(words.slice(0, mention.end - 1), qualifierIndex, context) : null;
-}
-
-/** Finds the firm in "Lightning protection, 2 men", where all that precedes the count is a name. */
-export function findHeadingFirm(words, mention, context) {
-  const nameWords = words.slice(0, mention.start - 1);
-  const isHeading =
-    mention.hasNoun &&
-    !mention.trade &&
-    isSeparator(words[mention.start - 1]) &&
-    nameWords.length === HEADING_WORD_COUNT &&
-    nameWords.every(
-      (word) => describeName([word], 0, context)?.isThing === false && !word.endsWith('ed'),
-    );
-  return isHeading
-    ? { name: formatFirmName(nameWords, context), start: 0, end: nameWords.length }
-    : null;
 }
 
 export function listNames(words, { start, end }, context) {
@@ -117,7 +123,9 @@ export function findFirmBefore(words, start, mention, context) {
   const opensEntry = (name) =>
     mention.hasNoun && !mention.trade && name.start === start && !name.name.endsWith('ing');
   const isListed = (name) =>
-    (startsWithCapital(words[name.start]) || opensEntry(name)) &&
+    (startsWithCapital(words[name.start]) ||
+      opensEntry(name) ||
+      isAgentNoun(name.name, vocabulary)) &&
     (mention.hasNoun || !equalsCue(words[name.start - 1], vocabulary.definiteArticle)) &&
     (!listWordsBetween(name).some((word) => /\p{L}/u.test(word)) ||
       endsWithCue(listWordsBetween(name).join(' '), vocabulary.groupPrefix));

@@ -1,15 +1,22 @@
 import { deriveRowKey } from '@chalkline/domain/sections';
 import { capitalizeText } from '../../minutes/text/tokens.js';
-import { applyRules, containsCue, equalsCue, replaceCues, startsWithCue } from '../text/cues.js';
+import {
+  applyRules,
+  containsCue,
+  endsWithCue,
+  equalsCue,
+  replaceCues,
+  startsWithCue,
+} from '../text/cues.js';
 import { listContentWords, splitWords } from '../text/words.js';
 import { listCountMentions } from './countMentions.js';
+import { findAdjacentFirm, findFirmAfter, findFirmBefore, listNames } from './findFirm.js';
 import {
-  findAdjacentFirm,
-  findFirmAfter,
-  findFirmBefore,
   findHeadingFirm,
-  listNames,
-} from './findFirm.js';
+  findQualifierFirm,
+  findSubjectFirm,
+  findTrailingFirm,
+} from './findFirmByPosition.js';
 
 /** "Voltec had 2 fitters and 1 apprentice", or "Voltec had 6 yesterday, but only 3 today". */
 function continuesFirm(previous, mention, words, vocabulary) {
@@ -36,18 +43,30 @@ function findOwnStaff({ nearbyText }, { ownStaff, ownStaffName }) {
   return containsCue(nearbyText, ownStaff) ? { name: ownStaffName } : null;
 }
 
+/** In "Hale finished and we had 2 jointers", the count has a trade and a clause of its own. */
+function findOwnClauseStart(words, { start, trade }, { newClause }) {
+  return trade && endsWithCue(words.slice(0, start).join(' '), newClause) ? start : 0;
+}
+
 function assignFirms(sentence, context) {
   const { vocabulary } = context;
   const words = splitWords(applyRules(sentence.figureText, vocabulary.countRules));
   const mentions = [];
   for (const mention of listCountMentions(words, vocabulary)) {
     const previous = mentions.findLast(({ firm, hasNoun }) => firm || hasNoun);
-    const start = Math.max(previous?.end ?? 0, previous?.firm?.end ?? 0);
+    const start = Math.max(
+      previous?.end ?? 0,
+      previous?.firm?.end ?? 0,
+      findOwnClauseStart(words, mention, vocabulary),
+    );
     const namedFirm =
       findFirmAfter(words, mention, context) ??
+      findSubjectFirm(words, mention, context) ??
+      findHeadingFirm(words, mention, context) ??
       findFirmBefore(words, start, mention, context) ??
       findAdjacentFirm(words, mention, context) ??
-      findHeadingFirm(words, mention, context);
+      findTrailingFirm(words, mention, context) ??
+      findQualifierFirm(words, mention, sentence, context);
     const isAddition = !namedFirm && continuesFirm(previous, mention, words, vocabulary);
     const isChange = !namedFirm && changesCount(previous, mention, words, vocabulary);
     const firm =
@@ -56,7 +75,8 @@ function assignFirms(sentence, context) {
       namedFirm && !namedFirm.isCertain
         ? words.slice(namedFirm.start, mention.start).join(' ')
         : '';
-    mentions.push({ ...mention, firm, firmText, isAddition, sentence });
+    const isAtWork = startsWithCue(words.slice(mention.end).join(' '), vocabulary.activity);
+    mentions.push({ ...mention, firm, firmText, isAtWork, isAddition, sentence });
   }
   return mentions;
 }
@@ -79,13 +99,35 @@ function namesSiteObject({ firm, sentence }) {
   );
 }
 
+/** "Caulkers" and "tampers" have one form, so a crew must be at work or listed among crews. */
+function isCrewEntry(
+  { isAtWork, nearbyText, sentence },
+  mentions,
+  { aboutThings, workforceTopic },
+) {
+  if (containsCue(nearbyText, aboutThings)) return false;
+  return (
+    isAtWork ||
+    startsWithCue(sentence.text, workforceTopic) ||
+    mentions.some(({ isInferred, hasNoun, firm }) => !isInferred && (hasNoun || firm))
+  );
+}
+
 /** A count needs a firm or a trade. A name that may be neither needs more evidence of people. */
-function isHeadCount(mention, isAboutWorkforce, { notAttendance, total, firmPronoun }) {
+function isHeadCount(
+  mention,
+  isAboutWorkforce,
+  { notAttendance, total, firmPronoun, genericRole },
+) {
   const { count, hasNoun, firm, firmText, trade, nearbyText } = mention;
   if (count === null || containsCue(`${firmText} ${nearbyText}`, notAttendance)) return false;
+  if (mention.isInferred && !isAboutWorkforce) return false;
   if (firm)
     return (
-      firm.isCertain || (namesSiteObject(mention) ? hasNoun && !trade : hasNoun || isAboutWorkforce)
+      firm.isCertain ||
+      (namesSiteObject(mention)
+        ? hasNoun && (!trade || equalsCue(trade, genericRole))
+        : hasNoun || isAboutWorkforce)
     );
   // "They brought an apprentice" is part of a firm's count.
   return (
@@ -101,13 +143,17 @@ function listHeadCounts(context) {
     const previousSentence = sentences[sentence.index - 1];
     const followsCount =
       Boolean(previousSentence) && headCounts.at(-1)?.sentence === previousSentence;
-    const mentions = mentionsBySentence[sentence.index];
+    const mentions = mentionsBySentence[sentence.index].filter(
+      (mention, index, allMentions) =>
+        !mention.isInferred || isCrewEntry(mention, allMentions, vocabulary),
+    );
     const [nextMention] = mentionsBySentence[sentence.index + 1] ?? [];
     const isAboutWorkforce =
       followsCount ||
       nextMention?.firm?.isCertain ||
-      mentions.some(({ hasNoun }) => hasNoun) ||
-      containsCue(sentence.text, vocabulary.workforceTopic) ||
+      (nextMention?.trade && !nextMention.isInferred) ||
+      mentions.some(({ hasNoun, isInferred }) => hasNoun && !isInferred) ||
+      containsCue(sentence.text, [vocabulary.workforceTopic, vocabulary.staffingPhrase]) ||
       startsWithCue(previousSentence?.text ?? '', vocabulary.workforceTopic);
     const [first] = mentions;
     const refersBack =

@@ -70,7 +70,7 @@ function isBareTemperature(number, { tokens }, vocabulary) {
   if (startsTimeRange || endsWithCue(before + number.text, vocabulary.location)) return false;
   const isDuration = endsWithCue(
     before,
-    `(?:(?:${workingTime})(?: from| von)?|(?:${condition}) (?:from|von|bis))(?: [\\d:]+ \\p{L}+)?`,
+    `(?:(?:${workingTime})(?: from| von)?|(?:${condition}) (?:from|von|bis))(?: [\\d:]+ \\p{L}+)?(?!,)`,
   );
   const subject = listLeadingWords(number, vocabulary).at(-1);
   const hasOtherSubject =
@@ -89,10 +89,10 @@ function isBareTemperature(number, { tokens }, vocabulary) {
 }
 
 /** "Showers, 11 first thing" gives a temperature without naming its unit. */
-function hasImpliedUnit(text, { condition, weatherTopic, dayPart }) {
+function hasImpliedUnit(text, { condition, airCondition, weatherTopic, outdoors, dayPart }) {
   return (
-    containsCue(text, [condition, weatherTopic]) &&
-    containsCue(text, [`\\d+ (?:${dayPart})`, `(?:${dayPart})(?: \\p{L}+)? \\d+`])
+    containsCue(text, [condition, airCondition, weatherTopic, outdoors]) &&
+    containsCue(text, [`\\d+ (?:${dayPart})`, `(?:${dayPart})(?: \\p{L}+){0,2} \\d+`])
   );
 }
 

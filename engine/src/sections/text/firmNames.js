@@ -2,7 +2,7 @@ import { capitalizeText } from '../../minutes/text/tokens.js';
 import { equalsCue } from './cues.js';
 import { isContentWord, startsWithCapital } from './words.js';
 
-const MAX_NAME_WORDS = 4;
+export const MAX_NAME_WORDS = 4;
 
 /** Whether `word` marks a name as a firm's or a trade's: "Roofing", "GmbH", "plumbers". */
 export function isFirmWord(word, { language, vocabulary }) {
@@ -11,6 +11,11 @@ export function isFirmWord(word, { language, vocabulary }) {
     language.lexicon.words.firmWord.has(word.toLowerCase()) ||
     equalsCue(word, [vocabulary.trade, vocabulary.firmWord].flat())
   );
+}
+
+/** Whether `word` has the form of a noun for people: "caulkers", "Vergolder". */
+export function isAgentNoun(word, { agentNoun, notAgentNoun }) {
+  return equalsCue(word, agentNoun) && !equalsCue(word, notAgentNoun);
 }
 
 function continuesName(words, start, index, context) {

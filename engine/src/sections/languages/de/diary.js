@@ -4,6 +4,7 @@ export const condition =
 // These also describe materials and work, so they count only in a sentence about the weather.
 export const ambiguousCondition =
   'trocken|nass|feucht|trüb|~kalt|kühl|eisig|mild|warm|heiß|schwül|~wind';
+export const airCondition = '~kalt|kühl|frisch|eisig|mild|warm|heiß|schwül|~hitze';
 export const conditionPrefix =
   'kein|nicht|(?:leicht|stark|streng|kräftig|dicht|einzeln|vereinzelt|anhaltend)(?:e[rnms]?)?|teils|teilweise|zeitweise|überwiegend|meist|sehr|später|danach|morgens|vormittags|mittags|nachmittags';
 export const conditionSuffix =
@@ -22,9 +23,10 @@ export const material =
 export const timePrefix = 'um|gegen|ab|seit|windstärke';
 export const temperatureChange =
   'tagsüber|nachts|~mittags?|später|maximal|minimal|(?:ge)?stieg(?:en)?|gefallen|hoch|rauf|runter';
-export const temperatureWord = `${temperatureChange}|spitze|werte|tagesverlauf|anfangs|mehr|immerhin|knapp|fast|höchstens|vielleicht|sogar|mild|warm|kalt|heiß`;
+export const temperatureWord = `${temperatureChange}|spitze|werte|tagesverlauf|anfangs|mehr|immerhin|knapp|fast|höchstens|vielleicht|sogar|nacht|frühe|sonnenaufgang|zuletzt|drüber|gehabt|erreicht|gemessen|geworden|gerade|bereits|kaum|geklettert|mild|warm|kalt|heiß`;
 export const lowMarker = 'tiefst~|minim~|morgens?|früh|nachts?';
-export const dayPart = 'früh|morgens|nachts|tagsüber|~mittags';
+export const dayPart =
+  'früh|morgens|nachts|tagsüber|~mittags|am (?:morgen|~mittag)|in der (?:früh|nacht)';
 export const temperatureLimit =
   'brauch~|benötig~|mindestens|erst ab|angesagt|gemeldet|soll(?:en)? es|^unter|wenn|falls|sobald';
 
@@ -54,6 +56,18 @@ export const singleArticle = 'ein(?:e[mnr]?)?';
 export const firmPreposition =
   '(?:(?:vor ort|da|hier|heute) )*(?:vo[nm](?: de[rmn])?(?: firma| fa\\.)?|der firma)|(?:hatte|stellte)(?: die firma)?';
 export const presenceVerb = 'hatten?|hat|mit|war(?:en)?|ist|sind|kam(?:en)?|(?:rückte|stellte)n?';
+export const staffingVerb =
+  '(?:hatten?|hat|stellten?|war(?:en)?|(?:(?:war|ist|sind|kam)(?:en)?(?: (?:heute|wieder|nur|auch|noch|da))* )?mit)(?: heute| nur| noch)*';
+export const staffingPhrase =
+  '\\d+ \\p{L}+ (?:haben|arbeite(?:te)?n|waren (?:heute )?(?:da|hier|am))';
+export const trailingFirmPrefix = 'firma|von';
+export const activity =
+  '(?:waren )?(?:a[mn]|i[mn]|auf|beim?|vo[mn]|zum|für)|haben|arbeite(?:te)?n|waren (?:heute )?(?:da|hier|vor ort)';
+export const newClause = 'wir hatten|hatten wir|(?:und|dazu|außerdem|sowie|dann)(?: noch)?';
+export const notNameWord =
+  '(?:ab|an|auf|aus|ein)?ge\\p{L}{3,}(?<!rüs)t|\\p{L}+iert|fertig|leider|zusätzlich|ebenfalls|danach|später';
+// A compound is one word.
+export const notQualifier = '~';
 export const placePreposition =
   'im|am|beim|zum|zur|(?:in|an|auf|über|unter|für)(?: de[rmn]| die| das)?';
 export const groupSuffix = 'kolonne|truppe?|mannschaft|partie|jungs';
@@ -67,23 +81,26 @@ export const countChange = 'später|danach|nachmittags?|(?:ab|nach dem) mittag~'
 export const workforceTopic = 'personal~|arbeitskräfte|anwesend|vor ort|firmen|firma';
 export const supportingRole =
   '~(?:helfer|polier|obermonteur|lehrling|azubi|auszubildende|vorarbeiter|hilfsarbeiter|fahrer)~';
-export const ownStaff = 'eigene~|unsere~|von uns';
+export const ownStaff = 'eigene~|unsere~|von uns|wir (?:selbst|selber)';
 export const ownStaffName = 'Eigenes Personal';
 export const total = 'insgesamt|gesamt~|zusammen|summe|macht';
 export const notAttendance =
-  'brauch~|benötig~|soll~|müss~|erwart~|~gefordert|angekündigt|krank~|fehl(?:t|en|ten?)|zu wenig|~verletz~|geschnitten|gestürzt|umgeknickt|nach hause|heim|unterwiesen|ohne|besuch~|ermahnt|nicht (?:gekommen|erschienen|da)|abgesagt|bestellt|unterweisung|will|woll(?:en|ten?)|wurden? ~geliefert|~(?:gemeinde|stadt)rat|anwohner~|nachbarn|studenten|(?:zu|an)ge(?:schaut|sehen|guckt)|rundgang|besichtig~';
+  'brauch~|benötig~|soll~|müss~|erwart~|~gefordert|angekündigt|krank~|fehl(?:t|en|ten?)|zu wenig|~verletz~|geschnitten|gestürzt|umgeknickt|nach hause|heim|unterwiesen|ohne|besuch~|ermahnt|nicht (?:gekommen|erschienen|da)|abgesagt|bestellt|unterweisung|will|woll(?:en|ten?)|wurden? ~geliefert|~(?:gemeinde|stadt)rat|anwohner~|nachbarn|studenten|(?:zu|an)ge(?:schaut|sehen|guckt)|rundgang|beschwert|polizei|besichtig~';
 
 // Each rule rewrites a count that is given indirectly, as `[cue, replacement]`.
 export const countRules = [
   ['(\\d+) stück', '$1'],
   // "Sepp mit 2 Helfern, also 3" states the sum.
   [
-    '(?<=^\\D+)(?:das (?:ist|sind) (?:\\S+ ){1,2})?(?:und|plus|mit) (?:sein~|ihr~|ein~|\\d+)(?: \\d+)?[^,\\d]*, (?:also|macht) (?:mit )?(\\d+)(?: mann| personen)?',
+    '(?<=^\\D+)(?:das (?:ist|sind) (?:\\S+ ){1,2})?(?:und|plus|mit) (?:sein~|ihr~|ein~|\\d+)(?: \\d+)?[^,\\d]*, (?:also|macht|das sind|zusammen) (?:mit )?(\\d+)(?: mann| personen)?',
     'mit $1 Mann',
   ],
   ['und (\\p{L}+(?: \\p{L}+)?) mit (?:je|jeweils) (\\d+ \\p{L}+)', 'mit $2, $1 mit $2'],
   ['vo[nm](?: \\p{L}+){1,5} (?:niemand|keiner)', ','],
   ['die beiden', '2'],
+  ['~(?:besprechung|termin|gespräch|begehung|telefonat) mit(?: [^ ,]+){1,6}', ','],
+  ['^eine?(?=(?: \\p{L}+){1,4} den ganzen tag)', '1'],
+  ['best(?:and|eht)(?: heute)? aus', 'mit'],
   ['(?<=(?:war|kam|heute) )alleine?', 'mit 1 Mann'],
   [
     '\\d+( \\p{L}+)? (?:zugesagt|versprochen|angekündigt),?(?: aber)? (?:geschickt|gekommen|da|es)(?: \\p{L}+){1,4} (\\d+)',

@@ -4,7 +4,7 @@ export const commonWords = createWordSet(`
   der die das den dem des ein eine einen einem einer eines kein keine keinen nicht nichts alle alles
   ich wir du er sie es ihr man uns sich unser unsere unseren unserer eigene eigenen eigenes seine
   seinen ihre ihren ist sind war waren gewesen hat habe haben hatte hatten wird werden wurde wurden
-  gab gibt und oder aber sowie so also dann dazu außerdem auch noch nur wieder weiter plus mit ohne
+  selbst selber gehabt hat's hats ham warns gab gibt und oder aber sowie so also dann dazu außerdem auch noch nur wieder weiter plus mit ohne
   von vom bis ab um gegen für bei beim in im an am auf aus zu zum zur vor nach über zwischen etwa
   circa ca. ungefähr rund als wie weil dass da hier dort jetzt schon ganz ganzen sehr ja nein nee
   mal gut okay genau danke korrektur sondern statt anstatt zugesagten geplanten jeweils
@@ -66,12 +66,5 @@ export const firmPrefix = 'firma|fa\\.|kolonne';
 export const firmPartner = 'söhne|sohn|partner|co';
 export const firmWord =
   '~(?:(?:tief|hoch|akustik|beton|kanal|fassaden|heizungs|lüftungs|landschafts|anlagen|innenaus)bau|\\p{L}firma|technik|kolonne|trupp|dienst|service|verkehrssicherung|reinigung)|gebrüder|abbruch|rohbau|erdbau|lüftung|bauunternehm~';
-export const trade = [
-  '~(?:bauer|leger|decker|maurer|maler|putzer|elektriker|schlosser|schreiner|tischler|zimmerer)n?',
-  '~(?:helfer|fahrer|führer|flechter|bieger|facharbeiter|hilfsarbeiter|klempner|spengler|glaser|vermesser|schweißer|gärtner|gipser|einweiser|anschläger|sicherungsposten|stromer)n?',
-  '~(?:monteur|installateur|stuckateur|polier|lehrling|maschinist|gesell)(?:en?)?',
-  '~(?:techniker|mechaniker|lackierer|isolierer|abdichter|beschichter|pflasterer|schaler|betonierer|tapezierer|reiniger|werker|rüster|rohbauer)n?|steinmetz(?:en?)?',
-  'zimmerleuten?|azubis?|auszubildende[nr]?|vorarbeitern?',
-];
 export const person =
   'mann|männern?|leuten?|person(?:en)?|(?:mit)?arbeitern?|~kräften?|beschäftigten?|kollegen|von uns';

@@ -21,6 +21,8 @@ const GROUP_SIZES = [
   'acht',
   'neunt',
   'zehnt',
+  'elft',
+  'zwölft',
 ];
 
 // Both lists begin at 2.
@@ -37,7 +39,14 @@ const FIGURE_RULES = [
   ],
   ['(\\d+) komma (\\d)', '$1,$2'],
   ['minus (\\d+)', '-$1'],
-  ['(\\d+) (?:grad )?unter 0|(\\d+) grad (?:minus|kälte)', '-$1$2 Grad'],
+  ['(\\d+) (?:grad )?unter 0|(\\d+) (?:grad (?:minus|kälte)|minusgraden?)', '-$1$2 Grad'],
+  ['(?<!-)([1-9]\\d?) grad frost(?=,|$| am| in)', '-$1 Grad'],
+  ['(\\d+) plusgraden?', '$1 Grad'],
+  // A range after "Regen" may be hours.
+  [
+    '(?<=(?:mild|warm|heiß|kalt|kühl|bewölkt|bedeckt|sonnig|trocken|heiter), )(-?\\d+ bis \\d+)(?=,|$)',
+    '$1 Grad',
+  ],
   [`halb ${HOUR}`, (text, hour) => `${hour - 1 || 12}:30`],
   [`(?:viertel vor|dreiviertel|3 viertel) ${HOUR}`, (text, hour) => `${hour - 1 || 12}:45`],
   [`(5|10|20) nach ${HOUR}`, (text, minute, hour) => `${hour}:${minute.padStart(2, '0')}`],

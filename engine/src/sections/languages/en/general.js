@@ -61,13 +61,5 @@ export const firmPrefix = 'firm|company|subcontractor';
 export const firmPartner = 'sons?|co|partners|daughters';
 export const firmWord =
   '\\p{L}+works|management|asbestos|contractors?|security|ceilings|drainage|fencing|paving|surfacing|landscaping|decorators|fabrications|shopfitting|systems|solutions|brickwork|carpentry|demolition|piling|plastering|decorating|tiling|cladding|formwork|brothers|electrics?';
-export const trade = [
-  '(?:roof|plumb|join|carpent|plaster|paint|scaffold|~lay|til|glazi|dry ?lin|fitt|~fix|weld)ers?',
-  '(?:(?:ground|steel|iron)work|labou?r|install|landscap|screed|render|cladd|clean|driv|rigg|engine|lagg)ers?',
-  '(?:fenc|pav|fram|slat|thatch|sheet|drill|pil|spray|finish|concret|shutter|tap|joint|sling|gang|garden|~wall|floor)ers?',
-  '(?:technician|archaeologist|specialist|marshal|hoddie|hod carrier|mechanic|insulator|fabricator|trainee|subbie|steel erector|tree surgeon)s?',
-  '(?:decorat|survey|erect|operat|supervis)ors?|(?:electrician|~mason|apprentice|mate)s?',
-  '(?:banks|fore|trades)m[ae]n|(?:brick|chipp|spark)(?:y|ies?)|sparks|(?:direct|agency) labou?r',
-];
 export const person =
   'm[ae]n|lads?|guys?|blokes?|people|persons?|operatives?|workers?|staff|hands|strong|of (?:us|them|ours|our own)';

@@ -19,8 +19,14 @@ const FIGURE_RULES = [
   ['(\\d+) point (\\d)', '$1.$2'],
   ['(?:minus|negative) (\\d+)', '-$1'],
   [
-    '(\\d+) (?:degrees? )?below(?: zero| freezing|(?=,|$| at| this| first| when| in))',
+    '(\\d+) (?:degrees? )?below(?: zero| freezing|(?=,|$| at| this| first| when| in| overnight| by| early| and))',
     '-$1 degrees',
+  ],
+  ['(\\d+) above(?: 0| freezing|(?=,|$| at| by| in))', '$1 degrees'],
+  // A range after "rain" or "showers" may be hours.
+  [
+    '(?<=(?:mild|warm|hot|cold|chilly|cloudy|overcast|sunny|dry|bright), )(-?\\d+ to \\d+)(?=,|$)',
+    '$1 degrees',
   ],
   [`half (?:past )?${HOUR}`, '$1:30'],
   [`(?:a )?quarter past ${HOUR}`, '$1:15'],
