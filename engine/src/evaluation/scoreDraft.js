@@ -23,7 +23,7 @@ export function scoreDraft(
   { decisions = [], openItems = [], updates = [], topics = [], nextMeeting = null },
 ) {
   const openItemMatches = matchLines(draft.openItems, openItems);
-  const detailed = openItemMatches.pairs.filter(({ label }) => label.owner);
+  const detailedPairs = openItemMatches.pairs.filter(({ label }) => label.owner);
   const draftLines = [...draft.decisions, ...draft.openItems];
   const labels = [...decisions, ...openItems];
   return {
@@ -31,9 +31,9 @@ export function scoreDraft(
     decisions: matchLines(draft.decisions, decisions),
     updates: matchLines(draft.updates, updates, matchesUpdate),
     topics: matchLines(draft.agendaItems, topics, matchesTopic),
-    detailedCount: detailed.length,
-    wrongOwners: detailed.filter(hasWrongOwner),
-    wrongDates: detailed.filter(({ line, label }) => line.dueDate !== (label.dueDate ?? null)),
+    detailedCount: detailedPairs.length,
+    wrongOwners: detailedPairs.filter(hasWrongOwner),
+    wrongDates: detailedPairs.filter(({ line, label }) => line.dueDate !== (label.dueDate ?? null)),
     labelCount: labels.length,
     uncited: labels.filter(
       (label) => ![...draftLines, ...draft.suggestions].some((line) => citesLabel(line, label)),
@@ -46,10 +46,10 @@ export function scoreDraft(
 
 /** Pools the scores of several meetings. A figure with nothing to count is NaN. */
 export function summarizeScores(scores) {
-  const sum = (getCount) => sumBy(scores, getCount);
+  const sumCounts = (getCount) => sumBy(scores, getCount);
   const summarizeMatches = (kind) => {
     const [matched, missed, spurious] = ['pairs', 'missed', 'spurious'].map((name) =>
-      sum((score) => score[kind][name].length),
+      sumCounts((score) => score[kind][name].length),
     );
     return {
       f1: (2 * matched) / (2 * matched + missed + spurious),
@@ -58,18 +58,20 @@ export function summarizeScores(scores) {
       labelCount: matched + missed,
     };
   };
-  const detailedCount = sum((score) => score.detailedCount);
+  const detailedCount = sumCounts((score) => score.detailedCount);
   return {
     openItems: summarizeMatches('openItems'),
     decisions: summarizeMatches('decisions'),
     updates: summarizeMatches('updates'),
     topics: summarizeMatches('topics'),
-    ownerAccuracy: 1 - sum(({ wrongOwners }) => wrongOwners.length) / detailedCount,
-    dateAccuracy: 1 - sum(({ wrongDates }) => wrongDates.length) / detailedCount,
-    citedShare: 1 - sum(({ uncited }) => uncited.length) / sum(({ labelCount }) => labelCount),
+    ownerAccuracy: 1 - sumCounts(({ wrongOwners }) => wrongOwners.length) / detailedCount,
+    dateAccuracy: 1 - sumCounts(({ wrongDates }) => wrongDates.length) / detailedCount,
+    citedShare:
+      1 - sumCounts(({ uncited }) => uncited.length) / sumCounts(({ labelCount }) => labelCount),
     suggestionsPerLine:
-      sum(({ suggestionCount }) => suggestionCount) / sum(({ draftLineCount }) => draftLineCount),
+      sumCounts(({ suggestionCount }) => suggestionCount) /
+      sumCounts(({ draftLineCount }) => draftLineCount),
     nextMeetingAccuracy:
-      sum(({ nextMeeting }) => nextMeeting.expected === nextMeeting.actual) / scores.length,
+      sumCounts(({ nextMeeting }) => nextMeeting.expected === nextMeeting.actual) / scores.length,
   };
 }

@@ -3,16 +3,17 @@ import { hasCue } from './text/patterns.js';
 const MIN_SITE_SHARE = 0.33;
 const MIN_SPONTANEITY_SHARE = 0.06;
 const MAX_SPONTANEITY_SHARE = 0.2;
-// Keeps one "I think" in a short recording from counting as a habit.
+// Smooths the share of fillers, which one "I think" would dominate in a short recording.
 const SPONTANEITY_PRIOR_COUNT = 30;
-// However loosely people talk on site, they have met to hand out work.
+// Site meetings assign tasks even when their speech is informal.
 const SITE_SPONTANEITY_FACTOR = 0.35;
 
-/** Whether the talk is about building work, so that a passage without a word of it is an aside. */
+/** Whether the talk is about building work, so that a passage without a site noun is off topic. */
 function isAboutSite(sentences) {
-  const naming = sentences.filter(({ nounTerms }) => nounTerms.length > 0);
+  const nounSentences = sentences.filter(({ nounTerms }) => nounTerms.length > 0);
   return (
-    naming.filter(({ siteNounCount }) => siteNounCount > 0).length >= MIN_SITE_SHARE * naming.length
+    nounSentences.filter(({ siteNounCount }) => siteNounCount > 0).length >=
+    MIN_SITE_SHARE * nounSentences.length
   );
 }
 

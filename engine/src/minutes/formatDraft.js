@@ -9,10 +9,10 @@ function listSegmentIndexes(sentences) {
 
 /** Numbers items "07.03" within a series of meetings, and else "2.1" by agenda item. */
 export function numberOpenItems(openItems, sequenceNumber) {
-  const pad = (number) => String(number).padStart(2, '0');
+  const padNumber = (number) => String(number).padStart(2, '0');
   return openItems.map((item, index) => {
     if (Number.isInteger(sequenceNumber))
-      return { number: `${pad(sequenceNumber)}.${pad(index + 1)}`, ...item };
+      return { number: `${padNumber(sequenceNumber)}.${padNumber(index + 1)}`, ...item };
     const count = openItems
       .slice(0, index + 1)
       .filter(({ agendaItemIndex }) => agendaItemIndex === item.agendaItemIndex).length;
@@ -24,7 +24,7 @@ export function numberOpenItems(openItems, sequenceNumber) {
 export function formatDraft({ topics, lines, suggestions, nextMeeting }, { meeting }) {
   const getDueDate = ({ dueDate }) =>
     (dueDate?.rule === 'nextMeeting' ? nextMeeting.date : dueDate?.date) ?? null;
-  const cite = (line) => {
+  const createCitation = (line) => {
     const topicIndex = topics.findIndex(({ sentences }) => sentences.includes(line.sentences[0]));
     return {
       segmentIndexes: listSegmentIndexes([...line.sentences, ...line.sources]),
@@ -35,7 +35,7 @@ export function formatDraft({ topics, lines, suggestions, nextMeeting }, { meeti
     owner: line.owner?.name || null,
     dueDate: getDueDate(line),
     duePhrase: line.dueDate?.text ?? null,
-    ...cite(line),
+    ...createCitation(line),
   });
   const listLines = (kind) =>
     lines.filter((line) => line.kind === kind && isConfident(line)).sort(compareByPosition);
@@ -46,7 +46,7 @@ export function formatDraft({ topics, lines, suggestions, nextMeeting }, { meeti
       body,
       segmentIndexes: listSegmentIndexes(sentences),
     })),
-    decisions: listLines('decision').map((line) => ({ text: line.text, ...cite(line) })),
+    decisions: listLines('decision').map((line) => ({ text: line.text, ...createCitation(line) })),
     openItems: numberOpenItems(
       listLines('openItem').map((line) => ({ title: line.text, ...describeTask(line) })),
       meeting.sequenceNumber,
@@ -59,7 +59,7 @@ export function formatDraft({ topics, lines, suggestions, nextMeeting }, { meeti
         number: line.item.number,
         change: line.change,
         dueDate: getDueDate(line),
-        segmentIndexes: cite(line).segmentIndexes,
+        segmentIndexes: createCitation(line).segmentIndexes,
       })),
     suggestions: suggestions.map((line) => ({
       kind: line.kind,

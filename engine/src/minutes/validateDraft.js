@@ -2,10 +2,10 @@ import { getSpeakerParty, listWords } from './sentences/attendees.js';
 
 const FIGURE = /\d+(?:[.,]\d+)*/g;
 
-function isOwnerSupported(owner, cited, parties) {
+function isOwnerSupported(owner, citedSentences, parties) {
   const ownerWords = listWords(owner);
   const roleWords = parties.find(({ name }) => name === owner)?.roleWords ?? [];
-  return cited.some(
+  return citedSentences.some(
     ({ speaker, tokens }) =>
       getSpeakerParty(speaker, parties).name === owner ||
       tokens.some(
@@ -18,8 +18,8 @@ function isOwnerSupported(owner, cited, parties) {
 }
 
 /** Removes each word with a figure that was neither spoken nor is part of a speaker's name. */
-function removeUnsupportedFigures(text, cited, parties) {
-  const spoken = cited.flatMap(({ speaker, tokens }) => {
+function removeUnsupportedFigures(text, citedSentences, parties) {
+  const spoken = citedSentences.flatMap(({ speaker, tokens }) => {
     const { name, company } = getSpeakerParty(speaker, parties);
     return [name, company, ...tokens.map((token) => token.text)];
   });
@@ -30,20 +30,20 @@ function removeUnsupportedFigures(text, cited, parties) {
     .join(' ');
 }
 
-function validateLine(line, cited, { parties, nextMeeting }) {
-  const valid = { ...line };
+function validateLine(line, citedSentences, { parties, nextMeeting }) {
+  const validLine = { ...line };
   for (const field of ['text', 'title'].filter((name) => name in line)) {
-    valid[field] = removeUnsupportedFigures(line[field], cited, parties);
-    if (!valid[field]) return [];
+    validLine[field] = removeUnsupportedFigures(line[field], citedSentences, parties);
+    if (!validLine[field]) return [];
   }
-  if (line.owner && !isOwnerSupported(line.owner, cited, parties)) valid.owner = null;
+  if (line.owner && !isOwnerSupported(line.owner, citedSentences, parties)) validLine.owner = null;
   const givesDueDate = ({ date, rule }) =>
     (rule === 'nextMeeting' ? nextMeeting : date) === line.dueDate;
-  if (line.dueDate && !cited.some(({ tokens }) => tokens.some(givesDueDate))) {
+  if (line.dueDate && !citedSentences.some(({ tokens }) => tokens.some(givesDueDate))) {
     if (line.change) return [];
-    Object.assign(valid, { dueDate: null, duePhrase: null });
+    Object.assign(validLine, { dueDate: null, duePhrase: null });
   }
-  return line.segmentIndexes.length > 0 ? valid : [];
+  return line.segmentIndexes.length > 0 ? validLine : [];
 }
 
 /**
@@ -57,8 +57,10 @@ export function validateDraft(draft, { sentences, parties }) {
   }
   const validateLines = (lines) =>
     lines.flatMap((line) => {
-      const cited = line.segmentIndexes.flatMap((index) => sentencesBySegment[index] ?? []);
-      return validateLine(line, cited, { parties, nextMeeting: draft.nextMeeting });
+      const citedSentences = line.segmentIndexes.flatMap(
+        (index) => sentencesBySegment[index] ?? [],
+      );
+      return validateLine(line, citedSentences, { parties, nextMeeting: draft.nextMeeting });
     });
   const { decisions, openItems, updates, suggestions } = draft;
   return {

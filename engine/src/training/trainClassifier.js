@@ -8,7 +8,7 @@ import { splitBefore } from '../minutes/text/tokens.js';
 const DEFAULT_OPTIONS = {
   epochCount: 10,
   learningRate: 0.2,
-  // Hiding features at random regularizes, and stands in for misheard words.
+  // Feature dropout regularizes, and simulates recognition errors.
   dropoutRate: 0.4,
   minFeatureCount: 2,
   minWeight: 0.05,
@@ -17,7 +17,7 @@ const DEFAULT_OPTIONS = {
 const MIN_GRADIENT = 0.002;
 
 /** A seeded generator of numbers in [0, 1), so that training is reproducible. */
-function createRandom() {
+function createRandomGenerator() {
   let state = 1;
   return () => {
     state = (state * 48_271) % 2_147_483_647;
@@ -58,9 +58,9 @@ function updateParameters(parameters, probabilities, observedLabel, learningRate
   });
 }
 
-function trainOnChain(chain, parametersByFeature, { random, dropoutRate, learningRate }) {
+function trainOnChain(chain, parametersByFeature, { getRandomNumber, dropoutRate, learningRate }) {
   const steps = chain.map((example) => {
-    const parameters = example.parameters.filter(() => random() >= dropoutRate);
+    const parameters = example.parameters.filter(() => getRandomNumber() >= dropoutRate);
     return { ...example, parameters, weightVectors: parameters.map(({ weights }) => weights) };
   });
   const results = computeMarginals(steps, (feature) => parametersByFeature.get(feature).weights);
@@ -91,21 +91,21 @@ function exportWeights(parametersByFeature, { dropoutRate, minWeight }) {
 
 /** Trains the conditional random field on documents, each a list of examples in spoken order. */
 export function trainClassifier(documents, overrides = {}) {
-  const options = { ...DEFAULT_OPTIONS, ...overrides, random: createRandom() };
+  const options = { ...DEFAULT_OPTIONS, ...overrides, getRandomNumber: createRandomGenerator() };
   const parametersByFeature = createParameters(documents.flat(), options.minFeatureCount);
-  const withParameters = ({ features, labelIndex, startsTurn }) => ({
+  const addParameters = ({ features, labelIndex, startsTurn }) => ({
     labelIndex,
     startsTurn,
     parameters: features.map((feature) => parametersByFeature.get(feature)).filter(Boolean),
   });
   const chains = documents.flatMap((examples) =>
-    splitBefore(examples.map(withParameters), (_, index) => index % options.chainLength === 0),
+    splitBefore(examples.map(addParameters), (_, index) => index % options.chainLength === 0),
   );
   for (let epoch = 0; epoch < options.epochCount; epoch++) {
     const shuffled = chains
-      .map((chain) => ({ chain, key: options.random() }))
+      .map((chain) => ({ chain, key: options.getRandomNumber() }))
       .sort((first, second) => first.key - second.key);
-    // The step shrinks towards the end, so that the last chains seen do not sway the result.
+    // The learning rate decays linearly, so that the last chains do not dominate the weights.
     const learningRate = options.learningRate * (1 - epoch / options.epochCount);
     for (const { chain } of shuffled)
       trainOnChain(chain, parametersByFeature, { ...options, learningRate });

@@ -7,13 +7,13 @@ const ITERATION_COUNT = 150;
 const LEARNING_RATE = 0.8;
 const L2_PENALTY = 0.008;
 
-const namesAny = (tokens, words) =>
+const includesAnyWord = (tokens, words) =>
   tokens.some(({ norm }) => words.some((word) => norm.includes(word)));
 
 function createChoices(referents, words) {
   return referents.map(({ features, tokens }) => ({
     features,
-    isExpected: namesAny(tokens, words),
+    isExpected: includesAnyWord(tokens, words),
   }));
 }
 
@@ -24,7 +24,7 @@ function createSentenceExamples(sentence, { objectWords, subjectWords }, context
     lineTokens: action.complement,
   };
   const objects = describeReferents(sentence, query, context);
-  const object = objects.findLast(({ tokens }) => namesAny(tokens, objectWords));
+  const object = objects.findLast(({ tokens }) => includesAnyWord(tokens, objectWords));
   const lineTokens = [...action.complement, ...(object?.extendedTokens ?? [])];
   const subjects = createChoices(
     describeReferents(sentence, { lineTokens }, context),

@@ -10,7 +10,7 @@ beforeAll(async () => {
   scores = await evaluateMeetings(MEETING_DIRECTORY);
 });
 
-// The rules were tuned on these meetings, so the floors catch a regression and prove no more.
+// The rules were tuned on these meetings, so the thresholds catch a regression and prove no more.
 describe.each(['en', 'de'])('on the development meetings in %s', (language) => {
   test.each([
     ['F1 of open items', 0.75, (summary) => summary.openItems.f1],

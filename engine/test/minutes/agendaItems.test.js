@@ -13,7 +13,7 @@ test('each topic gets a short heading', async () => {
   expect(listHeadings(await draftDialogue([...ROOF, ...DRAINAGE]))).toEqual(['Roof', 'Drainage']);
 });
 
-test('a topic that comes back joins its first mention', async () => {
+test('a resumed topic is merged with its first mention', async () => {
   const { agendaItems } = await draftDialogue([
     ...ROOF,
     ...DRAINAGE,

@@ -30,7 +30,7 @@ test('a pronoun stays in one sentence with its antecedent', async () => {
   ).toContain('The flashing is loose; it is 20 mm short at the parapet.');
 });
 
-test('banter is cut from the end of a fact', async () => {
+test('an informal clause is removed from the end of a fact', async () => {
   expect(await draftReport(['B: Three outlets are blocked, the gutter looks like a pond.'])).toBe(
     `${FACT} Three outlets are blocked.`,
   );

@@ -46,12 +46,12 @@ describe('the owner', () => {
     ]);
   });
 
-  test('is the speaker label where the voice has no name', async () => {
+  test('is the speaker label where the speaker has no name', async () => {
     const { openItems } = await draftDialogue(["Speaker 2: I'll order the lintels tomorrow."]);
     expect(openItems[0].owner).toBe('Speaker 2');
   });
 
-  test('is the person who was asked by name, where the voice has no name', async () => {
+  test('is the person who was asked by name, where the speaker has no name', async () => {
     const { openItems } = await draftDialogue([
       'Speaker 1: Owen, can you send me the window schedule?',
       'Speaker 2: Sure, Friday.',
@@ -59,7 +59,7 @@ describe('the owner', () => {
     expect(openItems[0].owner).toBe('Owen Tarrant');
   });
 
-  test('is recognised when the name is misheard by a letter', async () => {
+  test('is recognised when the name is transcribed with one wrong letter', async () => {
     const { openItems } = await draftDialogue(['A: Norbek to reseal the outlet by Friday.']);
     expect(openItems[0].owner).toBe('Norbeck Roofing');
   });
@@ -142,7 +142,7 @@ describe('one task', () => {
     expect(openItems).toMatchObject([{ dueDate: '2026-03-16', segmentIndexes: [0, 4] }]);
   });
 
-  test('is not doubled by a recap', async () => {
+  test('is not duplicated by a recap', async () => {
     const { openItems } = await draftDialogue([
       "B: I'll send the window schedule on Friday.",
       ...OTHER_TOPIC,

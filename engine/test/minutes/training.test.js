@@ -19,7 +19,7 @@ async function trainSmallClassifier() {
   return trainClassifier([createExamples(document)]);
 }
 
-test('a trained classifier labels sentences about things that it never saw', async () => {
+test('a trained classifier labels sentences whose nouns are not in its training data', async () => {
   const { sentences } = await parseDocument({ lines: createLines(['gutter']) }, 'en');
   const classified = classifySentences(sentences, await trainSmallClassifier());
   expect(classified.map(({ probabilities, line }) => probabilities[line.label] > 0.5)).toEqual([

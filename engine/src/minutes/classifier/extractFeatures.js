@@ -55,12 +55,14 @@ function listWordPairs(tokens) {
 function listOwnFeatures({ tokens }) {
   const wordTokens = tokens.filter(isWord);
   const words = wordTokens.map(getWord);
-  const core = trimTokens(
+  const trimmedTokens = trimTokens(
     wordTokens,
     (token) => token.isDiscourseMarker,
     () => false,
   );
-  const frame = core.map(getFrameWord).filter((word, index, all) => word !== all[index - 1]);
+  const frame = trimmedTokens
+    .map(getFrameWord)
+    .filter((word, index, all) => word !== all[index - 1]);
   return [
     ...words.map((word) => `word ${word}`),
     ...wordTokens.filter(isVerb).flatMap(({ lemma, form }) => [`verb ${lemma}`, `form ${form}`]),
@@ -72,10 +74,10 @@ function listOwnFeatures({ tokens }) {
     ...listNgrams('frame', frame, 3),
     ...listNgrams(
       'tags',
-      core.map(({ pos }) => pos),
+      trimmedTokens.map(({ pos }) => pos),
       3,
     ),
-    ...listWordPairs(core),
+    ...listWordPairs(trimmedTokens),
   ];
 }
 

@@ -10,16 +10,16 @@ function describeAgent(agent) {
 
 /** How a sentence stands to those before it: what it repeats, and what it may answer. */
 function listContextTraits(sentence, before) {
-  const isEcho = (other) =>
+  const repeatsTerms = (other) =>
     other.speaker !== sentence.speaker && countSharedTerms(sentence.terms, other.terms) > 0;
   const previous = before.at(-1);
   return {
-    echo: before.some(isEcho),
+    echo: before.some(repeatsTerms),
     newNouns:
       sentence.nounTerms.length > 0 &&
       !before.some(({ terms }) => countSharedTerms(sentence.nounTerms, terms) > 0),
     picksAlternative: before.some(
-      (other) => hasCue(other, 'alternative', 'preference') && isEcho(other),
+      (other) => hasCue(other, 'alternative', 'preference') && repeatsTerms(other),
     ),
     answer: previous?.isQuestion && previous.speaker !== sentence.speaker,
     offSite: ![...before, sentence].some(({ siteNounCount }) => siteNounCount > 0),

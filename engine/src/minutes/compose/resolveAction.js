@@ -4,7 +4,7 @@ import { isNoun } from '../text/tokens.js';
 import { createObjectQuery } from './createObjectQuery.js';
 import { rankReferents } from './rankReferents.js';
 
-const MIN_SCORE_LEAD = 0.8;
+const MIN_SCORE_MARGIN = 0.8;
 const MAX_ACTION_LOOKBACK = 3;
 const MAX_EXPANSION_LOOKBACK = 10;
 
@@ -14,11 +14,11 @@ function findEarlierAction(anchor, { sentences, language }) {
     .slice(Math.max(0, anchor.index - MAX_ACTION_LOOKBACK), anchor.index)
     .reverse()) {
     const action = getProbability(sentence, 'chat', 'reject') < 0.6 && sentence.action;
-    const isSpelledOut =
+    const isExplicit =
       action?.isLed &&
       !language.lexicon.words.proVerb.has(action.verb) &&
       getNounTerms(action.complement).length > 0;
-    if (isSpelledOut) return { ...action, antecedent: { sentence } };
+    if (isExplicit) return { ...action, antecedent: { sentence } };
     if (
       sentence.opensTopic ||
       sentence.dueDate ||
@@ -80,16 +80,13 @@ export function resolveAction(action, sentence, context) {
     !features.crossesSubtopic &&
     (other === antecedent.sentence || (!other.dueDate && features.task < 0.5)) &&
     features.isSiteNoun >= antecedent.features.isSiteNoun;
-  const runnerUp = others.find(isAlternative);
-  // A wrong object would put words in the speaker's mouth, so a close call names both as context.
-  if (runnerUp && !isVague && antecedent.score - runnerUp.score < MIN_SCORE_LEAD) {
+  const secondCandidate = others.find(isAlternative);
+  const resolvedAction = { ...action, verb, isVague, antecedent, source: antecedent.sentence };
+  // A wrong object would misquote the speaker, so two candidates of similar score are both named.
+  if (secondCandidate && !isVague && antecedent.score - secondCandidate.score < MIN_SCORE_MARGIN) {
     return {
-      ...action,
-      verb,
-      isVague,
-      antecedent,
-      source: antecedent.sentence,
-      candidates: [antecedent, runnerUp],
+      ...resolvedAction,
+      candidates: [antecedent, secondCandidate],
     };
   }
   const { extendedTokens, preposition } = antecedent;
@@ -97,11 +94,7 @@ export function resolveAction(action, sentence, context) {
     ? extendedTokens.slice(extendedTokens.findIndex(isNoun))
     : language.toObjectPhrase(extendedTokens, Boolean(preposition));
   return {
-    ...action,
-    verb,
-    isVague,
-    antecedent,
-    source: antecedent.sentence,
+    ...resolvedAction,
     complement: action.complement.toSpliced(query.index, query.length, ...object),
   };
 }

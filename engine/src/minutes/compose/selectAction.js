@@ -22,7 +22,7 @@ export function scoreAction(action, { words }) {
   );
 }
 
-function isRuledOut(action, { tokens, cues }, { words }) {
+function isExcludedAction(action, { tokens, cues }, { words }) {
   const clause = tokens.filter(
     (token) => token.clauseIndex === action.clauseIndex && isWord(token),
   );
@@ -55,7 +55,7 @@ export function selectAction(sentence, { listActions, lexicon }) {
     return first.pos === 'SCONJ' && lexicon.words.clauseConjunction.has(first.norm);
   };
   return findBest(
-    listActions(sentence).filter((action) => !isRuledOut(action, sentence, lexicon)),
+    listActions(sentence).filter((action) => !isExcludedAction(action, sentence, lexicon)),
     (action, index) =>
       scoreAction(action, lexicon) +
       (action.isLed ? 2.2 : 0) -

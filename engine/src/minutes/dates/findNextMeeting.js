@@ -1,4 +1,4 @@
-import { getProbability } from '../classifier/labels.js';
+import { getProbability, TASK_LABELS } from '../classifier/labels.js';
 import { findBest } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 
@@ -15,13 +15,13 @@ function findClosingDate(datedSentences, sentences) {
     !(last?.index >= sentences.length - CLOSING_LENGTH)
   )
     return undefined;
-  const isEcho =
+  const isRepetition =
     previous?.dueDate.date === last.dueDate.date && last.index - previous.index <= CLOSING_LENGTH;
   const isTask =
     last.dueDate.kind === 'deadline' ||
     last.siteNounCount > 0 ||
-    getProbability(last, 'request', 'commit', 'assign') > 0.5;
-  return isEcho ||
+    getProbability(last, ...TASK_LABELS) > 0.5;
+  return isRepetition ||
     isTask ||
     last.dueDate.rule === 'tomorrow' ||
     sentences.length < MIN_MEETING_LENGTH
@@ -32,7 +32,7 @@ function findClosingDate(datedSentences, sentences) {
 /** Finds the date of the next meeting, with the sentences that fix it. */
 export function findNextMeeting({ sentences, meetingDay, spontaneity, isMonologue }) {
   // In spontaneous speech, a bare "the first" is rarely a day.
-  const isAhead = ({ dueDate }) =>
+  const hasFutureDate = ({ dueDate }) =>
     dueDate?.date > meetingDay &&
     !(spontaneity > 0.5 && dueDate.rule === 'bareOrdinal' && !dueDate.weekday);
   const readExchange = (opening) => {
@@ -41,7 +41,7 @@ export function findNextMeeting({ sentences, meetingDay, spontaneity, isMonologu
       (sentence) =>
         sentence !== opening &&
         sentence.nounTerms.length > 0 &&
-        getProbability(sentence, 'request', 'commit', 'assign', 'topic') > 0.6,
+        getProbability(sentence, ...TASK_LABELS, 'topic') > 0.6,
     );
     return end < 0 ? window : window.slice(0, end);
   };
@@ -50,26 +50,28 @@ export function findNextMeeting({ sentences, meetingDay, spontaneity, isMonologu
       .filter(
         (sentence) => getProbability(sentence, 'next') > 0.2 || hasCue(sentence, 'nextMeeting'),
       )
-      .filter((sentence) => readExchange(sentence).some(isAhead)),
+      .filter((sentence) => readExchange(sentence).some(hasFutureDate)),
     (sentence) =>
       getProbability(sentence, 'next') +
       (hasCue(sentence, 'nextMeeting') ? 0.4 : -0.2) +
       (0.3 * sentence.index) / sentences.length -
-      getProbability(sentence, 'request', 'commit', 'assign') * 0.5,
+      getProbability(sentence, ...TASK_LABELS) * 0.5,
     MIN_SCORE,
   );
   if (!opening) {
-    const closing = isMonologue ? undefined : findClosingDate(sentences.filter(isAhead), sentences);
+    const closing = isMonologue
+      ? undefined
+      : findClosingDate(sentences.filter(hasFutureDate), sentences);
     return { date: closing?.dueDate.date ?? null, sentences: closing ? [closing] : [] };
   }
-  const dated = readExchange(opening).filter(isAhead);
-  const settled =
+  const dated = readExchange(opening).filter(hasFutureDate);
+  const finalSentence =
     dated.findLast(
       (sentence) =>
         getProbability(sentence, 'next', 'correct', 'accept', 'propose', 'agree', 'decide') > 0.5,
     ) ?? dated[0];
   return {
-    date: settled.dueDate.date,
-    sentences: sentences.slice(opening.index, settled.index + 1),
+    date: finalSentence.dueDate.date,
+    sentences: sentences.slice(opening.index, finalSentence.index + 1),
   };
 }

@@ -88,7 +88,7 @@ function restatesExchange(exchange, sentence, { getContent }) {
 }
 
 /** "Oak. Top to bottom." is one decision. */
-function isAfterthought(exchange, sentence, { getContent }) {
+function isBriefAddition(exchange, sentence, { getContent }) {
   const isBrief =
     getContent(sentence).length <= 2 &&
     sentence.siteNounCount <= Number(!sentence.tokens.some(isVerb));
@@ -102,23 +102,23 @@ export function linkExchanges(usedSentences, context) {
     const previous = exchanges.at(-1);
     const isDecision = mayDecide(sentence, context);
     if (!isDecision && getProbability(sentence, 'agree') < MIN_ASSENT_PROBABILITY) {
-      const isReadBack =
+      const isRestatement =
         previous?.at(-1).turnIndex === sentence.turnIndex - 1 &&
         !sentence.isQuestion &&
         getProbability(sentence, 'report', 'topic', 'agree') > 0.5 &&
         !hasCue(sentence, 'negation');
-      if (isReadBack && restatesExchange(previous, sentence, context)) previous.push(sentence);
+      if (isRestatement && restatesExchange(previous, sentence, context)) previous.push(sentence);
       continue;
     }
     const members = listMembers(sentence, isDecision, usedSentences, context);
     if (members.length === 0) continue;
-    const continues =
+    const isContinuation =
       previous &&
       (previous.includes(members[0]) ||
         restatesExchange(previous, sentence, context) ||
-        isAfterthought(previous, sentence, context));
+        isBriefAddition(previous, sentence, context));
     exchanges.push(
-      listUnique([...(continues ? exchanges.pop() : []), ...members]).sort(
+      listUnique([...(isContinuation ? exchanges.pop() : []), ...members]).sort(
         (first, second) => first.index - second.index,
       ),
     );

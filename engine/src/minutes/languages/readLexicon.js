@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { mapValues } from '@chalkline/domain/collections';
 import { compilePatterns } from '../text/patterns.js';
 
 function parseSections(content) {
@@ -9,10 +10,6 @@ function parseSections(content) {
     groups[group] = { ...groups[group], [name]: entries.filter(Boolean) };
   }
   return groups;
-}
-
-function mapValues(object, transform) {
-  return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, transform(value)]));
 }
 
 /**
@@ -40,6 +37,6 @@ export function readLexicon(url) {
     patterns: mapValues(pattern, (entries) => compilePatterns({ match: entries })),
     cues: compilePatterns(cue),
     dates: compilePatterns(date),
-    mishearings: compilePatterns(misheard),
+    recognitionErrors: compilePatterns(misheard),
   };
 }

@@ -118,7 +118,7 @@ function isDistinct(containingLine, target, leadIn) {
 }
 
 /** "Monday." in reply to "Make it Monday" confirms that date, and corrects no other. */
-function isEcho({ index, terms, dueDate, speaker }, sentences) {
+function isRepeatedDate({ index, terms, dueDate, speaker }, sentences) {
   const before = sentences.slice(Math.max(0, index - 2), index);
   return (
     terms.length === 0 &&
@@ -131,7 +131,9 @@ export function applyCorrections(spokenLines, nextMeeting, { sentences, parties,
   let lines = spokenLines.map(addRelatedTerms);
   const remarks = sentences.filter(
     (sentence) =>
-      sentence.dueDate && !nextMeeting.sentences.includes(sentence) && !isEcho(sentence, sentences),
+      sentence.dueDate &&
+      !nextMeeting.sentences.includes(sentence) &&
+      !isRepeatedDate(sentence, sentences),
   );
   for (const sentence of remarks) {
     const leadIn = readLeadIn(sentence, sentences, isMonologue);
@@ -154,18 +156,18 @@ export function applyCorrections(spokenLines, nextMeeting, { sentences, parties,
       ...(target.item && { change: 'moved' }),
       dueDate: sentence.dueDate,
       correction: sentence,
-      // Nobody corrects the date of something that was no task.
+      // A corrected date is evidence that the line is a task.
       confidence: Math.sqrt(target.confidence),
       sources: [...target.sources, sentence],
     };
-    const isAbsorbed = (line) =>
+    const isReplaced = (line) =>
       line === containingLine ||
       (line !== target &&
         line.kind !== 'update' &&
         line.confidence < 0.8 &&
         leadIn.includes(line.statement));
     lines = lines
-      .filter((line) => !isAbsorbed(line))
+      .filter((line) => !isReplaced(line))
       .map((line) => (line === target ? corrected : line));
   }
   return lines;

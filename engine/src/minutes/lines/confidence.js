@@ -1,7 +1,7 @@
 import { weighFeatures } from '../text/collections.js';
 
 const MIN_DRAFT_CONFIDENCE = 0.5;
-// Keeps a classifier that is all but certain from outvoting every other piece of evidence.
+// Bounds the log-odds, so that a probability near 0 or 1 does not dominate the other features.
 const SMOOTHING = 0.02;
 
 /** Whether a line goes into the draft, as opposed to being a suggestion. */

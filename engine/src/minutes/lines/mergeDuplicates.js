@@ -10,6 +10,12 @@ const RECAP_LENGTH = 14;
 
 const getAllTerms = (line) => [...line.terms, ...line.subjectTerms];
 
+/** Returns 1 if the values agree, -1 if they differ, and 0 if one is missing. */
+function scoreAgreement(first, second, isSame) {
+  if (!first || !second) return 0;
+  return isSame(first, second) ? 1 : -1;
+}
+
 function measureSimilarity(earlier, later, isRecap) {
   const coverage = Math.max(
     getCoverage(later.terms, getAllTerms(earlier)),
@@ -21,23 +27,22 @@ function measureSimilarity(earlier, later, isRecap) {
     return (
       coverage + recapBonus + 0.15 * Math.min(countSharedTerms(later.terms, earlier.terms), 3) - 0.1
     );
-  const compare = (first, second, isSame) =>
-    first && second ? Number(isSame(first, second)) * 2 - 1 : 0;
-  const sameOwner = compare(earlier.owner, later.owner, isSameParty);
-  const sameDate = compare(
+  const ownerAgreement = scoreAgreement(earlier.owner, later.owner, isSameParty);
+  const dateAgreement = scoreAgreement(
     earlier.dueDate,
     later.dueDate,
     (first, second) => first.date === second.date,
   );
-  const sameVerb = compare(
+  const verbAgreement = scoreAgreement(
     earlier.verbTerms?.[0],
     later.verbTerms?.[0],
     (first, second) => first === second,
   );
   // Two tasks can concern one thing. They are one task only if something else agrees as well.
-  if (!isRecap && isConfident(later) && Math.max(sameOwner, sameDate, sameVerb) <= 0) return 0;
-  const ownerScore = sameOwner < 0 ? -0.5 : 0.15 * sameOwner;
-  return coverage + recapBonus + ownerScore + 0.15 * sameDate + 0.25 * sameVerb;
+  if (!isRecap && isConfident(later) && Math.max(ownerAgreement, dateAgreement, verbAgreement) <= 0)
+    return 0;
+  const ownerScore = ownerAgreement < 0 ? -0.5 : 0.15 * ownerAgreement;
+  return coverage + recapBonus + ownerScore + 0.15 * dateAgreement + 0.25 * verbAgreement;
 }
 
 function mergeLines(earlier, later) {

@@ -30,7 +30,7 @@ function scoreTarget(line, reversal, sentences) {
     surroundings.some(
       (other) => other.index >= reversal.index && getProbability(other, 'decide') > 0.4,
     );
-  const close = surroundings.filter(
+  const nearbySentences = surroundings.filter(
     ({ index }) => index <= reversal.index && index >= reversal.index - 2,
   );
   const countShared = (others) =>
@@ -56,7 +56,7 @@ function scoreTarget(line, reversal, sentences) {
     return 0;
   return (
     0.7 * countShared([reversal]) +
-    0.4 * countShared(close) +
+    0.4 * countShared(nearbySentences) +
     0.4 * countShared(surroundings) +
     Number(isDirect) * 1.5 +
     Number(isReplaced) * 1.1

@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import { isWord, tokenizeText } from '../text/tokens.js';
 
 const MIN_NICKNAME_LENGTH = 3;
-const MIN_MISHEARD_LENGTH = 5;
+const MIN_FUZZY_LENGTH = 5;
 
 export function listWords(text) {
   return tokenizeText(text ?? '')
@@ -42,7 +42,7 @@ export function listKnownParties(meeting, { words: lists }) {
 export function isNameVariant(word, { keywords, isPerson }) {
   if (isPerson && word.length >= MIN_NICKNAME_LENGTH && keywords[0]?.startsWith(word)) return true;
   return (
-    word.length >= MIN_MISHEARD_LENGTH &&
+    word.length >= MIN_FUZZY_LENGTH &&
     keywords.some((keyword) => keyword[0] === word[0] && distance(keyword, word) <= 1)
   );
 }

@@ -74,11 +74,11 @@ function discoverParties(sentences, { lexicon, findNames }) {
 
 /** Merges each mention of a person or firm into one NAME token that carries its `party`. */
 export function markParties(sentences, { parties, language }) {
-  const mark = (unmarked, candidates) =>
+  const markSentences = (unmarked, candidates) =>
     unmarked.map((sentence) => ({
       ...sentence,
       tokens: markKnownParties(sentence.tokens, candidates, language.lexicon),
     }));
-  const marked = mark(sentences, parties);
-  return mark(marked, discoverParties(marked, language));
+  const marked = markSentences(sentences, parties);
+  return markSentences(marked, discoverParties(marked, language));
 }

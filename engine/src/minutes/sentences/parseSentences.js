@@ -9,7 +9,7 @@ import { annotateTokens } from './annotateTokens.js';
 import { findNounPhrases } from './findNounPhrases.js';
 import { linkTrades } from './linkTrades.js';
 import { markParties } from './markParties.js';
-import { repairMishearings } from './repairMishearings.js';
+import { correctRecognitionErrors } from './correctRecognitionErrors.js';
 import { splitRunOns } from './splitRunOns.js';
 import { splitSentences } from './splitSentences.js';
 
@@ -44,7 +44,7 @@ export function parseSentences(transcript, context) {
   const { lexicon } = language;
   const dated = splitSentences(transcript, language).map((sentence) => ({
     ...sentence,
-    tokens: markDates(repairMishearings(sentence.tokens, language), { meetingDay, lexicon }),
+    tokens: markDates(correctRecognitionErrors(sentence.tokens, language), { meetingDay, lexicon }),
   }));
   // Only recognition sets `isUnderstood`, and its full stops are fewer than a writer's.
   const isRecognized = transcript.some(({ isUnderstood }) => isUnderstood);

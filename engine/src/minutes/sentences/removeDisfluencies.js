@@ -12,7 +12,7 @@ function removeFillers(tokens, { lexicon: { maps, words }, isUnknownWord }) {
     const figure = tokens[index - 1]?.norm.split('-').at(-1);
     return UNITS.includes(norm) && (/^\d|^hundred$/.test(figure) || maps.number.has(figure));
   };
-  const isBrokenOff = ({ text, norm }, index) =>
+  const isWordFragment = ({ text, norm }, index) =>
     /^\p{Ll}+$/u.test(text) &&
     tokens
       .slice(index + 1, index + 1 + RESTART_WINDOW)
@@ -23,7 +23,7 @@ function removeFillers(tokens, { lexicon: { maps, words }, isUnknownWord }) {
     (token, index) =>
       (words.filler.has(token.norm) ||
         LONE_CONSONANTS.test(token.text) ||
-        isBrokenOff(token, index)) &&
+        isWordFragment(token, index)) &&
       !isUnit(token, index),
   );
   // The comma before a filler stays only where a new clause may follow.

@@ -30,19 +30,23 @@ function findAddressee({ sentence }, { sentences, parties }) {
 
 /** Who answers "when?" with a date, or else who accepts what another asked. */
 function listAcceptors({ sentences, statements, replies }, { parties, spontaneity }) {
-  const asker =
+  const requestSentence =
     sentences.findLast((sentence) => hasCue(sentence, 'whenQuestion')) ??
     statements.find(isRequest)?.sentence ??
     sentences[0];
   const isAsked =
-    asker.isQuestion || statements.some(isRequest) || sentences.some(({ dueDate }) => dueDate);
+    requestSentence.isQuestion ||
+    statements.some(isRequest) ||
+    sentences.some(({ dueDate }) => dueDate);
   const answers = replies.filter(
     (reply) =>
-      reply.speaker !== asker.speaker && reply.index > asker.index && !hasCue(reply, 'minuting'),
+      reply.speaker !== requestSentence.speaker &&
+      reply.index > requestSentence.index &&
+      !hasCue(reply, 'minuting'),
   );
   const dateAnswer =
-    hasCue(asker, 'whenQuestion') &&
-    sentences.find(({ index, dueDate }) => index > asker.index && dueDate);
+    hasCue(requestSentence, 'whenQuestion') &&
+    sentences.find(({ index, dueDate }) => index > requestSentence.index && dueDate);
   return (dateAnswer ? [dateAnswer] : answers).map((reply) => ({
     owner: getSpeakerOwner(reply, parties),
     score:

@@ -4,7 +4,7 @@ import { findOwner } from './findOwner.js';
 import { linkThreads } from './linkThreads.js';
 import { scoreThread } from './scoreThread.js';
 
-/** Of the dates that were bargained over, the last one counts, unless it was only asked for. */
+/** Of several negotiated dates, the last one counts, unless it was only asked for. */
 function findDueSentence({ sentences }) {
   const dated = sentences.filter(({ dueDate }) => dueDate);
   const isLikely = (sentence) =>

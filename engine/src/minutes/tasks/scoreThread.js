@@ -36,8 +36,8 @@ const WEIGHTS = {
   isObligation: 0.5,
   isPromise: 0.8,
   isHedged: -0.8,
-  isAside: -0.7,
-  isOnTheSpot: -3,
+  isOffTopic: -0.7,
+  isImmediateOrAnecdotal: -3,
   isInPreamble: -1.5,
   smallTalk: -0.8,
   spontaneity: -5.1,
@@ -152,8 +152,8 @@ function describeThread(
       hasCue(title.statement, 'explicitFuture') &&
       cited.some(({ siteNounCount }) => siteNounCount > 0),
     isHedged: statements.every(({ sentence }) => hasCue(sentence, 'hedge')),
-    isAside: isAboutSite && cited.every(({ siteNounCount }) => siteNounCount === 0),
-    isOnTheSpot:
+    isOffTopic: isAboutSite && cited.every(({ siteNounCount }) => siteNounCount === 0),
+    isImmediateOrAnecdotal:
       hasCue(title.statement, 'anecdote') ||
       (hasCue(title.statement, 'immediate') && !title.statement.dueDate),
     isInPreamble:

@@ -33,3 +33,11 @@ export function listUnique(elements) {
 export function weighFeatures(features, weights) {
   return sumBy(Object.keys(features), (name) => Number(features[name]) * (weights[name] ?? 0));
 }
+
+/** Multiplies `score` by each `[factor, isApplicable]` of `factors` that is applicable. */
+export function applyFactors(score, factors) {
+  return factors.reduce(
+    (product, [factor, isApplicable]) => (isApplicable ? product * factor : product),
+    score,
+  );
+}

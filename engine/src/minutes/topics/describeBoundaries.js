@@ -50,13 +50,13 @@ function describeCohesion(sentence, context) {
   const after = sentences.slice(index, index + windowLength);
   const [earlier, later] = [before, after].map((part) => createProfile(part, context));
   return {
-    // Where people think aloud, a new topic is mostly a new main speaker.
+    // In spontaneous speech, a new topic is mostly a new main speaker.
     speakerShift:
       spontaneity *
       (1 - measureSimilarity(countWordsBySpeaker(before), countWordsBySpeaker(after))),
     spontaneity,
     similarity: measureSimilarity(earlier, later),
-    echo: getCoverage(
+    termOverlap: getCoverage(
       sentence.nounTerms,
       before.slice(-WINDOW_LENGTH).flatMap(({ terms }) => terms),
     ),
@@ -97,11 +97,11 @@ function describeDialogue(sentence, context) {
     opensTopic: sentence.opensTopic,
     hasLead: hasCue(sentence, 'topicLead', 'otherBusiness'),
     raisesSubject: hasVocabularyCue(tokens, 'raising', context),
-    handsOver: context.spontaneity * hasVocabularyCue(tokens, 'handover', context),
+    hasHandoverCue: context.spontaneity * hasVocabularyCue(tokens, 'handover', context),
     responseProbability: getProbability(sentence, ...RESPONSE_LABELS),
     isAnswer: Boolean(previous?.isQuestion) && previous.speaker !== sentence.speaker,
     startsWithAnaphor: isAnaphor(tokens, 0, language.lexicon),
-    reopensMatter: getMaximum(
+    resumesTopic: getMaximum(
       sentences.slice(Math.max(0, index - 1), index + NEAR_LENGTH),
       (other) => Number(hasCue(other, 'reversal', 'interruption')),
     ),

@@ -1,11 +1,11 @@
 import { getProbability } from '../classifier/labels.js';
-import { findBest } from '../text/collections.js';
+import { applyFactors, findBest } from '../text/collections.js';
 import { hasVocabularyCue } from './vocabulary.js';
 
 export const MAX_HEADING_LENGTH = 6;
 const MAX_CANDIDATE_SENTENCES = 100;
 
-/** A phrase with what is attached to it or joined by "and", as far as a heading has room. */
+/** A phrase with what is attached to it or joined by "and", up to MAX_HEADING_LENGTH tokens. */
 export function widenPhrase(phrase, { tokens, phrases, cues }) {
   const joined = phrases.find(
     ({ start }) =>
@@ -40,17 +40,14 @@ function scorePhrase(phrase, sentence, passage, context) {
   const distinctiveness =
     mentionCount /
     Math.sqrt(Math.min(...phrase.terms.map((term) => sentenceCountsByTerm.get(term))));
-  const earliness =
+  const positionDecay =
     (0.93 ** position * 0.8 ** sentence.phrases.indexOf(phrase)) ** (1 - spontaneity);
   const score =
     (1 - getProbability(sentence, 'chat', 'next')) *
     distinctiveness ** spontaneity *
     mentionCount ** (0.75 * (1 - spontaneity)) *
-    earliness;
-  return factors.reduce(
-    (product, [factor, applies]) => (applies ? product * factor : product),
-    score,
-  );
+    positionDecay;
+  return applyFactors(score, factors);
 }
 
 /** The tokens of the thing that a passage speaks of most. */

@@ -2,7 +2,7 @@ import { isConfident } from '../lines/confidence.js';
 import { hasCue } from '../text/patterns.js';
 import { countContentSentences } from './markTopicOpenings.js';
 import { matchStandingAgenda } from './matchStandingAgenda.js';
-import { moveReturns } from './moveReturns.js';
+import { mergeResumedTopics } from './mergeResumedTopics.js';
 import { isPreamble, isSmallTalk } from './smallTalk.js';
 import { splitPassages } from './splitPassages.js';
 import { writeHeading } from './writeHeading.js';
@@ -57,7 +57,7 @@ function isSameTopic(first, second) {
 }
 
 /** A brief passage that nobody announced is not an agenda item of its own. */
-function isAside({ isAnnounced, subjects, sentences }) {
+function isDigression({ isAnnounced, subjects, sentences }) {
   const minCount = subjects.length > 0 ? MIN_SUBJECT_CONTENT_COUNT : MIN_TOPIC_CONTENT_COUNT;
   return !isAnnounced && countContentSentences(sentences) < minCount;
 }
@@ -69,7 +69,7 @@ function addPassage(topic, { sentences, isRequired }) {
   topic.isRequired ||= isRequired;
 }
 
-/** Joins a passage to the earlier topic that it returns to, and an aside to the topic it follows. */
+/** Joins a passage to the earlier topic that it returns to, and a digression to the topic it follows. */
 function groupPassages(passages, { sentences }) {
   const topics = [];
   for (const passage of passages) {
@@ -77,7 +77,8 @@ function groupPassages(passages, { sentences }) {
     const topic =
       topics.find((earlier) => isSameTopic(earlier, passage)) ??
       topics.find(
-        (earlier) => isAside(passage) && !earlier.isReview && earlier.sentences.includes(previous),
+        (earlier) =>
+          isDigression(passage) && !earlier.isReview && earlier.sentences.includes(previous),
       );
     if (topic) addPassage(topic, passage);
     else topics.push(passage);
@@ -107,7 +108,7 @@ function writeBody({ sentences, unreported = [] }, lines, nextMeeting, context) 
 /** Divides a meeting into agenda items, in the order of the standing agenda. Small talk is left out. */
 export function findTopics(lines, nextMeeting, context) {
   const draftLines = lines.filter(isConfident);
-  const passages = moveReturns(splitPassages(draftLines, context), draftLines, context)
+  const passages = mergeResumedTopics(splitPassages(draftLines, context), draftLines, context)
     .map((sentences) => describePassage(sentences, draftLines, context))
     .filter((passage) => !isSmallTalk(passage, context));
   const agenda = context.meeting.standingAgenda ?? [];

@@ -9,10 +9,10 @@ const COHESION_WINDOW = 10;
 const LOOKAHEAD = 3;
 const CLOSURE_WINDOW = 5;
 const MIN_CONTENT_COUNT = 1.5;
-// Where people think aloud, one subject takes this many more sentences.
+// In spontaneous speech, one subject takes this many more sentences.
 const SPONTANEITY_CONTENT_COUNT = 16;
 
-/** How much of a passage is business, in sentences that name a thing. */
+/** Counts the sentences that have a noun, each weighted by its probability of being on topic. */
 export function countContentSentences(sentences) {
   return sumBy(sentences, (sentence) =>
     sentence.nounTerms.length > 0 ? 1 - getProbability(sentence, 'chat', 'next', 'topic') : 0,
@@ -44,7 +44,7 @@ function scoreAnnouncement(sentence, passage, { isAboutSite }) {
     previous.speaker !== sentence.speaker &&
     getProbability(previous, 'chat') < 0.85 &&
     !hasCue(previous, 'otherBusiness');
-  // A fragment that follows a statement in the same breath adds to it: "The gate's stuck. The big one."
+  // A fragment that follows a statement in the same segment adds to it: "The gate's stuck. The big one."
   const isApposition =
     passage
       .slice(-2)

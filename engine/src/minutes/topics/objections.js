@@ -5,7 +5,7 @@ import { isConditionalAssent } from '../decisions/linkExchanges.js';
 import { getSpeakerParty } from '../sentences/attendees.js';
 import { hasCue } from '../text/patterns.js';
 import { capitalizeText, countWords, joinTokens } from '../text/tokens.js';
-import { hasDependentOpener } from './standsAlone.js';
+import { hasDependentOpener } from './contextDependence.js';
 import { replaceSpokenWords } from './toReportStyle.js';
 import { hasVocabularyCue } from './vocabulary.js';
 

@@ -1,5 +1,6 @@
 import { getProbability } from '../classifier/labels.js';
 import { isPersonalPronoun } from '../compose/cleanTokens.js';
+import { applyFactors } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { getNounTerms } from '../text/terms.js';
 import { countWords, isVerb } from '../text/tokens.js';
@@ -85,8 +86,5 @@ export function scoreFact(sentence, tokens, context) {
     getProbability(sentence, 'report', 'done', 'moved', 'object') +
     (reportsDefect(sentence) ? getProbability(sentence, 'decide') : 0) +
     (isAnnouncement ? 0 : 0.7 * getProbability(sentence, 'topic'));
-  return factors.reduce(
-    (score, [factor, applies]) => (applies ? score * factor : score),
-    information * probability,
-  );
+  return applyFactors(information * probability, factors);
 }

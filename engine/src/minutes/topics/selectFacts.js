@@ -4,7 +4,7 @@ import { hasCue } from '../text/patterns.js';
 import { getCoverage, getNounTerms } from '../text/terms.js';
 import { countWords, isVerb, splitClauses } from '../text/tokens.js';
 import { MAX_LABEL_WORD_COUNT, scoreFact } from './scoreFact.js';
-import { hasDanglingPronoun, hasDependentOpener, isClause } from './standsAlone.js';
+import { hasDanglingPronoun, hasDependentOpener, isClause } from './contextDependence.js';
 import { toReportStyle } from './toReportStyle.js';
 import { getVocabulary, hasVocabularyCue } from './vocabulary.js';
 
@@ -26,7 +26,7 @@ function isWithdrawn(sentence, reversals) {
 }
 
 /** A clause with its own subject, or a note such as "No accidents" or "Two loads of sand". */
-function standsAlone({ sentence, tokens }, context) {
+function isSelfContained({ sentence, tokens }, context) {
   if (hasDependentOpener(tokens, context) || hasDanglingPronoun(tokens, context)) return false;
   const isSpecific = sentence.siteNounCount + hasCue(sentence, 'defect') > 1;
   if (context.isMonologue) return true;
@@ -42,7 +42,7 @@ function standsAlone({ sentence, tokens }, context) {
 }
 
 /** Whether a sentence only names the thing that the next one is about: "The loading bay gate." */
-function isLabel({ sentence, tokens }, context) {
+function isSubjectLabel({ sentence, tokens }, context) {
   return (
     sentence.phrases.length > 0 &&
     sentence.opensTopic &&
@@ -60,7 +60,7 @@ function linkFacts(candidates, context) {
   const facts = [];
   candidates.forEach((candidate, index) => {
     if (candidate.score < MIN_SOLE_SCORE) return;
-    if (standsAlone(candidate, context)) {
+    if (isSelfContained(candidate, context)) {
       facts.push({ parts: [candidate] });
       return;
     }
@@ -72,7 +72,7 @@ function linkFacts(candidates, context) {
     if (!isContinuation) return;
     const parts = facts.at(-1)?.parts;
     if (parts?.at(-1) === previous && parts.length < MAX_PART_COUNT) parts.push(candidate);
-    else if (isLabel(previous, context) && isClause(candidate.tokens, context))
+    else if (isSubjectLabel(previous, context) && isClause(candidate.tokens, context))
       facts.push({ label: previous.sentence.phrases[0], parts: [candidate] });
   });
   return facts;

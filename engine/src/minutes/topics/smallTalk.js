@@ -12,15 +12,15 @@ const MAX_FOLLOWING_CHAT_COUNT = 1.5;
 const MAX_PREAMBLE_SHARE = 0.15;
 const MIN_PREAMBLE_CHAT_SHARE = 0.3;
 
-function isBusiness(sentence, context) {
+function isOnTopic(sentence, context) {
   const next = context.sentences[sentence.index + 1];
   if (hasCue(sentence, 'topicCommand', 'standardHeading', 'review')) return true;
   if (sentence.nounTerms.length === 0 || getProbability(sentence, 'chat') > 0.4) return false;
   const following = context.sentences.slice(sentence.index + 1, sentence.index + 1 + LOOKAHEAD);
-  const isAmidChat =
+  const isFollowedByChat =
     sumBy(following, (other) => getProbability(other, 'chat')) > MAX_FOLLOWING_CHAT_COUNT;
-  if (sentence.opensTopic) return !isAmidChat || getProbability(next, 'chat') < 0.5;
-  return !isAmidChat && (sentence.siteNounCount > 0 || !context.isAboutSite);
+  if (sentence.opensTopic) return !isFollowedByChat || getProbability(next, 'chat') < 0.5;
+  return !isFollowedByChat && (sentence.siteNounCount > 0 || !context.isAboutSite);
 }
 
 /** Whether a sentence calls the meeting to order, so that what came before only sounded like business. */
@@ -35,10 +35,10 @@ function isCallToOrder(sentence, context) {
 }
 
 /** The index of the sentence that ends the greetings and small talk at the start of a meeting. */
-export function findBusinessStart(lines, context) {
+export function findPreambleEnd(lines, context) {
   const firstLineIndex = Math.min(...lines.map((line) => line.sentences[0].index));
   const preamble = context.sentences.slice(0, Math.min(MAX_PREAMBLE_LENGTH, firstLineIndex + 1));
-  const firstIndex = preamble.find((sentence) => isBusiness(sentence, context))?.index ?? 0;
+  const firstIndex = preamble.find((sentence) => isOnTopic(sentence, context))?.index ?? 0;
   const call = preamble
     .slice(firstIndex, Math.floor(MAX_PREAMBLE_SHARE * context.sentences.length))
     .find((sentence) => isCallToOrder(sentence, context));

@@ -3,7 +3,7 @@ import { sortByDescending, weighFeatures } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { splitBefore } from '../text/tokens.js';
 import { describeBoundaries, REVIEW_GAP_LENGTH } from './describeBoundaries.js';
-import { findBusinessStart } from './smallTalk.js';
+import { findPreambleEnd } from './smallTalk.js';
 
 // Log-odds of a topic's start: a logistic regression on labelled meetings, rounded.
 const BOUNDARY_WEIGHTS = {
@@ -14,10 +14,10 @@ const BOUNDARY_WEIGHTS = {
   responseProbability: -2.5,
   isAnswer: -1.9,
   startsWithAnaphor: -1.9,
-  reopensMatter: -1.2,
+  resumesTopic: -1.2,
   isNearEnd: -1.4,
   similarity: -1.7,
-  echo: -1.4,
+  termOverlap: -1.4,
   introducesSubject: 0.4,
   isWithinLine: -0.7,
   followsLine: 0.4,
@@ -25,11 +25,11 @@ const BOUNDARY_WEIGHTS = {
   startsReview: 0.5,
   isWithinReview: -3.1,
   endsReview: 0.4,
-  // Set by hand.
+  // The weights below are heuristic, and were not fitted.
   raisesSubject: 1.5,
   spontaneity: -1.6,
   speakerShift: 5,
-  handsOver: 3,
+  hasHandoverCue: 3,
 };
 const MIN_SCORE = -2.2;
 const LENGTH_WEIGHT = 2;
@@ -75,7 +75,7 @@ function listReviewBoundaries(lines, { sentences }) {
 export function splitPassages(lines, context) {
   const { sentences } = context;
   const referenceLength = getReferenceLength(context);
-  const firstIndex = findBusinessStart(lines, context);
+  const firstIndex = findPreambleEnd(lines, context);
   const starts = new Set([
     firstIndex,
     ...sentences.filter(isExplicitStart).map(({ index }) => index),
@@ -90,7 +90,7 @@ export function splitPassages(lines, context) {
   for (const { sentence, score } of sortByDescending(candidates, (candidate) => candidate.score)) {
     const start = Math.max(...[...starts].filter((index) => index <= sentence.index));
     const end = Math.min(...[...starts, sentences.length].filter((index) => index > start));
-    // Whoever says "next item" has decided where items start.
+    // After a "next item" command, only an announcement starts another passage.
     if (hasCue(sentences[start], 'topicCommand') && !sentence.opensTopic) continue;
     const length = Math.min(sentence.index - start, end - sentence.index);
     const penalty = Math.min(

@@ -2,7 +2,7 @@ import { isListenerPronoun, isPersonalPronoun } from '../compose/cleanTokens.js'
 import { hasCue, removeMatches } from '../text/patterns.js';
 import { countWords, isVerb, isWord, splitClauses, trimTokens } from '../text/tokens.js';
 import { readFactTokens } from './readFactTokens.js';
-import { hasDanglingPronoun, isClause } from './standsAlone.js';
+import { hasDanglingPronoun, isClause } from './contextDependence.js';
 import { getVocabulary, hasVocabularyCue } from './vocabulary.js';
 
 const MIN_REMAINDER_WORD_COUNT = 4;

@@ -12,7 +12,7 @@ import { selectFacts } from './selectFacts.js';
 import { toReportStyle } from './toReportStyle.js';
 import { getVocabulary } from './vocabulary.js';
 
-const EXCUSE_DISTANCE = 2;
+const EXPLANATION_DISTANCE = 2;
 const ANTECEDENT_DISTANCE = 5;
 
 function isRejectedProposal(sentence, { sentences, spontaneity }) {
@@ -69,14 +69,14 @@ function writeOutcome({ kind, text }, { language }) {
 
 /** What a line says is not repeated, nor why its date was corrected. The facts that led to it are. */
 function isStated(sentence, lines) {
-  const isExcuse = ({ correction }) =>
+  const explainsCorrection = ({ correction }) =>
     correction?.turnIndex === sentence.turnIndex &&
-    Math.abs(correction.index - sentence.index) <= EXCUSE_DISTANCE;
+    Math.abs(correction.index - sentence.index) <= EXPLANATION_DISTANCE;
   const isFinding = getProbability(sentence, 'report') >= 0.5 || reportsDefect(sentence);
   return lines.some(
     (line) =>
       line.statement === sentence ||
-      isExcuse(line) ||
+      explainsCorrection(line) ||
       (line.sources.includes(sentence) &&
         !isFinding &&
         getProbability(sentence, 'decide', ...TASK_LABELS) > 0.7) ||

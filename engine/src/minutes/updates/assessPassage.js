@@ -10,7 +10,7 @@ const REVIEW_DISTANCE = 9;
 const MIN_ANCHOR_SCORE = 0.85;
 const DISTANCE_DECAY = 0.85;
 
-function measureDone(sentence, item) {
+function scoreCompletion(sentence, item) {
   if (sentence.isQuestion) return 0;
   const isPlain =
     hasCue(sentence, 'finished') &&
@@ -32,18 +32,18 @@ function measureDone(sentence, item) {
 
 const isPromise = (sentence) => sentence.dueDate && getProbability(sentence, 'done', 'next') < 0.5;
 
-function measureMoved(sentence) {
-  const promise = isPromise(sentence)
+function scorePostponement(sentence) {
+  const promiseScore = isPromise(sentence)
     ? 0.3 + getProbability(sentence, 'accept', 'correct', 'decide', ...TASK_LABELS)
     : 0;
   return (
     getProbability(sentence, 'moved') +
-    promise +
+    promiseScore +
     (hasCue(sentence, 'unfinished') && !sentence.isQuestion ? 0.2 : 0)
   );
 }
 
-/** Earlier items are mostly gone through in a row. Elsewhere one shared word may well be chance. */
+/** Earlier items are usually reviewed consecutively. Elsewhere one shared term is weak evidence. */
 function isInReview(anchor, item, mentionedItems, sentences) {
   const start = Math.max(0, anchor.index - REVIEW_DISTANCE);
   const isNearOtherItem = mentionedItems
@@ -61,13 +61,13 @@ export function assessPassage(
   item,
   { parties, sentences, mentionedItems, sentenceCountsByTerm },
 ) {
-  const sumDecayed = (measure) =>
-    sumBy(passage, (sentence, index) => measure(sentence) * DISTANCE_DECAY ** index);
-  const [done, moved] = [
-    sumDecayed((sentence) => measureDone(sentence, item)),
-    sumDecayed(measureMoved),
+  const sumDecayedScores = (scoreSentence) =>
+    sumBy(passage, (sentence, index) => scoreSentence(sentence) * DISTANCE_DECAY ** index);
+  const [doneScore, movedScore] = [
+    sumDecayedScores((sentence) => scoreCompletion(sentence, item)),
+    sumDecayedScores(scorePostponement),
   ];
-  const isOwnerHeard = passage.some(({ speaker }) =>
+  const isOwnerSpeaking = passage.some(({ speaker }) =>
     isSameParty(getSpeakerParty(speaker, parties), item.party),
   );
   const [anchor] = passage;
@@ -75,25 +75,25 @@ export function assessPassage(
   const isRareMention = anchor.nounTerms.some(
     (term) => includesTerm(item.terms, term) && sentenceCountsByTerm.get(term) <= MAX_RARE_COUNT,
   );
-  const isAskedAbout = getProbability(anchor, 'topic', 'question', 'done', 'moved');
-  const mention =
+  const statusProbability = getProbability(anchor, 'topic', 'question', 'done', 'moved');
+  const mentionScore =
     Math.min(scoreMention(anchor, item), 2) -
     0.5 * foreignShare +
-    0.4 * isAskedAbout +
-    0.45 * (isOwnerHeard && isRareMention) +
+    0.4 * statusProbability +
+    0.45 * (isOwnerSpeaking && isRareMention) +
     (isInReview(anchor, item, mentionedItems, sentences) ? 0.2 : -0.3);
-  const isDone = done > moved;
+  const isDone = doneScore > movedScore;
   const last = passage.findLast(
-    (sentence) => (isDone ? measureDone(sentence, item) : measureMoved(sentence)) > 0.25,
+    (sentence) => (isDone ? scoreCompletion(sentence, item) : scorePostponement(sentence)) > 0.25,
   );
   return {
     change: isDone ? 'done' : 'moved',
     dueDate: isDone ? undefined : passage.findLast(isPromise)?.dueDate,
     sentences: passage.slice(0, passage.indexOf(last) + 1),
     score:
-      mention *
-      Math.min(Math.max(done, moved), 1.2) *
-      (isOwnerHeard ? 1.2 : 1) *
-      Number(Boolean(last) && mention >= MIN_ANCHOR_SCORE),
+      mentionScore *
+      Math.min(Math.max(doneScore, movedScore), 1.2) *
+      (isOwnerSpeaking ? 1.2 : 1) *
+      Number(Boolean(last) && mentionScore >= MIN_ANCHOR_SCORE),
   };
 }

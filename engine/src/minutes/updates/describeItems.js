@@ -5,8 +5,8 @@ import { getTerms, includesTerm } from '../text/terms.js';
 
 const ATTRIBUTE_WEIGHT = 0.45;
 const NUMBER_WEIGHT = 2;
-const MISHEARD_FACTOR = 0.75;
-const MIN_MISHEARD_LENGTH = 4;
+const FUZZY_MATCH_FACTOR = 0.75;
+const MIN_FUZZY_LENGTH = 4;
 const OWNER_WEIGHT = 0.3;
 
 /** The thing that an item is about counts fully. Its verb and its place are shared by many items. */
@@ -59,9 +59,9 @@ function mentionsNumber({ tokens }, { numberParts }) {
   return `- ${spoken.join(' ')} -`.includes(`- ${numberParts} -`);
 }
 
-function isMisheard(spoken, term) {
+function isFuzzyMatch(spoken, term) {
   return (
-    term.length >= MIN_MISHEARD_LENGTH &&
+    term.length >= MIN_FUZZY_LENGTH &&
     spoken.slice(0, 2) === term.slice(0, 2) &&
     distance(spoken, term) <= (term.length > 6 ? 2 : 1)
   );
@@ -84,8 +84,8 @@ export function scoreMention(sentence, item) {
       includesTerm(isGeneric ? sentence.terms : specificTerms, term)
     )
       return weight;
-    return unrecognizedTerms.some((spoken) => isMisheard(spoken, term))
-      ? MISHEARD_FACTOR * weight
+    return unrecognizedTerms.some((spoken) => isFuzzyMatch(spoken, term))
+      ? FUZZY_MATCH_FACTOR * weight
       : 0;
   });
   const namesOwner =

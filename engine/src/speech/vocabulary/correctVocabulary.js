@@ -1,6 +1,6 @@
 import { applyMatches } from '../applyMatches.js';
 import { findVocabularyMatches } from './findVocabularyMatches.js';
-import { spellSounds } from './soundSimilarity.js';
+import { encodePhonemes } from './soundSimilarity.js';
 import { createTermIndex, loadVocabulary } from './termIndex.js';
 
 const WORD_PATTERN = /[\p{L}\p{N}'’-]+/gu;
@@ -25,7 +25,7 @@ function splitWords(text, { dictionary, isProtected, isTerm }) {
       spelling !== word && (!startsSentence || (word.length <= MAX_NAME_LENGTH && !isTerm(word)));
     return {
       text: word,
-      sounds: spellSounds(word),
+      sounds: encodePhonemes(word),
       start,
       end: start + spelling.length,
       kind,

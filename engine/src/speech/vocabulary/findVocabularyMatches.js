@@ -25,7 +25,7 @@ function getContextBonus(term, context) {
   return [singular, `${singular}s`].some(context.isMentioned) ? CONTEXT_BONUS : 0;
 }
 
-/** "Regrouted" and "ungalvanized" are not misheard: they mean something else than their stems. */
+/** "Regrouted" and "ungalvanized" are not recognition errors: they differ in meaning from their stems. */
 function isDerivedForm(text, term) {
   return (
     text.includes(term.text.replace(/(e|e?s|ing|ed|er)$/, '')) ||

@@ -24,11 +24,11 @@ const SOUND_CLASSES = new Map(
 const MINOR_EDIT_COST = 0.5;
 
 /** Respells a lower-case word by its sound: "kerb" and "curb" become "kerb" and "kurb". */
-export function spellSounds(word) {
+export function encodePhonemes(word) {
   return SPELLING_RULES.reduce((sounds, [pattern, sound]) => sounds.replace(pattern, sound), word);
 }
 
-/** Returns whether two results of spellSounds differ in their vowels only. */
+/** Returns whether two results of encodePhonemes differ in their vowels only. */
 export function hasSameConsonants(first, second) {
   const removeVowels = (sounds) => sounds.replace(/[aeiou]w?/g, '');
   return removeVowels(first) === removeVowels(second);
@@ -43,7 +43,7 @@ function getSubstitutionCost(first, second) {
   return SOUND_CLASSES.get(first)?.includes(second) ? MINOR_EDIT_COST : 1;
 }
 
-/** Compares two results of spellSounds, from 0 to 1, by an edit distance with cheaper vowels. */
+/** Compares two results of encodePhonemes, from 0 to 1, by an edit distance with cheaper vowels. */
 export function measureSoundSimilarity(first, second) {
   let costs = [0];
   for (const sound of second) costs.push(costs.at(-1) + getGapCost(sound));

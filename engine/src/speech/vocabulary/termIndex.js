@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { spellSounds } from './soundSimilarity.js';
+import { encodePhonemes } from './soundSimilarity.js';
 
 let vocabulary;
 
-function pluralize(text) {
+function pluralizeTerm(text) {
   if (/([^s]s|ing|[^e]ed)$/.test(text)) return text;
   if (/[^aeiou]y$/.test(text)) return `${text.slice(0, -1)}ies`;
   return /(s|x|ch|sh)$/.test(text) ? `${text}es` : `${text}s`;
@@ -30,7 +30,7 @@ export function createTermIndex(texts) {
   const termTexts = new Set(texts);
   const terms = [...termTexts].map((text) => {
     const words = text.split(' ');
-    const wordSounds = words.map(spellSounds);
+    const wordSounds = words.map(encodePhonemes);
     return { text, words, wordSounds, sounds: wordSounds.join('') };
   });
   const termsBySound = groupTerms(terms, listSoundKeys);
@@ -56,7 +56,7 @@ async function readWordList(fileName) {
 async function readVocabulary() {
   const texts = await readWordList('constructionTerms.txt');
   return {
-    termIndex: createTermIndex([...texts, ...texts.map(pluralize)]),
+    termIndex: createTermIndex([...texts, ...texts.map(pluralizeTerm)]),
     protectedWords: new Set(await readWordList('protectedWords.txt')),
   };
 }

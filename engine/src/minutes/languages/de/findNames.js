@@ -78,7 +78,7 @@ function extractName(run, clause, { tokens, isCommonNoun }) {
   return isAddressed || isAssigned || followsTrade || isBareSubject(run, clause) ? run : [];
 }
 
-/** Lists the token runs that name a person or firm. Every noun has a capital, so titles and grammar tell. */
+/** Lists the token runs that name a person or firm. All nouns are capitalized, so it uses titles and grammar. */
 export function findNames(sentences) {
   const nounsWithArticle = new Set(
     sentences.flatMap(({ tokens }) =>

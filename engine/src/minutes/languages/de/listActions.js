@@ -24,15 +24,15 @@ const trimClause = (clause) =>
 
 /** The tokens of the subject, if it is a person or firm. */
 function findAgentTokens(clause, finiteVerb) {
-  const isFree = (index) =>
+  const hasNoPreposition = (index) =>
     clause[index - (clause[index - 1]?.pos === 'DET' ? 2 : 1)]?.pos !== 'ADP';
-  const pronouns = clause.filter((token, index) => token.pos === 'PRON' && isFree(index));
+  const pronouns = clause.filter((token, index) => token.pos === 'PRON' && hasNoPreposition(index));
   const pronoun =
     AGENT_PRONOUNS.map((word) => pronouns.find(({ norm }) => norm === word)).find(Boolean) ??
     pronouns.find(({ text }) => text === 'Sie');
   if (pronoun) return [pronoun];
   const index = clause.findIndex(
-    (token, position) => ['party', 'trade'].includes(token.kind) && isFree(position),
+    (token, position) => ['party', 'trade'].includes(token.kind) && hasNoPreposition(position),
   );
   if (index >= 0)
     return clause.slice(

@@ -38,7 +38,7 @@ function analyzeNumber(token) {
   return /^[-+€]?\d|hundert|tausend|einhalb$/.test(norm) ? { pos: 'NUM' } : undefined;
 }
 
-function asVerb(verb) {
+function addVerbTag(verb) {
   const isAuxiliary = words.auxiliary.has(verb.lemma) || words.modal.has(verb.lemma);
   return { ...verb, pos: isAuxiliary ? 'AUX' : 'VERB' };
 }
@@ -47,12 +47,12 @@ function isAdjective({ norm }) {
   return words.adjective.has(norm) || words.adjective.has(norm.replace(ADJECTIVE_ENDING, ''));
 }
 
-/** The first word is capitalized whatever it is, so the word after it has to tell. */
+/** The first word is capitalized whatever it is, so the next word determines its tag. */
 function analyzeFirstWord(token, next) {
   if (isAdjective(token) || (ADJECTIVE_SUFFIX.test(token.norm) && next?.norm !== 'ich'))
     return { pos: 'ADJ' };
   const verb = analyzeVerb(token.norm);
-  if (['ich', 'wir'].includes(next?.norm)) return asVerb(verb ?? guessPresentVerb(token.norm));
+  if (['ich', 'wir'].includes(next?.norm)) return addVerbTag(verb ?? guessPresentVerb(token.norm));
   if (!verb) return { pos: 'NOUN' };
   const isCommon = [words.stopVerb, words.modal, words.nonTaskVerb].some((list) =>
     list.has(verb.lemma),
@@ -65,7 +65,7 @@ function analyzeFirstWord(token, next) {
     isCommand ||
     verb.isParticiple ||
     words.auxiliary.has(verb.lemma);
-  return isUsedAsVerb ? asVerb(verb) : { pos: 'NOUN' };
+  return isUsedAsVerb ? addVerbTag(verb) : { pos: 'NOUN' };
 }
 
 function analyzeLowerCaseWord(token, previousTokens, next) {
@@ -78,7 +78,7 @@ function analyzeLowerCaseWord(token, previousTokens, next) {
   if (isAdjective(token) || (precedesNoun && isInNounPhrase && ADJECTIVE_ENDING.test(token.norm))) {
     return { pos: 'ADJ' };
   }
-  if (verb) return asVerb(verb);
+  if (verb) return addVerbTag(verb);
   const clause = previousTokens.slice(previousTokens.findLastIndex((other) => !isWord(other)) + 1);
   const hasVerb = clause.some(({ form }) => form);
   const isBesideSubject = [previous, next].some((other) => ['ich', 'wir'].includes(other?.norm));
@@ -87,7 +87,7 @@ function analyzeLowerCaseWord(token, previousTokens, next) {
     !(next && isWord(next)) &&
     clause.some(({ lemma }) => words.modal.has(lemma));
   return (isBesideSubject && !hasVerb) || isFinalInfinitive
-    ? asVerb(guessPresentVerb(token.norm))
+    ? addVerbTag(guessPresentVerb(token.norm))
     : { pos: 'ADJ' };
 }
 
@@ -128,7 +128,7 @@ export function tagTokens(untaggedTokens) {
         : token,
     );
   });
-  // "Weiß" is a colour where nobody is there to know anything.
+  // Without a pronoun as its subject, "weiß" is the colour and not a form of "wissen".
   const colour =
     !tokens.some(({ pos, norm }) => pos === 'PRON' || norm === 'der') &&
     tokens.find(({ norm }) => norm === 'weiß');
@@ -150,10 +150,12 @@ export const siteStems = new Set([...words.siteNoun].map(stemWord));
 /** Whether a noun, or the first or last part of a compound, belongs to building work. */
 export function isSiteWord({ terms }) {
   return terms.some((term) => {
-    const borders = [...term].map((_, index) => index).slice(MIN_PART_LENGTH, 1 - MIN_PART_LENGTH);
+    const splitIndexes = [...term]
+      .map((_, index) => index)
+      .slice(MIN_PART_LENGTH, 1 - MIN_PART_LENGTH);
     return (
       siteStems.has(term) ||
-      borders.some(
+      splitIndexes.some(
         (index) =>
           siteStems.has(term.slice(index)) ||
           (index > MIN_PART_LENGTH && siteStems.has(term.slice(0, index))),
@@ -162,5 +164,5 @@ export function isSiteWord({ terms }) {
   });
 }
 
-// There is no list of all German words, so none is taken for a broken-off one.
+// There is no list of all German words, so none is classified as a word fragment.
 export const isUnknownWord = () => false;

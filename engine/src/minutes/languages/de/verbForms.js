@@ -46,24 +46,24 @@ function indexVerbForms() {
   for (const lemma of [...commonLemmas, ...Object.keys(dictionary)]) {
     const entry = dictionary[lemma];
     // The dictionary spells some forms as before the reform: "muß".
-    const respell = (word) =>
+    const modernizeSpelling = (word) =>
       lemma.includes('ss') ? word?.replace(/(?<!ei|ie|a)ß|(?<=[fp]a)ß/, 'ss') : word;
     for (const [word, form, thirdPerson] of listForms(entry)) {
       if (typeof word !== 'string') continue;
-      const known = verbsByWord.get(respell(word));
+      const indexedVerb = verbsByWord.get(modernizeSpelling(word));
       if (
-        known &&
+        indexedVerb &&
         (word !== lemma ||
-          words.auxiliary.has(known.lemma) ||
-          words.modal.has(known.lemma) ||
-          known.lemma === lemma)
+          words.auxiliary.has(indexedVerb.lemma) ||
+          words.modal.has(indexedVerb.lemma) ||
+          indexedVerb.lemma === lemma)
       )
         continue;
       const isParticiple = entry.PA2?.includes(word);
-      verbsByWord.set(respell(word), {
+      verbsByWord.set(modernizeSpelling(word), {
         lemma,
         form,
-        thirdPerson: respell(thirdPerson),
+        thirdPerson: modernizeSpelling(thirdPerson),
         isParticiple,
       });
     }

@@ -36,7 +36,7 @@ function isInNounPhrase(before) {
   return words.article.has(determiner?.norm) || POSSESSIVES.includes(determiner?.norm);
 }
 
-/** Corrects the tagger, which was trained on prose, where site talk misleads it. */
+/** Corrects the tagger, which was trained on prose, on construction vocabulary. */
 export function correctTag(token, index, tokens) {
   const [previous, next] = [tokens[index - 1], tokens[index + 1]];
   if (POSSESSIVES.includes(token.norm)) return 'DET';

@@ -24,11 +24,10 @@ function addPartsOfSpeech(tokens) {
   );
   let partIndex = -1;
   return tokens.map((token, index) => {
-    for (
-      let length = 0;
-      length < inputs[index].replaceAll(' ', '').length && partIndex < texts.length - 1;
-    ) {
-      length += texts[++partIndex].length;
+    let remainingLength = inputs[index].replaceAll(' ', '').length;
+    while (remainingLength > 0 && partIndex < texts.length - 1) {
+      partIndex += 1;
+      remainingLength -= texts[partIndex].length;
     }
     const lemma = texts[partIndex]?.toLowerCase() === token.norm ? lemmas[partIndex] : undefined;
     return {

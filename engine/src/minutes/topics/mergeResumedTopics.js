@@ -11,14 +11,14 @@ const SIMILARITY_MARGIN = 0.12;
 const MIN_PROFILE_SIZE = 6;
 const LEAD_IN_LENGTH = 3;
 
-function reopensMatter(sentence, context) {
+function resumesTopic(sentence, context) {
   return (
     hasCue(sentence, 'interruption', 'reversal') ||
     hasVocabularyCue(sentence.tokens, 'returning', context)
   );
 }
 
-/** Splits a passage wherever the talk turns, or someone breaks in to go back. */
+/** Splits a passage at each subtopic, interruption or mention of the next meeting, except within a line. */
 function splitExchanges(passage, lines) {
   const isWithinLine = ({ index }) =>
     lines.some(({ sentences }) => sentences[0].index < index && index <= sentences.at(-1).index);
@@ -35,7 +35,7 @@ function findEarlierPassage(exchange, passage, earlierPassages, context) {
   const leadIn = context.sentences
     .slice(Math.max(0, index - LEAD_IN_LENGTH), index)
     .filter((sentence) => sentence.turnIndex === turnIndex);
-  const isCued = [...leadIn, ...exchange].some((sentence) => reopensMatter(sentence, context));
+  const isCued = [...leadIn, ...exchange].some((sentence) => resumesTopic(sentence, context));
   const isOpening = exchange[0] === passage[0];
   if (isOpening && !isCued) return undefined;
   const profile = createProfile(exchange, context);
@@ -52,7 +52,7 @@ function findEarlierPassage(exchange, passage, earlierPassages, context) {
 }
 
 /** Moves each exchange that goes back to an earlier passage's subject into that passage. */
-export function moveReturns(passages, lines, context) {
+export function mergeResumedTopics(passages, lines, context) {
   const results = [];
   for (const passage of passages) {
     const sentences = [];
