@@ -5,7 +5,9 @@ const MAX_SEARCH_WORD_COUNT = 20;
 
 /** Folds case, spaces and accents, so that "facade" is found in "Façade". */
 export function normalizeSearchText(text) {
-  return getComparisonKey(text).normalize('NFD').replace(/\p{M}/gu, '').replaceAll('ß', 'ss');
+  // The keyboard of iOS types a curly apostrophe, and speech recognition a straight one.
+  const key = getComparisonKey(text).replaceAll('’', "'");
+  return key.normalize('NFD').replace(/\p{M}/gu, '').replaceAll('ß', 'ss');
 }
 
 export function splitSearchWords(searchText) {

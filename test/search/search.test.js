@@ -37,6 +37,8 @@ const SPELLINGS = [
   ['façade', 'Clean the FACADE'],
   ['dämmung', 'Die Wärmedämmung fehlt'],
   ['dämmung'.normalize('NFD'), 'Die Wärmedämmung fehlt'],
+  ['O’Brien', "Ask O'Brien"],
+  ["O'Brien", 'Ask O’Brien'],
   ['strasse', 'Zufahrt Hafenstraße'],
   ['„tiles“, brown', 'Use brown tiles.'],
   ['04.02', 'See item 04.02.'],
