@@ -85,6 +85,20 @@ describe('reading a file', () => {
     expect(items).toMatchObject([{ number: '4.1', title: 'Order glass', owner: 'Hale' }]);
   });
 
+  test.each(['Verantw.', 'Zust.', 'Bearbeiter'])('"%s" heads the owners', async (heading) => {
+    expect(await readItems(`Aufgabe;${heading}\nGlas bestellen;Hale`)).toMatchObject([
+      { owner: 'Hale' },
+    ]);
+  });
+
+  test.each([
+    ['Erledigt', true],
+    ['Stand', false],
+    ['Status date', false],
+  ])('a date under "%s" sets isDone to %s', async (heading, isDone) => {
+    expect(await readItems(`Task;${heading}\nOrder glass;05.03.2026`)).toMatchObject([{ isDone }]);
+  });
+
   test('a list of one column keeps its commas', async () => {
     expect(await readItems('Task\nOrder glass, frames')).toMatchObject([
       { title: 'Order glass, frames' },

@@ -31,7 +31,7 @@ const HEADING_RULES = [
     'number',
     /^(item|action|ref|lfd|punkt|pos|top)? ?(#|no|nr|number|nummer|ref|reference|id|pos)$/,
   ],
-  ['owner', /owner|responsib|assign|action by|zustae?ndig|verantwortlich|durch$|^(who|wer)$/],
+  ['owner', /owner|responsib|assign|action by|zustae?ndig|verantw|durch$|^(who|wer|zust)$/],
   ['location', /location|\b(area|room|zone|where|ort|raum|bereich|bauteil|lage|wo)\b/],
   ['title', /^(title|titel)$/],
   [
@@ -48,6 +48,7 @@ const HEADING_RULES = [
   ],
   ['number', /^(item|punkt|top)$/],
   ['firm', /\b(firma?|company|(sub)?contractor|auftragnehmer)\b/],
+  ['owner', /^bearbeiter/],
   ['owner', /^(gewerk|trade)$/],
   ['dueDate', /^(date|datum)$/],
   ['raisedOn', /^(date|datum)$/],

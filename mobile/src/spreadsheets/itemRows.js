@@ -13,6 +13,8 @@ const MAX_LENGTHS = {
 };
 const EMPTY_CELL = { text: '' };
 const PLACEHOLDER_PATTERN = /^([-–—/?]+|n\/a)$/i;
+// Under such a heading, a date is that of the row's last update, and not of its completion.
+const AS_OF_HEADING_PATTERN = /status|stand|state/i;
 const DONE_PATTERN =
   /^(done|closed|completed?|resolved|finished|yes|y|true|erl|erledigt|abgeschlossen|geschlossen|behoben|fertig|ja|wahr|ok|x|100 ?%|[✓✔☑✅])$/;
 const OPEN_PATTERN =
@@ -39,7 +41,10 @@ function parseRow(row, { columns, dateOrder, headerRow }) {
   const getDate = (fieldName) => parseCellDate(getField(fieldName), dateOrder);
 
   const status = normalizeSearchText(getField('status').text).replace(/[.!]$/, '');
-  const hasDoneDate = isDate(getField('doneOn')) || isDate(getField('status'));
+  const statusHeading = headerRow?.cells[columns.status]?.text ?? '';
+  const hasDoneDate =
+    isDate(getField('doneOn')) ||
+    (isDate(getField('status')) && !AS_OF_HEADING_PATTERN.test(statusHeading));
   const item = {
     number: getText('number'),
     title: getText('title') && [getText('title'), getText('note')].filter(Boolean).join('\n'),
