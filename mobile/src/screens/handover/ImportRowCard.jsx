@@ -1,3 +1,4 @@
+import { joinParts } from '@chalkline/domain/text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,7 +19,7 @@ function RowIssue({ rowNumber, issue: { code, fieldName, ...values }, color }) {
 function ItemPreview({ item: { number, title, owner, firm, location, dueDate, isDone } }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
-  const details = [formatOwner({ ownerName: owner, firm }), location].filter(Boolean).join(' · ');
+  const details = joinParts(formatOwner({ ownerName: owner, firm }), location);
   return (
     <>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

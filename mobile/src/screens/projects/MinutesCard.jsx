@@ -1,3 +1,4 @@
+import { joinParts } from '@chalkline/domain/text';
 import { useNavigation } from '@react-navigation/native';
 import Mic from 'lucide-react-native/icons/mic';
 import Send from 'lucide-react-native/icons/send';
@@ -50,7 +51,7 @@ export const MinutesCard = memo(function MinutesCard({ minutes }) {
           </Text>
           <View className="flex-row flex-wrap gap-x-2">
             <Text variant="caption" color="muted" className="shrink">
-              {facts.filter(Boolean).join(' · ')}
+              {joinParts(...facts)}
             </Text>
             {issueNumber !== null && (
               <Detail
