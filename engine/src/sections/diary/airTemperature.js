@@ -1,5 +1,5 @@
 import { isNoun } from '../../minutes/text/tokens.js';
-import { containsCue, equalsCue, replaceCues } from '../text/cues.js';
+import { containsCue, endsWithCue, equalsCue, replaceCues } from '../text/cues.js';
 import { FIGURE, findClause, hasFigure, isContentWord, splitWords } from '../text/words.js';
 
 const MAX_WORDS_BEFORE = 7;
@@ -34,15 +34,34 @@ function listDescribingWords({ before, after }, vocabulary) {
   ];
 }
 
+export function listWeatherCues({
+  condition,
+  ambiguousCondition,
+  weatherTopic,
+  temperatureTopic,
+  outdoors,
+}) {
+  return [condition, ambiguousCondition, weatherTopic, temperatureTopic, outdoors];
+}
+
+/** In "the chiller is running and holds 6 degrees", the verb shares the first clause's subject. */
+function sharesOtherSubject({ before }, vocabulary) {
+  const { conjunction, stateVerb, weatherSubject } = vocabulary;
+  return (
+    endsWithCue(before, `(?:${conjunction}) (?:${stateVerb})`) &&
+    !containsCue(before, [...listWeatherCues(vocabulary), weatherSubject])
+  );
+}
+
 /**
  * Angles, materials, rooms and thermostats have degrees too. A number is the air's temperature
  * only if it is said of nothing else, or amid words about the weather and of nothing on the site.
  */
 export function isAirTemperature(number, { tokens }, vocabulary) {
-  const { condition, ambiguousCondition, weatherTopic, temperatureTopic, outdoors } = vocabulary;
-  const weatherCues = [condition, ambiguousCondition, weatherTopic, temperatureTopic, outdoors];
+  const { condition, weatherTopic, outdoors } = vocabulary;
+  if (sharesOtherSubject(number, vocabulary)) return false;
   const contextCues = [
-    ...weatherCues,
+    ...listWeatherCues(vocabulary),
     vocabulary.dayPart,
     vocabulary.lowMarker,
     vocabulary.temperatureWord,

@@ -51,6 +51,11 @@ function isBareCount(words, index, vocabulary) {
   if (equalsCue(nextWord, [timeSuffix, degreeUnit, 'of'])) return false;
   if (equalsCue(nextWord, rangeWord) && words.slice(index + 2, index + 4).some(hasFigure))
     return false;
+  if (
+    endsWithCue(words.slice(0, index).join(' '), vocabulary.groupPrefix) &&
+    !equalsCue(nextWord, vocabulary.measure)
+  )
+    return true;
   if (isContentWord(nextWord, vocabulary) && !nextWord.endsWith('ing')) return false;
   return (
     index === 0 ||
@@ -98,18 +103,20 @@ function getNearbyText(words, index, { conjunction }) {
 
 /**
  * Lists the numbers among `words` that may count people, as `{ start, end, count, trade, hasNoun,
- * isInferred, nearbyText }`. `count` is null for the figure of another day. A trade `isInferred` if
- * only its form suggests people.
+ * isInferred, isIndefinite, nearbyText }`. `count` is null for the figure of another day. A trade
+ * `isInferred` if only its form suggests people, and `isIndefinite` in "A welder did the joints".
  */
 export function listCountMentions(words, vocabulary) {
   const mentions = [];
   words.forEach((word, index) => {
-    // "A labourer" is a count only on its own, in a list of counts, or after a word such as "with".
+    const opensList =
+      equalsCue(words[index + 2], vocabulary.conjunction) && hasFigure(words[index + 3]);
+    // "A labourer" is a count only as the subject, in a list of counts, or after a word such as "with".
     const isArticle =
       equalsCue(word, vocabulary.singleArticle) &&
       (mentions.length > 0 ||
-        words.length === 2 ||
-        (equalsCue(words[index + 2], vocabulary.conjunction) && hasFigure(words[index + 3])) ||
+        index === 0 ||
+        opensList ||
         equalsCue(words[index - 1], vocabulary.countPrefix));
     if (!isArticle && word !== MASK && !COUNT.test(word)) return;
     const followsName =
@@ -118,13 +125,15 @@ export function listCountMentions(words, vocabulary) {
       ? null
       : (readCountedNoun(words, index + 1, vocabulary) ??
         readAgentNoun(words, index + 1, vocabulary));
-    if (isArticle && noun?.isInferred) return;
+    const isSubject = isArticle && index === 0 && words.length > 2 && !opensList;
+    if ((isArticle && noun?.isInferred) || (isSubject && !noun?.trade)) return;
     if (!noun && !followsName && (isArticle || !isBareCount(words, index, vocabulary))) return;
     mentions.push({
       start: index,
       end: index + 1 + (noun?.length ?? 0),
       count: isArticle ? 1 : Number(word) || null,
       trade: noun?.trade,
+      isIndefinite: isSubject,
       isInferred: Boolean(noun?.isInferred),
       hasNoun:
         Boolean(noun) || endsWithCue(words.slice(0, index).join(' '), vocabulary.groupPrefix),

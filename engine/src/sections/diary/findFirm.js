@@ -7,7 +7,13 @@ import {
   isFirmWord,
   readName,
 } from '../text/firmNames.js';
-import { hasFigure, isContentWord, splitWords, startsWithCapital } from '../text/words.js';
+import {
+  hasFigure,
+  isContentWord,
+  isSeparator,
+  splitWords,
+  startsWithCapital,
+} from '../text/words.js';
 
 /** A name `isCertain` to be a firm's or a trade's by its words. Any other name needs its context. */
 export function describeName(words, start, context) {
@@ -30,6 +36,7 @@ export function describeName(words, start, context) {
         vocabulary.condition,
         vocabulary.total,
         vocabulary.numberLabel,
+        vocabulary.otherTopic,
       ]),
   );
   return {
@@ -68,10 +75,12 @@ export function findFirmAfter(words, mention, context) {
   return firm && !firm.isThing ? extendName(words, firm, context) : null;
 }
 
-/** Finds the firm in "4 Voltec men" and in "4 Mann Firma Voltec". */
+/** Finds the firm in "4 Voltec men", "4 Mann Firma Voltec" and "4 Mann Elektro". */
 export function findAdjacentFirm(words, mention, context) {
   const isPrefixed = equalsCue(words[mention.end], context.vocabulary.firmPrefix);
   if (isPrefixed) return describeName(words, mention.end + 1, context);
+  const nextName = mention.hasNoun && !mention.trade && describeName(words, mention.end, context);
+  if (nextName?.isCertain && isSeparator(words[nextName.end] ?? ',')) return nextName;
   const qualifierIndex = mention.start + 1;
   const isNamed = qualifierIndex < mention.end - 1 && startsWithCapital(words[qualifierIndex]);
   return isNamed ? describeName(words.slice(0, mention.end - 1), qualifierIndex, context) : null;

@@ -59,7 +59,7 @@ export function findSubjectFirm(words, mention, context) {
   const { groupSuffix, workerNoun, staffingVerb } = context.vocabulary;
   const [match] = listCueMatches(
     words.slice(0, mention.start).join(' '),
-    `(?:(?:${groupSuffix}|${workerNoun}) )?(?:${staffingVerb})$`,
+    `(?:(?:${groupSuffix}|${workerNoun})(?: ,| (?:${staffingVerb}))|${groupSuffix}|${staffingVerb})$`,
   );
   const firm =
     match && readOpeningPhrase(words, mention.start - splitWords(match[0]).length, context);

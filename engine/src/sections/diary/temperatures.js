@@ -9,7 +9,7 @@ import {
 } from '../text/cues.js';
 import { MASK } from '../text/otherDays.js';
 import { findClause, hasFigure, isContentWord, isSeparator, splitWords } from '../text/words.js';
-import { getContextText, isAirTemperature } from './airTemperature.js';
+import { getContextText, isAirTemperature, listWeatherCues } from './airTemperature.js';
 
 const NUMBER = /(?<![\p{L}\d.,:])-?\d{1,3}(?:[.,]\d)?(?![\d:]|[.,]\d|[abd-z])/giu;
 const MAX_CELSIUS = 50;
@@ -125,11 +125,22 @@ function readSentence(sentence, followsTemperature, vocabulary) {
     }));
 }
 
+/** After the weather report, degrees are a material's unless the sentence returns to the weather. */
+function returnsToWeather({ text }, readingCount, vocabulary) {
+  const { dayPart, temperatureChange, lowMarker } = vocabulary;
+  return (
+    containsCue(text, listWeatherCues(vocabulary)) ||
+    (readingCount === 1 && containsCue(text, [dayPart, temperatureChange, lowMarker]))
+  );
+}
+
 /** Lists today's air temperatures, as `{ degrees, value, isLow, sentence }`. */
 export function listTemperatures(sentences, vocabulary) {
   const temperatures = [];
   for (const sentence of sentences) {
     const followsTemperature = temperatures.at(-1)?.sentence.index === sentence.index - 1;
+    const isAfterReport = temperatures.length > 0 && !followsTemperature;
+    if (isAfterReport && !returnsToWeather(sentence, temperatures.length, vocabulary)) continue;
     temperatures.push(...readSentence(sentence, followsTemperature, vocabulary));
   }
   return temperatures;

@@ -15,11 +15,14 @@ export const outdoors =
 export const wind = '~wind~|~böen';
 export const degreeUnit = 'grad|celsius';
 export const temperatureTopic =
-  '(?:außen|luft|tages|höchst|tiefst)?temperatur(?:en)?|thermometer|~(?:höchst|tiefst)(?:werte?|temperatur)|minimum|maximum';
+  '(?:außen|luft|früh|morgen|nacht|~mittags|tages|höchst|tiefst)?temperatur(?:en)?|thermometer|~(?:höchst|tiefst)(?:werte?|temperatur)|minimum|maximum';
 export const otherMeasure =
-  '~(?:beton|wasser|vorlauf|estrich|asphalt|mischgut|raum|flächen|bauteil|innen)temperatur|innen|drinnen|^(?:die|der|sie|er) (?:ist|war|hat(?:te)?|läuft|steht)|(?:ein)?gestellt|~geheizt|~b[oö]gen|~winkel|~neigung|gefälle|gedreht|ebene|geschoss';
+  '~(?:beton|wasser|vorlauf|estrich|asphalt|mischgut|raum|flächen|bauteil|innen|boden|untergrund|material|schienen|einbau|stahl)temperatur|taupunkt|innen|drinnen|^(?:die|der|sie|er) (?:ist|war|hat(?:te)?|läuft|steht)|(?:ein)?gestellt|~geheizt|~b[oö]gen|~winkel|~neigung|gefälle|gedreht|geneigt|grad vorlauf|ebene|geschoss';
 export const material =
   '~(?:beton|mörtel|estrich|asphalt|bitumen|mischgut|binder|wasser|raum|heizung)|vorlauf|schienen~|thermostat|klima~|heiz~|container|~trockner';
+export const stateVerb =
+  '(?:ist|sind|war(?:en)?|hat|hatten?|hält|halten|steht|liegt|läuft|zeigte?|kam)(?: (?:jetzt|noch|schon|konstant|auf|bei|mit|etwa))*';
+export const weatherSubject = 'es|wir|grad';
 export const timePrefix = 'um|gegen|ab|seit|windstärke';
 export const temperatureChange =
   'tagsüber|nachts|~mittags?|später|maximal|minimal|(?:ge)?stieg(?:en)?|gefallen|hoch|rauf|runter';
@@ -48,9 +51,11 @@ export const workStart =
 export const workEnd =
   '(?:arbeits|schicht|dienst)?(?:ende|schluss)|feierabend|endeten?|abgeschlossen|vom hof|abgebrochen|abgerückt|(?:zu|dicht)gemacht|letzten? (?:ging|war|ist|sind)(?:en)?|aufgehört|beendet|(?:ein|zusammen)gepackt|zugesperrt|gearbeitet(?: wurde| haben wir)? bis|bis(?= gearbeitet)';
 
-export const measure = 'stunden?|tage?|tonnen?|meter|paletten?|minuten|prozent';
+export const measure = 'stunden?|tage?|tonnen?|~meter|[cm]m|paletten?|minuten|prozent';
 export const numberLabel =
   '~(?:nummer|abschnitt|achse|reihe|feld|pfahl|schacht|station|position|index|phase)(?:e?[nr]?)';
+export const otherTopic =
+  '~lieferung(?:en)?|regie~|stundenlohn~|unf[aä]lle?|~ausfall|behinderung(?:en)?|stillstand|wartezeit|beschwerden?|prüfung(?:en)?|fotos?|überstunden';
 export const definiteArticle = 'der|die|unsere?';
 export const singleArticle = 'ein(?:e[mnr]?)?';
 export const firmPreposition =
@@ -59,13 +64,13 @@ export const presenceVerb = 'hatten?|hat|mit|war(?:en)?|ist|sind|kam(?:en)?|(?:r
 export const staffingVerb =
   '(?:hatten?|hat|stellten?|war(?:en)?|(?:(?:war|ist|sind|kam)(?:en)?(?: (?:heute|wieder|nur|auch|noch|da))* )?mit)(?: heute| nur| noch)*';
 export const staffingPhrase =
-  '\\d+ \\p{L}+ (?:haben|arbeite(?:te)?n|waren (?:heute )?(?:da|hier|am))';
+  '\\d+ auf der baustelle|hatte (?:heute )?\\d+ (?:auf|im|da|hier)|\\d+ \\p{L}+ (?:haben|arbeite(?:te)?n|waren (?:heute )?(?:da|hier|am))';
 export const trailingFirmPrefix = 'firma|von';
 export const activity =
   '(?:waren )?(?:a[mn]|i[mn]|auf|beim?|vo[mn]|zum|für)|haben|arbeite(?:te)?n|waren (?:heute )?(?:da|hier|vor ort)';
 export const newClause = 'wir hatten|hatten wir|(?:und|dazu|außerdem|sowie|dann)(?: noch)?';
 export const notNameWord =
-  '(?:ab|an|auf|aus|ein)?ge\\p{L}{3,}(?<!rüs)t|\\p{L}+iert|fertig|leider|zusätzlich|ebenfalls|danach|später';
+  '(?:ab|an|auf|aus|ein)?ge\\p{L}{3,}(?<!rüs)t|\\p{L}+iert|fertig|danach|später';
 // A compound is one word.
 export const notQualifier = '~';
 export const placePreposition =
@@ -81,11 +86,11 @@ export const countChange = 'später|danach|nachmittags?|(?:ab|nach dem) mittag~'
 export const workforceTopic = 'personal~|arbeitskräfte|anwesend|vor ort|firmen|firma';
 export const supportingRole =
   '~(?:helfer|polier|obermonteur|lehrling|azubi|auszubildende|vorarbeiter|hilfsarbeiter|fahrer)~';
-export const ownStaff = 'eigene~|unsere~|von uns|wir (?:selbst|selber)';
+export const ownStaff = 'eigene~|unsere~|von uns|wir (?:selbst|selber|waren (?:heute )?mit)';
 export const ownStaffName = 'Eigenes Personal';
 export const total = 'insgesamt|gesamt~|zusammen|summe|macht';
 export const notAttendance =
-  'brauch~|benötig~|soll~|müss~|erwart~|~gefordert|angekündigt|krank~|fehl(?:t|en|ten?)|zu wenig|~verletz~|geschnitten|gestürzt|umgeknickt|nach hause|heim|unterwiesen|ohne|besuch~|ermahnt|nicht (?:gekommen|erschienen|da)|abgesagt|bestellt|unterweisung|will|woll(?:en|ten?)|wurden? ~geliefert|~(?:gemeinde|stadt)rat|anwohner~|nachbarn|studenten|(?:zu|an)ge(?:schaut|sehen|guckt)|rundgang|beschwert|polizei|besichtig~';
+  'brauch~|benötig~|soll~|müss~|erwart~|~gefordert|angekündigt|krank~|fehl(?:t|en|ten?)|zu wenig|~verletz~|geschnitten|gestürzt|umgeknickt|nach hause|heim|unterwiesen|ohne|besuch~|ermahnt|nicht (?:gekommen|erschienen|da)|abgesagt|bestellt|unterweisung|will|woll(?:en|ten?)|wurden? ~geliefert|~(?:gemeinde|stadt)rat|anwohner~|nachbarn|studenten|(?:zu|an)ge(?:schaut|sehen|guckt)|rundgang|(?:mann|leute) (?:standen|warteten)|beschwert|polizei|besichtig~';
 
 // Each rule rewrites a count that is given indirectly, as `[cue, replacement]`.
 export const countRules = [
@@ -97,7 +102,17 @@ export const countRules = [
   ],
   ['und (\\p{L}+(?: \\p{L}+)?) mit (?:je|jeweils) (\\d+ \\p{L}+)', 'mit $2, $1 mit $2'],
   ['vo[nm](?: \\p{L}+){1,5} (?:niemand|keiner)', ','],
-  ['die beiden', '2'],
+  ['die beiden|^beide(?= \\p{L}+ waren)', '2'],
+  [
+    '(?<=^der \\p{L}+ (?:war )?)(?:mit seinem|und sein) (?:lehrling|azubi|helfer|gesellen?|sohn)(?!.*\\d)',
+    'mit 2 Mann',
+  ],
+  ['ein mann(?=,|$)', '1 Mann'],
+  // A list that opens with the foreman is one crew.
+  [
+    '(?:ein~|1) (?:polier|vorarbeiter|obermonteur)(?:(?:,| und)? (?:ein~|\\d+) \\p{L}+)+,? (?:also|macht|zusammen) (\\d+)(?: mann)?',
+    'mit $1 Mann',
+  ],
   ['~(?:besprechung|termin|gespräch|begehung|telefonat) mit(?: [^ ,]+){1,6}', ','],
   ['^eine?(?=(?: \\p{L}+){1,4} den ganzen tag)', '1'],
   ['best(?:and|eht)(?: heute)? aus', 'mit'],

@@ -4,7 +4,10 @@ export const commonWords = createWordSet(`
   der die das den dem des ein eine einen einem einer eines kein keine keinen nicht nichts alle alles
   ich wir du er sie es ihr man uns sich unser unsere unseren unserer eigene eigenen eigenes seine
   seinen ihre ihren ist sind war waren gewesen hat habe haben hatte hatten wird werden wurde wurden
-  selbst selber gehabt hat's hats ham warns gab gibt und oder aber sowie so also dann dazu außerdem auch noch nur wieder weiter plus mit ohne
+  selbst selber gehabt hat's hats ham warns sein seiner seinem ihrer ihrem mein meine meiner meinen
+  vormittags außen innen oben unten hinten vorne drüben nebenan daneben parallel zusätzlich ebenfalls
+  zudem ferner weiterhin anschließend zwischendurch inzwischen leider endlich ansonsten sonst
+  gab gibt und oder aber sowie so also dann dazu außerdem auch noch nur wieder weiter plus mit ohne
   von vom bis ab um gegen für bei beim in im an am auf aus zu zum zur vor nach über zwischen etwa
   circa ca. ungefähr rund als wie weil dass da hier dort jetzt schon ganz ganzen sehr ja nein nee
   mal gut okay genau danke korrektur sondern statt anstatt zugesagten geplanten jeweils

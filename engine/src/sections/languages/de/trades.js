@@ -10,6 +10,8 @@ export const trade = [
 ];
 // These name no trade without the words before them: "Blitzschutz, 3 Monteure".
 export const genericRole = 'monteur(?:en?)?|(?:techniker|facharbeiter|mechaniker)n?';
+// One of these, mentioned in passing, is a visitor or part of a crew that has its own count.
+export const incidentalRole = '(?:lkw-|auto|rad)?fahrer|helfer|lehrling|azubi|polier|geselle';
 
 // The form of a noun for people, which recognises the trades that no list has.
 export const agentNoun = '\\p{L}{3,}(?:ern?|eur(?:en?)?|isten|oren|erinnen)';

@@ -3,9 +3,9 @@ export const condition =
   'sunny|sunshine|overcast|cloudy?|rain(?:y|ing|ed)?|drizzl~|shower[sy]|snow(?:y|ing|ed)?|sleet|hail|fog(?:gy)?|misty?|frosty?|windy|breezy|gust[sy]|gales?|~storm[sy]?';
 // These also describe materials and work, so they count only in a sentence about the weather.
 export const ambiguousCondition =
-  '(?:dry|wet|damp|clear|bright|fine(?= (?:day|and|all|weather))|(?<=weather(?: was| is|[,:])? )fine|dull|grey|cold|chilly|freezing|icy|mild|warm|hot|humid|calm|sun|winds?|shower)(?! works?| lining| water)';
+  '(?:dry|wet|damp|clear|bright|fine(?= (?:day|and|all|weather))|(?<=weather(?: was| is|[,:])? )fine|dull|grey|cold|chilly|freezing|icy|mild|warm|hot|humid|calm|sun|winds?|shower)(?! works?| lining| water| stores?| rooms?| riser| box)';
 export const airCondition =
-  'hot|cold|chilly|freezing|mild|warm|humid|muggy|scorch~|swelter~|bitter|nippy|raw|cool|frost|baltic|roasting|boiling|bright|(?:dry|wet|dull|grey|clear|damp)(?=,| and| day)';
+  'hot|cold|chilly|freezing|mild|warm|humid|muggy|scorch~|swelter~|bitter|nippy|raw|cool|frost|baltic|roasting|boiling|sun|(?:nice|lovely|fine|glorious|beautiful) day|bright|(?:dry|wet|dull|grey|clear|damp)(?=,| and| day)';
 export const conditionPrefix =
   'no|not|light|heavy|hard|strong|high|thick|steady|persistent|scattered|occasional|odd|some|partly|mostly|mainly|very|bitterly|then';
 export const conditionSuffix =
@@ -18,9 +18,12 @@ export const degreeUnit = 'degrees?|deg|celsius|centigrade|fahrenheit';
 export const temperatureTopic =
   'temp|temperatures?|thermometer|(?:low|high)(?:s|est)? (?:of|was|-?\\d+)|minimum|maximum|(?:min|max) -?\\d+';
 export const otherMeasure =
-  '(?:concrete|mix|water|flow|screed|asphalt|tarmac|room|surface|slab)(?: temperature| was| at| came)|inside|indoors|internal|set (?:to|at|on)|(?:kept|held|hold~|keep~|maintain~|heat~)(?: it| the \\p{L}+)? (?:at|to)|bends?|elbows?|angles?|pitch|slope|batter~|tilt~|rotated|out of (?:plumb|square)|level|floor';
+  '(?:concrete|mix|water|flow|screed|asphalt|tarmac|room|surface|slab)(?: temperature| was| at| came)|(?:ground|steel|deck|substrate|road|soil|material|laying) temp~|dew ?point|inside|indoors|internal|set (?:to|at|on)|(?:kept|held|hold~|keep~|maintain~|heat~)(?: it| the \\p{L}+)? (?:at|to)|bends?|elbows?|angles?|pitch|slope|batter~|tilt~|rotated|out of (?:plumb|square)|level|floor';
 export const material =
   'concrete|mortar|grout|mix|screed|asphalt|tarmac|bitumen|binder|water|resin|rails?|cubes?|room|cabin|heat(?:ing|ers?)|thermostat|air[ -]?con~|boiler|chiller|oven|dehumidifiers?|core|probe';
+export const stateVerb =
+  '(?:is|was|are|were|holds?|held|reads?|shows?|showed|sits?|sat|reached|came)(?: (?:now|still|holding|reading|running|sitting|in|at|down|up|to|about))*';
+export const weatherSubject = 'it|we|degrees';
 export const timePrefix =
   '(?<!(?:peak|peaked|peaking|out|sat) )at(?: about| around)?|by|until|till|after|before|since|force';
 export const temperatureChange =
@@ -54,6 +57,8 @@ export const measure =
   'hours?|days?|tons?|tonnes?|met(?:re|er)s?|pallets?|loads?|minutes?|percent|mph';
 export const numberLabel =
   '(?:number|section|phase|bay|grid|row|lane|pile|pier|zone|stage|junction|revision|item)s?';
+export const otherTopic =
+  'deliver(?:y|ies)|dayworks?|accidents?|incidents?|delays?|permits?|complaints?|inspections?|instructions?|photos?|tests?|breakdowns?|overtime';
 export const definiteArticle = 'the|our';
 export const singleArticle = 'an?|his|her';
 export const firmPreposition = '(?:(?:on site|here|in|today) )*from(?: the)?|for';
@@ -62,18 +67,17 @@ export const presenceVerb =
 export const staffingVerb =
   '(?:(?:only|also|just|still|have|has|is) )?(?:had|has|have|got|sent|brought|fielded|numbered|supplied|provided|put|were|was|(?:(?:were|was|came|turned up)(?: (?:back|here|in|on|site|today|again))* )?with)(?: only| just| about)?';
 export const staffingPhrase =
-  '(?:had|sent|fielded|brought|got) (?:only |just )?\\d+ (?:on|in|from|here|out|up|today|\\p{L}+ing)|were \\d+ today|(?:turned up|were (?:in|here|back)) with \\d+|\\d+ (?:\\p{L}+ ){1,3}work(?:ed|ing)';
+  '(?:had|sent|fielded|brought|got) (?:only |just )?\\d+ (?:on|in|from|here|out|up|today|\\p{L}+ing)|were \\d+ (?:today|(?:on |in |here )?from)|(?:turned up|were (?:in|here|back)) with \\d+|\\d+ (?:\\p{L}+ ){1,3}work(?:ed|ing)';
 export const trailingFirmPrefix = 'from|with';
 export const activity = '(?:(?:were|are) )?(?:on|in|at|up|from|\\p{L}+ing)|worked|started|finished';
 export const newClause =
   '(?:we|i)(?: also| have)? (?:had|have|got)|there (?:were|was)(?: also)?|and|plus|then';
-export const notNameWord =
-  '\\p{L}{3,}(?<!limit|unit|alli|suspend|reinforc|advanc|scre|spe)ed|finally|meanwhile|otherwise|luckily|apparently';
+export const notNameWord = '\\p{L}{3,}(?<!limit|unit|alli|suspend|reinforc|advanc|scre|spe)ed';
 export const notQualifier = '\\p{L}{2,}(?:[^e]ed|[^sao]s)';
 export const placePreposition =
   '(?:on|in|at|to|for|of|along|behind)(?: the)?(?: north| south| east| west| front| rear| main| top| first| second| third)?';
 export const groupSuffix =
-  'gang|crew|team|squad|lot|lads|boys|people|mob|outfit|subs?|firm|company';
+  'gang|crew|team|squad|lot|lads|boys|people|staff|mob|outfit|subs?|firm|company';
 export const workerNoun = 'operatives?|workers?|lads|guys?|blokes?|m[ae]n';
 export const firmPronoun = 'they|of them';
 export const nobody = 'nobody|none';
@@ -90,11 +94,15 @@ export const ownStaffName = 'Own staff';
 export const total =
   '(?<!the )total|total(?! \\p{L})|total (?:was|is|of)|altogether|in all|all told|overall|that (?:is|makes)';
 export const notAttendance =
-  '(?:spoke|met|talked|meeting|checked) with|need~|want~|should|will|would|expect~|promised \\d+|asked|told|of them (?!today|on site)\\p{L}+|short|sick|ill|absent|missing|injur~|cut (?:his|her)|hurt|tripped|slipped|fell|(?:sent|went) home|induct~|without|visit~|warned|(?:meant|supposed|due) to|(?:never|not) (?:show(?:ed)?|c[ao]me|turn(?:ed)?)|cancelled|toolbox|brief(?:ed|ing)|it took|from the client|to inspect|(?:were|was) delivered|committee|council|residents?|neighbou?rs?|students?|public|a look|look(?:ed)? (?:a?round|at)|watch(?:ed|ing)?|tour|complain~|police~|walked a?round';
+  '(?:spoke|met|talked|meeting|checked) with|need~|want~|should|will|would|expect~|promised \\d+|asked|told|of them (?!today|on site)\\p{L}+|short|sick|ill|absent|missing|injur~|cut (?:his|her)|hurt|tripped|slipped|fell|(?:sent|went) home|induct~|without|visit~|warned|(?:meant|supposed|due) to|(?:never|not) (?:show(?:ed)?|c[ao]me|turn(?:ed)?)|cancelled|toolbox|brief(?:ed|ing)|it took|from the client|to inspect|(?:were|was) delivered|committee|council|residents?|neighbou?rs?|students?|public|a look|look(?:ed)? (?:a?round|at)|watch(?:ed|ing)?|tour|(?:men|lads|operatives) (?:were )?(?:stood|standing|idle|waiting)|(?:his|her) (?:eye|hand|foot|ankle|finger|thumb|back|knee)|complain~|police~|walked a?round';
 
 // Each rule rewrites a count that is given indirectly, as `[cue, replacement]`.
 export const countRules = [
   ['a couple of', '2'],
+  [
+    '(?:our )?own (?:staff|labou?r|men|lads|gang|crew|team)(?:,| was| were)? (\\d+)(?=,|$)|we were (\\d+)(?=,| today|$)',
+    '$1$2 of us',
+  ],
   ['(?:meeting|met|spoke|talked|call) (?:with|to)(?: [^ ,]+){1,6}', ','],
   ['^an?(?=(?: \\p{L}+){1,7} all day)', '1'],
   ['consist(?:ed|s) of|comprised', 'had'],
@@ -110,6 +118,17 @@ export const countRules = [
   ["(\\d+) of (\\p{L}+)(?:'s| is)(?= on| in| were|,|$)", '$1 men from $2'],
   ["^(\\p{L}+)'s (\\d+)(?= were| men| lads)", '$1 had $2 men'],
   ['(?<=(?:there were|we had) )(\\d+) of the', '$1'],
+  [
+    '(?<!\\b(?:an?|\\d+) \\p{L}+ )and (?:his|her) (?:mate|lad|boy|apprentice|labou?rer)',
+    'with 2 men',
+  ],
+  ['(\\d+)(?: men)? in the (\\p{L}+) (?:gang|crew|team)', '$1 men from the $2 gang'],
+  ['^both(?= \\p{L}+s (?:were|are))', '2'],
+  // A total after one firm's trades is that firm's count.
+  [
+    '(?<=^(?!we )\\D+ had )\\d+(?: \\p{L}+){1,2}(?:(?:,| and) (?:\\d+|an?)(?: \\p{L}+){1,2})+, (?:so (\\d+)|(\\d+) (?:in all|in total|altogether))',
+    '$1$2 men',
+  ],
   ['on (?:his|her) own|by (?:him|her)self|single[ -]handed', 'with 1 man'],
   ['(?<!\\d )(?:x ?|times )(\\d+)', ', $1,'],
   [

@@ -15,7 +15,7 @@ export const commonWords = createWordSet(`
   man men lad lads guy guys blokes people person operative operatives worker workers staff
   everyone labour labor workforce manpower headcount attendance crew gang team squad lot boys strong
   firm company kicked clocked wrapped ran night whole entire new small big ours counting
-  nobody week fielded numbered
+  nobody meanwhile otherwise finally luckily apparently elsewhere additionally week fielded numbered
 `);
 
 export const conjunction = 'and|but|whereas|so';
@@ -36,7 +36,7 @@ export const weekdays = [
 export const today = 'today|this (?:morning|afternoon)';
 export const otherDay =
   'yesterday|to ?morrow|tonight|(?:next|last) (?:week|month)|weekend|forecast';
-export const comparison = 'than|like|as|since|from|to|as on';
+export const comparison = "than|like|as|since|from|to|as on|(?:on|of|in)(?= (?:last )?\\p{L}+'s)";
 export const statementOpener = 'it|we|they|there|was|is|will|should|looks|says|for';
 export const exclusion =
   '(?:not|instead of|rather than|(?:down|up) from|including|felt like|feels like|wind chill(?: of)?)(?: the)?(?: usual| promised| planned)?';
@@ -60,6 +60,6 @@ export const isTradeFirst = false;
 export const firmPrefix = 'firm|company|subcontractor';
 export const firmPartner = 'sons?|co|partners|daughters';
 export const firmWord =
-  '\\p{L}+works|management|asbestos|contractors?|security|ceilings|drainage|fencing|paving|surfacing|landscaping|decorators|fabrications|shopfitting|systems|solutions|brickwork|carpentry|demolition|piling|plastering|decorating|tiling|cladding|formwork|brothers|electrics?';
+  '(?!day)\\p{L}+works|management|asbestos|contractors?|security|ceilings|drainage|fencing|paving|surfacing|landscaping|decorators|fabrications|shopfitting|systems|solutions|brickwork|carpentry|demolition|piling|plastering|decorating|tiling|cladding|formwork|brothers|electrics?';
 export const person =
   'm[ae]n|lads?|guys?|blokes?|people|persons?|operatives?|workers?|staff|hands|strong|of (?:us|them|ours|our own)';
