@@ -117,6 +117,8 @@ test.each([
   ['en', 'Groundworks, one foreman, two drivers and three labourers, six in all.', 'Groundworks 6'],
   ['de', 'Vier Maurer. Regie, zwei Mann drei Stunden.', 'Maurer 4'],
   ['de', 'Drei Mann Elektro, zwei Mann Sanitär.', 'Elektro 3 Sanitär 2'],
+  ['en', 'Upstairs two plasterers skimmed the bedrooms.', 'Plasterers 2'],
+  ['en', 'Block B had three painters.', 'Painters 3'],
   ['de', 'Die Maler waren zu viert.', 'Maler 4'],
   ['de', 'Firma Roth mit drei Maurern und einem Lehrling.', 'Roth 4'],
   ['de', 'Vier Mann Firma Roth, zwei Mann Firma Pohl.', 'Roth 4 Pohl 2'],

@@ -37,6 +37,7 @@ export function describeName(words, start, context) {
         vocabulary.total,
         vocabulary.numberLabel,
         vocabulary.otherTopic,
+        vocabulary.adverb,
       ]),
   );
   return {
@@ -44,7 +45,7 @@ export function describeName(words, start, context) {
     start,
     end: start + nameWords.length,
     isCertain,
-    isThing: isThing && !isCertain,
+    isThing: (isThing || equalsCue(nameWords.join(' '), vocabulary.location)) && !isCertain,
   };
 }
 

@@ -44,6 +44,7 @@ function readOpeningPhrase(words, end, context) {
   const parts = nameWords.flatMap((word) => describeName([word], 0, context) ?? []);
   const isName =
     !parts.at(-1).isThing &&
+    !equalsCue(nameWords.join(' '), vocabulary.location) &&
     !nameWords.some((word) =>
       equalsCue(word, [vocabulary.notNameWord, vocabulary.condition, vocabulary.degreeUnit]),
     );

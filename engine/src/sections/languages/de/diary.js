@@ -55,7 +55,9 @@ export const measure = 'stunden?|tage?|tonnen?|~meter|[cm]m|paletten?|minuten|pr
 export const numberLabel =
   '~(?:nummer|abschnitt|achse|reihe|feld|pfahl|schacht|station|position|index|phase)(?:e?[nr]?)';
 export const otherTopic =
-  '~lieferung(?:en)?|regie~|stundenlohn~|unf[aä]lle?|~ausfall|behinderung(?:en)?|stillstand|wartezeit|beschwerden?|prüfung(?:en)?|fotos?|überstunden';
+  '~lieferung(?:en)?|regie~|stundenlohn~|unf[aä]lle?|~ausfall|behinderung(?:en)?|stillstand|wartezeit|beschwerden?|prüfung(?:en)?|fotos?|überstunden|~übung';
+export const adverb =
+  'drau(?:ß|ss)en|drinnen|später|danach|zuerst|zuletzt|erst|vorher|nachher|zeitweise|gleichzeitig|ganztägig|\\p{L}+seitig';
 export const definiteArticle = 'der|die|unsere?';
 export const singleArticle = 'ein(?:e[mnr]?)?';
 export const firmPreposition =
@@ -90,7 +92,7 @@ export const ownStaff = 'eigene~|unsere~|von uns|wir (?:selbst|selber|waren (?:h
 export const ownStaffName = 'Eigenes Personal';
 export const total = 'insgesamt|gesamt~|zusammen|summe|macht';
 export const notAttendance =
-  'brauch~|benötig~|soll~|müss~|erwart~|~gefordert|angekündigt|krank~|fehl(?:t|en|ten?)|zu wenig|~verletz~|geschnitten|gestürzt|umgeknickt|nach hause|heim|unterwiesen|ohne|besuch~|ermahnt|nicht (?:gekommen|erschienen|da)|abgesagt|bestellt|unterweisung|will|woll(?:en|ten?)|wurden? ~geliefert|~(?:gemeinde|stadt)rat|anwohner~|nachbarn|studenten|(?:zu|an)ge(?:schaut|sehen|guckt)|rundgang|(?:mann|leute) (?:standen|warteten)|beschwert|polizei|besichtig~';
+  'brauch~|benötig~|soll~|müss~|erwart~|~gefordert|angekündigt|krank~|fehl(?:t|en|ten?)|zu wenig|~verletz~|geschnitten|gestürzt|umgeknickt|nach hause|heim|unterwiesen|ohne|besuch~|ermahnt|nicht (?:gekommen|erschienen|da)|abgesagt|bestellt|unterweisung|will|woll(?:en|ten?)|wurden? ~geliefert|~(?:gemeinde|stadt)rat|anwohner~|nachbarn|studenten|(?:zu|an)ge(?:schaut|sehen|guckt)|rundgang|(?:bau|ordnungs|umwelt|denkmal)amt|~behörde|berufsgenossenschaft|eingeplant|davon ein|(?:mann|leute) (?:standen|warteten)|beschwert|polizei|besichtig~';
 
 // Each rule rewrites a count that is given indirectly, as `[cue, replacement]`.
 export const countRules = [

@@ -24,4 +24,4 @@ export const notAgentNoun = [
   '(?:wied|spät|früh|weit|wenig|läng|vorh|nachh|bish|leid|hint|unt|runt|rüb|drüb|auß|saub|sich|selb|and|gest|sond)ern?|~(?:ig|lich|isch|end)er|(?:sept|nov|dez)ember|oktober',
 ];
 export const aboutThings =
-  '~liefer~|eingetroffen|abgeholt|abgeladen|gemietet|gestohlen|geräte?|maschinen|wurden?|(?:haben|hat|ham)(?: \\p{L}+){0,3} \\d+|sind(?: \\p{L}+)? (?:~ge\\p{L}+t|\\p{L}+iert|drin|fertig)|\\d+ \\p{L}+ (?:~ge\\p{L}+t|\\p{L}+iert|ver\\p{L}+t)';
+  '~liefer~|eingetroffen|abgeholt|abgeladen|gemietet|gestohlen|geräte?|sind ~(?:ge|ver)\\p{L}+(?<!kommen|gewesen)$|maschinen|wurden?|(?:haben|hat|ham)(?: \\p{L}+){0,3} \\d+|sind(?: \\p{L}+)? (?:~ge\\p{L}+t|\\p{L}+iert|drin|fertig)|\\d+ \\p{L}+ (?:~ge\\p{L}+t|\\p{L}+iert|ver\\p{L}+t)';

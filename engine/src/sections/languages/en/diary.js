@@ -58,7 +58,9 @@ export const measure =
 export const numberLabel =
   '(?:number|section|phase|bay|grid|row|lane|pile|pier|zone|stage|junction|revision|item)s?';
 export const otherTopic =
-  'deliver(?:y|ies)|dayworks?|accidents?|incidents?|delays?|permits?|complaints?|inspections?|instructions?|photos?|tests?|breakdowns?|overtime';
+  'deliver(?:y|ies)|dayworks?|accidents?|incidents?|delays?|permits?|complaints?|inspections?|instructions?|photos?|tests?|breakdowns?|overtime|drill|muster';
+export const adverb =
+  '(?:up|down)stairs|(?:in|out)(?:side|doors)|(?:in|ex)ternally|later|earlier|afterwards|eventually|lastly|separately|alongside|underneath|below|above|first|thing';
 export const definiteArticle = 'the|our';
 export const singleArticle = 'an?|his|her';
 export const firmPreposition = '(?:(?:on site|here|in|today) )*from(?: the)?|for';
@@ -94,7 +96,7 @@ export const ownStaffName = 'Own staff';
 export const total =
   '(?<!the )total|total(?! \\p{L})|total (?:was|is|of)|altogether|in all|all told|overall|that (?:is|makes)';
 export const notAttendance =
-  '(?:spoke|met|talked|meeting|checked) with|need~|want~|should|will|would|expect~|promised \\d+|asked|told|of them (?!today|on site)\\p{L}+|short|sick|ill|absent|missing|injur~|cut (?:his|her)|hurt|tripped|slipped|fell|(?:sent|went) home|induct~|without|visit~|warned|(?:meant|supposed|due) to|(?:never|not) (?:show(?:ed)?|c[ao]me|turn(?:ed)?)|cancelled|toolbox|brief(?:ed|ing)|it took|from the client|to inspect|(?:were|was) delivered|committee|council|residents?|neighbou?rs?|students?|public|a look|look(?:ed)? (?:a?round|at)|watch(?:ed|ing)?|tour|(?:men|lads|operatives) (?:were )?(?:stood|standing|idle|waiting)|(?:his|her) (?:eye|hand|foot|ankle|finger|thumb|back|knee)|complain~|police~|walked a?round';
+  '(?:spoke|met|talked|meeting|checked) with|need~|want~|should|will|would|expect~|promised \\d+|asked|told|of them (?!today|on site)\\p{L}+|short|sick|ill|absent|missing|injur~|cut (?:his|her)|hurt|tripped|slipped|fell|(?:sent|went) home|induct~|without|visit~|warned|(?:meant|supposed|due) to|(?:never|not) (?:show(?:ed)?|c[ao]me|turn(?:ed)?)|cancelled|toolbox|brief(?:ed|ing)|it took|from the client|to inspect|(?:were|was) delivered|committee|council|residents?|neighbou?rs?|students?|public|a look|look(?:ed)? (?:a?round|at)|watch(?:ed|ing)?|tour|audit~|head office|damaged|(?:booked|ordered|requested|could do with) \\d+|\\d+ \\p{L}+ down$|(?:men|lads|operatives) (?:were )?(?:stood|standing|idle|waiting)|(?:his|her) (?:eye|hand|foot|ankle|finger|thumb|back|knee)|complain~|police~|walked a?round';
 
 // Each rule rewrites a count that is given indirectly, as `[cue, replacement]`.
 export const countRules = [

@@ -27,4 +27,4 @@ export const notAgentNoun = [
   '(?:visit|inspect|audit|direct|assess|invest|councill|govern|doct)ors|(?:oth|own|buy|custom|offic|manag|design|teach|passeng|walk|farm|shopp|trespass|protest|report|teenag|intrud|rambl|hik|commut|pension)ers',
 ];
 export const aboutThings =
-  'deliver~|arrived|dropped|collected|(?:off[ -]?)?hired?|ordered|stolen|running|broke|stacked|stored|^plant|equipment|(?:were|are|got|been) (?:\\p{L}+ed|set|laid|hung|built|done|put)|went (?:in|up)|(?:\\p{L}{3,}(?<!field|number)ed|set|laid|hung|built|put (?:in|up)) \\d+';
+  'deliver~|arrived|dropped|collected|(?:off[ -]?)?hired?|ordered|stolen|\\p{L}{3,}ed$|running|broke|stacked|stored|^plant|equipment|(?:were|are|got|been) (?:\\p{L}+ed|set|laid|hung|built|done|put)|went (?:in|up)|(?:\\p{L}{3,}(?<!field|number)ed|set|laid|hung|built|put (?:in|up)) \\d+';
