@@ -84,7 +84,9 @@ function listHeadCounts(context) {
       followsCount ||
       nextMention?.firm?.isCertain ||
       (nextMention?.trade && !nextMention.isInferred) ||
-      mentions.some(({ hasNoun, isInferred }) => hasNoun && !isInferred) ||
+      mentions.some(
+        ({ hasNoun, firm, isInferred }) => (hasNoun || firm?.isCertain) && !isInferred,
+      ) ||
       containsCue(sentence.text, [vocabulary.workforceTopic, vocabulary.staffingPhrase]) ||
       startsWithCue(previousSentence?.text ?? '', vocabulary.workforceTopic);
     const [first] = mentions;
