@@ -38,6 +38,14 @@ function countSpecificNouns(tokens) {
   return terms.length + Number(terms.length > 0 && isQualified);
 }
 
+/** "Roof tiles" adds only "roof" to a line about "the grey tiles". */
+function removeRepeatedHead(tokens, lineTokens) {
+  const isRepeated = lineTokens.some(({ lemma }) => lemma === tokens.at(-1).lemma);
+  return isRepeated && isNoun(tokens.at(-1)) && tokens.at(-2)?.isSiteNoun
+    ? tokens.slice(0, -1)
+    : tokens;
+}
+
 /** The phrases that are likely enough to be a line's subject, each with the `margin` by which. */
 function listLikelySubjects({ tokens: lineTokens, isClause }, anchor, context) {
   const weights = context.referentWeights.subject;
@@ -92,7 +100,7 @@ export function findSubject(line, anchor, context) {
       getCoverage(attachedTerms, [...getTerms(lineTokens), ...subject.terms]) > 0
         ? referent.tokens
         : referent.extendedTokens;
-    const label = formatLabel(tokens, context.language);
+    const label = formatLabel(removeRepeatedHead(tokens, lineTokens), context.language);
     if (text.toLowerCase().includes(label.toLowerCase())) continue;
     if (
       countSharedTerms(referent.terms, subject.terms) > 0 ||

@@ -1,4 +1,5 @@
 import { getProbability } from '../classifier/labels.js';
+import { hasMatch } from '../text/patterns.js';
 import { countSharedTerms, getNounTerms } from '../text/terms.js';
 import { isNoun } from '../text/tokens.js';
 import { createObjectQuery } from './createObjectQuery.js';
@@ -55,11 +56,25 @@ function expandObject(action, anchor, { sentences }) {
   return action;
 }
 
+/** After talk of a gate, the pronoun in "put a new gate on it" stands for no spoken noun. */
+function isRedundantPronoun({ complement }, { index, anaphor }, anchor, { sentences, language }) {
+  const objectTerms = getNounTerms(complement.slice(0, index));
+  return (
+    anaphor === complement.at(-1) &&
+    hasMatch(complement, language.lexicon.patterns.replacementObject) &&
+    sentences
+      .slice(Math.max(0, anchor.index - MAX_EXPANSION_LOOKBACK), anchor.index)
+      .some(({ nounTerms }) => countSharedTerms(objectTerms, nounTerms) > 0)
+  );
+}
+
 /** Fills in what an action only refers to. `source` is the sentence that it was taken from. */
 export function resolveAction(action, sentence, context) {
   const { language, referentWeights } = context;
   const query = createObjectQuery(action, sentence, language.lexicon);
   if (!query) return expandObject(action, sentence, context);
+  if (isRedundantPronoun(action, query, sentence, context))
+    return { ...action, complement: action.complement.slice(0, query.index) };
   const isProVerb =
     language.lexicon.words.proVerb.has(action.verb) &&
     action.complement.every(({ terms }) => !terms?.length);

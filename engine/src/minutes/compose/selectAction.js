@@ -39,11 +39,17 @@ function isExcludedAction(action, { tokens, cues }, { words }) {
     );
   const isFormula = cues.some(
     ({ name, start }) =>
-      ['correction', 'interruption'].includes(name) &&
+      ['correction', 'interruption', 'minuting'].includes(name) &&
       tokens[start].clauseIndex === action.clauseIndex &&
       tokens[start].lemma === action.verb,
   );
-  return isNegated || isDenial || isFormula || words.nonTaskVerb.has(action.verb);
+  const isAboutOwnership = cues.some(
+    ({ name, start }) =>
+      name === 'unassigned' && action.complement.slice(0, 2).includes(tokens[start]),
+  );
+  return (
+    isAboutOwnership || isNegated || isDenial || isFormula || words.nonTaskVerb.has(action.verb)
+  );
 }
 
 /** The action of a sentence that most likely is its task, if it has one. */

@@ -6,9 +6,17 @@ import { isNoun, mergeTokens } from '../text/tokens.js';
 import { DATE_RULES } from './dateRules.js';
 
 const MIN_YEAR = 2000;
-const UNDATED_RULES = ['vague', 'nextMeeting'];
+const UNDATED_RULES = [
+  'vague',
+  'nextMeeting',
+  'sameDay',
+  'followingDay',
+  'followingWeek',
+  'followingWeekday',
+];
+const WEEK_RULES = ['thisWeek', 'nextWeek'];
 
-const formatDay = (date) => formatISO(date, { representation: 'date' });
+export const formatDay = (date) => formatISO(date, { representation: 'date' });
 
 /** The meeting's calendar day at the site. Without `timeZone`, the offset of `heldAt` applies. */
 export function getMeetingDay({ heldAt, timeZone }) {
@@ -38,6 +46,16 @@ function isAttributive(tokens, { name, end }, lexicon) {
   return isNoun(next) || next.pos === 'ADJ' || lexicon.words.afterAttributiveOrdinal.has(next.norm);
 }
 
+/** "This morning" and "in the morning" lie ahead only as the first date of a promise. */
+function resolveMorning(match, isFirstDate, tokens, { words }) {
+  if (match.name !== 'thisMorning' && match.name !== 'nextMorning') return match;
+  const isPromise =
+    isFirstDate &&
+    tokens.slice(0, match.start).some(({ norm }) => words.futureDateMarker.has(norm));
+  if (isPromise) return match;
+  return match.name === 'thisMorning' ? { ...match, name: 'past' } : [];
+}
+
 /** Widens a match over its prepositions and times of day: "by first thing on Friday morning". */
 function widenMatch(match, prefixes, suffixes) {
   const prefix = prefixes.find(({ end }) => end === match.start);
@@ -53,21 +71,25 @@ function createDateToken(phrase, { name, slots }, { meetingDay, lexicon }) {
   const day = resolved && !Number.isNaN(resolved.getTime()) ? formatDay(resolved) : null;
   const isFuture = day !== null && day >= meetingDay && !includesWord(lexicon.words.pastMarker);
   const futureKind = includesWord(lexicon.words.deadlineMarker) ? 'deadline' : 'futureDate';
+  const isWholeWeek =
+    WEEK_RULES.includes(name) && !slots.weekday && !includesWord(lexicon.words.endOfWeekMarker);
+  const isBareWeekday = name === 'weekday' && !includesWord(lexicon.words.thisWeekMarker);
   return mergeTokens(phrase, {
     pos: 'DATE',
     kind: isFuture || UNDATED_RULES.includes(name) ? futureKind : 'pastDate',
     date: isFuture ? day : null,
     rule: name,
     weekday: slots.weekday,
+    isInexact: isWholeWeek || isBareWeekday,
   });
 }
 
 /** Merges each spoken date into one DATE token, whose `date` counts from `meetingDay`. */
 export function markDates(tokens, context) {
   const { lexicon } = context;
-  const matches = findMatches(tokens, lexicon.dates).filter(
-    (match) => !isAttributive(tokens, match, lexicon),
-  );
+  const matches = findMatches(tokens, lexicon.dates)
+    .filter((match) => !isAttributive(tokens, match, lexicon))
+    .flatMap((match, index) => resolveMorning(match, index === 0, tokens, lexicon));
   if (matches.length === 0) return tokens;
   const prefixes = findMatches(tokens, lexicon.patterns.datePrefix);
   const suffixes = findMatches(tokens, lexicon.patterns.dateSuffix);

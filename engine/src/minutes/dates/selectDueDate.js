@@ -1,4 +1,5 @@
 import { findBest } from '../text/collections.js';
+import { isCoveredBy } from '../text/patterns.js';
 import { isDate, splitClauses } from '../text/tokens.js';
 
 const WEEK_RULES = ['thisWeek', 'nextWeek', 'startOfNextWeek', 'middleOfNextWeek', 'weekAfterNext'];
@@ -25,7 +26,15 @@ function isInPastClause(token, { tokens }, { isPastTense }) {
   );
 }
 
-function scoreDate(token, sentence) {
+/** "I can't do it by Friday" refuses the day, whereas "I can't do it until Friday" offers it. */
+function isRefused(token, { tokens }, { patterns, words }) {
+  const [preposition] = token.norm.split(' ');
+  return (
+    !words.earliestDateMarker.has(preposition) && isCoveredBy(token, tokens, patterns.refusedDate)
+  );
+}
+
+function scoreDate(token, sentence, { patterns }) {
   const position = sentence.tokens.indexOf(token);
   const clause = splitClauses(sentence.tokens).find((tokens) => tokens.includes(token));
   const isCorrection = sentence.cues.some(
@@ -37,14 +46,20 @@ function scoreDate(token, sentence) {
     (DAY_RULES.includes(token.rule) ? 1 : 0) -
     (WEEK_RULES.includes(token.rule) && !token.weekday ? 1 : 0) -
     (clause.slice(0, 2).some(({ pos }) => pos === 'SCONJ') ? 3 : 0) +
+    (isCoveredBy(token, sentence.tokens, patterns.bareDate) ? 1.2 : 0) -
+    (isCoveredBy(token, sentence.tokens, patterns.eventDate) ? 3 : 0) +
     position / 100
   );
 }
 
 /** The DATE token that a sentence gives as a deadline, if any. */
 export function selectDueDate(sentence, language) {
+  const { patterns } = language.lexicon;
   const candidates = sentence.tokens
     .filter((token) => isDate(token) && (token.date || token.rule === 'nextMeeting'))
-    .filter((token) => !isSuperseded(token, sentence, language));
-  return findBest(candidates, (token) => scoreDate(token, sentence));
+    .filter((token) => !isSuperseded(token, sentence, language))
+    // "After the 20th" and "the day before Friday's pour" name a day on which nothing is due.
+    .filter((token) => !isCoveredBy(token, sentence.tokens, patterns.referenceDate))
+    .filter((token) => !isRefused(token, sentence, language.lexicon));
+  return findBest(candidates, (token) => scoreDate(token, sentence, language.lexicon));
 }

@@ -116,7 +116,9 @@ export function composeDecision(sentence, context) {
   const subject = findSubject({ tokens, text, candidates, isClause }, sentence, context);
   const label = subject.labels.join(', ');
   return {
-    text: capitalizeText(limitWords(label ? `${label}: ${capitalizeText(text)}` : text)),
+    text: capitalizeText(
+      limitWords(label ? `${label}: ${capitalizeText(text)}` : text, language.lexicon),
+    ),
     terms: getTerms(tokens),
     subjectTerms: subject.terms,
     sources: [source, ...subject.sentences].filter(Boolean),

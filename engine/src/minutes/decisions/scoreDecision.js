@@ -26,7 +26,7 @@ const WEIGHTS = {
   isLeftOpen: -2.5,
   isHedged: -0.8,
   isMinuting: -2,
-  isHistory: -3,
+  isHistory: -4,
   spontaneity: -1.4,
   spontaneousLogOdds: -0.3,
   spontaneousSupport: -0.7,
@@ -143,7 +143,8 @@ export function scoreDecision(exchange, context) {
     ].some((sentence) => hasCue(sentence, 'undecided')),
     isHedged: hasCue(statement, 'hedge') && members.length === 1,
     isMinuting: hasCue(statement, 'minuting') && statement.siteNounCount === 0,
-    isHistory: hasCue(statement, 'anecdote') || hasCue(members.at(-1), 'pastDecision'),
+    isHistory:
+      hasCue(statement, 'anecdote', 'pastDecision') || hasCue(members.at(-1), 'pastDecision'),
   };
   return toConfidence(
     { ...evidence, ...describeSpontaneity(exchange, evidence, context) },

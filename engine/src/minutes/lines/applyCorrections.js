@@ -1,8 +1,15 @@
 import { getProbability } from '../classifier/labels.js';
+import { restatesDate } from '../dates/restatesDate.js';
 import { getSpeakerParty, isSameParty } from '../sentences/attendees.js';
 import { findBest, getMaximum, sumBy } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
-import { countSharedTerms, getCoverage, getNounTerms, includesTerm } from '../text/terms.js';
+import {
+  countSharedTerms,
+  getCoverage,
+  getNounTerms,
+  getTerms,
+  includesTerm,
+} from '../text/terms.js';
 
 const LEAD_IN_LENGTH = 3;
 const MIN_EVIDENCE = 0.2;
@@ -59,12 +66,21 @@ function addRelatedTerms(line) {
   };
 }
 
+/** In a list such as "Resin Thursday, and I'll see the creamery", a date concerns only its own clause. */
+function getDatedTerms(sentence) {
+  const { tokens, terms, dueDate } = sentence;
+  if (!dueDate || hasCue(sentence, 'correction', 'supersededDate', 'negation')) return terms;
+  const clause = tokens.filter(({ clauseIndex }) => clauseIndex === dueDate.clauseIndex);
+  return getNounTerms(clause).length > 0 ? getTerms(clause) : terms;
+}
+
 function scoreTarget(line, leadIn, parties) {
   const sentence = leadIn.at(-1);
   const lastIndex = Math.max(line.sentences.at(-1).index, line.correction?.index ?? 0);
   const remarks = leadIn.filter(({ index }) => index > lastIndex);
   const countShared = (terms) =>
-    terms.filter((term) => remarks.some((remark) => includesTerm(remark.terms, term))).length;
+    terms.filter((term) => remarks.some((remark) => includesTerm(getDatedTerms(remark), term)))
+      .length;
   const hasToken = (isMatch) => remarks.some(({ tokens }) => tokens.some(isMatch));
   const reference = sumBy(
     [
@@ -91,6 +107,17 @@ function scoreTarget(line, leadIn, parties) {
   return reference + (reference > 0 && isByPromiser ? 0.8 : -0.3) - (line.dueDate ? 0 : 0.5);
 }
 
+/** Whether the lead-in names a task and rules out its date: "Friday's no good for the seam." */
+function withdrawsDueDate(leadIn, target) {
+  return leadIn.some(
+    ({ tokens, terms, dueDate }) =>
+      countSharedTerms(terms, [...target.terms, ...target.relatedTerms]) > 0 &&
+      tokens.some(
+        (token) => token !== dueDate && token.date && token.date === target.dueDate?.date,
+      ),
+  );
+}
+
 /** Whether `containingLine`, the line that a dated sentence already belongs to, is a separate task. */
 function isDistinct(containingLine, target, leadIn) {
   if (!containingLine || containingLine.confidence < MIN_TARGET_CONFIDENCE) return false;
@@ -100,6 +127,7 @@ function isDistinct(containingLine, target, leadIn) {
     !leadIn.includes(containingLine.sentences[0])
   )
     return true;
+  if (withdrawsDueDate(leadIn, target)) return false;
   if (
     !containingLine.hasOwnObject &&
     containingLine.verbTerms.length > 0 &&
@@ -122,7 +150,11 @@ function isRepeatedDate({ index, terms, dueDate, speaker }, sentences) {
   const before = sentences.slice(Math.max(0, index - 2), index);
   return (
     terms.length === 0 &&
-    before.some((other) => other.speaker !== speaker && other.dueDate?.date === dueDate.date)
+    before.some(
+      (other) =>
+        other.speaker !== speaker &&
+        (other.dueDate?.date === dueDate.date || restatesDate(dueDate, other.dueDate)),
+    )
   );
 }
 
@@ -154,7 +186,7 @@ export function applyCorrections(spokenLines, nextMeeting, { sentences, parties,
     const corrected = {
       ...target,
       ...(target.item && { change: 'moved' }),
-      dueDate: sentence.dueDate,
+      dueDate: restatesDate(sentence.dueDate, target.dueDate) ? target.dueDate : sentence.dueDate,
       correction: sentence,
       // A corrected date is evidence that the line is a task.
       confidence: Math.sqrt(target.confidence),

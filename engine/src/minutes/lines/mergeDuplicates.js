@@ -1,3 +1,4 @@
+import { restatesDate } from '../dates/restatesDate.js';
 import { isSameParty } from '../sentences/attendees.js';
 import { findBest } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
@@ -61,7 +62,10 @@ function mergeLines(earlier, later) {
     ...earlier,
     owner: earlier.owner ?? later.owner,
     dueDate:
-      (isConfident(later) && (later.hasOwnObject || !earlier.dueDate) && later.dueDate) ||
+      (isConfident(later) &&
+        (later.hasOwnObject || !earlier.dueDate) &&
+        !restatesDate(later.dueDate, earlier.dueDate) &&
+        later.dueDate) ||
       earlier.dueDate,
     confidence: Math.max(earlier.confidence, later.confidence),
     sources: [...earlier.sources, ...later.sources, ...later.sentences],

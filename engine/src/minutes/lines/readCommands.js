@@ -72,8 +72,8 @@ function readOwner(sentence, cue, { parties, language }) {
   };
 }
 
-function quoteTokens(tokens) {
-  return { text: capitalizeText(limitWords(joinTokens(tokens))), sources: [] };
+function quoteTokens(tokens, { language }) {
+  return { text: capitalizeText(limitWords(joinTokens(tokens), language.lexicon)), sources: [] };
 }
 
 function readTask(sentence, context) {
@@ -99,7 +99,7 @@ function readTask(sentence, context) {
   const isInstruction = !statement.action?.agent && argument.nounTerms.length > 0;
   return {
     ...title,
-    ...(isInstruction && quoteTokens(dictated)),
+    ...(isInstruction && quoteTokens(dictated, context)),
     kind: 'openItem',
     owner: owner ?? (statement.action?.agent && findStatementOwner(statement, context)),
     dueDate: dated?.dueDate,
@@ -108,8 +108,10 @@ function readTask(sentence, context) {
 }
 
 function readDecision(sentence, context) {
-  const { start } = findCue(sentence, 'decisionCommand');
-  const { source, argument } = readArgument(sentence, start + 1, context);
+  const { start, end } = findCue(sentence, 'decisionCommand');
+  // Without punctuation, the cue includes the first word of its argument.
+  const argumentStart = isWord(sentence.tokens[end - 1]) ? start + 1 : end;
+  const { source, argument } = readArgument(sentence, argumentStart, context);
   if (!argument || argument.terms.length === 0) return [];
   const line = composeDecision(argument, context);
   // What was dictated as a whole statement is kept word for word.
@@ -119,7 +121,7 @@ function readDecision(sentence, context) {
     !argument.tokens.some((token) => isPersonalPronoun(token, context.language.lexicon));
   return {
     ...line,
-    ...(isStatement && quoteTokens(argument.tokens)),
+    ...(isStatement && quoteTokens(argument.tokens, context)),
     kind: 'decision',
     sentences: [sentence, source],
   };

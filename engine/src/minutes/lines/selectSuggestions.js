@@ -24,6 +24,7 @@ function quoteSentence(sentence, context) {
   const cleaned = cleanTokens(sentence.tokens, context.language.lexicon);
   const text = limitWords(
     writeStatement(cleaned.length > 0 ? cleaned : sentence.tokens, sentence.speaker, context),
+    context.language.lexicon,
   );
   return {
     kind: 'openItem',

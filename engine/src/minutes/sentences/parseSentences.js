@@ -1,4 +1,5 @@
 import { selectAction } from '../compose/selectAction.js';
+import { anchorDates } from '../dates/anchorDates.js';
 import { markDates } from '../dates/markDates.js';
 import { selectDueDate } from '../dates/selectDueDate.js';
 import { listUnique } from '../text/collections.js';
@@ -49,7 +50,7 @@ export function parseSentences(transcript, context) {
   // Only recognition sets `isUnderstood`, and its full stops are fewer than a writer's.
   const isRecognized = transcript.some(({ isUnderstood }) => isUnderstood);
   let turnIndex = 0;
-  const sentences = markParties(dated, context)
+  const sentences = markParties(anchorDates(dated, lexicon), context)
     .flatMap((sentence) => splitRunOns(sentence, lexicon, isRecognized))
     .map((sentence, index, parts) => {
       if (index > 0 && sentence.speaker !== parts[index - 1].speaker) turnIndex++;

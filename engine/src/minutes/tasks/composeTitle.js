@@ -99,7 +99,7 @@ export function composeTitle(thread, context) {
   const labelledText =
     getNounTerms(tokens).length > 0 && !candidates ? `${text} (${label})` : `${label}: ${text}`;
   return {
-    text: capitalizeText(limitWords(label ? labelledText : text)),
+    text: capitalizeText(limitWords(label ? labelledText : text, context.language.lexicon)),
     statement: sentence,
     action,
     hasOwnObject:

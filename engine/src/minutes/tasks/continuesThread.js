@@ -1,4 +1,5 @@
 import { getProbability } from '../classifier/labels.js';
+import { isAnaphor } from '../compose/cleanTokens.js';
 import { isSameParty } from '../sentences/attendees.js';
 import { hasCue } from '../text/patterns.js';
 import { countSharedTerms, getNounTerms } from '../text/terms.js';
@@ -71,7 +72,10 @@ export function continuesThread(thread, statement, { sentences, language }) {
   const spokenTerms = getSpokenTerms(statement);
   const foreignSentences = listForeignSentences(thread, sentence, sentences);
   // "And that gutter, Friday's no good" takes back the date of another task.
-  if (foreignSentences.includes(sentence) && hasCue(sentence, 'supersededDate')) return false;
+  const withdrawsDate =
+    hasCue(sentence, 'supersededDate') ||
+    (!sentence.dueDate && !isAnswer && sentence.tokens.some(({ date }) => date));
+  if (foreignSentences.includes(sentence) && withdrawsDate) return false;
   if (spokenTerms.length === 0) {
     const hasNewAntecedent = foreignSentences.includes(action?.source);
     if (isAnswer)
@@ -101,6 +105,15 @@ export function continuesThread(thread, statement, { sentences, language }) {
   const isAdjacentInTurn =
     sentence.index === previous.index + 1 &&
     sentence.segmentIndexes[0] === previous.segmentIndexes.at(-1);
+  // "We'll swap the panels. They have a lead time, so week 32" only dates the task.
+  if (
+    isAdjacentInTurn &&
+    !action &&
+    sentence.dueDate &&
+    !hasOtherDate &&
+    isAnaphor(sentence.tokens, 0, language.lexicon)
+  )
+    return true;
   // "With dimensions." adds to a request, and "I'll call them" spells out a "leave it with me".
   if (
     isAdjacentInTurn &&

@@ -12,6 +12,7 @@ import {
 } from './findStatementOwner.js';
 
 const MAX_LOOKBACK = 4;
+const MAX_ASSENT_LENGTH = 4;
 
 function isRequest({ sentence, action, owner }) {
   const isOffer = Boolean(action?.agent) && owner?.speaker === sentence.speaker;
@@ -38,11 +39,21 @@ function listAcceptors({ sentences, statements, replies }, { parties, spontaneit
     requestSentence.isQuestion ||
     statements.some(isRequest) ||
     sentences.some(({ dueDate }) => dueDate);
+  const addressee = statements.find(isRequest)?.owner;
+  const isAddressed = addressee?.speaker && addressee.speaker !== requestSentence.speaker;
+  // Agreeing with a request to someone else, or with a remark that asks nobody, accepts no task.
+  const isMereAssent = (reply) =>
+    !reply.dueDate &&
+    !(reply.action?.agent && getProbability(reply, 'commit', 'accept') > 0.5) &&
+    (isAddressed
+      ? reply.speaker !== addressee.speaker
+      : !isAsked && reply.tokens.length <= MAX_ASSENT_LENGTH && !reply.action);
   const answers = replies.filter(
     (reply) =>
       reply.speaker !== requestSentence.speaker &&
       reply.index > requestSentence.index &&
-      !hasCue(reply, 'minuting'),
+      !hasCue(reply, 'minuting') &&
+      !isMereAssent(reply),
   );
   const dateAnswer =
     hasCue(requestSentence, 'whenQuestion') &&
@@ -59,11 +70,16 @@ function listAcceptors({ sentences, statements, replies }, { parties, spontaneit
 
 /** The firm that is named right after its trade: "The tiler has to come back. That's Marino." */
 function findFirmNearby({ sentence }, { sentences, parties }) {
+  const isFirm = ({ party }) => party && !party.isPerson;
+  const apposition = findIsolatedActor({
+    tokens: sentence.tokens.filter(({ kind }) => kind !== 'trade'),
+  });
+  if (apposition && isFirm(apposition)) return resolveActor(apposition, sentence, parties);
   const next = sentences[sentence.index + 1];
   const name =
     next?.turnIndex === sentence.turnIndex &&
     next.nounTerms.length === 0 &&
-    next.tokens.find(({ party }) => party && !party.isPerson);
+    next.tokens.find(isFirm);
   return name ? resolveActor(name, next, parties) : undefined;
 }
 
@@ -94,8 +110,12 @@ export function findOwner(thread, context) {
   const { statements, sentences } = thread;
   const request = statements.find(isRequest);
   const isOwnerless = sentences.some((sentence) => hasCue(sentence, 'unassigned'));
+  // "Hale are issuing it" overrides an earlier "it's with the lab".
+  const namingIndex =
+    statements.findLast(({ action }) => action?.agent?.party)?.sentence.index ?? 0;
   const candidates = [
     ...sentences
+      .filter(({ index }) => index >= namingIndex)
       .filter(
         (sentence) =>
           hasCue(sentence, 'selfAssignment', 'partyAssignment') ||
@@ -106,10 +126,13 @@ export function findOwner(thread, context) {
         score: 2 + index,
       })),
     ...statements
-      .filter((statement) => statement !== request && !hasCue(statement.sentence, 'minuting'))
       .filter(
         (statement) =>
-          isLikely(statement) ||
+          statement !== request && !hasCue(statement.sentence, 'minuting', 'unassigned'),
+      )
+      .filter(
+        (statement) =>
+          (isLikely(statement) && (!isOwnerless || statement.action?.agent)) ||
           statement.sentence.dueDate ||
           (!isOwnerless && (statement.action?.isLed || statements.length === 1)),
       )

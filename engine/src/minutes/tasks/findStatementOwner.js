@@ -1,5 +1,6 @@
 import { getProbability } from '../classifier/labels.js';
 import { isListenerPronoun } from '../compose/cleanTokens.js';
+import { isTaskVerb } from '../compose/selectAction.js';
 import { findPartyByRole, getSpeakerParty } from '../sentences/attendees.js';
 import { findBest } from '../text/collections.js';
 import { findCue, hasCue } from '../text/patterns.js';
@@ -56,8 +57,18 @@ export function isBareActor({ tokens, isQuestion }) {
   );
 }
 
+/** Whether a trade is the speaker's own: "my fitter", "our joiner". */
+function isOwnStaff(token, { tokens }, { words }) {
+  const determiner = tokens[tokens.indexOf(token) - 1]?.norm;
+  return (
+    !token.party &&
+    !token.firm &&
+    (words.speakerPronoun.has(determiner) || words.groupPronoun.has(determiner))
+  );
+}
+
 /** Who "they" or "he" is: the firm or person named last. */
-export function findMentionedParty(anchor, { sentences, parties }, pronoun) {
+export function findMentionedParty(anchor, { sentences, parties, language }, pronoun) {
   const earlier = sentences.slice(Math.max(0, anchor.index - MAX_LOOKBACK), anchor.index);
   const mentions = [...earlier, anchor].flatMap((sentence) =>
     sentence.tokens
@@ -69,7 +80,11 @@ export function findMentionedParty(anchor, { sentences, parties }, pronoun) {
           sentence.tokens[index - 2]?.lemma !== 'come' &&
           !(token.party?.isPerson && token === findIsolatedActor(sentence)),
       )
-      .map((token) => resolveActor(token, sentence, parties)),
+      .map((token) =>
+        isOwnStaff(token, sentence, language.lexicon)
+          ? getSpeakerOwner(sentence, parties)
+          : resolveActor(token, sentence, parties),
+      ),
   );
   return findBest(
     mentions.reverse(),
@@ -85,8 +100,7 @@ function findAgentOwner(agent, sentence, context) {
       agent.party || agent.firm
         ? undefined
         : sentence.tokens[sentence.tokens.indexOf(agent) - 1]?.norm;
-    if (words.speakerPronoun.has(determiner) || words.groupPronoun.has(determiner))
-      return getSpeakerOwner(sentence, context.parties);
+    if (isOwnStaff(agent, sentence, lexicon)) return getSpeakerOwner(sentence, context.parties);
     const firm =
       words.thirdPersonPossessive.has(determiner) && findMentionedParty(sentence, context, agent);
     return firm || resolveActor(agent, sentence, context.parties);
@@ -116,7 +130,12 @@ export function findStatementOwner({ sentence, action }, context) {
   const isOwnPromise =
     getProbability(sentence, 'commit', 'accept', 'moved') >
       Math.max(getProbability(sentence, 'request'), getProbability(sentence, 'assign')) &&
-    !(agent && isListenerPronoun(agent, language.lexicon));
+    !(
+      agent &&
+      (isListenerPronoun(agent, language.lexicon) ||
+        (language.lexicon.words.thirdPersonPronoun.has(agent.norm) &&
+          isTaskVerb(action.verb, language.lexicon)))
+    );
   if (isOwnPromise && !isBareActor(sentence)) return getSpeakerOwner(sentence, parties);
   const actor =
     findIsolatedActor(sentence) ??

@@ -50,6 +50,14 @@ function returnsToEarlierLine(thread, sentence, earlierSentences, sentences) {
   );
 }
 
+function listDatedTaskSentences(threads) {
+  return threads
+    .filter(({ sentences }) => sentences.some(({ dueDate }) => dueDate))
+    .flatMap(({ statements }) =>
+      statements.flatMap(({ sentence, action }) => [sentence, action?.source ?? sentence]),
+    );
+}
+
 /** Whether a thread is likely enough to be the one that a following "Friday" belongs to. */
 function isEstablished({ statements }) {
   return statements.some(
@@ -83,10 +91,13 @@ export function linkThreads(usedSentences, context) {
   const threads = [];
   const lineSentences = [...usedSentences];
   for (const sentence of sentences.filter((candidate) => !usedSentences.has(candidate))) {
+    const earlierSentences = sentence.dueDate
+      ? [...lineSentences, ...listDatedTaskSentences(threads)]
+      : [];
     const openThreads = threads
       .slice(-OPEN_THREAD_COUNT)
       .filter((thread) => isWithinExchange(thread, sentence, sentences))
-      .filter((thread) => !returnsToEarlierLine(thread, sentence, lineSentences, sentences))
+      .filter((thread) => !returnsToEarlierLine(thread, sentence, earlierSentences, sentences))
       .reverse()
       .sort((first, second) => isEstablished(second) - isEstablished(first));
     const isStatement = mayStateTask(sentence, context);

@@ -3,7 +3,7 @@ import { isListenerPronoun } from '../compose/cleanTokens.js';
 import { isTaskVerb } from '../compose/selectAction.js';
 import { toConfidence, toLogOdds } from '../lines/confidence.js';
 import { getMaximum, sumBy } from '../text/collections.js';
-import { hasCue } from '../text/patterns.js';
+import { hasCue, hasMatch } from '../text/patterns.js';
 
 const REPLY_WINDOW = 4;
 const CONTEXT_WINDOW = 3;
@@ -38,6 +38,7 @@ const WEIGHTS = {
   isHedged: -0.8,
   isOffTopic: -0.7,
   isImmediateOrAnecdotal: -3,
+  isNarrated: -6,
   isInPreamble: -1.5,
   smallTalk: -0.8,
   spontaneity: -5.1,
@@ -92,7 +93,8 @@ function describeThread(
   );
   const hasExplicitDate =
     dueDate?.date &&
-    (dueDate.kind === 'deadline' || !['today', 'bareOrdinal'].includes(dueDate.rule));
+    (dueDate.kind === 'deadline' ||
+      !['today', 'timeOfDay', 'thisMorning', 'bareOrdinal'].includes(dueDate.rule));
   const agent = title.action?.agent;
   const hasTaskVerb =
     Boolean(title.action) &&
@@ -155,7 +157,9 @@ function describeThread(
     isOffTopic: isAboutSite && cited.every(({ siteNounCount }) => siteNounCount === 0),
     isImmediateOrAnecdotal:
       hasCue(title.statement, 'anecdote') ||
+      (hasCue(title.statement, 'pastDecision') && !dueDate) ||
       (hasCue(title.statement, 'immediate') && !title.statement.dueDate),
+    isNarrated: hasMatch(title.statement.tokens, language.lexicon.patterns.narration),
     isInPreamble:
       first.index < PREAMBLE_LENGTH &&
       !title.action?.agent?.party &&

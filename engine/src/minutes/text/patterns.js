@@ -114,6 +114,17 @@ export function removeMatches(tokens, patterns) {
   return replaceMatches(tokens, findMatches(tokens, patterns), () => []);
 }
 
+export function hasMatch(tokens, patterns) {
+  return findMatches(tokens, patterns).length > 0;
+}
+
+/** Whether `token` is part of a match in `tokens`. */
+export function isCoveredBy(token, tokens, patterns) {
+  return findMatches(tokens, patterns).some(({ start, end }) =>
+    tokens.slice(start, end).includes(token),
+  );
+}
+
 export function findCue(sentence, name) {
   return sentence.cues.find((cue) => cue.name === name);
 }

@@ -1,4 +1,5 @@
 import { getProbability, TASK_LABELS } from '../classifier/labels.js';
+import { restatesDate } from '../dates/restatesDate.js';
 import { getSpeakerParty, isSameParty } from '../sentences/attendees.js';
 import { sumBy } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
@@ -40,6 +41,13 @@ function scorePostponement(sentence) {
     getProbability(sentence, 'moved') +
     promiseScore +
     (hasCue(sentence, 'unfinished') && !sentence.isQuestion ? 0.2 : 0)
+  );
+}
+
+function findNewDueDate(passage) {
+  const dates = passage.filter(isPromise).map(({ dueDate }) => dueDate);
+  return dates.findLast(
+    (date, index) => !dates.slice(0, index).some((earlier) => restatesDate(date, earlier)),
   );
 }
 
@@ -88,7 +96,7 @@ export function assessPassage(
   );
   return {
     change: isDone ? 'done' : 'moved',
-    dueDate: isDone ? undefined : passage.findLast(isPromise)?.dueDate,
+    dueDate: isDone ? undefined : findNewDueDate(passage),
     sentences: passage.slice(0, passage.indexOf(last) + 1),
     score:
       mentionScore *

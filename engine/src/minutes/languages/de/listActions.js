@@ -42,6 +42,12 @@ function findAgentTokens(clause, finiteVerb) {
         : index,
       index + 1,
     );
+  // In "meine Jungs", the possessive shows who answers for the task, so it goes last.
+  const crewIndex = clause.findIndex(
+    ({ norm }, position) => position > 0 && words.crewNoun.has(norm) && hasNoPreposition(position),
+  );
+  if (crewIndex > 0 && isPersonalPronoun(clause[crewIndex - 1], lexicon))
+    return [clause[crewIndex], clause[crewIndex - 1]];
   const candidates = finiteVerb?.form === 'base' ? ['die', 'sie'] : ['der', 'sie', 'die'];
   return pronouns
     .filter(({ norm }) => finiteVerb?.form !== 'firstPerson' && candidates.includes(norm))

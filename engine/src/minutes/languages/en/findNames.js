@@ -5,7 +5,7 @@ import { lexicon } from './lexicon.js';
 const { words, patterns } = lexicon;
 const COMMON_WORDS = [words.vagueNoun, words.discourseMarker, words.trade];
 
-function isNamePart(token, next) {
+function isNamePart(token, next, previous) {
   if (token.text === '&') return true;
   if (!isCapitalized(token) || token.kind || COMMON_WORDS.some((list) => list.has(token.lemma)))
     return false;
@@ -14,7 +14,7 @@ function isNamePart(token, next) {
     isNoun(token) ||
     words.honorific.has(token.norm) ||
     (['ADJ', 'VERB'].includes(token.pos) &&
-      (precedesFirmWord || token.isUnknownWord) &&
+      (precedesFirmWord || token.isUnknownWord || (isCapitalized(previous) && isNoun(previous))) &&
       !token.form?.startsWith('poss'))
   );
 }
@@ -46,7 +46,9 @@ function isName(run, tokens, lowerCaseWords) {
 export function findNames(sentences) {
   const lowerCaseWords = new Set(sentences.flatMap(({ tokens }) => tokens.map(({ text }) => text)));
   return sentences.flatMap(({ tokens }) => {
-    const flags = tokens.map((token, index) => isNamePart(token, tokens[index + 1]));
+    const flags = tokens.map((token, index) =>
+      isNamePart(token, tokens[index + 1], tokens[index - 1]),
+    );
     return splitBefore(tokens, (_, index) => !flags[index] || !flags[index - 1]).filter(
       (run) => flags[tokens.indexOf(run[0])] && isName(run, tokens, lowerCaseWords),
     );

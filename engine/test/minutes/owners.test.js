@@ -1,0 +1,35 @@
+import { expect, test } from 'vitest';
+import { draftDialogue } from './draftDialogue.js';
+
+async function getOwner(turns, language = 'en') {
+  return (await draftDialogue(turns, { language })).openItems[0].owner;
+}
+
+test('agreeing with a request to someone else does not accept it', async () => {
+  const turns = ['A: Pia, can you send the drawing by Friday?', 'B: Good idea.', 'C: Yes.'];
+  expect(await getOwner(turns)).toBe('Pia Lindqvist');
+});
+
+test('a task for anyone has no owner', async () => {
+  const turns = [
+    'B: The warning sign has blown down.',
+    "A: That has to go back up today, I don't care who.",
+  ];
+  expect(await getOwner(turns)).toBeNull();
+});
+
+test("a task for the speaker's own crew belongs to the speaker", async () => {
+  const turns = [
+    'A: Die Dämmung vom Estrichleger muss aus dem Flur raus.',
+    'C: Meine Jungs tragen die morgen in die Garage.',
+  ];
+  expect(await getOwner(turns, 'de')).toBe('Pia Lindqvist');
+});
+
+test('a promise that is passed on belongs to the firm that made it', async () => {
+  const turns = [
+    'B: Das Netz am Gerüst ist lose.',
+    'A: Ich habe mit Harms gesprochen, die machen es bis Freitag wieder fest.',
+  ];
+  expect(await getOwner(turns, 'de')).toBe('Harms');
+});
