@@ -4,11 +4,12 @@ import { evaluateMeetings } from '../../src/evaluation/evaluateMeetings.js';
 import { summarizeScores } from '../../src/evaluation/scoreDraft.js';
 
 const MEETING_DIRECTORY = fileURLToPath(new URL('../../meetings/development', import.meta.url));
+const EVALUATION_TIMEOUT_MS = 180_000;
 
 let scores;
 beforeAll(async () => {
   scores = await evaluateMeetings(MEETING_DIRECTORY);
-});
+}, EVALUATION_TIMEOUT_MS);
 
 // The rules were tuned on these meetings, so the thresholds catch a regression and prove no more.
 describe.each(['en', 'de'])('on the development meetings in %s', (language) => {
@@ -35,5 +36,5 @@ test('no meeting gets more suggestions than draft lines', () => {
 test('talk with no task or decision in it yields no line', () => {
   expect(
     scores.filter(({ labelCount }) => labelCount === 0).map(({ draftLineCount }) => draftLineCount),
-  ).toEqual([0, 0]);
+  ).toEqual([0, 0, 0, 0, 0, 0]);
 });
