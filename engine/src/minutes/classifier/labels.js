@@ -26,3 +26,10 @@ export const TASK_LABELS = ['request', 'commit', 'assign'];
 export function getProbability(sentence, ...labels) {
   return labels.reduce((sum, label) => sum + (sentence?.probabilities[label] ?? 0), 0);
 }
+
+export const LIKELY_PROBABILITY = 0.5;
+
+/** Whether the summed probability of `labels` exceeds `LIKELY_PROBABILITY`. */
+export function hasLikelyLabel(sentence, ...labels) {
+  return getProbability(sentence, ...labels) > LIKELY_PROBABILITY;
+}

@@ -35,7 +35,7 @@ function countSpecificNouns(tokens) {
   const isQualified =
     tokens.some(({ isGenericNoun }) => isGenericNoun) ||
     terms.some((term) => term.length >= MIN_COMPOUND_LENGTH);
-  return terms.length + Number(terms.length > 0 && isQualified);
+  return terms.length > 0 && isQualified ? terms.length + 1 : terms.length;
 }
 
 /** "Roof tiles" adds only "roof" to a line about "the grey tiles". */

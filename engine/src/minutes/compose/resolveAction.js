@@ -8,13 +8,16 @@ import { rankReferents } from './rankReferents.js';
 const MIN_SCORE_MARGIN = 0.8;
 const MAX_ACTION_LOOKBACK = 3;
 const MAX_EXPANSION_LOOKBACK = 10;
+const MAX_UNRELATED_PROBABILITY = 0.6;
+const MAX_TASK_PROBABILITY = 0.5;
 
 /** What "I'll do that" stands for: an action that was spelled out just before. */
 function findEarlierAction(anchor, { sentences, language }) {
   for (const sentence of sentences
     .slice(Math.max(0, anchor.index - MAX_ACTION_LOOKBACK), anchor.index)
     .reverse()) {
-    const action = getProbability(sentence, 'chat', 'reject') < 0.6 && sentence.action;
+    const action =
+      getProbability(sentence, 'chat', 'reject') < MAX_UNRELATED_PROBABILITY && sentence.action;
     const isExplicit =
       action?.isLed &&
       !language.lexicon.words.proVerb.has(action.verb) &&
@@ -93,8 +96,8 @@ export function resolveAction(action, sentence, context) {
   const isAlternative = ({ terms, features, sentence: other }) =>
     countSharedTerms(terms, getNounTerms(antecedent.extendedTokens)) === 0 &&
     !features.crossesSubtopic &&
-    (other === antecedent.sentence || (!other.dueDate && features.task < 0.5)) &&
-    features.isSiteNoun >= antecedent.features.isSiteNoun;
+    (other === antecedent.sentence || (!other.dueDate && features.task < MAX_TASK_PROBABILITY)) &&
+    (features.isSiteNoun || !antecedent.features.isSiteNoun);
   const secondCandidate = others.find(isAlternative);
   const resolvedAction = { ...action, verb, isVague, antecedent, source: antecedent.sentence };
   // A wrong object would misquote the speaker, so two candidates of similar score are both named.

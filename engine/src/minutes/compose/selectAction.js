@@ -1,7 +1,19 @@
-import { findBest, sumBy } from '../text/collections.js';
+import { findBest, sumBy, weighFeatures } from '../text/collections.js';
 import { isWord } from '../text/tokens.js';
 
 const GENERIC_NOUN_WEIGHT = 0.6;
+const MAX_NOUN_COUNT = 4;
+const LED_ACTION_BONUS = 2.2;
+const DEPENDENT_CLAUSE_PENALTY = 3;
+const POSITION_PENALTY = 0.2;
+
+const ACTION_WEIGHTS = {
+  firstNoun: 1.5,
+  nounCount: 0.25,
+  hasFullVerb: 0.6,
+  hasTaskVerb: 1,
+  isImplied: -0.3,
+};
 
 /** Whether a verb, with or without a prefix, is one of building or office work. */
 export function isTaskVerb(verb, { words }) {
@@ -9,17 +21,23 @@ export function isTaskVerb(verb, { words }) {
   return [...mainVerb].some((_, start) => start !== 1 && words.taskVerb.has(mainVerb.slice(start)));
 }
 
+function getNounWeight({ isGenericNoun, isSubjectNoun }) {
+  if (isGenericNoun) return GENERIC_NOUN_WEIGHT;
+  return isSubjectNoun ? 1 : 0;
+}
+
 /** How well an action would read as a line of its own. */
 export function scoreAction(action, { words }) {
-  const nounCount = sumBy(action.complement, (token) =>
-    token.isGenericNoun ? GENERIC_NOUN_WEIGHT : Number(Boolean(token.isSubjectNoun)),
-  );
-  return (
-    Math.min(nounCount, 1) * 1.5 +
-    Math.min(nounCount, 4) * 0.25 +
-    (words.lightVerb.has(action.verb) ? 0 : 0.6 + Number(isTaskVerb(action.verb, { words }))) -
-    (action.isImplied ? 0.3 : 0)
-  );
+  const nounCount = sumBy(action.complement, getNounWeight);
+  const hasFullVerb = !words.lightVerb.has(action.verb);
+  const features = {
+    firstNoun: Math.min(nounCount, 1),
+    nounCount: Math.min(nounCount, MAX_NOUN_COUNT),
+    hasFullVerb,
+    hasTaskVerb: hasFullVerb && isTaskVerb(action.verb, { words }),
+    isImplied: Boolean(action.isImplied),
+  };
+  return weighFeatures(features, ACTION_WEIGHTS);
 }
 
 function isExcludedAction(action, { tokens, cues }, { words }) {
@@ -64,8 +82,8 @@ export function selectAction(sentence, { listActions, lexicon }) {
     listActions(sentence).filter((action) => !isExcludedAction(action, sentence, lexicon)),
     (action, index) =>
       scoreAction(action, lexicon) +
-      (action.isLed ? 2.2 : 0) -
-      (isDependent(action) ? 3 : 0) -
-      index * 0.2,
+      (action.isLed ? LED_ACTION_BONUS : 0) -
+      (isDependent(action) ? DEPENDENT_CLAUSE_PENALTY : 0) -
+      index * POSITION_PENALTY,
   );
 }

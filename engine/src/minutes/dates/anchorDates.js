@@ -38,7 +38,7 @@ function findAnchor(token, window) {
   };
 }
 
-/** Whether a speaker narrows down a week, as opposed to giving way to a protest. */
+/** Whether the last sentence of `window` specifies a day in the week of `anchor`. */
 function isRefinement(anchor, window, { patterns }) {
   const isSameSpeaker = ({ speaker }) => speaker === anchor.sentence.speaker;
   const answersWeekQuestion =

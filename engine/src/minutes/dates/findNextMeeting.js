@@ -1,11 +1,22 @@
-import { getProbability, TASK_LABELS } from '../classifier/labels.js';
-import { findBest } from '../text/collections.js';
+import { getProbability, hasLikelyLabel, TASK_LABELS } from '../classifier/labels.js';
+import { findBest, weighFeatures } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 
 const MIN_SCORE = 0.6;
 const CLOSING_LENGTH = 5;
 const MIN_MEETING_LENGTH = 15;
 const EXCHANGE_LENGTH = 6;
+const MIN_OPENING_PROBABILITY = 0.2;
+const MIN_NEW_SUBJECT_PROBABILITY = 0.6;
+const MIN_SPONTANEITY = 0.5;
+
+const OPENING_WEIGHTS = {
+  probability: 1,
+  isCued: 0.4,
+  isUncued: -0.2,
+  relativePosition: 0.3,
+  taskProbability: -0.5,
+};
 
 /** A bare date with which the chair closes the meeting: "Fortnight today, then." */
 function findClosingDate(datedSentences, sentences) {
@@ -20,7 +31,7 @@ function findClosingDate(datedSentences, sentences) {
   const isTask =
     last.dueDate.kind === 'deadline' ||
     last.siteNounCount > 0 ||
-    getProbability(last, ...TASK_LABELS) > 0.5;
+    hasLikelyLabel(last, ...TASK_LABELS);
   return isRepetition ||
     isTask ||
     last.dueDate.rule === 'tomorrow' ||
@@ -29,33 +40,43 @@ function findClosingDate(datedSentences, sentences) {
     : last;
 }
 
+function scoreOpening(sentence, sentenceCount) {
+  const isCued = hasCue(sentence, 'nextMeeting');
+  const features = {
+    probability: getProbability(sentence, 'next'),
+    isCued,
+    isUncued: !isCued,
+    relativePosition: sentence.index / sentenceCount,
+    taskProbability: getProbability(sentence, ...TASK_LABELS),
+  };
+  return weighFeatures(features, OPENING_WEIGHTS);
+}
+
 /** Finds the date of the next meeting, with the sentences that fix it. */
 export function findNextMeeting({ sentences, meetingDay, spontaneity, isMonologue }) {
   // In spontaneous speech, a bare "the first" is rarely a day.
   const hasFutureDate = ({ dueDate }) =>
     dueDate?.date > meetingDay &&
-    !(spontaneity > 0.5 && dueDate.rule === 'bareOrdinal' && !dueDate.weekday);
+    !(spontaneity > MIN_SPONTANEITY && dueDate.rule === 'bareOrdinal' && !dueDate.weekday);
   const readExchange = (opening) => {
     const window = sentences.slice(opening.index, opening.index + EXCHANGE_LENGTH);
     const end = window.findIndex(
       (sentence) =>
         sentence !== opening &&
         sentence.nounTerms.length > 0 &&
-        getProbability(sentence, ...TASK_LABELS, 'topic') > 0.6,
+        getProbability(sentence, ...TASK_LABELS, 'topic') > MIN_NEW_SUBJECT_PROBABILITY,
     );
     return end < 0 ? window : window.slice(0, end);
   };
   const opening = findBest(
     sentences
       .filter(
-        (sentence) => getProbability(sentence, 'next') > 0.2 || hasCue(sentence, 'nextMeeting'),
+        (sentence) =>
+          getProbability(sentence, 'next') > MIN_OPENING_PROBABILITY ||
+          hasCue(sentence, 'nextMeeting'),
       )
       .filter((sentence) => readExchange(sentence).some(hasFutureDate)),
-    (sentence) =>
-      getProbability(sentence, 'next') +
-      (hasCue(sentence, 'nextMeeting') ? 0.4 : -0.2) +
-      (0.3 * sentence.index) / sentences.length -
-      getProbability(sentence, ...TASK_LABELS) * 0.5,
+    (sentence) => scoreOpening(sentence, sentences.length),
     MIN_SCORE,
   );
   if (!opening) {
@@ -66,9 +87,8 @@ export function findNextMeeting({ sentences, meetingDay, spontaneity, isMonologu
   }
   const dated = readExchange(opening).filter(hasFutureDate);
   const finalSentence =
-    dated.findLast(
-      (sentence) =>
-        getProbability(sentence, 'next', 'correct', 'accept', 'propose', 'agree', 'decide') > 0.5,
+    dated.findLast((sentence) =>
+      hasLikelyLabel(sentence, 'next', 'correct', 'accept', 'propose', 'agree', 'decide'),
     ) ?? dated[0];
   return {
     date: finalSentence.dueDate.date,

@@ -1,9 +1,20 @@
-import { findBest } from '../text/collections.js';
+import { findBest, weighFeatures } from '../text/collections.js';
 import { isCoveredBy } from '../text/patterns.js';
 import { isDate, splitClauses } from '../text/tokens.js';
 
 const WEEK_RULES = ['thisWeek', 'nextWeek', 'startOfNextWeek', 'middleOfNextWeek', 'weekAfterNext'];
 const DAY_RULES = ['dayOfMonth', 'bareOrdinal'];
+
+const DATE_WEIGHTS = {
+  isCorrection: 4,
+  isDeadline: 1.5,
+  isDayOfMonth: 1,
+  isWholeWeek: -1,
+  isInSubordinateClause: -3,
+  isBareDate: 1.2,
+  isEventDate: -3,
+  position: 0.01,
+};
 
 /** Whether the date is ruled out ("not Thursday") or only recalled ("I said Friday"). */
 function isSuperseded(token, { tokens, cues }, language) {
@@ -40,16 +51,17 @@ function scoreDate(token, sentence, { patterns }) {
   const isCorrection = sentence.cues.some(
     ({ name, end }) => name === 'correction' && end <= position,
   );
-  return (
-    (isCorrection ? 4 : 0) +
-    (token.kind === 'deadline' ? 1.5 : 0) +
-    (DAY_RULES.includes(token.rule) ? 1 : 0) -
-    (WEEK_RULES.includes(token.rule) && !token.weekday ? 1 : 0) -
-    (clause.slice(0, 2).some(({ pos }) => pos === 'SCONJ') ? 3 : 0) +
-    (isCoveredBy(token, sentence.tokens, patterns.bareDate) ? 1.2 : 0) -
-    (isCoveredBy(token, sentence.tokens, patterns.eventDate) ? 3 : 0) +
-    position / 100
-  );
+  const features = {
+    isCorrection,
+    isDeadline: token.kind === 'deadline',
+    isDayOfMonth: DAY_RULES.includes(token.rule),
+    isWholeWeek: WEEK_RULES.includes(token.rule) && !token.weekday,
+    isInSubordinateClause: clause.slice(0, 2).some(({ pos }) => pos === 'SCONJ'),
+    isBareDate: isCoveredBy(token, sentence.tokens, patterns.bareDate),
+    isEventDate: isCoveredBy(token, sentence.tokens, patterns.eventDate),
+    position,
+  };
+  return weighFeatures(features, DATE_WEIGHTS);
 }
 
 /** The DATE token that a sentence gives as a deadline, if any. */

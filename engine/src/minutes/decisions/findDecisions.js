@@ -1,25 +1,45 @@
 import { getProbability } from '../classifier/labels.js';
-import { findBest } from '../text/collections.js';
+import { findBest, weighFeatures } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { getTerms } from '../text/terms.js';
 import { composeDecision, readDecisionTokens } from './composeDecision.js';
 import { isConditionalAssent, linkExchanges } from './linkExchanges.js';
 import { scoreDecision } from './scoreDecision.js';
 
+const MAX_TERM_COUNT = 3;
+
+const STATEMENT_WEIGHTS = {
+  decisionProbability: 1,
+  proposalProbability: 0.4,
+  termCount: 0.25,
+  hasNoun: 0.3,
+  hasSiteNoun: 0.2,
+  isQuestion: -0.2,
+  isConditionalAssent: -1,
+  isComment: -0.7,
+  tokenCount: -0.015,
+};
+
+function scoreStatement(sentence, contentTerms) {
+  const features = {
+    decisionProbability: getProbability(sentence, 'decide'),
+    proposalProbability: getProbability(sentence, 'propose'),
+    termCount: Math.min(contentTerms.length, MAX_TERM_COUNT),
+    hasNoun: sentence.nounTerms.length > 0,
+    hasSiteNoun: sentence.siteNounCount > 0,
+    isQuestion: sentence.isQuestion,
+    isConditionalAssent: isConditionalAssent(sentence),
+    isComment: hasCue(sentence, 'drawback', 'personalRemark'),
+    tokenCount: sentence.tokens.length,
+  };
+  return weighFeatures(features, STATEMENT_WEIGHTS);
+}
+
 /** The sentence of an exchange that says best what was decided. */
 function selectStatement(members, getContent) {
   return findBest(
     members.filter((sentence) => getContent(sentence).length > 0),
-    (sentence) =>
-      getProbability(sentence, 'decide') +
-      0.4 * getProbability(sentence, 'propose') +
-      0.25 * Math.min(getContent(sentence).length, 3) +
-      0.3 * Math.min(sentence.nounTerms.length, 1) +
-      0.2 * Math.min(sentence.siteNounCount, 1) -
-      0.2 * sentence.isQuestion -
-      isConditionalAssent(sentence) -
-      0.7 * hasCue(sentence, 'drawback', 'personalRemark') -
-      0.015 * sentence.tokens.length,
+    (sentence) => scoreStatement(sentence, getContent(sentence)),
   );
 }
 

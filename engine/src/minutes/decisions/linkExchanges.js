@@ -1,4 +1,9 @@
-import { getProbability, TASK_LABELS } from '../classifier/labels.js';
+import {
+  getProbability,
+  hasLikelyLabel,
+  LIKELY_PROBABILITY,
+  TASK_LABELS,
+} from '../classifier/labels.js';
 import { findBest, listUnique } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { countSharedTerms } from '../text/terms.js';
@@ -10,6 +15,11 @@ const MIN_CUED_PROBABILITY = 0.05;
 const MIN_ASSENT_PROBABILITY = 0.3;
 const MAX_LOOKBACK = 6;
 const MAX_RESTATEMENT_DISTANCE = 3;
+const MAX_ADDITION_TERM_COUNT = 2;
+const MIN_SETTLING_PROBABILITY = 0.4;
+const PREFERENCE_BONUS = 0.4;
+const ON_TOPIC_WEIGHT = 0.3;
+const DISTANCE_DECAY = 0.8;
 
 function mayDecide(sentence, { sentences, spontaneity }) {
   const probability = getProbability(sentence, 'decide');
@@ -27,8 +37,8 @@ function mayDecide(sentence, { sentences, spontaneity }) {
 export function isConditionalAssent(sentence) {
   return (
     hasCue(sentence, 'condition') &&
-    (hasCue(sentence, 'assent') || getProbability(sentence, 'agree', 'object') > 0.5) &&
-    getProbability(sentence, 'decide', 'hypothetical', ...TASK_LABELS) < 0.5
+    (hasCue(sentence, 'assent') || hasLikelyLabel(sentence, 'agree', 'object')) &&
+    getProbability(sentence, 'decide', 'hypothetical', ...TASK_LABELS) < LIKELY_PROBABILITY
   );
 }
 
@@ -43,14 +53,16 @@ function findProposal(assent, { sentences, getContent }) {
       ),
     )
     .filter((sentence) => getContent(sentence).length > 0 && !isConditionalAssent(sentence));
-  const isSettling = getProbability(assent, 'decide') > 0.4 || hasCue(assent, 'settled');
+  const isSettling =
+    getProbability(assent, 'decide') > MIN_SETTLING_PROBABILITY || hasCue(assent, 'settled');
   const scoreProposal = (sentence) =>
     getProbability(sentence, 'propose', 'decide') +
-    0.4 * hasCue(sentence, 'preference') +
-    0.3 * isSettling * (1 - getProbability(sentence, 'chat'));
+    (hasCue(sentence, 'preference') ? PREFERENCE_BONUS : 0) +
+    (isSettling ? ON_TOPIC_WEIGHT * (1 - getProbability(sentence, 'chat')) : 0);
   return findBest(
     candidates,
-    (sentence, index) => scoreProposal(sentence) * 0.8 ** (candidates.length - 1 - index),
+    (sentence, index) =>
+      scoreProposal(sentence) * DISTANCE_DECAY ** (candidates.length - 1 - index),
     MIN_PROBABILITY,
   );
 }
@@ -89,9 +101,10 @@ function restatesExchange(exchange, sentence, { getContent }) {
 
 /** "Oak. Top to bottom." is one decision. */
 function isBriefAddition(exchange, sentence, { getContent }) {
+  const maxSiteNounCount = sentence.tokens.some(isVerb) ? 0 : 1;
   const isBrief =
-    getContent(sentence).length <= 2 &&
-    sentence.siteNounCount <= Number(!sentence.tokens.some(isVerb));
+    getContent(sentence).length <= MAX_ADDITION_TERM_COUNT &&
+    sentence.siteNounCount <= maxSiteNounCount;
   return isBrief && exchange.at(-1).index === sentence.index - 1 && !sentence.opensSubtopic;
 }
 
@@ -105,7 +118,7 @@ export function linkExchanges(usedSentences, context) {
       const isRestatement =
         previous?.at(-1).turnIndex === sentence.turnIndex - 1 &&
         !sentence.isQuestion &&
-        getProbability(sentence, 'report', 'topic', 'agree') > 0.5 &&
+        hasLikelyLabel(sentence, 'report', 'topic', 'agree') &&
         !hasCue(sentence, 'negation');
       if (isRestatement && restatesExchange(previous, sentence, context)) previous.push(sentence);
       continue;

@@ -1,6 +1,6 @@
-import { getProbability, TASK_LABELS } from '../classifier/labels.js';
+import { getProbability, hasLikelyLabel, TASK_LABELS } from '../classifier/labels.js';
 import { toConfidence, toLogOdds } from '../lines/confidence.js';
-import { getMaximum, sumBy } from '../text/collections.js';
+import { getMaximum, scaleFlags } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { countSharedTerms } from '../text/terms.js';
 
@@ -9,6 +9,11 @@ const MAX_BARE_CHOICE_LENGTH = 3;
 const DISCUSSION_WINDOW = 9;
 const PLANNING_WINDOW = 15;
 const MAX_PLAN_COUNT = 4;
+const DIRECT_REPLY_WINDOW = 2;
+const MIN_OPTION_PROBABILITY = 0.4;
+const MIN_RESTATEMENT_PROBABILITY = 0.15;
+const SETTLED_SUPPORT = 1;
+const CONCLUDED_SUPPORT = 2;
 
 const WEIGHTS = {
   bias: -0.3,
@@ -20,6 +25,7 @@ const WEIGHTS = {
   onlyCancels: -4,
   isConcluded: 1.5,
   smallTalk: -1.5,
+  isImmediate: -1.5,
   isDefect: -2,
   isRestated: 0.4,
   dissent: -2.5,
@@ -48,12 +54,11 @@ export function drawsConclusion(sentence, sentences) {
     !(isBareChoice || hasCue(sentence, 'conclusion', 'assent', 'standingRule'))
   )
     return false;
-  if (getProbability(sentence, ...TASK_LABELS, 'hypothetical', 'object', 'question') > 0.5)
-    return false;
+  if (hasLikelyLabel(sentence, ...TASK_LABELS, 'hypothetical', 'object', 'question')) return false;
   const before = sentences.slice(Math.max(0, sentence.index - DISCUSSION_WINDOW), sentence.index);
   const isOption = (other) =>
     hasCue(other, 'alternative', 'preference') ||
-    getProbability(other, 'propose') > 0.4 ||
+    getProbability(other, 'propose') > MIN_OPTION_PROBABILITY ||
     (hasCue(sentence, 'standingRule') && hasCue(sentence, 'conclusion'));
   return before.some(
     (other) => isOption(other) && countSharedTerms(sentence.terms, other.terms) > 0,
@@ -62,7 +67,7 @@ export function drawsConclusion(sentence, sentences) {
 
 function measureDissent(statement, following) {
   return getMaximum(
-    following.slice(0, 2).filter(({ speaker }) => speaker !== statement.speaker),
+    following.slice(0, DIRECT_REPLY_WINDOW).filter(({ speaker }) => speaker !== statement.speaker),
     (sentence) =>
       getProbability(sentence, 'reject') +
       (hasCue(sentence, 'objection') ? 1 + getProbability(sentence, 'object') : 0),
@@ -78,21 +83,33 @@ function describeSpontaneity({ members, statement }, evidence, { sentences, spon
     Math.max(0, statement.index - PLANNING_WINDOW),
     statement.index + PLANNING_WINDOW,
   );
-  const planCount = sumBy(
-    surroundings,
+  const planCount = surroundings.filter(
     (sentence) =>
       !members.includes(sentence) && sentence.nounTerms.length > 0 && hasCue(sentence, 'jointPlan'),
-  );
+  ).length;
+  const support =
+    evidence.assent +
+    (evidence.isSettled ? SETTLED_SUPPORT : 0) +
+    (evidence.isConcluded ? CONCLUDED_SUPPORT : 0);
   return {
     spontaneity,
     spontaneousLogOdds: spontaneity * evidence.statementLogOdds,
-    spontaneousSupport:
-      spontaneity * (evidence.assent + evidence.isSettled + 2 * evidence.isConcluded),
-    spontaneousJointPlan: spontaneity * members.some((sentence) => hasCue(sentence, 'jointPlan')),
+    spontaneousSupport: spontaneity * support,
     spontaneousPlanCount: spontaneity * Math.min(planCount, MAX_PLAN_COUNT),
-    spontaneousHasNoun: spontaneity * (statement.nounTerms.length > 0),
-    spontaneousAboutMeeting:
-      spontaneity * hasCue(statement, 'immediate', 'topicLead', 'deferral', 'procedure'),
+    ...scaleFlags(
+      {
+        spontaneousJointPlan: members.some((sentence) => hasCue(sentence, 'jointPlan')),
+        spontaneousHasNoun: statement.nounTerms.length > 0,
+        spontaneousAboutMeeting: hasCue(
+          statement,
+          'immediate',
+          'topicLead',
+          'deferral',
+          'procedure',
+        ),
+      },
+      spontaneity,
+    ),
   };
 }
 
@@ -127,14 +144,19 @@ export function scoreDecision(exchange, context) {
     onlyCancels:
       hasCue(statement, 'reversal') &&
       statement.nounTerms.length <= 1 &&
-      window.slice(0, 2).some((sentence) => getProbability(sentence, 'decide') > 0.15),
+      window
+        .slice(0, DIRECT_REPLY_WINDOW)
+        .some((sentence) => getProbability(sentence, 'decide') > MIN_RESTATEMENT_PROBABILITY),
     isConcluded: members.some((sentence) => drawsConclusion(sentence, context.sentences)),
-    smallTalk: getProbability(statement, 'chat') + hasCue(statement, 'immediate'),
+    smallTalk: getProbability(statement, 'chat'),
+    isImmediate: hasCue(statement, 'immediate'),
     isDefect:
       hasCue(statement, 'defect', 'drawback', 'personalRemark') &&
       !hasCue(statement, 'resolution', 'settled', 'conclusion') &&
       !statement.action?.isLed,
-    isRestated: members.filter((sentence) => getProbability(sentence, 'decide') > 0.15).length > 1,
+    isRestated:
+      members.filter((sentence) => getProbability(sentence, 'decide') > MIN_RESTATEMENT_PROBABILITY)
+        .length > 1,
     dissent: measureDissent(statement, following),
     isLeftOpen: [
       ...members,

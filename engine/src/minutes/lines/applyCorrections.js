@@ -1,21 +1,19 @@
-import { getProbability } from '../classifier/labels.js';
+import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
 import { restatesDate } from '../dates/restatesDate.js';
-import { getSpeakerParty, isSameParty } from '../sentences/attendees.js';
-import { findBest, getMaximum, sumBy } from '../text/collections.js';
+import { findBest, getMaximum } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
-import {
-  countSharedTerms,
-  getCoverage,
-  getNounTerms,
-  getTerms,
-  includesTerm,
-} from '../text/terms.js';
+import { countSharedTerms, getCoverage, getNounTerms } from '../text/terms.js';
+import { scoreCorrectionTarget } from './scoreCorrectionTarget.js';
 
 const LEAD_IN_LENGTH = 3;
 const MIN_EVIDENCE = 0.2;
 const MIN_TARGET_CONFIDENCE = 0.3;
 const MIN_SCORE = 2.6;
-const NEARBY_DISTANCE = 7;
+const MAX_UNRELATED_PROBABILITY = 0.6;
+const CORRECTION_CUE_EVIDENCE = 0.35;
+const EVIDENCE_WEIGHT = 1.5;
+const MIN_RETAINED_CONFIDENCE = 0.8;
+const REPETITION_WINDOW = 2;
 
 /** The sentence with those that lead up to it: "That drawing. I said Monday. Make it Friday." */
 function readLeadIn(sentence, sentences, isMonologue) {
@@ -39,19 +37,20 @@ function measureEvidence(leadIn) {
   const sentence = leadIn.at(-1);
   if (
     hasCue(sentence, 'nextMeeting') ||
-    getProbability(sentence, 'next', 'hypothetical', 'done') > 0.6
+    getProbability(sentence, 'next', 'hypothetical', 'done') > MAX_UNRELATED_PROBABILITY
   )
     return 0;
   // "Monday, then." reopens the date that was just given.
   const isBareDate = sentence.terms.length === 0;
-  const isPlainReport = getProbability(sentence, 'report') > 0.5 && !hasCue(sentence, 'correction');
+  const isPlainReport = hasLikelyLabel(sentence, 'report') && !hasCue(sentence, 'correction');
   const hasCorrectionCue = leadIn.some((other) =>
     hasCue(other, 'correction', 'interruption', 'absence'),
   );
+  const cueEvidence = hasCorrectionCue || isBareDate ? CORRECTION_CUE_EVIDENCE : 0;
   return Math.min(
     1,
     getMaximum(leadIn, (other) => getProbability(other, 'correct', 'moved')) +
-      (isPlainReport ? 0 : MIN_EVIDENCE + 0.35 * (hasCorrectionCue || isBareDate)),
+      (isPlainReport ? 0 : MIN_EVIDENCE + cueEvidence),
   );
 }
 
@@ -64,47 +63,6 @@ function addRelatedTerms(line) {
       ...getNounTerms(tokens.filter((token) => !token.isPlaceNoun)),
     ],
   };
-}
-
-/** In a list such as "Resin Thursday, and I'll see the creamery", a date concerns only its own clause. */
-function getDatedTerms(sentence) {
-  const { tokens, terms, dueDate } = sentence;
-  if (!dueDate || hasCue(sentence, 'correction', 'supersededDate', 'negation')) return terms;
-  const clause = tokens.filter(({ clauseIndex }) => clauseIndex === dueDate.clauseIndex);
-  return getNounTerms(clause).length > 0 ? getTerms(clause) : terms;
-}
-
-function scoreTarget(line, leadIn, parties) {
-  const sentence = leadIn.at(-1);
-  const lastIndex = Math.max(line.sentences.at(-1).index, line.correction?.index ?? 0);
-  const remarks = leadIn.filter(({ index }) => index > lastIndex);
-  const countShared = (terms) =>
-    terms.filter((term) => remarks.some((remark) => includesTerm(getDatedTerms(remark), term)))
-      .length;
-  const hasToken = (isMatch) => remarks.some(({ tokens }) => tokens.some(isMatch));
-  const reference = sumBy(
-    [
-      [1.5, Math.min(countShared(line.terms) + countShared(line.verbTerms), 1.5)],
-      [1, Math.min(countShared(line.relatedTerms), 1)],
-      [
-        1.2,
-        hasToken(
-          (token) => token !== sentence.dueDate && token.date && token.date === line.dueDate?.date,
-        ),
-      ],
-      [0.7, hasToken(({ party }) => isSameParty(party, line.owner))],
-      [
-        1.1,
-        sentence.index - lastIndex <= NEARBY_DISTANCE &&
-          remarks.every(({ siteNounCount }) => siteNounCount === 0),
-      ],
-    ],
-    ([weight, value]) => weight * value,
-  );
-  const isByPromiser =
-    line.sentences.find(({ dueDate }) => dueDate)?.speaker === sentence.speaker ||
-    isSameParty(getSpeakerParty(sentence.speaker, parties), line.owner);
-  return reference + (reference > 0 && isByPromiser ? 0.8 : -0.3) - (line.dueDate ? 0 : 0.5);
 }
 
 /** Whether the lead-in names a task and rules out its date: "Friday's no good for the seam." */
@@ -147,7 +105,7 @@ function isDistinct(containingLine, target, leadIn) {
 
 /** "Monday." in reply to "Make it Monday" confirms that date, and corrects no other. */
 function isRepeatedDate({ index, terms, dueDate, speaker }, sentences) {
-  const before = sentences.slice(Math.max(0, index - 2), index);
+  const before = sentences.slice(Math.max(0, index - REPETITION_WINDOW), index);
   return (
     terms.length === 0 &&
     before.some(
@@ -179,7 +137,11 @@ export function applyCorrections(spokenLines, nextMeeting, { sentences, parties,
     );
     const target = findBest(
       candidates.reverse(),
-      (line) => scoreTarget(line, leadIn, parties) + 1.5 * evidence + line.confidence - 1,
+      (line) =>
+        scoreCorrectionTarget(line, leadIn, parties) +
+        EVIDENCE_WEIGHT * evidence +
+        line.confidence -
+        1,
       MIN_SCORE,
     );
     if (!target || isDistinct(containingLine, target, leadIn)) continue;
@@ -196,7 +158,7 @@ export function applyCorrections(spokenLines, nextMeeting, { sentences, parties,
       line === containingLine ||
       (line !== target &&
         line.kind !== 'update' &&
-        line.confidence < 0.8 &&
+        line.confidence < MIN_RETAINED_CONFIDENCE &&
         leadIn.includes(line.statement));
     lines = lines
       .filter((line) => !isReplaced(line))

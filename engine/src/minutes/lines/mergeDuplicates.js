@@ -8,6 +8,13 @@ import { compareByPosition, isConfident } from './confidence.js';
 const MIN_SIMILARITY = 0.95;
 const MIN_CITED_CONFIDENCE = 0.3;
 const RECAP_LENGTH = 14;
+const REVERSE_COVERAGE_FACTOR = 0.8;
+const MAX_SHARED_COUNT = 3;
+const RECAP_BONUS = 0.45;
+const DECISION_PENALTY = 0.1;
+const OTHER_OWNER_PENALTY = 0.5;
+
+const WEIGHTS = { sharedTerm: 0.15, owner: 0.15, date: 0.15, verb: 0.25, confidence: 0.01 };
 
 const getAllTerms = (line) => [...line.terms, ...line.subjectTerms];
 
@@ -20,14 +27,14 @@ function scoreAgreement(first, second, isSame) {
 function measureSimilarity(earlier, later, isRecap) {
   const coverage = Math.max(
     getCoverage(later.terms, getAllTerms(earlier)),
-    0.8 * getCoverage(earlier.terms, later.terms),
+    REVERSE_COVERAGE_FACTOR * getCoverage(earlier.terms, later.terms),
   );
   if (coverage === 0) return 0;
-  const recapBonus = isRecap ? 0.45 : 0;
-  if (later.kind === 'decision')
-    return (
-      coverage + recapBonus + 0.15 * Math.min(countSharedTerms(later.terms, earlier.terms), 3) - 0.1
-    );
+  const recapBonus = isRecap ? RECAP_BONUS : 0;
+  if (later.kind === 'decision') {
+    const sharedCount = Math.min(countSharedTerms(later.terms, earlier.terms), MAX_SHARED_COUNT);
+    return coverage + recapBonus + WEIGHTS.sharedTerm * sharedCount - DECISION_PENALTY;
+  }
   const ownerAgreement = scoreAgreement(earlier.owner, later.owner, isSameParty);
   const dateAgreement = scoreAgreement(
     earlier.dueDate,
@@ -42,8 +49,10 @@ function measureSimilarity(earlier, later, isRecap) {
   // Two tasks can concern one thing. They are one task only if something else agrees as well.
   if (!isRecap && isConfident(later) && Math.max(ownerAgreement, dateAgreement, verbAgreement) <= 0)
     return 0;
-  const ownerScore = ownerAgreement < 0 ? -0.5 : 0.15 * ownerAgreement;
-  return coverage + recapBonus + ownerScore + 0.15 * dateAgreement + 0.25 * verbAgreement;
+  const ownerScore = ownerAgreement < 0 ? -OTHER_OWNER_PENALTY : WEIGHTS.owner * ownerAgreement;
+  return (
+    coverage + recapBonus + ownerScore + WEIGHTS.date * dateAgreement + WEIGHTS.verb * verbAgreement
+  );
 }
 
 function mergeLines(earlier, later) {
@@ -83,7 +92,7 @@ function isOutranked(line, lines) {
   );
 }
 
-/** Folds a recap or a repetition into the line that it repeats. A task can repeat an earlier item. */
+/** Merges a recap or a repetition into the line that it repeats. A task can repeat an earlier item. */
 export function mergeDuplicates(lines, { sentences }) {
   const recapIndexes = sentences
     .filter((sentence) => hasCue(sentence, 'recap'))
@@ -104,7 +113,7 @@ export function mergeDuplicates(lines, { sentences }) {
       !line.isCommand &&
       findBest(
         merged.filter(isComparable),
-        (other) => measureSimilarity(other, line, isRecap) + other.confidence / 100,
+        (other) => measureSimilarity(other, line, isRecap) + WEIGHTS.confidence * other.confidence,
         MIN_SIMILARITY,
       );
     if (original) merged[merged.indexOf(original)] = mergeLines(original, line);

@@ -1,5 +1,5 @@
-import { getProbability } from '../classifier/labels.js';
-import { findBest, listUnique } from '../text/collections.js';
+import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
+import { findBest, listUnique, weighFeatures } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { countSharedTerms } from '../text/terms.js';
 import { isConfident } from './confidence.js';
@@ -9,10 +9,26 @@ const FOLLOW_UP_LENGTH = 2;
 const MIN_TARGET_SCORE = 1.4;
 const MIN_CANCELLATION_PROBABILITY = 0.3;
 const MIN_TARGET_CONFIDENCE = 0.3;
+const MAX_UNRELATED_PROBABILITY = 0.6;
+const MIN_REPLACEMENT_PROBABILITY = 0.4;
+const MAX_DIRECT_DISTANCE = 3;
+const NEARBY_DISTANCE = 2;
+const MAX_SHARED_TERM_COUNT = 2;
+
+const TARGET_WEIGHTS = {
+  reversalOverlap: 0.7,
+  nearbyOverlap: 0.4,
+  contextOverlap: 0.4,
+  isDirect: 1.5,
+  isReplaced: 1.1,
+};
 
 function isReversal(sentence) {
   if (!hasCue(sentence, 'reversal') || sentence.isQuestion) return false;
-  return getProbability(sentence, 'report', 'hypothetical', 'chat', 'done', 'commit') < 0.6;
+  return (
+    getProbability(sentence, 'report', 'hypothetical', 'chat', 'done', 'commit') <
+    MAX_UNRELATED_PROBABILITY
+  );
 }
 
 function scoreTarget(line, reversal, sentences) {
@@ -24,14 +40,16 @@ function scoreTarget(line, reversal, sentences) {
   const terms = listUnique([...line.terms, ...line.subjectTerms, ...(line.spokenTerms ?? [])]);
   const isDirect =
     surroundings.filter(({ index, nounTerms }) => index <= reversal.index && nounTerms.length > 0)
-      .length === 0 && reversal.index - lastIndex <= 3;
+      .length === 0 && reversal.index - lastIndex <= MAX_DIRECT_DISTANCE;
   const isReplaced =
     line.kind === 'decision' &&
     surroundings.some(
-      (other) => other.index >= reversal.index && getProbability(other, 'decide') > 0.4,
+      (other) =>
+        other.index >= reversal.index &&
+        getProbability(other, 'decide') > MIN_REPLACEMENT_PROBABILITY,
     );
   const nearbySentences = surroundings.filter(
-    ({ index }) => index <= reversal.index && index >= reversal.index - 2,
+    ({ index }) => index <= reversal.index && index >= reversal.index - NEARBY_DISTANCE,
   );
   const countShared = (others) =>
     Math.min(
@@ -39,7 +57,7 @@ function scoreTarget(line, reversal, sentences) {
         terms,
         others.flatMap((other) => other.terms),
       ),
-      2,
+      MAX_SHARED_TERM_COUNT,
     );
   if (!isDirect && countShared(isReplaced ? surroundings : [reversal]) === 0) return 0;
   const previous = sentences[reversal.index - 1];
@@ -54,13 +72,14 @@ function scoreTarget(line, reversal, sentences) {
     getProbability(reversal, 'reject', 'decide', 'correct') < MIN_CANCELLATION_PROBABILITY
   )
     return 0;
-  return (
-    0.7 * countShared([reversal]) +
-    0.4 * countShared(nearbySentences) +
-    0.4 * countShared(surroundings) +
-    Number(isDirect) * 1.5 +
-    Number(isReplaced) * 1.1
-  );
+  const features = {
+    reversalOverlap: countShared([reversal]),
+    nearbyOverlap: countShared(nearbySentences),
+    contextOverlap: countShared(surroundings),
+    isDirect,
+    isReplaced,
+  };
+  return weighFeatures(features, TARGET_WEIGHTS);
 }
 
 /** Whether the meeting came back to a decision's subject, found fault with it, and decided anew. */
@@ -78,7 +97,7 @@ function isSuperseded(line, lines, sentences) {
       return false;
     const leadIn = sentences.slice(start, later.sentences.at(-1).index + 1);
     const isReopened = leadIn.some(
-      (sentence) => hasCue(sentence, 'reversal') || getProbability(sentence, 'reject') > 0.5,
+      (sentence) => hasCue(sentence, 'reversal') || hasLikelyLabel(sentence, 'reject'),
     );
     return (
       isReopened && leadIn.filter(({ terms }) => countSharedTerms(ownTerms, terms) > 0).length > 1

@@ -45,7 +45,7 @@ function markKnownParties(tokens, parties, { words, patterns }) {
     )
     .map((match) => ({
       ...match,
-      start: match.start - Number(words.honorific.has(tokens[match.start - 1]?.norm)),
+      start: words.honorific.has(tokens[match.start - 1]?.norm) ? match.start - 1 : match.start,
     }));
   return replaceMatches(tokens, matches, (name, { party }) => [
     mergeTokens(name, { pos: 'NAME', kind: 'party', party }),

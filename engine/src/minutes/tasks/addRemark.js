@@ -1,23 +1,28 @@
-import { getProbability } from '../classifier/labels.js';
+import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
 import { hasCue } from '../text/patterns.js';
 import { listForeignSentences } from './continuesThread.js';
 import { isBareActor } from './findStatementOwner.js';
 
 const MIN_REPLY_PROBABILITY = 0.3;
+const MAX_REPORT_PROBABILITY = 0.5;
+const MAX_BARE_DATE_REPORT_PROBABILITY = 0.85;
 
 const hasDueDate = ({ sentences }) => sentences.some(({ dueDate }) => dueDate);
+
+/** The number of unrelated sentences that may separate a remark from its thread. */
+const getMaxForeignCount = (thread) => (hasDueDate(thread) ? 0 : 1);
 
 function isReply(thread, sentence, sentences) {
   const foreignCount = listForeignSentences(thread, sentence, sentences).length;
   const isDated = hasDueDate(thread);
-  if (!sentence.dueDate)
+  if (!sentence.dueDate) {
+    if (foreignCount > getMaxForeignCount(thread)) return false;
+    const correctionProbability = foreignCount === 0 ? getProbability(sentence, 'correct') : 0;
     return (
-      foreignCount <= Number(!isDated) &&
-      getProbability(sentence, 'accept', 'agree') +
-        (foreignCount === 0) * getProbability(sentence, 'correct') >
-        MIN_REPLY_PROBABILITY
+      getProbability(sentence, 'accept', 'agree') + correctionProbability > MIN_REPLY_PROBABILITY
     );
-  if (getProbability(sentence, 'next', 'hypothetical', 'done') > 0.5 || hasCue(sentence, 'absence'))
+  }
+  if (hasLikelyLabel(sentence, 'next', 'hypothetical', 'done') || hasCue(sentence, 'absence'))
     return false;
   const isByPromiser = thread.sentences.some(
     ({ dueDate, speaker }) => dueDate && speaker === sentence.speaker,
@@ -31,9 +36,11 @@ function isReply(thread, sentence, sentences) {
         isByPromiser &&
         sentences[sentence.index - 1].speaker !== sentence.speaker)
     );
+  const maxProbability =
+    sentence.nounTerms.length === 0 ? MAX_BARE_DATE_REPORT_PROBABILITY : MAX_REPORT_PROBABILITY;
   return (
-    foreignCount <= 1 &&
-    getProbability(sentence, 'report', 'chat') < (sentence.nounTerms.length === 0 ? 0.85 : 0.5)
+    foreignCount <= getMaxForeignCount(thread) &&
+    getProbability(sentence, 'report', 'chat') < maxProbability
   );
 }
 
@@ -46,7 +53,7 @@ export function addRemark(thread, sentence, sentences) {
       (isBareActor(sentence) && sentence.index === thread.sentences.at(-1).index + 1);
     if (
       !isAboutTask ||
-      listForeignSentences(thread, sentence, sentences).length > Number(!hasDueDate(thread))
+      listForeignSentences(thread, sentence, sentences).length > getMaxForeignCount(thread)
     )
       return false;
   }

@@ -1,4 +1,4 @@
-import { getProbability } from '../classifier/labels.js';
+import { hasLikelyLabel } from '../classifier/labels.js';
 import { cleanTokens, isPersonalPronoun, trimPhrase } from '../compose/cleanTokens.js';
 import { findSubject } from '../compose/findSubject.js';
 import { countTextWords, limitWords, MAX_LINE_WORDS } from '../compose/limitWords.js';
@@ -11,20 +11,24 @@ import { capitalizeText, countWords, isDate, isWord, splitClauses } from '../tex
 import { readFactTokens } from '../topics/readFactTokens.js';
 
 const MAX_DEFECT_WORDS = 18;
+const FRAGMENT_PROBABILITY_WEIGHT = 2;
+const ACTION_PROBABILITY_WEIGHT = 3;
+const PRONOUN_PENALTY = 0.5;
+const CONTENTLESS_PENALTY = 1;
 
 /** The sentence of a thread that says best what is to be done. */
 function selectStatement({ statements }, lexicon) {
   return findBest(statements, ({ action, spokenAction, probability }) => {
-    if (!action) return probability * 2;
+    if (!action) return probability * FRAGMENT_PROBABILITY_WEIGHT;
     const isContentless =
       lexicon.words.lightVerb.has(spokenAction.verb) &&
       getNounTerms(spokenAction.complement).length === 0;
     const hasPronoun = action.complement.some((token) => isPersonalPronoun(token, lexicon));
     return (
       (scoreAction(action, lexicon) + scoreAction(spokenAction, lexicon)) / 2 +
-      probability * 3 -
-      0.5 * hasPronoun -
-      isContentless
+      probability * ACTION_PROBABILITY_WEIGHT -
+      (hasPronoun ? PRONOUN_PENALTY : 0) -
+      (isContentless ? CONTENTLESS_PENALTY : 0)
     );
   });
 }
@@ -57,8 +61,7 @@ function writeDefect(action, sentence, context) {
   const instruction = writeAction(action, context);
   const text = `${problem}: ${instruction.text}`;
   const isUsable =
-    getProbability(source, 'report', 'decide', 'moved') > 0.5 &&
-    countTextWords(text) <= MAX_LINE_WORDS;
+    hasLikelyLabel(source, 'report', 'decide', 'moved') && countTextWords(text) <= MAX_LINE_WORDS;
   return isUsable ? { tokens: [...tokens, ...instruction.tokens], text } : undefined;
 }
 

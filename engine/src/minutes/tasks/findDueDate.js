@@ -1,16 +1,16 @@
-import { getProbability } from '../classifier/labels.js';
+import { getProbability, hasLikelyLabel, LIKELY_PROBABILITY } from '../classifier/labels.js';
 import { restatesDate } from '../dates/restatesDate.js';
 import { hasCue, hasMatch, isCoveredBy } from '../text/patterns.js';
 import { countSharedTerms, getNounTerms } from '../text/terms.js';
 import { isNoun, isVerb } from '../text/tokens.js';
 
-/** Whether the next speaker turns the date down: "Could you do Wednesday?" "No, sorry." */
+/** Whether the next speaker declines the date: "Could you do Wednesday?" "No, sorry." */
 function isDeclined(sentence, { sentences, language }) {
   const reply = sentences[sentence.index + 1];
   return (
     reply?.turnIndex === sentence.turnIndex + 1 &&
     reply.nounTerms.length <= 1 &&
-    getProbability(sentence, 'accept', 'commit') < (sentence.isQuestion ? 1 : 0.5) &&
+    getProbability(sentence, 'accept', 'commit') < (sentence.isQuestion ? 1 : LIKELY_PROBABILITY) &&
     hasMatch(reply.tokens, language.lexicon.patterns.refusal) &&
     !hasMatch(reply.tokens, language.lexicon.patterns.concession)
   );
@@ -61,7 +61,7 @@ function isSmallTalk(sentence) {
     kind !== 'deadline' &&
     sentence.terms.length > 0 &&
     !sentence.action &&
-    getProbability(sentence, 'chat', 'question') > 0.5
+    hasLikelyLabel(sentence, 'chat', 'question')
   );
 }
 
@@ -85,6 +85,6 @@ export function findDueDate(thread, context) {
       !isIncidental(sentence, thread, context),
   );
   const isLikely = (sentence) =>
-    getProbability(sentence, 'report', 'reject', 'hypothetical', 'object') < 0.5;
+    getProbability(sentence, 'report', 'reject', 'hypothetical', 'object') < LIKELY_PROBABILITY;
   return (firm.findLast(isLikely) ?? dated.findLast(isLikely) ?? dated.at(-1))?.dueDate;
 }

@@ -1,4 +1,4 @@
-import { getProbability } from '../classifier/labels.js';
+import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
 import { findBest } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { isLikely } from './continuesThread.js';
@@ -13,6 +13,10 @@ import {
 
 const MAX_LOOKBACK = 4;
 const MAX_ASSENT_LENGTH = 4;
+const DATED_REPLY_BONUS = 0.7;
+const AGENT_BONUS = 0.7;
+const UNSOLICITED_PENALTY = 0.55;
+const MIN_OWNER_SCORE = 0.1;
 
 function isRequest({ sentence, action, owner }) {
   const isOffer = Boolean(action?.agent) && owner?.speaker === sentence.speaker;
@@ -44,7 +48,7 @@ function listAcceptors({ sentences, statements, replies }, { parties, spontaneit
   // Agreeing with a request to someone else, or with a remark that asks nobody, accepts no task.
   const isMereAssent = (reply) =>
     !reply.dueDate &&
-    !(reply.action?.agent && getProbability(reply, 'commit', 'accept') > 0.5) &&
+    !(reply.action?.agent && hasLikelyLabel(reply, 'commit', 'accept')) &&
     (isAddressed
       ? reply.speaker !== addressee.speaker
       : !isAsked && reply.tokens.length <= MAX_ASSENT_LENGTH && !reply.action);
@@ -62,8 +66,8 @@ function listAcceptors({ sentences, statements, replies }, { parties, spontaneit
     owner: getSpeakerOwner(reply, parties),
     score:
       getProbability(reply, 'accept', 'agree', 'commit') +
-      (reply === sentences.find(({ dueDate }) => dueDate) ? 0.7 : 0) -
-      (isAsked ? 0 : 0.55) -
+      (reply === sentences.find(({ dueDate }) => dueDate) ? DATED_REPLY_BONUS : 0) -
+      (isAsked ? 0 : UNSOLICITED_PENALTY) -
       (reply.tokens.length === 1 && !reply.dueDate ? spontaneity : 0),
   }));
 }
@@ -97,7 +101,7 @@ function findImpliedOwner({ statements, sentences }, context) {
   const answersComplaint =
     statement.action?.source &&
     statement.action.source.speaker !== dated?.speaker &&
-    getProbability(dated, 'accept') > 0.5;
+    hasLikelyLabel(dated, 'accept');
   return (
     dated &&
     (findAddressee(statement, context) ??
@@ -138,14 +142,14 @@ export function findOwner(thread, context) {
       )
       .map(({ owner, probability, sentence, action }) => ({
         owner,
-        score: probability + getProbability(sentence, 'commit') + (action?.agent ? 0.7 : 0),
+        score: probability + getProbability(sentence, 'commit') + (action?.agent ? AGENT_BONUS : 0),
       })),
     ...listAcceptors(thread, context),
   ];
   const owner = findBest(
     candidates.filter((candidate) => candidate.owner),
     ({ score }) => score,
-    0.1,
+    MIN_OWNER_SCORE,
   )?.owner;
   if (owner?.isTrade) return findFirmNearby(owner, context) ?? owner;
   // In a recording the one who accepts is only "Speaker 2", unless the request called them by name.

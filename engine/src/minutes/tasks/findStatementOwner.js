@@ -8,6 +8,8 @@ import { capitalizeText, isNoun, isWord, joinTokens, splitClauses } from '../tex
 
 const MAX_LOOKBACK = 4;
 const MAX_TRADE_MODIFIERS = 2;
+const MAX_REQUEST_PROBABILITY = 0.75;
+
 // A firm's name is preferred to a bare trade that was spoken up to this many sentences later.
 const NAME_PREFERENCE = 2.5;
 
@@ -109,7 +111,8 @@ function findAgentOwner(agent, sentence, context) {
     words.thirdPersonPronoun.has(agent.norm) && !isListenerPronoun(agent, lexicon);
   if (isThirdPerson) return findMentionedParty(sentence, context, agent);
   const isOffer =
-    words.speakerPronoun.has(agent.norm) && getProbability(sentence, 'request') < 0.75;
+    words.speakerPronoun.has(agent.norm) &&
+    getProbability(sentence, 'request') < MAX_REQUEST_PROBABILITY;
   return isOffer ? getSpeakerOwner(sentence, context.parties) : undefined;
 }
 

@@ -13,6 +13,8 @@ const MIN_ESTABLISHED_PROBABILITY = 0.45;
 const MAX_SENTENCE_GAP = 6;
 const MAX_TURN_GAP = 2;
 const OPEN_THREAD_COUNT = 3;
+const MIN_DATED_PROMISE_PROBABILITY = 0.3;
+const MIN_UNDATED_PROMISE_PROBABILITY = 0.7;
 
 function isWithinExchange(thread, sentence, sentences) {
   const last = thread.sentences.at(-1);
@@ -81,8 +83,8 @@ function mayStateTask(sentence, { language }) {
 /** A date given in answer to a question or a complaint is a promise, even with no task verb. */
 function isBarePromise(sentence) {
   return sentence.dueDate
-    ? getProbability(sentence, 'accept', 'moved') > 0.3
-    : getProbability(sentence, 'accept') > 0.7;
+    ? getProbability(sentence, 'accept', 'moved') > MIN_DATED_PROMISE_PROBABILITY
+    : getProbability(sentence, 'accept') > MIN_UNDATED_PROMISE_PROBABILITY;
 }
 
 /** Groups request, acceptance, date and restatement into one thread for each task. */
@@ -94,12 +96,15 @@ export function linkThreads(usedSentences, context) {
     const earlierSentences = sentence.dueDate
       ? [...lineSentences, ...listDatedTaskSentences(threads)]
       : [];
-    const openThreads = threads
+    const recentThreads = threads
       .slice(-OPEN_THREAD_COUNT)
       .filter((thread) => isWithinExchange(thread, sentence, sentences))
       .filter((thread) => !returnsToEarlierLine(thread, sentence, earlierSentences, sentences))
-      .reverse()
-      .sort((first, second) => isEstablished(second) - isEstablished(first));
+      .reverse();
+    const openThreads = [
+      ...recentThreads.filter(isEstablished),
+      ...recentThreads.filter((thread) => !isEstablished(thread)),
+    ];
     const isStatement = mayStateTask(sentence, context);
     if (
       !isStatement &&

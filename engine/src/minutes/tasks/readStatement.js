@@ -1,4 +1,4 @@
-import { getProbability, TASK_LABELS } from '../classifier/labels.js';
+import { getProbability, LIKELY_PROBABILITY, TASK_LABELS } from '../classifier/labels.js';
 import { cleanTokens } from '../compose/cleanTokens.js';
 import { resolveAction } from '../compose/resolveAction.js';
 import { getTerms } from '../text/terms.js';
@@ -36,7 +36,7 @@ export function readStatement(sentence, context) {
   const selected = sentence.action;
   const isFragment =
     sentence.nounTerms.length > 0 &&
-    (probability > 0.5 || !sentence.tokens.some(isVerb)) &&
+    (probability > LIKELY_PROBABILITY || !sentence.tokens.some(isVerb)) &&
     probability > getProbability(sentence, 'accept');
   if (!selected && isFragment) return { sentence, probability };
   const impliedAction = {

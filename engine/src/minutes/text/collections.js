@@ -41,3 +41,10 @@ export function applyFactors(score, factors) {
     score,
   );
 }
+
+/** Converts each boolean of `flags` to a feature value: `scale` if true, otherwise 0. */
+export function scaleFlags(flags, scale) {
+  return Object.fromEntries(
+    Object.entries(flags).map(([name, isSet]) => [name, isSet ? scale : 0]),
+  );
+}

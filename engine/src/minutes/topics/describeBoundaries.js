@@ -1,6 +1,5 @@
-import { getProbability } from '../classifier/labels.js';
+import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
 import { isAnaphor } from '../compose/cleanTokens.js';
-import { getMaximum } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { getCoverage } from '../text/terms.js';
 import { splitBefore } from '../text/tokens.js';
@@ -12,6 +11,9 @@ const NEAR_LENGTH = 4;
 export const REVIEW_GAP_LENGTH = 6;
 const MAX_RESPONSE_PROBABILITY = 0.6;
 const RESPONSE_LABELS = ['accept', 'agree', 'reject', 'commit', 'correct', 'propose', 'object'];
+const MIN_NEW_SUBJECT_WEIGHT = 1.5;
+const SPONTANEITY_WINDOW_FACTOR = 2;
+const CLOSING_SHARE = 0.125;
 
 /** The sentences at which a topic may start: each announcement, and else one for each segment. */
 function listCandidates(sentences) {
@@ -23,7 +25,7 @@ function listCandidates(sentences) {
     if (openings.length > 0) return openings;
     return (
       segment.find(
-        (sentence) => sentence.nounTerms.length > 0 || getProbability(sentence, 'topic') > 0.5,
+        (sentence) => sentence.nounTerms.length > 0 || hasLikelyLabel(sentence, 'topic'),
       ) ?? []
     );
   });
@@ -45,7 +47,7 @@ function countWordsBySpeaker(sentences) {
 function describeCohesion(sentence, context) {
   const { sentences, spontaneity } = context;
   const { index } = sentence;
-  const windowLength = Math.round(WINDOW_LENGTH * (1 + 2 * spontaneity));
+  const windowLength = Math.round(WINDOW_LENGTH * (1 + SPONTANEITY_WINDOW_FACTOR * spontaneity));
   const before = sentences.slice(Math.max(0, index - windowLength), index);
   const after = sentences.slice(index, index + windowLength);
   const [earlier, later] = [before, after].map((part) => createProfile(part, context));
@@ -61,7 +63,7 @@ function describeCohesion(sentence, context) {
       before.slice(-WINDOW_LENGTH).flatMap(({ terms }) => terms),
     ),
     introducesSubject: getSubjects(sentence, context).some(
-      (subject) => !earlier.has(subject) && later.get(subject) > 1.5,
+      (subject) => !earlier.has(subject) && later.get(subject) > MIN_NEW_SUBJECT_WEIGHT,
     ),
   };
 }
@@ -97,15 +99,14 @@ function describeDialogue(sentence, context) {
     opensTopic: sentence.opensTopic,
     hasLead: hasCue(sentence, 'topicLead', 'otherBusiness'),
     raisesSubject: hasVocabularyCue(tokens, 'raising', context),
-    hasHandoverCue: context.spontaneity * hasVocabularyCue(tokens, 'handover', context),
+    hasHandoverCue: hasVocabularyCue(tokens, 'handover', context) ? context.spontaneity : 0,
     responseProbability: getProbability(sentence, ...RESPONSE_LABELS),
     isAnswer: Boolean(previous?.isQuestion) && previous.speaker !== sentence.speaker,
     startsWithAnaphor: isAnaphor(tokens, 0, language.lexicon),
-    resumesTopic: getMaximum(
-      sentences.slice(Math.max(0, index - 1), index + NEAR_LENGTH),
-      (other) => Number(hasCue(other, 'reversal', 'interruption')),
-    ),
-    isNearEnd: sentences.length - index < Math.min(WINDOW_LENGTH, sentences.length / 8),
+    resumesTopic: sentences
+      .slice(Math.max(0, index - 1), index + NEAR_LENGTH)
+      .some((other) => hasCue(other, 'reversal', 'interruption')),
+    isNearEnd: sentences.length - index < Math.min(WINDOW_LENGTH, sentences.length * CLOSING_SHARE),
   };
 }
 

@@ -4,6 +4,21 @@ import { hasVocabularyCue } from './vocabulary.js';
 
 export const MAX_HEADING_LENGTH = 6;
 const MAX_CANDIDATE_SENTENCES = 100;
+const MAX_FRAGMENT_LENGTH = 4;
+const SENTENCE_DECAY = 0.93;
+const PHRASE_DECAY = 0.8;
+const MENTION_EXPONENT = 0.75;
+
+const FACTORS = {
+  announced: 1.5,
+  siteNoun: 2,
+  genericNoun: 0.4,
+  compound: 1.4,
+  attached: 0.5,
+  meetingTitle: 0.3,
+  quantity: 0.4,
+  incidentalPlace: 0.4,
+};
 
 /** A phrase with what is attached to it or joined by "and", up to MAX_HEADING_LENGTH tokens. */
 export function widenPhrase(phrase, { tokens, phrases, cues }) {
@@ -27,25 +42,34 @@ function scorePhrase(phrase, sentence, passage, context) {
     sentence.opensTopic ||
     (position === 1 && passage[0].opensTopic && passage[0].phrases.length === 0);
   const factors = [
-    [1.5, isAnnounced],
-    [2 - spontaneity, phrase.tokens.some((token) => token.isSiteNoun && !token.isGenericNoun)],
-    [0.4, phrase.tokens.at(-1).isGenericNoun],
-    [1.4, phrase.terms.length > 1],
-    [0.5, phrase.isAttached],
-    [0.3, hasVocabularyCue(sentence.tokens, 'meetingTitle', context)],
-    [0.4, phrase.tokens.slice(0, -1).some(({ pos }) => pos === 'NUM')],
-    [0.4, phrase.tokens.length === 1 && phrase.tokens[0].isPlaceNoun && sentence.tokens.length > 4],
+    [FACTORS.announced, isAnnounced],
+    [
+      FACTORS.siteNoun - spontaneity,
+      phrase.tokens.some((token) => token.isSiteNoun && !token.isGenericNoun),
+    ],
+    [FACTORS.genericNoun, phrase.tokens.at(-1).isGenericNoun],
+    [FACTORS.compound, phrase.terms.length > 1],
+    [FACTORS.attached, phrase.isAttached],
+    [FACTORS.meetingTitle, hasVocabularyCue(sentence.tokens, 'meetingTitle', context)],
+    [FACTORS.quantity, phrase.tokens.slice(0, -1).some(({ pos }) => pos === 'NUM')],
+    [
+      FACTORS.incidentalPlace,
+      phrase.tokens.length === 1 &&
+        phrase.tokens[0].isPlaceNoun &&
+        sentence.tokens.length > MAX_FRAGMENT_LENGTH,
+    ],
   ];
   // What is spoken of all through the meeting does not tell one topic from another.
   const distinctiveness =
     mentionCount /
     Math.sqrt(Math.min(...phrase.terms.map((term) => sentenceCountsByTerm.get(term))));
   const positionDecay =
-    (0.93 ** position * 0.8 ** sentence.phrases.indexOf(phrase)) ** (1 - spontaneity);
+    (SENTENCE_DECAY ** position * PHRASE_DECAY ** sentence.phrases.indexOf(phrase)) **
+    (1 - spontaneity);
   const score =
     (1 - getProbability(sentence, 'chat', 'next')) *
     distinctiveness ** spontaneity *
-    mentionCount ** (0.75 * (1 - spontaneity)) *
+    mentionCount ** (MENTION_EXPONENT * (1 - spontaneity)) *
     positionDecay;
   return applyFactors(score, factors);
 }

@@ -1,16 +1,31 @@
-import { getProbability } from '../classifier/labels.js';
-import { getMaximum, sumBy } from '../text/collections.js';
+import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
+import { getMaximum, sumBy, weighFeatures } from '../text/collections.js';
 import { findCue, hasCue } from '../text/patterns.js';
 import { countSharedTerms, getCoverage, getNounTerms } from '../text/terms.js';
 
 const MIN_ANNOUNCEMENT_SCORE = 0.55;
-const ECHO_WINDOW = 5;
+const OVERLAP_WINDOW = 5;
 const COHESION_WINDOW = 10;
 const LOOKAHEAD = 3;
 const CLOSURE_WINDOW = 5;
 const MIN_CONTENT_COUNT = 1.5;
 // In spontaneous speech, one subject takes this many more sentences.
 const SPONTANEITY_CONTENT_COUNT = 16;
+const HEADING_WINDOW = 3;
+const MAX_QUESTION_CHAT_PROBABILITY = 0.85;
+const MAX_SEGMENT_CONTENT_COUNT = 0.5;
+const MIN_CLOSURE_PROBABILITY = 0.5;
+const MIN_SPONTANEITY = 0.5;
+const RESPONSE_LABELS = ['chat', 'accept', 'reject', 'agree', 'commit', 'correct', 'hypothetical'];
+const CLOSURE_LABELS = ['reject', 'accept', 'agree', 'commit', 'decide', 'assign', 'done', 'moved'];
+
+const CUE_WEIGHTS = {
+  isStandardHeading: 0.6,
+  hasOtherCue: 0.25,
+  startsSegmentWithPlace: 0.55,
+  continuesSegmentWithPlace: 0.35,
+};
+const PENALTY_WEIGHTS = { isContinuation: 0.35, termOverlap: 0.3, isOffSite: 0.2 };
 
 /** Counts the sentences that have a noun, each weighted by its probability of being on topic. */
 export function countContentSentences(sentences) {
@@ -34,15 +49,15 @@ function scoreAnnouncement(sentence, passage, { isAboutSite }) {
   if ((sentence.nounTerms.length === 0 || sentence.dueDate?.kind === 'deadline') && !isCued)
     return 0;
   const namesPlace =
-    findCue(sentence, 'placeHeading')?.start < 3 &&
+    findCue(sentence, 'placeHeading')?.start < HEADING_WINDOW &&
     !sentence.dueDate &&
     !previous?.isQuestion &&
-    sentence.phrases[0]?.start < 3 &&
+    sentence.phrases[0]?.start < HEADING_WINDOW &&
     !sentence.phrases[0].tokens.some(({ isGenericNoun }) => isGenericNoun);
   const isAnswer =
     previous?.isQuestion &&
     previous.speaker !== sentence.speaker &&
-    getProbability(previous, 'chat') < 0.85 &&
+    getProbability(previous, 'chat') < MAX_QUESTION_CHAT_PROBABILITY &&
     !hasCue(previous, 'otherBusiness');
   // A fragment that follows a statement in the same segment adds to it: "The gate's stuck. The big one."
   const isApposition =
@@ -52,26 +67,27 @@ function scoreAnnouncement(sentence, passage, { isAboutSite }) {
         (other) =>
           other.segmentIndexes.at(-1) === sentence.segmentIndexes[0] &&
           other.nounTerms.length > 0 &&
-          getProbability(other, 'report', 'question', 'request', 'topic') > 0.5,
+          hasLikelyLabel(other, 'report', 'question', 'request', 'topic'),
       ) && !sentence.tokens[0].isDiscourseMarker;
-  const penalties = [
-    [0.35, isAnswer || isApposition],
-    [
-      0.3,
-      getCoverage(
-        sentence.nounTerms,
-        passage.slice(-ECHO_WINDOW).flatMap(({ terms }) => terms),
-      ),
-    ],
-    [0.2, isAboutSite && sentence.siteNounCount === 0],
-  ];
-  const bonus =
-    (hasCue(sentence, 'standardHeading') ? 0.6 : 0.25 * isCued) +
-    namesPlace * (previous?.segmentIndexes.at(-1) === sentence.segmentIndexes[0] ? 0.35 : 0.55);
-  return (
-    getProbability(sentence, 'topic') +
-    (bonus || -sumBy(penalties, ([weight, value]) => weight * value))
-  );
+  const penalties = {
+    isContinuation: isAnswer || isApposition,
+    termOverlap: getCoverage(
+      sentence.nounTerms,
+      passage.slice(-OVERLAP_WINDOW).flatMap(({ terms }) => terms),
+    ),
+    isOffSite: isAboutSite && sentence.siteNounCount === 0,
+  };
+  const isStandardHeading = hasCue(sentence, 'standardHeading');
+  const startsSegment = previous?.segmentIndexes.at(-1) !== sentence.segmentIndexes[0];
+  const cues = {
+    isStandardHeading,
+    hasOtherCue: isCued && !isStandardHeading,
+    startsSegmentWithPlace: namesPlace && startsSegment,
+    continuesSegmentWithPlace: namesPlace && !startsSegment,
+  };
+  const probability = getProbability(sentence, 'topic');
+  const bonus = weighFeatures(cues, CUE_WEIGHTS);
+  return bonus > 0 ? probability + bonus : probability - weighFeatures(penalties, PENALTY_WEIGHTS);
 }
 
 /** Whether someone raises a new matter unannounced, once the one before has been settled. */
@@ -80,44 +96,21 @@ function startsSubtopic(sentence, passage, upcoming, { isAboutSite, isMonologue,
     .slice(-COHESION_WINDOW)
     .filter(({ segmentIndexes }) => segmentIndexes.includes(sentence.segmentIndexes[0]));
   if (
-    countContentSentences(sameSegment) > 0.5 ||
+    countContentSentences(sameSegment) > MAX_SEGMENT_CONTENT_COUNT ||
     sentence.nounTerms.length === 0 ||
     hasCue(sentence, 'consequence', 'recap')
   )
     return false;
   if (isAboutSite && upcoming.slice(0, 2).every(({ siteNounCount }) => siteNounCount === 0))
     return false;
-  if (
-    getProbability(
-      sentence,
-      'chat',
-      'accept',
-      'reject',
-      'agree',
-      'commit',
-      'correct',
-      'hypothetical',
-    ) > 0.5
-  )
-    return false;
+  if (hasLikelyLabel(sentence, ...RESPONSE_LABELS)) return false;
   const closure = getMaximum(passage.slice(-CLOSURE_WINDOW), (other) =>
-    getProbability(
-      other,
-      'reject',
-      'accept',
-      'agree',
-      'commit',
-      'decide',
-      'assign',
-      'done',
-      'moved',
-    ),
+    getProbability(other, ...CLOSURE_LABELS),
   );
-  if (
-    closure < 0.5 &&
-    !((isMonologue || spontaneity > 0.5) && countContentSentences(passage) > COHESION_WINDOW)
-  )
-    return false;
+  const isLongPassage =
+    (isMonologue || spontaneity > MIN_SPONTANEITY) &&
+    countContentSentences(passage) > COHESION_WINDOW;
+  if (closure < MIN_CLOSURE_PROBABILITY && !isLongPassage) return false;
   return (
     countSharedTerms(
       listSpecificTerms(upcoming),

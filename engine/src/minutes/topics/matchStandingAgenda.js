@@ -1,9 +1,10 @@
 import { listWords } from '../sentences/attendees.js';
-import { findBest } from '../text/collections.js';
+import { findBest, weighFeatures } from '../text/collections.js';
 import { countSharedTerms, isSameTerm } from '../text/terms.js';
 
 const MIN_SCORE = 0.25;
 const MIN_WORD_LENGTH = 3;
+const WEIGHTS = { headingOverlap: 2, relatedOverlap: 1, termShare: 1, relatedShare: 0.5 };
 
 /** The heading of the standing agenda under which a passage belongs, if any. */
 export function matchStandingAgenda({ sentences, headingTerms }, { meeting, language }) {
@@ -20,12 +21,13 @@ export function matchStandingAgenda({ sentences, headingTerms }, { meeting, lang
       const relatedTerms = [...lexicon.maps.agendaKeyword]
         .filter(([keyword]) => terms.some((term) => isSameTerm(term, stemWord(keyword))))
         .flatMap(([, related]) => related.split(' ').map(stemWord));
-      return (
-        2 * countSharedTerms(terms, headingTerms) +
-        countSharedTerms(relatedTerms, headingTerms) +
-        measureShare(terms) +
-        0.5 * measureShare(relatedTerms)
-      );
+      const features = {
+        headingOverlap: countSharedTerms(terms, headingTerms),
+        relatedOverlap: countSharedTerms(relatedTerms, headingTerms),
+        termShare: measureShare(terms),
+        relatedShare: measureShare(relatedTerms),
+      };
+      return weighFeatures(features, WEIGHTS);
     },
     MIN_SCORE,
   );

@@ -13,12 +13,17 @@ const MIN_CUED_OBJECTION_PROBABILITY = 0.15;
 const MIN_OBJECTION_PROBABILITY = 0.65;
 const MAX_OBJECTION_WORDS = 45;
 const REPLY_LENGTH = 2;
+const MAX_SPONTANEITY = 0.5;
 
 export function isObjection(sentence, { spontaneity }) {
   const probability = getProbability(sentence, 'object');
   if (sentence.isQuestion) return false;
   if (hasCue(sentence, 'formalObjection')) return true;
-  if (isConditionalAssent(sentence) && sentence.nounTerms.length > 0 && spontaneity < 0.5)
+  if (
+    isConditionalAssent(sentence) &&
+    sentence.nounTerms.length > 0 &&
+    spontaneity < MAX_SPONTANEITY
+  )
     return true;
   if (hasCue(sentence, 'objection', 'notice'))
     return probability > MIN_CUED_OBJECTION_PROBABILITY + spontaneity / 2;

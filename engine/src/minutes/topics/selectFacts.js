@@ -1,4 +1,4 @@
-import { getProbability } from '../classifier/labels.js';
+import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
 import { sortByDescending } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { getCoverage, getNounTerms } from '../text/terms.js';
@@ -15,6 +15,9 @@ const SENTENCES_PER_FACT = 25;
 const MAX_PART_COUNT = 3;
 const STATEMENT_LABELS = ['report', 'done', 'moved', 'object', 'decide', 'topic'];
 const MIN_STATEMENT_PROBABILITY = 0.2;
+const MIN_NOTE_PROBABILITY = 0.6;
+const MIN_TOPIC_PROBABILITY = 0.4;
+const DICTATED_SENTENCES_PER_FACT = 2;
 
 /** Whether a later "scrap the ramp" names what a sentence describes. */
 function isWithdrawn(sentence, reversals) {
@@ -28,13 +31,16 @@ function isWithdrawn(sentence, reversals) {
 /** A clause with its own subject, or a note such as "No accidents" or "Two loads of sand". */
 function isSelfContained({ sentence, tokens }, context) {
   if (hasDependentOpener(tokens, context) || hasDanglingPronoun(tokens, context)) return false;
-  const isSpecific = sentence.siteNounCount + hasCue(sentence, 'defect') > 1;
+  const minSiteNounCount = hasCue(sentence, 'defect') ? 1 : 2;
+  const isSpecific = sentence.siteNounCount >= minSiteNounCount;
   if (context.isMonologue) return true;
   if (getVocabulary(context).words.deicticOpener.has(tokens[0].norm) && !isSpecific) return false;
   if (getNounTerms(tokens).length === 0) return false;
   const isNote =
     hasCue(sentence, 'incident') ||
-    (sentence.phrases.length > 1 && isSpecific && getProbability(sentence, 'report') > 0.6);
+    (sentence.phrases.length > 1 &&
+      isSpecific &&
+      getProbability(sentence, 'report') > MIN_NOTE_PROBABILITY);
   return (
     isNote ||
     (!isVerb(tokens[0]) && splitClauses(tokens).some((clause) => isClause(clause, context)))
@@ -49,7 +55,7 @@ function isSubjectLabel({ sentence, tokens }, context) {
     tokens.length > 0 &&
     !tokens.some((token) => isVerb(token) || token.pos === 'PRON') &&
     countWords(tokens) <= MAX_LABEL_WORD_COUNT &&
-    getProbability(sentence, 'topic') > 0.4 &&
+    getProbability(sentence, 'topic') > MIN_TOPIC_PROBABILITY &&
     !hasCue(sentence, 'topicLead', 'topicCommand') &&
     !hasVocabularyCue(sentence.tokens, 'meetingTitle', context)
   );
@@ -84,8 +90,7 @@ function linkFacts(candidates, context) {
  */
 export function selectFacts(sentences, context) {
   const reversals = context.sentences.filter(
-    (sentence) =>
-      hasCue(sentence, 'reversal') && getProbability(sentence, 'reject', 'decide') > 0.5,
+    (sentence) => hasCue(sentence, 'reversal') && hasLikelyLabel(sentence, 'reject', 'decide'),
   );
   const candidates = sentences
     .filter(
@@ -98,7 +103,10 @@ export function selectFacts(sentences, context) {
       return { sentence, tokens, score: scoreFact(sentence, tokens, context) };
     });
   const maxCount =
-    MIN_FACT_COUNT + Math.floor(sentences.length / (context.isMonologue ? 2 : SENTENCES_PER_FACT));
+    MIN_FACT_COUNT +
+    Math.floor(
+      sentences.length / (context.isMonologue ? DICTATED_SENTENCES_PER_FACT : SENTENCES_PER_FACT),
+    );
   return sortByDescending(linkFacts(candidates, context), ({ parts }) => parts[0].score)
     .filter(
       ({ parts: [{ score, sentence }] }, rank) =>

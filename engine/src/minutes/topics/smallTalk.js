@@ -1,4 +1,4 @@
-import { getProbability } from '../classifier/labels.js';
+import { getProbability, LIKELY_PROBABILITY } from '../classifier/labels.js';
 import { sumBy } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { countContentSentences } from './markTopicOpenings.js';
@@ -11,15 +11,21 @@ const LOOKAHEAD = 3;
 const MAX_FOLLOWING_CHAT_COUNT = 1.5;
 const MAX_PREAMBLE_SHARE = 0.15;
 const MIN_PREAMBLE_CHAT_SHARE = 0.3;
+const MAX_ON_TOPIC_CHAT_PROBABILITY = 0.4;
 
 function isOnTopic(sentence, context) {
   const next = context.sentences[sentence.index + 1];
   if (hasCue(sentence, 'topicCommand', 'standardHeading', 'review')) return true;
-  if (sentence.nounTerms.length === 0 || getProbability(sentence, 'chat') > 0.4) return false;
+  if (
+    sentence.nounTerms.length === 0 ||
+    getProbability(sentence, 'chat') > MAX_ON_TOPIC_CHAT_PROBABILITY
+  )
+    return false;
   const following = context.sentences.slice(sentence.index + 1, sentence.index + 1 + LOOKAHEAD);
   const isFollowedByChat =
     sumBy(following, (other) => getProbability(other, 'chat')) > MAX_FOLLOWING_CHAT_COUNT;
-  if (sentence.opensTopic) return !isFollowedByChat || getProbability(next, 'chat') < 0.5;
+  if (sentence.opensTopic)
+    return !isFollowedByChat || getProbability(next, 'chat') < LIKELY_PROBABILITY;
   return !isFollowedByChat && (sentence.siteNounCount > 0 || !context.isAboutSite);
 }
 
@@ -31,7 +37,11 @@ function isCallToOrder(sentence, context) {
     sentence.opensTopic ||
     hasCue(sentence, 'review') ||
     hasVocabularyCue(sentence.tokens, 'meetingTitle', context);
-  return isCall && getProbability(sentence, 'next') < 0.5 && chatShare > MIN_PREAMBLE_CHAT_SHARE;
+  return (
+    isCall &&
+    getProbability(sentence, 'next') < LIKELY_PROBABILITY &&
+    chatShare > MIN_PREAMBLE_CHAT_SHARE
+  );
 }
 
 /** The index of the sentence that ends the greetings and small talk at the start of a meeting. */

@@ -17,6 +17,7 @@ const OPENING_LENGTH = 5;
 const CLOSING_LENGTH = 8;
 const MIN_OTHER_BUSINESS_POSITION = 0.7;
 const INVITATION_DISTANCE = 3;
+const MIN_EARLY_WEIGHT = 0.5;
 
 /** The subjects that a passage mentions more than once, the most frequent first. */
 function rankSubjects(passage, context) {
@@ -29,7 +30,7 @@ function rankSubjects(passage, context) {
       subject,
       weight,
       share: weight / totalWeight,
-      isEarly: earlyWeights.get(subject) > 0.5,
+      isEarly: earlyWeights.get(subject) > MIN_EARLY_WEIGHT,
     }));
 }
 

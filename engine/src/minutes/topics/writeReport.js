@@ -1,4 +1,4 @@
-import { getProbability, TASK_LABELS } from '../classifier/labels.js';
+import { getProbability, LIKELY_PROBABILITY, TASK_LABELS } from '../classifier/labels.js';
 import { formatLabel } from '../compose/findSubject.js';
 import { writeStatement } from '../compose/writeStatement.js';
 import { getSpeakerParty } from '../sentences/attendees.js';
@@ -14,16 +14,20 @@ import { getVocabulary } from './vocabulary.js';
 
 const EXPLANATION_DISTANCE = 2;
 const ANTECEDENT_DISTANCE = 5;
+const REPLY_WINDOW = 3;
+const CONDITION_LOOKAHEAD = 2;
+const MIN_REJECTION_PROBABILITY = 0.6;
+const MIN_OUTCOME_PROBABILITY = 0.7;
 
 function isRejectedProposal(sentence, { sentences, spontaneity }) {
   const isProposal =
-    getProbability(sentence, 'propose') > 0.5 + spontaneity / 2 &&
+    getProbability(sentence, 'propose') > LIKELY_PROBABILITY + spontaneity / 2 &&
     getNounTerms(sentence.action?.complement ?? []).length > 0;
-  const replies = sentences.slice(sentence.index + 1, sentence.index + 4);
+  const replies = sentences.slice(sentence.index + 1, sentence.index + 1 + REPLY_WINDOW);
   return (
     isProposal &&
     !hasCue(sentence, 'negation') &&
-    replies.some((reply) => getProbability(reply, 'reject') > 0.6)
+    replies.some((reply) => getProbability(reply, 'reject') > MIN_REJECTION_PROBABILITY)
   );
 }
 
@@ -72,25 +76,28 @@ function isStated(sentence, lines) {
   const explainsCorrection = ({ correction }) =>
     correction?.turnIndex === sentence.turnIndex &&
     Math.abs(correction.index - sentence.index) <= EXPLANATION_DISTANCE;
-  const isFinding = getProbability(sentence, 'report') >= 0.5 || reportsDefect(sentence);
+  const isFinding =
+    getProbability(sentence, 'report') >= LIKELY_PROBABILITY || reportsDefect(sentence);
   return lines.some(
     (line) =>
       line.statement === sentence ||
       explainsCorrection(line) ||
       (line.sources.includes(sentence) &&
         !isFinding &&
-        getProbability(sentence, 'decide', ...TASK_LABELS) > 0.7) ||
+        getProbability(sentence, 'decide', ...TASK_LABELS) > MIN_OUTCOME_PROBABILITY) ||
       (line.sentences.includes(sentence) && (line.isCommand || !isFinding)),
   );
 }
 
 /** The decision that an objection refers to without naming it: "That's a variation." */
 function findOpposedDecision(objection, lines) {
-  if (objection.siteNounCount > Number(hasCue(objection, 'notice'))) return undefined;
+  const maxSiteNounCount = hasCue(objection, 'notice') ? 1 : 0;
+  if (objection.siteNounCount > maxSiteNounCount) return undefined;
+  const lookahead = hasCue(objection, 'condition') ? CONDITION_LOOKAHEAD : 0;
   return lines.find(
     ({ kind, sentences }) =>
       kind === 'decision' &&
-      sentences[0].index <= objection.index + 2 * hasCue(objection, 'condition') &&
+      sentences[0].index <= objection.index + lookahead &&
       objection.index - sentences.at(-1).index <= ANTECEDENT_DISTANCE,
   );
 }

@@ -8,6 +8,9 @@ const NUMBER_WEIGHT = 2;
 const FUZZY_MATCH_FACTOR = 0.75;
 const MIN_FUZZY_LENGTH = 4;
 const OWNER_WEIGHT = 0.3;
+const GENERIC_NOUN_FACTOR = 0.7;
+const SECONDARY_NOUN_FACTOR = 1.5;
+const MAX_SHORT_TERM_LENGTH = 6;
 
 /** The thing that an item is about counts fully. Its verb and its place are shared by many items. */
 function weighTerms({ tokens, phrases }) {
@@ -16,8 +19,8 @@ function weighTerms({ tokens, phrases }) {
     const isObject = token.isSubjectNoun && object.tokens.includes(token) && !token.isPlaceNoun;
     const weight =
       (isObject ? 1 : ATTRIBUTE_WEIGHT) *
-      (token.isGenericNoun ? 0.7 : 1) *
-      (token.isSubjectNoun && !isObject && !token.isPlaceNoun ? 1.5 : 1);
+      (token.isGenericNoun ? GENERIC_NOUN_FACTOR : 1) *
+      (token.isSubjectNoun && !isObject && !token.isPlaceNoun ? SECONDARY_NOUN_FACTOR : 1);
     return token.terms.map((term) => ({ term, weight, isGeneric: token.isGenericNoun }));
   });
 }
@@ -63,13 +66,13 @@ function isFuzzyMatch(spoken, term) {
   return (
     term.length >= MIN_FUZZY_LENGTH &&
     spoken.slice(0, 2) === term.slice(0, 2) &&
-    distance(spoken, term) <= (term.length > 6 ? 2 : 1)
+    distance(spoken, term) <= (term.length > MAX_SHORT_TERM_LENGTH ? 2 : 1)
   );
 }
 
 /** How clearly a sentence speaks of an earlier item. From about 1 it names the item. */
 export function scoreMention(sentence, item) {
-  if (sentence.terms.length === 0) return NUMBER_WEIGHT * mentionsNumber(sentence, item);
+  if (sentence.terms.length === 0) return mentionsNumber(sentence, item) ? NUMBER_WEIGHT : 0;
   const specificTerms = getTerms(
     sentence.tokens.filter((token) => !token.isPlaceNoun && !token.isGenericNoun),
   );
