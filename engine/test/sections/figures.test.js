@@ -34,6 +34,9 @@ test.each([
   ['de', 'Sonnig, am Morgen neun, am Nachmittag zwanzig.', '9', '20'],
   ['en', 'The cold store is running and holds four degrees.', null, null],
   ['en', 'Six to nine degrees. Anchors drilled. Eight metres, fifteen degrees.', '6', '9'],
+  ['en', 'It was five degrees when I arrived.', '5', null],
+  ['de', 'Um sieben Uhr drei Grad.', '3', null],
+  ['en', 'The heating was filled and is circulating at forty degrees.', null, null],
   ['de', 'Im Keller sind es zwölf Grad.', null, null],
   ['en', 'Screed laid on level minus one.', null, null],
   ['de', 'Minus drei bis plus vier Grad.', '-3', '4'],
@@ -127,6 +130,16 @@ test.each([
   ['de', 'Firma Roth hat zwei Wände gemauert.', ''],
   ['de', 'Estrich in Haus zwei.', ''],
   ['de', 'Zwei Maurer sind krank.', ''],
+  ['en', 'Four roofers. Anchor twelve is grouted.', 'Roofers 4'],
+  ['en', 'Four roofers. Kitchens came for six and seven.', 'Roofers 4'],
+  ['en', 'Four roofers. Plant, a hoist and two mast climbers.', 'Roofers 4'],
+  ['en', 'Four roofers. Deliveries, radiators 12, basins 6.', 'Roofers 4'],
+  ['en', 'Labour. Hale, four. Voltec, six.', 'Hale 4 Voltec 6'],
+  ['de', 'Vier Maurer, DN 400.', 'Maurer 4'],
+  ['de', 'Vier Maurer. Decke, Takt zwei, ausgeschalt.', 'Maurer 4'],
+  ['de', 'Roth mit vier Mann, vereinbart waren sechs.', 'Roth 4'],
+  ['de', 'Firma Roth, Erdbau, sieben.', 'Roth 7'],
+  ['de', 'Maurer drei. Bei den Maurern waren es vier.', 'Maurer 4'],
 ])('in %s, "%s" gives the head counts "%s"', async (language, text, expected) => {
   expect(listValues(await draftDiary(language, text), 'workforce').join(' ')).toBe(expected);
 });

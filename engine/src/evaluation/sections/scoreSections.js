@@ -18,13 +18,25 @@ function listDraftRows(sectionValues, sectionKey) {
   return [...rows.values()];
 }
 
-/** Pairs the rows of a list by their first field. A row without a partner is paired with `{}`. */
-function pairRows({ isList, fields: [{ key }] }, expectedRows, actualRows) {
+/**
+ * Pairs the rows of a list by their first field. A label without a name takes a remaining row with
+ * equal values. A row without a partner is paired with `{}`.
+ */
+function pairRows({ isList, fields: [{ key }, ...valueFields] }, expectedRows, actualRows) {
   if (!isList) return [{ expected: expectedRows[0] ?? {}, actual: actualRows[0] ?? {} }];
   const unpaired = new Set(actualRows);
-  const pairs = expectedRows.map((expected) => {
+  const hasName = (expected) => expected[key].length > 0;
+  const orderedRows = [
+    ...expectedRows.filter(hasName),
+    ...expectedRows.filter((row) => !hasName(row)),
+  ];
+  const pairs = orderedRows.map((expected) => {
     const actual = [...unpaired].find((row) =>
-      expected[key].every((stem) => containsStem(row[key], stem)),
+      hasName(expected)
+        ? expected[key].every((stem) => containsStem(row[key], stem))
+        : valueFields.every(
+            (field) => !(field.key in expected) || String(expected[field.key]) === row[field.key],
+          ),
     );
     unpaired.delete(actual);
     return { expected, actual: actual ?? {}, rowName: expected[key].join(' ') };

@@ -75,8 +75,18 @@ export function assignFirms(sentence, context) {
       namedFirm && !namedFirm.isCertain
         ? words.slice(namedFirm.start, mention.start).join(' ')
         : '';
-    const isAtWork = startsWithCue(words.slice(mention.end).join(' '), vocabulary.activity);
-    mentions.push({ ...mention, firm, firmText, isAtWork, isAddition, sentence });
+    const textAfter = words.slice(mention.end).join(' ');
+    mentions.push({
+      ...mention,
+      firm,
+      firmText,
+      firmLinkText: words.slice(firm?.end, mention.start).join(' '),
+      textBefore: words.slice(0, mention.start).join(' '),
+      textAfter,
+      isAtWork: startsWithCue(textAfter, vocabulary.activity),
+      isAddition,
+      sentence,
+    });
   }
   return mentions;
 }

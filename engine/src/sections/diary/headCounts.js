@@ -3,6 +3,14 @@ import { capitalizeText } from '../../minutes/text/tokens.js';
 import { containsCue, equalsCue, startsWithCue } from '../text/cues.js';
 import { listContentWords, splitWords } from '../text/words.js';
 import { assignFirms } from './assignFirms.js';
+import {
+  hasPlausibleSize,
+  hasStaffingLink,
+  isIdentifier,
+  isInventoryEntry,
+  isListEntry,
+  namesPeople,
+} from './countEvidence.js';
 import { listNames } from './findFirm.js';
 
 /** "Voltec were here. They had 4 men." */
@@ -37,22 +45,23 @@ function isCrewEntry(
   );
 }
 
+/** "Hale 4" has the form of "Pin 4", so it counts people only in a list of crews. */
+function isBareHeadCount(mention, { isAboutWorkforce, listsCrews, adjoinsCrewList }, vocabulary) {
+  if (hasStaffingLink(mention, vocabulary)) return isAboutWorkforce;
+  return listsCrews || (adjoinsCrewList && isListEntry(mention));
+}
+
 /** A count needs a firm or a trade. A name that may be neither needs more evidence of people. */
-function isHeadCount(
-  mention,
-  isAboutWorkforce,
-  { notAttendance, total, firmPronoun, genericRole },
-) {
+function isHeadCount(mention, evidence, vocabulary) {
+  const { notAttendance, total, firmPronoun, genericRole } = vocabulary;
   const { count, hasNoun, firm, firmText, trade, nearbyText } = mention;
   if (count === null || containsCue(`${firmText} ${nearbyText}`, notAttendance)) return false;
-  if (mention.isInferred && !isAboutWorkforce) return false;
-  if (firm)
-    return (
-      firm.isCertain ||
-      (namesSiteObject(mention)
-        ? hasNoun && (!trade || equalsCue(trade, genericRole))
-        : hasNoun || isAboutWorkforce)
-    );
+  if (!hasPlausibleSize(mention) || isIdentifier(mention, vocabulary)) return false;
+  if (isInventoryEntry(mention, vocabulary)) return false;
+  if (mention.isInferred && !evidence.isAboutWorkforce) return false;
+  if (firm?.isCertain) return true;
+  if (firm && namesSiteObject(mention)) return hasNoun && (!trade || equalsCue(trade, genericRole));
+  if (firm) return hasNoun || isBareHeadCount(mention, evidence, vocabulary);
   // "They brought an apprentice" is part of a firm's count.
   return (
     Boolean(trade) && !containsCue(nearbyText, total) && !startsWithCue(nearbyText, firmPronoun)
@@ -67,6 +76,25 @@ function isNewTrade({ trade }, headCounts, { genericRole, incidentalRole }) {
   );
 }
 
+/** Describes what a sentence and its neighbours say about the workforce. */
+function collectEvidence(
+  { sentence, mentions, previousSentence, followsCount, nextMention },
+  { workforceTopic, staffingPhrase },
+) {
+  const listsCrews =
+    mentions.some(namesPeople) || containsCue(sentence.text, [workforceTopic, staffingPhrase]);
+  const adjoinsCrew =
+    followsCount ||
+    startsWithCue(previousSentence?.text ?? '', workforceTopic) ||
+    nextMention?.firm?.isCertain ||
+    (nextMention?.trade && !nextMention.isInferred);
+  return {
+    listsCrews,
+    adjoinsCrewList: adjoinsCrew && mentions[0]?.firm?.start === 0,
+    isAboutWorkforce: listsCrews || adjoinsCrew,
+  };
+}
+
 function listHeadCounts(context) {
   const { sentences, vocabulary } = context;
   const headCounts = [];
@@ -79,16 +107,16 @@ function listHeadCounts(context) {
       (mention, index, allMentions) =>
         !mention.isInferred || isCrewEntry(mention, allMentions, vocabulary),
     );
-    const [nextMention] = mentionsBySentence[sentence.index + 1] ?? [];
-    const isAboutWorkforce =
-      followsCount ||
-      nextMention?.firm?.isCertain ||
-      (nextMention?.trade && !nextMention.isInferred) ||
-      mentions.some(
-        ({ hasNoun, firm, isInferred }) => (hasNoun || firm?.isCertain) && !isInferred,
-      ) ||
-      containsCue(sentence.text, [vocabulary.workforceTopic, vocabulary.staffingPhrase]) ||
-      startsWithCue(previousSentence?.text ?? '', vocabulary.workforceTopic);
+    const evidence = collectEvidence(
+      {
+        sentence,
+        mentions,
+        previousSentence,
+        followsCount,
+        nextMention: mentionsBySentence[sentence.index + 1]?.[0],
+      },
+      vocabulary,
+    );
     const [first] = mentions;
     const refersBack =
       containsCue(sentence.text, vocabulary.firmPronoun) ||
@@ -98,7 +126,7 @@ function listHeadCounts(context) {
     }
     headCounts.push(
       ...mentions
-        .filter((mention) => isHeadCount(mention, isAboutWorkforce, vocabulary))
+        .filter((mention) => isHeadCount(mention, evidence, vocabulary))
         .filter(
           (mention) =>
             !mention.isIndefinite || (followsCount && isNewTrade(mention, headCounts, vocabulary)),
@@ -108,6 +136,12 @@ function listHeadCounts(context) {
   return headCounts;
 }
 
+/** "Malern" is the dative of "Maler". */
+function isSameName(firstName, secondName) {
+  const normalizeName = (name) => name.toLowerCase().replace(/(?<=er|eure)n$/, '');
+  return normalizeName(firstName) === normalizeName(secondName);
+}
+
 /**
  * Gives each firm or trade one row. Of a firm's counts in one sentence it keeps the highest, and a
  * later sentence replaces that. A count without a firm or trade gets no row.
@@ -115,7 +149,8 @@ function listHeadCounts(context) {
 export function extractHeadCounts({ fields: [nameField, countField] }, context) {
   const rows = new Map();
   for (const { firm, trade, count, isAddition, sentence } of listHeadCounts(context)) {
-    const name = firm?.name ?? capitalizeText(trade);
+    const spokenName = firm?.name ?? capitalizeText(trade);
+    const name = [...rows.keys()].find((rowName) => isSameName(rowName, spokenName)) ?? spokenName;
     const earlierCount = rows.get(name)?.sentence === sentence ? rows.get(name).count : 0;
     rows.set(name, {
       count: isAddition ? earlierCount + count : Math.max(earlierCount, count),

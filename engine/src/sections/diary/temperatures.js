@@ -96,11 +96,20 @@ function hasImpliedUnit(text, { condition, airCondition, weatherTopic, outdoors,
   );
 }
 
+/** In "The chilled water is flowing at 7 degrees", nothing refers to the weather. */
+function isMaterialReading({ before }, { figureText }, vocabulary) {
+  return (
+    containsCue(before, vocabulary.material) &&
+    !containsCue(figureText, [...listWeatherCues(vocabulary), vocabulary.dayPart])
+  );
+}
+
 function readSentence(sentence, followsTemperature, vocabulary) {
   const { figureText } = sentence;
   const numbers = [...figureText.matchAll(NUMBER)]
     .map((match) => describeNumber(match, vocabulary))
-    .filter((number) => isAirTemperature(number, sentence, vocabulary));
+    .filter((number) => isAirTemperature(number, sentence, vocabulary))
+    .filter((number) => !isMaterialReading(number, sentence, vocabulary));
   const isAboutTemperature =
     numbers.some(({ isExplicit }) => isExplicit) ||
     containsCue(figureText, [
@@ -120,7 +129,7 @@ function readSentence(sentence, followsTemperature, vocabulary) {
     .map(({ text, degrees }) => ({
       degrees,
       value: isFahrenheit ? `${text} °F` : text,
-      isLow: containsCue(sentence.todayText, vocabulary.lowMarker),
+      isLow: containsCue(sentence.todayText, [vocabulary.lowMarker, vocabulary.startOfDay]),
       sentence,
     }));
 }

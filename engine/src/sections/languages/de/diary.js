@@ -28,6 +28,8 @@ export const temperatureChange =
   'tagsüber|nachts|~mittags?|später|maximal|minimal|(?:ge)?stieg(?:en)?|gefallen|hoch|rauf|runter';
 export const temperatureWord = `${temperatureChange}|spitze|werte|tagesverlauf|anfangs|mehr|immerhin|knapp|fast|höchstens|vielleicht|sogar|nacht|frühe|sonnenaufgang|zuletzt|drüber|gehabt|erreicht|gemessen|geworden|gerade|bereits|kaum|geklettert|mild|warm|kalt|heiß`;
 export const lowMarker = 'tiefst~|minim~|morgens?|früh|nachts?';
+export const startOfDay =
+  'frühe|~beginn|anfangs?|ankunft|sonnenaufgang|als ich (?:an)?kam|um [4-9](?::\\d+)?(?! ?°| grad)';
 export const dayPart =
   'früh|morgens|nachts|tagsüber|~mittags|am (?:morgen|~mittag)|in der (?:früh|nacht)';
 export const temperatureLimit =
@@ -54,6 +56,9 @@ export const workEnd =
 export const measure = 'stunden?|tage?|tonnen?|~meter|[cm]m|paletten?|minuten|prozent';
 export const numberLabel =
   '~(?:nummer|abschnitt|achse|reihe|feld|pfahl|schacht|station|position|index|phase)(?:e?[nr]?)';
+export const singularVerb = 'ist|war|wurde|wird|hat';
+export const inventoryTopic =
+  '(?:an )?(?:~geräte?n?|geräteeinsatz|maschinen|material|~lieferung(?:en)?|~geliefert)';
 export const otherTopic =
   '~lieferung(?:en)?|regie~|stundenlohn~|unf[aä]lle?|~ausfall|behinderung(?:en)?|stillstand|wartezeit|beschwerden?|prüfung(?:en)?|fotos?|überstunden|~übung';
 export const adverb =
@@ -92,11 +97,13 @@ export const ownStaff = 'eigene~|unsere~|von uns|wir (?:selbst|selber|waren (?:h
 export const ownStaffName = 'Eigenes Personal';
 export const total = 'insgesamt|gesamt~|zusammen|summe|macht';
 export const notAttendance =
-  'brauch~|benötig~|soll~|müss~|erwart~|~gefordert|angekündigt|krank~|fehl(?:t|en|ten?)|zu wenig|~verletz~|geschnitten|gestürzt|umgeknickt|nach hause|heim|unterwiesen|ohne|besuch~|ermahnt|nicht (?:gekommen|erschienen|da)|abgesagt|bestellt|unterweisung|will|woll(?:en|ten?)|wurden? ~geliefert|~(?:gemeinde|stadt)rat|anwohner~|nachbarn|studenten|(?:zu|an)ge(?:schaut|sehen|guckt)|rundgang|(?:bau|ordnungs|umwelt|denkmal)amt|~behörde|berufsgenossenschaft|eingeplant|davon ein|(?:mann|leute) (?:standen|warteten)|beschwert|polizei|besichtig~';
+  'brauch~|benötig~|soll~|müss~|erwart~|~gefordert|angekündigt|(?:zugesagt|versprochen|geplant|vereinbart|vorgesehen) (?:war|sind|hatte)~|krank~|fehl(?:t|en|ten?)|zu wenig|~verletz~|geschnitten|gestürzt|umgeknickt|nach hause|heim|unterwiesen|ohne|besuch~|ermahnt|nicht (?:gekommen|erschienen|da)|abgesagt|bestellt|unterweisung|will|woll(?:en|ten?)|wurden? ~geliefert|~(?:gemeinde|stadt)rat|anwohner~|nachbarn|studenten|(?:zu|an)ge(?:schaut|sehen|guckt)|rundgang|(?:bau|ordnungs|umwelt|denkmal)amt|~behörde|berufsgenossenschaft|eingeplant|davon ein|(?:mann|leute) (?:standen|warteten)|beschwert|polizei|besichtig~';
 
 // Each rule rewrites a count that is given indirectly, as `[cue, replacement]`.
 export const countRules = [
   ['(\\d+) stück', '$1'],
+  // In "Firma Roth, Erdbau, 7", the trade only describes the firm.
+  ['(firma \\p{L}+), \\p{L}+, (\\d+)', '$1, $2'],
   // "Sepp mit 2 Helfern, also 3" states the sum.
   [
     '(?<=^\\D+)(?:das (?:ist|sind) (?:\\S+ ){1,2})?(?:und|plus|mit) (?:sein~|ihr~|ein~|\\d+)(?: \\d+)?[^,\\d]*, (?:also|macht|das sind|zusammen) (?:mit )?(\\d+)(?: mann| personen)?',

@@ -31,6 +31,8 @@ export const temperatureChange =
 export const temperatureWord = `${temperatureChange}|first|thing|overnight|later|early|max|min|high|low|tops|maybe|barely|(?:cold|warm|hott|high|low)est|arrival|mid|best|peak|top|mercury|nearly|already|almost|touch~|pushing|nudg~|managed|crept|struggled|never|once|better|saw|seen|get|made|much|most|warmer|higher|hit|mild|warm|cold|hot`;
 export const lowMarker =
   'lows?|lowest|min|minimum|morning|overnight|night|first thing|dawn|early|down to';
+export const startOfDay =
+  'sun[ -]?(?:up|rise)|daybreak|first light|breakfast|start(?:ed)?|arriv(?:al|ed)|(?:got|came|pulled) (?:in|here|there)|opened up|at [4-9](?::\\d+)?(?! ?°| degree)';
 export const dayPart =
   'first thing|overnight|(?:this|in the) (?:morning|afternoon)|(?:by|at|after|around) (?:lunch~|dinner~|midday|noon|dawn|sun[ -]?(?:up|rise)|daybreak|first light|breakfast|(?:the )?start|(?:the |early |late |mid[ -]?)?afternoon)|early(?: on)?';
 export const temperatureLimit =
@@ -57,6 +59,9 @@ export const measure =
   'hours?|days?|tons?|tonnes?|met(?:re|er)s?|pallets?|loads?|minutes?|percent|mph';
 export const numberLabel =
   '(?:number|section|phase|bay|grid|row|lane|pile|pier|zone|stage|junction|revision|item)s?';
+export const singularVerb = 'is|was|has';
+export const inventoryTopic =
+  '(?:plant|equipment|machinery|materials?|deliver(?:y|ies))(?=[,:]| w(?:as|ere)| on site| today)';
 export const otherTopic =
   'deliver(?:y|ies)|dayworks?|accidents?|incidents?|delays?|permits?|complaints?|inspections?|instructions?|photos?|tests?|breakdowns?|overtime|drill|muster';
 export const adverb =
@@ -101,6 +106,7 @@ export const notAttendance =
 // Each rule rewrites a count that is given indirectly, as `[cue, replacement]`.
 export const countRules = [
   ['a couple of', '2'],
+  ['(\\d+) (\\p{L}+) (?:from|off) (?:the|an) agency', '$1 agency $2'],
   [
     '(?:our )?own (?:staff|labou?r|men|lads|gang|crew|team)(?:,| was| were)? (\\d+)(?=,|$)|we were (\\d+)(?=,| today|$)',
     '$1$2 of us',

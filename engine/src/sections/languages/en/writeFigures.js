@@ -16,6 +16,7 @@ const FIGURE_RULES = [
     '(\\d\\d?) hundred(?: and)?(?: (\\d\\d?))?',
     (text, hundreds, rest = 0) => hundreds * 100 + Number(rest),
   ],
+  ['(\\d+)[ -]?ish', '$1'],
   ['(\\d+) point (\\d)', '$1.$2'],
   ['(?:minus|negative) (\\d+)', '-$1'],
   [
