@@ -1,5 +1,8 @@
 import { hasCue } from './text/patterns.js';
 
+/** A meeting whose `spontaneity` exceeds this counts as spontaneous speech. */
+export const SPONTANEITY_THRESHOLD = 0.5;
+
 const MIN_SITE_SHARE = 0.33;
 const MIN_SPONTANEITY_SHARE = 0.06;
 const MAX_SPONTANEITY_SHARE = 0.2;

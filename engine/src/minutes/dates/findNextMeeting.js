@@ -1,4 +1,5 @@
 import { getProbability, hasLikelyLabel, TASK_LABELS } from '../classifier/labels.js';
+import { SPONTANEITY_THRESHOLD } from '../describeMeeting.js';
 import { findBest, weighFeatures } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 
@@ -8,7 +9,6 @@ const MIN_MEETING_LENGTH = 15;
 const EXCHANGE_LENGTH = 6;
 const MIN_OPENING_PROBABILITY = 0.2;
 const MIN_NEW_SUBJECT_PROBABILITY = 0.6;
-const MIN_SPONTANEITY = 0.5;
 
 const OPENING_WEIGHTS = {
   probability: 1,
@@ -57,7 +57,7 @@ export function findNextMeeting({ sentences, meetingDay, spontaneity, isMonologu
   // In spontaneous speech, a bare "the first" is rarely a day.
   const hasFutureDate = ({ dueDate }) =>
     dueDate?.date > meetingDay &&
-    !(spontaneity > MIN_SPONTANEITY && dueDate.rule === 'bareOrdinal' && !dueDate.weekday);
+    !(spontaneity > SPONTANEITY_THRESHOLD && dueDate.rule === 'bareOrdinal' && !dueDate.weekday);
   const readExchange = (opening) => {
     const window = sentences.slice(opening.index, opening.index + EXCHANGE_LENGTH);
     const end = window.findIndex(

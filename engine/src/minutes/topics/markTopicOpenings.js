@@ -1,4 +1,5 @@
 import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
+import { SPONTANEITY_THRESHOLD } from '../describeMeeting.js';
 import { getMaximum, sumBy, weighFeatures } from '../text/collections.js';
 import { findCue, hasCue } from '../text/patterns.js';
 import { countSharedTerms, getCoverage, getNounTerms } from '../text/terms.js';
@@ -15,7 +16,6 @@ const HEADING_WINDOW = 3;
 const MAX_QUESTION_CHAT_PROBABILITY = 0.85;
 const MAX_SEGMENT_CONTENT_COUNT = 0.5;
 const MIN_CLOSURE_PROBABILITY = 0.5;
-const MIN_SPONTANEITY = 0.5;
 const RESPONSE_LABELS = ['chat', 'accept', 'reject', 'agree', 'commit', 'correct', 'hypothetical'];
 const CLOSURE_LABELS = ['reject', 'accept', 'agree', 'commit', 'decide', 'assign', 'done', 'moved'];
 
@@ -108,7 +108,7 @@ function startsSubtopic(sentence, passage, upcoming, { isAboutSite, isMonologue,
     getProbability(other, ...CLOSURE_LABELS),
   );
   const isLongPassage =
-    (isMonologue || spontaneity > MIN_SPONTANEITY) &&
+    (isMonologue || spontaneity > SPONTANEITY_THRESHOLD) &&
     countContentSentences(passage) > COHESION_WINDOW;
   if (closure < MIN_CLOSURE_PROBABILITY && !isLongPassage) return false;
   return (

@@ -2,6 +2,7 @@ import { getProbability } from '../classifier/labels.js';
 import { cleanTokens, isListenerPronoun } from '../compose/cleanTokens.js';
 import { writeStatement } from '../compose/writeStatement.js';
 import { isConditionalAssent } from '../decisions/linkExchanges.js';
+import { SPONTANEITY_THRESHOLD } from '../describeMeeting.js';
 import { getSpeakerParty } from '../sentences/attendees.js';
 import { hasCue } from '../text/patterns.js';
 import { capitalizeText, countWords, joinTokens } from '../text/tokens.js';
@@ -13,7 +14,6 @@ const MIN_CUED_OBJECTION_PROBABILITY = 0.15;
 const MIN_OBJECTION_PROBABILITY = 0.65;
 const MAX_OBJECTION_WORDS = 45;
 const REPLY_LENGTH = 2;
-const MAX_SPONTANEITY = 0.5;
 
 export function isObjection(sentence, { spontaneity }) {
   const probability = getProbability(sentence, 'object');
@@ -22,7 +22,7 @@ export function isObjection(sentence, { spontaneity }) {
   if (
     isConditionalAssent(sentence) &&
     sentence.nounTerms.length > 0 &&
-    spontaneity < MAX_SPONTANEITY
+    spontaneity < SPONTANEITY_THRESHOLD
   )
     return true;
   if (hasCue(sentence, 'objection', 'notice'))

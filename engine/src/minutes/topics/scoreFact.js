@@ -1,5 +1,6 @@
 import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
 import { isPersonalPronoun } from '../compose/cleanTokens.js';
+import { SPONTANEITY_THRESHOLD } from '../describeMeeting.js';
 import { applyFactors, weighFeatures } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { getNounTerms } from '../text/terms.js';
@@ -14,7 +15,6 @@ const MIN_TOKEN_COUNT = 2;
 const MIN_CLAUSE_WORD_COUNT = 5;
 const MAX_NOUN_COUNT = 3;
 const MIN_PROPOSAL_PROBABILITY = 0.6;
-const MIN_SPONTANEITY = 0.5;
 const TOPIC_LABEL_WEIGHT = 0.7;
 const SUBJECT_START_TAGS = ['DET', 'NOUN', 'PROPN', 'NUM', 'ADJ', 'PRON'];
 
@@ -77,7 +77,7 @@ function isConversational(sentence, tokens, lexicon) {
 
 function listPenalties(sentence, { tokens, hasFigure, isFinding, isOffSite }, context) {
   const { lexicon } = context.language;
-  const isSpontaneous = context.spontaneity > MIN_SPONTANEITY;
+  const isSpontaneous = context.spontaneity > SPONTANEITY_THRESHOLD;
   const hasPronoun = tokens.some((token) => isPersonalPronoun(token, lexicon));
   const isDeictic = tokens.some(({ norm }) => getVocabulary(context).words.deicticWord.has(norm));
   const isFragment = tokens[0].pos === 'ADP' && countWords(tokens) < MIN_CLAUSE_WORD_COUNT;

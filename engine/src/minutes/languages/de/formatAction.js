@@ -109,7 +109,7 @@ export function toLabelPhrase(tokens) {
 /** Puts the subject first: "kann das Rohr hier laufen", "dann läuft das Rohr hier". */
 export function toAssertion(tokens, isQuestion) {
   const isFronted = words.frontedAdverb.has(tokens[0]?.norm);
-  const [verb, ...rest] = tokens.slice(Number(isFronted));
+  const [verb, ...rest] = isFronted ? tokens.slice(1) : tokens;
   const headIndex = rest.findIndex(({ pos }) => !['DET', 'ADJ', 'NUM'].includes(pos));
   const isSimpleSubject =
     isNoun(rest[headIndex]) && !isNoun(rest[headIndex + 1]) && rest[headIndex + 1]?.pos !== 'NUM';
