@@ -44,4 +44,6 @@ module.exports = {
   testTimeout: 300_000,
   // Each test file also runs a server and a worker.
   maxWorkers: '50%',
+  // A worker keeps the modules of each finished file, and would run out of heap on two cores.
+  workerIdleMemoryLimit: '1GB',
 };

@@ -38,7 +38,7 @@ test('the Export screen itself makes no PDF for a guest', async () => {
   await phone.syncNow();
 
   expect(phone.native.printJobs).toHaveLength(0);
-  expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Share' })).not.toBeOnTheScreen();
 });
 
 test("after signing in, the export continues with the guest's minutes", async () => {

@@ -58,7 +58,7 @@ test('after signing out and a restart, Projects is not reachable', async () => {
   await phone.launchApp();
 
   expect(phone.getRoute().name).toBe('Welcome');
-  expect(screen.queryByText('Projects', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText('Projects', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 test("continuing as a guest opens Projects without the member's data", async () => {

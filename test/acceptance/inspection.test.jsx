@@ -17,7 +17,7 @@ afterAll(() => server.stop());
 
 async function confirmProposals(labels) {
   for (const label of labels) await pressButton(`Confirm: ${label}`);
-  await waitFor(() => expect(screen.queryAllByText('Heard, not yet confirmed')).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByText('Heard, not yet confirmed').length).toBe(0));
 }
 
 async function readSignedPdfText() {

@@ -198,7 +198,7 @@ test('a guest is offered no product', async () => {
   await phone.navigateToScreen('Credit');
 
   await screen.findByText('Sign in to continue');
-  expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Buy/ })).not.toBeOnTheScreen();
 });
 
 test('a server that cannot verify purchases refers to the administrator', async () => {

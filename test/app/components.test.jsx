@@ -54,7 +54,7 @@ describe('a message', () => {
     advanceClock(5999);
     expect(screen.getByRole('alert')).toBeOnTheScreen();
     advanceClock(1);
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   test('of an error stays until it is dismissed', () => {
@@ -62,7 +62,7 @@ describe('a message', () => {
     act(() => showError('Not saved'));
     advanceClock(3_600_000);
     fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   test('of success has the success tone', () => {
@@ -201,7 +201,7 @@ describe('a list', () => {
   test('shows a shimmer, and not its empty state, while it loads', () => {
     renderInApp(<List query={{ data: undefined }} empty={empty} />);
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
-    expect(screen.queryByText('No versions')).toBeNull();
+    expect(screen.queryByText('No versions')).not.toBeOnTheScreen();
   });
 
   test('offers Retry after its query failed', async () => {

@@ -111,7 +111,7 @@ describe('an existing project', () => {
     await screen.findByText('Tram Depot');
     await enterText('Search projects', ' munzstrasse ');
     expect(screen.getByText('Harbour School')).toBeOnTheScreen();
-    expect(screen.queryByText('Tram Depot')).toBeNull();
+    expect(screen.queryByText('Tram Depot')).not.toBeOnTheScreen();
   });
 
   test('keeps a field that changed elsewhere while its form was open', async () => {

@@ -480,7 +480,7 @@ describe('transcript', () => {
     const segmentId = (await listValues('transcriptSegment', 'id')).at(-1);
     await phone.navigateToScreen('Transcript', { minutesId, segmentId });
     await screen.findByText('Someone has to order new glass.');
-    expect(screen.queryByText('Now the façade.')).toBeNull();
+    expect(screen.queryByText('Now the façade.')).not.toBeOnTheScreen();
     await pressButton('Show earlier passages');
     expect(await screen.findByText('Now the façade.')).toBeOnTheScreen();
   });

@@ -297,7 +297,7 @@ describe('processing again in the other language', () => {
     await storeDraft({ server, phone, minutesId, draft: { isReliable: false } });
     await screen.findByText('Little was understood as English');
     await pressButton('Keep this draft');
-    await waitFor(() => expect(screen.queryByText(/^Little was understood/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/^Little was understood/)).not.toBeOnTheScreen());
     expect(await phone.getRecord('minutes', minutesId)).toMatchObject({ status: 'ready' });
   });
 

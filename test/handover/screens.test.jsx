@@ -146,7 +146,7 @@ describe('a guest without a network', () => {
       await phone.navigateToScreen(routeName, { projectId, filters: { projectId } });
       await screen.findByText(/^Sign in with your e-mail address to export/);
 
-      expect(screen.queryByRole('button', { name: /Share|Export/ })).toBeNull();
+      expect(screen.queryByRole('button', { name: /Share|Export/ })).not.toBeOnTheScreen();
     },
   );
 });
