@@ -13,6 +13,12 @@ function getEntryPath(name) {
   return fileURLToPath(import.meta.resolve(`@chalkline/backend/${entryName}`));
 }
 
+/** `cpuList`, such as "0-1", confines the process and its children to those cores, on Linux. */
+function buildCommand(name, cpuList) {
+  const command = [process.execPath, getEntryPath(name)];
+  return cpuList ? ['taskset', '--cpu-list', cpuList, ...command] : command;
+}
+
 /** Runs named API and worker processes, and collects their logs. */
 export function createProcessGroup({ printsErrors }) {
   const runningProcesses = new Map();
@@ -33,7 +39,8 @@ export function createProcessGroup({ printsErrors }) {
 
   /** Returns the address of an API process. */
   async function startProcess(name, environment) {
-    const child = spawn(process.execPath, [getEntryPath(name)], {
+    const [executable, ...args] = buildCommand(name, environment.CPU_LIST);
+    const child = spawn(executable, args, {
       env: { ...process.env, ...environment, PORT: ports.get(name) ?? environment.PORT },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
