@@ -1,20 +1,8 @@
-import {
-  applyRules,
-  containsCue,
-  endsWithCue,
-  equalsCue,
-  replaceCues,
-  startsWithCue,
-} from '../text/cues.js';
+import { applyRules, containsCue, endsWithCue, equalsCue, replaceCues } from '../text/cues.js';
 import { listContentWords, splitWords } from '../text/words.js';
 import { listCountMentions } from './countMentions.js';
 import { findAdjacentFirm, findFirmAfter, findFirmBefore } from './findFirm.js';
-import {
-  findHeadingFirm,
-  findQualifierFirm,
-  findSubjectFirm,
-  findTrailingFirm,
-} from './findFirmByPosition.js';
+import { findHeadingFirm, findSubjectFirm } from './findFirmByPosition.js';
 
 /** "Voltec had 2 fitters and 1 apprentice", or "Voltec had 6 yesterday, but only 3 today". */
 function continuesFirm(previous, mention, words, vocabulary) {
@@ -64,9 +52,7 @@ export function assignFirms(sentence, context) {
       findSubjectFirm(words, mention, context) ??
       findHeadingFirm(words, mention, context) ??
       findFirmBefore(words, start, mention, context) ??
-      findAdjacentFirm(words, mention, context) ??
-      findTrailingFirm(words, mention, context) ??
-      findQualifierFirm(words, mention, sentence, context);
+      findAdjacentFirm(words, mention, context);
     const isAddition = !namedFirm && continuesFirm(previous, mention, words, vocabulary);
     const isChange = !namedFirm && changesCount(previous, mention, words, vocabulary);
     const firm =
@@ -75,15 +61,16 @@ export function assignFirms(sentence, context) {
       namedFirm && !namedFirm.isCertain
         ? words.slice(namedFirm.start, mention.start).join(' ')
         : '';
-    const textAfter = words.slice(mention.end).join(' ');
     mentions.push({
       ...mention,
       firm,
       firmText,
       firmLinkText: words.slice(firm?.end, mention.start).join(' '),
       textBefore: words.slice(0, mention.start).join(' '),
-      textAfter,
-      isAtWork: startsWithCue(textAfter, vocabulary.activity),
+      textAfter: words.slice(mention.end).join(' '),
+      words,
+      followsEntry: [previous?.end, previous?.firm?.end].includes(mention.start),
+      isContinuation: isAddition || isChange,
       isAddition,
       sentence,
     });

@@ -1,5 +1,4 @@
 import { containsCue, endsWithCue, equalsCue, listCueMatches } from '../text/cues.js';
-import { isAgentNoun } from '../text/firmNames.js';
 import { MASK } from '../text/otherDays.js';
 import { findClause, hasFigure, isContentWord, isSeparator, splitWords } from '../text/words.js';
 
@@ -24,21 +23,15 @@ function readCountedNoun(words, start, vocabulary) {
     : null;
 }
 
-/** Reads a trade of several words, "heat pump engineers", or one known only by its form, "caulkers". */
-function readAgentNoun(words, start, vocabulary) {
+/** Reads a trade of several words, "heat pump engineers". */
+function readCompoundTrade(words, start, vocabulary) {
   const { trade, workerNoun, measure, degreeUnit, notQualifier } = vocabulary;
   for (let end = start + 1; end <= start + MAX_TRADE_WORDS; end += 1) {
     const word = words[end - 1];
     if (equalsCue(word, workerNoun)) return { length: end - start };
     if (!isContentWord(word, vocabulary) || equalsCue(word, [measure, degreeUnit])) break;
-    const isListed = equalsCue(word, trade);
-    if (isListed || isAgentNoun(word, vocabulary)) {
-      return {
-        length: end - start,
-        trade: words.slice(start, end).join(' '),
-        isInferred: !isListed,
-      };
-    }
+    if (equalsCue(word, trade))
+      return { length: end - start, trade: words.slice(start, end).join(' ') };
     if (equalsCue(word, notQualifier)) break;
   }
   return null;
@@ -103,19 +96,18 @@ function getNearbyText(words, index, { conjunction }) {
 
 /**
  * Lists the numbers among `words` that may count people, as `{ start, end, count, trade, hasNoun,
- * isInferred, isIndefinite, nearbyText }`. `count` is null for the figure of another day. A trade
- * `isInferred` if only its form suggests people, and `isIndefinite` in "A welder did the joints".
+ * nearbyText }`. `count` is null for the figure of another day.
  */
 export function listCountMentions(words, vocabulary) {
   const mentions = [];
   words.forEach((word, index) => {
     const opensList =
       equalsCue(words[index + 2], vocabulary.conjunction) && hasFigure(words[index + 3]);
-    // "A labourer" is a count only as the subject, in a list of counts, or after a word such as "with".
+    // "A labourer" is a count only on its own, in a list of counts, or after a word such as "with".
     const isArticle =
       equalsCue(word, vocabulary.singleArticle) &&
       (mentions.length > 0 ||
-        index === 0 ||
+        words.length === 2 ||
         opensList ||
         equalsCue(words[index - 1], vocabulary.countPrefix));
     if (!isArticle && word !== MASK && !COUNT.test(word)) return;
@@ -124,17 +116,13 @@ export function listCountMentions(words, vocabulary) {
     const noun = followsName
       ? null
       : (readCountedNoun(words, index + 1, vocabulary) ??
-        readAgentNoun(words, index + 1, vocabulary));
-    const isSubject = isArticle && index === 0 && words.length > 2 && !opensList;
-    if ((isArticle && noun?.isInferred) || (isSubject && !noun?.trade)) return;
+        readCompoundTrade(words, index + 1, vocabulary));
     if (!noun && !followsName && (isArticle || !isBareCount(words, index, vocabulary))) return;
     mentions.push({
       start: index,
       end: index + 1 + (noun?.length ?? 0),
       count: isArticle ? 1 : Number(word) || null,
       trade: noun?.trade,
-      isIndefinite: isSubject,
-      isInferred: Boolean(noun?.isInferred),
       hasNoun:
         Boolean(noun) || endsWithCue(words.slice(0, index).join(' '), vocabulary.groupPrefix),
       nearbyText: getNearbyText(words, index, vocabulary),

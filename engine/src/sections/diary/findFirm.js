@@ -3,7 +3,6 @@ import {
   MAX_NAME_WORDS,
   findKnownFirm,
   formatFirmName,
-  isAgentNoun,
   isFirmWord,
   readName,
 } from '../text/firmNames.js';
@@ -133,9 +132,7 @@ export function findFirmBefore(words, start, mention, context) {
   const opensEntry = (name) =>
     mention.hasNoun && !mention.trade && name.start === start && !name.name.endsWith('ing');
   const isListed = (name) =>
-    (startsWithCapital(words[name.start]) ||
-      opensEntry(name) ||
-      isAgentNoun(name.name, vocabulary)) &&
+    (startsWithCapital(words[name.start]) || opensEntry(name)) &&
     (mention.hasNoun || !equalsCue(words[name.start - 1], vocabulary.definiteArticle)) &&
     (!listWordsBetween(name).some((word) => /\p{L}/u.test(word)) ||
       endsWithCue(listWordsBetween(name).join(' '), vocabulary.groupPrefix));

@@ -1,14 +1,6 @@
-import { isNoun } from '../../minutes/text/tokens.js';
 import { endsWithCue, equalsCue, listCueMatches } from '../text/cues.js';
 import { formatFirmName } from '../text/firmNames.js';
-import {
-  findClause,
-  hasFigure,
-  isContentWord,
-  isSeparator,
-  splitWords,
-  startsWithCapital,
-} from '../text/words.js';
+import { isContentWord, isSeparator, splitWords, startsWithCapital } from '../text/words.js';
 import { describeName } from './findFirm.js';
 
 const MAX_PHRASE_WORDS = 4;
@@ -76,35 +68,4 @@ export function findHeadingFirm(words, mention, context) {
   if (!needsName || !isSeparator(words[mention.start - 1])) return null;
   const firm = readOpeningPhrase(words, mention.start - 1, context);
   return firm?.start === 0 ? firm : null;
-}
-
-/** Finds the firm at a distance in the count's clause: "3 men on the drains from Keane". */
-export function findTrailingFirm(words, mention, context) {
-  if (mention.trade) return null;
-  const { conjunction, trailingFirmPrefix } = context.vocabulary;
-  const { end } = findClause(
-    words,
-    mention.start,
-    (word) => isSeparator(word) || hasFigure(word) || equalsCue(word, conjunction),
-  );
-  const start = words.findIndex(
-    (word, index) =>
-      index > mention.end &&
-      index < end &&
-      startsWithCapital(word) &&
-      equalsCue(words[index - 1], trailingFirmPrefix),
-  );
-  const firm = describeName(words, start, context);
-  return firm && !firm.isThing ? firm : null;
-}
-
-/** Finds the trade in "3 rope access guys", but none in "3 extra guys". */
-export function findQualifierFirm(words, mention, { tokens }, context) {
-  const nameWords = words.slice(mention.start + 1, mention.end - 1);
-  const isTradeWord = (word) =>
-    describeName([word], 0, context)?.isThing === false &&
-    tokens.some((token) => token.text === word && isNoun(token));
-  return !mention.trade && nameWords.length > 0 && nameWords.every(isTradeWord)
-    ? { name: formatFirmName(nameWords, context), start: mention.start + 1, end: mention.end - 1 }
-    : null;
 }

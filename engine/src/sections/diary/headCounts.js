@@ -1,16 +1,9 @@
 import { deriveRowKey } from '@chalkline/domain/sections';
 import { capitalizeText } from '../../minutes/text/tokens.js';
-import { containsCue, equalsCue, startsWithCue } from '../text/cues.js';
+import { containsCue, startsWithCue } from '../text/cues.js';
 import { listContentWords, splitWords } from '../text/words.js';
 import { assignFirms } from './assignFirms.js';
-import {
-  hasPlausibleSize,
-  hasStaffingLink,
-  isIdentifier,
-  isInventoryEntry,
-  isListEntry,
-  namesPeople,
-} from './countEvidence.js';
+import { isHeadCount } from './countEvidence.js';
 import { listNames } from './findFirm.js';
 
 /** "Voltec were here. They had 4 men." */
@@ -23,73 +16,22 @@ function findFirmInSentence({ todayText }, context) {
   return firms.length === 1 ? firms[0] : null;
 }
 
-/** "Skips, 2" counts things, where "Drylining, 2" counts the people of a trade. */
-function namesSiteObject({ firm, sentence }) {
-  const isName = ({ text }) => text.toLowerCase() === firm.name.toLowerCase();
-  return (
-    !/[iu]ng$/.test(firm.name) && sentence.tokens.some((token) => token.isSiteNoun && isName(token))
-  );
-}
-
-/** "Caulkers" and "tampers" have one form, so a crew must be at work or listed among crews. */
-function isCrewEntry(
-  { isAtWork, nearbyText, sentence },
-  mentions,
-  { aboutThings, workforceTopic },
-) {
-  if (containsCue(nearbyText, aboutThings)) return false;
-  return (
-    isAtWork ||
-    startsWithCue(sentence.text, workforceTopic) ||
-    mentions.some(({ isInferred, hasNoun, firm }) => !isInferred && (hasNoun || firm))
-  );
-}
-
-/** "Hale 4" has the form of "Pin 4", so it counts people only in a list of crews. */
-function isBareHeadCount(mention, { isAboutWorkforce, listsCrews, adjoinsCrewList }, vocabulary) {
-  if (hasStaffingLink(mention, vocabulary)) return isAboutWorkforce;
-  return listsCrews || (adjoinsCrewList && isListEntry(mention));
-}
-
-/** A count needs a firm or a trade. A name that may be neither needs more evidence of people. */
-function isHeadCount(mention, evidence, vocabulary) {
-  const { notAttendance, total, firmPronoun, genericRole } = vocabulary;
-  const { count, hasNoun, firm, firmText, trade, nearbyText } = mention;
-  if (count === null || containsCue(`${firmText} ${nearbyText}`, notAttendance)) return false;
-  if (!hasPlausibleSize(mention) || isIdentifier(mention, vocabulary)) return false;
-  if (isInventoryEntry(mention, vocabulary)) return false;
-  if (mention.isInferred && !evidence.isAboutWorkforce) return false;
-  if (firm?.isCertain) return true;
-  if (firm && namesSiteObject(mention)) return hasNoun && (!trade || equalsCue(trade, genericRole));
-  if (firm) return hasNoun || isBareHeadCount(mention, evidence, vocabulary);
-  // "They brought an apprentice" is part of a firm's count.
-  return (
-    Boolean(trade) && !containsCue(nearbyText, total) && !startsWithCue(nearbyText, firmPronoun)
-  );
-}
-
-/** "A roofer did the valley" adds nobody to "4 roofers". */
-function isNewTrade({ trade }, headCounts, { genericRole, incidentalRole }) {
-  if (equalsCue(trade, [genericRole, incidentalRole])) return false;
-  return !headCounts.some(({ sentence }) =>
-    sentence.text.toLowerCase().includes(trade.toLowerCase()),
-  );
-}
-
 /** Describes what a sentence and its neighbours say about the workforce. */
 function collectEvidence(
   { sentence, mentions, previousSentence, followsCount, nextMention },
   { workforceTopic, staffingPhrase },
 ) {
   const listsCrews =
-    mentions.some(namesPeople) || containsCue(sentence.text, [workforceTopic, staffingPhrase]);
+    mentions.some(({ hasNoun, firm }) => hasNoun || firm?.isCertain) ||
+    containsCue(sentence.text, [workforceTopic, staffingPhrase]);
   const adjoinsCrew =
     followsCount ||
     startsWithCue(previousSentence?.text ?? '', workforceTopic) ||
     nextMention?.firm?.isCertain ||
-    (nextMention?.trade && !nextMention.isInferred);
+    nextMention?.trade;
   return {
     listsCrews,
+    entryCount: mentions.filter(({ firm, trade }) => firm || trade).length,
     adjoinsCrewList: adjoinsCrew && mentions[0]?.firm?.start === 0,
     isAboutWorkforce: listsCrews || adjoinsCrew,
   };
@@ -103,10 +45,7 @@ function listHeadCounts(context) {
     const previousSentence = sentences[sentence.index - 1];
     const followsCount =
       Boolean(previousSentence) && headCounts.at(-1)?.sentence === previousSentence;
-    const mentions = mentionsBySentence[sentence.index].filter(
-      (mention, index, allMentions) =>
-        !mention.isInferred || isCrewEntry(mention, allMentions, vocabulary),
-    );
+    const mentions = mentionsBySentence[sentence.index];
     const evidence = collectEvidence(
       {
         sentence,
@@ -124,14 +63,7 @@ function listHeadCounts(context) {
     if (first?.hasNoun && !first.trade && previousSentence && !followsCount && refersBack) {
       first.firm ??= findFirmInSentence(previousSentence, context);
     }
-    headCounts.push(
-      ...mentions
-        .filter((mention) => isHeadCount(mention, evidence, vocabulary))
-        .filter(
-          (mention) =>
-            !mention.isIndefinite || (followsCount && isNewTrade(mention, headCounts, vocabulary)),
-        ),
-    );
+    headCounts.push(...mentions.filter((mention) => isHeadCount(mention, evidence, vocabulary)));
   }
   return headCounts;
 }

@@ -104,7 +104,7 @@ function isMaterialReading({ before }, { figureText }, vocabulary) {
   );
 }
 
-function readSentence(sentence, followsTemperature, vocabulary) {
+function readSentence(sentence, vocabulary) {
   const { figureText } = sentence;
   const numbers = [...figureText.matchAll(NUMBER)]
     .map((match) => describeNumber(match, vocabulary))
@@ -116,10 +116,7 @@ function readSentence(sentence, followsTemperature, vocabulary) {
       vocabulary.temperatureTopic,
       `${MASK} (?:${vocabulary.degreeUnit})`,
     ]) ||
-    hasImpliedUnit(figureText, vocabulary) ||
-    (followsTemperature &&
-      containsCue(figureText, vocabulary.temperatureChange) &&
-      !containsCue(figureText, [...vocabulary.trade, vocabulary.person, vocabulary.workingTime]));
+    hasImpliedUnit(figureText, vocabulary);
   if (!isAboutTemperature) return [];
 
   const isFahrenheit = /fahrenheit|° ?F\b/i.test(figureText);
@@ -150,7 +147,7 @@ export function listTemperatures(sentences, vocabulary) {
     const followsTemperature = temperatures.at(-1)?.sentence.index === sentence.index - 1;
     const isAfterReport = temperatures.length > 0 && !followsTemperature;
     if (isAfterReport && !returnsToWeather(sentence, temperatures.length, vocabulary)) continue;
-    temperatures.push(...readSentence(sentence, followsTemperature, vocabulary));
+    temperatures.push(...readSentence(sentence, vocabulary));
   }
   return temperatures;
 }

@@ -13,11 +13,6 @@ export function isFirmWord(word, { language, vocabulary }) {
   );
 }
 
-/** Whether `word` has the form of a noun for people: "caulkers", "Vergolder". */
-export function isAgentNoun(word, { agentNoun, notAgentNoun }) {
-  return equalsCue(word, agentNoun) && !equalsCue(word, notAgentNoun);
-}
-
 function continuesName(words, start, index, context) {
   const word = words[index];
   if (['and', 'und', '&'].includes(word)) {

@@ -60,7 +60,7 @@ export const singularVerb = 'ist|war|wurde|wird|hat';
 export const inventoryTopic =
   '(?:an )?(?:~geräte?n?|geräteeinsatz|maschinen|material|~lieferung(?:en)?|~geliefert)';
 export const otherTopic =
-  '~lieferung(?:en)?|regie~|stundenlohn~|unf[aä]lle?|~ausfall|behinderung(?:en)?|stillstand|wartezeit|beschwerden?|prüfung(?:en)?|fotos?|überstunden|~übung';
+  '~lieferung(?:en)?|regie~|stundenlohn~|~unf[aä]lle?|~ausfall|behinderung(?:en)?|stillstand|wartezeit|beschwerden?|prüfung(?:en)?|fotos?|überstunden|~übung';
 export const adverb =
   'drau(?:ß|ss)en|drinnen|später|danach|zuerst|zuletzt|erst|vorher|nachher|zeitweise|gleichzeitig|ganztägig|\\p{L}+seitig';
 export const definiteArticle = 'der|die|unsere?';
@@ -72,9 +72,8 @@ export const staffingVerb =
   '(?:hatten?|hat|stellten?|war(?:en)?|(?:(?:war|ist|sind|kam)(?:en)?(?: (?:heute|wieder|nur|auch|noch|da))* )?mit)(?: heute| nur| noch)*';
 export const staffingPhrase =
   '\\d+ auf der baustelle|hatte (?:heute )?\\d+ (?:auf|im|da|hier)|\\d+ \\p{L}+ (?:haben|arbeite(?:te)?n|waren (?:heute )?(?:da|hier|am))';
-export const trailingFirmPrefix = 'firma|von';
 export const activity =
-  '(?:waren )?(?:a[mn]|i[mn]|auf|beim?|vo[mn]|zum|für)|haben|arbeite(?:te)?n|waren (?:heute )?(?:da|hier|vor ort)';
+  '(?:waren )?(?:a[mn]|i[mn]|auf|beim?|vo[mn]|zum|für)|haben|arbeite(?:te)?n|(?:war(?:en)? (?:heute )?)?(?:da|hier|vor ort)';
 export const newClause = 'wir hatten|hatten wir|(?:und|dazu|außerdem|sowie|dann)(?: noch)?';
 export const notNameWord =
   '(?:ab|an|auf|aus|ein)?ge\\p{L}{3,}(?<!rüs)t|\\p{L}+iert|fertig|danach|später';
@@ -86,7 +85,7 @@ export const groupSuffix = 'kolonne|truppe?|mannschaft|partie|jungs';
 export const workerNoun = 'leuten?|(?:mit)?arbeitern?';
 export const firmPronoun = 'sie|die (?:waren|hatten|haben|sind|kamen)';
 export const nobody = 'niemand';
-export const groupPrefix = '~stärke|kolonne (?:mit|von)';
+export const groupPrefix = '(?:personal|mannschafts|kolonnen|trupp)?stärke|kolonne (?:mit|von)';
 export const countPrefix =
   'hatten?|hat|mit|nur|noch|und|plus|waren|auch|heute|ort|dazu|sowie|sondern|es|personal|davon';
 export const countChange = 'später|danach|nachmittags?|(?:ab|nach dem) mittag~';
@@ -97,7 +96,7 @@ export const ownStaff = 'eigene~|unsere~|von uns|wir (?:selbst|selber|waren (?:h
 export const ownStaffName = 'Eigenes Personal';
 export const total = 'insgesamt|gesamt~|zusammen|summe|macht';
 export const notAttendance =
-  'brauch~|benötig~|soll~|müss~|erwart~|~gefordert|angekündigt|(?:zugesagt|versprochen|geplant|vereinbart|vorgesehen) (?:war|sind|hatte)~|krank~|fehl(?:t|en|ten?)|zu wenig|~verletz~|geschnitten|gestürzt|umgeknickt|nach hause|heim|unterwiesen|ohne|besuch~|ermahnt|nicht (?:gekommen|erschienen|da)|abgesagt|bestellt|unterweisung|will|woll(?:en|ten?)|wurden? ~geliefert|~(?:gemeinde|stadt)rat|anwohner~|nachbarn|studenten|(?:zu|an)ge(?:schaut|sehen|guckt)|rundgang|(?:bau|ordnungs|umwelt|denkmal)amt|~behörde|berufsgenossenschaft|eingeplant|davon ein|(?:mann|leute) (?:standen|warteten)|beschwert|polizei|besichtig~';
+  'brauch~|benötig~|soll~|müss~|erwart~|~gefordert|angekündigt|(?:zugesagt|versprochen|geplant|vereinbart|vorgesehen) (?:war|sind|hatte)~|krank~|fehl(?:t|en|ten?)|zu wenig|~verletz~|geschnitten|gestürzt|umgeknickt|nach hause|heim|unterwiesen|ohne|besuch~|ermahnt|nicht (?:gekommen|erschienen|da)|abgesagt|bestellt|(?:unter|ein)weisung|kommen|feuerwehr|will|woll(?:en|ten?)|wurden? ~geliefert|~(?:gemeinde|stadt)rat|anwohner~|nachbarn|studenten|(?:zu|an)ge(?:schaut|sehen|guckt)|rundgang|~(?<!ges|\\bs)amt|~behörde|berufsgenossenschaft|eingeplant|davon ein|(?:mann|leute) (?:standen|warteten)|beschwert|polizei|besichtig~';
 
 // Each rule rewrites a count that is given indirectly, as `[cue, replacement]`.
 export const countRules = [
@@ -106,7 +105,7 @@ export const countRules = [
   ['(firma \\p{L}+), \\p{L}+, (\\d+)', '$1, $2'],
   // "Sepp mit 2 Helfern, also 3" states the sum.
   [
-    '(?<=^\\D+)(?:das (?:ist|sind) (?:\\S+ ){1,2})?(?:und|plus|mit) (?:sein~|ihr~|ein~|\\d+)(?: \\d+)?[^,\\d]*, (?:also|macht|das sind|zusammen) (?:mit )?(\\d+)(?: mann| personen)?',
+    '(?<=^\\D+)(?:das (?:ist|sind) (?:\\S+ ){1,2})?(?:und|plus|mit) (?:sein~|ihr~|ein~|\\d+)(?: \\d+)?[^,\\d]*, (?:also|macht|das sind|zusammen) (?:mit )?(\\d+)(?: mann| personen| leuten?|(?=,|$| (?:a[mn]|i[mn]|auf|beim?) ))',
     'mit $1 Mann',
   ],
   ['und (\\p{L}+(?: \\p{L}+)?) mit (?:je|jeweils) (\\d+ \\p{L}+)', 'mit $2, $1 mit $2'],

@@ -75,8 +75,7 @@ export const staffingVerb =
   '(?:(?:only|also|just|still|have|has|is) )?(?:had|has|have|got|sent|brought|fielded|numbered|supplied|provided|put|were|was|(?:(?:were|was|came|turned up)(?: (?:back|here|in|on|site|today|again))* )?with)(?: only| just| about)?';
 export const staffingPhrase =
   '(?:had|sent|fielded|brought|got) (?:only |just )?\\d+ (?:on|in|from|here|out|up|today|\\p{L}+ing)|were \\d+ (?:today|(?:on |in |here )?from)|(?:turned up|were (?:in|here|back)) with \\d+|\\d+ (?:\\p{L}+ ){1,3}work(?:ed|ing)';
-export const trailingFirmPrefix = 'from|with';
-export const activity = '(?:(?:were|are) )?(?:on|in|at|up|from|\\p{L}+ing)|worked|started|finished';
+export const activity = '(?:(?:were|are) )?(?:on|in|at|up|for|\\p{L}+ing)|worked|started|finished';
 export const newClause =
   '(?:we|i)(?: also| have)? (?:had|have|got)|there (?:were|was)(?: also)?|and|plus|then';
 export const notNameWord = '\\p{L}{3,}(?<!limit|unit|alli|suspend|reinforc|advanc|scre|spe)ed';
@@ -101,7 +100,7 @@ export const ownStaffName = 'Own staff';
 export const total =
   '(?<!the )total|total(?! \\p{L})|total (?:was|is|of)|altogether|in all|all told|overall|that (?:is|makes)';
 export const notAttendance =
-  '(?:spoke|met|talked|meeting|checked) with|need~|want~|should|will|would|expect~|promised \\d+|asked|told|of them (?!today|on site)\\p{L}+|short|sick|ill|absent|missing|injur~|cut (?:his|her)|hurt|tripped|slipped|fell|(?:sent|went) home|induct~|without|visit~|warned|(?:meant|supposed|due) to|(?:never|not) (?:show(?:ed)?|c[ao]me|turn(?:ed)?)|cancelled|toolbox|brief(?:ed|ing)|it took|from the client|to inspect|(?:were|was) delivered|committee|council|residents?|neighbou?rs?|students?|public|a look|look(?:ed)? (?:a?round|at)|watch(?:ed|ing)?|tour|audit~|head office|damaged|(?:booked|ordered|requested|could do with) \\d+|\\d+ \\p{L}+ down$|(?:men|lads|operatives) (?:were )?(?:stood|standing|idle|waiting)|(?:his|her) (?:eye|hand|foot|ankle|finger|thumb|back|knee)|complain~|police~|walked a?round';
+  '(?:spoke|met|talked|meeting|checked) with|need~|want~|should|will|would|expect~|promised \\d+|asked|told|of them (?!today|on site)\\p{L}+|short|sick|ill|absent|missing|injur~|cut (?:his|her)|hurt|tripped|slipped|fell|(?:sent|went) home|induct~|without|visit~|warned|(?:meant|supposed|due) to|(?:never|not) (?:show(?:ed)?|c[ao]me|turn(?:ed)?)|cancelled|stolen|on hire|toolbox|brief(?:ed|ing)|it took|from the client|to inspect|(?:were|was) delivered|committee|council|residents?|neighbou?rs?|students?|public|a look|look(?:ed)? (?:a?round|at)|watch(?:ed|ing)?|tour|audit~|head office|damaged|(?:booked|ordered|requested|could do with) \\d+|\\d+ \\p{L}+ down$|(?:men|lads|operatives) (?:were )?(?:stood|standing|idle|waiting)|(?:his|her) (?:eye|hand|foot|ankle|finger|thumb|back|knee)|complain~|police~|walked a?round';
 
 // Each rule rewrites a count that is given indirectly, as `[cue, replacement]`.
 export const countRules = [
@@ -117,7 +116,7 @@ export const countRules = [
   ['(\\d+)[ -](?:man|person) (?:gang|crew|team)', '$1 men'],
   // "Kev and his 2 lads, so 3" states the sum.
   [
-    '(?<=^\\D+)(?:that is \\S+ )?(?:and|plus|with) (?:his|her|an?|\\d+)(?: \\d+)?[^,\\d]*, (?:(?:so that is|so|that is|that makes|making) (\\d+)|(\\d+) (?:in all|altogether))(?: men| of them)?',
+    '(?<=^\\D+)(?:that is \\S+ )?(?:and|plus|with) (?:his|her|an?|\\d+)(?: \\d+)?[^,\\d]*, (?:(?:so that is|so|that is|that makes|making) (\\d+)|(\\d+) (?:in all|altogether))(?: men| of them|(?=,|$| (?:on|in|at|today|\\p{L}+ing)\\b))',
     'with $1$2 men',
   ],
   ['(\\p{L}+) and (\\p{L}+(?: \\p{L}+)?) had (\\d+(?: \\p{L}+)?) each', '$1 had $3, $2 had $3'],
