@@ -1,6 +1,7 @@
 import { readClassifier, readReferentWeights } from './classifier/classifierFile.js';
 import { classifySentences } from './classifier/classifySentences.js';
 import { createContext } from './createContext.js';
+import { markOrdinalReplies } from './dates/markOrdinalReplies.js';
 import { describeMeeting } from './describeMeeting.js';
 import { parseSentences } from './sentences/parseSentences.js';
 import { markTopicOpenings } from './topics/markTopicOpenings.js';
@@ -21,5 +22,11 @@ export async function analyzeTranscript(transcript, meeting) {
     parseSentences(transcript, context),
     await readClassifier(meeting.language),
   );
-  return { ...context, ...analysis, transcript, referentWeights: await readReferentWeights() };
+  return {
+    ...context,
+    ...analysis,
+    sentences: markOrdinalReplies(analysis.sentences, context),
+    transcript,
+    referentWeights: await readReferentWeights(),
+  };
 }

@@ -33,3 +33,11 @@ test('a promise that is passed on belongs to the firm that made it', async () =>
   ];
   expect(await getOwner(turns, 'de')).toBe('Harms');
 });
+
+test('a task that its speaker delegates to an unnamed trade stays with the speaker', async () => {
+  const { openItems } = await draftDialogue([
+    'A: The hatch cover is loose.',
+    "C: I'll get the joiner to refix it on Monday.",
+  ]);
+  expect(openItems[0].owner).toBe('Pia Lindqvist');
+});

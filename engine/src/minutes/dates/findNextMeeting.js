@@ -90,8 +90,17 @@ export function findNextMeeting({ sentences, meetingDay, spontaneity, isMonologu
     dated.findLast((sentence) =>
       hasLikelyLabel(sentence, 'next', 'correct', 'accept', 'propose', 'agree', 'decide'),
     ) ?? dated[0];
+  const { date } = finalSentence.dueDate;
+  // A task is often given a new date while the meeting closes.
+  const isTaskDate = (sentence) =>
+    sentence.dueDate &&
+    sentence.dueDate.date !== date &&
+    sentence.nounTerms.length > 0 &&
+    !hasCue(sentence, 'nextMeeting');
   return {
-    date: finalSentence.dueDate.date,
-    sentences: sentences.slice(opening.index, finalSentence.index + 1),
+    date,
+    sentences: sentences
+      .slice(opening.index, finalSentence.index + 1)
+      .filter((sentence) => !isTaskDate(sentence)),
   };
 }

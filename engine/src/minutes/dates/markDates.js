@@ -65,7 +65,7 @@ function widenMatch(match, prefixes, suffixes) {
   return widenMatch(widened, prefixes, suffixes);
 }
 
-function createDateToken(phrase, { name, slots }, { meetingDay, lexicon }) {
+export function createDateToken(phrase, { name, slots }, { meetingDay, lexicon }) {
   const includesWord = (words) => phrase.some(({ norm }) => words.has(norm));
   const resolved = DATE_RULES[name](parseISO(meetingDay), slots);
   const day = resolved && !Number.isNaN(resolved.getTime()) ? formatDay(resolved) : null;

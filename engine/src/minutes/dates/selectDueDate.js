@@ -7,6 +7,7 @@ const DAY_RULES = ['dayOfMonth', 'bareOrdinal'];
 
 const DATE_WEIGHTS = {
   isCorrection: 4,
+  isReplacement: 4,
   isDeadline: 1.5,
   isDayOfMonth: 1,
   isWholeWeek: -1,
@@ -53,6 +54,7 @@ function scoreDate(token, sentence, { patterns }) {
   );
   const features = {
     isCorrection,
+    isReplacement: isCoveredBy(token, sentence.tokens, patterns.replacementDate),
     isDeadline: token.kind === 'deadline',
     isDayOfMonth: DAY_RULES.includes(token.rule),
     isWholeWeek: WEEK_RULES.includes(token.rule) && !token.weekday,

@@ -1,4 +1,5 @@
 import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
+import { listRejectedDates } from '../dates/listRejectedDates.js';
 import { restatesDate } from '../dates/restatesDate.js';
 import { findBest, getMaximum } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
@@ -33,19 +34,26 @@ function readLeadIn(sentence, sentences, isMonologue) {
 }
 
 /** How clearly the lead-in says that a date changes, from 0 to 1. */
-function measureEvidence(leadIn) {
+function measureEvidence(leadIn, nextMeeting) {
   const sentence = leadIn.at(-1);
+  const unrelatedLabels = [
+    'hypothetical',
+    'done',
+    ...(sentence.nounTerms.length > 0 ? [] : ['next']),
+  ];
   if (
     hasCue(sentence, 'nextMeeting') ||
-    getProbability(sentence, 'next', 'hypothetical', 'done') > MAX_UNRELATED_PROBABILITY
+    getProbability(sentence, ...unrelatedLabels) > MAX_UNRELATED_PROBABILITY
   )
     return 0;
   // "Monday, then." reopens the date that was just given.
   const isBareDate = sentence.terms.length === 0;
-  const isPlainReport = hasLikelyLabel(sentence, 'report') && !hasCue(sentence, 'correction');
-  const hasCorrectionCue = leadIn.some((other) =>
-    hasCue(other, 'correction', 'interruption', 'absence'),
-  );
+  const rejectsDate = leadIn.flatMap(listRejectedDates).length > 0;
+  const isPlainReport =
+    hasLikelyLabel(sentence, 'report') && !hasCue(sentence, 'correction') && !rejectsDate;
+  const hasCorrectionCue =
+    rejectsDate || leadIn.some((other) => hasCue(other, 'correction', 'interruption', 'absence'));
+  if (isBareDate && !hasCorrectionCue && sentence.dueDate.date === nextMeeting.date) return 0;
   const cueEvidence = hasCorrectionCue || isBareDate ? CORRECTION_CUE_EVIDENCE : 0;
   return Math.min(
     1,
@@ -54,8 +62,10 @@ function measureEvidence(leadIn) {
   );
 }
 
-function addRelatedTerms(line) {
-  const tokens = [...line.sentences, ...line.sources].flatMap((sentence) => sentence.tokens);
+/** A correction may name a task by any noun of its exchange, and not only by those of its line. */
+function addRelatedTerms(line, sentences) {
+  const exchange = sentences.slice(line.sentences[0].index, line.sentences.at(-1).index + 1);
+  const tokens = [...exchange, ...line.sources].flatMap((sentence) => sentence.tokens);
   return {
     ...line,
     relatedTerms: [
@@ -67,8 +77,9 @@ function addRelatedTerms(line) {
 
 /** Whether the lead-in names a task and rules out its date: "Friday's no good for the seam." */
 function withdrawsDueDate(leadIn, target) {
+  const { dueDate } = leadIn.at(-1);
   return leadIn.some(
-    ({ tokens, terms, dueDate }) =>
+    ({ tokens, terms }) =>
       countSharedTerms(terms, [...target.terms, ...target.relatedTerms]) > 0 &&
       tokens.some(
         (token) => token !== dueDate && token.date && token.date === target.dueDate?.date,
@@ -118,7 +129,7 @@ function isRepeatedDate({ index, terms, dueDate, speaker }, sentences) {
 
 /** Gives a task or an earlier item the date that a later remark corrects it to. */
 export function applyCorrections(spokenLines, nextMeeting, { sentences, parties, isMonologue }) {
-  let lines = spokenLines.map(addRelatedTerms);
+  let lines = spokenLines.map((line) => addRelatedTerms(line, sentences));
   const remarks = sentences.filter(
     (sentence) =>
       sentence.dueDate &&
@@ -127,7 +138,7 @@ export function applyCorrections(spokenLines, nextMeeting, { sentences, parties,
   );
   for (const sentence of remarks) {
     const leadIn = readLeadIn(sentence, sentences, isMonologue);
-    const evidence = measureEvidence(leadIn);
+    const evidence = measureEvidence(leadIn, nextMeeting);
     if (evidence < MIN_EVIDENCE) continue;
     const dated = lines.filter(({ kind }) => kind !== 'decision');
     const containingLine = dated.find((line) => line.sentences.includes(sentence));
@@ -149,7 +160,7 @@ export function applyCorrections(spokenLines, nextMeeting, { sentences, parties,
       ...target,
       ...(target.item && { change: 'moved' }),
       dueDate: restatesDate(sentence.dueDate, target.dueDate) ? target.dueDate : sentence.dueDate,
-      correction: sentence,
+      correction: sentence.dueDate.date === target.dueDate?.date ? target.correction : sentence,
       // A corrected date is evidence that the line is a task.
       confidence: Math.sqrt(target.confidence),
       sources: [...target.sources, sentence],

@@ -13,7 +13,8 @@ const hasDueDate = ({ sentences }) => sentences.some(({ dueDate }) => dueDate);
 const getMaxForeignCount = (thread) => (hasDueDate(thread) ? 0 : 1);
 
 function isReply(thread, sentence, sentences) {
-  const foreignCount = listForeignSentences(thread, sentence, sentences).length;
+  const foreignSentences = listForeignSentences(thread, sentence, sentences);
+  const foreignCount = foreignSentences.length;
   const isDated = hasDueDate(thread);
   if (!sentence.dueDate) {
     if (foreignCount > getMaxForeignCount(thread)) return false;
@@ -36,11 +37,13 @@ function isReply(thread, sentence, sentences) {
         isByPromiser &&
         sentences[sentence.index - 1].speaker !== sentence.speaker)
     );
+  const raisesOtherDefect = foreignSentences.includes(sentence) && hasCue(sentence, 'defect');
   const maxProbability =
     sentence.nounTerms.length === 0 ? MAX_BARE_DATE_REPORT_PROBABILITY : MAX_REPORT_PROBABILITY;
   return (
     foreignCount <= getMaxForeignCount(thread) &&
-    getProbability(sentence, 'report', 'chat') < maxProbability
+    getProbability(sentence, 'report', 'chat') < maxProbability &&
+    !raisesOtherDefect
   );
 }
 

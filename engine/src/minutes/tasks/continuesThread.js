@@ -1,4 +1,4 @@
-import { getProbability } from '../classifier/labels.js';
+import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
 import { isAnaphor } from '../compose/cleanTokens.js';
 import { isSameParty } from '../sentences/attendees.js';
 import { hasCue } from '../text/patterns.js';
@@ -60,20 +60,22 @@ export function continuesThread(thread, statement, { sentences, language }) {
   const isAnswer = answersRequest(thread, statement);
   const hasOtherOwner =
     owner && likelyStatements.some((other) => other.owner && !isSameParty(other.owner, owner));
-  const hasOtherVerb =
-    hasOwnVerb(statement) &&
-    likelyStatements.some(hasOwnVerb) &&
-    !likelyStatements.some((other) => other.action?.verb === action.verb);
+  const hasNewVerb =
+    hasOwnVerb(statement) && !likelyStatements.some((other) => other.action?.verb === action.verb);
+  const hasOtherVerb = hasNewVerb && likelyStatements.some(hasOwnVerb);
   const hasOtherDate =
     sentence.dueDate &&
     thread.sentences.some(({ dueDate }) => dueDate && dueDate.date !== sentence.dueDate.date);
-  if (hasOtherOwner && hasOtherVerb && !isAnswer) return false;
+  if (hasOtherOwner && (hasOtherVerb || (hasNewVerb && hasOtherDate)) && !isAnswer) return false;
 
+  const previous = thread.sentences.at(-1);
+  const isPromise = hasLikelyLabel(sentence, 'accept', 'commit');
   const spokenTerms = getSpokenTerms(statement);
   const foreignSentences = listForeignSentences(thread, sentence, sentences);
   // "And that gutter, Friday's no good" takes back the date of another task.
   const withdrawsDate =
     hasCue(sentence, 'supersededDate') ||
+    (hasOtherDate && !isPromise) ||
     (!sentence.dueDate && !isAnswer && sentence.tokens.some(({ date }) => date));
   if (foreignSentences.includes(sentence) && withdrawsDate) return false;
   if (spokenTerms.length === 0) {
@@ -101,7 +103,6 @@ export function continuesThread(thread, statement, { sentences, language }) {
     !hasCue(sentence, 'correction')
   )
     return foreignSentences.length <= 2;
-  const previous = thread.sentences.at(-1);
   const isAdjacentInTurn =
     sentence.index === previous.index + 1 &&
     sentence.segmentIndexes[0] === previous.segmentIndexes.at(-1);

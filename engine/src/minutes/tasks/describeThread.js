@@ -66,6 +66,13 @@ function isListed({ index }, sentences) {
   );
 }
 
+/** "Nobody needs to touch it" asks for nothing. */
+function isActionNegated({ action, cues, tokens }) {
+  return cues.some(
+    ({ name, start }) => name === 'negation' && tokens[start].clauseIndex === action?.clauseIndex,
+  );
+}
+
 function isInPreamble({ index }, sentences) {
   return (
     index < PREAMBLE_LENGTH &&
@@ -128,6 +135,7 @@ export function describeThread(
     followsDefect: cited.some((sentence) => hasCue(sentence, 'defect')),
     hasNoNoun: title.terms.length + title.subjectTerms.length === 0,
     rejection: measureRejection(thread, sentences),
+    isNegated: !dueDate && isActionNegated(title.statement),
     isObjection: hasCue(title.statement, 'objection') && !dueDate,
     hasRemoteObject: Boolean(title.action?.antecedent?.features?.crossesSubtopic),
     isPast: title.statement.isPast && !title.action,

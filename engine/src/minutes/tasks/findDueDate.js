@@ -39,6 +39,25 @@ function isIncidental(sentence, thread, { language }) {
   );
 }
 
+/** Whether a sentence only reports the date of something that the task does not mention. */
+function isUnrelatedReport(sentence, thread) {
+  const otherTerms = thread.sentences
+    .filter((other) => other !== sentence)
+    .flatMap(({ terms }) => terms);
+  const isAlreadyDated = thread.sentences.some(
+    ({ index, dueDate }) => dueDate && index < sentence.index,
+  );
+  const isReport = isAlreadyDated
+    ? !hasLikelyLabel(sentence, 'accept', 'commit', 'correct', 'moved')
+    : hasLikelyLabel(sentence, 'report') && sentence.speaker !== thread.sentences[0].speaker;
+  return (
+    isReport &&
+    sentence.dueDate.kind !== 'deadline' &&
+    sentence.tokens.some((token) => isNoun(token) || token.kind === 'trade') &&
+    countSharedTerms(sentence.terms, otherTerms) === 0
+  );
+}
+
 /** Whether the date belongs to another entry of a list: "Straps today, and I'll call the surveyor." */
 function isForOtherEntry({ tokens, dueDate, action }) {
   if (!(action?.clauseIndex > dueDate.clauseIndex)) return false;
@@ -73,6 +92,7 @@ export function findDueDate(thread, context) {
         sentence.dueDate &&
         !isDeclined(sentence, context) &&
         !isForOtherEntry(sentence) &&
+        !isUnrelatedReport(sentence, thread) &&
         !isSmallTalk(sentence),
     )
     .filter(

@@ -1,4 +1,5 @@
 import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
+import { isTaskVerb } from '../compose/selectAction.js';
 import { findBest } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { isLikely } from './continuesThread.js';
@@ -109,6 +110,23 @@ function findImpliedOwner({ statements, sentences }, context) {
   );
 }
 
+/** Whether the speaker who raised a task only comments on it: "It needs clearing. I'll say no more." */
+function isAside({ sentence, spokenAction, owner }, { statements: [first] }, { language }) {
+  const isAboutTask =
+    spokenAction &&
+    (isTaskVerb(spokenAction.verb, language.lexicon) ||
+      language.lexicon.words.lightVerb.has(spokenAction.verb)) &&
+    hasLikelyLabel(sentence, 'commit', 'accept');
+  return (
+    sentence !== first.sentence &&
+    sentence.turnIndex === first.sentence.turnIndex &&
+    hasLikelyLabel(first.sentence, 'assign') &&
+    owner?.speaker === sentence.speaker &&
+    !sentence.dueDate &&
+    !isAboutTask
+  );
+}
+
 /** The owner of a task, with the `sentence` that shows it, or undefined if nobody was named. */
 export function findOwner(thread, context) {
   const { statements, sentences } = thread;
@@ -132,7 +150,9 @@ export function findOwner(thread, context) {
     ...statements
       .filter(
         (statement) =>
-          statement !== request && !hasCue(statement.sentence, 'minuting', 'unassigned'),
+          statement !== request &&
+          !isAside(statement, thread, context) &&
+          !hasCue(statement.sentence, 'minuting', 'unassigned'),
       )
       .filter(
         (statement) =>

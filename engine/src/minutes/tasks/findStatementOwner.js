@@ -1,4 +1,4 @@
-import { getProbability } from '../classifier/labels.js';
+import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
 import { isListenerPronoun } from '../compose/cleanTokens.js';
 import { isTaskVerb } from '../compose/selectAction.js';
 import { findPartyByRole, getSpeakerParty } from '../sentences/attendees.js';
@@ -129,7 +129,10 @@ export function findStatementOwner({ sentence, action }, context) {
   if (hasCue(sentence, 'selfAssignment')) return getSpeakerOwner(sentence, parties);
   const agent = action?.agent;
   const agentOwner = agent && findAgentOwner(agent, sentence, context);
-  if (agentOwner) return agentOwner;
+  // "I'll get the joiner to do it" names no firm, so the speaker remains responsible.
+  const isDelegated =
+    agentOwner?.isTrade && hasLikelyLabel(sentence, 'commit') && !context.isMonologue;
+  if (agentOwner) return isDelegated ? getSpeakerOwner(sentence, parties) : agentOwner;
   const isOwnPromise =
     getProbability(sentence, 'commit', 'accept', 'moved') >
       Math.max(getProbability(sentence, 'request'), getProbability(sentence, 'assign')) &&

@@ -1,9 +1,11 @@
 import { getProbability, TASK_LABELS } from '../classifier/labels.js';
 import { isTaskVerb } from '../compose/selectAction.js';
+import { listRejectedDates } from '../dates/listRejectedDates.js';
 import { hasCue } from '../text/patterns.js';
 import { getNounTerms } from '../text/terms.js';
 import { addRemark } from './addRemark.js';
 import { continuesThread, isLikely, listForeignSentences } from './continuesThread.js';
+import { findCounteroffer } from './findCounteroffer.js';
 import { findStatementOwner } from './findStatementOwner.js';
 import { readStatement } from './readStatement.js';
 
@@ -52,6 +54,22 @@ function returnsToEarlierLine(thread, sentence, earlierSentences, sentences) {
   );
 }
 
+/** Whether the speaker is taking back a date that they gave for a task other than `thread`. */
+function rejectsOtherTaskDate(thread, sentence, threads, sentences) {
+  const rejectedDates = sentences
+    .slice(thread.sentences.at(-1).index + 1, sentence.index + 1)
+    .filter(({ turnIndex }) => turnIndex === sentence.turnIndex)
+    .flatMap(listRejectedDates);
+  const hasRejectedDate = ({ dueDate }) => rejectedDates.includes(dueDate?.date);
+  return (
+    rejectedDates.length > 0 &&
+    !thread.sentences.some(hasRejectedDate) &&
+    threads
+      .flatMap((other) => other.sentences)
+      .some((other) => other.speaker === sentence.speaker && hasRejectedDate(other))
+  );
+}
+
 function listDatedTaskSentences(threads) {
   return threads
     .filter(({ sentences }) => sentences.some(({ dueDate }) => dueDate))
@@ -87,12 +105,26 @@ function isBarePromise(sentence) {
     : getProbability(sentence, 'accept') > MIN_UNDATED_PROMISE_PROBABILITY;
 }
 
+/** Adds the counteroffer that follows the sentence `offer`, and returns the sentences used. */
+function addCounteroffer(threads, offer, context) {
+  const thread = threads.findLast(({ sentences }) => sentences.at(-1) === offer);
+  const counteroffer = thread && isEstablished(thread) && findCounteroffer(thread, context);
+  if (!counteroffer) return [];
+  thread.replies.push(counteroffer);
+  thread.sentences.push(counteroffer);
+  return context.sentences.slice(offer.index + 1, counteroffer.index + 1);
+}
+
 /** Groups request, acceptance, date and restatement into one thread for each task. */
 export function linkThreads(usedSentences, context) {
   const { sentences } = context;
   const threads = [];
   const lineSentences = [...usedSentences];
-  for (const sentence of sentences.filter((candidate) => !usedSentences.has(candidate))) {
+  const skippedSentences = new Set(usedSentences);
+  for (const sentence of sentences) {
+    for (const negotiated of addCounteroffer(threads, sentences[sentence.index - 1], context))
+      skippedSentences.add(negotiated);
+    if (skippedSentences.has(sentence)) continue;
     const earlierSentences = sentence.dueDate
       ? [...lineSentences, ...listDatedTaskSentences(threads)]
       : [];
@@ -100,6 +132,7 @@ export function linkThreads(usedSentences, context) {
       .slice(-OPEN_THREAD_COUNT)
       .filter((thread) => isWithinExchange(thread, sentence, sentences))
       .filter((thread) => !returnsToEarlierLine(thread, sentence, earlierSentences, sentences))
+      .filter((thread) => !rejectsOtherTaskDate(thread, sentence, threads, sentences))
       .reverse();
     const openThreads = [
       ...recentThreads.filter(isEstablished),

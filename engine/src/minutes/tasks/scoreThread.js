@@ -20,6 +20,7 @@ const WEIGHTS = {
   followsDefect: 0.6,
   hasNoNoun: -2,
   rejection: -4,
+  isNegated: -2.5,
   isObjection: -3,
   hasRemoteObject: -1.5,
   isPast: -2,
