@@ -35,6 +35,15 @@ test('small talk is left out', async () => {
   expect(JSON.stringify(draft.agendaItems)).not.toMatch(/match|game|coffee/i);
 });
 
+test('a discussion in which no sentence stands alone still yields an agenda item', async () => {
+  const draft = await draftDialogue([
+    'A: Would the cladding be cheaper that way?',
+    'B: It might be, if the cladding were thinner.',
+    'C: Would the cladding last, though?',
+  ]);
+  expect(draft.agendaItems.map(({ body }) => body)).toEqual(['Discussed: cladding.']);
+});
+
 test('what was said is filed under the standing agenda, in its order', async () => {
   const draft = await draftDialogue(
     [...ROOF, 'A: Next, accidents.', 'C: One near miss with a ladder on Monday.'],

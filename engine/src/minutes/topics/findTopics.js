@@ -7,6 +7,7 @@ import { isPreamble, isSmallTalk } from './smallTalk.js';
 import { splitPassages } from './splitPassages.js';
 import { writeHeading } from './writeHeading.js';
 import { writeReport } from './writeReport.js';
+import { writeSubjectList } from './writeSubjectList.js';
 
 // A heading comes from a topic's first mention, and not from a return after a longer gap.
 const MAX_GAP_LENGTH = 10;
@@ -102,7 +103,7 @@ function writeBody({ sentences, unreported = [] }, lines, nextMeeting, context) 
   const discussed = sentences.filter(
     (sentence) => ![...unreported, ...nextMeeting.sentences].includes(sentence),
   );
-  return writeReport(discussed, lines, context);
+  return writeReport(discussed, lines, context) || writeSubjectList(discussed, context);
 }
 
 /** Divides a meeting into agenda items, in the order of the standing agenda. Small talk is left out. */
