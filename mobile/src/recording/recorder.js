@@ -96,11 +96,16 @@ export function createRecorder({ onChange, ...context }) {
     });
     recording = createActiveRecording(context, checkpoint, notificationTexts);
     stopPolling = startPolling(context.device, pollRecording);
-    await recording.startCapture(capture).catch(async (error) => {
+    try {
+      await recording.startCapture(capture);
+    } catch (error) {
       await discardRecording();
       throw error;
-    });
-    publishState({ minutesId: checkpoint.minutesId, canRecordInBackground, outcome: null });
+    } finally {
+      // A full disk also fails the discard. The recording is then paused, and can be resumed.
+      const { minutesId } = checkpoint;
+      if (recording) publishState({ minutesId, canRecordInBackground, outcome: null });
+    }
     return true;
   }
 
