@@ -47,6 +47,12 @@ describe('chunks', () => {
     expect(response.errorCode).toBe(expectedCode);
   });
 
+  test('the connection stays open after a chunk past the limit', async () => {
+    const { recordingId } = await createRecording(guest);
+    const { headers } = await uploadChunk(guest, recordingId, Buffer.alloc(MAX_CHUNK_BYTES + 1));
+    expect(headers.get('connection')).not.toBe('close');
+  });
+
   test('a second recording of the same minutes is refused', async () => {
     const { minutesId } = await createRecording(guest);
     await expect(guest.createRecord('recording', { minutesId })).rejects.toThrow('already have');

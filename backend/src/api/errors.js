@@ -27,6 +27,8 @@ export function sendError(error, request, reply) {
   if (status >= 500) request.log.error({ error }, 'request failed');
   // Many clients read the response only after they have sent the whole body.
   request.raw.resume();
+  // Fastify would close the connection on an oversized body, and so reset those clients.
+  reply.removeHeader('connection');
   if (details.retryAfterSec) reply.header('retry-after', details.retryAfterSec);
   return reply.status(status).send({ error: { code, message, details, requestId: request.id } });
 }
