@@ -41,3 +41,13 @@ test('a runner with a long job does not count as stalled', async () => {
 
   expect(onStalled).not.toHaveBeenCalled();
 });
+
+test('a stopping runner whose job never ends counts as stalled', async () => {
+  const events = new EventEmitter();
+
+  const stall = waitUntilStalled({ events }, STALL_TIMEOUT_MS);
+  events.emit('job:start');
+  events.emit('pool:gracefulShutdown');
+
+  await expect(stall).resolves.toBeUndefined();
+});

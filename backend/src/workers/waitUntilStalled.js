@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 export async function waitUntilStalled({ events }, timeoutMs) {
   let runningJobCount = 0;
   let wasActive = true;
+  let isStopping = false;
   events.on('worker:getJob:start', () => {
     wasActive = true;
   });
@@ -14,8 +15,12 @@ export async function waitUntilStalled({ events }, timeoutMs) {
     runningJobCount -= 1;
     wasActive = true;
   });
+  // A runner that is stopping takes no new job, so a job that hangs must not keep it alive.
+  events.on('pool:gracefulShutdown', () => {
+    isStopping = true;
+  });
 
-  while (wasActive || runningJobCount > 0) {
+  while (wasActive || (runningJobCount > 0 && !isStopping)) {
     wasActive = false;
     await sleep(timeoutMs, undefined, { ref: false });
   }
