@@ -1,47 +1,46 @@
-import { writeClassifier, writeReferentWeights } from '../src/minutes/classifier/classifierFile.js';
+import { classifyTranscript } from '../src/minutes/analyzeTranscript.js';
+import { writeClassifier } from '../src/minutes/classifier/classifierFile.js';
+import { writeWeights } from '../src/minutes/classifier/weightFiles.js';
 import { LANGUAGE_CODES } from '../src/minutes/createContext.js';
+import { addFoldClassifiers } from '../src/training/addFoldClassifiers.js';
 import { crossValidate } from '../src/training/crossValidate.js';
-import { createExamples, parseDocument } from '../src/training/parseDocument.js';
-import { readCorpus } from '../src/training/readCorpus.js';
+import { listModels } from '../src/training/listModels.js';
+import { createExamples, parseCorpus } from '../src/training/parseDocument.js';
 import { trainClassifier } from '../src/training/trainClassifier.js';
-import {
-  createReferentExamples,
-  trainReferentRanker,
-} from '../src/training/trainReferentRanker.js';
 
 const USAGE = 'Usage: npm run train [-- --cross-validate]';
 
-// A recognised copy would leak its original from one fold into another.
-const isOriginal = ({ name }) => !name.startsWith('recognized-');
-
-async function loadDocuments(languageCode, isIncluded = () => true) {
-  const corpus = (await readCorpus(languageCode)).filter(isIncluded);
-  console.log(
-    `${languageCode}: ${corpus.flatMap(({ lines }) => lines).length} sentences in ${corpus.length} files`,
-  );
-  return Promise.all(corpus.map((document) => parseDocument(document, languageCode)));
+/** Trains and writes a language's classifier, and returns its documents for the later models. */
+async function trainLanguage(languageCode) {
+  const documents = await parseCorpus(languageCode);
+  const examples = documents.map(createExamples);
+  console.log(`${languageCode}: ${examples.flat().length} sentences in ${documents.length} files`);
+  await writeClassifier(languageCode, trainClassifier(examples));
+  return addFoldClassifiers(documents);
 }
 
 async function trainModels() {
-  const referentExamples = [];
-  for (const languageCode of LANGUAGE_CODES) {
-    const documents = await loadDocuments(languageCode);
-    const classifier = trainClassifier(documents.map(createExamples));
-    await writeClassifier(languageCode, classifier);
-    referentExamples.push(
-      ...documents.flatMap((document) => createReferentExamples(document, classifier)),
+  const documents = [];
+  for (const languageCode of LANGUAGE_CODES) documents.push(...(await trainLanguage(languageCode)));
+  const models = await listModels();
+  // Every model starts empty, so that the result does not depend on the stored weights.
+  const weights = Object.fromEntries(models.map(({ name }) => [name, {}]));
+  for (const { name, trainWeights } of models) {
+    weights[name] = trainWeights(
+      documents.map((document) => ({
+        ...document,
+        context: classifyTranscript(document.context, document.classifier, weights),
+      })),
     );
+    console.log(`${name}: ${Object.keys(weights[name]).length} weights`);
+    await writeWeights(name, weights[name]);
   }
-  console.log(`referents: ${referentExamples.length} sentences`);
-  await writeReferentWeights(trainReferentRanker(referentExamples));
 }
 
 async function printCrossValidation() {
   for (const languageCode of LANGUAGE_CODES) {
-    const figures = crossValidate(
-      (await loadDocuments(languageCode, isOriginal)).map(createExamples),
-    );
-    for (const [name, value] of Object.entries(figures))
+    console.log(languageCode);
+    for (const [name, value] of Object.entries(crossValidate(await parseCorpus(languageCode))))
       console.log(`  ${name} ${value.toFixed(2)}`);
   }
 }

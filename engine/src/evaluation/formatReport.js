@@ -5,6 +5,9 @@ const KIND_NAMES = { openItems: 'open item', decisions: 'decision', updates: 'up
 
 const formatRatio = (value) => (Number.isNaN(value) ? '-' : value.toFixed(2));
 
+const formatWording = ({ openItems, decisions, facts, headings }) =>
+  `open items ${formatRatio(openItems)}  decisions ${formatRatio(decisions)}  facts ${formatRatio(facts)}  headings ${formatRatio(headings)}`;
+
 function describeEntry(entry) {
   const text = getLineText(entry) ?? [entry.number, entry.change, entry.dueDate].join(' ').trim();
   const turns = entry.turns ?? entry.segmentIndexes;
@@ -43,6 +46,8 @@ export function listFigures(scores) {
     Decisions: formatMatches(summary.decisions),
     Updates: formatMatches(summary.updates),
     'Topic starts': formatMatches(summary.topics),
+    'Reported facts': formatMatches(summary.facts),
+    'Wording (ROUGE-L)': formatWording(summary.wording),
     'Owner right': formatRatio(summary.ownerAccuracy),
     'Date right': formatRatio(summary.dateAccuracy),
     'Next meeting right': formatRatio(summary.nextMeetingAccuracy),

@@ -1,7 +1,10 @@
 import { sumBy } from '../minutes/text/collections.js';
-import { citesLabel, matchLines } from './matchLines.js';
+import { citesLabel, getLineText, matchLines } from './matchLines.js';
+import { measureSimilarity } from './measureSimilarity.js';
 
 const TOPIC_TOLERANCE = 2;
+const MIN_FACT_SIMILARITY = 0.4;
+const SENTENCE_BORDER = /(?<=\D\.|\d{3}\.)\s+|\n/;
 
 function matchesUpdate(update, label) {
   const hasSameDate = label.change === 'done' || update.dueDate === (label.dueDate ?? null);
@@ -12,6 +15,19 @@ function matchesTopic({ segmentIndexes }, { firstTurn }) {
   return Math.abs(segmentIndexes[0] - firstTurn) <= TOPIC_TOLERANCE;
 }
 
+function matchesFact(sentence, fact) {
+  return measureSimilarity(sentence.text, fact.text) >= MIN_FACT_SIMILARITY;
+}
+
+/** The sentences of all reports, without those that repeat an update. */
+function listReportSentences({ agendaItems, updates }) {
+  return agendaItems
+    .flatMap(({ body, segmentIndexes }) =>
+      body.split(SENTENCE_BORDER).map((text) => ({ text, segmentIndexes })),
+    )
+    .filter(({ text }) => text && !updates.some(({ number }) => text.startsWith(number)));
+}
+
 function hasWrongOwner({ line, label }) {
   if (label.owner.length === 0) return line.owner !== null;
   return !label.owner.some((name) => name.toLowerCase() === line.owner?.toLowerCase());
@@ -20,7 +36,7 @@ function hasWrongOwner({ line, label }) {
 /** Compares a draft with the `expected` part of its meeting file. */
 export function scoreDraft(
   draft,
-  { decisions = [], openItems = [], updates = [], topics = [], nextMeeting = null },
+  { decisions = [], openItems = [], updates = [], topics = [], facts, nextMeeting = null },
 ) {
   const openItemMatches = matchLines(draft.openItems, openItems);
   const detailedPairs = openItemMatches.pairs.filter(({ label }) => label.owner);
@@ -31,6 +47,7 @@ export function scoreDraft(
     decisions: matchLines(draft.decisions, decisions),
     updates: matchLines(draft.updates, updates, matchesUpdate),
     topics: matchLines(draft.agendaItems, topics, matchesTopic),
+    facts: matchLines(facts ? listReportSentences(draft) : [], facts ?? [], matchesFact),
     detailedCount: detailedPairs.length,
     wrongOwners: detailedPairs.filter(hasWrongOwner),
     wrongDates: detailedPairs.filter(({ line, label }) => line.dueDate !== (label.dueDate ?? null)),
@@ -58,12 +75,26 @@ export function summarizeScores(scores) {
       labelCount: matched + missed,
     };
   };
+  const measureWording = (kind, getText) => {
+    const pairs = scores.flatMap((score) => score[kind].pairs);
+    return (
+      sumBy(pairs, ({ line, label }) => measureSimilarity(getText(line), getText(label) ?? '')) /
+      pairs.length
+    );
+  };
   const detailedCount = sumCounts((score) => score.detailedCount);
   return {
     openItems: summarizeMatches('openItems'),
     decisions: summarizeMatches('decisions'),
     updates: summarizeMatches('updates'),
     topics: summarizeMatches('topics'),
+    facts: summarizeMatches('facts'),
+    wording: {
+      openItems: measureWording('openItems', getLineText),
+      decisions: measureWording('decisions', getLineText),
+      facts: measureWording('facts', getLineText),
+      headings: measureWording('topics', ({ heading }) => heading),
+    },
     ownerAccuracy: 1 - sumCounts(({ wrongOwners }) => wrongOwners.length) / detailedCount,
     dateAccuracy: 1 - sumCounts(({ wrongDates }) => wrongDates.length) / detailedCount,
     citedShare:

@@ -1,32 +1,30 @@
-import { readClassifier, readReferentWeights } from './classifier/classifierFile.js';
+import { readClassifier } from './classifier/classifierFile.js';
 import { classifySentences } from './classifier/classifySentences.js';
+import { readWeights } from './classifier/weightFiles.js';
 import { createContext } from './createContext.js';
 import { markOrdinalReplies } from './dates/markOrdinalReplies.js';
 import { describeMeeting } from './describeMeeting.js';
 import { parseSentences } from './sentences/parseSentences.js';
 import { markTopicOpenings } from './topics/markTopicOpenings.js';
 
-/** Classifies parsed sentences, and marks where the talk turns to a new subject. */
-export function analyzeSentences(parsedSentences, classifier) {
-  const profile = describeMeeting(parsedSentences);
-  return {
-    ...profile,
-    sentences: markTopicOpenings(classifySentences(parsedSentences, classifier), profile),
-  };
+/** The context of a meeting with its `transcript` and its parsed, unclassified `sentences`. */
+export async function parseTranscript(transcript, meeting) {
+  const context = await createContext(meeting);
+  return { ...context, transcript, sentences: parseSentences(transcript, context) };
+}
+
+/** Classifies the sentences of a parsed transcript, and marks where the talk turns to a new subject. */
+export function classifyTranscript(parsedContext, classifier, weights) {
+  const context = { ...parsedContext, ...describeMeeting(parsedContext.sentences), weights };
+  const sentences = markTopicOpenings(classifySentences(context.sentences, classifier), context);
+  return { ...context, sentences: markOrdinalReplies(sentences, context) };
 }
 
 /** Parses and classifies a transcript. The result is the `context` that every later step takes. */
 export async function analyzeTranscript(transcript, meeting) {
-  const context = await createContext(meeting);
-  const analysis = analyzeSentences(
-    parseSentences(transcript, context),
+  return classifyTranscript(
+    await parseTranscript(transcript, meeting),
     await readClassifier(meeting.language),
+    await readWeights(),
   );
-  return {
-    ...context,
-    ...analysis,
-    sentences: markOrdinalReplies(analysis.sentences, context),
-    transcript,
-    referentWeights: await readReferentWeights(),
-  };
 }

@@ -21,10 +21,8 @@ export async function preloadDrafting(languageCode) {
   await Promise.all([loadLanguage(languageCode), readClassifier(languageCode)]);
 }
 
-/** Drafts the minutes of a transcript. docs/drafting.md describes the steps, input and output. */
-export async function draftMinutes({ transcript, meeting }) {
-  const context = await analyzeTranscript(transcript, meeting);
-
+/** Finds the decisions, open items and updates of an analysed transcript, uncertain ones too. */
+export function findLines(context) {
   const commands = readCommands(context);
   const updates = findUpdates(context);
   const nextMeeting = findNextMeeting(context);
@@ -40,10 +38,20 @@ export async function draftMinutes({ transcript, meeting }) {
     context,
   );
   const merged = mergeDuplicates(removeReversed(corrected, context), context);
-  const lines = demoteIsolatedLines(merged, context);
+  return { lines: demoteIsolatedLines(merged, context), nextMeeting, usedSentences };
+}
+
+/** Drafts the minutes of an analysed transcript. */
+export function writeDraft(context) {
+  const { lines, nextMeeting } = findLines(context);
   const suggestions = selectSuggestions(lines, context);
   const topics = findTopics(lines, nextMeeting, context);
 
   const draft = formatDraft({ topics, lines, suggestions, nextMeeting }, context);
   return extractSections(validateDraft(draft, context), context);
+}
+
+/** Drafts the minutes of a transcript. docs/drafting.md describes the steps, input and output. */
+export async function draftMinutes({ transcript, meeting }) {
+  return writeDraft(await analyzeTranscript(transcript, meeting));
 }

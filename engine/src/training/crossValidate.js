@@ -1,20 +1,13 @@
-import { computeMarginals } from '../minutes/classifier/conditionalRandomField.js';
+import { classifySentences } from '../minutes/classifier/classifySentences.js';
 import { LABELS, TASK_LABELS } from '../minutes/classifier/labels.js';
-import { sumBy } from '../minutes/text/collections.js';
-import { trainClassifier } from './trainClassifier.js';
+import { findBest, sumBy } from '../minutes/text/collections.js';
+import { addFoldClassifiers } from './addFoldClassifiers.js';
 
-const FOLD_COUNT = 4;
-
-function predictLabels(examples, weightsByFeature) {
-  const getWeights = (feature) => weightsByFeature.get(feature) ?? new Float64Array(LABELS.length);
-  const steps = examples.map(({ features, startsTurn }) => ({
-    startsTurn,
-    weightVectors: features.map(getWeights),
-  }));
-  return computeMarginals(steps, getWeights).map(({ marginals }, index) => ({
-    expected: LABELS[examples[index].labelIndex],
-    actual: LABELS[marginals.indexOf(Math.max(...marginals))],
-    loss: -Math.log(marginals[examples[index].labelIndex]),
+function predictLabels({ context, classifier }) {
+  return classifySentences(context.sentences, classifier).map(({ line, probabilities }) => ({
+    expected: line.label,
+    actual: findBest(LABELS, (label) => probabilities[label]),
+    loss: -Math.log(probabilities[line.label]),
   }));
 }
 
@@ -29,15 +22,7 @@ function computeF1(predictions, labels) {
 
 /** Scores sentence labels on whole documents that were left out of training. */
 export function crossValidate(documents, options) {
-  const predictions = Array.from({ length: FOLD_COUNT }).flatMap((_, fold) => {
-    const weightsByFeature = trainClassifier(
-      documents.filter((_, index) => index % FOLD_COUNT !== fold),
-      options,
-    );
-    return documents
-      .filter((_, index) => index % FOLD_COUNT === fold)
-      .flatMap((examples) => predictLabels(examples, weightsByFeature));
-  });
+  const predictions = addFoldClassifiers(documents, options).flatMap(predictLabels);
   return {
     accuracy:
       predictions.filter(({ expected, actual }) => expected === actual).length / predictions.length,

@@ -1,30 +1,44 @@
+import { parseTranscript } from '../minutes/analyzeTranscript.js';
 import { extractFeatures } from '../minutes/classifier/extractFeatures.js';
 import { LABELS } from '../minutes/classifier/labels.js';
-import { createContext } from '../minutes/createContext.js';
-import { parseSentences } from '../minutes/sentences/parseSentences.js';
+import { readCorpus } from './readCorpus.js';
+import { toMeetingFile } from './toMeetingFile.js';
 
-// The corpus has no dates of its own. From an early day, most months lie ahead.
-const HELD_AT = '2026-02-03T09:00:00Z';
+// A file of excerpts has no date of its own. From an early day, most months lie ahead.
+const EXCERPT_HELD_AT = '2026-02-03T09:00:00Z';
 // Lines this far apart are never joined into one sentence.
 const LINE_INTERVAL_SEC = 60;
 
-/** Parses a corpus document as drafting parses a transcript. Each sentence keeps its corpus `line`. */
-export async function parseDocument({ lines }, languageCode) {
-  const context = await createContext({ language: languageCode, heldAt: HELD_AT });
-  const transcript = lines.map((line, index) => ({
-    ...line,
+/**
+ * Parses a corpus file as drafting parses a transcript. Each sentence of the `context` keeps its
+ * corpus `line`. Only a whole meeting has `expected` minutes.
+ */
+export async function parseDocument({ name, lines, annotations = [] }, languageCode) {
+  const { expected, ...meeting } =
+    annotations.length > 0
+      ? toMeetingFile({ lines, annotations })
+      : { language: languageCode, heldAt: EXCERPT_HELD_AT };
+  const transcript = lines.map(({ speaker, text }, index) => ({
+    speaker,
+    text,
     startSec: index * LINE_INTERVAL_SEC,
     endSec: index * LINE_INTERVAL_SEC,
   }));
-  const sentences = parseSentences(transcript, context).map((sentence) => ({
+  const context = await parseTranscript(transcript, meeting);
+  const sentences = context.sentences.map((sentence) => ({
     ...sentence,
     line: lines[sentence.segmentIndexes[0]],
   }));
-  return { sentences, context };
+  return { name, expected, context: { ...context, sentences } };
+}
+
+export async function parseCorpus(languageCode) {
+  const corpusFiles = await readCorpus(languageCode);
+  return Promise.all(corpusFiles.map((corpusFile) => parseDocument(corpusFile, languageCode)));
 }
 
 /** The classifier's training examples: each sentence's features with its label. */
-export function createExamples({ sentences }) {
+export function createExamples({ context: { sentences } }) {
   return extractFeatures(sentences).map((example, index) => ({
     ...example,
     labelIndex: LABELS.indexOf(sentences[index].line.label),

@@ -1,37 +1,17 @@
 import { readdir, readFile } from 'node:fs/promises';
-import { LABELS } from '../minutes/classifier/labels.js';
+import { parseCorpusFile } from './parseCorpusFile.js';
 
-/** Reads the optional fourth field, `OBJECT;SUBJECT`: earlier words that the sentence leaves unsaid. */
-function parseReferents(field) {
-  const [objectWords, subjectWords = []] = field
-    .split(';')
-    .map((words) => words.split(',').filter(Boolean));
-  return { objectWords, subjectWords };
-}
-
-function parseLine(line, location) {
-  const [speaker, label, text, referents] = line.split('|');
-  if (!LABELS.includes(label) || !text) {
-    throw new Error(
-      `${location}: line (${line}) must be SPEAKER|label|sentence with a known label`,
-    );
-  }
-  return { speaker, label, text, referents: referents && parseReferents(referents) };
-}
-
-/** Reads engine/corpus/LANGUAGE/ as one document for each file: `{ name, lines }`. */
+/** Reads engine/corpus/LANGUAGE/ as `{ name, lines, annotations }` for each file. */
 export async function readCorpus(languageCode) {
   const directoryUrl = new URL(`../../corpus/${languageCode}/`, import.meta.url);
-  const names = (await readdir(directoryUrl)).filter((name) => name.endsWith('.txt')).sort();
+  const names = await readdir(directoryUrl, { recursive: true });
   return Promise.all(
-    names.map(async (name) => {
-      const content = await readFile(new URL(name, directoryUrl), 'utf8');
-      const lines = content
-        .split('\n')
-        .flatMap((line, index) =>
-          line.trim() ? parseLine(line.trim(), `${name}:${index + 1}`) : [],
-        );
-      return { name, lines };
-    }),
+    names
+      .filter((name) => name.endsWith('.txt'))
+      .sort()
+      .map(async (name) => ({
+        name,
+        ...parseCorpusFile(await readFile(new URL(name, directoryUrl), 'utf8'), name),
+      })),
   );
 }

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { matchLines } from '../../src/evaluation/matchLines.js';
+import { measureSimilarity } from '../../src/evaluation/measureSimilarity.js';
 import { readMeetingFile } from '../../src/minutes/readMeetingFile.js';
 
 async function writeMeetingFile(content) {
@@ -62,4 +63,12 @@ test('a meeting file keeps its labels apart from what the engine gets', async ()
 test('a meeting file without turns is refused with the name of the field', async () => {
   const path = await writeMeetingFile('{ "heldAt": "2026-03-10T09:00:00Z" }');
   await expect(readMeetingFile(path)).rejects.toThrow(/not a valid meeting file[^]*turns/);
+});
+
+test.each([
+  ['Clear the outlet.', 1],
+  ['Clear the gutter', 2 / 3],
+  ['Outlet the clear', 1 / 3],
+])('the wording of "%s" scores %d against "Clear the outlet"', (text, expected) => {
+  expect(measureSimilarity(text, 'Clear the outlet')).toBeCloseTo(expected);
 });

@@ -20,8 +20,8 @@ async function trainSmallClassifier() {
 }
 
 test('a trained classifier labels sentences whose nouns are not in its training data', async () => {
-  const { sentences } = await parseDocument({ lines: createLines(['gutter']) }, 'en');
-  const classified = classifySentences(sentences, await trainSmallClassifier());
+  const { context } = await parseDocument({ lines: createLines(['gutter']) }, 'en');
+  const classified = classifySentences(context.sentences, await trainSmallClassifier());
   expect(classified.map(({ probabilities, line }) => probabilities[line.label] > 0.5)).toEqual([
     true,
     true,

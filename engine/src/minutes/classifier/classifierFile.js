@@ -2,7 +2,6 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { LABELS } from './labels.js';
 
 const WEIGHT_SCALE = 100;
-const REFERENT_WEIGHTS_URL = new URL('../../../classifiers/referents.json', import.meta.url);
 
 const getClassifierUrl = (languageCode) =>
   new URL(`../../../classifiers/${languageCode}.tsv`, import.meta.url);
@@ -40,12 +39,4 @@ export function readClassifier(languageCode) {
   if (!classifiersByLanguage.has(languageCode))
     classifiersByLanguage.set(languageCode, parseClassifier(languageCode));
   return classifiersByLanguage.get(languageCode);
-}
-
-export function writeReferentWeights(weights) {
-  return writeFile(REFERENT_WEIGHTS_URL, `${JSON.stringify(weights, null, 2)}\n`);
-}
-
-export async function readReferentWeights() {
-  return JSON.parse(await readFile(REFERENT_WEIGHTS_URL, 'utf8'));
 }

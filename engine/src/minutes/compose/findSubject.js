@@ -48,7 +48,7 @@ function removeRepeatedHead(tokens, lineTokens) {
 
 /** The phrases that are likely enough to be a line's subject, each with the `margin` by which. */
 function listLikelySubjects({ tokens: lineTokens, isClause }, anchor, context) {
-  const weights = context.referentWeights.subject;
+  const weights = context.weights.subjects;
   const nounCount = countSpecificNouns(lineTokens);
   const minScore =
     weighFeatures(describeCompleteLine(lineTokens), weights) -

@@ -73,7 +73,7 @@ function isRedundantPronoun({ complement }, { index, anaphor }, anchor, { senten
 
 /** Fills in what an action only refers to. `source` is the sentence that it was taken from. */
 export function resolveAction(action, sentence, context) {
-  const { language, referentWeights } = context;
+  const { language, weights } = context;
   const query = createObjectQuery(action, sentence, language.lexicon);
   if (!query) return expandObject(action, sentence, context);
   if (isRedundantPronoun(action, query, sentence, context))
@@ -84,7 +84,7 @@ export function resolveAction(action, sentence, context) {
   const earlierAction = isProVerb && findEarlierAction(sentence, context);
   if (earlierAction)
     return { ...earlierAction, agent: action.agent, source: earlierAction.antecedent.sentence };
-  const [antecedent, ...others] = rankReferents(sentence, query, referentWeights.object, context);
+  const [antecedent, ...others] = rankReferents(sentence, query, weights.objects, context);
   if (!antecedent) return action;
   const isVague = isProVerb && action.complement.length <= 2;
   const verb =

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { mapValues } from '@chalkline/domain/collections';
 import { compilePatterns } from '../text/patterns.js';
 
@@ -13,7 +13,7 @@ function parseSections(content) {
 }
 
 /**
- * Reads a lexicon.txt. Its sections are `[words.NAME]` (a set), `[map.NAME]` (`key = value`),
+ * Parses a lexicon. Its sections are `[words.NAME]` (a set), `[map.NAME]` (`key = value`),
  * `[pattern.NAME]` (matched on demand), `[cue.NAME]` (matched on every sentence, and a feature of
  * the classifier), `[date.RULE]` (resolved by that rule of dateRules.js) and `[misheard.WORD]` (the
  * first word of a match is read as WORD).
@@ -22,15 +22,8 @@ function parseSections(content) {
  * kind), `a|b` (either), `a?` (optional), `*` (up to five words), `^` and `$` (clause borders).
  * The elements before a `<` or after a `>` have to be there, and are not part of the match.
  */
-export function readLexicon(url) {
-  const {
-    words,
-    map,
-    pattern,
-    cue,
-    date = {},
-    misheard = {},
-  } = parseSections(readFileSync(url, 'utf8'));
+function parseLexicon(content) {
+  const { words, map, pattern, cue, date = {}, misheard = {} } = parseSections(content);
   return {
     words: mapValues(words, (entries) => new Set(entries)),
     maps: mapValues(map, (entries) => new Map(entries.map((entry) => entry.split(' = ')))),
@@ -39,4 +32,16 @@ export function readLexicon(url) {
     dates: compilePatterns(date),
     recognitionErrors: compilePatterns(misheard),
   };
+}
+
+export function readLexicon(url) {
+  return parseLexicon(readFileSync(url, 'utf8'));
+}
+
+/** Reads all files of a directory as one lexicon. Run `npm run train` after changing one. */
+export function readLexiconDirectory(directoryUrl) {
+  const contents = readdirSync(directoryUrl)
+    .sort()
+    .map((fileName) => readFileSync(new URL(fileName, directoryUrl), 'utf8'));
+  return parseLexicon(contents.join('\n'));
 }

@@ -1,3 +1,3 @@
-import { readLexicon } from '../readLexicon.js';
+import { readLexiconDirectory } from '../readLexicon.js';
 
-export const lexicon = readLexicon(new URL('./lexicon.txt', import.meta.url));
+export const lexicon = readLexiconDirectory(new URL('./lexicon/', import.meta.url));
