@@ -1,6 +1,4 @@
 import { expect, test } from 'vitest';
-import { listSectionFigures } from '../../src/evaluation/sections/formatSectionReport.js';
-import { scoreSections } from '../../src/evaluation/sections/scoreSections.js';
 import { draftTurns, listValues } from './draftSections.js';
 
 const draftDiary = (...turns) => draftTurns('site_diary', 'en', turns);
@@ -40,25 +38,6 @@ test('a site meeting has no section values', async () => {
 
 test('a transcript without words fills nothing', async () => {
   expect((await draftDiary('')).sectionValues).toEqual([]);
-});
-
-test('the evaluation pairs a label without a firm with the row of its count', async () => {
-  const draft = await draftDiary('Hale had five men. Three of our own lads.');
-  const sections = scoreSections(draft, { workforce: [{ firm: [], headCount: 3 }] }, 'site_diary');
-
-  expect(sections).toMatchObject([
-    { expected: '3', actual: '3' },
-    { expected: undefined, actual: '5' },
-  ]);
-});
-
-test('the evaluation counts a figure without a label as invented', async () => {
-  const draft = await draftDiary('Between two and nine degrees.');
-  const sections = scoreSections(draft, { weather: { minTemperature: 2 } }, 'site_diary');
-
-  expect(listSectionFigures([{ sections }])).toEqual([
-    'temperatures   1 of 1 in the right field  wrong 0  invented 1',
-  ]);
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { getMinutesType } from '@chalkline/domain/minutesTypes';
+import { matchLines } from '../matchLines.js';
 
 // A meeting file's `expected.sections` maps a section's key to its fields, or to a list of rows.
 // A figure is expected exactly. A text is expected to contain each of a list of lower-case stems.
@@ -10,40 +11,36 @@ const containsStem = (text, stem) => (text ?? '').toLowerCase().includes(stem);
 
 function listDraftRows(sectionValues, sectionKey) {
   const rows = new Map();
-  for (const { rowKey, fieldKey, value } of sectionValues.filter(
+  for (const { rowKey, fieldKey, value, segmentIndexes } of sectionValues.filter(
     (entry) => entry.sectionKey === sectionKey,
   )) {
-    rows.set(rowKey, { ...rows.get(rowKey), [fieldKey]: value });
+    rows.set(rowKey, { ...rows.get(rowKey), [fieldKey]: value, segmentIndexes });
   }
   return [...rows.values()];
 }
 
+/** A label's stems are alternative names of one row, such as a crew's firm and its trade. */
+export const matchesName = (stems, name) => stems.some((stem) => containsStem(name, stem));
+
 /**
- * Pairs the rows of a list by their first field. A label without a name takes a remaining row with
- * equal values. A row without a partner is paired with `{}`.
+ * Pairs the rows of a list one to one, by their first field. Rows with equal values are paired
+ * first, and only they can match a label without a name. A row without a partner gets `{}`.
  */
 function pairRows({ isList, fields: [{ key }, ...valueFields] }, expectedRows, actualRows) {
   if (!isList) return [{ expected: expectedRows[0] ?? {}, actual: actualRows[0] ?? {} }];
-  const unpaired = new Set(actualRows);
-  const hasName = (expected) => expected[key].length > 0;
-  const orderedRows = [
-    ...expectedRows.filter(hasName),
-    ...expectedRows.filter((row) => !hasName(row)),
-  ];
-  const pairs = orderedRows.map((expected) => {
-    const actual = [...unpaired].find((row) =>
-      hasName(expected)
-        ? expected[key].every((stem) => containsStem(row[key], stem))
-        : valueFields.every(
-            (field) => !(field.key in expected) || String(expected[field.key]) === row[field.key],
-          ),
-    );
-    unpaired.delete(actual);
-    return { expected, actual: actual ?? {}, rowName: expected[key].join(' ') };
-  });
+  const hasName = (row, label) => matchesName(label[key], row[key]);
+  const hasValues = (row, label) =>
+    valueFields.every((field) => label[field.key]?.toString() === row[field.key]);
+  const isEqual = (row, label) =>
+    hasValues(row, label) && (label[key].length === 0 || hasName(row, label));
+
+  const equalRows = matchLines(actualRows, expectedRows, isEqual);
+  const { pairs, missed, spurious } = matchLines(equalRows.spurious, equalRows.missed, hasName);
   return [
-    ...pairs,
-    ...[...unpaired].map((actual) => ({ expected: {}, actual, rowName: actual[key] })),
+    ...[...equalRows.pairs, ...pairs, ...missed.map((label) => ({ label, line: {} }))].map(
+      ({ label, line }) => ({ expected: label, actual: line, rowName: label[key].join('/') }),
+    ),
+    ...spurious.map((actual) => ({ expected: {}, actual, rowName: actual[key] })),
   ];
 }
 
