@@ -22,11 +22,22 @@ async function createStores(settings) {
   return stores;
 }
 
+/** Uses a pool without a query timeout, since a migration and its lock can take any time. */
+async function runMigrations(settings, logger) {
+  const { pool, database } = connectDatabase({ ...settings, databaseTimeoutSec: null }, logger);
+  try {
+    await migrateDatabase({ pool, database, logger });
+  } finally {
+    await pool.end();
+  }
+}
+
 /** Opens the dependencies that are passed to services, and migrates the database. */
 export async function openContext(settings) {
   const logger = createLogger(settings);
+  await runMigrations(settings, logger);
   const { pool, database } = connectDatabase(settings, logger);
-  const context = {
+  return {
     settings,
     logger,
     pool,
@@ -38,11 +49,4 @@ export async function openContext(settings) {
     runSingleFlight: createSingleFlight(),
     close: () => pool.end(),
   };
-  try {
-    await migrateDatabase(context);
-  } catch (error) {
-    await context.close();
-    throw error;
-  }
-  return context;
 }

@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { ConnectionPool } from './connectionPool.js';
 
 const UNDEFINED_DATABASE = '3D000';
 const DUPLICATE_DATABASE_CODES = ['42P04', '23505'];
@@ -17,10 +18,11 @@ function createTypeParsers() {
 }
 
 export function connectDatabase(settings, logger) {
-  const pool = new pg.Pool({
+  const pool = new ConnectionPool({
     connectionString: settings.databaseUrl,
     max: settings.databasePoolSize,
     connectionTimeoutMillis: 30_000,
+    queryTimeoutSec: settings.databaseTimeoutSec,
     keepAlive: true,
     // The system's default would notice a silently dropped connection only after two hours.
     keepAliveInitialDelayMillis: 10_000,

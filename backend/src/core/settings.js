@@ -30,6 +30,7 @@ const environmentSchema = z.object({
   TRUST_PROXY: z.string().default('loopback'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
+  DATABASE_TIMEOUT_SEC: z.coerce.number().int().min(1).max(86_400).default(120),
 
   STORAGE_DIRECTORY: z.string().default('.data/storage'),
   S3_BUCKET: optionalString,

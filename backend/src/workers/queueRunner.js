@@ -1,13 +1,8 @@
 import { once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { run as runQueue } from 'graphile-worker';
 import { createQueueLogger } from '../core/logger.js';
+import { getLeaseRenewalIntervalMs } from '../services/leases.js';
 import { startPeriodicTask } from './periodicTask.js';
-import { waitUntilStalled } from './waitUntilStalled.js';
-
-const RESTART_DELAY_MS = 1000;
-// An idle runner polls every 2 s.
-const STALL_TIMEOUT_MS = 20_000;
 
 function createRunner({ pool, logger }, { concurrency, taskList }) {
   return runQueue({
@@ -33,49 +28,39 @@ async function getStartError({ events }) {
   return error ?? null;
 }
 
-async function waitForDatabase({ pool }, signal) {
-  let result = null;
-  while (!result && !signal.aborted) {
-    await sleep(RESTART_DELAY_MS);
-    result = await pool.query('select 1').catch(() => null);
-  }
+/**
+ * A runner that fails to release a job finishes its other jobs and shuts down. Each of those then
+ * decrements graphile-worker's count of pending releases twice, and `runner.promise` waits forever
+ * for that count to be 0. So the events decide when such a runner has ended.
+ */
+function waitUntilEnded({ events, promise }) {
+  const eventNames = ['pool:fatalError', 'pool:gracefulShutdown:complete'];
+  const failedShutdown = Promise.all(eventNames.map((eventName) => once(events, eventName)));
+  return Promise.race([promise, failedShutdown]);
+}
+
+async function runUntilEnded(context, options, stopRequest) {
+  const runner = await createRunner(context, options);
+  const runnerEnd = waitUntilEnded(runner);
+  const startError = await getStartError(runner);
+  if (!startError) await Promise.race([runnerEnd, stopRequest]);
+  // It rejects if the runner has stopped itself, and can hang as `runner.promise` does.
+  runner.stop().catch((error) => context.logger.debug({ error }, 'runner.stop failed'));
+  await runnerEnd;
+  if (startError) throw startError;
 }
 
 /**
- * Runs the jobs of `options.taskList`. `stopRunner` aborts their `abortSignal` at once.
- * A database outage can end a runner or leave it stalled, so it is then replaced.
+ * Runs the jobs of `options.taskList`, and replaces a runner that a database outage has ended.
+ * `stopRunner` aborts the jobs' `abortSignal` at once.
  */
-export function startQueueRunner(context, { stallTimeoutMs = STALL_TIMEOUT_MS, ...options }) {
+export function startQueueRunner(context, options) {
   const stopController = new AbortController();
   const stopRequest = once(stopController.signal, 'abort');
-
-  async function waitUntilEnded(runner) {
-    const startError = await getStartError(runner);
-    if (startError) {
-      // A runner that stops while its listener fails releases that connection twice, and crashes.
-      await waitForDatabase(context, stopController.signal);
-      await runner.stop();
-      throw startError;
-    }
-    await Promise.race([runner.promise, stopRequest]);
-    if (stopController.signal.aborted) await runner.stop();
-  }
-
   const periodicTask = startPeriodicTask(context, {
     name: 'queue runner',
-    intervalMs: RESTART_DELAY_MS,
-    async runTask() {
-      const runner = await createRunner(context, options);
-      const isStalled = await Promise.race([
-        waitUntilEnded(runner).then(() => false),
-        waitUntilStalled(runner, stallTimeoutMs).then(() => true),
-      ]);
-      if (!isStalled) return;
-      await waitForDatabase(context, stopController.signal);
-      // Not awaited, since the shutdown of a stalled runner may never finish.
-      runner.kill().catch((error) => context.logger.warn({ error }, 'runner.kill failed'));
-      throw new Error(`the runner did not poll within stallTimeoutMs (${stallTimeoutMs})`);
-    },
+    intervalMs: getLeaseRenewalIntervalMs(context.settings),
+    runTask: () => runUntilEnded(context, options, stopRequest),
   });
   return {
     stopRunner() {

@@ -4,7 +4,7 @@ import { startTestServer } from '../../support/testServer.js';
 import { startTcpProxy } from './tcpProxy.js';
 
 /** A test server whose processes reach PostgreSQL and SMTP through proxies, on a limited disk. */
-export async function startFaultyServer() {
+export async function startFaultyServer(extraSettings) {
   const server = await startTestServer({ hasWorker: false, printsErrors: false });
   const databaseProxy = await startTcpProxy(server.databaseUrl);
   const smtpProxy = await startTcpProxy(server.environment.SMTP_URL);
@@ -16,6 +16,7 @@ export async function startFaultyServer() {
     ENGINE_CONCURRENCY: 1,
     NODE_OPTIONS: `--import=${new URL('diskLimit.js', import.meta.url)}`,
     DISK_FULL_MARKER_PATH: markerPath,
+    ...extraSettings,
   };
 
   /** Returns the result of `onKilled`, which runs before the restart. */

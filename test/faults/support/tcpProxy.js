@@ -37,6 +37,10 @@ export async function startTcpProxy(targetUrl) {
     cutConnections(packetCount = 0) {
       remainingPacketCount = packetCount;
     },
+    /** Stops forwarding on the open connections without closing them. New ones work. */
+    stallConnections() {
+      sockets.forEach((socket) => socket.removeAllListeners('data'));
+    },
     allowConnections() {
       remainingPacketCount = Infinity;
     },
