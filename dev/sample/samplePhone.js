@@ -1,7 +1,7 @@
 import { sendSignInCode } from '@chalkline/backend/services/signInCodes';
-import { createSession } from '../../mobile/src/sync/session.js';
 import { createNodeDevice } from '../../test/support/nodeDevice.js';
 import { createNodePrinter } from '../../test/support/nodePrinter.js';
+import { createNodeSession } from '../../test/support/nodeSession.js';
 import { closePrintBrowser } from '../printPdf.js';
 import { SAMPLE_EMAIL } from './project.js';
 
@@ -19,15 +19,7 @@ async function createSignInCode(serverContext) {
 /** Runs `callback(phone)` with the app's data layer on Node, signed in as the sample member. */
 export async function withSamplePhone({ serverContext, serverUrl }, callback) {
   const device = { ...createNodeDevice(), printer: createNodePrinter() };
-  const session = createSession({
-    device,
-    defaultServerUrl: serverUrl,
-    isWifiOnly: () => false,
-    onChange() {},
-    onSyncStatus() {},
-    onOpen() {},
-    onClose() {},
-  });
+  const session = createNodeSession(device, serverUrl);
   try {
     await session.startSession();
     await session.signIn({ email: SAMPLE_EMAIL, code: await createSignInCode(serverContext) });

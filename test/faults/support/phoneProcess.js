@@ -4,7 +4,7 @@ import { listUploads } from '../../../mobile/src/db/recordingUploads.js';
 import { createRecord, getRecord, listRecords } from '../../../mobile/src/db/records.js';
 import { countUnsentWork } from '../../../mobile/src/db/unsentWork.js';
 import { createRecorder } from '../../../mobile/src/recording/recorder.js';
-import { createSession } from '../../../mobile/src/sync/session.js';
+import { createNodeSession } from '../../support/nodeSession.js';
 import { createPersistentDevice } from './persistentDevice.js';
 
 // Runs the app's recorder, database and sync for phone.js, which kills this process at any moment.
@@ -25,12 +25,7 @@ globalThis.Date = class OffsetDate extends Date {
 };
 
 const device = createPersistentDevice(directory);
-const session = createSession({
-  device,
-  defaultServerUrl: serverUrl,
-  isWifiOnly: () => false,
-  onChange() {},
-  onSyncStatus() {},
+const session = createNodeSession(device, serverUrl, {
   onOpen({ database, mediaDirectory }) {
     const onChange = (state) => (recorderState = state);
     recorder = createRecorder({ database, mediaDirectory, device, onChange });
