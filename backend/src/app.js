@@ -5,7 +5,7 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import { registerAuthentication } from './api/authentication.js';
 import { registerDocs } from './api/docs.js';
 import { sendError, sendNotFoundError } from './api/errors.js';
-import { registerRateLimits } from './api/rateLimits.js';
+import { createInvalidTokenThrottle, registerRateLimits } from './api/rateLimits.js';
 import { ROUTE_PLUGINS } from './api/routes.js';
 
 // Long enough for the largest upload over a weak mobile connection.
@@ -26,8 +26,6 @@ export async function createApp({ context, plugins = [] }) {
   app.setValidatorCompiler(validatorCompiler);
   // Response schemas only document, so that one invalid record cannot block a device's sync.
   app.setSerializerCompiler(() => JSON.stringify);
-  app.setErrorHandler(sendError);
-  app.setNotFoundHandler(sendNotFoundError);
 
   // A phone's HTTP cache would keep responses after sign-out.
   app.addHook('onRequest', async (_request, reply) => {
@@ -45,6 +43,11 @@ export async function createApp({ context, plugins = [] }) {
   });
   registerAuthentication(app, context);
   await registerRateLimits(app, context.settings);
+  const throttleError = createInvalidTokenThrottle(app, context);
+  app.setErrorHandler(async (error, request, reply) =>
+    sendError(await throttleError(error, request), request, reply),
+  );
+  app.setNotFoundHandler({ preHandler: app.rateLimit() }, sendNotFoundError);
 
   for (const plugin of plugins) await plugin(app, { context });
   await registerDocs(app);

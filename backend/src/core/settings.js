@@ -48,6 +48,7 @@ const environmentSchema = z.object({
 
   ACCESS_TOKEN_TTL_SEC: defineCount(3600),
   REQUESTS_PER_MINUTE: defineCount(12_000),
+  INVALID_TOKENS_PER_MINUTE: defineCount(300),
   GUEST_REQUESTS_PER_HOUR: defineCount(100),
   CODE_REQUESTS_PER_HOUR: defineCount(100),
   MAILS_PER_DAY: defineCount(1000),

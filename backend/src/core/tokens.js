@@ -1,6 +1,6 @@
 import { createHash, createHmac, randomBytes, subtle } from 'node:crypto';
 import { AppError } from '@chalkline/domain/errors';
-import { jwtVerify, SignJWT } from 'jose';
+import { compactVerify, decodeJwt, jwtVerify, SignJWT } from 'jose';
 
 export const createRandomToken = () => randomBytes(32).toString('base64url');
 
@@ -26,6 +26,16 @@ export async function createTokenSigner(secret) {
         return (await jwtVerify(token, key, { audience, algorithms: ['HS256'] })).payload;
       } catch (error) {
         throw new AppError('UNAUTHENTICATED', `token is missing or invalid (${error.code})`);
+      }
+    },
+
+    /** Returns the claims of a token that this server signed, even an expired one, or else null. */
+    async readSignedClaims(token) {
+      try {
+        await compactVerify(token, key, { algorithms: ['HS256'] });
+        return decodeJwt(token);
+      } catch {
+        return null;
       }
     },
 
