@@ -6,7 +6,7 @@ import { preparePlayback } from './services/playback.js';
 import { purgeExpiredData } from './services/purge.js';
 import { removeAudio } from './services/recordings.js';
 import { createAudioCache } from './workers/audioCache.js';
-import { sendDelivery } from './workers/deliveries.js';
+import { createDeliverySender } from './workers/deliveries.js';
 import { startModelInstaller } from './workers/models.js';
 import { startQueueRunner } from './workers/queueRunner.js';
 import { startScheduler } from './workers/scheduler.js';
@@ -21,6 +21,7 @@ export async function startWorker({ settings }) {
   const context = await openContext(settings);
   const engine = await createEngine({ modelDirectory, ffmpegPath, concurrency: engineConcurrency });
   const audioCache = createAudioCache(context.storage);
+  const sendDelivery = createDeliverySender(context);
 
   // One recording uses all cores. Other jobs have their own runner, so mail never waits for audio.
   const transcriptionRunner = await startQueueRunner(context, {
@@ -33,7 +34,7 @@ export async function startWorker({ settings }) {
   const backgroundRunner = await startQueueRunner(context, {
     concurrency: BACKGROUND_CONCURRENCY,
     taskList: {
-      sendDelivery: ({ deliveryId }) => sendDelivery(context, deliveryId),
+      sendDelivery: ({ deliveryId }) => sendDelivery(deliveryId),
       preparePlayback: ({ recordingId }, { abortSignal }) =>
         preparePlayback(context, recordingId, abortSignal),
       removeAudio: ({ recordingId }) => removeAudio(context, recordingId),

@@ -2,8 +2,8 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createGuest, signInMember } from '../../backend/test/support/apiClient.js';
 import { hasStoredObject, sendVersion, uploadPicture } from '../../backend/test/support/files.js';
 import { submitRecording, waitForStatus } from '../../backend/test/support/recordings.js';
-import { waitUntil } from '../../backend/test/support/waitUntil.js';
 import { startFaultyServer } from './support/faultyServer.js';
+import { submitWithOneAttemptLeft, waitForFinalStatus } from './support/lastAttempt.js';
 import { readSpeech } from './support/scenario.js';
 
 const speech = readSpeech(0, 4.2);
@@ -14,8 +14,6 @@ beforeAll(async () => {
 });
 
 afterAll(() => server?.stop());
-
-const waitForLogText = (text) => waitUntil(async () => (await server.readLog()).includes(text));
 
 test('a dropped database connection is reported as an outage, not as a fault of the request', async () => {
   const guest = await createGuest(server);
@@ -31,7 +29,7 @@ test('a worker whose first request for a job failed takes jobs later', async () 
   await server.killAndRestartProcess('worker', () =>
     alterTasks('add constraint outage check (false) not valid'),
   );
-  await waitForLogText('queue runner failed');
+  await server.waitForLogText('queue runner failed');
   await alterTasks('drop constraint outage');
 
   const guest = await createGuest(server);
@@ -41,18 +39,14 @@ test('a worker whose first request for a job failed takes jobs later', async () 
 
 test("a full disk does not consume a recording's last attempt", async () => {
   const guest = await createGuest(server);
-  const { minutesId } = await server.killAndRestartProcess('worker', async () => {
-    const recording = await submitRecording(guest, [speech]);
-    await server.runQuery(
-      `update transcriptions set "attemptCount" = 5, "checkpointLanguage" = 'en'`,
-    );
+  const minutesId = await server.killAndRestartProcess('worker', async () => {
+    const submittedId = await submitWithOneAttemptLeft(server, guest, speech);
     await server.setDiskFull(true);
-    return recording;
+    return submittedId;
   });
-  await waitForLogText('ENOSPC');
+  await server.waitForLogText('ENOSPC');
   await server.setDiskFull(false);
-  await waitUntil(async () => (await guest.getMinutes(minutesId)).status !== 'processing');
-  expect((await guest.getMinutes(minutesId)).status).toBe('ready');
+  expect(await waitForFinalStatus(guest, minutesId)).toBe('ready');
 });
 
 test('a file is removed although a killed worker holds its removal job', async () => {
@@ -74,6 +68,6 @@ test("the worker's log holds no speech, subject or recipient", async () => {
   await server.setSmtpReply('claimant@firm.test', 550);
   const mailFields = { kind: 'sent', sentTo: ['claimant@firm.test'], subject: 'Penalty' };
   await sendVersion(member, minutesId, mailFields);
-  await waitForLogText('mail was not accepted');
+  await server.waitForLogText('mail was not accepted');
   expect(await server.readLog()).not.toMatch(/morning|\broof|claimant|penalty/i);
 });

@@ -8,6 +8,10 @@ const CONNECTION_MESSAGE_PATTERN =
 
 export const isStorageFullError = ({ code }) => STORAGE_FULL_PATTERN.test(code);
 
+/** After the severity PANIC, crash recovery decides whether the transaction has committed. */
+export const isRolledBackOnFullDisk = (error) =>
+  isStorageFullError(error) && error.severity === 'ERROR';
+
 /** `$metadata` is on the errors of the S3 client. */
 export function isConnectionError({ code, message, $metadata }) {
   return (

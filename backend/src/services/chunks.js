@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { AppError } from '@chalkline/domain/errors';
 import { MAX_AUDIO_BYTES } from '@chalkline/domain/limits';
 import { getRecordingPrefix } from '../core/objectKeys.js';
+import { isRolledBackOnFullDisk } from '../core/outages.js';
 import { findLastChunk, insertChunk } from '../repositories/chunks.js';
 import { withAccountLock } from './access.js';
 import { enqueueTranscription } from './processing.js';
@@ -56,7 +57,8 @@ export async function uploadChunk(context, account, { recordingId, offset, partI
     await withAccountLock(account, (lockedAccount) => commitChunk(lockedAccount, chunk));
   } catch (error) {
     // After any other error the commit may have succeeded, so the object must stay.
-    if (error instanceof AppError) await context.storage.removeObjects(objectKey);
+    const isRolledBack = error instanceof AppError || isRolledBackOnFullDisk(error);
+    if (isRolledBack) await context.storage.removeObjects(objectKey);
     throw error;
   }
   return { uploadedBytes: offset + sizeBytes };

@@ -60,6 +60,14 @@ export function renewLease({ database, settings }, lease) {
   return updateLeasedTranscription(database, lease, { leaseExpiresAt });
 }
 
+/**
+ * Ends a run that an outage interrupted, without counting it. The lease expires by itself, since
+ * enqueueing the retry would need space that a full disk lacks.
+ */
+export function abandonLease({ database }, lease) {
+  return updateLeasedTranscription(database, lease, { attemptCount: 0 });
+}
+
 /** Runs `callback(account, transcription)` under the owner's lock, if `lease` is still held. */
 export function withLease({ database }, lease, callback) {
   return withOwnerLock(database, 'recording', lease.recordingId, async (account) => {

@@ -7,14 +7,26 @@ import {
 import { getLeaseRenewalIntervalMs } from '../services/leases.js';
 import { startPeriodicTask } from './periodicTask.js';
 
-export async function sendDelivery(context, deliveryId) {
-  const delivery = await acquireDelivery(context, deliveryId);
-  if (!delivery) return;
+function sendLeasedMail(context, delivery) {
   const leaseRenewal = startPeriodicTask(context, {
     name: 'delivery lease renewal',
     intervalMs: getLeaseRenewalIntervalMs(context.settings),
-    runTask: () => renewDeliveryLease(context, deliveryId),
+    runTask: () => renewDeliveryLease(context, delivery.id),
   });
-  const result = await sendDeliveryMail(context, delivery).finally(leaseRenewal.stopTask);
-  await saveDeliveryResult(context, delivery, result);
+  return sendDeliveryMail(context, delivery).finally(leaseRenewal.stopTask);
+}
+
+/** Returns `sendDelivery(deliveryId)`. */
+export function createDeliverySender(context) {
+  // Without these, each retry would mail the recipient again while the database's disk is full.
+  const unsavedResults = new Map();
+
+  return async function sendDelivery(deliveryId) {
+    const delivery = await acquireDelivery(context, deliveryId);
+    if (!delivery) return;
+    const result = unsavedResults.get(deliveryId) ?? (await sendLeasedMail(context, delivery));
+    unsavedResults.set(deliveryId, result);
+    await saveDeliveryResult(context, delivery, result);
+    unsavedResults.delete(deliveryId);
+  };
 }

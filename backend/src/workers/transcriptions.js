@@ -1,6 +1,6 @@
 import { AppError } from '@chalkline/domain/errors';
 import { isConnectionError, isStorageFullError } from '../core/outages.js';
-import { acquireLease, releaseLease, renewLease } from '../services/leases.js';
+import { abandonLease, acquireLease, releaseLease, renewLease } from '../services/leases.js';
 import {
   completeTranscription,
   failTranscription,
@@ -48,9 +48,7 @@ async function handleFailure(context, lease, error) {
   if (error instanceof AppError) return failTranscription(context, lease, error.code);
   context.logger.error({ error, recordingId, attemptCount }, 'transcription failed');
   // An outage does not count as an attempt, so the recording is retried until it ends.
-  if (isConnectionError(error) || isStorageFullError(error)) {
-    return releaseLease(context, lease, { retryDelaySec: context.settings.jobLeaseSec });
-  }
+  if (isConnectionError(error) || isStorageFullError(error)) return abandonLease(context, lease);
   return releaseLease(context, lease, { retryDelaySec: 2 ** attemptCount, countsAsAttempt: true });
 }
 

@@ -8,7 +8,7 @@ const PROCESS_URL = new URL('phoneProcess.js', import.meta.url);
 const RETRY_DELAY_MS = 100;
 const MAX_ATTEMPT_COUNT = 1200;
 const INJECTED_ERROR_PATTERN =
-  /^(SIGKILL|DEVICE_STORAGE_FULL|(NETWORK|SERVICE)_UNAVAILABLE)|ENOSPC/;
+  /^(SIGKILL|(DEVICE|SERVER)_STORAGE_FULL|(NETWORK|SERVICE)_UNAVAILABLE)|ENOSPC/;
 
 function launchProcess(processArguments) {
   const child = fork(PROCESS_URL, processArguments, {

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { ALL_WRITES, INSERTS } from './databaseDisk.js';
 
 const OUTAGE_MS = 600;
 // One mail takes about 15 packets, and so does one transaction.
@@ -20,5 +21,10 @@ export const SERVER_FAULTS = {
     await server.setDiskFull(true);
     await sleep(OUTAGE_MS);
     await server.setDiskFull(false);
+  },
+  async fillDatabaseDisk({ databaseDisk }, random) {
+    await databaseDisk.fillDisk(random.drawItem([INSERTS, ALL_WRITES]));
+    await sleep(OUTAGE_MS);
+    await databaseDisk.freeDisk();
   },
 };
