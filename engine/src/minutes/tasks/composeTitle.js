@@ -8,7 +8,7 @@ import { findBest } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { getNounTerms } from '../text/terms.js';
 import { capitalizeText, countWords, isDate, isWord, splitClauses } from '../text/tokens.js';
-import { readFactTokens } from '../topics/readFactTokens.js';
+import { readFactTokens } from '../reports/readFactTokens.js';
 
 const MAX_DEFECT_WORDS = 18;
 const FRAGMENT_PROBABILITY_WEIGHT = 2;

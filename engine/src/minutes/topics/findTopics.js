@@ -6,8 +6,8 @@ import { mergeResumedTopics } from './mergeResumedTopics.js';
 import { isPreamble, isSmallTalk } from './smallTalk.js';
 import { splitPassages } from './splitPassages.js';
 import { writeHeading } from './writeHeading.js';
-import { writeReport } from './writeReport.js';
-import { writeSubjectList } from './writeSubjectList.js';
+import { writeReport } from '../reports/writeReport.js';
+import { writeSubjectList } from '../reports/writeSubjectList.js';
 
 // A heading comes from a topic's first mention, and not from a return after a longer gap.
 const MAX_GAP_LENGTH = 10;

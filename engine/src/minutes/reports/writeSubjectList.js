@@ -1,7 +1,7 @@
 import { hasLikelyLabel } from '../classifier/labels.js';
 import { formatLabel } from '../compose/findSubject.js';
 import { sortByDescending } from '../text/collections.js';
-import { getVocabulary } from './vocabulary.js';
+import { getVocabulary } from '../topics/vocabulary.js';
 
 const MAX_SUBJECT_COUNT = 5;
 // A phrase that occurs once may be a recognition error.

@@ -8,7 +8,7 @@ import { hasCue } from '../text/patterns.js';
 import { capitalizeText, countWords, joinTokens } from '../text/tokens.js';
 import { hasDependentOpener } from './contextDependence.js';
 import { replaceSpokenWords } from './toReportStyle.js';
-import { hasVocabularyCue } from './vocabulary.js';
+import { hasVocabularyCue } from '../topics/vocabulary.js';
 
 const MIN_CUED_OBJECTION_PROBABILITY = 0.15;
 const MIN_OBJECTION_PROBABILITY = 0.65;

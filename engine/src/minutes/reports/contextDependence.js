@@ -1,6 +1,6 @@
 import { isAnaphor, isPersonalPronoun } from '../compose/cleanTokens.js';
 import { isNoun, isVerb, isWord } from '../text/tokens.js';
-import { getVocabulary } from './vocabulary.js';
+import { getVocabulary } from '../topics/vocabulary.js';
 
 const namesReferent = (token) =>
   token.isSubjectNoun || token.kind === 'trade' || Boolean(token.party);

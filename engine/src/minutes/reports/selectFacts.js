@@ -6,7 +6,7 @@ import { countWords, isVerb, splitClauses } from '../text/tokens.js';
 import { MAX_LABEL_WORD_COUNT, scoreFact } from './scoreFact.js';
 import { hasDanglingPronoun, hasDependentOpener, isClause } from './contextDependence.js';
 import { toReportStyle } from './toReportStyle.js';
-import { getVocabulary, hasVocabularyCue } from './vocabulary.js';
+import { getVocabulary, hasVocabularyCue } from '../topics/vocabulary.js';
 
 const MIN_SCORE = 0.42;
 const MIN_SOLE_SCORE = 0.25;

@@ -6,8 +6,8 @@ import { hasCue } from '../text/patterns.js';
 import { getNounTerms } from '../text/terms.js';
 import { countWords, isVerb } from '../text/tokens.js';
 import { isFigure } from './readFactTokens.js';
-import { getSubjects } from './subjects.js';
-import { getVocabulary, hasVocabularyCue } from './vocabulary.js';
+import { getSubjects } from '../topics/subjects.js';
+import { getVocabulary, hasVocabularyCue } from '../topics/vocabulary.js';
 
 const MAX_WORD_COUNT = 40;
 export const MAX_LABEL_WORD_COUNT = 7;

@@ -10,7 +10,7 @@ import { explainsObjection, isContested, isObjection, writeObjection } from './o
 import { reportsDefect } from './scoreFact.js';
 import { selectFacts } from './selectFacts.js';
 import { toReportStyle } from './toReportStyle.js';
-import { getVocabulary } from './vocabulary.js';
+import { getVocabulary } from '../topics/vocabulary.js';
 
 const EXPLANATION_DISTANCE = 2;
 const ANTECEDENT_DISTANCE = 5;

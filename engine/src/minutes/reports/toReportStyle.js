@@ -3,7 +3,7 @@ import { hasCue, removeMatches } from '../text/patterns.js';
 import { countWords, isVerb, isWord, splitClauses, trimTokens } from '../text/tokens.js';
 import { readFactTokens } from './readFactTokens.js';
 import { hasDanglingPronoun, isClause } from './contextDependence.js';
-import { getVocabulary, hasVocabularyCue } from './vocabulary.js';
+import { getVocabulary, hasVocabularyCue } from '../topics/vocabulary.js';
 
 const MIN_REMAINDER_WORD_COUNT = 4;
 
