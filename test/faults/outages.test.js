@@ -1,3 +1,5 @@
+import { runStatement } from '@chalkline/backend/core/database';
+import { isConnectionError } from '@chalkline/backend/core/outages';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createGuest, signInMember } from '../../backend/test/support/apiClient.js';
 import { hasStoredObject, sendVersion, uploadPicture } from '../../backend/test/support/files.js';
@@ -21,6 +23,11 @@ test('a dropped database connection is reported as an outage, not as a fault of 
   const { errorCode } = await guest.sendRequest('GET', '/credit');
   server.databaseProxy.allowConnections();
   expect(errorCode).toBe('SERVICE_UNAVAILABLE');
+});
+
+test("a stopped database's missing Unix socket counts as an outage", async () => {
+  const databaseUrl = `postgres://chalkline@/chalkline?host=${server.environment.TMPDIR}`;
+  await expect(runStatement(databaseUrl, 'select 1')).rejects.toSatisfy(isConnectionError);
 });
 
 test('a worker whose first request for a job failed takes jobs later', async () => {

@@ -2,6 +2,8 @@
 const STORAGE_FULL_PATTERN = /^(ENOSPC|EDQUOT|53100)$/;
 const CONNECTION_CODE_PATTERN =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|EAI_AGAIN|08...|57P0.|53300)$/;
+// They fail with many codes, such as ENOENT for the Unix socket of a stopped PostgreSQL.
+const CONNECTION_SYSCALLS = ['connect', 'getaddrinfo'];
 // The pg client gives these errors no code.
 const CONNECTION_MESSAGE_PATTERN =
   /^(Connection terminated|timeout exceeded when trying to connect)|is not queryable$/;
@@ -13,8 +15,9 @@ export const isRolledBackOnFullDisk = (error) =>
   isStorageFullError(error) && error.severity === 'ERROR';
 
 /** `$metadata` is on the errors of the S3 client. */
-export function isConnectionError({ code, message, $metadata }) {
+export function isConnectionError({ code, syscall, message, $metadata }) {
   return (
+    CONNECTION_SYSCALLS.includes(syscall) ||
     CONNECTION_CODE_PATTERN.test(code) ||
     CONNECTION_MESSAGE_PATTERN.test(message) ||
     $metadata?.httpStatusCode >= 500
