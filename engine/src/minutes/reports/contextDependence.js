@@ -1,6 +1,5 @@
 import { isAnaphor, isPersonalPronoun } from '../compose/cleanTokens.js';
 import { isNoun, isVerb, isWord } from '../text/tokens.js';
-import { getVocabulary } from '../topics/vocabulary.js';
 
 const namesReferent = (token) =>
   token.isSubjectNoun || token.kind === 'trade' || Boolean(token.party);
@@ -18,7 +17,7 @@ function isReference(tokens, index, context) {
   if (isArticle) return false;
   return (
     isAnaphor(tokens, index, lexicon) ||
-    getVocabulary(context).words.referringPronoun.has(token.norm)
+    context.language.lexicon.words.referringPronoun.has(token.norm)
   );
 }
 
@@ -38,11 +37,11 @@ export function isClause(tokens, context) {
   const isSubject = (token) =>
     isNoun(token) || token.pos === 'PRON' || isPersonalPronoun(token, lexicon);
   // A German subject may follow its verb.
-  const { hasInversion } = getVocabulary(context);
+  const hasInversion = context.meeting.language === 'de';
   return (hasInversion ? tokens : tokens.slice(0, verbIndex)).some(isSubject);
 }
 
 /** Whether the first word ties a sentence to the one before: "Which is why", "Otherwise". */
 export function hasDependentOpener([first], context) {
-  return getVocabulary(context).words.dependentOpener.has(first.norm);
+  return context.language.lexicon.words.dependentOpener.has(first.norm);
 }

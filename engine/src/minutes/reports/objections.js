@@ -4,11 +4,10 @@ import { writeStatement } from '../compose/writeStatement.js';
 import { isConditionalAssent } from '../decisions/linkExchanges.js';
 import { SPONTANEITY_THRESHOLD } from '../describeMeeting.js';
 import { getSpeakerParty } from '../sentences/attendees.js';
-import { hasCue } from '../text/patterns.js';
+import { hasCue, hasMatch } from '../text/patterns.js';
 import { capitalizeText, countWords, joinTokens } from '../text/tokens.js';
 import { hasDependentOpener } from './contextDependence.js';
 import { replaceSpokenWords } from './toReportStyle.js';
-import { hasVocabularyCue } from '../topics/vocabulary.js';
 
 const MIN_CUED_OBJECTION_PROBABILITY = 0.15;
 const MIN_OBJECTION_PROBABILITY = 0.65;
@@ -55,7 +54,7 @@ export function writeObjection(sentence, context) {
     ['objection', 'notice', 'condition'].find((cueName) => hasCue(sentence, cueName)) ?? 'concern';
   const isQuoted =
     tokens.some((token) => isListenerPronoun(token, lexicon)) ||
-    hasVocabularyCue(tokens, 'informal', context) ||
+    hasMatch(tokens, context.language.lexicon.patterns.informal) ||
     (tokens.length > 0 && hasDependentOpener(tokens, context));
   const text = isQuoted
     ? `"${capitalizeText(joinTokens(tokens))}"`

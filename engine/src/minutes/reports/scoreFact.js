@@ -2,12 +2,12 @@ import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
 import { isPersonalPronoun } from '../compose/cleanTokens.js';
 import { SPONTANEITY_THRESHOLD } from '../describeMeeting.js';
 import { applyFactors, weighFeatures } from '../text/collections.js';
-import { hasCue } from '../text/patterns.js';
+import { hasCue, hasMatch } from '../text/patterns.js';
 import { getNounTerms } from '../text/terms.js';
 import { countWords, isVerb } from '../text/tokens.js';
 import { isFigure } from './readFactTokens.js';
 import { getSubjects } from '../topics/subjects.js';
-import { getVocabulary, hasVocabularyCue } from '../topics/vocabulary.js';
+import { hasVocabularyCue } from '../topics/vocabulary.js';
 
 const MAX_WORD_COUNT = 40;
 export const MAX_LABEL_WORD_COUNT = 7;
@@ -54,7 +54,7 @@ function isReportable(sentence, tokens, context) {
     elaboratesProposal ||
     (sentence.isCutOff && tokens.at(-1).norm === sentence.tokens.at(-1).norm) ||
     hasCue(sentence, 'topicCommand', 'minuting', 'absence', 'anecdote') ||
-    hasVocabularyCue(sentence.tokens, 'tentative', context)
+    hasMatch(sentence.tokens, context.language.lexicon.patterns.tentative)
   );
 }
 
@@ -79,7 +79,7 @@ function listPenalties(sentence, { tokens, hasFigure, isFinding, isOffSite }, co
   const { lexicon } = context.language;
   const isSpontaneous = context.spontaneity > SPONTANEITY_THRESHOLD;
   const hasPronoun = tokens.some((token) => isPersonalPronoun(token, lexicon));
-  const isDeictic = tokens.some(({ norm }) => getVocabulary(context).words.deicticWord.has(norm));
+  const isDeictic = tokens.some(({ norm }) => context.language.lexicon.words.deicticWord.has(norm));
   const isFragment = tokens[0].pos === 'ADP' && countWords(tokens) < MIN_CLAUSE_WORD_COUNT;
   return [
     [PENALTY_FACTORS.personalPronoun, hasPronoun && !hasFigure],

@@ -6,7 +6,7 @@ import { countWords, isVerb, splitClauses } from '../text/tokens.js';
 import { MAX_LABEL_WORD_COUNT, scoreFact } from './scoreFact.js';
 import { hasDanglingPronoun, hasDependentOpener, isClause } from './contextDependence.js';
 import { toReportStyle } from './toReportStyle.js';
-import { getVocabulary, hasVocabularyCue } from '../topics/vocabulary.js';
+import { hasVocabularyCue } from '../topics/vocabulary.js';
 
 const MIN_SCORE = 0.42;
 const MIN_SOLE_SCORE = 0.25;
@@ -34,7 +34,7 @@ function isSelfContained({ sentence, tokens }, context) {
   const minSiteNounCount = hasCue(sentence, 'defect') ? 1 : 2;
   const isSpecific = sentence.siteNounCount >= minSiteNounCount;
   if (context.isMonologue) return true;
-  if (getVocabulary(context).words.deicticOpener.has(tokens[0].norm) && !isSpecific) return false;
+  if (context.language.lexicon.words.deicticOpener.has(tokens[0].norm) && !isSpecific) return false;
   if (getNounTerms(tokens).length === 0) return false;
   const isNote =
     hasCue(sentence, 'incident') ||

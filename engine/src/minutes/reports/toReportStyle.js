@@ -1,9 +1,8 @@
 import { isListenerPronoun, isPersonalPronoun } from '../compose/cleanTokens.js';
-import { hasCue, removeMatches } from '../text/patterns.js';
+import { hasCue, hasMatch, removeMatches } from '../text/patterns.js';
 import { countWords, isVerb, isWord, splitClauses, trimTokens } from '../text/tokens.js';
 import { readFactTokens } from './readFactTokens.js';
 import { hasDanglingPronoun, isClause } from './contextDependence.js';
-import { getVocabulary, hasVocabularyCue } from '../topics/vocabulary.js';
 
 const MIN_REMAINDER_WORD_COUNT = 4;
 
@@ -11,7 +10,7 @@ const MIN_REMAINDER_WORD_COUNT = 4;
 function isRestrictive(tokens, context) {
   return (
     tokens.some(({ norm }) => context.language.lexicon.words.conditionWord.has(norm)) ||
-    hasVocabularyCue(tokens, 'restriction', context)
+    hasMatch(tokens, context.language.lexicon.patterns.restriction)
   );
 }
 
@@ -19,7 +18,7 @@ function isRestrictive(tokens, context) {
 function isUnknownPerson(token, tokens, context) {
   if (isListenerPronoun(token, context.language.lexicon)) return true;
   return (
-    getVocabulary(context).words.personPronoun.has(token.norm) &&
+    context.language.lexicon.words.personPronoun.has(token.norm) &&
     !tokens.slice(0, tokens.indexOf(token)).some(({ party, kind }) => party || kind === 'trade')
   );
 }
@@ -29,12 +28,12 @@ function removeInformalEnd(tokens, context) {
   const clauses = splitClauses(tokens);
   const end = clauses.findIndex(
     (clause) =>
-      hasVocabularyCue(clause, 'informal', context) ||
+      hasMatch(clause, context.language.lexicon.patterns.informal) ||
       clause.some((token) => isUnknownPerson(token, tokens, context)),
   );
   if (end < 0) return tokens;
   const kept = clauses.slice(0, end).flat();
-  const isIncomplete = hasVocabularyCue(kept, 'reporting', context);
+  const isIncomplete = hasMatch(kept, context.language.lexicon.patterns.reporting);
   return isIncomplete || isRestrictive(clauses.slice(end).flat(), context) ? [] : kept;
 }
 
@@ -60,7 +59,7 @@ function removeResumptivePronoun(tokens, context) {
     verbIndex > 2 &&
     tokens[0].pos === 'DET' &&
     tokens.findIndex((token) => !isWord(token)) === verbIndex - 2 &&
-    getVocabulary(context).words.resumptivePronoun.has(tokens[verbIndex - 1].norm);
+    context.language.lexicon.words.resumptivePronoun.has(tokens[verbIndex - 1].norm);
   return isResumptive ? tokens.toSpliced(verbIndex - 2, 2) : tokens;
 }
 
@@ -79,7 +78,7 @@ function removeRepeatedSubject(tokens, { language }) {
 }
 
 export function replaceSpokenWords(tokens, context) {
-  const { maps } = getVocabulary(context);
+  const { maps } = context.language.lexicon;
   return tokens.map((token, index) => {
     const isDeterminer = token.pos === 'DET' && tokens[index + 1]?.isSiteNoun;
     const replacement = (isDeterminer ? maps.formalDeterminer : maps.formalWord).get(token.norm);
@@ -93,7 +92,7 @@ export function replaceSpokenWords(tokens, context) {
 export function toReportStyle(sentence, context) {
   const unpadded = removeMatches(
     readFactTokens(sentence, context.language.lexicon),
-    getVocabulary(context).patterns.padding,
+    context.language.lexicon.patterns.reportPadding,
   );
   const trimmed = trimTokens(unpadded, () => false).filter(
     (token, index, tokens) => isWord(token) || tokens[index - 1].pos !== 'CCONJ',

@@ -10,7 +10,6 @@ import { explainsObjection, isContested, isObjection, writeObjection } from './o
 import { reportsDefect } from './scoreFact.js';
 import { selectFacts } from './selectFacts.js';
 import { toReportStyle } from './toReportStyle.js';
-import { getVocabulary } from '../topics/vocabulary.js';
 
 const EXPLANATION_DISTANCE = 2;
 const ANTECEDENT_DISTANCE = 5;
@@ -63,7 +62,7 @@ function writeFact({ label, parts }, context) {
     return `${capitalizeText(formatLabel(label.extendedTokens, context.language))}: ${statement}`;
   const { name } = getSpeakerParty(sentence.speaker, context.parties);
   return isContested(sentence, context) && !context.isMonologue && !statement.includes(name)
-    ? `${name} ${getVocabulary(context).maps.wording.get('statement')}: ${statement}`
+    ? `${name} ${context.language.lexicon.maps.reportWording.get('statement')}: ${statement}`
     : statement;
 }
 

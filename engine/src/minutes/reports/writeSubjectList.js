@@ -1,7 +1,6 @@
 import { hasLikelyLabel } from '../classifier/labels.js';
 import { formatLabel } from '../compose/findSubject.js';
 import { sortByDescending } from '../text/collections.js';
-import { getVocabulary } from '../topics/vocabulary.js';
 
 const MAX_SUBJECT_COUNT = 5;
 // A phrase that occurs once may be a recognition error.
@@ -36,5 +35,5 @@ export function writeSubjectList(sentences, context) {
   const labels = sortByDescending(subjects, (group) => group.length)
     .slice(0, MAX_SUBJECT_COUNT)
     .map((group) => formatLabel(findShortestPhrase(group).tokens, context.language));
-  return `${getVocabulary(context).maps.wording.get('discussed')}: ${labels.join(', ')}.`;
+  return `${context.language.lexicon.maps.reportWording.get('discussed')}: ${labels.join(', ')}.`;
 }
