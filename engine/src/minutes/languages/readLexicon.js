@@ -23,7 +23,7 @@ function parseSections(content) {
  * The elements before a `<` or after a `>` have to be there, and are not part of the match.
  */
 function parseLexicon(content) {
-  const { words, map, pattern, cue, date = {}, misheard = {} } = parseSections(content);
+  const { words, map, pattern = {}, cue, date = {}, misheard = {} } = parseSections(content);
   return {
     words: mapValues(words, (entries) => new Set(entries)),
     maps: mapValues(map, (entries) => new Map(entries.map((entry) => entry.split(' = ')))),
