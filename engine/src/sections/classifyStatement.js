@@ -25,7 +25,7 @@ export function classifyRemainder(sentence, fieldValues, sections, { meeting, vo
   const contentWords = listContentWords(
     replaceCues(
       remainder,
-      [...vocabulary.trade, vocabulary.temperatureTopic, vocabulary.weatherTopic],
+      [vocabulary.trade, vocabulary.temperatureTopic, vocabulary.weatherTopic],
       '',
     ),
     vocabulary,

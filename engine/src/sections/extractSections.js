@@ -7,14 +7,10 @@ import { extractWorkingHours } from './diary/workingHours.js';
 import { listDefects } from './inspection/defects.js';
 import { extractScope } from './inspection/scope.js';
 import { extractWarranty } from './inspection/warranty.js';
-import * as de from './languages/de/index.js';
-import * as en from './languages/en/index.js';
 import { reviewDecisions } from './reviewDecisions.js';
+import { createSectionContext } from './sectionContext.js';
 import { extractStatements } from './statements.js';
-import { prepareSentences } from './text/prepareSentences.js';
 import { listRepeatedSentences, mergeSegmentIndexes } from './text/sources.js';
-
-const VOCABULARIES = { en, de };
 
 // Each takes a section and the context, and returns findings: `{ fieldKey, value, sentences }`.
 const FIELD_EXTRACTORS = {
@@ -88,16 +84,10 @@ function formatSectionValues(findings) {
  * repeats a section gets `isInSection`. `draftingContext` is the result of `analyzeTranscript`.
  */
 export function extractSections(draft, draftingContext) {
-  const { type, language } = draftingContext.meeting;
-  const { sections, defectsLabel } = getMinutesType(type);
+  const { sections, defectsLabel } = getMinutesType(draftingContext.meeting.type);
   if (sections.length === 0) return draft;
 
-  const vocabulary = VOCABULARIES[language];
-  const context = {
-    ...draftingContext,
-    vocabulary,
-    sentences: prepareSentences(draftingContext, vocabulary),
-  };
+  const context = createSectionContext(draftingContext);
   const fieldFindings = extractFields(sections, context);
   const textFindings = extractTexts(sections, { fieldFindings, draft }, context);
   const findings = [...fieldFindings, ...textFindings];

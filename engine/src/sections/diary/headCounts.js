@@ -1,99 +1,54 @@
 import { deriveRowKey } from '@chalkline/domain/sections';
-import { capitalizeText } from '../../minutes/text/tokens.js';
-import { containsCue, startsWithCue } from '../text/cues.js';
-import { listContentWords, splitWords } from '../text/words.js';
-import { assignFirms } from './assignFirms.js';
-import { isHeadCount } from './countEvidence.js';
-import { listNames } from './findFirm.js';
+import { findBest } from '../../minutes/text/collections.js';
+import { listCrewReadings } from './crews/crewReadings.js';
+import { readVerifierWeights, verifyReadings } from './verifier/verifyReadings.js';
 
-/** "Voltec were here. They had 4 men." */
-function findFirmInSentence({ todayText }, context) {
-  const words = splitWords(todayText);
-  const names = listNames(words, { start: 0, end: words.length }, context);
-  const firms = names.filter(
-    ({ isCertain, start, end }) => isCertain || end - start === words.length,
+const PLURAL_ENDING = /s$/;
+
+const MIN_NAME_PROBABILITY = 0.5;
+
+/** Where the firm is in doubt, the counted trade is still a true name: "4 roofers". */
+function selectName(readings) {
+  return (
+    findBest(readings, ({ probability }) => probability, MIN_NAME_PROBABILITY) ??
+    readings.filter(({ position }) => position === 'counted')
   );
-  return firms.length === 1 ? firms[0] : null;
 }
 
-/** Describes what a sentence and its neighbours say about the workforce. */
-function collectEvidence(
-  { sentence, mentions, previousSentence, followsCount, nextMention },
-  { workforceTopic, staffingPhrase },
-) {
-  const listsCrews =
-    mentions.some(({ hasNoun, firm }) => hasNoun || firm?.isCertain) ||
-    containsCue(sentence.text, [workforceTopic, staffingPhrase]);
-  const adjoinsCrew =
-    followsCount ||
-    startsWithCue(previousSentence?.text ?? '', workforceTopic) ||
-    nextMention?.firm?.isCertain ||
-    nextMention?.trade;
-  return {
-    listsCrews,
-    entryCount: mentions.filter(({ firm, trade }) => firm || trade).length,
-    adjoinsCrewList: adjoinsCrew && mentions[0]?.firm?.start === 0,
-    isAboutWorkforce: listsCrews || adjoinsCrew,
-  };
+/** Drops the readings whose number is already part of a firm's count. */
+function removeAdditions(readings) {
+  const additions = new Set(readings.flatMap((reading) => reading.additions));
+  return readings.filter(({ mention }) => !additions.has(mention));
 }
 
-function listHeadCounts(context) {
-  const { sentences, vocabulary } = context;
-  const headCounts = [];
-  const mentionsBySentence = sentences.map((sentence) => assignFirms(sentence, context));
-  for (const sentence of sentences.filter(({ isQuestion }) => !isQuestion)) {
-    const previousSentence = sentences[sentence.index - 1];
-    const followsCount =
-      Boolean(previousSentence) && headCounts.at(-1)?.sentence === previousSentence;
-    const mentions = mentionsBySentence[sentence.index];
-    const evidence = collectEvidence(
-      {
-        sentence,
-        mentions,
-        previousSentence,
-        followsCount,
-        nextMention: mentionsBySentence[sentence.index + 1]?.[0],
-      },
-      vocabulary,
-    );
-    const [first] = mentions;
-    const refersBack =
-      containsCue(sentence.text, vocabulary.firmPronoun) ||
-      listContentWords(sentence.text, vocabulary).length === 0;
-    if (first?.hasNoun && !first.trade && previousSentence && !followsCount && refersBack) {
-      first.firm ??= findFirmInSentence(previousSentence, context);
-    }
-    headCounts.push(...mentions.filter((mention) => isHeadCount(mention, evidence, vocabulary)));
+/** Of a crew's counts in one sentence the highest stands, and a later sentence replaces it. */
+function selectLatestCounts(readings) {
+  const readingsByCrew = new Map();
+  for (const reading of readings) {
+    const crew = reading.name.text.toLowerCase().replace(PLURAL_ENDING, '');
+    const earlier = readingsByCrew.get(crew);
+    // After "4 roofers", "a roofer" is one of them.
+    const isPart =
+      earlier?.count > reading.count &&
+      (earlier.sentence === reading.sentence || reading.count === 1);
+    if (!isPart) readingsByCrew.set(crew, { ...reading, name: (earlier ?? reading).name });
   }
-  return headCounts;
+  return [...readingsByCrew.values()];
 }
 
-/** "Malern" is the dative of "Maler". */
-function isSameName(firstName, secondName) {
-  const normalizeName = (name) => name.toLowerCase().replace(/(?<=er|eure)n$/, '');
-  return normalizeName(firstName) === normalizeName(secondName);
-}
-
-/**
- * Gives each firm or trade one row. Of a firm's counts in one sentence it keeps the highest, and a
- * later sentence replaces that. A count without a firm or trade gets no row.
- */
+/** Gives each firm or trade one row. A count without a firm or trade gets none. */
 export function extractHeadCounts({ fields: [nameField, countField] }, context) {
-  const rows = new Map();
-  for (const { firm, trade, count, isAddition, sentence } of listHeadCounts(context)) {
-    const spokenName = firm?.name ?? capitalizeText(trade);
-    const name = [...rows.keys()].find((rowName) => isSameName(rowName, spokenName)) ?? spokenName;
-    const earlierCount = rows.get(name)?.sentence === sentence ? rows.get(name).count : 0;
-    rows.set(name, {
-      count: isAddition ? earlierCount + count : Math.max(earlierCount, count),
-      sentence,
-    });
-  }
-  return [...rows].flatMap(([name, { count, sentence }], order) => {
-    const row = { rowKey: deriveRowKey(name), order, sentences: [sentence] };
-    return [
-      { ...row, fieldKey: nameField.key, value: name },
-      { ...row, fieldKey: countField.key, value: String(count) },
-    ];
-  });
+  const readings = verifyReadings(
+    listCrewReadings(context),
+    readVerifierWeights('headCounts'),
+  ).flatMap(selectName);
+  return selectLatestCounts(removeAdditions(readings)).flatMap(
+    ({ name, count, sentence }, order) => {
+      const row = { rowKey: deriveRowKey(name.text), order, sentences: [sentence] };
+      return [
+        { ...row, fieldKey: nameField.key, value: name.text },
+        { ...row, fieldKey: countField.key, value: String(count) },
+      ];
+    },
+  );
 }

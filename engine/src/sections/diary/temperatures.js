@@ -1,153 +1,87 @@
-import { isNoun } from '../../minutes/text/tokens.js';
-import {
-  containsCue,
-  endsWithCue,
-  equalsCue,
-  getTextAround,
-  listCueMatches,
-  startsWithCue,
-} from '../text/cues.js';
-import { MASK } from '../text/otherDays.js';
-import { findClause, hasFigure, isContentWord, isSeparator, splitWords } from '../text/words.js';
-import { getContextText, isAirTemperature, listWeatherCues } from './airTemperature.js';
+import { containsCue } from '../text/cues.js';
+import { findTemperatureProof } from './temperatureEvidence.js';
+import { getMagnitude, getSymbol, listNumberFeatures } from './verifier/numberFeatures.js';
+import { classifyWords } from './words/classifyWords.js';
+import { getSurroundingText, hasKind } from './words/spans.js';
 
-const NUMBER = /(?<![\p{L}\d.,:])-?\d{1,3}(?:[.,]\d)?(?![\d:]|[.,]\d|[abd-z])/giu;
+const TEMPERATURE = /^-?\d{1,3}(?:[.,]\d)?$/;
+const DEGREE_SIGN = /(?<=\d) ?(?:° ?[CF]?|C\b)/gi;
+const RANGE_DASH = /(?<=\d)(?:[-–]| [-–] )(?=\d)/g;
+const FAHRENHEIT = /fahrenheit|° ?F\b/i;
+const CUE_NAMES = [
+  'temperatureTopic',
+  'outdoors',
+  'dayPart',
+  'startOfDay',
+  'temperatureChange',
+  'material',
+  'otherMeasure',
+  'temperatureLimit',
+  'wind',
+  'workingTime',
+  'workEnd',
+];
 const MAX_CELSIUS = 50;
 const MAX_FAHRENHEIT = 125;
+const PHRASE_WORD_COUNT = 5;
 
-function describeNumber(match, vocabulary) {
-  const { before, after } = getTextAround(match);
-  const degrees = Number(match[0].replace(',', '.'));
-  const hasUnit = /^ ?(?:°|C\b)/.test(after) || startsWithCue(after, vocabulary.degreeUnit);
-  return { text: match[0], degrees, before, after, isExplicit: hasUnit || degrees < 0 };
+/** Rewrites "4-11°C" as "4 to 11 degrees". */
+function spellOutSigns(text, { degreeUnit, rangeWord }) {
+  const [unit, link] = [degreeUnit, rangeWord].map((cue) => cue.split('|')[0]);
+  return text
+    .replace(DEGREE_SIGN, ` ${unit} `)
+    .replace(RANGE_DASH, ` ${link} `)
+    .replaceAll('+', '');
 }
 
-/** Lists the content words between a number and the figure, comma or conjunction before it. */
-function listLeadingWords({ before }, vocabulary) {
-  const words = splitWords(before);
-  const { start } = findClause(
-    words,
-    words.length,
-    (word) => isSeparator(word) || hasFigure(word) || equalsCue(word, vocabulary.conjunction),
-  );
-  return words.slice(start).filter((word) => isContentWord(word, vocabulary));
+/** Angles, materials and rooms have degrees too. The verifier tells them from the air's by these. */
+function listTemperatureFeatures(words, start, proof, vocabulary) {
+  const end = start + (proof === 'unit' ? 2 : 1);
+  const getDistanceTo = (...kinds) => {
+    const index = words.slice(0, start).findLastIndex((word) => hasKind(word, ...kinds));
+    return index < 0 ? 'none' : getMagnitude(start - index);
+  };
+  return [
+    ...listNumberFeatures({ start, end }, words, CUE_NAMES, vocabulary).flatMap((feature) => [
+      feature,
+      `${proof} ${feature}`,
+    ]),
+    `proof ${proof}`,
+    `${proof} after ${getSymbol(words[start - 1])}`,
+    `${proof} before ${words
+      .slice(end, end + 3)
+      .map(getSymbol)
+      .join(' ')}`,
+    `size ${getMagnitude(parseInt(words[start].text, 10))}`,
+    `sinceWeather ${getDistanceTo('weather')}`,
+    `sinceDegrees ${getDistanceTo('degree')}`,
+    `sinceCrew ${getDistanceTo('trade', 'person', 'firm')}`,
+  ];
 }
 
-/** Without punctuation, the weather ends where people are named. */
-function followsWorkforce(
-  { before },
-  { degreeUnit, temperatureTopic, temperatureWord, trade, person },
-) {
-  const lastCue = listCueMatches(before, [degreeUnit, temperatureTopic, temperatureWord]).at(-1);
-  return containsCue(before.slice(lastCue?.index).split(',').at(-1), [...trade, person]);
-}
-
-function isNearTemperatureCue(number, { degreeUnit, temperatureTopic, temperatureWord, dayPart }) {
-  const text = getContextText(number);
-  return (
-    /°|-\d|\dC/.test(text) ||
-    containsCue(text, [degreeUnit, temperatureTopic, temperatureWord, dayPart])
-  );
-}
-
-/** Whether a number without a unit is neither a time of day nor a count of something. */
-function isBareTemperature(number, { tokens }, vocabulary) {
-  const { before, after } = number;
-  const { timePrefix, timeSuffix, person, workingTime, condition, degreeUnit } = vocabulary;
-  const isTemperatureWord = (word) =>
-    equalsCue(word, [vocabulary.temperatureWord, vocabulary.temperatureTopic, degreeUnit]);
-  const [nextWord] = splitWords(after);
-  if (endsWithCue(before, timePrefix) || equalsCue(nextWord, [timeSuffix, person])) return false;
-  if (
-    /^ ?[-–] ?\d+ ?°/.test(after) ||
-    startsWithCue(after, `\\p{L}+ (?:plus )?-?\\d+ (?:${degreeUnit})`)
-  )
-    return true;
-  const startsTimeRange = startsWithCue(
-    after,
-    `(?:${vocabulary.rangeWord}) \\d+(?::\\d+| (?:${timeSuffix}))`,
-  );
-  if (startsTimeRange || endsWithCue(before + number.text, vocabulary.location)) return false;
-  const isDuration = endsWithCue(
-    before,
-    `(?:(?:${workingTime})(?: from| von)?|(?:${condition}) (?:from|von|bis))(?: [\\d:]+ \\p{L}+)?(?!,)`,
-  );
-  const subject = listLeadingWords(number, vocabulary).at(-1);
-  const hasOtherSubject =
-    Boolean(subject) &&
-    !isTemperatureWord(subject) &&
-    (equalsCue(subject, vocabulary.wind) ||
-      endsWithCue(before, `(?:${vocabulary.presenceVerb})`) ||
-      tokens.some((token) => isNoun(token) && token.text.endsWith(subject)));
-  return (
-    isNearTemperatureCue(number, vocabulary) &&
-    !isDuration &&
-    !followsWorkforce(number, vocabulary) &&
-    !hasOtherSubject &&
-    (!isContentWord(nextWord, vocabulary) || isTemperatureWord(nextWord))
-  );
-}
-
-/** "Showers, 11 first thing" gives a temperature without naming its unit. */
-function hasImpliedUnit(text, { condition, airCondition, weatherTopic, outdoors, dayPart }) {
-  return (
-    containsCue(text, [condition, airCondition, weatherTopic, outdoors]) &&
-    containsCue(text, [`\\d+ (?:${dayPart})`, `(?:${dayPart})(?: \\p{L}+){0,2} \\d+`])
-  );
-}
-
-/** In "The chilled water is flowing at 7 degrees", nothing refers to the weather. */
-function isMaterialReading({ before }, { figureText }, vocabulary) {
-  return (
-    containsCue(before, vocabulary.material) &&
-    !containsCue(figureText, [...listWeatherCues(vocabulary), vocabulary.dayPart])
-  );
-}
-
-function readSentence(sentence, vocabulary) {
-  const { figureText } = sentence;
-  const numbers = [...figureText.matchAll(NUMBER)]
-    .map((match) => describeNumber(match, vocabulary))
-    .filter((number) => isAirTemperature(number, sentence, vocabulary))
-    .filter((number) => !isMaterialReading(number, sentence, vocabulary));
-  const isAboutTemperature =
-    numbers.some(({ isExplicit }) => isExplicit) ||
-    containsCue(figureText, [
-      vocabulary.temperatureTopic,
-      `${MASK} (?:${vocabulary.degreeUnit})`,
-    ]) ||
-    hasImpliedUnit(figureText, vocabulary);
-  if (!isAboutTemperature) return [];
-
-  const isFahrenheit = /fahrenheit|° ?F\b/i.test(figureText);
-  return numbers
-    .filter((number) => number.isExplicit || isBareTemperature(number, sentence, vocabulary))
-    .filter(({ degrees }) => Math.abs(degrees) <= (isFahrenheit ? MAX_FAHRENHEIT : MAX_CELSIUS))
-    .map(({ text, degrees }) => ({
-      degrees,
-      value: isFahrenheit ? `${text} °F` : text,
-      isLow: containsCue(sentence.todayText, [vocabulary.lowMarker, vocabulary.startOfDay]),
-      sentence,
-    }));
-}
-
-/** After the weather report, degrees are a material's unless the sentence returns to the weather. */
-function returnsToWeather({ text }, readingCount, vocabulary) {
-  const { dayPart, temperatureChange, lowMarker } = vocabulary;
-  return (
-    containsCue(text, listWeatherCues(vocabulary)) ||
-    (readingCount === 1 && containsCue(text, [dayPart, temperatureChange, lowMarker]))
-  );
-}
-
-/** Lists today's air temperatures, as `{ degrees, value, isLow, sentence }`. */
-export function listTemperatures(sentences, vocabulary) {
-  const temperatures = [];
-  for (const sentence of sentences) {
-    const followsTemperature = temperatures.at(-1)?.sentence.index === sentence.index - 1;
-    const isAfterReport = temperatures.length > 0 && !followsTemperature;
-    if (isAfterReport && !returnsToWeather(sentence, temperatures.length, vocabulary)) continue;
-    temperatures.push(...readSentence(sentence, vocabulary));
-  }
-  return temperatures;
+/**
+ * Lists, for each number that is proven to be a temperature, its one reading: `{ degrees, value,
+ * isLow, sentence, features }`.
+ */
+export function listTemperatureReadings(context) {
+  const { vocabulary } = context;
+  const words = classifyWords(context, (text) => spellOutSigns(text, vocabulary));
+  return words.map(({ text, sentence }, index) => {
+    const proof = TEMPERATURE.test(text) && findTemperatureProof(words, index, vocabulary);
+    const degrees = Number(text.replace(',', '.'));
+    const isFahrenheit = FAHRENHEIT.test(sentence.text);
+    if (!proof || Math.abs(degrees) > (isFahrenheit ? MAX_FAHRENHEIT : MAX_CELSIUS)) return [];
+    const nearbyText = getSurroundingText(words, index, PHRASE_WORD_COUNT);
+    return [
+      {
+        degrees,
+        value: isFahrenheit ? `${text} °F` : text,
+        isLow:
+          containsCue(nearbyText, [vocabulary.lowMarker, vocabulary.startOfDay]) &&
+          !containsCue(nearbyText, vocabulary.highMarker),
+        sentence,
+        features: listTemperatureFeatures(words, index, proof, vocabulary),
+      },
+    ];
+  });
 }

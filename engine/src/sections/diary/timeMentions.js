@@ -36,7 +36,7 @@ export function listTimeMentions(text, vocabulary) {
   const cue = String.raw`(?<![-.,:])${TIME}(?![:.,]\d| ?°)(?: ?(?<suffix>${timeSuffix}))?`;
   // "Finished 4 walls" has a count where "finished at 4" has a time.
   const isCount = ({ before, after }) =>
-    startsWithCue(after, [person, degreeUnit, measure, 'of', ...trade]) ||
+    startsWithCue(after, [person, degreeUnit, measure, 'of', trade]) ||
     (isContentWord(splitWords(after)[0], vocabulary) &&
       !endsWithCue(before, [timePrefix, rangeWord]));
   return listCueMatches(text, cue)

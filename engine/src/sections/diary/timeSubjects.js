@@ -27,5 +27,5 @@ export function getSubjectText({ before, followsFigure }, vocabulary) {
     `^.*(?:${condition}|${ambiguousCondition})(?= .*(?:${workingTime}))`,
     '',
   );
-  return followsFigure ? replaceCues(text, `^(?:\\p{L}+ )?(?:${trade.join('|')})`, '') : text;
+  return followsFigure ? replaceCues(text, `^(?:\\p{L}+ )?(?:${trade})`, '') : text;
 }

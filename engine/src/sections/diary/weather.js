@@ -2,7 +2,8 @@ import { findBest, listUnique } from '../../minutes/text/collections.js';
 import { capitalizeText } from '../../minutes/text/tokens.js';
 import { containsCue, listCueMatches, replaceCues } from '../text/cues.js';
 import { listContentWords } from '../text/words.js';
-import { listTemperatures } from './temperatures.js';
+import { listTemperatureReadings } from './temperatures.js';
+import { readVerifierWeights, verifyReadings } from './verifier/verifyReadings.js';
 
 const MAX_OTHER_WORDS = 2;
 
@@ -28,8 +29,12 @@ function selectExtremes(temperatures) {
   return lowest.isLow ? { minTemperature: lowest } : { maxTemperature: highest };
 }
 
-export function extractWeather(section, { sentences, vocabulary }) {
-  const temperatures = listTemperatures(sentences, vocabulary);
+export function extractWeather(section, context) {
+  const { sentences, vocabulary } = context;
+  const temperatures = verifyReadings(
+    listTemperatureReadings(context),
+    readVerifierWeights('temperatures'),
+  ).flat();
   const conditions = sentences.flatMap((sentence) => {
     const hasTemperature = temperatures.some((reading) => reading.sentence === sentence);
     return listConditions(sentence, hasTemperature, vocabulary).map((text) => ({ text, sentence }));

@@ -9,7 +9,8 @@ export function isFirmWord(word, { language, vocabulary }) {
   if (!isContentWord(word, vocabulary)) return false;
   return (
     language.lexicon.words.firmWord.has(word.toLowerCase()) ||
-    equalsCue(word, [vocabulary.trade, vocabulary.firmWord].flat())
+    equalsCue(word, vocabulary.trade) ||
+    equalsCue(word, vocabulary.firmWord)
   );
 }
 

@@ -15,6 +15,14 @@ function listWordSpans(text, cues) {
   });
 }
 
+/** A diary that opens with "Mill Lane, Friday" is Friday's, also if it is dictated on Monday. */
+export function findAnnouncedWeekday([firstSentence], vocabulary) {
+  const words = splitWords(firstSentence?.text ?? '').slice(0, MAX_WORDS_BEFORE);
+  const index = words.findIndex((word) => equalsCue(word, vocabulary.weekdays));
+  if (index < 0 || equalsCue(words[index - 1], vocabulary.dayPreposition)) return undefined;
+  return vocabulary.weekdays.indexOf(words[index].toLowerCase());
+}
+
 /** Returns the bounds of the words that the day named at `marker` applies to. */
 function findScope(words, marker, todayIndexes, vocabulary) {
   const isClauseBoundary = (word) => isSeparator(word) || equalsCue(word, vocabulary.conjunction);

@@ -4,7 +4,7 @@ import { listUnique } from '../../minutes/text/collections.js';
 import { isWord, joinTokens, splitBefore } from '../../minutes/text/tokens.js';
 import { applyFigureCorrections, joinCorrectionMarkers } from './corrections.js';
 import { equalsCue } from './cues.js';
-import { separateToday } from './otherDays.js';
+import { findAnnouncedWeekday, separateToday } from './otherDays.js';
 
 const MIN_PART_LENGTH = 2;
 
@@ -36,7 +36,7 @@ export function prepareSentences({ sentences, language, meetingDay }, vocabulary
       ...sentence,
       text: vocabulary.writeFigures(joinTokens(sentence.tokens), language.lexicon.maps.number),
     }));
-  const weekdayIndex = getDay(parseISO(meetingDay));
+  const weekdayIndex = findAnnouncedWeekday(written, vocabulary) ?? getDay(parseISO(meetingDay));
   return applyFigureCorrections(joinCorrectionMarkers(written, vocabulary), vocabulary).map(
     (sentence, index) => ({
       ...sentence,

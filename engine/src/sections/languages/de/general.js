@@ -20,14 +20,14 @@ export const commonWords = createWordSet(`
   truppe mannschaft partie jungs eingepackt zusammengepackt zugesperrt immer offen geöffnet
   lief dauerte abends ganze volle komplette kleine große neue woche niemand rückte rückten stellte
   mann männer männern leute leuten person personen arbeiter arbeitern mitarbeiter mitarbeitern
-  arbeitskräfte arbeitskräften
+  arbeitskräfte arbeitskräften wohl glaub glaube schätze etwas nie wenn
 `);
 
 export const conjunction = 'und|aber|sondern';
 export const unfinishedEnding = 'de[rmns]|die|das|von|mit|und|bis|um|minus|firma';
 export const correction =
-  'nein|nee|ne|ach|quatsch|sorry|entschuldigung|pardon|korrektur|korrigiere|ich meine|halt|moment|stimmt nicht|falsch|doch';
-export const correctionLeadIn = 'es|das|war|waren|sind|mit|bis|um|ab|nur|sogar';
+  'nein|nee|ne|ach|quatsch|sorry|entschuldigung|pardon|korrektur|korrigiere|ich meine|halt|moment|stimmt nicht|falsch|doch|oder nee|oder nein';
+export const correctionLeadIn = 'es|das|war|waren|sind|mit|bis|um|ab|nur|sogar|eher';
 
 export const weekdays = [
   'sonntag',
@@ -41,7 +41,7 @@ export const weekdays = [
 export const today = 'heute|heutigen?';
 // "Morgen" is also the morning.
 export const otherDay =
-  '~gestern|übermorgen|(?<!(?:heute|am|guten|den|ganzen|frühen|zum|vom|gegen) )morgen|vortag|(?:nächste|letzte|kommende|vorige)n? woche|wochenende|~vorhersage';
+  '~gestern|übermorgen|(?<!(?:heute|am|guten|den|ganzen|frühen|zum|vom|gegen|(?:\\p{L}+(?:lich|ig)|schön|kalt|warm|mild|klar|frisch|grau|nass|kühl)er) )morgen|vortag|(?:nächste|letzte|kommende|vorige)n? woche|wochenende|~vorhersage';
 export const comparison = 'als|wie|seit|von|vom|wie am|als am';
 export const statementOpener = 'waren|war|hatten?|soll(?:en)?|wird|werden|komm(?:t|en)|sind|ist';
 export const exclusion =
@@ -65,9 +65,30 @@ export const negation = 'kein~|nicht|nichts|ohne';
 
 export const hasCapitalNouns = true;
 export const isTradeFirst = true;
-export const firmPrefix = 'firma|fa\\.|kolonne';
+export const firmPrefix = 'firma|fa\\.?|kolonne';
 export const firmPartner = 'söhne|sohn|partner|co';
 export const firmWord =
-  '~(?:(?:tief|hoch|akustik|beton|kanal|fassaden|heizungs|lüftungs|landschafts|anlagen|innenaus)bau|\\p{L}firma|technik|kolonne|trupp|dienst|service|verkehrssicherung|reinigung)|gebrüder|abbruch|rohbau|erdbau|lüftung|bauunternehm~';
+  '\\p{L}{3,}(?<!auf|ein|neu|alt|ver|über|unter|vor|zwischen)bau|~(?:\\p{L}firma|technik|\\p{L}kolonne|\\p{L}trupp|\\p{L}truppe|\\p{L}partie|\\p{L}team|dienst|service|reinigung|\\p{L}{3}(?<!ab|ver)sicherung|\\p{L}{3}montage|(?:beton|schadstoff|asbest|kanal)sanierung|\\p{L}pflege|\\p{L}{4}betrieb|verleih|räumung|unternehm~|erei)|(?:blitz|brand|korrosions|bauten|sonnen|holz)schutz|gebrüder|abbruch|lüftung|abdichtung|markierung|vermessung|schalung|bewehrung|photovoltaik|erdung|stadtwerken?|logistik|tga|hls|hkls?|wdvs|(?:innen|außen)putz|bau|galabau|elektro|sanitär|heizung|estrich|bedachungen|söhne';
 export const person =
-  'mann|männern?|leuten?|person(?:en)?|(?:mit)?arbeitern?|~kräften?|beschäftigten?|kollegen|von uns';
+  'mann|männern?|leut(?:en?)?|person(?:en)?|(?:mit)?arbeitern?|~kräften?|beschäftigten?|kollegen|jungs|burschen|von uns';
+
+export const hasCompounds = true;
+export const inflections = ['', 'e', 'n', 'en', 's', 'es', 'em', 't', 'te', 'ten', 'st'];
+// Endings that mark an ordinary word, and endings that mark a surname.
+export const derivedForm =
+  '\\p{L}{4,}(?:ung(?:en)?|[hk]eit(?:en)?|tion(?:en)?|(?:lich|isch|ig|iert|bar)(?:e[mnrs]?)?|ieren|weise|zehnte[nr]?|igste[nr]?)|~ge\\p{L}{3,}t|(?:ver|be|ent|zer)\\p{L}{3,}(?:ert|elt)|(?:an|ab|auf|aus|ein)?ge\\p{L}{3,}en|~(?:hundert|tausend)~';
+export const surnameForm =
+  '\\p{L}{2,}(?:mann|m[ae][iy]er|berger|inger|bach|dorf|hofer|hauser|heimer|egger|huber|ski|witz)|hartung|hornung';
+export const verbForm =
+  '~ge\\p{L}{3,}(?:t|en)|\\p{L}+ier(?:t|en)|(?:ver|be|ent|er)\\p{L}{3,}t(?:en)?';
+export const legalSuffix = 'gmbh|ag|kg|gbr|bau';
+export const partnerLink = 'und|&';
+export const nounDeterminer = 'das|den|des|k?ein(?:e[mnrs]?)?|nach|wegen';
+export const firmSuffix = `${legalSuffix}|kolonne|truppe?`;
+// These name things, and a firm only beside a proper name.
+export const firmDescriptor =
+  'dach|fenster|fliesen|putz|büro|aufzüge|stuck|parkett|boden|gerüste?|metall|glas|holz|beton|garten|kran|solar|fassaden?|küchen|türen|tore|naturstein|klima|kälte';
+export const dayPreposition = 'am|ab|bis|seit|nächsten|letzten';
+export const pluralForm = '\\p{L}{3,}(?:eln|ern|chen)';
+export const hasTaggerVocabulary = false;
+export const singularForm = '~(?:eur|ist|ling|polier|mann)';

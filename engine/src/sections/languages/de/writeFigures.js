@@ -31,6 +31,8 @@ const getListedValue = (list, word) => list.indexOf(word.toLowerCase()) + 2;
 const FIGURE_RULES = [
   ['null', '0'],
   ['zwoa?', '2'],
+  ['ein halbes dutzend', '6'],
+  ['ein dutzend', '12'],
   ['(?<=nur )einer(?=,|$)', '1'],
   ['(?<!(?:ist|hat|nur|noch) )eins|ein(?:em|en)?(?= Grad| Uhr)', '1'],
   [
@@ -44,7 +46,7 @@ const FIGURE_RULES = [
   ['(\\d+) plusgraden?', '$1 Grad'],
   // A range after "Regen" may be hours.
   [
-    '(?<=(?:mild|warm|heiß|kalt|kühl|bewölkt|bedeckt|sonnig|trocken|heiter), )(-?\\d+ bis \\d+)(?=,|$)',
+    '(?<=(?:mild|warm|heiß|kalt|kühl|bewölkt|bedeckt|sonnig|trocken|heiter|sonne|wolken|wolkig|schwül|klar), )(-?\\d+ bis \\d+)(?=,|$)',
     '$1 Grad',
   ],
   [`halb ${HOUR}`, (text, hour) => `${hour - 1 || 12}:30`],

@@ -1,3 +1,5 @@
+export const hedge =
+  '(?: (?:about|around|maybe|only|just|nearly|almost|barely|roughly|plus|already|still|like|over|under|a good|touching|pushing))*';
 export const weatherTopic = 'weather|conditions';
 export const condition =
   'sunny|sunshine|overcast|cloudy?|rain(?:y|ing|ed)?|drizzl~|shower[sy]|snow(?:y|ing|ed)?|sleet|hail|fog(?:gy)?|misty?|frosty?|windy|breezy|gust[sy]|gales?|~storm[sy]?';
@@ -5,38 +7,35 @@ export const condition =
 export const ambiguousCondition =
   '(?:dry|wet|damp|clear|bright|fine(?= (?:day|and|all|weather))|(?<=weather(?: was| is|[,:])? )fine|dull|grey|cold|chilly|freezing|icy|mild|warm|hot|humid|calm|sun|winds?|shower)(?! works?| lining| water| stores?| rooms?| riser| box)';
 export const airCondition =
-  'hot|cold|chilly|freezing|mild|warm|humid|muggy|scorch~|swelter~|bitter|nippy|raw|cool|frost|baltic|roasting|boiling|sun|(?:nice|lovely|fine|glorious|beautiful) day|bright|(?:dry|wet|dull|grey|clear|damp)(?=,| and| day)';
+  'hot|cold|chilly|freezing|mild|warm|humid|muggy|scorch~|swelter~|bitter|nippy|raw|cool|frost|baltic|roasting|boiling|sun|lovely|glorious|beautiful|bright|(?:dry|wet|dull|grey|clear|damp)(?=,| and| day)|perishing|dreich|parky|nithering|mizzl~|smirr|blustery|blowy|squall~|stinker|scorcher|balmy|crisp|arctic|frozen|thunder~|downpours?|sky|skies|haz[ey]|murky|gloomy|breeze|(?:cold|warm|mild|hott)e(?:r|st)|nice|pleasant';
 export const conditionPrefix =
   'no|not|light|heavy|hard|strong|high|thick|steady|persistent|scattered|occasional|odd|some|partly|mostly|mainly|very|bitterly|then';
 export const conditionSuffix =
   'spells|later|at first|all day|on and off|overnight|(?:in the|this|all) (?:morning|afternoon)|(?:until|till|after|from) (?:\\d+(?::\\d+)?(?! degrees| to)|lunch|noon|midday)';
 
 export const outdoors =
-  'outside|outdoors?|ambient|air temp~|thermometer(?! in)|shade|(?:on|in) the (?:van|car|truck|dash~|gauge|phone|yard|compound|sun)|at the gate|(?:van|car|truck|dash~) (?:said|show~|read~|was (?:say|show|read)ing)';
-export const wind = 'wind~|gust~|blowing';
-export const degreeUnit = 'degrees?|deg|celsius|centigrade|fahrenheit';
+  'outside|outdoors?|ambient|air temp~|thermometer(?! in)|shade|(?:on|in) the (?:van|car|truck|dash~|gauge|phone|yard|compound|sun)|at the gate|(?:van|car|truck|dash~|phone|app) (?:said|reckoned|told|had|gave|show~|read~|was (?:say|show|read)ing)|the mercury';
+export const wind = 'winds?|gust(?:s|ing|ed)|blowing';
+export const degreeUnit = 'degrees|degree|deg|celsius|centigrade|fahrenheit';
 export const temperatureTopic =
-  'temp|temperatures?|thermometer|(?:low|high)(?:s|est)? (?:of|was|-?\\d+)|minimum|maximum|(?:min|max) -?\\d+';
+  'temps?|temperatures?|thermometer|(?:low|high)(?:s|est)? (?:of|was|-?\\d+)|minimum|maximum|(?:min|max) -?\\d+';
 export const otherMeasure =
-  '(?:concrete|mix|water|flow|screed|asphalt|tarmac|room|surface|slab)(?: temperature| was| at| came)|(?:ground|steel|deck|substrate|road|soil|material|laying) temp~|dew ?point|inside|indoors|internal|set (?:to|at|on)|(?:kept|held|hold~|keep~|maintain~|heat~)(?: it| the \\p{L}+)? (?:at|to)|bends?|elbows?|angles?|pitch|slope|batter~|tilt~|rotated|out of (?:plumb|square)|level|floor';
+  '(?:concrete|mix|water|flow|screed|asphalt|tarmac|room|surface|slab)(?: temperature| was| at| came)|(?:ground|steel|deck|substrate|road|soil|material|laying) temp~|(?:steel|wall|membrane|deck|roof) (?:was|is|got)|dew ?point|inside|indoors|internal|set (?:to|at|on)|(?:kept|held|hold~|keep~|maintain~|heat~)(?: it| the \\p{L}+)? (?:at|to)|bends?|elbows?|angles?|pitch|slope|batter~|tilt~|rotated|out of (?:plumb|square)';
 export const material =
-  'concrete|mortar|grout|mix|screed|asphalt|tarmac|bitumen|binder|water|resin|rails?|cubes?|room|cabin|heat(?:ing|ers?)|thermostat|air[ -]?con~|boiler|chiller|oven|dehumidifiers?|core|probe';
-export const stateVerb =
-  '(?:is|was|are|were|holds?|held|reads?|shows?|showed|sits?|sat|reached|came)(?: (?:now|still|holding|reading|running|sitting|in|at|down|up|to|about))*';
-export const weatherSubject = 'it|we|degrees';
+  'concrete|mortar|grout|mix|screed|asphalt|tarmac|bitumen|binder|water|resin|rails?|cubes?|room|in the cabin|heat(?:ing|ers?)|thermostat|air[ -]?con~|boiler|chiller|oven|dehumidifiers?|core|probe|freezer|fridge|cold store|heated|tent|river|tide|numbers';
 export const timePrefix =
   '(?<!(?:peak|peaked|peaking|out|sat) )at(?: about| around)?|by|until|till|after|before|since|force';
 export const temperatureChange =
-  '(?:up|down) to|ris(?:ing|en)|rose|(?:climb|dropp|reach|peak|warm|topp)(?:ed|ing)|falling|fell|above';
-export const temperatureWord = `${temperatureChange}|first|thing|overnight|later|early|max|min|high|low|tops|maybe|barely|(?:cold|warm|hott|high|low)est|arrival|mid|best|peak|top|mercury|nearly|already|almost|touch~|pushing|nudg~|managed|crept|struggled|never|once|better|saw|seen|get|made|much|most|warmer|higher|hit|mild|warm|cold|hot`;
+  '(?:up|down) to|ris(?:ing|en)|rose|(?:climb|dropp|reach|peak|warm|topp)(?:ed|ing)|falling|fell|above|it got to';
+export const temperatureWord = `${temperatureChange}|first|thing|overnight|later|early|max|min|high|low|tops|maybe|barely|(?:cold|warm|hott|high|low)est|arrival|mid|best|peak|top|nearly|already|almost|touch~|pushing|nudg~|managed|crept|struggled|never|once|better|saw|seen|get|made|much|most|warmer|higher|hit|mild|warm|cold|hot|cooler|colder`;
 export const lowMarker =
   'lows?|lowest|min|minimum|morning|overnight|night|first thing|dawn|early|down to';
 export const startOfDay =
-  'sun[ -]?(?:up|rise)|daybreak|first light|breakfast|start(?:ed)?|arriv(?:al|ed)|(?:got|came|pulled) (?:in|here|there)|opened up|at [4-9](?::\\d+)?(?! ?°| degree)';
+  'sun[ -]?(?:up|rise)|daybreak|first light|breakfast|start(?:ed)?|arrival|(?:i|we) arrived|unlocked|(?:got|came|pulled) (?:in|here|there)|opened up|at [4-9](?::\\d+)?(?! ?°| degree)|midnight';
 export const dayPart =
   'first thing|overnight|(?:this|in the) (?:morning|afternoon)|(?:by|at|after|around) (?:lunch~|dinner~|midday|noon|dawn|sun[ -]?(?:up|rise)|daybreak|first light|breakfast|(?:the )?start|(?:the |early |late |mid[ -]?)?afternoon)|early(?: on)?';
 export const temperatureLimit =
-  'needs?|requires?|must|at least|unless|if|once|until it|^(?:below|under)|(?:meant|supposed|due|expected) to|going to (?:be|drop|get|hit|reach)|will|spec|specification';
+  'needs?|requires?|must|at least|unless|until it|ha(?:s|ve) to (?:be|stay)|wants?|(?:lay|pour|work) below|(?:meant|supposed|due|expected) to|going to (?:be|drop|get|hit|reach)|will|spec|specification';
 
 export const workingTime =
   'hours|work~|(?<!early |later )on(?: site)?|open|~shift|day(?= was| ran)|(?:here|there|in) from';
@@ -56,12 +55,11 @@ export const workEnd =
   'finish~|ceased|work stopped|stopped work|end(?:ed)?|closed|shut|locked|(?:knock|clock|sign|book)(?:ed|ing)?[ -](?:off|out)|packed (?:up|in|away)|wrapped(?: up)?|called it(?: a day)?|tools down|downed tools|(?:done|away|off|out|gone|cleared) (?:at|by|for)|(?:left|off) site|home|left at|last (?:man |one )?out|(?:worked|working|stayed|carried|went|here|on site)(?: on| through| late)? (?:till|until|through to)';
 
 export const measure =
-  'hours?|days?|tons?|tonnes?|met(?:re|er)s?|pallets?|loads?|minutes?|percent|mph';
+  'hours?|days?|tons?|tonnes?|met(?:re|er)s?|pallets?|loads?|minutes?|percent|mph|(?:week|month|year|mile|lit(?:re|er)|kilo|cube|bag|length|bundle|knot|mil|min)s?|packs|sheets|rolls|square|cubic|mm|cm|kv|foot|feet|inch(?:es)?|thousand|hundred|×|m|times|(?:milli|centi|kilo)met(?:re|er)s?|bar';
 export const numberLabel =
-  '(?:number|section|phase|bay|grid|row|lane|pile|pier|zone|stage|junction|revision|item)s?';
-export const singularVerb = 'is|was|has';
+  '(?:number|section|phase|bay|grid|row|lane|pile|pier|zone|stage|junction|revision|item)s?|(?:plot|flat|unit|level|floor|block|room|house|ward|manhole|chainage|gridline|pour|core|lift)s?';
 export const inventoryTopic =
-  '(?:plant|equipment|machinery|materials?|deliver(?:y|ies))(?=[,:]| w(?:as|ere)| on site| today)';
+  'plant|equipment|machinery|materials?|deliver~|(?:off|un)loaded|hired?|dropped off|wagons|lorries|trucks|loads|muck|skips';
 export const otherTopic =
   'deliver(?:y|ies)|dayworks?|accidents?|incidents?|delays?|permits?|complaints?|inspections?|instructions?|photos?|tests?|breakdowns?|overtime|drill|muster';
 export const adverb =
@@ -72,78 +70,47 @@ export const firmPreposition = '(?:(?:on site|here|in|today) )*from(?: the)?|for
 export const presenceVerb =
   'had|has|have|with|sent|brought|were|was|is|are|got|turned|came|fielded|numbered';
 export const staffingVerb =
-  '(?:(?:only|also|just|still|have|has|is) )?(?:had|has|have|got|sent|brought|fielded|numbered|supplied|provided|put|were|was|(?:(?:were|was|came|turned up)(?: (?:back|here|in|on|site|today|again))* )?with)(?: only| just| about)?';
-export const staffingPhrase =
-  '(?:had|sent|fielded|brought|got) (?:only |just )?\\d+ (?:on|in|from|here|out|up|today|\\p{L}+ing)|were \\d+ (?:today|(?:on |in |here )?from)|(?:turned up|were (?:in|here|back)) with \\d+|\\d+ (?:\\p{L}+ ){1,3}work(?:ed|ing)';
-export const activity = '(?:(?:were|are) )?(?:on|in|at|up|for|\\p{L}+ing)|worked|started|finished';
-export const newClause =
-  '(?:we|i)(?: also| have)? (?:had|have|got)|there (?:were|was)(?: also)?|and|plus|then';
-export const notNameWord = '\\p{L}{3,}(?<!limit|unit|alli|suspend|reinforc|advanc|scre|spe)ed';
-export const notQualifier = '\\p{L}{2,}(?:[^e]ed|[^sao]s)';
+  '(?:had|has|have|got|sent|brought|fielded|numbered|supplied|provided|turned out|put|were|was|are|with|(?:were|are|was|went) down to|went up to)(?: (?:only|just|about|the|their|his|usual|same|all|another|a (?:gang|crew|team) of))*';
+export const activity =
+  '(?:(?:were|are) )?(?:on|in|at|up|for|\\p{L}+ing)|worked|started|finished|and|plus|from|with|all day|today|(?:first|second) fix~|(?:was|were) (?:on|in|here|\\p{L}+ing)|came in|here|(?:was|were) (?:back|with us)';
+export const notQualifier =
+  '\\p{L}{2,}(?:[^e]ed|[^sao]s|ly)|\\p{L}+(?:stairs|side|doors)|first|second|third|plant';
 export const placePreposition =
   '(?:on|in|at|to|for|of|along|behind)(?: the)?(?: north| south| east| west| front| rear| main| top| first| second| third)?';
 export const groupSuffix =
   'gang|crew|team|squad|lot|lads|boys|people|staff|mob|outfit|subs?|firm|company';
 export const workerNoun = 'operatives?|workers?|lads|guys?|blokes?|m[ae]n';
 export const firmPronoun = 'they|of them';
-export const nobody = 'nobody|none';
 export const groupPrefix = '(?:gang|crew|team) of';
-export const countPrefix =
-  '(?:gang|crew|team)(?: of| was| is)?|(?:down|up) to|had|has|have|with|sent|brought|fielded|numbered|(?:only|just)(?: the)?|and|plus|were|also|today|site|another|staff|labou?r|made up of';
 export const countChange =
   '(?:up|down|dropped|rose|rising|increased) to|later|after (?:lunch|dinner)|afternoon';
-export const workforceTopic = 'labou?r|workforce|manpower|head ?count|attendance|on site';
+export const workforceTopic =
+  'labou?r|workforce|manpower|headcount|count|attendance|site|numbers|subbies|subcontractors|trades|resources|personnel';
 export const supportingRole =
   'labou?rers?|apprentices?|mates?|forem[ae]n|supervisors?|gangers?|trainees?|hoddies?|banksm[ae]n|drivers?';
-export const ownStaff = 'our|ours|own|of us';
+export const ownStaff = 'own|ours';
 export const ownStaffName = 'Own staff';
 export const total =
   '(?<!the )total|total(?! \\p{L})|total (?:was|is|of)|altogether|in all|all told|overall|that (?:is|makes)';
 export const notAttendance =
-  '(?:spoke|met|talked|meeting|checked) with|need~|want~|should|will|would|expect~|promised \\d+|asked|told|of them (?!today|on site)\\p{L}+|short|sick|ill|absent|missing|injur~|cut (?:his|her)|hurt|tripped|slipped|fell|(?:sent|went) home|induct~|without|visit~|warned|(?:meant|supposed|due) to|(?:never|not) (?:show(?:ed)?|c[ao]me|turn(?:ed)?)|cancelled|stolen|on hire|toolbox|brief(?:ed|ing)|it took|from the client|to inspect|(?:were|was) delivered|committee|council|residents?|neighbou?rs?|students?|public|a look|look(?:ed)? (?:a?round|at)|watch(?:ed|ing)?|tour|audit~|head office|damaged|(?:booked|ordered|requested|could do with) \\d+|\\d+ \\p{L}+ down$|(?:men|lads|operatives) (?:were )?(?:stood|standing|idle|waiting)|(?:his|her) (?:eye|hand|foot|ankle|finger|thumb|back|knee)|complain~|police~|walked a?round';
+  '(?:spoke|met|talked|meeting|checked) with|need~|want~|should|will|would|expect~|promised \\d+|asked|told|of them (?:left|went|had|did)|short|sick|ill|absent|missing|injur~|cut (?:his|her)|hurt|tripped|slipped|fell|(?:sent|went) home|induct~|without|visit~|warned|(?:meant|supposed|due) to|(?:never|not) (?:show(?:ed)?|c[ao]me|turn(?:ed)?)|cancelled|stolen|on hire|toolbox|brief(?:ed|ing)|it took|from the client|to inspect|(?:were|was) delivered|committee|council|residents?|neighbou?rs?|students?|public|a look|look(?:ed)? (?:a?round|at)|watch(?:ed|ing)?|tour|audit~|head office|damaged|(?:booked|ordered|requested|could do with) \\d+|\\d+ \\p{L}+ down$|(?:men|lads|operatives) (?:were )?(?:stood|standing|idle|waiting)|(?:his|her) (?:eye|hand|foot|ankle|finger|thumb|back|knee)|complain~|police~|walked a?round|could use|light$|shown a?round|insur~|they brought an?|priced|sent for|start~ (?:on )?(?:next|monday)|(?:vacuum|pile|impact|led|floor|paint|wallpaper) (?:cleaner|driver|polisher|sprayer|stripper)s?|from the bank|were a?round|waiting (?:on|for) an?|(?:are|is) (?:bringing|sending|putting)';
 
-// Each rule rewrites a count that is given indirectly, as `[cue, replacement]`.
-export const countRules = [
-  ['a couple of', '2'],
-  ['(\\d+) (\\p{L}+) (?:from|off) (?:the|an) agency', '$1 agency $2'],
-  [
-    '(?:our )?own (?:staff|labou?r|men|lads|gang|crew|team)(?:,| was| were)? (\\d+)(?=,|$)|we were (\\d+)(?=,| today|$)',
-    '$1$2 of us',
-  ],
-  ['(?:meeting|met|spoke|talked|call) (?:with|to)(?: [^ ,]+){1,6}', ','],
-  ['^an?(?=(?: \\p{L}+){1,7} all day)', '1'],
-  ['consist(?:ed|s) of|comprised', 'had'],
-  ['(\\d+)[ -](?:man|person) (?:gang|crew|team)', '$1 men'],
-  // "Kev and his 2 lads, so 3" states the sum.
-  [
-    '(?<=^\\D+)(?:that is \\S+ )?(?:and|plus|with) (?:his|her|an?|\\d+)(?: \\d+)?[^,\\d]*, (?:(?:so that is|so|that is|that makes|making) (\\d+)|(\\d+) (?:in all|altogether))(?: men| of them|(?=,|$| (?:on|in|at|today|\\p{L}+ing)\\b))',
-    'with $1$2 men',
-  ],
-  ['(\\p{L}+) and (\\p{L}+(?: \\p{L}+)?) had (\\d+(?: \\p{L}+)?) each', '$1 had $3, $2 had $3'],
-  ['\\d+( \\p{L}+)? (?:promised|booked|planned|due)(?: in)?,? but (?:only )?(\\d+)', '$2$1'],
-  ["(\\d+) of (\\p{L}+)'s (men|lads|guys|boys|people)", '$1 $3 from $2'],
-  ["(\\d+) of (\\p{L}+)(?:'s| is)(?= on| in| were|,|$)", '$1 men from $2'],
-  ["^(\\p{L}+)'s (\\d+)(?= were| men| lads)", '$1 had $2 men'],
-  ['(?<=(?:there were|we had) )(\\d+) of the', '$1'],
-  [
-    '(?<!\\b(?:an?|\\d+) \\p{L}+ )and (?:his|her) (?:mate|lad|boy|apprentice|labou?rer)',
-    'with 2 men',
-  ],
-  ['(\\d+)(?: men)? in the (\\p{L}+) (?:gang|crew|team)', '$1 men from the $2 gang'],
-  ['^both(?= \\p{L}+s (?:were|are))', '2'],
-  // A total after one firm's trades is that firm's count.
-  [
-    '(?<=^(?!we )\\D+ had )\\d+(?: \\p{L}+){1,2}(?:(?:,| and) (?:\\d+|an?)(?: \\p{L}+){1,2})+, (?:so (\\d+)|(\\d+) (?:in all|in total|altogether))',
-    '$1$2 men',
-  ],
-  ['on (?:his|her) own|by (?:him|her)self|single[ -]handed', 'with 1 man'],
-  ['(?<!\\d )(?:x ?|times )(\\d+)', ', $1,'],
-  [
-    '(?:promised|booked|planned)(?: us| me)? \\d+(?:,? \\p{L}+){0,4} (?:sent|got|had|only) (\\d+)',
-    'had $1',
-  ],
-  [
-    'and (\\d+) of (?:his|her) (?:men|lads|guys|boys)',
-    (text, count) => `with ${Number(count) + 1} men`,
-  ],
-];
+export const addition = 'and|plus';
+export const origin = 'from';
+export const weatherDuration = `(?:until|till|til|by|after|before|since) (?:about|around|roughly|gone|nearly)|(?:${condition}) (?:from|between)(?: about| around)?(?: [\\d:]+ \\p{L}+)?|(?:shower|downpour|thunder|storm|stopped|cleared|lifted|eased) (?:about|around)|(?:${condition}) up to${hedge}|came out${hedge}`;
+export const highMarker =
+  'high|highest|max|maximum|afternoon|all day|up to|at best|tops|midday|lunch~|reach~|hit';
+export const notCountSuffix = 'of|to|is|was|has|left|which|more|till|until';
+export const windSpeed = `(?:${wind}|humidity)(?: (?:of|to|up|was|were))*${hedge}`;
+export const degreeRangeEnd = `(?:to|and|or|${temperatureChange})(?: to)?${hedge} -?[\\d.]+ (?:${degreeUnit})`;
+export const temperaturePrefix = `(?:(?:${temperatureWord}|${dayPart}|${outdoors}|temps?|temperatures?|minimum|maximum|lows|highs|today|morning|afternoon|midday|noon|rang(?:ed|ing)|got|it|ended up|topped out|hover~|said|showed|read|start~ (?:off|out))(?: (?:of|to|at|was|were|is|from|between|past|than|said|showed|read|today))*(?: -?\\d+ (?:to|and))?|(?:-\\d+|${degreeUnit}) (?:to|and|then|and then))${hedge}`;
+export const temperatureSuffix = `(?:or so )?(?:${temperatureWord}|${dayPart}|${outdoors}|today|minimum|maximum|in the shade|all day|at (?:the )?(?:most|best|warmest)|(?:at|by) \\d+|when (?:i|we|it|the sun)|to -\\d+|last night|to start)|at the very (?:best|most)`;
+export const until = 'until|till?';
+export const extreme = '(?:low|high|min|max|minimum|maximum)(?: of)?';
+export const indoors =
+  'in(?:side|doors)(?! it| we| they| the)|(?:up )?in (?:there|here|the (?:flats?|loft|roof|building|house|basement|\\p{L}* ?room))|bends?|elbows?|angles?|pitch|slope';
+export const identifierPrefix = '(?<!the )(?:plot|level|flat|unit|bay|phase|zone|week|number)';
+export const timeRangeEnd = '(?:till?|until) \\d+|or \\d+ (?!degree)\\p{L}+s';
+export const objectPronoun = 'them';
+export const sequence = 'and|then|but|only|say|was';
+export const listLink = 'today|only|just|all|site|again|about|is|so|still|now';

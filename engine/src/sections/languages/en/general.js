@@ -16,6 +16,7 @@ export const commonWords = createWordSet(`
   everyone labour labor workforce manpower headcount attendance crew gang team squad lot boys strong
   firm company kicked clocked wrapped ran night whole entire new small big ours counting
   nobody meanwhile otherwise finally luckily apparently elsewhere additionally week fielded numbered
+  think say reckon guess probably
 `);
 
 export const conjunction = 'and|but|whereas|so';
@@ -57,9 +58,29 @@ export const negation = 'no|not|nothing|without|never';
 
 export const hasCapitalNouns = false;
 export const isTradeFirst = false;
-export const firmPrefix = 'firm|company|subcontractor';
+export const firmPrefix = 'subcontractor called|firm called';
 export const firmPartner = 'sons?|co|partners|daughters';
 export const firmWord =
-  '(?!day)\\p{L}+works|management|asbestos|contractors?|security|ceilings|drainage|fencing|paving|surfacing|landscaping|decorators|fabrications|shopfitting|systems|solutions|brickwork|carpentry|demolition|piling|plastering|decorating|tiling|cladding|formwork|brothers|bros|electrics?';
+  '(?!day)\\p{L}+works|management|asbestos|contractors?|security|ceilings|drainage|fencing|paving|surfacing|landscaping|decorators|fabrications|shopfitting|systems|solutions|brickwork|carpentry|demolition|piling|plastering|decorating|tiling|cladding|formwork|brothers|bros|electrics?|(?:fire ?stopp|waterproof|fireproof|screed|render|paint|clean|shutter|steel ?fix|weld|rigg|lagg|kerb|earthmov|underpinn|bricklay|lin|plan|drill|shopfitt|tarmack|tunnell)ing|protection|access|logistics|agency|insulation|ductwork|pipework|steelwork|stonework|metalwork|leadwork|blockwork|rebar|drywall|hvac|m&e|ventilation|sprinklers|partitions|utilities|highways|reinstatement|lighting|controls|subcontractors?|installations|restoration|conservation|foundations|frames|construction|builders|contracts|contracting|engineering|roofing|electrical|mechanical|plumbing|interiors|joinery|scaffolding|masonry|glazing|flooring|civils|facades|drylining|landscapes|sons|grading|excavating|framing|dismantling|diving|concreting|slating|thatching|pointing|walling|instrumentation|sheeting|decking|racking|seating|grouting|jointing|cabling|tacking|taping|commissioning|sealants|signage|telecoms|refrigeration|earthing|fit-?out|strip-?out';
 export const person =
   'm[ae]n|lads?|guys?|blokes?|people|persons?|operatives?|workers?|staff|hands|strong|of (?:us|them|ours|our own)';
+
+export const hasCompounds = false;
+export const inflections = ['', 's', 'es', 'd', 'ly', 'est'];
+// Endings that mark an ordinary word, and endings that mark a surname.
+export const derivedForm =
+  '\\p{L}{2,}(?:ings?|[^e]ed|[ts]ions?|ments?|ness|ies|ances?|ences?|ful|less|able|ous|ives?|ally|ators?|teenth)';
+export const surnameForm =
+  "(?:mc|o')\\p{L}{3,}|(?:flem|hard|mann|brown|cumm|jenn|golding|stirl|spald|dowl|keat)ings?";
+export const verbForm = '\\p{L}{2,}(?:ing|[^e]ed)';
+export const legalSuffix = 'ltd|limited|plc|llp|inc';
+export const partnerLink = 'and|&';
+export const nounDeterminer = 'an?|the|some|no|of';
+export const firmSuffix = `${legalSuffix}|(?:sub)?contractors?|gang|crew|team`;
+// These name things, and a firm only beside a proper name.
+export const firmDescriptor =
+  'plant|steel|concrete|services|heating|homes|building|group|co|partners|structures|lifts?|lifting|cranes?|windows|glass|timber|stone|floors|kitchens|fire|power|water|air|rail|scaffolds?|build|frame|barriers|solar|energy|doors|tiles';
+export const dayPreposition = 'on|by|until|till|from|since|next|last';
+export const pluralForm = '\\p{L}{2,}[^siu]s';
+export const hasTaggerVocabulary = true;
+export const singularForm = '~(?:[eo]r|ian|man|mason)';

@@ -1,4 +1,7 @@
 import { applyRules } from '../../text/cues.js';
+import { measure } from './diary.js';
+import { person } from './general.js';
+import { trade } from './trades.js';
 
 const HOUR = String.raw`([01]?\d|2[0-3])`;
 const PRONOUN_ONE = String.raw`(?<=\b(?:no|(?<!just |only )the|this|that|which|other|cold|hot|wet|warm|good|quiet|busy) )one|one(?= of)`;
@@ -26,7 +29,7 @@ const FIGURE_RULES = [
   ['(\\d+) above(?: 0| freezing|(?=,|$| at| by| in))', '$1 degrees'],
   // A range after "rain" or "showers" may be hours.
   [
-    '(?<=(?:mild|warm|hot|cold|chilly|cloudy|overcast|sunny|dry|bright), )(-?\\d+ to \\d+)(?=,|$)',
+    '(?<=(?:mild|warm|hot|cold|chilly|cloudy|overcast|sunny|sun|cloud|spells|breezy|muggy|cool|clear|dry|bright), )(-?\\d+ to \\d+)(?=,|$)',
     '$1 degrees',
   ],
   [`half (?:past )?${HOUR}`, '$1:30'],
@@ -35,8 +38,17 @@ const FIGURE_RULES = [
   [`(5|10|20|25) past ${HOUR}`, (text, minute, hour) => `${hour}:${minute.padStart(2, '0')}`],
   [`(?<=at )(5|10|20|25) to ([1-9])`, (text, minute, hour) => `${hour - 1 || 12}:${60 - minute}`],
   ['(\\d+) (\\d+[ -](?:tons?|tonnes?|met(?:re|er)s?|yards?|foot|mil))', '$1 × $2'],
-  [`(?<![-:.])${HOUR} ([1-5][05])(?! degrees| men)`, '$1:$2'],
-  ['(\\d+)[ -]handed', '$1 strong'],
+  [
+    `(?<![-:.])${HOUR} ([1-5][05])(?! (?:degrees|men|in total|altogether|(?!hours)(?:${measure}))\\b)`,
+    '$1:$2',
+  ],
+  ['(\\d+)[ -]handed(?! back| over| to)', '$1 strong'],
+  // Recognition writes some numbers as their homophones.
+  [`(?<=\\b(?:had|with|plus|there were) )for(?= (?:${trade}|${person}|from)\\b)`, '4'],
+  [
+    `(?:too|(?<=\\b(?:had|with|plus|there were) )to)(?= (?:${trade}|men|lads|from)(?<=s|men|from)\\b)`,
+    '2',
+  ],
   ['to day', 'today'],
 ];
 

@@ -1,0 +1,35 @@
+import { readFileSync } from 'node:fs';
+import { listUnique, sumBy } from '../../../minutes/text/collections.js';
+
+export const WEIGHTS_URL = new URL('../../../../classifiers/diary.json', import.meta.url);
+
+// An empty field is far cheaper than an invented one, so a likely reading is not enough.
+const MIN_PROBABILITY = 0.7;
+
+let weightsByTask;
+
+/** Returns the weight of each feature for `task`: 'headCounts' or 'temperatures'. */
+export function readVerifierWeights(task) {
+  weightsByTask ??= JSON.parse(readFileSync(WEIGHTS_URL, 'utf8'));
+  return weightsByTask[task];
+}
+
+/** A softmax over the `scores` of one number's readings and, with the score 0, "none of them". */
+export function computeProbabilities(scores) {
+  const total = 1 + sumBy(scores, Math.exp);
+  return scores.map((score) => Math.exp(score) / total);
+}
+
+/** Keeps the numbers of which some reading is probably right, and gives each reading its `probability`. */
+export function verifyReadings(readingsByNumber, weights) {
+  const scoreReading = ({ features }) =>
+    sumBy(listUnique(features), (feature) => weights[feature] ?? 0);
+  return readingsByNumber
+    .map((readings) =>
+      computeProbabilities(readings.map(scoreReading)).map((probability, index) => ({
+        ...readings[index],
+        probability,
+      })),
+    )
+    .filter((readings) => sumBy(readings, ({ probability }) => probability) >= MIN_PROBABILITY);
+}
