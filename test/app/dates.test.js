@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { createDateFormatters, formatDuration } from '../../mobile/src/i18n/dates.js';
 
 test.each([
-  ['en', '10 Mar 2026, 14:00'],
-  ['de', '10. März 2026, 14:00'],
+  ['en', '10\u00a0Mar\u00a02026, 14:00'],
+  ['de', '10.\u00a0März\u00a02026, 14:00'],
 ])('a timestamp is shown in the site’s time zone in "%s"', (language, expected) => {
   const { formatDateTime } = createDateFormatters(language);
   expect(formatDateTime('2026-03-10T13:00:00.000Z', 'Europe/Berlin')).toBe(expected);
@@ -11,7 +11,7 @@ test.each([
 
 test('a calendar day does not shift with the time zone', () => {
   expect(createDateFormatters('en').formatDate('2026-03-10', 'Pacific/Honolulu')).toBe(
-    '10 Mar 2026',
+    '10\u00a0Mar\u00a02026',
   );
 });
 

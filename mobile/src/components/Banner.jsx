@@ -5,13 +5,14 @@ import { Button } from './Button.jsx';
 import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
 
-/** A notice that stays while its cause lasts. `action` holds the props of a Button. */
+/** A notice that stays while its cause lasts. Each action holds the props of a Button. */
 export function Banner({
   tone = 'neutral',
   icon = TONES[tone].icon,
   title,
   message,
   action,
+  secondAction,
   children,
 }) {
   const { color, fill, border } = TONES[tone];
@@ -28,12 +29,12 @@ export function Banner({
         {Boolean(message) && <Text variant="caption">{message}</Text>}
         {children}
         {action && (
-          <Button
-            variant="plain"
-            size="small"
-            className="-mb-3 -ml-3 -mt-1 self-start"
-            {...action}
-          />
+          <View className="-mb-3 -ml-3 -mt-1 flex-row flex-wrap">
+            <Button variant="plain" size="small" className="max-w-full" {...action} />
+            {secondAction && (
+              <Button variant="plain" size="small" className="max-w-full" {...secondAction} />
+            )}
+          </View>
         )}
       </View>
     </View>

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { Pressable } from 'react-native';
 import { Icon } from './Icon.jsx';
 import { Spinner } from './Spinner.jsx';
-import { Text } from './Text.jsx';
+import { MAX_CONTROL_TEXT_SCALE, Text } from './Text.jsx';
 
 const VARIANTS = {
   primary: { surface: 'bg-accent', color: 'onAccent' },
@@ -53,6 +53,7 @@ export function Button({
       {icon && !isLoading && <Icon icon={icon} color={color} size={20} />}
       <Text
         variant="label"
+        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
         color={color}
 
         className="shrink text-center"

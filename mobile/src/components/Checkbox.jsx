@@ -8,7 +8,14 @@ import { Text } from './Text.jsx';
 const BOX_STYLE = { width: 26, height: 26, borderRadius: 8 };
 
 /** Gives expo-checkbox a label, and a touch target that works with gloves. */
-export function Checkbox({ label, isLabelHidden = false, value, onValueChange, disabled = false }) {
+export function Checkbox({
+  label,
+  description,
+  isLabelHidden = false,
+  value,
+  onValueChange,
+  disabled = false,
+}) {
   const { colors } = useTheme();
   const { haptics } = useDevice();
 
@@ -20,7 +27,7 @@ export function Checkbox({ label, isLabelHidden = false, value, onValueChange, d
   return (
     <Pressable
       role="checkbox"
-      aria-label={label}
+      aria-label={[label, description].filter(Boolean).join(', ')}
       aria-checked={value}
       disabled={disabled}
       onPress={toggleValue}
@@ -36,7 +43,16 @@ export function Checkbox({ label, isLabelHidden = false, value, onValueChange, d
           style={BOX_STYLE}
         />
       </View>
-      {!isLabelHidden && <Text className="flex-1">{label}</Text>}
+      {!isLabelHidden && (
+        <View className="flex-1">
+          <Text>{label}</Text>
+          {Boolean(description) && (
+            <Text variant="caption" color="muted">
+              {description}
+            </Text>
+          )}
+        </View>
+      )}
     </Pressable>
   );
 }

@@ -5,7 +5,14 @@ import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
 
 /** A filter. `hasMenu` marks one that opens a sheet. Padding extends the touch target to 48 pt. */
-export function Chip({ label, icon, isSelected = false, hasMenu = false, ...pressableProps }) {
+export function Chip({
+  label,
+  icon,
+  isSelected = false,
+  hasMenu = false,
+  numberOfLines = 1,
+  ...pressableProps
+}) {
   const color = isSelected ? 'accentText' : 'foreground';
   return (
     <Pressable
@@ -25,7 +32,7 @@ export function Chip({ label, icon, isSelected = false, hasMenu = false, ...pres
           variant="caption"
           weight="semibold"
           color={color}
-          numberOfLines={1}
+          numberOfLines={numberOfLines}
           className="shrink"
         >
           {label}

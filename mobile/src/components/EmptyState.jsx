@@ -35,7 +35,7 @@ export function EmptyState({ icon, tone = 'accent', title, message, action }) {
           {message}
         </Text>
       )}
-      {action && <Button variant="secondary" className="mt-3" {...action} />}
+      {action && <Button variant="secondary" className="mt-3 min-w-44" {...action} />}
     </View>
   );
 }

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useListConflictsQuery } from '../store/conflicts.js';
 import { Banner } from './Banner.jsx';
-import { Button } from './Button.jsx';
 import { Text } from './Text.jsx';
 import { useConflictActions } from './useConflictActions.js';
 
@@ -10,25 +8,16 @@ function ConflictBanner({ conflict, formatValue }) {
   const { t } = useTranslation();
   const { keepCurrentText, restoreText } = useConflictActions(conflict);
   return (
-    <Banner tone="warning" title={t('projects.conflict.status')}>
+    <Banner
+      tone="warning"
+      title={t('projects.conflict.status')}
+      action={{ label: t('projects.conflict.restore'), onPress: restoreText }}
+      secondAction={{ label: t('projects.conflict.keep'), onPress: keepCurrentText }}
+    >
       <Text variant="caption" color="muted">
         {t('projects.conflict.overwrittenText')}
       </Text>
       <Text selectable>{formatValue(conflict.text)}</Text>
-      <View className="-mb-3 -ml-3 flex-row flex-wrap">
-        <Button
-          variant="plain"
-          size="small"
-          label={t('projects.conflict.restore')}
-          onPress={restoreText}
-        />
-        <Button
-          variant="plain"
-          size="small"
-          label={t('projects.conflict.keep')}
-          onPress={keepCurrentText}
-        />
-      </View>
     </Banner>
   );
 }

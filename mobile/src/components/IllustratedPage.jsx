@@ -1,5 +1,5 @@
 import { Trans, useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 import { useTheme } from '../theme/useTheme.js';
 import { Text } from './Text.jsx';
@@ -16,8 +16,13 @@ export function IllustratedPage({ drawing: Drawing, titleKey, message }) {
       alwaysBounceVertical={false}
       contentContainerClassName="grow items-center justify-center gap-3 px-6 py-2"
     >
-      <View aria-hidden className="w-full">
-        <Svg width="100%" height={height * DRAWING_HEIGHT_RATIO} viewBox="0 0 320 270">
+      {/* The drawing shrinks where the text needs the room. */}
+      <View
+        aria-hidden
+        className="min-h-20 w-full grow"
+        style={{ maxHeight: height * DRAWING_HEIGHT_RATIO }}
+      >
+        <Svg width="100%" height="100%" style={StyleSheet.absoluteFill} viewBox="0 0 320 270">
           <G fill="none" strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round">
             <Drawing colors={colors} />
           </G>

@@ -4,11 +4,14 @@ import { EmptyState } from './EmptyState.jsx';
 import { ErrorState } from './ErrorState.jsx';
 import { Shimmer } from './Shimmer.jsx';
 
-/** Renders `children(data)` for the result of a query hook, or its loading, error or missing state. */
-export function QueryView({ query, children }) {
+/**
+ * Renders `children(data)` for the result of a query hook, or its loading, error or missing state.
+ * `shape` is that of the Shimmer.
+ */
+export function QueryView({ query, shape, children }) {
   const { t } = useTranslation();
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
-  if (query.data === undefined) return <Shimmer />;
+  if (query.data === undefined) return <Shimmer shape={shape} />;
   if (query.data === null) {
     return (
       <EmptyState

@@ -32,11 +32,15 @@ export function RowGroup({ title, note, children }) {
   );
 }
 
-/** With `onPress` the row ends in a chevron, unless `trailing` replaces it or is null. */
+/**
+ * With `onPress` the row ends in a chevron, unless `trailing` replaces it or is null. `value` and
+ * `badge` share the label's line, or wrap below it.
+ */
 export function Row({
   label,
   description,
   value,
+  badge,
   icon,
   tone = 'accent',
   disabled = false,
@@ -44,15 +48,20 @@ export function Row({
   trailing = onPress && <Icon icon={ChevronRight} color="muted" size={20} />,
   ...pressableProps
 }) {
-  const className = clsx(
-    'min-h-14 flex-row items-center gap-3 px-4 py-2.5',
-    disabled && 'opacity-40',
-  );
+  const className = 'min-h-14 flex-row items-center gap-3 px-4 py-2.5';
+  // The description stays legible, since it says why the row is disabled.
+  const opacityClass = disabled ? 'opacity-40' : 'opacity-100';
   const content = (
     <>
-      {icon && <IconBadge icon={icon} tone={tone} />}
+      {icon && (
+        <View className={opacityClass}>
+          <IconBadge icon={icon} tone={tone} />
+        </View>
+      )}
       <View className="flex-1">
-        <View className="flex-row flex-wrap justify-between gap-x-3">
+        <View
+          className={clsx('flex-row flex-wrap items-center justify-between gap-x-3', opacityClass)}
+        >
           <Text
             weight="medium"
             color={tone === 'danger' ? 'danger' : 'foreground'}
@@ -65,6 +74,7 @@ export function Row({
               {value}
             </Text>
           )}
+          {badge}
         </View>
         {Boolean(description) && (
           <Text variant="caption" color="muted">
@@ -72,7 +82,7 @@ export function Row({
           </Text>
         )}
       </View>
-      {trailing && <View>{trailing}</View>}
+      {trailing && <View className={opacityClass}>{trailing}</View>}
     </>
   );
 

@@ -4,6 +4,7 @@ import { useContext, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFloatingShadow } from '../theme/useFloatingShadow.js';
 import { useTheme } from '../theme/useTheme.js';
 import { Button } from './Button.jsx';
 import { MessageHost } from './messages/MessageHost.jsx';
@@ -16,7 +17,7 @@ const FADE_STYLE = { height: 8 };
 // The header's fade lies over the padding at the top of the body.
 const HEADER_FADE_STYLE = { ...FADE_STYLE, marginBottom: -FADE_STYLE.height, zIndex: 1 };
 
-function ScreenBody({ layout, scrollRef, children }) {
+function ScreenBody({ layout, scrollRef, onScroll, children }) {
   const scrollProps = useScrollProps();
   if (layout === 'list') return <View className="flex-1">{children}</View>;
   if (layout === 'fixed') {
@@ -27,7 +28,7 @@ function ScreenBody({ layout, scrollRef, children }) {
     );
   }
   return (
-    <KeyboardAwareScrollView ref={scrollRef} {...scrollProps}>
+    <KeyboardAwareScrollView ref={scrollRef} onScroll={onScroll} {...scrollProps}>
       {children}
     </KeyboardAwareScrollView>
   );
@@ -44,12 +45,14 @@ export function Screen({
   hasHeader = true,
   layout = 'scroll',
   scrollRef,
+  onScroll,
   footer,
   floatingAction,
   children,
 }) {
   const { background } = useTheme().colors;
   const transparent = `${background}00`;
+  const shadow = useFloatingShadow();
   const safeArea = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const bottomInset = safeArea.bottom + useContext(BottomBarHeightContext);
@@ -69,7 +72,7 @@ export function Screen({
           style={HEADER_FADE_STYLE}
         />
         <ScreenInsetsContext value={screenInsets}>
-          <ScreenBody layout={layout} scrollRef={scrollRef}>
+          <ScreenBody layout={layout} scrollRef={scrollRef} onScroll={onScroll}>
             {children}
           </ScreenBody>
         </ScreenInsetsContext>
@@ -83,7 +86,9 @@ export function Screen({
             pointerEvents="box-none"
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            {floatingAction && <Button isPill className="mx-4 mb-3 self-end" {...floatingAction} />}
+            {floatingAction && (
+              <Button isPill style={shadow} className="mx-4 mb-3 self-end" {...floatingAction} />
+            )}
             {footer && (
               <>
                 <LinearGradient
@@ -98,7 +103,7 @@ export function Screen({
           <LinearGradient
             pointerEvents="none"
             colors={[footer ? background : transparent, background]}
-            locations={[0, 0.6]}
+            locations={[0, 0.2]}
             style={{ height: bottomInset }}
           />
         </KeyboardStickyView>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from './Icon.jsx';
 import { IconButton } from './IconButton.jsx';
+import { MAX_CONTROL_TEXT_SCALE } from './Text.jsx';
 import { TextInput } from './TextInput.jsx';
 
 export function SearchBox({ label, value, onValueChange, ...inputProps }) {
@@ -30,6 +31,7 @@ export function SearchBox({ label, value, onValueChange, ...inputProps }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
         className="min-h-12 flex-1 px-3 py-2"
         {...inputProps}
       />

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
 import { FieldFrame } from './FieldFrame.jsx';
-import { Text } from './Text.jsx';
+import { MAX_CONTROL_TEXT_SCALE, Text } from './Text.jsx';
 
 /** A choice among a few `options`, each `{ value, label }`. They wrap where they do not fit. */
 export function SegmentedControl({ label, options, value, onValueChange, ...frameProps }) {
@@ -27,6 +27,7 @@ export function SegmentedControl({ label, options, value, onValueChange, ...fram
             >
               <Text
                 variant="label"
+                maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
                 color={isSelected ? 'accentText' : 'muted'}
                 className="text-center"
               >

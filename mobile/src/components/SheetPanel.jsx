@@ -79,7 +79,7 @@ export function SheetPanel({
         style={{ flex: 1 }}
       >
         <View
-          className="w-full max-w-xl flex-1 justify-end self-center"
+          className="w-full max-w-content flex-1 justify-end self-center"
           style={{ paddingTop: insets.top + 16 }}
           pointerEvents="box-none"
         >

@@ -13,7 +13,8 @@ import { Card } from './Card.jsx';
 
 const SWEEP_DURATION_MS = 1400;
 
-function ShimmerCard() {
+/** A band in the token `color` that passes over its parent. */
+function Sweep({ color }) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const position = useSharedValue(-1);
@@ -26,29 +27,67 @@ function ShimmerCard() {
   }, [position]);
 
   return (
+    <Animated.View style={[StyleSheet.absoluteFill, sweepStyle]}>
+      <LinearGradient
+        colors={[`${colors[color]}00`, `${colors[color]}CC`, `${colors[color]}00`]}
+        start={[0, 0]}
+        end={[1, 0]}
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
+  );
+}
+
+function CardPlaceholder() {
+  return (
     <Card contentClassName="gap-3 p-4">
       <View className="h-5 w-2/3 rounded-full bg-subtle" />
       <View className="h-3.5 w-1/2 rounded-full bg-subtle" />
       <View className="h-6 w-24 rounded-full bg-subtle" />
-      <Animated.View style={[StyleSheet.absoluteFill, sweepStyle]}>
-        <LinearGradient
-          colors={[`${colors.card}00`, `${colors.card}CC`, `${colors.card}00`]}
-          start={[0, 0]}
-          end={[1, 0]}
-          style={StyleSheet.absoluteFill}
-        />
-      </Animated.View>
+      <Sweep color="card" />
     </Card>
   );
 }
 
-/** Placeholder cards for content that is loading. */
-export function Shimmer({ cardCount = 3 }) {
-  const { t } = useTranslation();
+function FieldPlaceholder() {
   return (
-    <View accessible aria-busy aria-label={t('common.loading')} className="gap-3">
-      {Array.from({ length: cardCount }, (_, index) => (
-        <ShimmerCard key={index} />
+    <View className="gap-2 overflow-hidden py-1">
+      <View className="h-3.5 w-24 rounded-full bg-subtle" />
+      <View className="h-12 rounded-control border border-border bg-input" />
+      <Sweep color="background" />
+    </View>
+  );
+}
+
+function PagePlaceholder() {
+  return (
+    <View className="flex-1 overflow-hidden rounded-card bg-subtle">
+      <Sweep color="card" />
+    </View>
+  );
+}
+
+const SHAPES = {
+  card: { Placeholder: CardPlaceholder, count: 1 },
+  list: { Placeholder: CardPlaceholder, count: 3 },
+  form: { Placeholder: FieldPlaceholder, count: 4 },
+  page: { Placeholder: PagePlaceholder, count: 1, className: 'flex-1' },
+};
+
+/** Outlines content that is loading, in the `shape` that it will have. */
+export function Shimmer({ shape = 'list' }) {
+  const { t } = useTranslation();
+  const { Placeholder, count, className = 'gap-3' } = SHAPES[shape];
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-busy
+      aria-label={t('common.loading')}
+      className={className}
+    >
+      {Array.from({ length: count }, (_, index) => (
+        <Placeholder key={index} />
       ))}
     </View>
   );

@@ -12,6 +12,9 @@ const VARIANTS = {
   caption: { size: 'text-caption', weight: 'regular', maxScale: 2 },
 };
 
+/** A control's label grows less than body text, so that pinned controls leave room for content. */
+export const MAX_CONTROL_TEXT_SCALE = 1.6;
+
 const WEIGHTS = {
   regular: 'font-regular',
   medium: 'font-medium',

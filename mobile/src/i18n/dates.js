@@ -5,7 +5,8 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { parseISO } from 'date-fns/parseISO';
 
 const LOCALES = { en: enGB, de };
-const DATE_PATTERNS = { en: 'd MMM yyyy', de: 'd. MMM yyyy' };
+// No-break spaces keep a date on one line.
+const DATE_PATTERNS = { en: 'd\u00a0MMM\u00a0yyyy', de: 'd.\u00a0MMM\u00a0yyyy' };
 
 /** Returns the phone's calendar day, "YYYY-MM-DD". */
 export function getToday() {

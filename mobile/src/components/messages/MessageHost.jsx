@@ -4,6 +4,7 @@ import { useContext, useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TONES } from '../../theme/tones.js';
+import { useFloatingShadow } from '../../theme/useFloatingShadow.js';
 import { Button } from '../Button.jsx';
 import { Icon } from '../Icon.jsx';
 import { IconButton } from '../IconButton.jsx';
@@ -12,6 +13,7 @@ import { MessageActionsContext, MessageStateContext } from './contexts.js';
 
 function Message({ message: { tone, text, action }, onDismiss }) {
   const { t } = useTranslation();
+  const shadow = useFloatingShadow();
   const { color, fill, border, icon } = TONES[tone];
 
   function runAction() {
@@ -22,6 +24,7 @@ function Message({ message: { tone, text, action }, onDismiss }) {
   return (
     <View
       testID={`message-${tone}`}
+      style={shadow}
       className={clsx('flex-row items-center rounded-control border pl-4', fill, border)}
     >
       <Icon icon={icon} color={color} size={20} />

@@ -17,6 +17,7 @@ export function BalanceCard() {
     <Card isHighlighted contentClassName="gap-1 px-4 pb-4 pt-2">
       <View
         accessible
+        role="summary"
         aria-label={`${amount} ${unit}`}
         className="flex-row flex-wrap items-baseline gap-x-2"
       >

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button.jsx';
 import { List } from '../../components/List.jsx';
 import { MemberGate } from '../../components/MemberGate.jsx';
 import { OfflineNotice } from '../../components/OfflineNotice.jsx';
+import { QueryScreen } from '../../components/QueryScreen.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Text } from '../../components/Text.jsx';
 import { usePullToSync } from '../../components/usePullToSync.js';
@@ -22,7 +23,9 @@ function MemberCredit() {
   const { t } = useTranslation();
   const { formatHours } = useFormatCredit();
   const pullToSyncProps = usePullToSync();
-  const entries = useGetCreditHistoryQuery().data?.entries ?? [];
+  const historyQuery = useGetCreditHistoryQuery();
+  // A history that was never fetched is null.
+  const entries = historyQuery.data === null ? [] : historyQuery.data?.entries;
   const [refreshCredit] = useRefreshCreditMutation();
   const { selectedProduct, ...purchases } = usePurchases();
 
@@ -49,7 +52,7 @@ function MemberCredit() {
           onPress={purchases.restorePendingPurchases}
         />
       )}
-      {entries.length > 0 && (
+      {entries?.length > 0 && (
         <Text variant="heading" role="heading" className="px-1 pt-2">
           {t('account.credit.history')}
         </Text>
@@ -68,9 +71,17 @@ function MemberCredit() {
     />
   );
 
+  if (historyQuery.error)
+    return <QueryScreen title={t('account.credit.title')} query={historyQuery} />;
+
   return (
     <Screen title={t('account.credit.title')} layout="list" footer={footer}>
-      <List data={entries} header={header} renderItem={renderEntry} {...pullToSyncProps} />
+      <List
+        query={{ ...historyQuery, data: entries }}
+        header={header}
+        renderItem={renderEntry}
+        {...pullToSyncProps}
+      />
     </Screen>
   );
 }

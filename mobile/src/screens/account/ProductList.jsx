@@ -43,7 +43,7 @@ export function ProductList({ query, selectedProduct, onSelect }) {
   const translateError = useTranslateError();
   const { email } = useSelector(selectSession);
 
-  if (query.isFetching) return <Shimmer cardCount={1} />;
+  if (query.isFetching) return <Shimmer shape="card" />;
   if (query.error) {
     return (
       <Banner

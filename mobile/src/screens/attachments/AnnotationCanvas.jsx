@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AnnotatedPicture } from './AnnotatedPicture.jsx';
@@ -10,6 +11,7 @@ const MIN_DRAG_DISTANCE = 16;
 
 /** Shows `attachment` at `size`, and calls `onDraw(annotation)` with a `shape` for each drag. */
 export function AnnotationCanvas({ attachment, size, shape, onDraw }) {
+  const { t } = useTranslation();
   const { uri } = usePicture(attachment);
   const [draft, setDraft] = useState(null);
   const startRef = useRef(null);
@@ -40,7 +42,13 @@ export function AnnotationCanvas({ attachment, size, shape, onDraw }) {
   const annotations = draft ? [...attachment.annotations, draft] : attachment.annotations;
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={size}>
+      <View
+        accessible
+        role="img"
+        aria-label={attachment.caption || t(`attachments.kinds.${attachment.kind}`)}
+        collapsable={false}
+        style={size}
+      >
         {uri && <AnnotatedPicture attachment={{ ...attachment, annotations }} uri={uri} />}
       </View>
     </GestureDetector>

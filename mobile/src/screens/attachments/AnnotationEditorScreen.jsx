@@ -80,9 +80,9 @@ export function AnnotationEditorScreen({ navigation, route }) {
       layout="fixed"
       title={t('attachments.annotations.title')}
       headerActions={headerActions}
-      footer={footer}
+      footer={query.data && footer}
     >
-      <QueryView query={query}>
+      <QueryView query={query} shape="page">
         {(attachment) => (
           <MeasuredArea>
             {(area) => (

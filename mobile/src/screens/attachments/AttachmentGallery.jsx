@@ -53,7 +53,7 @@ function GalleryPage({ attachmentId, area }) {
 export function AttachmentGallery({ attachmentIds, ...galleryProps }) {
   const { bottomInset, footerHeight } = useContext(ScreenInsetsContext);
   return (
-    <View className="flex-1" style={{ paddingBottom: bottomInset + footerHeight }}>
+    <View className="flex-1 pt-2" style={{ paddingBottom: bottomInset + footerHeight }}>
       <MeasuredArea>
         {(area) => (
           <View className="absolute inset-0">

@@ -55,6 +55,7 @@ export function AttachmentLink({ attachment }) {
         icon={Link}
         isSelected={Boolean(selectedOption)}
         hasMenu
+        numberOfLines={2}
         onPress={sheet.openSheet}
       />
       <OptionSheet

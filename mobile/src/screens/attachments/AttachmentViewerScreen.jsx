@@ -3,7 +3,7 @@ import Minimize from 'lucide-react-native/icons/minimize-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton.jsx';
-import { QueryView } from '../../components/QueryView.jsx';
+import { QueryScreen } from '../../components/QueryScreen.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { useDateFormatters } from '../../i18n/useDateFormatters.js';
 import { AttachmentControls } from './AttachmentControls.jsx';
@@ -23,6 +23,7 @@ export function AttachmentViewerScreen({ route }) {
 
   const kindName = t(`attachments.kinds.${attachment?.kind ?? 'photo'}`);
   const total = attachmentIds.length;
+  if (!attachment) return <QueryScreen title={kindName} query={query} shape="page" />;
   return (
     <Screen
       layout="list"
@@ -32,10 +33,7 @@ export function AttachmentViewerScreen({ route }) {
           ? t('attachments.viewer.position', { kindName, number: index + 1, total })
           : kindName
       }
-      subtitle={
-        attachment &&
-        t('attachments.viewer.addedAt', { time: formatDateTime(attachment.createdAt) })
-      }
+      subtitle={t('attachments.viewer.addedAt', { time: formatDateTime(attachment.createdAt) })}
       headerActions={
         <IconButton
           icon={Maximize}
@@ -43,18 +41,15 @@ export function AttachmentViewerScreen({ route }) {
           onPress={toggleFullScreen}
         />
       }
-      footer={attachment && !isFullScreen && <AttachmentControls attachment={attachment} />}
+      footer={!isFullScreen && <AttachmentControls attachment={attachment} />}
     >
-      <QueryView query={query}>
-        {() => (
-          <AttachmentGallery
-            attachmentIds={attachmentIds}
-            initialIndex={index}
-            onIndexChange={setIndex}
-            onTap={toggleFullScreen}
-          />
-        )}
-      </QueryView>
+      <AttachmentGallery
+        attachmentIds={attachmentIds}
+        initialIndex={index}
+        onIndexChange={setIndex}
+        onTap={toggleFullScreen}
+      />
+
       {isFullScreen && (
         <IconButton
           icon={Minimize}

@@ -35,6 +35,7 @@ export function CornerHandle({ name, corner, size, onMove, onDragChange }) {
     <GestureDetector gesture={gesture}>
       <View
         accessible
+        role="button"
         aria-label={t(`attachments.scan.corners.${name}`)}
         accessibilityActions={Object.keys(ACTION_OFFSETS).map((action) => ({
           name: action,

@@ -67,7 +67,7 @@ export function ScanEditorScreen({ route }) {
       title={t('attachments.scan.title')}
       footer={editor.attachment && <ScanControls editor={editor} />}
     >
-      <QueryView query={editor.query}>
+      <QueryView query={editor.query} shape="page">
         {(source) => (
           <View pointerEvents={editor.isBusy ? 'none' : 'auto'} className="-mx-2 -mb-4 flex-1">
             <MeasuredArea>

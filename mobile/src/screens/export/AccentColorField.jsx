@@ -47,7 +47,11 @@ export function AccentColorField({ value, onValueChange }) {
   return (
     <>
       <FieldFrame label={t('export.design.accentColor')}>
-        <View role="radiogroup" className="max-w-md flex-row flex-wrap justify-between">
+        <View
+          role="radiogroup"
+          aria-label={t('export.design.accentColor')}
+          className="max-w-md flex-row flex-wrap justify-between"
+        >
           {Object.entries(ACCENT_COLORS).map(([name, color]) => (
             <Swatch
               key={name}

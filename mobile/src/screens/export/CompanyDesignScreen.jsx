@@ -86,7 +86,9 @@ export function CompanyDesignScreen() {
   const companyQuery = useGetRecordQuery(COMPANY_REFERENCE);
   return (
     <Screen title={t('export.design.title')}>
-      <QueryView query={companyQuery}>{(company) => <DesignForm company={company} />}</QueryView>
+      <QueryView query={companyQuery} shape="form">
+        {(company) => <DesignForm company={company} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -53,7 +53,7 @@ export function ExportScreen({ navigation, route }) {
       }
     >
       <MemberGate>
-        <QueryView query={snapshotQuery}>
+        <QueryView query={snapshotQuery} shape="page">
           {(shownSnapshot) => (
             <>
               <ExportNotices

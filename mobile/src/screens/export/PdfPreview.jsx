@@ -1,13 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileText from 'lucide-react-native/icons/file-text';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import { EmptyState } from '../../components/EmptyState.jsx';
 import { ErrorState } from '../../components/ErrorState.jsx';
 import { Spinner } from '../../components/Spinner.jsx';
 import { Text } from '../../components/Text.jsx';
 import { useDevice } from '../../store/deviceContext.js';
+import { selectSyncStatus } from '../../store/syncStatus.js';
 import { useGetViewerUriQuery } from '../../store/versions.js';
 import { useTheme } from '../../theme/useTheme.js';
 
@@ -19,6 +24,22 @@ export function PdfPreview({ pdfKey, bytes, loadingText }) {
   const isFocused = useIsFocused();
   const uriQuery = useGetViewerUriQuery(pdfKey && isFocused ? { pdfKey, bytes } : skipToken);
 
+  const isOnline = useSelector((state) => selectSyncStatus(state).isOnline);
+  const refetchAfterError = useLatestCallback(() => uriQuery.error && uriQuery.refetch());
+  useEffect(() => {
+    if (isOnline) refetchAfterError();
+  }, [isOnline, refetchAfterError]);
+
+  if (uriQuery.error?.code === 'NETWORK_UNAVAILABLE' && !isOnline) {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        tone="neutral"
+        title={t('export.notFetched.title')}
+        message={t('export.notFetched.message')}
+      />
+    );
+  }
   if (uriQuery.error) return <ErrorState error={uriQuery.error} onRetry={uriQuery.refetch} />;
   if (!uriQuery.currentData) {
     return (
@@ -31,10 +52,10 @@ export function PdfPreview({ pdfKey, bytes, loadingText }) {
     );
   }
   return (
-    <View className="flex-1">
+    <View className="flex-1 overflow-hidden rounded-lg border border-border">
       <PdfViewer
         uri={uriQuery.currentData}
-        backgroundColor={colors.background}
+        backgroundColor={colors.subtle}
         fallback={
           <EmptyState
             icon={FileText}

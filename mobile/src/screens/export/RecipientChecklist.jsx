@@ -2,10 +2,16 @@ import { View } from 'react-native';
 import { Checkbox } from '../../components/Checkbox.jsx';
 import { FieldFrame } from '../../components/FieldFrame.jsx';
 
+function describeRecipient(address, people) {
+  const person = people.find(({ email }) => email?.toLowerCase() === address);
+  return person ? { label: person.name, description: address } : { label: address };
+}
+
 /** Lists `addresses` as checkboxes. `value` holds those that differ from `isCheckedByDefault`. */
 export function RecipientChecklist({
   label,
   addresses,
+  people,
   isCheckedByDefault = false,
   value: toggledAddresses,
   onValueChange,
@@ -26,7 +32,7 @@ export function RecipientChecklist({
         {addresses.map((address) => (
           <Checkbox
             key={address}
-            label={address}
+            {...describeRecipient(address, people)}
             value={isChecked(address)}
             onValueChange={() => toggleAddress(address)}
           />

@@ -28,7 +28,7 @@ export function SendSheet({ minutesId, rendered, onClose }) {
   const { showSuccess, reportFailure } = useMessages();
   const { runActionAfterClose, runPendingAction } = useActionAfterClose(onClose);
   const [sendMinutes, { isSuccess: isSent }] = useSendMinutesMutation();
-  const { form, knownAddresses, otherAddresses, recipients } = useSendForm(minutesId);
+  const { form, people, knownAddresses, otherAddresses, recipients } = useSendForm(minutesId);
   const { isDirty, isSubmitting } = form.formState;
   const hasKnownAddresses = knownAddresses.length > 0;
 
@@ -65,6 +65,7 @@ export function SendSheet({ minutesId, rendered, onClose }) {
         {hasKnownAddresses && (
           <FormField
             as={RecipientChecklist}
+            people={people}
             control={form.control}
             name="excludedAddresses"
             label={t('export.form.recipients')}
@@ -85,6 +86,7 @@ export function SendSheet({ minutesId, rendered, onClose }) {
         {otherAddresses.length > 0 && (
           <FormField
             as={RecipientChecklist}
+            people={people}
             control={form.control}
             name="addedAddresses"
             label={t('export.form.otherRecipients')}

@@ -11,7 +11,7 @@ import { Pill } from '../../components/Pill.jsx';
 import { Text } from '../../components/Text.jsx';
 import { useDateFormatters } from '../../i18n/useDateFormatters.js';
 import { useTranslateError } from '../../i18n/useTranslateError.js';
-import { DeliveryRow } from './DeliveryRow.jsx';
+import { DeliveryList } from './DeliveryList.jsx';
 
 function getStatusPillProps({ kind, deliveries, errorCode }, t) {
   const states = deliveries.filter(({ isSenderCopy }) => !isSenderCopy).map(({ state }) => state);
@@ -52,9 +52,14 @@ export function VersionCard({ version, isReplaced }) {
           }}
         />
       )}
-      {deliveries.map((delivery) => (
-        <DeliveryRow key={delivery.recipient} delivery={delivery} />
-      ))}
+      <Button
+        icon={FileText}
+        label={t('export.versions.openPdf')}
+        variant="secondary"
+        size="small"
+        onPress={() => navigation.navigate('VersionPdf', { versionId })}
+      />
+      <DeliveryList deliveries={deliveries} />
       <View className="border-t border-border pt-3">
         <Text variant="caption" weight="semibold" color="muted">
           {t('export.versions.checksum')}
@@ -63,13 +68,6 @@ export function VersionCard({ version, isReplaced }) {
           {pdfSha256}
         </Text>
       </View>
-      <Button
-        icon={FileText}
-        label={t('export.versions.openPdf')}
-        variant="secondary"
-        size="small"
-        onPress={() => navigation.navigate('VersionPdf', { versionId })}
-      />
     </Card>
   );
 }

@@ -25,7 +25,7 @@ export function VersionPdfScreen({ route }) {
 
   return (
     <Screen
-      title={version && t('export.issue', { revision: version.revision })}
+      title={version ? t('export.issue', { revision: version.revision }) : 'PDF'}
       subtitle={version && formatDateTime(version.sentAt)}
       layout="fixed"
       footer={
@@ -36,7 +36,7 @@ export function VersionPdfScreen({ route }) {
       }
     >
       <MemberGate>
-        <QueryView query={versionQuery}>
+        <QueryView query={versionQuery} shape="page">
           {({ pdfKey }) => <PdfPreview pdfKey={pdfKey} loadingText={t('common.loading')} />}
         </QueryView>
       </MemberGate>

@@ -50,6 +50,7 @@ export function VersionsScreen({ navigation, route }) {
           message: t('export.versions.empty.message'),
           action: {
             label: t('export.versions.empty.action'),
+            variant: 'primary',
             onPress: () => navigation.navigate('Export', { minutesId, intent: 'send' }),
           },
         }}

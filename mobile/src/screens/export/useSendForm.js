@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { trimText } from '../../components/formValues.js';
 import { useZodForm } from '../../components/useZodForm.js';
+import { useRecord } from '../../store/recordHooks.js';
+import { useListRecordsQuery } from '../../store/records.js';
 import {
   useListDistributionAddressesQuery,
   useListOtherProjectAddressesQuery,
@@ -26,6 +28,11 @@ export function useSendForm(minutesId) {
   const { t } = useTranslation();
   const { data: knownAddresses = [] } = useListDistributionAddressesQuery(minutesId);
   const { data: otherAddresses = [] } = useListOtherProjectAddressesQuery(minutesId);
+  const projectId = useRecord('minutes', minutesId)?.projectId;
+  const { data: people = [] } = useListRecordsQuery(
+    { entityName: 'person', where: { projectId } },
+    { skip: !projectId },
+  );
 
   function listRecipients({ excludedAddresses, addedAddresses, typedRecipients }) {
     const addresses = knownAddresses.filter((address) => !excludedAddresses.includes(address));
@@ -59,6 +66,7 @@ export function useSendForm(minutesId) {
   const form = useZodForm(schema, { defaultValues: DEFAULT_VALUES });
   return {
     form,
+    people,
     knownAddresses,
     otherAddresses,
     recipients: listRecipients(useWatch({ control: form.control })),

@@ -141,7 +141,7 @@ export function ExportProjectScreen({ route }) {
     <Screen
       title={t('projects.links.export')}
       subtitle={project?.name}
-      footer={isMember && <ArchiveActions {...archiveExport} />}
+      footer={isMember && countsQuery.data && <ArchiveActions {...archiveExport} />}
     >
       <MemberGate message={t('handover.signInFirst')}>
         {archiveExport.missingFiles.length > 0 ? (

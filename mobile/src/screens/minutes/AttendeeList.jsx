@@ -32,7 +32,7 @@ export function AttendeeList({ minutesId }) {
               key={id}
               label={name}
               description={joinParts(role, firm)}
-              trailing={
+              badge={
                 <Pill
                   label={t(`minutes.attendees.presences.${presence}`)}
                   tone={presence === 'present' ? 'success' : 'neutral'}

@@ -86,7 +86,9 @@ export function MinutesDetailsScreen({ navigation, route }) {
       title={t('minutes.details.title')}
       footer={<Button label={t('minutes.backToMinutes')} onPress={() => navigation.goBack()} />}
     >
-      <QueryView query={minutesQuery}>{(minutes) => <DetailFields minutes={minutes} />}</QueryView>
+      <QueryView query={minutesQuery} shape="form">
+        {(minutes) => <DetailFields minutes={minutes} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getMinutesName } from '../../components/minutesLabels.js';
-import { QueryView } from '../../components/QueryView.jsx';
-import { Screen } from '../../components/Screen.jsx';
+import { QueryScreen } from '../../components/QueryScreen.jsx';
 import { useGetMinutesOutlineQuery } from '../../store/minutes.js';
 import { SELECT_DATA } from '../../store/recordHooks.js';
 import { useGetRecordQuery } from '../../store/records.js';
@@ -35,11 +34,7 @@ function MinutesEditor({ minutesId, lineId }) {
       error: failedQueries[0]?.error,
       refetch: () => failedQueries.forEach(({ refetch }) => refetch()),
     };
-    return (
-      <Screen>
-        <QueryView query={query} />
-      </Screen>
-    );
+    return <QueryScreen title={name ?? t('projects.entities.minutes')} query={query} />;
   }
   return (
     <PlaybackProvider minutesId={minutesId}>

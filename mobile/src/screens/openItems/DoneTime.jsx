@@ -39,8 +39,9 @@ export function DoneTimeButton({ openItem, className }) {
   return (
     <FieldFrame isLabelHidden error={errorText} className={className}>
       <Button
-        variant="secondary"
+        variant="plain"
         size="small"
+        className="self-start"
         icon={CalendarClock}
         label={t('openItems.changeDoneTime')}
         onPress={prompt.openSheet}

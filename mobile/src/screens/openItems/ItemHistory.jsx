@@ -23,7 +23,9 @@ function getEntryKey({ kind, previousDueDate, dueDate, previousOwner }) {
 
 function EventContent({ event: { minutes, createdAt, entries } }) {
   const { t } = useTranslation();
-  const { formatDate, formatDateTime } = useDateFormatters();
+  const { formatDate, formatDateTime, formatTime } = useDateFormatters();
+  // An imported item has only a day, which is stored as its midnight.
+  const formatCreatedAt = formatTime(createdAt) === '00:00' ? formatDate : formatDateTime;
   const changes = entries.filter(({ kind }) => kind !== 'carried');
   const note = entries.find((entry) => entry.note)?.note;
   const describeEntry = (entry) =>
@@ -37,7 +39,7 @@ function EventContent({ event: { minutes, createdAt, entries } }) {
       <Text variant="caption" color="muted">
         {minutes
           ? `${formatDate(minutes.heldAt, minutes.timeZone)} · ${getMinutesTitle(minutes, t)}`
-          : formatDateTime(createdAt)}
+          : formatCreatedAt(createdAt)}
       </Text>
       {(changes.length > 0 ? changes : entries).map((entry) => (
         <Text key={entry.id} weight="medium">

@@ -49,7 +49,7 @@ export const OpenItemCard = memo(function OpenItemCard({
       >
         <ItemSummary openItem={openItem} today={today} />
       </SwipeableCard>
-      {isJustCompleted && doneAt && <DoneTimeButton openItem={openItem} className="mt-2" />}
+      {isJustCompleted && doneAt && <DoneTimeButton openItem={openItem} className="-mb-3 ml-1.5" />}
     </View>
   );
 });

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button.jsx';
 import { DateField } from '../../components/DateFields.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
-import { QueryView } from '../../components/QueryView.jsx';
+import { QueryScreen } from '../../components/QueryScreen.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Section } from '../../components/Section.jsx';
 import { useDateFormatters } from '../../i18n/useDateFormatters.js';
@@ -89,14 +89,10 @@ function ItemDetail({ openItem, photoMinutesId, navigation }) {
 
 /** New photos join `draftMinutesId`, the unsent minutes from whose editor the item was opened. */
 export function OpenItemDetailScreen({ route, navigation }) {
+  const { t } = useTranslation();
   const query = useGetOpenItemDetailQuery(route.params.openItemId);
-  if (!query.data) {
-    return (
-      <Screen>
-        <QueryView query={query} />
-      </Screen>
-    );
-  }
+  if (!query.data)
+    return <QueryScreen title={t('projects.entities.openItem')} query={query} shape="form" />;
   const photoMinutesId = route.params.draftMinutesId ?? query.data.draftMinutesId;
   return (
     <ItemDetail openItem={query.data} photoMinutesId={photoMinutesId} navigation={navigation} />

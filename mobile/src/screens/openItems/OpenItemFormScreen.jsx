@@ -74,10 +74,14 @@ export function OpenItemFormScreen({ route, navigation }) {
   const projects = query.data;
 
   if (!projects?.length) {
-    const action = { label: t('projects.new'), onPress: () => navigation.replace('ProjectForm') };
+    const action = {
+      label: t('projects.new'),
+      variant: 'primary',
+      onPress: () => navigation.replace('ProjectForm'),
+    };
     return (
       <Screen title={t('openItems.new')}>
-        <QueryView query={query}>
+        <QueryView query={query} shape="form">
           {() => (
             <EmptyState
               icon={Building}

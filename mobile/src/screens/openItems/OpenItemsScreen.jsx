@@ -41,6 +41,11 @@ export function OpenItemsScreen({ route, navigation }) {
     );
   }
 
+  const addAction = {
+    icon: Plus,
+    label: t('openItems.new'),
+    onPress: () => navigation.navigate('OpenItemForm', { projectId: filters.projectId }),
+  };
   const noItems = {
     icon: ListChecks,
     title: t('openItems.empty.title'),
@@ -65,11 +70,7 @@ export function OpenItemsScreen({ route, navigation }) {
           onPress={() => navigation.navigate('ExportOpenItems', { filters })}
         />
       }
-      floatingAction={{
-        icon: Plus,
-        label: t('openItems.new'),
-        onPress: () => navigation.navigate('OpenItemForm', { projectId: filters.projectId }),
-      }}
+      floatingAction={!list.query.error && addAction}
     >
       <List
         {...refreshProps}

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card.jsx';
-import { Detail } from '../../components/Detail.jsx';
 import { IconBadge } from '../../components/IconBadge.jsx';
 import {
   getMinutesName,
@@ -20,11 +19,18 @@ import { Text } from '../../components/Text.jsx';
 import { useDateFormatters } from '../../i18n/useDateFormatters.js';
 import { selectRecordingMinutesId } from '../../store/recorderSlice.js';
 
+function StatusPill({ minutes: { status, issueNumber }, isRecording }) {
+  const { t } = useTranslation();
+  if (isRecording) return <Pill tone="accent" icon={Mic} label={t('projects.detail.recording')} />;
+  if (status !== 'ready' || issueNumber === null) return <MinutesStatusPill status={status} />;
+  return <Pill tone="accent" icon={Send} label={t('projects.detail.issue', { issueNumber })} />;
+}
+
 export const MinutesCard = memo(function MinutesCard({ minutes }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime } = useDateFormatters();
-  const { id: minutesId, projectId, type, heldAt, timeZone, status, issueNumber } = minutes;
+  const { id: minutesId, projectId, type, heldAt, timeZone } = minutes;
   const isRecording = useSelector(selectRecordingMinutesId) === minutesId;
   // Without a title, the first line already names the type.
   const facts = [
@@ -49,24 +55,13 @@ export const MinutesCard = memo(function MinutesCard({ minutes }) {
           <Text variant="label" numberOfLines={3}>
             {getMinutesTitle(minutes, t)}
           </Text>
-          <View className="flex-row flex-wrap gap-x-2">
-            <Text variant="caption" color="muted" className="shrink">
-              {joinParts(...facts)}
-            </Text>
-            {issueNumber !== null && (
-              <Detail
-                icon={Send}
-                color="accentText"
-                text={t('projects.detail.issue', { issueNumber })}
-              />
-            )}
-          </View>
+          <Text variant="caption" color="muted">
+            {joinParts(...facts)}
+          </Text>
         </View>
-        {isRecording ? (
-          <Pill tone="accent" icon={Mic} label={t('projects.detail.recording')} />
-        ) : (
-          <MinutesStatusPill status={status} />
-        )}
+        <View>
+          <StatusPill minutes={minutes} isRecording={isRecording} />
+        </View>
       </View>
     </Card>
   );

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { List } from '../../components/List.jsx';
 import { OfflineNotice } from '../../components/OfflineNotice.jsx';
-import { QueryView } from '../../components/QueryView.jsx';
+import { QueryScreen } from '../../components/QueryScreen.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Text } from '../../components/Text.jsx';
 import { usePullToSync } from '../../components/usePullToSync.js';
@@ -25,13 +25,7 @@ export function ProjectDetailScreen({ route }) {
   const newMinutesSheet = useSheet();
   const project = projectQuery.data;
 
-  if (!project) {
-    return (
-      <Screen>
-        <QueryView query={projectQuery} />
-      </Screen>
-    );
-  }
+  if (!project) return <QueryScreen title={t('projects.entities.project')} query={projectQuery} />;
 
   return (
     <Screen

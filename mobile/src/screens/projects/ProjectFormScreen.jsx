@@ -4,7 +4,7 @@ import { DiscardGuard } from '../../components/DiscardGuard.jsx';
 import { FormField } from '../../components/FormField.jsx';
 import { getNextFieldProps } from '../../components/formValues.js';
 import { LanguageField } from '../../components/LanguageField.jsx';
-import { QueryView } from '../../components/QueryView.jsx';
+import { QueryScreen } from '../../components/QueryScreen.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { useGetRecordQuery } from '../../store/records.js';
 import { PositionField } from './PositionField.jsx';
@@ -71,12 +71,7 @@ export function ProjectFormScreen({ route }) {
   const projectId = route.params?.projectId;
   const query = useGetRecordQuery({ entityName: 'project', id: projectId }, { skip: !projectId });
 
-  if (projectId && !query.data) {
-    return (
-      <Screen title={t('projects.edit')}>
-        <QueryView query={query} />
-      </Screen>
-    );
-  }
+  if (projectId && !query.data)
+    return <QueryScreen title={t('projects.edit')} query={query} shape="form" />;
   return <ProjectForm project={query.data} />;
 }

@@ -39,7 +39,7 @@ export function ProjectShortcuts({ project: { id: projectId, openItemCount, over
             className="min-w-[33%] grow items-center gap-1 px-1 py-3 active:bg-subtle"
           >
             <Icon icon={icon} color="accentText" />
-            <Text variant="caption" weight="medium">
+            <Text variant="caption" weight="medium" maxFontSizeMultiplier={1.3}>
               {t(labelKey)}
             </Text>
           </Pressable>

@@ -1,7 +1,7 @@
 import Building from 'lucide-react-native/icons/building-2';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
+import TextSearch from 'lucide-react-native/icons/text-search';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -59,7 +59,11 @@ export function ProjectsScreen({ navigation }) {
       layout="list"
       headerActions={
         hasProjects && (
-          <IconButton icon={Search} label={t('projects.searchEverything')} onPress={openSearch} />
+          <IconButton
+            icon={TextSearch}
+            label={t('projects.searchEverything')}
+            onPress={openSearch}
+          />
         )
       }
       floatingAction={{

@@ -22,8 +22,10 @@ import { LowStorageBanner } from './LowStorageBanner.jsx';
 import { MicrophoneOrb } from './MicrophoneOrb.jsx';
 import { RecorderAlerts } from './RecorderAlerts.jsx';
 import { RecorderControls } from './RecorderControls.jsx';
+import { RecordingStatus } from './RecordingStatus.jsx';
 import { RecordingTimeline } from './RecordingTimeline.jsx';
 import { SpokenCommands } from './SpokenCommands.jsx';
+import { useTimerVisibility } from './useTimerVisibility.js';
 
 export function ActiveRecorder({ minutesId }) {
   const { t } = useTranslation();
@@ -37,7 +39,17 @@ export function ActiveRecorder({ minutesId }) {
   );
   const [discardRecording] = useDiscardRecordingMutation();
   const discardSheet = useSheet();
+  const timer = useTimerVisibility();
   const isRecording = status === 'recording';
+
+  const footer = (
+    <>
+      {timer.isHidden && (
+        <RecordingStatus labelKey="recorder.scrollToTop" onPress={timer.scrollToTop} />
+      )}
+      <RecorderControls minutes={minutes} isRecording={isRecording} />
+    </>
+  );
 
   return (
     <Screen
@@ -50,12 +62,14 @@ export function ActiveRecorder({ minutesId }) {
           onPress={discardSheet.openSheet}
         />
       }
-      footer={<RecorderControls minutes={minutes} isRecording={isRecording} />}
+      scrollRef={timer.scrollRef}
+      onScroll={timer.onScroll}
+      footer={footer}
     >
       <RecorderAlerts />
       <CreditOverrunBanner />
       <LowStorageBanner />
-      <View className="items-center gap-1">
+      <View className="items-center gap-1" onLayout={timer.onLayout}>
         <MicrophoneOrb state={isRecording ? 'recording' : 'off'} />
         <ElapsedTime variant="display" />
         <View className="flex-row flex-wrap justify-center gap-2">

@@ -5,14 +5,15 @@ import { Button } from '../../components/Button.jsx';
 import { CreditBanner } from '../../components/CreditBanner.jsx';
 import { DateTimeField } from '../../components/DateFields.jsx';
 import { FormField } from '../../components/FormField.jsx';
-import { LanguageField } from '../../components/LanguageField.jsx';
 import { OfflineNotice } from '../../components/OfflineNotice.jsx';
 import { PickerField } from '../../components/PickerField.jsx';
+import { QueryScreen } from '../../components/QueryScreen.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { useMessages } from '../../components/useMessages.js';
 import { useZodForm } from '../../components/useZodForm.js';
 import { useDevice } from '../../store/deviceContext.js';
 import { useImportRecordingMutation } from '../../store/recorder.js';
+import { SpokenLanguageField } from './SpokenLanguageField.jsx';
 import { useSpokenLanguage } from './useSpokenLanguage.js';
 
 // The systems assign no audio type to some .opus, .ogg and .webm files. The server reads the content.
@@ -49,7 +50,7 @@ export function ImportAudioScreen({ navigation, route }) {
   const { projectId, type } = route.params;
   const { t } = useTranslation();
   const { reportFailure } = useMessages();
-  const { project, language, setLanguage } = useSpokenLanguage(projectId);
+  const { projectQuery, language, setLanguage } = useSpokenLanguage(projectId);
   const [importRecording, { isLoading }] = useImportRecordingMutation();
   const { control, handleSubmit } = useZodForm(importSchema, {
     defaultValues: { file: null, heldAt: new Date().toISOString() },
@@ -61,10 +62,13 @@ export function ImportAudioScreen({ navigation, route }) {
     if (minutesId) navigation.replace('MinutesEditor', { minutesId });
   });
 
+  const title = t('recorder.import.title');
+  if (!projectQuery.data) return <QueryScreen title={title} query={projectQuery} shape="form" />;
+
   return (
     <Screen
-      title={t('recorder.import.title')}
-      subtitle={project?.name}
+      title={title}
+      subtitle={projectQuery.data.name}
       footer={
         <Button label={t('recorder.import.submit')} isLoading={isLoading} onPress={submitForm} />
       }
@@ -85,14 +89,7 @@ export function ImportAudioScreen({ navigation, route }) {
         label={t('recorder.import.heldAt')}
         hint={t('recorder.import.heldAtHint')}
       />
-      {language && (
-        <LanguageField
-          label={t('recorder.language')}
-          unavailableWarning={t('recorder.languageUnavailable')}
-          value={language}
-          onValueChange={setLanguage}
-        />
-      )}
+      <SpokenLanguageField value={language} onValueChange={setLanguage} />
     </Screen>
   );
 }

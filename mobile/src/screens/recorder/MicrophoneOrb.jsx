@@ -33,7 +33,7 @@ const CORES = {
 
 const getCircleStyle = (size) => ({ width: size, height: size, borderRadius: size / 2 });
 
-function LevelRing({ animatedLevel, size, minScale, maxScale, opacity }) {
+function LevelRing({ animatedLevel, isOff, size, minScale, maxScale, opacity }) {
   const { colors } = useTheme();
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{ scale: minScale + (maxScale - minScale) * animatedLevel.value }],
@@ -42,8 +42,8 @@ function LevelRing({ animatedLevel, size, minScale, maxScale, opacity }) {
     position: 'absolute',
     opacity,
     borderWidth: 2,
-    borderColor: colors.accentText,
-    backgroundColor: colors.highlight,
+    borderColor: isOff ? colors.outline : colors.accentText,
+    backgroundColor: isOff ? colors.card : colors.highlight,
   };
   return <Animated.View style={[getCircleStyle(size), ringStyle, animatedStyle]} />;
 }
@@ -75,7 +75,13 @@ export function MicrophoneOrb({ state }) {
       style={{ width: size, height: size }}
     >
       {RINGS.map((ring) => (
-        <LevelRing key={ring.maxScale} animatedLevel={animatedLevel} size={size} {...ring} />
+        <LevelRing
+          key={ring.maxScale}
+          animatedLevel={animatedLevel}
+          isOff={state === 'off'}
+          size={size}
+          {...ring}
+        />
       ))}
       <LinearGradient
         colors={gradient.map((tokenName) => colors[tokenName])}

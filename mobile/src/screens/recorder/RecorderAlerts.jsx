@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
@@ -8,10 +9,16 @@ import { selectRecorderAlerts } from '../../store/recorderSlice.js';
 
 const FAILURE_ALERT_NAMES = ['writeError', 'stalled'];
 
+// Expo Go never records in the background, whatever the user allows.
+const resolveAlertName = (name) =>
+  name === 'foregroundOnly' && isRunningInExpoGo() ? 'expoGo' : name;
+
 /** Returns the names of the alerts that apply, the most urgent first. */
 export function useAlertNames() {
   const alerts = useSelector(selectRecorderAlerts, shallowEqual);
-  return Object.keys(alerts).filter((name) => alerts[name]);
+  return Object.keys(alerts)
+    .filter((name) => alerts[name])
+    .map(resolveAlertName);
 }
 
 function RecorderAlert({ name }) {

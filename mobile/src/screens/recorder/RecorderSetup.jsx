@@ -6,8 +6,8 @@ import { Linking, Pressable, View } from 'react-native';
 import { Banner } from '../../components/Banner.jsx';
 import { Button } from '../../components/Button.jsx';
 import { CreditBanner } from '../../components/CreditBanner.jsx';
-import { LanguageField } from '../../components/LanguageField.jsx';
 import { OfflineNotice } from '../../components/OfflineNotice.jsx';
+import { QueryScreen } from '../../components/QueryScreen.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { useMessages } from '../../components/useMessages.js';
 import { useGetCreditQuery } from '../../store/credit.js';
@@ -18,13 +18,14 @@ import { CreditPill } from './CreditStatus.jsx';
 import { LowStorageBanner } from './LowStorageBanner.jsx';
 import { MicrophoneOrb } from './MicrophoneOrb.jsx';
 import { SpokenCommands } from './SpokenCommands.jsx';
+import { SpokenLanguageField } from './SpokenLanguageField.jsx';
 import { useMicrophonePermission } from './useMicrophonePermission.js';
 import { useSpokenLanguage } from './useSpokenLanguage.js';
 
 export function RecorderSetup({ projectId, type, heldAt }) {
   const { t } = useTranslation();
   const { showError, showWarning } = useMessages();
-  const { project, language, setLanguage } = useSpokenLanguage(projectId);
+  const { projectQuery, language, setLanguage } = useSpokenLanguage(projectId);
   const { isDenied, refreshPermission } = useMicrophonePermission();
   const { data: credit } = useGetCreditQuery();
   const [startRecording, { isLoading }] = useStartRecordingMutation();
@@ -32,7 +33,7 @@ export function RecorderSetup({ projectId, type, heldAt }) {
   const [isConsentRequested, setIsConsentRequested] = useState(false);
   // A balance that was never fetched is not 0.
   const hasCredit = !credit || credit.minutesRemaining > 0;
-  const canStart = Boolean(project) && hasCredit && !isDenied;
+  const canStart = hasCredit && !isDenied;
 
   const settingsAction = {
     label: t('recorder.openSettings'),
@@ -57,6 +58,9 @@ export function RecorderSetup({ projectId, type, heldAt }) {
     else if (!hasStarted) await reportRefusal();
   }
 
+  const title = t(`minutesTypes.${type}.name`);
+  if (!projectQuery.data) return <QueryScreen title={title} query={projectQuery} shape="page" />;
+
   const footer = (
     <>
       <ConsentCheckbox
@@ -78,7 +82,7 @@ export function RecorderSetup({ projectId, type, heldAt }) {
   );
 
   return (
-    <Screen title={t(`minutesTypes.${type}.name`)} subtitle={project?.name} footer={footer}>
+    <Screen title={title} subtitle={projectQuery.data.name} footer={footer}>
       {isDenied && (
         <Banner
           tone="warning"
@@ -99,21 +103,14 @@ export function RecorderSetup({ projectId, type, heldAt }) {
           onPress={handleStart}
           className="active:opacity-70"
         >
-          <MicrophoneOrb state={hasCredit && !isDenied ? 'ready' : 'off'} />
+          <MicrophoneOrb state={canStart ? 'ready' : 'off'} />
         </Pressable>
         <CreditPill />
       </View>
-      {language && (
-        <LanguageField
-          label={t('recorder.language')}
-          unavailableWarning={t('recorder.languageUnavailable')}
-          value={language}
-          onValueChange={setLanguage}
-        />
-      )}
+      <SpokenLanguageField value={language} onValueChange={setLanguage} />
       <OfflineNotice message={t('recorder.offline')} />
-      {language && <DictationPrompts type={type} language={language} />}
-      {language && <SpokenCommands language={language} />}
+      <DictationPrompts type={type} language={language} />
+      <SpokenCommands language={language} />
     </Screen>
   );
 }

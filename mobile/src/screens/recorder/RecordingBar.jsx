@@ -1,48 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { clsx } from 'clsx';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Mic from 'lucide-react-native/icons/mic';
-import MicOff from 'lucide-react-native/icons/mic-off';
-import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Icon } from '../../components/Icon.jsx';
-import { Text } from '../../components/Text.jsx';
-import { selectRecorderStatus } from '../../store/recorderSlice.js';
-import { TONES } from '../../theme/tones.js';
-import { ElapsedTime } from './ElapsedTime.jsx';
-import { useAlertNames } from './RecorderAlerts.jsx';
+import { selectIsRecordingActive } from '../../store/recorderSlice.js';
+import { RecordingStatus } from './RecordingStatus.jsx';
 import { useOutcomeMessage } from './useOutcomeMessage.js';
 
 /** Shows the recording under way on other screens, and leads back to Recorder. */
 export function RecordingBar() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const status = useSelector(selectRecorderStatus);
-  const [alertName] = useAlertNames();
+  const isActive = useSelector(selectIsRecordingActive);
   useOutcomeMessage();
-  if (status === 'idle') return null;
+  if (!isActive) return null;
 
-  const isRecording = status === 'recording';
-  const { color, fill, border } = TONES[isRecording && !alertName ? 'accent' : 'warning'];
-  const label = t(alertName ? `recorder.alerts.${alertName}.title` : `recorder.statuses.${status}`);
   return (
-    <Pressable
-      role="button"
-      aria-label={t('recorder.returnToRecorder', { status: label })}
+    <RecordingStatus
+      labelKey="recorder.returnToRecorder"
+      className="mx-3 mb-2"
       onPress={() => navigation.navigate('Recorder', undefined, { pop: true })}
-      className={clsx(
-        'mx-3 mb-2 min-h-14 flex-row items-center gap-3 rounded-card border px-4 py-2 active:opacity-70',
-        fill,
-        border,
-      )}
-    >
-      <Icon icon={isRecording ? Mic : MicOff} color={color} size={22} />
-      <Text variant="label" numberOfLines={2} className="flex-1">
-        {label}
-      </Text>
-      <ElapsedTime variant="label" color={color} />
-      <Icon icon={ChevronRight} color="muted" size={20} />
-    </Pressable>
+    />
   );
 }

@@ -12,18 +12,23 @@ import { useGetRecordQuery, useListRecordsQuery } from '../../store/records.js';
 import { AttendeeList } from '../minutes/AttendeeList.jsx';
 import { RecordingTimeline } from './RecordingTimeline.jsx';
 
-function TitleField({ minutes }) {
+function DetailFields({ minutes }) {
   const { t } = useTranslation();
   return (
-    <AutosaveField
-      entityName="minutes"
-      record={minutes}
-      fieldName="title"
-      label={t('recorder.details.titleLabel')}
-      isOptional
-      placeholder={getMinutesName(minutes, t)}
-      enterKeyHint="done"
-    />
+    <>
+      <AutosaveField
+        entityName="minutes"
+        record={minutes}
+        fieldName="title"
+        label={t('recorder.details.titleLabel')}
+        isOptional
+        placeholder={getMinutesName(minutes, t)}
+        enterKeyHint="done"
+      />
+      <Section title={t('minutes.attendees.title')}>
+        <AttendeeList minutesId={minutes.id} />
+      </Section>
+    </>
   );
 }
 
@@ -54,10 +59,9 @@ export function RecordingDetailsScreen({ navigation, route }) {
         </>
       )}
       <OfflineNotice message={t('recorder.offline')} />
-      <QueryView query={minutesQuery}>{(minutes) => <TitleField minutes={minutes} />}</QueryView>
-      <Section title={t('minutes.attendees.title')}>
-        <AttendeeList minutesId={minutesId} />
-      </Section>
+      <QueryView query={minutesQuery} shape="form">
+        {(minutes) => <DetailFields minutes={minutes} />}
+      </QueryView>
     </Screen>
   );
 }

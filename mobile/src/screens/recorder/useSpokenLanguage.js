@@ -3,7 +3,7 @@ import { useGetRecordQuery } from '../../store/records.js';
 
 /** The language follows the project's until the user chooses one. */
 export function useSpokenLanguage(projectId) {
-  const { data: project } = useGetRecordQuery({ entityName: 'project', id: projectId });
+  const projectQuery = useGetRecordQuery({ entityName: 'project', id: projectId });
   const [chosenLanguage, setLanguage] = useState(null);
-  return { project, language: chosenLanguage ?? project?.language, setLanguage };
+  return { projectQuery, language: chosenLanguage ?? projectQuery.data?.language, setLanguage };
 }

@@ -19,7 +19,7 @@ const MIN_ANNOUNCED_COUNT = 20;
 function IndexingNotice({ unindexedCount, error }) {
   const { t } = useTranslation();
   const translateError = useTranslateError();
-  if (!error && unindexedCount < MIN_ANNOUNCED_COUNT) return null;
+  if (unindexedCount < (error ? 1 : MIN_ANNOUNCED_COUNT)) return null;
   return (
     <Banner
       tone={error ? 'danger' : 'neutral'}

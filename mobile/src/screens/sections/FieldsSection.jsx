@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { ProposedText } from './fields/ProposedText.jsx';
 import { SectionField } from './fields/SectionField.jsx';
 import { TypedField } from './fields/TypedField.jsx';
 import { SectionCard } from './SectionCard.jsx';
@@ -15,7 +16,16 @@ export function FieldsSection({ section, rows, language }) {
   const [firstField] = section.fields;
   const cardProps = { section, rows, language };
 
-  if (section.fields.length === 1 && firstField.kind === 'paragraphs') {
+  const isFreeText = section.fields.length === 1 && firstField.kind === 'paragraphs';
+  if (isFreeText && cells[0].isProposed) {
+    return (
+      <SectionCard {...cardProps}>
+        <ProposedText field={firstField} cell={cells[0]} label={section.label[language]} />
+      </SectionCard>
+    );
+  }
+
+  if (isFreeText) {
     return (
       <SectionCard {...cardProps} contentClassName="px-4 pb-2">
         <TypedField

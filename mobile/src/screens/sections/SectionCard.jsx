@@ -10,6 +10,7 @@ export function SectionCard({ section, rows, language, contentClassName = 'px-4 
       <LineLabel
         icon={getSectionIcon(section.key)}
         color="accentText"
+        role="heading"
         label={section.label[language]}
       >
         <SourceButton segmentIds={segmentIds} />

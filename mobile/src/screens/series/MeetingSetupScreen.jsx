@@ -28,7 +28,7 @@ export function MeetingSetupScreen({ route }) {
   const query = useGetRecordQuery({ entityName: 'project', id: route.params.projectId });
   return (
     <Screen title={t('projects.links.meetingSetup')} subtitle={query.data?.name}>
-      <QueryView query={query}>
+      <QueryView query={query} shape="form">
         {(project) => (
           <>
             <ProjectField

@@ -13,6 +13,7 @@ function PageDots({ pageIndex }) {
   return (
     <View
       accessible
+      role="progressbar"
       aria-label={t('tour.progress', { step: pageIndex + 1, stepCount: TOUR_STEPS.length })}
       className="flex-row justify-center gap-2 pb-3"
     >

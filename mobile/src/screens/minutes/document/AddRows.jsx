@@ -8,7 +8,10 @@ import { useCreateLineMutation } from '../../../store/minutes.js';
 import { IGNORE_RESULT, useMinutesFields } from '../../../store/recordHooks.js';
 import { AddAttachmentButton } from '../../attachments/AddAttachmentButton.jsx';
 import { AttachmentTiles } from '../../attachments/AttachmentTiles.jsx';
+import { useDefectsLabel } from '../../sections/useDefectsLabel.js';
 import { useDocument } from './documentContext.js';
+
+const ENTITY_NAMES = { decision: 'decision', openItem: 'openItem', defect: 'openItem' };
 
 function useAddLine() {
   const { reportFailure } = useMessages();
@@ -26,19 +29,20 @@ export function AddLineRow({ agendaItemId }) {
   const { t } = useTranslation();
   const { projectId, minutesId } = useDocument();
   const addLine = useAddLine();
+  const lineKinds = useDefectsLabel(minutesId) ? ['defect', 'decision'] : ['decision', 'openItem'];
   return (
     <View className="gap-3">
       {agendaItemId && <AttachmentTiles where={{ agendaItemId }} />}
       <View className="-my-1 -ml-3 mr-[5px] flex-row flex-wrap">
-        {['decision', 'openItem'].map((entityName) => (
+        {lineKinds.map((lineKind) => (
           <Button
-            key={entityName}
+            key={lineKind}
             variant="plain"
             size="small"
             icon={Plus}
-            label={t(`minutes.lines.short.${entityName}`)}
-            aria-label={t(`minutes.lines.add.${entityName}`)}
-            onPress={() => addLine({ entityName, agendaItemId })}
+            label={t(`minutes.lines.short.${lineKind}`)}
+            aria-label={t(`minutes.lines.add.${lineKind}`)}
+            onPress={() => addLine({ entityName: ENTITY_NAMES[lineKind], agendaItemId })}
           />
         ))}
         {agendaItemId && (

@@ -4,7 +4,14 @@ import { AddAgendaItemRow, AddLineRow } from './AddRows.jsx';
 import { AgendaItemRow, CarriedHeadingRow, OtherHeadingRow } from './AgendaItemRow.jsx';
 import { ClosingRow } from './ClosingRow.jsx';
 import { DecisionRow } from './DecisionRow.jsx';
-import { AttachmentsRow, OpenItemRow, SectionsRow, UpdateRow } from './FeatureRows.jsx';
+import {
+  AttachmentsRow,
+  ObjectionsRow,
+  OpenItemRow,
+  SectionRow,
+  SignaturesRow,
+  UpdateRow,
+} from './FeatureRows.jsx';
 import { HeaderRow } from './HeaderRow.jsx';
 import { SpeakersRow } from './SpeakersRow.jsx';
 import { SuggestionRow } from './SuggestionRow.jsx';
@@ -15,7 +22,9 @@ const ROW_COMPONENTS = {
   header: HeaderRow,
   summary: SummaryRow,
   speakers: SpeakersRow,
-  sections: SectionsRow,
+  objections: ObjectionsRow,
+  section: SectionRow,
+  signatures: SignaturesRow,
   agendaItem: AgendaItemRow,
   carriedHeading: CarriedHeadingRow,
   otherHeading: OtherHeadingRow,
@@ -31,11 +40,17 @@ const ROW_COMPONENTS = {
 };
 
 /** A marked row has a bar in the margin, and an outline while "Next to check" points at it. */
-export const DocumentRow = memo(function DocumentRow({ type, isMarked, isActive, ...rowProps }) {
+export const DocumentRow = memo(function DocumentRow({
+  ref,
+  type,
+  isMarked,
+  isActive,
+  ...rowProps
+}) {
   const RowComponent = ROW_COMPONENTS[type];
   const isOutlined = isMarked && isActive && !rowProps.isNew;
   return (
-    <View testID={isOutlined ? 'checked-row' : undefined}>
+    <View ref={ref} testID={isOutlined ? 'checked-row' : undefined}>
       <RowComponent {...rowProps} />
       {isMarked && !isOutlined && (
         <View

@@ -7,8 +7,11 @@ import { AddAttachmentButton } from '../../attachments/AddAttachmentButton.jsx';
 import { AttachmentGrid } from '../../attachments/AttachmentGrid.jsx';
 import { AttachmentTiles } from '../../attachments/AttachmentTiles.jsx';
 import { MeetingItemCard } from '../../openItems/MeetingItemCard.jsx';
-import { MinutesSections } from '../../sections/MinutesSections.jsx';
+import { FieldsSection } from '../../sections/FieldsSection.jsx';
+import { ListSection } from '../../sections/ListSection.jsx';
+import { SignaturesLink } from '../../sections/signatures/SignaturesLink.jsx';
 import { useDefectsLabel } from '../../sections/useDefectsLabel.js';
+import { useSections } from '../../sections/useSections.js';
 import { ReportedObjections } from '../../series/ReportedObjections.jsx';
 import { UpdateProposalCard } from '../../series/UpdateProposalCard.jsx';
 import { useDocument } from './documentContext.js';
@@ -48,14 +51,22 @@ export function UpdateRow({ id }) {
   return suggestion ? <UpdateProposalCard suggestion={suggestion} /> : null;
 }
 
-export function SectionsRow() {
+export function ObjectionsRow() {
+  return <ReportedObjections minutesId={useDocument().minutesId} />;
+}
+
+/** A section is worded in the minutes' language, as it prints. */
+export function SectionRow({ sectionKey }) {
   const { minutesId } = useDocument();
-  return (
-    <>
-      <ReportedObjections minutesId={minutesId} />
-      <MinutesSections minutesId={minutesId} />
-    </>
-  );
+  const { sections, language } = useSections(minutesId);
+  const sectionProps = sections.find(({ section }) => section.key === sectionKey);
+  if (!sectionProps) return null;
+  const SectionComponent = sectionProps.section.isList ? ListSection : FieldsSection;
+  return <SectionComponent minutesId={minutesId} language={language} {...sectionProps} />;
+}
+
+export function SignaturesRow() {
+  return <SignaturesLink minutesId={useDocument().minutesId} />;
 }
 
 export function AttachmentsRow() {

@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { List } from '../../../components/List.jsx';
 import { Screen } from '../../../components/Screen.jsx';
+import { useSections } from '../../sections/useSections.js';
 import { MinutesMenu } from '../MinutesMenu.jsx';
 import { SegmentSheet } from '../transcript/SegmentSheet.jsx';
 import { buildRows } from './buildRows.js';
@@ -17,8 +18,12 @@ const WINDOW_SIZE = 9;
 const INITIAL_ROW_COUNT = 20;
 
 export function MinutesDocument({ minutesId, lineId, name, project, outline }) {
-  const rows = useMemo(() => buildRows(outline), [outline]);
-  const { activeRow, showRow, listProps } = useRowScroller(rows, lineId);
+  const { sections, isSignable } = useSections(minutesId);
+  const rows = useMemo(
+    () => buildRows({ ...outline, sections, isSignable }),
+    [outline, sections, isSignable],
+  );
+  const { activeRow, showRow, getRowRef, listProps } = useRowScroller(rows, lineId);
   const marks = useMarks({ minutesId, rows, showRow });
   const [menuRowKey, setMenuRowKey] = useState(null);
   const [segmentId, setSegmentId] = useState(null);
@@ -34,11 +39,18 @@ export function MinutesDocument({ minutesId, lineId, name, project, outline }) {
   const review = useMemo(() => ({ ...marks, groups: outline.groups }), [marks, outline.groups]);
 
   const renderRow = useCallback(
-    ({ item: { key, ...rowProps } }) => {
+    ({ item: { key, ...rowProps }, index }) => {
       const isActive = key === activeRow?.key;
-      return <DocumentRow {...rowProps} isActive={isActive} isNew={isActive && activeRow.isNew} />;
+      return (
+        <DocumentRow
+          {...rowProps}
+          ref={getRowRef(index)}
+          isActive={isActive}
+          isNew={isActive && activeRow.isNew}
+        />
+      );
     },
-    [activeRow],
+    [activeRow, getRowRef],
   );
 
   return (

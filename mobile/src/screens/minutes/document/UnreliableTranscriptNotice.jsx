@@ -2,7 +2,6 @@ import { LANGUAGES } from '@chalkline/domain/languages';
 import Languages from 'lucide-react-native/icons/languages';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner.jsx';
-import { Button } from '../../../components/Button.jsx';
 import { useMessages } from '../../../components/useMessages.js';
 import { useMinutesFields } from '../../../store/recordHooks.js';
 import { useRetryProcessingMutation } from '../../../store/syncStatus.js';
@@ -22,16 +21,12 @@ function LanguageBanner({ minutesId, language }) {
       icon={Languages}
       title={t(`minutes.status.unreliable.title.${language}`)}
       message={t('errors.TRANSCRIPT_UNRELIABLE')}
-      action={{ label: t('minutes.status.unreliable.keep'), isLoading, onPress: keepDraft }}
-    >
-      <Button
-        variant="plain"
-        size="small"
-        className="-ml-3 self-start"
-        label={t(`minutes.reprocess.label.${otherLanguage}`)}
-        onPress={() => reprocessMinutes({ language: otherLanguage, previousLanguage: language })}
-      />
-    </Banner>
+      action={{
+        label: t(`minutes.reprocess.label.${otherLanguage}`),
+        onPress: () => reprocessMinutes({ language: otherLanguage, previousLanguage: language }),
+      }}
+      secondAction={{ label: t('minutes.status.unreliable.keep'), isLoading, onPress: keepDraft }}
+    />
   );
 }
 

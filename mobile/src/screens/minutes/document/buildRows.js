@@ -39,14 +39,21 @@ function buildGroupRows({ agendaItemId, lines }, groupIndex, groups) {
   ];
 }
 
+function buildSectionRow({ section, rows }) {
+  const isMarked = rows.flat().some(({ isProposed }) => isProposed);
+  return { type: 'section', key: `section/${section.key}`, sectionKey: section.key, isMarked };
+}
+
 /** Flattens the outline of the minutes into the rows of the editor's list. */
-export function buildRows({ groups, hasSpeakers, hasUnnamedSpeaker, hasProposedValue }) {
+export function buildRows({ groups, hasSpeakers, hasUnnamedSpeaker, sections, isSignable }) {
   const hasAgenda = groups.length > 1;
   return [
     { type: 'header', key: 'header' },
     hasAgenda && { type: 'summary', key: 'summary' },
     hasSpeakers && { type: 'speakers', key: 'speakers', isMarked: hasUnnamedSpeaker },
-    { type: 'sections', key: 'sections', isMarked: hasProposedValue },
+    { type: 'objections', key: 'objections' },
+    ...sections.map(buildSectionRow),
+    isSignable && { type: 'signatures', key: 'signatures' },
     ...groups.flatMap(buildGroupRows),
     { type: 'attachments', key: 'attachments' },
     { type: 'closing', key: 'closing' },

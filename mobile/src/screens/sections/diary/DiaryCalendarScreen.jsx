@@ -58,7 +58,7 @@ export function DiaryCalendarScreen({ navigation, route }) {
       }
       footer={<Button {...mainAction} disabled={!diariesQuery.data} />}
     >
-      <QueryView query={diariesQuery}>
+      <QueryView query={diariesQuery} shape="page">
         {(diaries) => (
           <DiaryMonth
             projectId={projectId}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button.jsx';
-import { DateField } from '../../../components/DateFields.jsx';
 import { MemberGate } from '../../../components/MemberGate.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { useExclusiveAction } from '../../../components/useExclusiveAction.js';
@@ -13,6 +12,7 @@ import { useMessages } from '../../../components/useMessages.js';
 import { useToday } from '../../../i18n/useToday.js';
 import { useRenderDiaryPdfQuery, useShareDiaryPdfMutation } from '../../../store/diaries.js';
 import { selectIsMember } from '../../../store/session.js';
+import { DateChip } from './DateChip.jsx';
 import { RangePreview } from './RangePreview.jsx';
 
 export function DiaryExportScreen({ route }) {
@@ -51,13 +51,12 @@ export function DiaryExportScreen({ route }) {
       }
     >
       <MemberGate>
-        <View className="flex-row flex-wrap gap-3">
+        <View className="-my-1 flex-row flex-wrap gap-x-2">
           {['fromDate', 'toDate'].map((fieldName) => (
-            <DateField
+            <DateChip
               key={fieldName}
               label={t(`sections.range.${fieldName}`)}
-              icon={null}
-              className="min-w-32 flex-1"
+
               value={range[fieldName]}
               onValueChange={(date) => changeDate(fieldName, date)}
             />

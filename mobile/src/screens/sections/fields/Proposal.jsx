@@ -5,8 +5,8 @@ import { Button } from '../../../components/Button.jsx';
 import { FieldFrame } from '../../../components/FieldFrame.jsx';
 import { Text } from '../../../components/Text.jsx';
 
-/** A value with legal force that the engine extracted. It is not printed until it is confirmed. */
-export function Proposal({ label, isLabelHidden, text, onConfirm, onReject }) {
+/** Frames a value that the engine extracted. It is not printed until it is confirmed. */
+export function Proposal({ label, isLabelHidden, onConfirm, onReject, children }) {
   const { t } = useTranslation();
   return (
     <FieldFrame label={label} isLabelHidden={isLabelHidden}>
@@ -14,16 +14,18 @@ export function Proposal({ label, isLabelHidden, text, onConfirm, onReject }) {
         <Text variant="caption" weight="semibold" color="warning">
           {t('sections.proposal.title')}
         </Text>
-        <Text weight="medium">{text}</Text>
+        {children}
         <View className="mt-2 flex-row flex-wrap gap-2">
-          <Button
-            variant="secondary"
-            size="small"
-            className="grow"
-            label={t('sections.proposal.reject')}
-            aria-label={`${t('sections.proposal.reject')}: ${label}`}
-            onPress={onReject}
-          />
+          {onReject && (
+            <Button
+              variant="secondary"
+              size="small"
+              className="grow"
+              label={t('sections.proposal.reject')}
+              aria-label={`${t('sections.proposal.reject')}: ${label}`}
+              onPress={onReject}
+            />
+          )}
           <Button
             size="small"
             className="grow"

@@ -41,10 +41,11 @@ export function SectionField({ field, cell, language, ...frameProps }) {
     return (
       <Proposal
         {...frameProps}
-        text={text}
         onConfirm={() => saveValue(cell.value)}
         onReject={() => saveValue('')}
-      />
+      >
+        <Text weight="medium">{text}</Text>
+      </Proposal>
     );
   }
 

@@ -45,6 +45,7 @@ export function SignatureField({ label, hint, error, value: strokes, onValueChan
         <GestureDetector gesture={gesture}>
           <View
             accessible
+            role="img"
             aria-label={label}
             collapsable={false}
             style={PAD_STYLE}

@@ -58,12 +58,7 @@ export function SignaturePadScreen({ route }) {
         )}
         enterKeyHint="done"
       />
-      <FormField
-        as={Checkbox}
-        control={control}
-        name="isDeclined"
-        label={t('sections.signatures.declined')}
-      />
+
       {!isDeclined && (
         <FormField
           as={SignatureField}
@@ -73,6 +68,12 @@ export function SignaturePadScreen({ route }) {
           hint={t('sections.pad.hint')}
         />
       )}
+      <FormField
+        as={Checkbox}
+        control={control}
+        name="isDeclined"
+        label={t('sections.signatures.declined')}
+      />
       <DiscardGuard hasUnsavedChanges={isDirty && !isSubmitting} />
     </Screen>
   );
