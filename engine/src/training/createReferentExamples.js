@@ -1,39 +1,55 @@
-import { describeCompleteLine, describeReferents } from '../minutes/compose/describeReferents.js';
-import { createObjectQuery } from '../minutes/compose/createObjectQuery.js';
+import { describeNoReferent, describeReferents } from '../minutes/compose/describeReferents.js';
+import { tokenizeText } from '../minutes/text/tokens.js';
 
-const includesAnyWord = (tokens, words) =>
+const STATEMENT_LABELS = ['request', 'commit', 'assign', 'propose', 'decide'];
+const MIN_COMPOUND_PART_LENGTH = 4;
+
+export const includesAnyWord = (tokens, words = []) =>
   tokens.some(({ norm }) => words.some((word) => norm.includes(word)));
 
-function createChoices(referents, words) {
-  return referents.map(({ features, tokens }) => ({
-    features,
-    isExpected: includesAnyWord(tokens, words),
-  }));
+/** Returns a test of whether a stem occurs in `text`, also as a part of a compound. */
+export function createTermMatcher(text, { stemWord }) {
+  const stems = tokenizeText(text).flatMap(({ norm }) => norm.split('-').map(stemWord));
+  return (term) =>
+    stems.some(
+      (stem) => stem === term || (term.length >= MIN_COMPOUND_PART_LENGTH && stem.includes(term)),
+    );
 }
 
-/** The choices that one annotated sentence poses: for its missing object, and for its subject. */
-function createSentenceExamples(sentence, { objectWords, subjectWords }, context) {
-  const action = sentence.action ?? { complement: objectWords.length > 0 ? [] : sentence.tokens };
-  const query = createObjectQuery(action, sentence, context.language.lexicon) ?? {
-    lineTokens: action.complement,
-  };
-  const objects = describeReferents(sentence, query, context);
-  const object = objects.findLast(({ tokens }) => includesAnyWord(tokens, objectWords));
-  const lineTokens = [...action.complement, ...(object?.extendedTokens ?? [])];
-  const subjects = createChoices(
-    describeReferents(sentence, { lineTokens }, context),
-    subjectWords,
-  );
-  const completeLine = {
-    features: describeCompleteLine(lineTokens),
-    isExpected: !subjects.some(({ isExpected }) => isExpected),
-  };
-  return { object: createChoices(objects, objectWords), subject: [...subjects, completeLine] };
-}
-
-/** Lists the examples of a document, from the lines that name their referents. */
-export function createReferentExamples({ context }) {
+/** The sentences that state a task or decision, each with the `expectedText` of its lines. */
+export function listAnnotatedStatements({ context, expected }) {
+  const outcomes = expected ? [...expected.openItems, ...expected.decisions] : [];
   return context.sentences
-    .filter(({ line }) => line.referents)
-    .map((sentence) => createSentenceExamples(sentence, sentence.line.referents, context));
+    .filter(
+      ({ line }) =>
+        line.referents || (line.outcomeIds.length > 0 && STATEMENT_LABELS.includes(line.label)),
+    )
+    .map((sentence) => ({
+      sentence,
+      context,
+      expectedText: outcomes
+        .filter(({ turns }) => turns.includes(sentence.segmentIndexes[0]))
+        .map(({ text }) => text)
+        .join(' '),
+    }));
 }
+
+/** One example for `fitRanker`: the phrases that `query` could refer to, and the choice of none. */
+export function createReferentChoices(sentence, query, isExpected, context) {
+  const choices = describeReferents(sentence, query, context).map((referent) => ({
+    features: referent.features,
+    isExpected: isExpected(referent),
+  }));
+  const noReferent = {
+    features: describeNoReferent(sentence, query, context),
+    isExpected: !choices.some((choice) => choice.isExpected),
+  };
+  return [...choices, noReferent];
+}
+
+export const REFERENT_FIT_OPTIONS = {
+  iterationCount: 60,
+  learningRate: 0.3,
+  l2Penalty: 8,
+  minExampleCount: 20,
+};

@@ -14,6 +14,18 @@ export function isListenerPronoun(token, { words }) {
   return words.listenerPronoun.has(token.norm) || words.listenerPronoun.has(token.text);
 }
 
+/** "When I'm back" and "before we go home" tell of the speaker's day, and set no condition. */
+export function isPersonalTiming(clause, lexicon) {
+  const { words } = lexicon;
+  const isWork = (token) =>
+    token.isSiteNoun || (token.terms.length > 0 && words.taskVerb.has(token.lemma));
+  return (
+    words.timingWord.has(clause[0].norm) &&
+    clause.some((token) => isPersonalPronoun(token, lexicon)) &&
+    !clause.some(isWork)
+  );
+}
+
 /** Whether the token at `index` stands for a thing that was named earlier. */
 export function isAnaphor(tokens, index, { words }) {
   const token = tokens[index];

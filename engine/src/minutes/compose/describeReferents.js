@@ -1,164 +1,140 @@
-import { getProbability, TASK_LABELS } from '../classifier/labels.js';
+import { getProbability } from '../classifier/labels.js';
+import { findObjectHead } from '../languages/findPlainVerb.js';
 import { getMaximum, sumBy } from '../text/collections.js';
-import { hasCue } from '../text/patterns.js';
-import { countSharedTerms, getCoverage, getNounTerms, getTerms } from '../text/terms.js';
-import { isVerb, isWord } from '../text/tokens.js';
-import { isAnaphor } from './cleanTokens.js';
+import {
+  countSharedTerms,
+  getCoverage,
+  getNounTerms,
+  getTerms,
+  includesTerm,
+} from '../text/terms.js';
+import { describePhrase, getHeadNoun } from './describePhrase.js';
 
-const MAX_LOOKBACK = 12;
-const MAX_LOOKAHEAD = 3;
+const MAX_LOOKBACK = 14;
+const EXCLUDED_NOUN_CLASSES = ['measure', 'aside'];
 
-const isSpecific = (token) => token.isSubjectNoun && !token.isGenericNoun;
+// Every line near a phrase asks for the same features. The key is the classified sentence.
+const phraseFeaturesBySentence = new WeakMap();
+
+function describePhrases(sentence, context) {
+  if (!phraseFeaturesBySentence.has(sentence)) {
+    const features = sentence.phrases.map((phrase) => describePhrase(phrase, sentence, context));
+    phraseFeaturesBySentence.set(sentence, features);
+  }
+  return phraseFeaturesBySentence.get(sentence);
+}
 
 /** What lies between a sentence and the later one that may refer to it. */
-function describeDistance(sentence, anchor, window) {
-  const between = window.filter(({ index }) => index > sentence.index && index < anchor.index);
+function describeDistance(sentence, anchor, sentences) {
+  if (sentence === anchor) return { isSameSentence: true, isSameTurn: true };
+  const between = sentences.slice(sentence.index + 1, anchor.index);
   const contentCount = sumBy(between, (other) =>
     other.phrases.length > 0 ? 1 - getProbability(other, 'chat') : 0,
   );
+  const crossesTopic = [...between, anchor].some(({ opensTopic }) => opensTopic);
+  const crossesSubtopic = [...between, anchor].some(({ opensSubtopic }) => opensSubtopic);
   return {
-    isSameSentence: sentence === anchor,
     isSameTurn: sentence.turnIndex === anchor.turnIndex,
+    isPreviousTurn: sentence.turnIndex === anchor.turnIndex - 1,
+    isSameSpeaker: sentence.speaker === anchor.speaker,
     contentDistance: Math.log1p(contentCount),
-    siteNounDistance: Math.log1p(
-      between.filter(({ tokens }) => tokens.some(({ isSiteNoun }) => isSiteNoun)).length,
-    ),
+    siteNounDistance: Math.log1p(between.filter(({ siteNounCount }) => siteNounCount > 0).length),
     distance: between.length / MAX_LOOKBACK,
-    crossesTopic: sentence !== anchor && [...between, anchor].some(({ opensTopic }) => opensTopic),
-    crossesSubtopic:
-      sentence !== anchor && [...between, anchor].some(({ opensSubtopic }) => opensSubtopic),
+    crossesTopic,
+    crossesSubtopic,
+    opensCurrentTopic: sentence.opensTopic && !crossesTopic,
+    opensCurrentSubtopic: sentence.opensSubtopic && !crossesSubtopic,
+    crossesAnnouncement: getMaximum(between, (other) => getProbability(other, 'topic')),
     crossesSettlement: getMaximum(between.slice(0, -2), (other) =>
-      getProbability(other, 'accept', 'commit', 'decide', 'reject'),
+      getProbability(other, 'accept', 'commit', 'assign', 'decide'),
+    ),
+    followsSettlement: getProbability(
+      sentences[sentence.index - 1],
+      'accept',
+      'commit',
+      'assign',
+      'topic',
     ),
   };
 }
 
-function describeSentence(sentence) {
+/** How well a phrase fits the pronoun and the verb of the line. */
+function describeFit(phrase, sentence, { anaphor, verb, lineTokens }, language) {
+  const head = getHeadNoun(phrase);
+  const object = findObjectHead(lineTokens);
+  const getClass = (noun) => language.getNounClass(noun) ?? (noun.isSiteNoun ? 'site' : 'other');
   return {
-    opensTopic: sentence.opensTopic,
-    opensSubtopic: sentence.opensSubtopic,
-    posesChoice: hasCue(sentence, 'alternative'),
-    chat: getProbability(sentence, 'chat', 'next'),
-    report: getProbability(sentence, 'report', 'moved'),
-    question: getProbability(sentence, 'question'),
-    task: getProbability(sentence, ...TASK_LABELS),
-    choice: getProbability(sentence, 'propose', 'decide'),
-    aside: getProbability(sentence, 'hypothetical', 'reject', 'accept', 'correct', 'done'),
-  };
-}
-
-function describePhrase(phrase, sentence) {
-  const { tokens, extendedTokens } = phrase;
-  const clause = sentence.tokens.filter(
-    (token) => token.clauseIndex === tokens[0].clauseIndex && isWord(token),
-  );
-  const hasClauseCue = (...names) =>
-    sentence.cues.some(
-      ({ name, start }) => names.includes(name) && clause.includes(sentence.tokens[start]),
-    );
-  return {
-    isPrepositional:
-      Boolean(phrase.preposition) &&
-      !sentence.cues.some(({ name, end }) => name === 'objectLead' && end === phrase.start),
-    isAttached: phrase.isAttached,
-    hasAttachment: extendedTokens.length > tokens.length,
-    isFirstPhrase: sentence.phrases[0] === phrase,
-    isBesideVerb:
-      isVerb(sentence.tokens[phrase.start + extendedTokens.length]) ||
-      isVerb(sentence.tokens[phrase.start - 1]),
-    isInVerblessClause: !clause.some(isVerb),
-    isInDependentClause: clause[0].pos === 'SCONJ',
-    isDefective: hasClauseCue('defect', 'negation', 'needLead'),
-    hasDeterminer: tokens[0].pos === 'DET',
-    isAlternative: [phrase.start - 1, phrase.end].some((index) =>
-      ['or', 'oder'].includes(sentence.tokens[index]?.norm),
-    ),
-    isStandardHeading: hasClauseCue('standardHeading'),
-    isCounted: tokens[0].pos === 'NUM',
-    isSiteNoun: tokens.some(({ isSiteNoun }) => isSiteNoun),
-    isPlace: tokens.some(({ isPlaceNoun }) => isPlaceNoun),
-    isGeneric: !extendedTokens.some(isSpecific),
-    isCompound: phrase.terms.length > 1 || phrase.terms[0].length > 8,
+    ...(object && { [`${getClass(object)} with ${getClass(head)}`]: true }),
+    ...(anaphor && {
+      disagrees: !language.canReferTo(anaphor, phrase),
+      [`${anaphor.norm} for ${language.getAgreement(phrase)}`]: true,
+    }),
+    ...(verb && {
+      sharesVerb: includesTerm(sentence.terms, language.stemWord(verb)),
+      [`${language.getVerbClass(verb)} for ${getClass(head)}`]: true,
+    }),
   };
 }
 
 /**
  * Lists the noun phrases that a line could refer to, each with its `features`. The query holds the
- * line's `lineTokens`, the `tokenIndex` at which it starts in `anchor`, and any `anaphor`.
+ * line's `lineTokens`, the `tokenIndex` at which it starts in `anchor`, and any `anaphor` and `verb`.
  */
-export function describeReferents(
-  anchor,
-  { lineTokens, tokenIndex = Infinity, anaphor },
-  { sentences, language },
-) {
+export function describeReferents(anchor, query, context) {
+  const { sentences, language } = context;
+  const { lineTokens, tokenIndex = Infinity } = query;
+  const lineTerms = getTerms(lineTokens);
+  const lineNounTerms = getNounTerms(lineTokens);
   const window = [
     ...sentences.slice(Math.max(0, anchor.index - MAX_LOOKBACK), anchor.index),
     anchor,
   ];
-  const surroundings = [
-    ...window,
-    ...sentences.slice(anchor.index + 1, anchor.index + 1 + MAX_LOOKAHEAD),
-  ];
-  const lineTerms = getTerms(lineTokens);
   return window.flatMap((sentence) => {
-    if (sentence.phrases.length === 0) return [];
-    const distanceFeatures = describeDistance(sentence, anchor, window);
-    const sentenceFeatures = describeSentence(sentence);
-    return sentence.phrases
-      .filter(
-        ({ end, terms }) =>
-          (sentence !== anchor || end <= tokenIndex) && getCoverage(terms, lineTerms) < 1,
-      )
-      .map((phrase) => ({
-        ...phrase,
-        sentence,
-        features: Object.assign(
-          describePhrase(phrase, sentence),
-          distanceFeatures,
-          sentenceFeatures,
-          {
-            followsAnaphor:
-              sentence !== anchor &&
-              sentence.tokens
-                .slice(0, phrase.start)
-                .some((_, index) => isAnaphor(sentence.tokens, index, language.lexicon)),
-            governsAnaphor:
-              sentence !== anchor &&
-              sentence.tokens.some(
-                (token, index) =>
-                  index >= phrase.end &&
-                  token.clauseIndex === phrase.tokens[0].clauseIndex &&
-                  isAnaphor(sentence.tokens, index, language.lexicon),
-              ),
-            isLastPhrase: sentence.phrases.findLast(({ isAttached }) => !isAttached) === phrase,
-            isTaskObject:
-              sentence !== anchor &&
-              Boolean(
-                sentence.action?.isLed && sentence.action.complement.includes(phrase.tokens.at(-1)),
-              ),
-            mentions: Math.log(
-              surroundings.filter(({ terms }) => countSharedTerms(phrase.terms, terms) > 0).length,
-            ),
-            sharesSentenceWithLine:
-              sentence !== anchor && countSharedTerms(lineTerms, sentence.terms) > 0,
-            sharesPhraseWithLine: countSharedTerms(lineTerms, getTerms(phrase.extendedTokens)) > 0,
-            disagrees: Boolean(anaphor) && !language.canReferTo(anaphor, phrase),
-          },
-        ),
-      }));
+    const distanceFeatures = describeDistance(sentence, anchor, sentences);
+    const sharesSentenceWithLine =
+      sentence !== anchor && countSharedTerms(lineNounTerms, sentence.terms) > 0;
+    return describePhrases(sentence, context).flatMap((phraseFeatures, index) => {
+      const phrase = sentence.phrases[index];
+      const isInLine = phrase.terms.every((term) =>
+        lineTerms.some((other) => other.includes(term)),
+      );
+      const isThing = !EXCLUDED_NOUN_CLASSES.includes(language.getNounClass(getHeadNoun(phrase)));
+      if (isInLine || !isThing || (sentence === anchor && phrase.end > tokenIndex)) return [];
+      const features = {
+        ...phraseFeatures,
+        ...distanceFeatures,
+        ...describeFit(phrase, sentence, query, language),
+        sharesSentenceWithLine,
+        sharesPhraseWithLine: getCoverage(phrase.terms, lineTerms) > 0,
+        isAttachedToLine:
+          phrase.isAttached && getCoverage(sentence.phrases[index - 1].terms, lineTerms) > 0,
+        hasLineAttached:
+          countSharedTerms(lineTerms, getTerms(phrase.extendedTokens.slice(phrase.tokens.length))) >
+          0,
+      };
+      return { ...phrase, sentence, features };
+    });
   });
 }
 
-/** The features of adding nothing to a line, which compete with those of the phrases. */
-export function describeCompleteLine(lineTokens) {
+/** The features of choosing no phrase, which compete with those of the phrases. */
+export function describeNoReferent(anchor, { lineTokens, anaphor, verb }, { language }) {
+  const nouns = lineTokens.filter(({ isSubjectNoun }) => isSubjectNoun);
+  const specificNouns = nouns.filter(({ isGenericNoun }) => !isGenericNoun);
   return {
-    line: 1,
-    lineNouns: Math.log1p(getNounTerms(lineTokens.filter(isSpecific)).length),
-    lineSiteNouns: Math.log1p(
-      lineTokens.filter((token) => token.isSiteNoun && isSpecific(token)).length,
-    ),
+    none: true,
+    lineNouns: Math.log1p(specificNouns.length),
+    lineLetters: Math.log1p(getTerms(specificNouns).join('').length) - 2,
+    lineSiteNouns: Math.log1p(specificNouns.filter(({ isSiteNoun }) => isSiteNoun).length),
     lineHasPlace: lineTokens.some(
-      (token, index) => token.pos === 'ADP' && lineTokens.slice(index).some(isSpecific),
+      (token, index) => token.pos === 'ADP' && lineTokens.lastIndexOf(specificNouns.at(-1)) > index,
     ),
+    lineHasNumber: lineTokens.some(({ pos }) => pos === 'NUM'),
+    lineHasParty: lineTokens.some(({ kind }) => kind === 'party' || kind === 'trade'),
+    [`none after ${nouns.length > 0 && language.getNounClass(nouns.at(-1))}`]: true,
+    lineRefersBack: anchor.tokens.some(({ norm }) => language.lexicon.words.proAdverb.has(norm)),
+    lineIsChoice: getProbability(anchor, 'propose', 'decide', 'agree'),
+    [`none for ${anaphor?.norm}`]: true,
+    [`none for verb ${verb && language.getVerbClass(verb)}`]: true,
   };
 }

@@ -1,11 +1,25 @@
-import { sortByDescending, weighFeatures } from '../text/collections.js';
-import { describeReferents } from './describeReferents.js';
+import { sortByDescending, sumBy, weighFeatures } from '../text/collections.js';
+import { isSameTerm } from '../text/terms.js';
+import { describeNoReferent, describeReferents } from './describeReferents.js';
 
-/** Ranks the phrases that a line could refer to by trained `weights`, the likeliest first. */
+const isSameThing = (first, second) => isSameTerm(first.terms.at(-1), second.terms.at(-1));
+
+/**
+ * Ranks the phrases that a line could refer to by trained `weights`, the likeliest first. A phrase's
+ * `probability` is that of all mentions of its thing, against the other things and against none.
+ */
 export function rankReferents(anchor, query, weights, context) {
-  const referents = describeReferents(anchor, query, context).map((referent) => ({
-    ...referent,
-    score: weighFeatures(referent.features, weights),
-  }));
-  return sortByDescending(referents, ({ score }) => score);
+  const referents = describeReferents(anchor, query, context);
+  for (const referent of referents) referent.score = weighFeatures(referent.features, weights);
+  const sumOdds = (choices) => sumBy(choices, ({ score }) => Math.exp(score));
+  const noReferent = { score: weighFeatures(describeNoReferent(anchor, query, context), weights) };
+  const oddsSum = sumOdds([...referents, noReferent]);
+  for (const referent of referents) {
+    referent.mentions = referents.filter((other) => isSameThing(referent, other));
+    referent.probability = sumOdds(referent.mentions) / oddsSum;
+  }
+  return sortByDescending(
+    sortByDescending(referents, ({ score }) => score),
+    ({ probability }) => probability,
+  );
 }

@@ -1,15 +1,16 @@
 import { getProbability } from '../classifier/labels.js';
-import { hasMatch } from '../text/patterns.js';
 import { countSharedTerms, getNounTerms } from '../text/terms.js';
 import { isNoun } from '../text/tokens.js';
 import { createObjectQuery } from './createObjectQuery.js';
+import { readReferentTokens } from './findSubject.js';
 import { rankReferents } from './rankReferents.js';
+import { resolvePerson } from './resolvePerson.js';
 
-const MIN_SCORE_MARGIN = 0.8;
+// How many times as likely as the next thing an object has to be for the line to assert it.
+const MIN_OBJECT_ODDS = 1.8;
 const MAX_ACTION_LOOKBACK = 3;
 const MAX_EXPANSION_LOOKBACK = 10;
 const MAX_UNRELATED_PROBABILITY = 0.6;
-const MAX_TASK_PROBABILITY = 0.5;
 
 /** What "I'll do that" stands for: an action that was spelled out just before. */
 function findEarlierAction(anchor, { sentences, language }) {
@@ -59,60 +60,41 @@ function expandObject(action, anchor, { sentences }) {
   return action;
 }
 
-/** After talk of a gate, the pronoun in "put a new gate on it" stands for no spoken noun. */
-function isRedundantPronoun({ complement }, { index, anaphor }, anchor, { sentences, language }) {
-  const objectTerms = getNounTerms(complement.slice(0, index));
-  return (
-    anaphor === complement.at(-1) &&
-    hasMatch(complement, language.lexicon.patterns.replacementObject) &&
-    sentences
-      .slice(Math.max(0, anchor.index - MAX_EXPANSION_LOOKBACK), anchor.index)
-      .some(({ nounTerms }) => countSharedTerms(objectTerms, nounTerms) > 0)
-  );
+/** The referent's words, as they fit the gap that `query` describes. */
+function toObjectTokens(referent, query, language) {
+  const tokens = readReferentTokens(referent, query.lineTokens);
+  return query.isHeadOnly
+    ? tokens.slice(tokens.findIndex(isNoun))
+    : language.toObjectPhrase({ ...referent, tokens });
 }
 
-/** Fills in what an action only refers to. `source` is the sentence that it was taken from. */
-export function resolveAction(action, sentence, context) {
+/**
+ * Fills in what an action only refers to. `source` is the sentence that it was taken from. A wrong
+ * object would misquote the speaker, so two of similar probability are returned as `candidates`.
+ */
+export function resolveAction(spokenAction, sentence, context) {
   const { language, weights } = context;
-  const query = createObjectQuery(action, sentence, language.lexicon);
+  const { maps, words } = language.lexicon;
+  const action = resolvePerson(spokenAction, sentence, context);
+  const query = createObjectQuery(action, sentence, language);
   if (!query) return expandObject(action, sentence, context);
-  if (isRedundantPronoun(action, query, sentence, context))
-    return { ...action, complement: action.complement.slice(0, query.index) };
   const isProVerb =
-    language.lexicon.words.proVerb.has(action.verb) &&
-    action.complement.every(({ terms }) => !terms?.length);
+    words.proVerb.has(action.verb) && action.complement.every(({ terms }) => !terms?.length);
   const earlierAction = isProVerb && findEarlierAction(sentence, context);
   if (earlierAction)
     return { ...earlierAction, agent: action.agent, source: earlierAction.antecedent.sentence };
   const [antecedent, ...others] = rankReferents(sentence, query, weights.objects, context);
   if (!antecedent) return action;
+  const object = toObjectTokens(antecedent, query, language);
   const isVague = isProVerb && action.complement.length <= 2;
-  const verb =
-    isVague && action.complement.length <= 1
-      ? language.lexicon.maps.wording.get(
-          antecedent.tokens.at(-1).isGenericNoun ? 'provide' : 'resolve',
-        )
-      : action.verb;
-  const isAlternative = ({ terms, features, sentence: other }) =>
-    countSharedTerms(terms, getNounTerms(antecedent.extendedTokens)) === 0 &&
-    !features.crossesSubtopic &&
-    (other === antecedent.sentence || (!other.dueDate && features.task < MAX_TASK_PROBABILITY)) &&
-    (features.isSiteNoun || !antecedent.features.isSiteNoun);
-  const secondCandidate = others.find(isAlternative);
+  const verb = isVague && action.complement.length <= 1 ? maps.wording.get('resolve') : action.verb;
   const resolvedAction = { ...action, verb, isVague, antecedent, source: antecedent.sentence };
-  // A wrong object would misquote the speaker, so two candidates of similar score are both named.
-  if (secondCandidate && !isVague && antecedent.score - secondCandidate.score < MIN_SCORE_MARGIN) {
-    return {
-      ...resolvedAction,
-      candidates: [antecedent, secondCandidate],
-    };
-  }
-  const { extendedTokens, preposition } = antecedent;
-  const object = query.isHeadOnly
-    ? extendedTokens.slice(extendedTokens.findIndex(isNoun))
-    : language.toObjectPhrase(extendedTokens, Boolean(preposition));
-  return {
-    ...resolvedAction,
-    complement: action.complement.toSpliced(query.index, query.length, ...object),
-  };
+  const rival = others.find(({ terms }) => countSharedTerms(terms, getNounTerms(object)) === 0);
+  const isUncertain = !isVague && antecedent.probability < MIN_OBJECT_ODDS * rival?.probability;
+  return isUncertain
+    ? { ...resolvedAction, candidates: [antecedent, rival] }
+    : {
+        ...resolvedAction,
+        complement: action.complement.toSpliced(query.index, query.length, ...object),
+      };
 }

@@ -27,7 +27,7 @@ function getNounWeight({ isGenericNoun, isSubjectNoun }) {
 }
 
 /** How well an action would read as a line of its own. */
-export function scoreAction(action, { words }) {
+function scoreAction(action, { words }) {
   const nounCount = sumBy(action.complement, getNounWeight);
   const hasFullVerb = !words.lightVerb.has(action.verb);
   const features = {
@@ -40,7 +40,7 @@ export function scoreAction(action, { words }) {
   return weighFeatures(features, ACTION_WEIGHTS);
 }
 
-function isExcludedAction(action, { tokens, cues }, { words }) {
+export function isExcludedAction(action, { tokens, cues }, { words }) {
   const clause = tokens.filter(
     (token) => token.clauseIndex === action.clauseIndex && isWord(token),
   );
@@ -79,7 +79,9 @@ export function selectAction(sentence, { listActions, lexicon }) {
     return first.pos === 'SCONJ' && lexicon.words.clauseConjunction.has(first.norm);
   };
   return findBest(
-    listActions(sentence).filter((action) => !isExcludedAction(action, sentence, lexicon)),
+    listActions(sentence).filter(
+      (action) => !action.isSecondary && !isExcludedAction(action, sentence, lexicon),
+    ),
     (action, index) =>
       scoreAction(action, lexicon) +
       (action.isLed ? LED_ACTION_BONUS : 0) -

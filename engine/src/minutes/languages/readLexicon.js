@@ -16,20 +16,32 @@ function parseSections(content) {
  * Parses a lexicon. Its sections are `[words.NAME]` (a set), `[map.NAME]` (`key = value`),
  * `[pattern.NAME]` (matched on demand), `[cue.NAME]` (matched on every sentence, and a feature of
  * the classifier), `[date.RULE]` (resolved by that rule of dateRules.js) and `[misheard.WORD]` (the
- * first word of a match is read as WORD).
+ * first word of a match is read as WORD). A match of `[idiom.VERB]` is written as VERB.
+ * `[noun.CLASS]`, `[verb.CLASS]` and `[gender.CLASS]` list the words of a class.
  *
  * A pattern is a list of elements: `word`, `lemma~`, `{TAG}` (part of speech, verb form or token
  * kind), `a|b` (either), `a?` (optional), `*` (up to five words), `^` and `$` (clause borders).
  * The elements before a `<` or after a `>` have to be there, and are not part of the match.
  */
 function parseLexicon(content) {
-  const { words, map, pattern = {}, cue, date = {}, misheard = {} } = parseSections(content);
+  const {
+    words,
+    map,
+    pattern = {},
+    cue,
+    date = {},
+    misheard = {},
+    idiom = {},
+    ...classes
+  } = parseSections(content);
   return {
     words: mapValues(words, (entries) => new Set(entries)),
     maps: mapValues(map, (entries) => new Map(entries.map((entry) => entry.split(' = ')))),
     patterns: mapValues(pattern, (entries) => compilePatterns({ match: entries })),
     cues: compilePatterns(cue),
     dates: compilePatterns(date),
+    classes,
+    idioms: compilePatterns(idiom),
     recognitionErrors: compilePatterns(misheard),
   };
 }

@@ -1,118 +1,94 @@
-import { hasLikelyLabel } from '../classifier/labels.js';
-import { cleanTokens, isPersonalPronoun, trimPhrase } from '../compose/cleanTokens.js';
-import { findSubject } from '../compose/findSubject.js';
-import { countTextWords, limitWords, MAX_LINE_WORDS } from '../compose/limitWords.js';
-import { scoreAction } from '../compose/selectAction.js';
-import { writeStatement } from '../compose/writeStatement.js';
-import { findBest } from '../text/collections.js';
-import { hasCue } from '../text/patterns.js';
+import { attachSubject } from '../compose/attachSubject.js';
+import { describeWording } from '../compose/describeWording.js';
+import {
+  formatLabel,
+  readReferentTokens,
+  removeCount,
+  selectSubject,
+} from '../compose/findSubject.js';
+import { limitWords } from '../compose/limitWords.js';
+import { listWordings, writeInstruction } from '../compose/listWordings.js';
+import { quoteProblem } from '../compose/quoteProblem.js';
+import { toConfidence } from '../lines/confidence.js';
+import { findBest, weighFeatures } from '../text/collections.js';
 import { getNounTerms } from '../text/terms.js';
-import { capitalizeText, countWords, isDate, isWord, splitClauses } from '../text/tokens.js';
-import { readFactTokens } from '../reports/readFactTokens.js';
+import { capitalizeText } from '../text/tokens.js';
 
-const MAX_DEFECT_WORDS = 18;
-const FRAGMENT_PROBABILITY_WEIGHT = 2;
-const ACTION_PROBABILITY_WEIGHT = 3;
-const PRONOUN_PENALTY = 0.5;
-const CONTENTLESS_PENALTY = 1;
-
-/** The sentence of a thread that says best what is to be done. */
-function selectStatement({ statements }, lexicon) {
-  return findBest(statements, ({ action, spokenAction, probability }) => {
-    if (!action) return probability * FRAGMENT_PROBABILITY_WEIGHT;
-    const isContentless =
-      lexicon.words.lightVerb.has(spokenAction.verb) &&
-      getNounTerms(spokenAction.complement).length === 0;
-    const hasPronoun = action.complement.some((token) => isPersonalPronoun(token, lexicon));
-    return (
-      (scoreAction(action, lexicon) + scoreAction(spokenAction, lexicon)) / 2 +
-      probability * ACTION_PROBABILITY_WEIGHT -
-      (hasPronoun ? PRONOUN_PENALTY : 0) -
-      (isContentless ? CONTENTLESS_PENALTY : 0)
-    );
-  });
+/** Every line that the statements of a thread could give, each with its `features`. */
+export function listThreadWordings(thread, context) {
+  return thread.statements
+    .flatMap((statement) => listWordings(statement, context))
+    .map((wording) => ({ ...wording, features: describeWording(wording, thread, context) }));
 }
 
-/** The short sentence of report that an action refers to, if it can be repeated as it is. */
-function readProblemTokens(source, lexicon) {
-  if (!source || source.isQuestion) return [];
-  const tokens = readFactTokens(source, lexicon).filter((token) => token !== source.dueDate);
-  return countWords(tokens) > MAX_DEFECT_WORDS ||
-    tokens.some((token) => isPersonalPronoun(token, lexicon))
-    ? []
-    : tokens;
-}
-
-/**
- * Repeats the problem where the action has no verb of its own ("That's for the joiner"), or where
- * its object is uncertain.
- */
-function writeDefect(action, sentence, context) {
-  const { source, isVague, candidates } = action;
-  const { lexicon } = context.language;
-  const tokens =
-    (isVague || candidates) && source !== sentence ? readProblemTokens(source, lexicon) : [];
-  if (tokens.length === 0) return undefined;
-  const problem = writeStatement(tokens, source.speaker, context);
-  if (isVague)
-    return hasCue(source, 'defect')
-      ? { tokens, text: `${lexicon.maps.wording.get('rectify')}: ${problem}` }
-      : undefined;
-  const instruction = writeAction(action, context);
-  const text = `${problem}: ${instruction.text}`;
-  const isUsable =
-    hasLikelyLabel(source, 'report', 'decide', 'moved') && countTextWords(text) <= MAX_LINE_WORDS;
-  return isUsable ? { tokens: [...tokens, ...instruction.tokens], text } : undefined;
-}
-
-function writeAction(action, { language }) {
-  const { laterPronoun } = language.lexicon.maps;
-  const complement = trimPhrase(action.complement, language.lexicon, () => false).map((token) =>
-    token.pos === 'PRON' && laterPronoun.has(token.norm)
-      ? { ...token, text: laterPronoun.get(token.norm) }
-      : token,
-  );
+/** Names both things that the pronoun may stand for: "Seal / hatch: replace it". */
+function addCandidates({ action: { candidates }, text }, { language }) {
+  const labels = candidates.map(({ tokens }) => formatLabel(removeCount(tokens), language));
   return {
-    tokens: [...complement, ...(action.dependentClause ?? [])],
-    candidates: action.candidates,
-    text: language.formatAction({ ...action, complement }),
+    text: `${labels.join(' / ')}: ${text}`,
+    addedTokens: candidates.flatMap(({ tokens }) => tokens),
+    sources: candidates.map(({ sentence }) => sentence),
   };
 }
 
-/** A task that was dictated without a verb keeps its words, less owner and date. */
-function writeFragment({ tokens: spokenTokens, speaker }, context) {
-  const clauses = splitClauses(spokenTokens).filter((clause) =>
-    clause.some((token) => isWord(token) && token.terms.length > 0 && !token.kind),
+/** Adds what the line is about: inside its phrase where a preposition is certain, and else beside it. */
+function addSubject({ action, sentence, tokens, text }, context) {
+  const subject = selectSubject(
+    { tokens, text, verb: action?.verb, isIncomplete: action?.subjectPreposition },
+    sentence,
+    context,
   );
-  const tokens = cleanTokens(
-    clauses.flat().filter((token) => !isDate(token)),
-    context.language.lexicon,
-  );
-  return { tokens, text: writeStatement(tokens, speaker, context) };
+  if (!subject) return { text, addedTokens: [], sources: [] };
+  const addedTokens = removeCount(readReferentTokens(subject, tokens));
+  const attached = action && attachSubject(action, subject, context.language);
+  if (attached) {
+    const line = writeInstruction(
+      { ...action, complement: attached.complement },
+      sentence,
+      context,
+    );
+    return { text: line.text, addedTokens, sources: [attached.source], subject };
+  }
+  const label = formatLabel(addedTokens, context.language);
+  const labelledText = getNounTerms(tokens).length > 0 ? `${text} (${label})` : `${label}: ${text}`;
+  return { text: labelledText, addedTokens, sources: [subject.sentence], subject };
 }
 
-/** Writes the line of a task: verb, object and, in brackets, what it is about if that is unsaid. */
+function completeWording(wording, context) {
+  return (
+    quoteProblem(wording, context) ??
+    (wording.action?.candidates ? addCandidates(wording, context) : addSubject(wording, context))
+  );
+}
+
+/**
+ * Writes the line of a task: the wording that a trained ranker prefers, with its subject. `quality`
+ * is the probability that the line says what a person would have written.
+ */
 export function composeTitle(thread, context) {
-  const { action, sentence } = selectStatement(thread, context.language.lexicon);
-  const { tokens, text, candidates } = action
-    ? (writeDefect(action, sentence, context) ?? writeAction(action, context))
-    : writeFragment(sentence, context);
-  const subject = findSubject({ tokens, text, candidates }, sentence, context);
-  const label = subject.labels.join(', ');
-  const labelledText =
-    getNounTerms(tokens).length > 0 && !candidates ? `${text} (${label})` : `${label}: ${text}`;
+  const { language, weights } = context;
+  const wording = findBest(listThreadWordings(thread, context), ({ features }) =>
+    weighFeatures(features, weights.wordings),
+  );
+  const { action, sentence, tokens } = wording;
+  const { text, addedTokens, sources, subject } = completeWording(wording, context);
+  const qualityFeatures = {
+    ...wording.features,
+    bias: 1,
+    subjectProbability: subject?.probability ?? 0,
+  };
+  const hasFullVerb = action && !language.lexicon.words.lightVerb.has(action.verb);
   return {
-    text: capitalizeText(limitWords(label ? labelledText : text, context.language.lexicon)),
+    text: capitalizeText(limitWords(text, language.lexicon)),
+    quality: toConfidence(qualityFeatures, weights.wordingQuality),
+    qualityFeatures,
     statement: sentence,
     action,
     hasOwnObject:
       Boolean(action) && !action.antecedent && !action.isMissing && getNounTerms(tokens).length > 0,
-    verbTerms:
-      action && !context.language.lexicon.words.lightVerb.has(action.verb)
-        ? action.verb.split('-').map(context.language.stemWord)
-        : [],
-    terms: [...getNounTerms(tokens), ...(candidates ? subject.terms : [])],
-    subjectTerms: subject.terms,
-    sources: [action?.source, ...subject.sentences].filter(Boolean),
+    verbTerms: hasFullVerb ? action.verb.split('-').map(language.stemWord) : [],
+    terms: getNounTerms([...tokens, ...(subject ? [] : addedTokens)]),
+    subjectTerms: getNounTerms(addedTokens),
+    sources: [action?.source, action?.personSource, ...sources].filter(Boolean),
   };
 }

@@ -30,10 +30,9 @@ function addCondition(action, { tokens }, lexicon) {
 }
 
 /** Reads what one sentence says about a task: its action as spoken, and with the object filled in. */
-export function readStatement(sentence, context) {
+export function readStatement(sentence, context, selected = sentence.action) {
   const { language } = context;
   const probability = getProbability(sentence, ...TASK_LABELS);
-  const selected = sentence.action;
   const isFragment =
     sentence.nounTerms.length > 0 &&
     (probability > LIKELY_PROBABILITY || !sentence.tokens.some(isVerb)) &&

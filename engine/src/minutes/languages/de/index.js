@@ -6,3 +6,5 @@ export { listActions } from './listActions.js';
 export { isSiteWord, isUnknownWord, stemWord, tagTokens } from './tagTokens.js';
 export { toThirdPerson } from './toThirdPerson.js';
 export { isPastTense } from './verbForms.js';
+export { getNounClass, getVerbClass } from './wordClasses.js';
+export * from './nounPhrases.js';

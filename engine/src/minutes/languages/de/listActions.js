@@ -1,4 +1,8 @@
-import { isListenerPronoun, isPersonalPronoun } from '../../compose/cleanTokens.js';
+import {
+  isListenerPronoun,
+  isPersonalPronoun,
+  isPersonalTiming,
+} from '../../compose/cleanTokens.js';
 import { removeMatches } from '../../text/patterns.js';
 import {
   createToken,
@@ -9,10 +13,10 @@ import {
   splitClauses,
   trimTokens,
 } from '../../text/tokens.js';
+import { findAgentTokens } from './findAgentTokens.js';
 import { lexicon } from './lexicon.js';
 
 const { patterns, words } = lexicon;
-const AGENT_PRONOUNS = ['ich', 'wir', 'du', 'man', 'er', 'jemand', 'irgendwer', 'einer', 'ihr'];
 
 const isFinite = (token) => isVerb(token) && !['participle', 'zuInfinitive'].includes(token.form);
 const trimClause = (clause) =>
@@ -22,60 +26,44 @@ const trimClause = (clause) =>
     () => false,
   );
 
-/** The tokens of the subject, if it is a person or firm. */
-function findAgentTokens(clause, finiteVerb) {
-  const hasNoPreposition = (index) =>
-    clause[index - (clause[index - 1]?.pos === 'DET' ? 2 : 1)]?.pos !== 'ADP';
-  const pronouns = clause.filter((token, index) => token.pos === 'PRON' && hasNoPreposition(index));
-  const pronoun =
-    AGENT_PRONOUNS.map((word) => pronouns.find(({ norm }) => norm === word)).find(Boolean) ??
-    pronouns.find(({ text }) => text === 'Sie');
-  if (pronoun) return [pronoun];
-  const index = clause.findIndex(
-    (token, position) => ['party', 'trade'].includes(token.kind) && hasNoPreposition(position),
-  );
-  if (index >= 0)
-    return clause.slice(
-      words.article.has(clause[index - 1]?.norm) &&
-        (clause[index - 1].norm !== 'das' || index === 1)
-        ? index - 1
-        : index,
-      index + 1,
-    );
-  // In "meine Jungs", the possessive shows who answers for the task, so it goes last.
-  const crewIndex = clause.findIndex(
-    ({ norm }, position) => position > 0 && words.crewNoun.has(norm) && hasNoPreposition(position),
-  );
-  if (crewIndex > 0 && isPersonalPronoun(clause[crewIndex - 1], lexicon))
-    return [clause[crewIndex], clause[crewIndex - 1]];
-  const candidates = finiteVerb?.form === 'base' ? ['die', 'sie'] : ['der', 'sie', 'die'];
-  return pronouns
-    .filter(({ norm }) => finiteVerb?.form !== 'firstPerson' && candidates.includes(norm))
-    .slice(0, 1);
-}
-
 /** Finds the verb that carries the meaning, and puts a separated particle back on it. */
-function readMainVerb(conjunct) {
+function readMainVerb(conjunct, hasAgent) {
   const verbs = conjunct.filter(isVerb);
   const token =
-    verbs.findLast(({ pos, lemma }) => pos === 'VERB' && lemma !== 'lassen') ?? verbs.at(-1);
+    verbs.findLast(({ pos, lemma }) => pos === 'VERB' && !['lassen', 'tun'].includes(lemma)) ??
+    verbs.at(-1);
+  const isState = words.modal.has(token.lemma) || (words.stateVerb.has(token.lemma) && !hasAgent);
   const particle = conjunct.findLast(
     (candidate, index) =>
       words.particle.has(candidate.text) &&
-      index > conjunct.indexOf(token) &&
-      ['ADP', 'DATE', 'CCONJ', undefined].includes(conjunct[index + 1]?.pos),
+      (index > conjunct.indexOf(token) || (isState && verbs.length > 1)) &&
+      ['ADP', 'DATE', 'CCONJ', 'AUX', undefined].includes(conjunct[index + 1]?.pos),
   );
-  if (!words.modal.has(token.lemma))
-    return { token, particle, verb: (particle?.norm ?? '') + token.lemma };
-  return { token, particle, verb: lexicon.maps.verbByParticle.get(particle?.norm) };
+  const isRequired = token.lemma !== 'sein' || verbs.length > 1;
+  const impliedVerb = isState && isRequired && lexicon.maps.verbByParticle.get(particle?.norm);
+  if (impliedVerb || words.modal.has(token.lemma)) return { token, particle, verb: impliedVerb };
+  return { token, particle, verb: (particle?.norm ?? '') + token.lemma };
+}
+
+/** "Ich will einen Plan" and "ich möchte einen Plan sehen" ask for the plan. */
+function isWish(clause, finiteVerb, verb) {
+  return (
+    ['wollen', 'mögen'].includes(finiteVerb?.lemma) &&
+    [undefined, 'sehen', 'haben'].includes(verb) &&
+    clause.some(({ isSubjectNoun }) => isSubjectNoun)
+  );
 }
 
 function readConjunct(conjunct, agentTokens) {
-  const { token, particle, verb } = readMainVerb(conjunct);
+  const { token, particle, verb } = readMainVerb(
+    conjunct,
+    agentTokens.some(({ norm }) => !words.anaphor.has(norm)),
+  );
   const isKept = (candidate, index) =>
     !isVerb(candidate) &&
     candidate !== particle &&
     !agentTokens.includes(candidate) &&
+    !(candidate.norm === 'um' && verb === 'kümmern') &&
     !(candidate.norm === 'zu' && isVerb(conjunct[index + 1]));
   const rest = removeMatches(
     removeMatches(conjunct.filter(isKept), patterns.taskPadding),
@@ -96,7 +84,7 @@ function joinConjuncts(conjuncts) {
     .slice(0, -1)
     .flatMap(({ verb, complement }) => [
       ...complement,
-      createToken(`${verb} und`, { pos: 'VERB' }),
+      createToken(verb, { pos: 'VERB', endsStep: true }),
     ]);
   return { verb: steps.at(-1).verb, complement: [...earlier, ...steps.at(-1).complement] };
 }
@@ -123,7 +111,9 @@ function readClause(clause, dueDate) {
   const action = joinConjuncts(
     splitBefore(clause, isConjunctStart).map((conjunct) => readConjunct(conjunct, agentTokens)),
   );
-  const agent = agentTokens.at(-1);
+  const agent = agentTokens.findLast(({ kind }) => kind) ?? agentTokens.at(-1);
+  if (isWish(clause, finiteVerb, action.verb))
+    return { ...action, verb: 'liefern', isImplied: true, isLed: true };
   // "Sie bekommen den Plan" and "ich brauche den Plan" both mean that someone else supplies it.
   if (words.receivingVerb.has(action.verb) || words.needingVerb.has(action.verb)) {
     const isSupplier = action.verb === 'schulden';
@@ -145,27 +135,50 @@ function readClause(clause, dueDate) {
   return action.verb && { ...action, agent, isLed, isPassive };
 }
 
-/** What follows the clause and belongs to it: a detail without a verb, or a dependent clause. */
-function readContinuation(nextClause = []) {
-  const tokens = trimClause(nextClause);
-  if (tokens.length < 2 || !tokens.some(({ isSubjectNoun }) => isSubjectNoun)) return {};
+/** A dependent clause, or a detail without a verb. */
+function continuesTask(tokens) {
+  if (tokens.length < 2) return false;
   if (words.conditionWord.has(tokens[0].norm))
-    return { dependentClause: removeMatches(tokens, patterns.padding) };
-  const isDetail = !tokens.some(
-    (token) => isVerb(token) || isDate(token) || isPersonalPronoun(token, lexicon),
-  );
-  return isDetail ? { dependentClause: tokens } : {};
+    return tokens.some(({ terms }) => terms.length > 0) && !isPersonalTiming(tokens, lexicon);
+  const isAside = (token) =>
+    isVerb(token) || isDate(token) || token.party || isPersonalPronoun(token, lexicon);
+  return tokens.some(({ isSubjectNoun }) => isSubjectNoun) && !tokens.some(isAside);
+}
+
+/** Adds the clauses after an action that belong to it. A first "mit Datum" moves before the verb. */
+function addContinuation(action, laterClauses) {
+  const clauses = laterClauses
+    .map((clause) => trimClause(removeMatches(clause, patterns.padding)))
+    .map((clause) => (clause.some(isVerb) ? clause : removeMatches(clause, patterns.taskPadding)))
+    .filter((clause) => !clause.every(isDate));
+  const end = clauses.findIndex((clause) => !continuesTask(clause));
+  const kept = clauses.slice(0, end < 0 ? undefined : end);
+  const detail = kept[0]?.[0].pos === 'ADP' ? kept.shift() : [];
+  const dependentClause = kept.flatMap((clause) => [createToken(','), ...clause]).slice(1);
+  return {
+    ...action,
+    complement: [...action.complement, ...detail],
+    dependentClause: kept.length > 0 ? dependentClause : undefined,
+  };
 }
 
 /** Lists what a sentence says is to be done, each as `{ agent, verb, complement, isLed }`. */
 export function listActions({ tokens, dueDate }) {
   return splitClauses(tokens).flatMap((spokenClause, index, clauses) => {
     const clause = trimClause(spokenClause.filter(isWord));
+    // The verb of a direct question comes second: "wann kommt der Plan".
+    const isIndirectQuestion =
+      words.questionWord.has(clause[0]?.norm) &&
+      clause.length > 2 &&
+      clause.findIndex(isVerb) > clause.length - 3 &&
+      !isVerb(clause[1]) &&
+      isVerb(clause.at(-1));
     const action =
       clause.some(isVerb) &&
+      !isIndirectQuestion &&
       readClause(clause[0].pos === 'SCONJ' ? clause.slice(1) : clause, dueDate);
     return action
-      ? { ...action, ...readContinuation(clauses[index + 1]), clauseIndex: clause[0].clauseIndex }
+      ? { ...addContinuation(action, clauses.slice(index + 1)), clauseIndex: clause[0].clauseIndex }
       : [];
   });
 }

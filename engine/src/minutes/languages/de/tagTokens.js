@@ -1,4 +1,5 @@
 import { isCapitalized, isWord } from '../../text/tokens.js';
+import { listCompoundHeads } from '../createClassLookup.js';
 import { lexicon } from './lexicon.js';
 import { analyzeVerb, guessParticiple, guessPresentVerb } from './verbForms.js';
 
@@ -59,7 +60,14 @@ function analyzeFirstWord(token, next) {
   );
   const hasObject = [words.pronoun, words.article].some((list) => list.has(next?.norm));
   const isCommand = ['mal', 'bitte', 'doch'].includes(next?.norm);
+  // "Nacharbeiten, Firma Ott" and "Bohren tu ich" start with an infinitive, and "Fliesen, Firma Ott" does not.
+  const isInfinitive =
+    verb.form === 'base' &&
+    (!next || !isWord(next) || ['und', 'tu', 'tun', 'lassen'].includes(next.norm)) &&
+    listCompoundHeads(token.norm).some((head) => words.taskVerb.has(head)) &&
+    !siteStems.has(stemWord(token.norm));
   const isUsedAsVerb =
+    isInfinitive ||
     (isCommon && verb.form !== 'past') ||
     hasObject ||
     isCommand ||

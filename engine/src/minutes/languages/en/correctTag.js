@@ -33,7 +33,9 @@ function isInVerbPosition({ form }, before, next) {
 /** Whether the words before are a determiner and its adjectives. */
 function isInNounPhrase(before) {
   const determiner = before.findLast(({ pos, norm }) => pos !== 'ADJ' && !norm.includes('-'));
-  return words.article.has(determiner?.norm) || POSSESSIVES.includes(determiner?.norm);
+  return (
+    words.article.has(determiner?.norm) || [...POSSESSIVES, 'every'].includes(determiner?.norm)
+  );
 }
 
 /** Corrects the tagger, which was trained on prose, on construction vocabulary. */

@@ -1,92 +1,98 @@
-import { isAnaphor } from '../../compose/cleanTokens.js';
 import { findMatches } from '../../text/patterns.js';
-import { createToken, isCapitalized, isNoun, isVerb, joinTokens } from '../../text/tokens.js';
+import { createToken, isNoun, isVerb, joinTokens } from '../../text/tokens.js';
+import { findObjectHead, findPlainVerb } from '../findPlainVerb.js';
 import { lexicon } from './lexicon.js';
+import { neutralizeDeterminer, toMidSentence } from './nounPhrases.js';
+import { analyzeTaskVerb } from './verbForms.js';
+import { getNounClass } from './wordClasses.js';
 
 const { maps, words } = lexicon;
+const AFTER_PARTICLE_TAGS = ['ADP', 'PUNCT', 'CCONJ', 'SCONJ', 'PART', 'ADV', undefined];
 
-/** Lower-cases a word that only had its capital from starting a sentence. */
-export function toMidSentence(token, index, tokens) {
-  const isName =
-    token.party ||
-    (isCapitalized(tokens[index + 1]) && isNoun(token) && isNoun(tokens[index + 1])) ||
-    /^\p{Lu}(?:$|.*[\p{Lu}\d])/u.test(token.text) ||
-    token.pos === 'DATE' ||
-    ['weekday', 'month'].includes(token.kind);
-  return token.isSentenceStart && !isName ? { ...token, text: token.norm } : token;
+/** The index of the "up" in "put up the sign" and "put the sign up", or -1. */
+function findParticleIndex(complement) {
+  const stepEnd = complement.findIndex((token) => isVerb(token) || token.pos === 'PUNCT');
+  return complement.findIndex(
+    ({ norm }, index) =>
+      words.particle.has(norm) &&
+      (stepEnd < 0 || index < stepEnd) &&
+      (index === 0 || AFTER_PARTICLE_TAGS.includes(complement[index + 1]?.pos)),
+  );
 }
 
-/** Writes "that wall" and "my drawing" as "the wall" and "the drawing". */
-export function neutralizeDeterminer(token, index, tokens) {
-  return token.pos === 'DET' &&
-    !isAnaphor(tokens, index, lexicon) &&
-    !['own', 'more'].includes(tokens[index + 1]?.norm) &&
-    words.determinerToReplace.has(token.norm) &&
-    !words.questionWord.has(token.norm)
-    ? { ...token, text: 'the' }
+/** Writes the "relaid" of "dug up and relaid" as "relay", like the verb that it is joined to. */
+function toImperative(token, index, tokens) {
+  const verb = ['and', 'or'].includes(tokens[index - 1]?.norm) && analyzeTaskVerb(token.norm);
+  const isStep =
+    ['past', 'gerund'].includes(verb?.form) &&
+    (verb.form === 'past' || isVerb(token)) &&
+    !isNoun(tokens[index + 1]) &&
+    !tokens.slice(0, index).some(isVerb);
+  return isStep ? { ...token, text: verb.lemma } : token;
+}
+
+/** The subject of "they need filling" becomes the object of "fill them". */
+function toObjectCase(token, index, tokens) {
+  return index === 0 && token.norm === 'they' && !isVerb(tokens[1])
+    ? { ...token, text: 'them' }
     : token;
 }
 
-/** Fits a noun phrase from an earlier sentence into the position of an object. */
-export function toObjectPhrase(tokens) {
-  return tokens.map((token) =>
-    token.pos === 'DET' && !words.quantifier.has(token.norm) ? { ...token, text: 'the' } : token,
-  );
+/** Returns `[verb, complement]` with a particle beside its verb, and a plain verb for a spoken one. */
+function selectWording(verb, tokens) {
+  const index = findParticleIndex(tokens);
+  const rest = index < 0 ? tokens : tokens.toSpliced(index, 1);
+  const findVerb = (spoken) => findPlainVerb(spoken, findObjectHead(rest), lexicon, getNounClass);
+  // "Put" and "stick" need a place.
+  const isPlaceMissing =
+    words.placingVerb.has(verb) && !tokens.some(({ pos }) => ['ADP', 'ADV'].includes(pos));
+  if (index < 0) return [isPlaceMissing ? 'install' : (findVerb(verb) ?? verb), tokens];
+  const isOnlyParticle = !words.directionParticle.has(tokens[index + 1]?.norm);
+  const phrasalVerb = isOnlyParticle && findVerb(`${verb} ${tokens[index].norm}`);
+  if (phrasalVerb) return [phrasalVerb, rest];
+  const plainVerb = findPlainVerb(verb, undefined, lexicon) ?? verb;
+  const isMovable =
+    isOnlyParticle &&
+    words.directionParticle.has(tokens[index].norm) &&
+    tokens.slice(0, index).some(isNoun) &&
+    tokens[index + 1]?.pos !== 'ADP' &&
+    !words.particle.has(tokens[index + 1]?.norm) &&
+    !['get', 'have'].includes(verb);
+  return [plainVerb, isMovable ? [tokens[index], ...rest] : tokens];
 }
 
-/** Whether a pronoun agrees in number with a noun phrase. */
-export function canReferTo(anaphor, { tokens }) {
-  const isPlural = /[^s]s$/.test(tokens.findLast(({ isSubjectNoun }) => isSubjectNoun).norm);
-  return isPlural === words.pluralAnaphor.has(anaphor.norm);
-}
-
-function findParticleIndex(complement) {
-  return complement.findIndex(
-    (token, index) =>
-      words.particle.has(token.norm) &&
-      (index === 0 ||
-        ['ADP', 'PUNCT', 'CCONJ', 'PART', undefined].includes(complement[index + 1]?.pos)),
+/** Replaces an idiom of several words, such as "have a word with" or "give Bob a ring", with its plain verb. */
+function replaceIdiom(verb, tokens) {
+  const nounIndex = tokens.findIndex(
+    ({ norm }, index) =>
+      tokens[index - 1]?.norm === 'a' && maps.recipientIdiom.has(`${verb} ${norm}`),
   );
+  if (nounIndex > 1)
+    return [
+      maps.recipientIdiom.get(`${verb} ${tokens[nounIndex].norm}`),
+      tokens.toSpliced(nounIndex - 1, 2),
+    ];
+  const [idiom] = findMatches([createToken(verb), ...tokens], lexicon.idioms);
+  return idiom?.start === 0
+    ? [idiom.name.replaceAll('_', ' '), tokens.slice(idiom.end - 1)]
+    : undefined;
 }
 
 /** Writes an action as an instruction: verb first. */
 export function formatAction({ verb, complement, dependentClause = [] }) {
-  const tokens = [...complement, ...dependentClause].map(toMidSentence).map(neutralizeDeterminer);
-  const particleIndex = findParticleIndex(tokens);
-  const phrasalVerb = `${verb} ${tokens[particleIndex]?.norm}`;
-  const isMovable =
-    particleIndex >= 0 &&
-    !tokens.slice(0, particleIndex).some(({ pos }) => pos === 'VERB' || pos === 'AUX');
-  if (isMovable && maps.phrasalReplacement.has(phrasalVerb)) {
-    return `${maps.phrasalReplacement.get(phrasalVerb)} ${joinTokens(tokens.toSpliced(particleIndex, 1))}`.trim();
-  }
-  const ordered =
-    isMovable &&
-    particleIndex > 1 &&
-    particleIndex !== tokens.length - 2 &&
-    !['get', 'have'].includes(verb)
-      ? [tokens[particleIndex], ...tokens.toSpliced(particleIndex, 1)]
-      : tokens;
-  return `${maps.verbReplacement.get(verb) ?? verb} ${joinTokens(ordered)}`.trim();
+  const tokens = [...complement, ...dependentClause]
+    .map(toMidSentence)
+    .map(neutralizeDeterminer)
+    .map(toImperative)
+    .map(toObjectCase);
+  const [plainVerb, rest] = replaceIdiom(verb, tokens) ?? selectWording(verb, tokens);
+  return joinTokens([createToken(plainVerb), ...rest]);
 }
 
 /** Writes what was chosen, after the `subject` that it was chosen for, if that was spoken. */
 export function formatChoice(chosen, subject) {
   const choice = `proceed with ${joinTokens(chosen.map(neutralizeDeterminer))}`;
   return subject.length > 0 ? `${joinTokens(subject)}, ${choice}` : choice;
-}
-
-export function toLabelPhrase(tokens) {
-  return tokens.slice(
-    Math.max(
-      0,
-      tokens.findIndex(
-        ({ pos, norm }) =>
-          pos !== 'DET' &&
-          !(pos === 'ADJ' && words.stopAdjective.has(norm) && !maps.ordinal.has(norm)),
-      ),
-    ),
-  );
 }
 
 /** Turns "could the pipe run here" into "the pipe is to run here", and "let us not" into "do not". */

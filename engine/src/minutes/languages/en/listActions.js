@@ -1,5 +1,5 @@
 import { findMatches, isClauseStart } from '../../text/patterns.js';
-import { isVerb } from '../../text/tokens.js';
+import { isNoun, isVerb } from '../../text/tokens.js';
 import { lexicon } from './lexicon.js';
 import { readComplement } from './readComplement.js';
 import {
@@ -9,6 +9,7 @@ import {
   readVerbPhrase,
   skipAdverbs,
 } from './readVerbPhrase.js';
+import { analyzeTaskVerb } from './verbForms.js';
 
 /** Whether a task's verb can stand here with no lead such as "will" before it. */
 function isUnledVerb(tokens, index) {
@@ -29,17 +30,32 @@ function isUnledVerb(tokens, index) {
   );
 }
 
-/** Lists what a sentence says is to be done, each as `{ agent, verb, complement, isLed }`. */
+/** A verb that only a line's ranker may choose: a later step, or one after an unknown name. */
+function isSecondaryVerb(tokens, index) {
+  const [previous, token, next] = [-1, 0, 1].map((offset) => tokens[index + offset]);
+  if (analyzeTaskVerb(token.norm)?.form !== 'base' || ['DET', 'ADJ'].includes(previous?.pos))
+    return false;
+  const isLed = lexicon.words.secondaryLead.has(previous?.norm);
+  const hasObject = ['DET', 'PRON'].includes(next?.pos) || next?.norm === 'that';
+  return isLed
+    ? isVerb(token) || hasObject
+    : isVerb(token) && hasObject && (isNoun(previous) || Boolean(previous?.party));
+}
+
+/** Lists what a sentence says is to be done, each as `{ agent, verb, complement, isLed, isSecondary }`. */
 export function listActions({ tokens, cues }) {
   const chains = findMatches(tokens, lexicon.patterns.auxiliaryChain);
   const ledStarts = cues.filter(({ name }) => name === 'taskLead').map(({ end }) => end);
   const verbActions = tokens.flatMap((token, index) => {
     const isLed = ledStarts.includes(index);
-    const action = (isLed || isUnledVerb(tokens, index)) && readVerbPhrase(tokens, index, chains);
-    return action ? { ...action, isLed, clauseIndex: token.clauseIndex } : [];
+    const isSecondary = !isLed && !isUnledVerb(tokens, index);
+    const action =
+      (!isSecondary || isSecondaryVerb(tokens, index)) && readVerbPhrase(tokens, index, chains);
+    return action ? { ...action, isLed, isSecondary, clauseIndex: token.clauseIndex } : [];
   });
-  const neededObjects = cues
-    .filter(({ name, end }) => name === 'needLead' && !['to', 'you'].includes(tokens[end]?.norm))
+  const needLeads = cues.filter(({ name }) => name === 'needLead');
+  const neededObjects = [...needLeads, ...findMatches(tokens, lexicon.patterns.wishToSee)]
+    .filter(({ end }) => !['to', 'you'].includes(tokens[end]?.norm))
     .map(({ end }) => ({
       ...readCausative('have', readComplement(tokens, end)),
       isImplied: true,

@@ -1,4 +1,4 @@
-import { isPersonalPronoun } from '../../compose/cleanTokens.js';
+import { isPersonalPronoun, isPersonalTiming } from '../../compose/cleanTokens.js';
 import { findMatches, removeMatches } from '../../text/patterns.js';
 import { isVerb, isWord, splitClauses } from '../../text/tokens.js';
 import { lexicon } from './lexicon.js';
@@ -9,8 +9,9 @@ const { patterns, words } = lexicon;
 function continuesTask(clause) {
   const clauseWords = clause.filter((token) => isWord(token) && !token.isDiscourseMarker);
   const [first] = clauseWords;
-  if (words.conditionWord.has(first?.norm)) return true;
+  if (words.conditionWord.has(first?.norm)) return !isPersonalTiming(clauseWords, lexicon);
   if (first?.form === 'base') return words.taskVerb.has(first.lemma);
+  if (first?.norm === 'not') return true;
   return !clauseWords.some((token) => isVerb(token) || isPersonalPronoun(token, lexicon));
 }
 

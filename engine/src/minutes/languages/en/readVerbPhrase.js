@@ -15,6 +15,7 @@ export const isParticiple = (token) =>
 export function skipAdverbs(tokens, start) {
   const isSkipped = (token) =>
     !words.taskVerb.has(token.norm) &&
+    !words.verbModifier.has(token.norm) &&
     (['ADV', 'INTJ', 'DATE'].includes(token.pos) ||
       ['all', 'both', 'each', 'please'].includes(token.norm));
   let index = start;
@@ -72,32 +73,45 @@ function readPassive(
   };
 }
 
+/** Whether the word at `index` says what is done to the words before it: "cleared", "redoing". */
+function isResult(complement, index) {
+  const [previous, token, next] = complement.slice(index - 1, index + 2);
+  const form = analyzeTaskVerb(token.norm)?.form;
+  const isGerund = form === 'gerund' && !token.isSiteNoun && next?.pos !== 'DET' && isVerb(token);
+  const isIrregular = maps.irregularParticiple.has(token.norm.replace(/^re-?/, ''));
+  const followsObject = isNoun(previous) || ['PRON', 'NUM'].includes(previous.pos);
+  return (
+    !isNoun(next) &&
+    (isParticiple(token) || form === 'past' || (followsObject && (isGerund || isIrregular)))
+  );
+}
+
 /** "Have the heap cleared" is "clear the heap"; "get me a price" is "provide a price". */
 export function readCausative(verb, complement) {
   if (RECIPIENTS.includes(complement[0]?.norm))
     return { verb: 'provide', complement: complement.slice(1) };
   const index = complement.findIndex(
-    (token, position) =>
-      position > 0 &&
-      (isParticiple(token) || analyzeTaskVerb(token.norm)?.form === 'past') &&
-      !isNoun(complement[position + 1]),
+    (_, position) => position > 0 && isResult(complement, position),
   );
   if (index < 0 || complement.slice(0, index).some((token) => !isWord(token) || isVerb(token)))
     return { verb: verb === 'get' ? verb : 'have', complement };
-  const rest = complement
-    .toSpliced(index, 1)
-    .map((token, position, all) =>
-      position >= index && token.form === 'past' && all[position - 1].pos === 'CCONJ'
-        ? { ...token, text: token.lemma }
-        : token,
-    );
-  return { verb: analyzeVerb(complement[index]).lemma, complement: rest };
+  return { verb: analyzeVerb(complement[index]).lemma, complement: complement.toSpliced(index, 1) };
 }
+
+/** "Deep clean" and "leak test" are one verb. */
+const startsCompoundVerb = (tokens, index) =>
+  words.verbModifier.has(tokens[index].norm) && words.taskVerb.has(tokens[index + 1]?.norm);
 
 /** Reads the action whose verb stands at `start`. `chains` are the matches of "go and", "need to". */
 export function readVerbPhrase(tokens, start, chains) {
   const index = skipAdverbs(tokens, start);
   const token = tokens[index];
+  if (token && startsCompoundVerb(tokens, index))
+    return {
+      agent: findAgent(tokens, index),
+      verb: `${token.norm}-${tokens[index + 1].norm}`,
+      complement: readComplement(tokens, index + 2),
+    };
   const mayBeVerb =
     isNoun(token) &&
     (tokens[index - 1].norm !== 'to' || ['DET', 'PRON'].includes(tokens[index + 1]?.pos));

@@ -1,0 +1,67 @@
+import { isAnaphor } from '../../compose/cleanTokens.js';
+import { createToken, isCapitalized, isNoun } from '../../text/tokens.js';
+import { lexicon } from './lexicon.js';
+
+const { maps, words } = lexicon;
+const PLURAL_ENDING = /(?:[^sua]|[^g]a)s$|^(?:men|people|children|staff)$/;
+
+/** What a pronoun has to agree with: `singular` or `plural`. */
+export function getAgreement({ tokens }) {
+  return PLURAL_ENDING.test(tokens.findLast(isNoun).norm) ? 'plural' : 'singular';
+}
+
+export function canReferTo(anaphor, phrase) {
+  const isPlural = getAgreement(phrase) === 'plural';
+  return words.proForm.has(anaphor.norm) || isPlural === words.pluralAnaphor.has(anaphor.norm);
+}
+
+/** Lower-cases a word that only had its capital from starting a sentence. */
+export function toMidSentence(token, index, tokens) {
+  const isName =
+    token.party ||
+    (isCapitalized(tokens[index + 1]) && isNoun(token) && isNoun(tokens[index + 1])) ||
+    /^\p{Lu}(?:$|.*[\p{Lu}\d])/u.test(token.text) ||
+    token.pos === 'DATE' ||
+    ['weekday', 'month'].includes(token.kind);
+  return token.isSentenceStart && !isName ? { ...token, text: token.norm } : token;
+}
+
+/** Writes "that wall" and "my drawing" as "the wall" and "the drawing". */
+export function neutralizeDeterminer(token, index, tokens) {
+  return token.pos === 'DET' &&
+    !isAnaphor(tokens, index, lexicon) &&
+    !words.afterKeptDeterminer.has(tokens[index + 1]?.norm) &&
+    words.determinerToReplace.has(token.norm) &&
+    !words.questionWord.has(token.norm)
+    ? { ...token, text: 'the' }
+    : token;
+}
+
+export function toLabelPhrase(tokens) {
+  return tokens.slice(
+    Math.max(
+      0,
+      tokens.findIndex(
+        ({ pos, norm }) =>
+          pos !== 'DET' &&
+          !(pos === 'ADJ' && words.stopAdjective.has(norm) && !maps.ordinal.has(norm)),
+      ),
+    ),
+  );
+}
+
+/** Fits a noun phrase from an earlier sentence into the position of an object. */
+export function toObjectPhrase({ tokens }) {
+  const label = toLabelPhrase(tokens);
+  const headIndex = label.findIndex((token, index) => isNoun(token) && !isNoun(label[index + 1]));
+  // "Plot seven" and "Gary's drawing" take no article.
+  const isName =
+    label[headIndex + 1]?.pos === 'NUM' ||
+    (label[0].form === 'possessive' && label[0] === tokens[0]);
+  return isName ? label : [createToken('the', { pos: 'DET' }), ...label];
+}
+
+/** A noun phrase from an earlier sentence, after `preposition`. */
+export function toPrepositionalPhrase(preposition, phrase) {
+  return [createToken(preposition, { pos: 'ADP' }), ...toObjectPhrase(phrase)];
+}
