@@ -7,6 +7,8 @@ import { crossValidate } from '../src/training/crossValidate.js';
 import { listModels } from '../src/training/listModels.js';
 import { createExamples, parseCorpus } from '../src/training/parseDocument.js';
 import { trainClassifier } from '../src/training/trainClassifier.js';
+import { trainDiaryVerifier } from '../src/training/trainDiaryVerifier.js';
+import { trainSentenceEnds } from '../src/training/trainSentenceEnds.js';
 
 const USAGE = 'Usage: npm run train [-- --cross-validate]';
 
@@ -20,6 +22,8 @@ async function trainLanguage(languageCode) {
 }
 
 async function trainModels() {
+  // Parsing the corpus reads this file.
+  await writeWeights('sentenceEnds', await trainSentenceEnds());
   const documents = [];
   for (const languageCode of LANGUAGE_CODES) documents.push(...(await trainLanguage(languageCode)));
   const models = await listModels();
@@ -35,6 +39,7 @@ async function trainModels() {
     console.log(`${name}: ${Object.keys(weights[name]).length} weights`);
     await writeWeights(name, weights[name]);
   }
+  await trainDiaryVerifier();
 }
 
 async function printCrossValidation() {

@@ -9,7 +9,7 @@ import { markTopicOpenings } from './topics/markTopicOpenings.js';
 
 /** The context of a meeting with its `transcript` and its parsed, unclassified `sentences`. */
 export async function parseTranscript(transcript, meeting) {
-  const context = await createContext(meeting);
+  const context = { ...(await createContext(meeting)), weights: await readWeights() };
   return { ...context, transcript, sentences: parseSentences(transcript, context) };
 }
 

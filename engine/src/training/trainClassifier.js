@@ -6,11 +6,11 @@ import { LABELS } from '../minutes/classifier/labels.js';
 import { splitBefore } from '../minutes/text/tokens.js';
 
 const DEFAULT_OPTIONS = {
-  epochCount: 10,
+  epochCount: 7,
   learningRate: 0.2,
   // Feature dropout regularizes, and simulates recognition errors.
   dropoutRate: 0.4,
-  minFeatureCount: 2,
+  minFeatureCount: 4,
   minWeight: 0.05,
   chainLength: 25,
 };
@@ -68,8 +68,10 @@ function trainOnChain(chain, parametersByFeature, { getRandomNumber, dropoutRate
     updateParameters(parameters, results[index].marginals, labelIndex, learningRate);
     if (index === 0) return;
     LABELS.forEach((_, previous) => {
+      const isObserved = previous === steps[index - 1].labelIndex;
+      if (!isObserved && results[index - 1].marginals[previous] < MIN_GRADIENT) return;
       const transition = parametersByFeature.get(getTransitionFeature(previous, startsTurn));
-      const observedLabel = previous === steps[index - 1].labelIndex ? labelIndex : undefined;
+      const observedLabel = isObserved ? labelIndex : undefined;
       updateParameters(
         [transition],
         results[index].getPairMarginals(previous),

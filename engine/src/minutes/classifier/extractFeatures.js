@@ -104,10 +104,12 @@ export function extractFeatures(sentences) {
       (offset) => sentences[index + offset]?.speaker !== sentence.speaker,
     );
     const listNeighbourFeatures = (prefix, offset) => {
-      const firstToken = sentences[index + offset]?.tokens[0];
+      const neighbour = sentences[index + offset];
+      // Meetings open and close with small talk, but a short recording does not.
+      if (!neighbour) return [];
       return [
-        ...NEIGHBOUR_TRAITS.filter((trait) => traits[index + offset]?.includes(trait)),
-        `first ${firstToken && getFrameWord(firstToken)}`,
+        ...NEIGHBOUR_TRAITS.filter((trait) => traits[index + offset].includes(trait)),
+        `first ${getFrameWord(neighbour.tokens[0])}`,
       ].map((trait) => `${prefix} ${trait}`);
     };
     const features = listUnique([

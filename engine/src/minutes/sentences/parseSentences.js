@@ -11,7 +11,7 @@ import { findNounPhrases } from './findNounPhrases.js';
 import { linkTrades } from './linkTrades.js';
 import { markParties } from './markParties.js';
 import { correctRecognitionErrors } from './correctRecognitionErrors.js';
-import { splitRunOns } from './splitRunOns.js';
+import { splitInstructions } from './splitInstructions.js';
 import { splitSentences } from './splitSentences.js';
 
 function annotateSentence(sentence, language) {
@@ -43,15 +43,13 @@ export function sliceSentence(sentence, start, language) {
 export function parseSentences(transcript, context) {
   const { language, meetingDay } = context;
   const { lexicon } = language;
-  const dated = splitSentences(transcript, language).map((sentence) => ({
+  const dated = splitSentences(transcript, context).map((sentence) => ({
     ...sentence,
     tokens: markDates(correctRecognitionErrors(sentence.tokens, language), { meetingDay, lexicon }),
   }));
-  // Only recognition sets `isUnderstood`, and its full stops are fewer than a writer's.
-  const isRecognized = transcript.some(({ isUnderstood }) => isUnderstood);
   let turnIndex = 0;
   const sentences = markParties(anchorDates(dated, lexicon), context)
-    .flatMap((sentence) => splitRunOns(sentence, lexicon, isRecognized))
+    .flatMap((sentence) => splitInstructions(sentence, lexicon))
     .map((sentence, index, parts) => {
       if (index > 0 && sentence.speaker !== parts[index - 1].speaker) turnIndex++;
       return annotateSentence({ ...sentence, index, turnIndex }, language);

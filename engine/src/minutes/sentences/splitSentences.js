@@ -1,3 +1,4 @@
+import { findMatches } from '../text/patterns.js';
 import {
   countWords,
   isCapitalized,
@@ -7,8 +8,10 @@ import {
   trimTokens,
 } from '../text/tokens.js';
 import { removeDisfluencies } from './removeDisfluencies.js';
+import { splitRunOn } from './splitRunOn.js';
 
 const TERMINATORS = ['.', '!', '?', ';', '…', '...'];
+const CUT_OFF_MARKS = ['—', '–', '-', '…', '...'];
 const MAX_BACKCHANNEL_WORDS = 2;
 const MAX_INTERRUPTION_COUNT = 3;
 const MAX_PAUSE_SEC = 4;
@@ -27,6 +30,15 @@ function joinAbbreviations(tokens, { words }) {
   });
 }
 
+/** A segment's untagged tokens, with contractions expanded and disfluencies removed. */
+export function tokenizeSegment(segment, segmentIndex, language) {
+  const spoken = tokenizeText(segment.text ?? '').map((token) => ({ ...token, segmentIndex }));
+  return removeDisfluencies(
+    language.expandContractions(joinAbbreviations(spoken, language.lexicon)),
+    language,
+  );
+}
+
 /** Whether `tokens` go on with the sentence that a pause or an interjection cut off. */
 function isContinuation(passage, segment, tokens, { words }) {
   if (segment.startSec - passage.endSec > MAX_PAUSE_SEC) return false;
@@ -39,14 +51,10 @@ function isContinuation(passage, segment, tokens, { words }) {
 
 /** Joins the segments over which one speaker's sentence is spread. */
 function collectPassages(transcript, language) {
-  const { lexicon, expandContractions } = language;
+  const { lexicon } = language;
   const passages = [];
   transcript.forEach((segment, segmentIndex) => {
-    const spoken = tokenizeText(segment.text ?? '').map((token) => ({ ...token, segmentIndex }));
-    const tokens = removeDisfluencies(
-      expandContractions(joinAbbreviations(spoken, lexicon)),
-      language,
-    );
+    const tokens = tokenizeSegment(segment, segmentIndex, language);
     if (!tokens.some(isWord)) return;
     const { speaker, endSec } = segment;
     const passage = passages
@@ -67,18 +75,35 @@ function collectPassages(transcript, language) {
   return passages;
 }
 
+function startsAsQuestion(tokens, { patterns, words }) {
+  const opening = trimTokens(
+    tokens,
+    ({ norm }) => words.discourseMarker.has(norm),
+    () => false,
+  );
+  return findMatches(opening, patterns.questionStart).some(({ start }) => start === 0);
+}
+
+function tagSentence(untaggedTokens, isRecognized, { lexicon, tagTokens }) {
+  const lastToken = untaggedTokens.at(-1);
+  const tokens = tagTokens(trimTokens(untaggedTokens, () => false));
+  return {
+    tokens,
+    // Recognition loses about every second question mark.
+    isQuestion: lastToken.text === '?' || (isRecognized && startsAsQuestion(tokens, lexicon)),
+    isCutOff: CUT_OFF_MARKS.includes(lastToken.text),
+  };
+}
+
 /** Splits a transcript into sentences of tagged tokens, each of which knows its segment. */
-export function splitSentences(transcript, language) {
-  return collectPassages(transcript, language).flatMap(({ speaker, tokens }) =>
+export function splitSentences(transcript, context) {
+  // Only recognition sets `isUnderstood`, and its full stops are fewer than a writer's.
+  const isRecognized = transcript.some(({ isUnderstood }) => isUnderstood);
+  return collectPassages(transcript, context.language).flatMap(({ speaker, tokens }) =>
     splitBefore(tokens, (token, index) => isTerminator(tokens[index - 1]) && !isTerminator(token))
       .flatMap((sentence) => splitBefore(sentence, (_, index) => index % MAX_SENTENCE_TOKENS === 0))
+      .flatMap((sentence) => splitRunOn(sentence, isRecognized, context))
       .filter((sentence) => sentence.some(isWord))
-      .map((sentence) => ({
-        speaker,
-        isTerminated: isTerminator(sentence.at(-1)),
-        isQuestion: sentence.at(-1).text === '?',
-        isCutOff: ['—', '–', '-', '…', '...'].includes(sentence.at(-1).text),
-        tokens: language.tagTokens(trimTokens(sentence, () => false)),
-      })),
+      .map((sentence) => ({ speaker, ...tagSentence(sentence, isRecognized, context.language) })),
   );
 }
