@@ -1,21 +1,30 @@
 import { findBest } from '../minutes/text/collections.js';
+import { isAside, isCoveredByLine, isSuperseded } from './omissions.js';
 import { containsCue, replaceCues, startsWithCue } from './text/cues.js';
 import { hasFigure, listContentWords } from './text/words.js';
 
+// The words that a sentence needs to fill a field.
+const FIELD_CUE_NAMES = [
+  'trade',
+  'temperatureTopic',
+  'weatherTopic',
+  'temperatureWord',
+  'degreeUnit',
+  'generalSubject',
+];
 const MIN_CONTENT_WORDS = 2;
-// A dictation's opening line names the project and the speaker. A longer one reports something.
-const MAX_FRAMING_WORDS = 8;
-const MAX_SMALL_TALK_SITE_NOUNS = 1;
-const MAX_CHAT_PROBABILITY = 0.4;
+const MIN_CONTENT_WORDS_BESIDE_WEATHER = 4;
 
 /** Of equal priorities, the later section wins. */
-function findCuedSection(text, sections, language) {
+function findCuedSection(spokenText, sections, { meeting: { language }, vocabulary }) {
+  const text = replaceCues(spokenText, vocabulary.falseCue, '');
   const cuedSections = sections.filter(({ speech }) => containsCue(text, speech.cues[language]));
   return findBest(cuedSections.toReversed(), ({ speech }) => speech.priority ?? 0);
 }
 
 /** Returns the section for a sentence that has filled a field, if it also reports something else. */
-export function classifyRemainder(sentence, fieldValues, sections, { meeting, vocabulary }) {
+export function classifyRemainder(sentence, fieldValues, sections, context) {
+  const { vocabulary } = context;
   const usedWords = fieldValues
     .join(' ')
     .toLowerCase()
@@ -25,7 +34,7 @@ export function classifyRemainder(sentence, fieldValues, sections, { meeting, vo
   const contentWords = listContentWords(
     replaceCues(
       remainder,
-      [vocabulary.trade, vocabulary.temperatureTopic, vocabulary.weatherTopic],
+      FIELD_CUE_NAMES.map((name) => vocabulary[name]),
       '',
     ),
     vocabulary,
@@ -33,31 +42,16 @@ export function classifyRemainder(sentence, fieldValues, sections, { meeting, vo
   const hasSiteNoun = sentence.tokens.some(
     ({ text, isSiteNoun }) => isSiteNoun && contentWords.includes(text),
   );
-  const sentenceSection = findCuedSection(sentence.todayText, sections, meeting.language);
+  const sentenceSection = findCuedSection(sentence.todayText, sections, context);
   if (sentenceSection?.speech.isExceptional) return sentenceSection;
-  const cuedSection = findCuedSection(remainder, sections, meeting.language);
-  const isAboutWeather = containsCue(sentence.text, [
-    vocabulary.condition,
-    vocabulary.degreeUnit,
-    vocabulary.temperatureWord,
-  ]);
-  const reportsMore = hasSiteNoun || (contentWords.length >= MIN_CONTENT_WORDS && !isAboutWeather);
+  const cuedSection = findCuedSection(remainder, sections, context);
+  const isAboutWeather =
+    sentence.text.includes('°') ||
+    containsCue(sentence.text, [vocabulary.condition, vocabulary.wind, vocabulary.degreeUnit]);
+  const reportsMore = isAboutWeather
+    ? hasSiteNoun && contentWords.length >= MIN_CONTENT_WORDS_BESIDE_WEATHER
+    : hasSiteNoun || contentWords.length >= MIN_CONTENT_WORDS;
   return reportsMore ? (cuedSection ?? sections.find(({ speech }) => speech.isDefault)) : null;
-}
-
-/** Small talk, speculation and the dictation's opening line. */
-function isOmitted(sentence, { vocabulary }) {
-  const { text, tokens, siteNounCount, probabilities } = sentence;
-  const isSubstantial = siteNounCount > 0 || hasFigure(text);
-  const contentWordCount = listContentWords(text, vocabulary).length;
-  return (
-    containsCue(text, vocabulary.speculation) ||
-    (containsCue(text, vocabulary.framing) && contentWordCount <= MAX_FRAMING_WORDS) ||
-    (containsCue(text, vocabulary.smallTalk) && siteNounCount <= MAX_SMALL_TALK_SITE_NOUNS) ||
-    tokens.every(({ pos }) => ['DATE', 'PUNCT'].includes(pos)) ||
-    contentWordCount < (siteNounCount > 0 ? 1 : MIN_CONTENT_WORDS) ||
-    (!isSubstantial && probabilities.chat > MAX_CHAT_PROBABILITY)
-  );
 }
 
 /** A heading covers the sentence after it, and those that follow without a pause or other cue. */
@@ -74,7 +68,8 @@ function findHeadedSection(sentence, cuedSection, previous) {
 }
 
 /** A delay, instruction or incident is told in several sentences, of which few have a cue. */
-function findEventSection(sentence, sections, { sentences, meeting, hasDefaultHeading }) {
+function findEventSection(sentence, sections, context) {
+  const { sentences, hasDefaultHeading } = context;
   // Unless the work done has its own heading, the other sentences may be reporting that.
   if (!hasDefaultHeading) return undefined;
   const segmentText = sentences
@@ -82,29 +77,31 @@ function findEventSection(sentence, sections, { sentences, meeting, hasDefaultHe
     .map(({ text }) => text)
     .join('. ');
   const eventSections = sections.filter(({ speech }) => speech.isExceptional);
-  return findCuedSection(segmentText, eventSections, meeting.language);
+  return findCuedSection(segmentText, eventSections, context);
 }
 
 export function classifySentence(sentence, previous, sections, context) {
-  const { meeting, vocabulary } = context;
+  const { vocabulary } = context;
   const findSection = (flag) => sections.find(({ speech }) => speech[flag]);
-  const cuedSection = findCuedSection(sentence.text, sections, meeting.language);
+  const cuedSection = findCuedSection(sentence.text, sections, context);
   const headedSection = findHeadedSection(sentence, cuedSection, previous);
   const isHeadedEntry = headedSection && (!previous.text || hasFigure(sentence.text));
-  if (!isHeadedEntry && !cuedSection && isOmitted(sentence, context)) return null;
+  if (!isHeadedEntry && !cuedSection && isAside(sentence, context)) return null;
+  if (!cuedSection?.speech.isExceptional && isSuperseded(sentence, context)) return null;
   if (headedSection) return { section: headedSection, isHeaded: true };
-  // The draft has it as a decision or an open item.
-  if (!cuedSection && context.lineSentences.has(sentence)) return null;
+  if (!cuedSection && isCoveredByLine(sentence, context)) return null;
   if (sentence.isOtherDay && !cuedSection?.speech.isExceptional)
     return { section: findSection('isFallback') };
+  const continuesPrevious =
+    previous?.sentence.index === sentence.index - 1 &&
+    startsWithCue(sentence.text, vocabulary.anaphor);
+  // "Except 3 of those are bent" stays under the heading of the deliveries.
+  if (continuesPrevious && previous.section && !cuedSection)
+    return { section: previous.section, isHeaded: previous.isHeaded };
   const eventSection = findEventSection(sentence, sections, context);
   if (eventSection && (!cuedSection || cuedSection.speech.isDefault))
     return { section: eventSection };
   if (cuedSection) return { section: cuedSection };
-  const continuesPrevious =
-    previous?.sentence.index === sentence.index - 1 &&
-    startsWithCue(sentence.text, vocabulary.anaphor);
-  if (continuesPrevious && previous.section) return { section: previous.section };
   const reportsWork = sentence.siteNounCount > 0 && !context.hasDefaultHeading;
   return { section: findSection(reportsWork ? 'isDefault' : 'isFallback') };
 }

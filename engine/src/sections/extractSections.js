@@ -49,15 +49,15 @@ function extractTexts(sections, { fieldFindings, draft }, context) {
   }
   const legalSentences = collectSentences(fieldFindings.filter(hasLegalForce));
   const sentences = context.sentences.filter((sentence) => !legalSentences.has(sentence));
-  const lineSentences = new Set(
-    listRepeatedSentences([...draft.decisions, ...draft.openItems], context),
-  );
+  const lines = [...draft.decisions, ...draft.openItems];
+  const lineSentences = new Set(listRepeatedSentences(lines, context));
   const textSections = sections.filter(({ speech }) => speech?.extractor === 'statements');
   // No list of cues covers every wording of a legal statement, so any text may contain one.
   const isProposed = sections.some(({ fields }) => fields.some((field) => field.hasLegalForce));
   return extractStatements(textSections, valuesBySentence, {
     ...context,
     sentences,
+    lines,
     lineSentences,
   })
     .filter(({ value }) => value)

@@ -1,7 +1,10 @@
 import { capitalizeText } from '../minutes/text/tokens.js';
 import { classifyRemainder, classifySentence } from './classifyStatement.js';
-import { listCueMatches, startsWithCue } from './text/cues.js';
+import { listCueMatches, replaceCues, startsWithCue } from './text/cues.js';
 import { removeOpeners } from './text/words.js';
+
+// "Ticket 4 4 7 1".
+const SPELLED_NUMBER = /(?<![\d.,:])\d(?: \d){2,}(?![\d:]|[.,]\d)/g;
 
 /** Reads a dictated heading, as in "Deliveries: 12 pallets", and returns the text after it. */
 function readHeading(text, sections, { meeting, vocabulary }) {
@@ -40,6 +43,13 @@ function listStatements(sections, fieldValuesBySentence, context) {
   return statements.filter(({ section, text }) => section && text);
 }
 
+function formatStatement(text, { fumbling }) {
+  const writtenText = replaceCues(text, `(?:${fumbling}), (\\S+)`, '$1')
+    .replace(SPELLED_NUMBER, (digits) => digits.replaceAll(' ', ''))
+    .replaceAll('° C', '°C');
+  return `${capitalizeText(writtenText).replace(/\.$/, '')}.`;
+}
+
 /**
  * Files each sentence under at most one of the text `sections`. `fieldValuesBySentence` holds what
  * other extractors took from a sentence.
@@ -51,9 +61,7 @@ export function extractStatements(sections, fieldValuesBySentence, context) {
     return {
       section,
       fieldKey: section.fields[0].key,
-      value: ownStatements
-        .map(({ text }) => `${capitalizeText(text).replace(/\.$/, '')}.`)
-        .join('\n'),
+      value: ownStatements.map(({ text }) => formatStatement(text, context.vocabulary)).join('\n'),
       sentences: ownStatements.map(({ sentence }) => sentence),
     };
   });

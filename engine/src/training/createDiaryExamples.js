@@ -2,7 +2,7 @@ import { matchesName } from '../evaluation/sections/scoreSections.js';
 import { createContext } from '../minutes/createContext.js';
 import { parseSentences } from '../minutes/sentences/parseSentences.js';
 import { listCrewReadings } from '../sections/diary/crews/crewReadings.js';
-import { listTemperatureReadings } from '../sections/diary/temperatures.js';
+import { listTemperatureReadings } from '../sections/diary/weather/temperatures.js';
 import { createSectionContext } from '../sections/sectionContext.js';
 
 export async function parseDiary({ transcript, meeting, expected }) {

@@ -65,3 +65,26 @@ test('the cause of a delay is filed with the delay', async () => {
 
   expect(listValues(draft, 'obstructions')).toEqual([expect.stringContaining('old tank')]);
 });
+
+test.each([
+  'Harbour Hotel roof, Tuesday the tenth of March.',
+  'I said this morning we would pour the slab regardless.',
+  'Ten degrees early on, eighteen this afternoon, breezy but fine for lifting.',
+  'Gates opened at seven and I locked up at six.',
+])('"%s" stays out of the text sections', async (text) => {
+  const { sectionValues } = await draftDiary(text);
+
+  expect(sectionValues.map(({ fieldKey }) => fieldKey)).not.toContain('text');
+});
+
+test('a number that is read digit by digit is written as one', async () => {
+  const draft = await draftDiary('Lintels delivered, hang on, ticket four four seven two.');
+
+  expect(listValues(draft, 'deliveries')).toEqual(['Lintels delivered, ticket 4472.']);
+});
+
+test('a diary that names its own weekday keeps its figures on another day', async () => {
+  const draft = await draftDiary('Mill Lane, Monday, four roofers.');
+
+  expect(listValues(draft, 'workforce')).toEqual(['Roofers', '4']);
+});

@@ -1,8 +1,8 @@
 import { findBest, listUnique } from '../../minutes/text/collections.js';
 import { capitalizeText } from '../../minutes/text/tokens.js';
-import { containsCue, listCueMatches, replaceCues } from '../text/cues.js';
+import { containsCue, listCueMatches, replaceCues, startsWithCue } from '../text/cues.js';
 import { listContentWords } from '../text/words.js';
-import { listTemperatureReadings } from './temperatures.js';
+import { listTemperatureReadings } from './weather/temperatures.js';
 import { readVerifierWeights, verifyReadings } from './verifier/verifyReadings.js';
 
 const MAX_OTHER_WORDS = 2;
@@ -14,6 +14,7 @@ function listConditions({ todayText, siteNounCount }, hasTemperature, vocabulary
   const isAboutWeather =
     hasTemperature ||
     otherWordCount === 0 ||
+    startsWithCue(todayText, vocabulary.wind) ||
     containsCue(todayText, vocabulary.weatherTopic) ||
     (containsCue(todayText, condition) &&
       (otherWordCount < MAX_OTHER_WORDS || siteNounCount === 0));

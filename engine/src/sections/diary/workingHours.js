@@ -93,9 +93,18 @@ function findLoneTimes(mentions, vocabulary) {
       !classifyTime(first, vocabulary)
     );
   };
+  // "The mobile crane, on at 7, away at 3."
+  const describesVisitor = ({ sentence, before }) =>
+    containsCue(
+      sentence.text,
+      `(?:${vocabulary.visitingSubject}) … (?:${vocabulary.bareTimeVerb})`,
+    ) && startsWithCue(before, vocabulary.bareTimeVerb);
   return ['startTime', 'endTime'].map((fieldKey) => {
     const candidates = mentions.filter(
-      (mention) => classifyTime(mention, vocabulary) === fieldKey && !inheritsOtherSubject(mention),
+      (mention) =>
+        classifyTime(mention, vocabulary) === fieldKey &&
+        !inheritsOtherSubject(mention) &&
+        !describesVisitor(mention),
     );
     return candidates.find(followsVerb) ?? candidates[0];
   });

@@ -1,95 +1,80 @@
 import { numberOpenItems } from '../../minutes/formatDraft.js';
-import { capitalizeText } from '../../minutes/text/tokens.js';
-import { containsCue, startsWithCue } from '../text/cues.js';
-import {
-  countSharedWords,
-  findSourceSentence,
-  listCitedSentences,
-  mergeSegmentIndexes,
-} from '../text/sources.js';
-import { listContentWords, removeOpeners } from '../text/words.js';
-import { addLocation, findLocation, readLocation } from './locations.js';
+import { containsCue } from '../text/cues.js';
+import { countSharedWords, findSourceSentence, mergeSegmentIndexes } from '../text/sources.js';
+import { addLocation } from './locations.js';
+import { listObservations } from './observations.js';
 
-// How many sentences after a defect still reply to it.
-const REPLY_RANGE = 4;
-const MIN_SHARED_WORDS = 3;
+// The draft names a task's context in brackets or before a colon. A defect brings its own.
+const TASK_CONTEXT = /^.*: | \([^()]+\)$/g;
 
-function statesDefect({ text, isQuestion }, { defect, malfunction, negation, hypothetical }) {
-  if (isQuestion || containsCue(text, hypothetical)) return false;
+const getAction = ({ title }) => title.replace(TASK_CONTEXT, '');
+
+/** Finds the defect that `task` was agreed for: the one under discussion, or one that it names. */
+function findObservation({ item, source }, observations, vocabulary) {
+  if (containsCue(getAction(item), [vocabulary.paperwork, vocabulary.allDefects])) return undefined;
+  const isNamed = ({ text }) => text && countSharedWords(getAction(item), text, vocabulary) > 0;
+  const discussed = observations.find(({ discussion, sources }) =>
+    [...sources, ...discussion].includes(source),
+  );
   return (
-    containsCue(text, malfunction) || (containsCue(text, defect) && !containsCue(text, negation))
+    discussed ??
+    observations.findLast(
+      (observation) =>
+        observation.sentence.index < source.index &&
+        isNamed(observation) &&
+        containsCue(item.title, vocabulary.remedy),
+    )
   );
 }
 
-function isDefect(item, source, { sentences, vocabulary }) {
-  if (containsCue(item.title, [vocabulary.paperwork, vocabulary.allDefects])) return false;
-  return (
-    containsCue(item.title, [vocabulary.remedy, ...vocabulary.location]) ||
-    containsCue(source.text, [vocabulary.remedy, vocabulary.malfunction]) ||
-    listCitedSentences(item, sentences).some((sentence) => statesDefect(sentence, vocabulary))
-  );
+/** A list of defects has to say what is wrong, so the task's wording stands only as a remedy. */
+function composeTitle({ text }, item, vocabulary) {
+  const action = getAction(item);
+  if (!text) return item.title;
+  if (!containsCue(action, vocabulary.remedy)) return text;
+  return countSharedWords(action, text, vocabulary) > 0 && item.title.startsWith(action)
+    ? action
+    : `${text}: ${action}`;
 }
 
-/** The sentence and what follows it, up to a defect in another place. */
-function listDiscussion(sentence, { sentences, vocabulary }) {
-  const replies = sentences.slice(sentence.index + 1, sentence.index + 1 + REPLY_RANGE);
-  const endIndex = replies.findIndex(
-    (reply) => readLocation(reply.text, vocabulary) && statesDefect(reply, vocabulary),
-  );
-  return [sentence, ...(endIndex < 0 ? replies : replies.slice(0, endIndex))];
-}
-
-/** "It is loose" needs the sentence before it. The deadline is the first one given in reply. */
-function describeDefect([sentence, ...replies], { sentences, vocabulary, contractor }) {
-  const previous = sentences[sentence.index - 1];
-  const statement = removeOpeners(sentence.text, vocabulary);
-  const needsSubject =
-    previous?.speaker === sentence.speaker && startsWithCue(statement, vocabulary.pronounSubject);
-  const reply = replies.find(
+/** A defect that nobody took on is the contractor's. Its deadline is the first one given in reply. */
+function createDefect({ sentence, text, discussion }, { sentences, contractor }) {
+  const nextTurn = sentences.filter(({ turnIndex }) => turnIndex === sentence.turnIndex + 1);
+  const reply = [...discussion, ...nextTurn].find(
     ({ dueDate, isQuestion }) => dueDate?.kind === 'deadline' && !isQuestion,
   );
   return {
-    title: capitalizeText(
-      needsSubject ? `${removeOpeners(previous.text, vocabulary)}: ${statement}` : statement,
-    ),
+    title: text,
     owner: contractor ?? null,
     dueDate: reply?.dueDate.date ?? null,
     duePhrase: reply?.dueDate.text ?? null,
     agendaItemIndex: null,
-    segmentIndexes: mergeSegmentIndexes(
-      [needsSubject && previous, sentence, reply].filter(Boolean),
-    ),
+    segmentIndexes: reply?.segmentIndexes ?? [],
   };
 }
 
-/** Adds the defects that were pointed out without anyone being asked to remedy them. */
-function addStatedDefects(taskEntries, context) {
-  const { sentences, sectionSentences, vocabulary } = context;
-  const entries = [...taskEntries];
-  for (const sentence of sentences.filter((candidate) => statesDefect(candidate, vocabulary))) {
-    const discussion = listDiscussion(sentence, context);
-    const location = findLocation(sentence, context);
-    const isListed = entries.some(({ item, source }) => {
-      if (containsCue(source.text, vocabulary.allDefects)) return false;
-      const sharedWordCount = countSharedWords(item.title, sentence.text, vocabulary);
-      const isSameLocation = findLocation(source, context) === location;
-      const isReply =
-        isSameLocation &&
-        source.speaker !== sentence.speaker &&
-        listDiscussion(source, context).includes(sentence) &&
-        statesDefect(source, vocabulary);
-      return (
-        isReply ||
-        discussion.includes(source) ||
-        sharedWordCount >= (isSameLocation ? 1 : MIN_SHARED_WORDS)
-      );
-    });
-    const isDismissed = discussion.some(({ text }) => containsCue(text, vocabulary.dismissal));
-    const namesSubject = listContentWords(sentence.text, vocabulary).length > 1;
-    if (isListed || isDismissed || !namesSubject || sectionSentences.has(sentence)) continue;
-    entries.push({ item: describeDefect(discussion, context), source: sentence });
-  }
-  return entries.sort((first, second) => first.source.index - second.source.index);
+function listObservedItems(observation, tasks, context) {
+  const { vocabulary } = context;
+  const [item, ...laterItems] = tasks
+    .filter((task) => task.observation === observation)
+    .map((task) => task.item);
+  if (item) return [{ ...item, title: composeTitle(observation, item, vocabulary) }, ...laterItems];
+  const isDismissed = observation.discussion.some(({ text }) =>
+    containsCue(text, vocabulary.dismissal),
+  );
+  // A defect that is raised a second time, by a pronoun, already has its task.
+  const isRepeated =
+    observation.sources.length > 1 &&
+    tasks.some(
+      (task) =>
+        task.observation &&
+        task.source.index > observation.sentence.index &&
+        task.observation.sentence.index < observation.sentence.index &&
+        countSharedWords(getAction(task.item), observation.text, vocabulary) > 0,
+    );
+  return observation.text && !isDismissed && !isRepeated
+    ? [createDefect(observation, context)]
+    : [];
 }
 
 /** A deadline that was set for all defects applies to each that has none of its own. */
@@ -103,20 +88,47 @@ function addCommonDeadline(item, { sentences, vocabulary }) {
   return { ...item, dueDate, duePhrase, segmentIndexes: mergeSegmentIndexes([item, sentence]) };
 }
 
-/** Returns the open items of an inspection: its tasks and stated defects, with their locations. */
+/** Returns the open items of an inspection: its defects with their locations, and its other tasks. */
 export function listDefects(openItems, context) {
-  const taskEntries = openItems.map((item) => ({
-    item,
-    source: findSourceSentence(item, context) ?? context.sentences[0],
-  }));
-  // "I will certify practical completion" is the result, and no task.
-  const isTask = ({ item, source }) =>
-    !context.fieldSentences.has(source) || containsCue(item.title, context.vocabulary.remedy);
-  const items = addStatedDefects(taskEntries.filter(isTask), context).map(
-    ({ item: { number, ...item }, source }) =>
-      isDefect(item, source, context)
-        ? addCommonDeadline(addLocation(item, source, context), context)
-        : item,
+  const { sentences, fieldSentences, vocabulary } = context;
+  const observations = listObservations(context);
+  const isRemedy = ({ title }) =>
+    containsCue(title, vocabulary.remedy) && !containsCue(title, vocabulary.allDefects);
+  const completeDefect = (item, ...sources) =>
+    addCommonDeadline(addLocation(item, sources, context), context);
+  const tasks = openItems
+    .map(({ number, ...item }) => ({
+      item,
+      source: findSourceSentence(item, context) ?? sentences[0],
+    }))
+    // "I will certify practical completion" is the result, and no task.
+    .filter(
+      ({ item, source }) =>
+        !fieldSentences.has(source) || containsCue(item.title, vocabulary.remedy),
+    )
+    .filter(({ source }) => !containsCue(source.text, vocabulary.tour))
+    .map((task) => ({ ...task, observation: findObservation(task, observations, vocabulary) }));
+
+  const defects = observations.flatMap((observation) =>
+    listObservedItems(observation, tasks, context).map((item) => ({
+      source: observation.sentence,
+      item: completeDefect(
+        { ...item, segmentIndexes: mergeSegmentIndexes([item, ...observation.sources]) },
+        ...observation.sources,
+      ),
+    })),
   );
-  return numberOpenItems(items, context.meeting.sequenceNumber);
+  const otherTasks = tasks
+    .filter(({ observation }) => !observation)
+    .map(({ item, source }) => ({
+      source,
+      item: isRemedy(item) ? completeDefect(item, source) : item,
+    }));
+  const entries = [...defects, ...otherTasks].sort(
+    (first, second) => first.source.index - second.source.index,
+  );
+  return numberOpenItems(
+    entries.map(({ item }) => item),
+    context.meeting.sequenceNumber,
+  );
 }

@@ -1,47 +1,47 @@
 import { listUnique } from '../../minutes/text/collections.js';
 import { capitalizeText } from '../../minutes/text/tokens.js';
-import { containsCue, listCueMatches } from '../text/cues.js';
-import { mergeSegmentIndexes } from '../text/sources.js';
+import { containsCue, listCueMatches, replaceCues, startsWithCue } from '../text/cues.js';
+import { BRACKETED_CONTEXT, countSharedWords, mergeSegmentIndexes } from '../text/sources.js';
+import { removeOpeners } from '../text/words.js';
+import { statesDefect } from './observations.js';
 
 // For how many sentences a named room stays the location.
 const LOCATION_RANGE = 16;
 // A floor and a room.
 const MAX_LOCATION_PARTS = 2;
 
-export function readLocation(text, vocabulary) {
-  const names = listCueMatches(text, vocabulary.location).map(([name]) => capitalizeText(name));
-  return listUnique(names).slice(0, MAX_LOCATION_PARTS).join(', ');
+/** "The door to the kitchen" is not in the kitchen. */
+function readLocation({ text }, { location, doorway }) {
+  const matches = listCueMatches(
+    replaceCues(text, `(?:${doorway}) (?:${location.join('|')})`, ''),
+    location,
+  );
+  return listUnique(matches.map(([name]) => capitalizeText(name)))
+    .slice(0, MAX_LOCATION_PARTS)
+    .join(', ');
 }
 
-/** Finds the place that `sentence` names, or else the last one named on the way to it. */
-function findLocationSentence(sentence, { sentences, fieldSentences, vocabulary }) {
-  const nearest = sentences
-    .slice(Math.max(0, sentence.index - LOCATION_RANGE), sentence.index + 1)
-    .findLast(
-      (candidate) => fieldSentences.has(candidate) || readLocation(candidate.text, vocabulary),
-    );
-  return fieldSentences.has(nearest) ? undefined : nearest;
+/** Whether the inspection is in the place that `sentence` names, and not merely talks about it. */
+function entersLocation(sentence, vocabulary) {
+  return (
+    startsWithCue(removeOpeners(sentence.text, vocabulary), vocabulary.location) ||
+    containsCue(sentence.text, vocabulary.movement) ||
+    statesDefect(sentence, vocabulary)
+  );
 }
 
-export function findLocation(sentence, context) {
-  return readLocation(findLocationSentence(sentence, context)?.text ?? '', context.vocabulary);
-}
-
-/** The draft names a task's context in brackets, where a place would repeat the location. */
-function removeBracketedLocations(title, { location, inspectionDay }) {
-  return title.replace(/ \(([^()]+)\)$/, (bracketedText, content) => {
-    const parts = content
-      .split(', ')
-      .filter((part) => !containsCue(part, [...location, inspectionDay]));
-    return parts.length > 0 ? ` (${parts.join(', ')})` : '';
-  });
-}
-
-/** `source` is the sentence that `item` comes from. */
-export function addLocation(item, source, context) {
-  const sentence = findLocationSentence(source, context);
+/** Gives `item` the place that its `sources` name, or else the last one entered. */
+export function addLocation(item, sources, { sentences, fieldSentences, vocabulary }) {
+  const { index } = sources.at(-1);
+  const sentence = sentences
+    .slice(Math.max(0, index - LOCATION_RANGE), index + 1)
+    .filter((candidate) => !fieldSentences.has(candidate) && readLocation(candidate, vocabulary))
+    .findLast((candidate) => sources.includes(candidate) || entersLocation(candidate, vocabulary));
   if (!sentence) return item;
-  const location = readLocation(sentence.text, context.vocabulary);
-  const title = removeBracketedLocations(item.title, context.vocabulary);
+  const location = readLocation(sentence, vocabulary);
+  // The draft names a task's context in brackets, where the place would be repeated.
+  const title = item.title.replace(BRACKETED_CONTEXT, (text) =>
+    countSharedWords(text, location, vocabulary) > 0 ? '' : text,
+  );
   return { ...item, title, location, segmentIndexes: mergeSegmentIndexes([item, sentence]) };
 }

@@ -1,6 +1,7 @@
 import { findBest, listUnique } from '../../minutes/text/collections.js';
 import { listContentWords } from './words.js';
 
+export const BRACKETED_CONTEXT = / \([^()]+\)$/;
 const STEM_LENGTH = 5;
 const MIN_REPEATED_SHARE = 0.6;
 
@@ -14,7 +15,7 @@ export function countSharedWords(firstText, secondText, vocabulary) {
   return listStems(secondText, vocabulary).filter((stem) => stems.includes(stem)).length;
 }
 
-export function listCitedSentences(line, sentences) {
+function listCitedSentences(line, sentences) {
   return sentences.filter(({ segmentIndexes }) =>
     segmentIndexes.some((index) => line.segmentIndexes.includes(index)),
   );
@@ -22,8 +23,9 @@ export function listCitedSentences(line, sentences) {
 
 /** A drafted line cites whole segments. This finds the sentence that its wording comes from. */
 export function findSourceSentence(line, { sentences, vocabulary }) {
+  const wording = (line.title ?? line.text).replace(BRACKETED_CONTEXT, '');
   return findBest(listCitedSentences(line, sentences), ({ text }) =>
-    countSharedWords(line.title ?? line.text, text, vocabulary),
+    countSharedWords(wording, text, vocabulary),
   );
 }
 

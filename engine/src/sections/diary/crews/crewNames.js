@@ -2,31 +2,35 @@ import { capitalizeText, splitBefore } from '../../../minutes/text/tokens.js';
 import { endsWithCue, equalsCue } from '../../text/cues.js';
 import { MAX_NAME_WORDS, formatFirmName } from '../../text/firmNames.js';
 import { startsWithCapital } from '../../text/words.js';
-import { hasKind, joinTexts, listWordsAfter, listWordsBefore } from '../words/spans.js';
+import { getTextBefore, hasKind, joinTexts, listWordsAfter } from '../words/spans.js';
 
 const NAME_KINDS = ['name', 'firm', 'trade', 'own'];
 // "Mit 3 Maurern" counts the "Maurer".
 const DATIVE_ENDING = /(?<=er|eure|leute|kräfte|werke)n$/;
 const MAX_MODIFIER_COUNT = 2;
-const MAX_PREPOSITION_WORDS = 3;
 
 /** Whether an ordinary word is part of a name: "fire alarm engineers", "Delgado concrete had". */
 function isModifier(words, index, vocabulary) {
   const canModify = (word) =>
     hasKind(word, 'other', 'verb', 'weather', 'place') &&
     !equalsCue(word.norm, vocabulary.notQualifier);
-  const isOrdinary = hasKind(words[index], 'other', 'verb');
-  if (isOrdinary && equalsCue(words[index + 1].norm, vocabulary.firmSuffix)) return true;
+  const isOrdinary =
+    canModify(words[index]) ||
+    (hasKind(words[index], 'other', 'verb') && !hasKind(words[index + 1], 'trade'));
+  if (
+    isOrdinary &&
+    equalsCue(words[index + 1].norm, [vocabulary.firmSuffix, vocabulary.genericRole])
+  )
+    return true;
   if (!canModify(words[index])) return false;
   const head = listWordsAfter(words, index, MAX_MODIFIER_COUNT).find((word) => !canModify(word));
   const previous = words[index - 1];
   if (hasKind(previous, 'name', 'firm') && equalsCue(head?.norm, vocabulary.presenceVerb))
     return true;
-  const textBefore = joinTexts(listWordsBefore(words, index, MAX_PREPOSITION_WORDS));
   const hasHead =
     hasKind(head, 'trade', 'firm') ||
     equalsCue(head?.norm, [vocabulary.groupSuffix, vocabulary.workerNoun]);
-  return hasHead && !endsWithCue(textBefore, `(?:${vocabulary.placePreposition})$`);
+  return hasHead && !endsWithCue(getTextBefore(words, index), vocabulary.placePreposition);
 }
 
 /** "Smith and Jones", "Roth und Söhne". */

@@ -29,7 +29,7 @@ export function listCrewReadings(context) {
         additions,
         count: sumBy([mention, ...additions], ({ count }) => count),
         sentence: words[mention.start].sentence,
-        features: listCrewFeatures({ ...reading, proof, additions }, diary, vocabulary),
+        features: listCrewFeatures({ ...reading, proof }, words, vocabulary),
       };
     }),
   );

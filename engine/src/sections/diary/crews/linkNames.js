@@ -1,51 +1,70 @@
 import { containsCue, endsWithCue, equalsCue } from '../../text/cues.js';
-import { hasKind, joinTexts, listWordsBefore } from '../words/spans.js';
+import { getTextBefore, hasKind, joinTexts } from '../words/spans.js';
 
 const MAX_NAMES_BEFORE = 3;
 const MAX_LINK_WORDS = 14;
-const MAX_PREPOSITION_WORDS = 3;
 const LINK_KINDS = ['separator', 'common', 'group', 'person', 'masked', 'trade'];
 
 const isFirm = ({ kinds }) => kinds.includes('name') || kinds.includes('own');
 
 /** Finds the name in "4 men from Voltec" and "4 Mann Elektro". */
-function linkNameAfter(mention, { words, names }, { firmPreposition, firmPrefix }) {
+function linkNameAfter(mention, { words, names }, { firmPreposition }) {
   const name = names.find(({ start }) => start >= mention.end);
-  if (!name) return undefined;
+  if (!name) return [];
   const linkWords = words.slice(mention.end, name.start);
-  const isApposition =
+  const isLabel =
     linkWords.length === 0 &&
     mention.hasPersonNoun &&
     hasKind(words[name.end], 'separator', 'stop');
   const hasConstruction = equalsCue(joinTexts(linkWords), firmPreposition);
-  return hasConstruction || isApposition || equalsCue(joinTexts(linkWords), firmPrefix)
-    ? { name, position: 'after', linkWords, isAdjacent: true, hasConstruction }
-    : undefined;
+  return hasConstruction || isLabel
+    ? [{ name, position: 'after', linkWords, isAdjacent: true, hasConstruction }]
+    : [];
 }
 
-/** "On the drainage" and "finished the roofing" name work, and "# fitters" are another day's. */
-function canOwnCount(name, words, { placePreposition, definiteArticle }) {
-  const wordsBefore = listWordsBefore(words, name.start, MAX_PREPOSITION_WORDS, ['separator']);
-  const governor = wordsBefore.findLast(({ norm }) => !equalsCue(norm, definiteArticle));
+/** "On the drainage" and "finished the roofing" name the work, and not its crew. */
+function namesWork(name, words, { placePreposition, definiteArticle }) {
+  if (isFirm(name) || name.kinds.at(-1) !== 'firm' || hasKind(words[name.end], 'group', 'person'))
+    return false;
+  const hasArticle = equalsCue(words[name.start - 1]?.norm, definiteArticle);
+  const governor = words[name.start - (hasArticle ? 2 : 1)];
+  // Without punctuation, the word before is the name's own only after an article: "the stone cleaning".
+  const isGoverned = governor?.isCased || equalsCue(words[name.start - 2]?.norm, definiteArticle);
   const isObject =
-    hasKind(governor, 'measure') ||
-    (hasKind(governor, 'verb', 'other') &&
-      (governor.isCased || equalsCue(words[name.start - 2]?.norm, definiteArticle)));
-  const namesPeople =
-    isFirm(name) || name.kinds.at(-1) !== 'firm' || hasKind(words[name.end], 'group', 'person');
-  const isWork =
-    !namesPeople && (isObject || endsWithCue(joinTexts(wordsBefore), placePreposition));
-  return !isWork && !hasKind(words[name.start - 1], 'masked');
+    hasKind(governor, 'measure') || (isGoverned && hasKind(governor, 'verb', 'other'));
+  return isObject || endsWithCue(getTextBefore(words, name.start), placePreposition);
 }
 
-/** In "Voltec did the roof. They had 4", only the pronoun carries the name into a new sentence. */
-function hasStaffingVerb(mention, linkWords, { staffingVerb, firmPronoun }) {
-  const linkText = joinTexts(linkWords);
-  const isNewSentence = linkWords.some((word) => hasKind(word, 'stop'));
+/** The trade only describes a firm in "Voltec, the electricians, 4" and "Voltec had # fitters". */
+function describesFirm({ start, end }, words, { definiteArticle }) {
+  const [firm, separator, previous] = [3, 2, 1].map((distance) => words[start - distance]);
+  const isEnclosed = hasKind(separator, 'separator') && hasKind(words[end], 'separator');
   return (
-    endsWithCue(linkText, staffingVerb) &&
-    (!isNewSentence || mention.hasPersonNoun || containsCue(linkText, firmPronoun))
+    hasKind(previous, 'masked') ||
+    (isEnclosed && hasKind(firm, 'name') && equalsCue(previous.norm, definiteArticle))
   );
+}
+
+function describeLinkBefore(name, mention, words, vocabulary) {
+  const linkWords = words.slice(name.end, mention.start);
+  const [linkText, lastWord] = [joinTexts(linkWords), linkWords.at(-1)];
+  const isAdjacent =
+    linkWords.every((word) => hasKind(word, ...LINK_KINDS)) &&
+    !equalsCue(lastWord?.norm, vocabulary.addition);
+  // In "Voltec did the roof. They had 4", the pronoun carries the name into a new sentence.
+  const keepsSubject =
+    !linkWords.some((word) => hasKind(word, 'stop')) ||
+    mention.hasPersonNoun ||
+    containsCue(linkText, vocabulary.firmPronoun);
+  return {
+    name,
+    position: 'before',
+    linkWords,
+    isAdjacent,
+    hasConstruction: keepsSubject && endsWithCue(linkText, vocabulary.staffingVerb),
+    hasListLink:
+      isAdjacent && (!hasKind(lastWord, 'common') || equalsCue(lastWord.norm, vocabulary.listLink)),
+  };
 }
 
 /** Finds the names in "Voltec had 4" and "Voltec were on the roof with 4 men". */
@@ -54,52 +73,55 @@ function linkNamesBefore(mention, diary, vocabulary) {
   const takenNames = mentions
     .filter(({ start }) => start < mention.start)
     .slice(-MAX_NAMES_BEFORE)
-    .flatMap((earlier) => [earlier.countedName, linkNameAfter(earlier, diary, vocabulary)?.name]);
-  // Without punctuation, a name may only seem taken: "until 5 the roofers had 4", "week 3 tilers 6".
-  const isAvailable = ({ name, linkWords }) =>
-    (linkWords.length > 0 || !mention.countedName || !takenNames.includes(name)) &&
-    (!takenNames.includes(name) ||
-      !linkWords.some(
-        (word) => hasKind(word, 'separator', 'stop') || equalsCue(word.norm, vocabulary.addition),
-      ));
+    .flatMap((earlier) => [
+      earlier.countedName,
+      linkNameAfter(earlier, diary, vocabulary)[0]?.name,
+    ]);
+  // Without punctuation, a name may only seem taken: "week 3 tilers 6", "they did 9 tilers had 6".
+  const endsEntry = (word) =>
+    hasKind(word, 'separator', 'stop') || equalsCue(word.norm, vocabulary.addition);
+  const isTaken = ({ name, linkWords }) =>
+    takenNames.includes(name) &&
+    (linkWords.length > 0 ? linkWords.some(endsEntry) : mention.countedName);
+  const hasOwnCount = ({ linkWords }) =>
+    hasKind(
+      linkWords.find((word) => !hasKind(word, 'separator')),
+      'number',
+    );
   return names
     .filter(({ end }) => end <= mention.start && mention.start - end <= MAX_LINK_WORDS)
-    .filter((name) => canOwnCount(name, words, vocabulary))
+    .filter(
+      (name) => !namesWork(name, words, vocabulary) && !describesFirm(name, words, vocabulary),
+    )
     .slice(-MAX_NAMES_BEFORE)
-    .map((name) => {
-      const linkWords = words.slice(name.end, mention.start);
-      return {
-        name,
-        position: 'before',
-        linkWords,
-        isAdjacent:
-          linkWords.every((word) => hasKind(word, ...LINK_KINDS)) &&
-          !equalsCue(linkWords.at(-1)?.norm, vocabulary.addition),
-        hasConstruction: hasStaffingVerb(mention, linkWords, vocabulary),
-      };
-    })
-    .filter(isAvailable);
+    .map((name) => describeLinkBefore(name, mention, words, vocabulary))
+    .filter((link) => !isTaken(link) && (link.hasConstruction || !hasOwnCount(link)));
+}
+
+/** Without capitals, only a construction or a firm's word tells "hale 9 roofers" from "thunder 9 roofers". */
+function mayEmployTrade({ name, hasConstruction }, words) {
+  const isMarked = hasConstruction || words[name.start].isCased || name.kinds.includes('firm');
+  return isMarked && (isFirm(name) || !name.kinds.includes('trade'));
 }
 
 /**
- * Lists the names that `mention` may belong to, as `{ name, position, linkWords, isAdjacent,
- * hasConstruction }`. A construction is a phrase that gives a crew's size: "had 4", "4 from".
+ * Lists the names that `mention` may belong to, with their `position` and `linkWords`. A
+ * construction gives a crew's size ("had 4", "4 from"), and a list link only joins ("today 4").
  */
 export function linkNames(mention, diary, vocabulary) {
   const { countedName } = mention;
-  const isRole = equalsCue(countedName?.text, [vocabulary.genericRole, vocabulary.supportingRole]);
   const links = [
     ...linkNamesBefore(mention, diary, vocabulary),
-    linkNameAfter(mention, diary, vocabulary),
-  ]
-    .filter(Boolean)
-    .filter(({ name }) => !countedName || isRole || !name.kinds.includes('trade') || isFirm(name));
+    ...linkNameAfter(mention, diary, vocabulary),
+  ];
+  if (!countedName) return links;
+  const countedLink = { name: countedName, position: 'counted', linkWords: [], isAdjacent: true };
+  if (!equalsCue(countedName.text, [vocabulary.genericRole, vocabulary.supportingRole])) {
+    return [...links.filter((link) => mayEmployTrade(link, diary.words)), countedLink];
+  }
   // In "Voltec had 2 fitters", the firm names the crew better than the role does.
-  const hasOwner =
-    isRole &&
-    links.some(
-      ({ name, isAdjacent, hasConstruction }) => isFirm(name) && isAdjacent && hasConstruction,
-    );
-  if (!countedName || hasOwner) return links;
-  return [...links, { name: countedName, position: 'counted', linkWords: [], isAdjacent: true }];
+  const hasFirm = links.some(
+    (link) => isFirm(link.name) && link.isAdjacent && link.hasConstruction,
+  );
+  return hasFirm ? links : [...links, countedLink];
 }

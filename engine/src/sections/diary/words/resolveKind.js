@@ -1,11 +1,10 @@
 import { endsWithCue, equalsCue } from '../../text/cues.js';
 import { findKnownFirm } from '../../text/firmNames.js';
 import { isListedName } from './dictionary.js';
-import { hasKind, joinTexts, listWordsBefore } from './spans.js';
+import { getTextBefore, hasKind } from './spans.js';
 
 const CAPITALIZED_WORD = /^\p{Lu}./u;
 const ORDINARY_KINDS = ['weather', 'temperature', 'place', 'verb', 'other'];
-const MAX_DETERMINER_WORDS = 3;
 
 const isCapitalized = (word) => Boolean(word?.isCased) && CAPITALIZED_WORD.test(word.text);
 
@@ -29,8 +28,7 @@ function isUsedAsName([previous, word, next], context) {
 function isUsedAsNoun(words, index, { nounDeterminer, placePreposition, hasCapitalNouns }) {
   if (words[index].isCased && !isCapitalized(words[index])) return true;
   if ((words[index].isCased && !hasCapitalNouns) || hasKind(words[index + 1], 'firm')) return false;
-  const textBefore = joinTexts(listWordsBefore(words, index, MAX_DETERMINER_WORDS));
-  return endsWithCue(textBefore, `(?:${nounDeterminer}|${placePreposition})$`);
+  return endsWithCue(getTextBefore(words, index), [nounDeterminer, placePreposition]);
 }
 
 /** A plural, or a word of the tagger's larger vocabulary, is a name only where it acts as one. */

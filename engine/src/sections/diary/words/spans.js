@@ -1,5 +1,8 @@
 // A span is `{ start, end }`: indexes into the result of `classifyWords`, with `end` exclusive.
 
+const PHRASE_WORD_COUNT = 7;
+
+/** The edges of the diary count as the kind `stop`. */
 export const hasKind = (word, ...kinds) => kinds.includes(word?.kind ?? 'stop');
 export const joinTexts = (words) => words.map(({ text }) => text).join(' ');
 
@@ -24,4 +27,12 @@ export function getSurroundingText(words, index, maxCount, boundaryKinds) {
     words[index],
     ...listWordsAfter(words, index, maxCount, boundaryKinds),
   ]);
+}
+
+export function getTextBefore(words, index) {
+  return joinTexts(listWordsBefore(words, index, PHRASE_WORD_COUNT, ['separator']));
+}
+
+export function getTextAfter(words, index, boundaryKinds = ['separator']) {
+  return joinTexts(listWordsAfter(words, index, PHRASE_WORD_COUNT, boundaryKinds));
 }

@@ -7,7 +7,7 @@ export const condition =
 export const ambiguousCondition =
   'trocken|nass|feucht|trüb|~kalt|kühl|eisig|mild|warm|heiß|schwül|~wind';
 export const airCondition =
-  '~kalt|kühl|frisch|eisig|mild|warm|heiß|schwül|~hitze|(?:kalt|kält|warm|wärm|heiß|mild|klar|kühl|frisch)(?:e[rnms]?|e?sten)|klar|grau|diesig|dunst~|reif|föhn~|himmel|freundlich|angenehm|herrlich|glatt|schüttet|schön(?:e[rs])?';
+  '~kalt|kühl|frisch|eisig|mild|warm|heiß|schwül|~hitze|(?:kalt|kält|warm|wärm|heiß|mild|klar|kühl|frisch)(?:e[rnms]?|e?sten)|klar|grau|diesig|dunst~|reif|föhn~|himmel|freundlich|angenehm|herrlich|glatt|schüttet|schön(?:e[rs])?|drückend|donner|~reif|glatteis|tauwetter';
 export const conditionPrefix =
   'kein|nicht|(?:leicht|stark|streng|kräftig|dicht|einzeln|vereinzelt|anhaltend)(?:e[rnms]?)?|teils|teilweise|zeitweise|überwiegend|meist|sehr|später|danach|morgens|vormittags|mittags|nachmittags';
 export const conditionSuffix =
@@ -26,7 +26,7 @@ export const material =
 export const timePrefix = 'um|gegen|ab|seit|windstärke';
 export const temperatureChange =
   'tagsüber|nachts|~mittags?|später|maximal|minimal|(?:ge)?stieg(?:en)?|gefallen|hoch|rauf|runter|steigend|fallend';
-export const temperatureWord = `${temperatureChange}|spitze|werte|tagesverlauf|anfangs|mehr|immerhin|knapp|fast|höchstens|vielleicht|sogar|nacht|frühe|sonnenaufgang|zuletzt|drüber|gehabt|erreicht|gemessen|geworden|gerade|bereits|kaum|geklettert|mild|warm|kalt|heiß|bestenfalls|höchste|tiefste`;
+export const temperatureWord = `${temperatureChange}|spitze|werte|tagesverlauf|anfangs|mehr|immerhin|knapp|fast|höchstens|vielleicht|sogar|nacht|frühe|sonnenaufgang|zuletzt|drüber|gehabt|erreicht|gemessen|geworden|gerade|bereits|kaum|geklettert|mild|warm|kalt|heiß|bestenfalls|höchste|tiefste|danach|~höchstens`;
 export const lowMarker = 'tiefst~|minim~|morgens?|früh|nachts?';
 export const startOfDay =
   'frühe|~beginn|anfangs?|ankunft|sonnenaufgang|als ich (?:an)?kam|um [4-9](?::\\d+)?(?! ?°| grad)|mitternacht|auf(?:schließen|sperren)';
@@ -51,7 +51,7 @@ export const timeSuffix = 'uhr';
 export const workStart =
   '(?:arbeits|schicht|bau|dienst)?beginn|anfang|ange?fangen|beg[oa]nnen|(?:ge)?start(?:et)?|los(?:gelegt|gegangen)?|aufgemacht|ersten? (?:war|kam)(?:en)?|ab(?= (?:auf der baustelle|vor ort|gearbeitet))|auf(?:gesperrt|sperren|geschlossen|schließen)|aufgenommen';
 export const workEnd =
-  '(?:arbeits|schicht|dienst)?(?:ende|schluss)|feierabend|endeten?|abgeschlossen|vom hof|abgebrochen|abgerückt|(?:zu|dicht)gemacht|letzten? (?:ging|war|ist|sind)(?:en)?|aufgehört|beendet|(?:ein|zusammen)gepackt|zugesperrt|gearbeitet(?: wurde| haben wir)? bis|bis(?= gearbeitet)';
+  '(?:arbeits|schicht|dienst)?(?:ende|schluss)|feierabend|endeten?|abgeschlossen|vom hof|abgebrochen|abgerückt|(?:zu|dicht)gemacht|letzten? (?:ging|war|ist|sind)(?:en)?|aufgehört|beendet|(?:ein|zusammen)gepackt|zugesperrt|gearbeitet(?: wurde| haben wir)? bis|bis(?= gearbeitet)|alle (?:raus|weg)';
 
 export const measure =
   'stunden?|tage?|tonnen?|~meter|[cm]m|paletten?|minuten|prozent|wochen?|monaten?|tagen|kubik|liter|kilo|sack|säcke|rollen|pakete|bund|fuhren?|stück|m|mal|kanister|eimer';
@@ -66,7 +66,7 @@ export const adverb =
 export const definiteArticle = 'der|die|unsere?';
 export const singleArticle = 'ein(?:e[mnr]?)?';
 export const firmPreposition =
-  '(?:(?:vor ort|da|hier|heute|waren|kamen) )*(?:vo[nm](?: de[rmn])?(?: firma| fa\\.)?|der firma)|(?:hatte|stellte)(?: die firma)?';
+  '(?:(?:vor ort|da|hier|heute|waren|kamen) )*(?:vo[nm](?: de[rmn])?(?: firma| fa\\.)?|der firma)|(?:hatte|stellte)(?: die firma)?|firma|fa\\.';
 export const presenceVerb = 'hatten?|hat|mit|war(?:en)?|ist|sind|kam(?:en)?|(?:rückte|stellte)n?';
 export const staffingVerb =
   '(?:hatten?|hat|stellten?|schickten?|war(?:en)?|sind|kamen|mit)(?: (?:es|wir|heute|nur|noch|wieder|auch))*';
@@ -90,11 +90,11 @@ export const ownStaff = 'eigene[mnrs]?|eigenpersonal';
 export const ownStaffName = 'Eigenes Personal';
 export const total = 'insgesamt|gesamt~|zusammen|summe|macht';
 export const notAttendance =
-  'brauch~|benötig~|soll~|müss~|erwart~|~gefordert|angekündigt|(?:zugesagt|versprochen|geplant|vereinbart|vorgesehen) (?:war|sind|hatte)~|krank~|fehl(?:t|en|ten?)|zu wenig|~verletz~|geschnitten|gestürzt|umgeknickt|nach hause|heim~|waren (?:zugesagt|versprochen|geplant)|unterwiesen|ohne|besuch~|ermahnt|nicht (?:gekommen|erschienen|da)|abgesagt|bestellt|(?:unter|ein)weisung|kommen|feuerwehr|will|woll(?:en|ten?)|wurden? ~geliefert|~(?:gemeinde|stadt)rat|anwohner~|studenten|(?:zu|an)ge(?:schaut|sehen|guckt)|rundgang|~(?<!ges|\\bs)amt|~behörde|berufsgenossenschaft|eingeplant|davon ein|(?:mann|leute) (?:standen|warteten)|beschwert|polizei|besichtig~|verlangt|kalkuliert|~versicherung|nötig|warten auf ein~|angeboten|von der bank';
+  'brauch~|benötig~|soll~|müss~|erwart~|~gefordert|angekündigt|(?:zugesagt|versprochen|geplant|vereinbart|vorgesehen) (?:war|sind|hatte)~|krank~|fehl(?:t|en|ten?)|zu wenig|~verletz~|geschnitten|gestürzt|umgeknickt|nach hause|heim~|waren (?:zugesagt|versprochen|geplant)|unterwiesen|ohne|besuch~|ermahnt|nicht (?:gekommen|erschienen|da)|abgesagt|~bestellt|storniert|verschoben|(?:unter|ein)weisung|kommen|feuerwehr|will|woll(?:en|ten?)|wurden? ~geliefert|~(?:gemeinde|stadt)rat|anwohner~|studenten|(?:zu|an)ge(?:schaut|sehen|guckt)|rundgang|~(?<!ges|\\bs)amt|~behörde|berufsgenossenschaft|eingeplant|davon ein|(?:mann|leute) (?:standen|warteten)|beschwert|polizei|besichtig~|verlangt|kalkuliert|~versicherung|nötig|warten auf ein~|angeboten|von der bank|~(?:besprechung|termin|gespräch|begehung|telefonat) mit';
 
 export const addition = 'und|plus|sowie';
 export const origin = 'vo[nm]';
-export const weatherDuration = `(?:um|gegen|ab|seit) (?:etwa|circa|ungefähr)|(?:${condition}) (?:von|bis|zwischen)(?: etwa| circa| ungefähr| so)?(?: [\\d:]+ \\p{L}+)?|(?:ge)?arbeite[nt] \\p{L}+`;
+export const weatherDuration = `(?:um|gegen|ab|seit) (?:etwa|circa|ungefähr)|(?:${condition}) (?:von|bis|zwischen)(?: etwa| circa| ungefähr| so| fast| knapp| kurz| nach| vor)*(?: [\\d:]+ \\p{L}+)?|(?:ge)?arbeite[nt] \\p{L}+`;
 export const highMarker = 'höchst~|maxim~|~mittags?|tagsüber|ganzen tag|bis \\d+ grad';
 export const notCountSuffix = 'ist|wurde|wird|läuft|bis|fertig|mehr';
 export const windSpeed = `(?:~böen|windgeschwindigkeit|~feuchte|~feuchtigkeit)${hedge}|wind (?:bis|mit)`;
@@ -102,7 +102,7 @@ export const degreeRangeEnd = `(?:bis|und|auf)${hedge} -?[\\d,]+ (?:${degreeUnit
 export const temperaturePrefix = `(?:(?:${temperatureWord}|${dayPart}|${temperatureTopic}|${outdoors}|min|max|tiefstens|morgen|am tag|heute|nachher|zeigte|abends|schluss|(?:war(?:e?n)?|wurden|ging) es)(?: (?:von|zwischen|als|wie|lag(?:en)?|war|zeigte|heute|langsam))*${hedge}(?: -?\\d+ (?:bis|und))?|(?:-\\d+|${degreeUnit}|${condition}) (?:bis|und|dann)|über|plus|uhr dann|\\d hatten wir)${hedge}`;
 export const temperatureSuffix = `${temperatureWord}|${dayPart}|im schatten|am tag|in der spitze|um \\d+|bis -\\d+|heute (?:früh|morgen)|gegen mittag`;
 export const until = 'bis';
-export const extreme = 'min|max|(?:tiefst|höchst)wert';
+export const extreme = 'min|max|(?:tiefst|höchst)wert|(?:min|max)im(?:al|um)';
 export const indoors = 'drin(?:nen)?$|~b[oö]gen|~winkel|~neigung|gefälle|vorlauf';
 export const identifierPrefix =
   '(?<![ai]m |de[mr] )(?:haus|ebene|wohnung|achse|abschnitt|feld|woche|nummer)';
@@ -110,3 +110,5 @@ export const timeRangeEnd = 'bis \\d+(?::\\d+| uhr)';
 export const objectPronoun = 'denen';
 export const sequence = 'und|dann|aber|nur|so|um die|wohl';
 export const listLink = 'heute|nur|alle|noch|wieder|da|also|ort|etwa|circa';
+export const visitingSubject = '~kran|~pumpe|lkw|statiker|architekt~|bauherr~|prüfer';
+export const bareTimeVerb = 'abgerückt|vom hof';

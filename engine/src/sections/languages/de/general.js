@@ -45,7 +45,7 @@ export const otherDay =
 export const comparison = 'als|wie|seit|von|vom|wie am|als am';
 export const statementOpener = 'waren|war|hatten?|soll(?:en)?|wird|werden|komm(?:t|en)|sind|ist';
 export const exclusion =
-  '(?:nicht|statt|anstatt|davon(?! \\d+ vo[nm] )|darunter|gefühlte?)(?: mit| der)?(?: zugesagten| geplanten| üblichen)?';
+  '(?:(?<!(?:ging|geht|kamen|kam|natürlich|leider|noch|gar|bestimmt) )nicht|statt|anstatt|davon(?! \\d+ vo[nm] )|darunter|gefühlte?)(?: mit| der)?(?: zugesagten| geplanten| üblichen)?';
 
 export const opener = 'also|gut|ja|okay|und|ach|genau|jedenfalls|vorab|so,';
 export const headingSuffix = 'heute|im einsatz|vor ort';
@@ -68,7 +68,7 @@ export const isTradeFirst = true;
 export const firmPrefix = 'firma|fa\\.?|kolonne';
 export const firmPartner = 'söhne|sohn|partner|co';
 export const firmWord =
-  '\\p{L}{3,}(?<!auf|ein|neu|alt|ver|über|unter|vor|zwischen)bau|~(?:\\p{L}firma|technik|\\p{L}kolonne|\\p{L}trupp|\\p{L}truppe|\\p{L}partie|\\p{L}team|dienst|service|reinigung|\\p{L}{3}(?<!ab|ver)sicherung|\\p{L}{3}montage|(?:beton|schadstoff|asbest|kanal)sanierung|\\p{L}pflege|\\p{L}{4}betrieb|verleih|räumung|unternehm~|erei)|(?:blitz|brand|korrosions|bauten|sonnen|holz)schutz|gebrüder|abbruch|lüftung|abdichtung|markierung|vermessung|schalung|bewehrung|photovoltaik|erdung|stadtwerken?|logistik|tga|hls|hkls?|wdvs|(?:innen|außen)putz|bau|galabau|elektro|sanitär|heizung|estrich|bedachungen|söhne';
+  '\\p{L}{3,}(?<!auf|ein|neu|alt|ver|über|unter|vor|zwischen)bau|~(?:\\p{L}firma|technik|\\p{L}kolonne|\\p{L}trupp|\\p{L}truppe|\\p{L}partie|\\p{L}team|dienst|service|reinigung|\\p{L}{3}(?<!ab|ver)sicherung|\\p{L}{3}montage|(?:beton|schadstoff|asbest|kanal)sanierung|\\p{L}pflege|\\p{L}{4}betrieb|\\p{L}verleih|räumung|unternehm~|erei)|(?:blitz|brand|korrosions|bauten|sonnen|holz)schutz|gebrüder|abbruch|lüftung|abdichtung|markierung|vermessung|~schalung|bewehrung|photovoltaik|erdung|stadtwerken?|logistik|tga|hls|hkls?|wdvs|(?:innen|außen)putz|bau|galabau|elektro|sanitär|heizung|estrich|bedachungen|söhne';
 export const person =
   'mann|männern?|leut(?:en?)?|person(?:en)?|(?:mit)?arbeitern?|~kräften?|beschäftigten?|kollegen|jungs|burschen|von uns';
 
@@ -76,7 +76,7 @@ export const hasCompounds = true;
 export const inflections = ['', 'e', 'n', 'en', 's', 'es', 'em', 't', 'te', 'ten', 'st'];
 // Endings that mark an ordinary word, and endings that mark a surname.
 export const derivedForm =
-  '\\p{L}{4,}(?:ung(?:en)?|[hk]eit(?:en)?|tion(?:en)?|(?:lich|isch|ig|iert|bar)(?:e[mnrs]?)?|ieren|weise|zehnte[nr]?|igste[nr]?)|~ge\\p{L}{3,}t|(?:ver|be|ent|zer)\\p{L}{3,}(?:ert|elt)|(?:an|ab|auf|aus|ein)?ge\\p{L}{3,}en|~(?:hundert|tausend)~';
+  '\\p{L}{4,}(?:ung(?:en)?|[hk]eit(?:en)?|tion(?:en)?|(?:lich|isch|ig|iert|bar|end)(?:e[mnrs]?)?|ieren|weise|zehnte[nr]?|igste[nr]?)|~ge\\p{L}{3,}t|(?:ver|be|ent|zer)\\p{L}{3,}(?:ert|elt)|(?:an|ab|auf|aus|ein)?ge\\p{L}{3,}en|~(?:hundert|tausend)~';
 export const surnameForm =
   '\\p{L}{2,}(?:mann|m[ae][iy]er|berger|inger|bach|dorf|hofer|hauser|heimer|egger|huber|ski|witz)|hartung|hornung';
 export const verbForm =
@@ -92,3 +92,11 @@ export const dayPreposition = 'am|ab|bis|seit|nächsten|letzten';
 export const pluralForm = '\\p{L}{3,}(?:eln|ern|chen)';
 export const hasTaggerVocabulary = false;
 export const singularForm = '~(?:eur|ist|ling|polier|mann)';
+// These contain the cue of a section that they do not belong in.
+export const falseCue = 'kam(?:en)? (?:die sonne|regen|wind)';
+export const abandonedPlan = 'hieß es (?:erst|zuerst|zunächst)|(?:erst|zuerst|zunächst) hieß es';
+export const followUpOpener = 'das|dafür|da muss';
+export const openDetail = 'keine ahnung, wer|(?:tag|termin|datum) … nicht genannt';
+// What a speaker says while looking something up.
+export const fumbling =
+  '(?<!im )moment(?: mal)?|warte mal|wo ist (?:der|die|das) \\p{L}+|lass mich schauen';

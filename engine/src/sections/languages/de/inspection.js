@@ -14,7 +14,7 @@ export const years = 'jahr(?:en?)?';
 export const months = 'monat(?:en?)?';
 
 const ROOM =
-  '(?!zeitraum|spielraum)~(?:raum|zimmer|küche|flur|keller|halle|garage|eingang|fassade|terrasse)|(?:\\p{L}+-)?wc|~toiletten?|~bad|diele|foyer|garderobe|windfang|treppenhaus|büro|balkon|(?:flach|vor)?dach|(?:innen)?hof|garten|(?:nord|süd|ost|west)seite|(?:sanitär|eingangs|außen)bereich';
+  '(?!zeitraum|spielraum)~(?:raum|zimmer|küche|flur|keller|halle|garage|eingang|fassade|terrasse)|(?:\\p{L}+-)?wc|~toiletten?|~bad|diele|foyer|garderobe|windfang|treppenhaus|büro|balkon|rampe|stellplatz|loggia|dachboden|(?:flach|vor)?dach|(?:innen)?hof|garten|(?:nord|süd|ost|west)seite|(?:sanitär|eingangs|außen)bereich';
 const QUALIFIER =
   '(?:erst|zweit|dritt|viert|ober|unter|vorder|hinter|groß|klein|link|recht|nördlich|südlich|östlich|westlich)e[nrs]?';
 export const location = [
@@ -22,16 +22,34 @@ export const location = [
   '(?:wohnung|haus|ebene|bauteil) (?:\\d+|[a-h])',
 ];
 export const defect =
-  '(?:haar)?risse?|~gerissen|macken?|abgeschlagen~|kratzer|[vz]erkratzt|abgeplatzt|abplatzung~|dellen?|~flecke?n?|undicht|tropft|locker|lose|wackelt|fehlt|fehlen|kaputt|defekt|beschädigt|uneben|klemmt|schleift|hohl|(?:nächster|weiterer) mangel';
+  '(?:haar)?risse?|~gerissen|macken?|abgeschlagen~|kratzer|[vz]erkratzt|abgeplatzt|abplatzung~|dellen?|~flecke?n?|undicht|tropft|locker|lose|wackelt|fehlt|fehlen|kaputt|defekt|beschädigt|uneben|klemmt|schleift|hohl|(?:nächster|weiterer) mangel|verbeult|beulen?|porös|gebrochen|gesprungen|schief|krumm|verzogen|verbogen|klappert|quietscht|knarrt|flackert|hakt|lösen? sich|löst sich|blättert|blasen|fleckig|verschmutzt|verfärbt|~gerostet|rostet|verstopft|vertauscht|ist tot|abgesackt|hohlstellen?|schimmel|lunker|kiesnest~|pfützen?|steht (?:das )?wasser|(?:ist|sind) zu (?:niedrig|hoch|kurz|schmal|eng|steil|klein|breit)|zu wenig gefälle|falsch (?:herum|eingebaut|montiert|angeschlagen)|ein loch|schwergängig|eingerissen|splittert';
 export const malfunction =
-  '(?:schließt|öffnet|funktioniert|rastet)(?: ~)? nicht|nicht (?:dicht|versiegelt|befestigt|gestrichen|angeschlossen|verfugt|gehalten)|(?:naht|fuge) … offen';
+  '(?:schließt|öffnet|funktioniert|rastet|leuchtet|heizt|spült)(?: ~)? nicht|fällt nicht ins schloss|läuft nicht (?:ab|an)|nicht (?:dicht|versiegelt|befestigt|gestrichen|angeschlossen|verfugt|gehalten|hochgezogen|gedämmt|beschriftet|montiert|verklebt|abgedichtet|im lot|bündig|waagerecht)|(?:naht|fuge) … offen';
 export const remedy =
-  'neue?[nrs]?|~bessern|~tauschen|nach(?:arbeiten|stellen|ziehen|streichen)|einstellen|erneuern|ersetzen|reparieren|beseitigen|abdichten|befestigen|montieren|reinigen';
+  'neue?[nrs]?|~bessern|~tauschen|nach(?:arbeiten|stellen|ziehen|streichen)|einstellen|erneuern|ersetzen|reparieren|beseitigen|abdichten|befestigen|montieren|reinigen|~wechseln|richten|~fräsen|anklemmen|~schrauben|korrigieren|~gleichen|~streichen';
 export const dismissal =
-  'kein mangel|(?:in|innerhalb) der toleranz|(?:schon|bereits) (?:behoben|erledigt)';
+  'kein mangel|(?:in|innerhalb) der toleranz|(?:schon|bereits) (?:behoben|erledigt)|haben wir (?:\\p{L}+ )?(?:gestern|schon|letzte woche)|bleibt (?:so|drin)|euro minderung';
 export const paperwork =
-  '~schicken|~senden|~reichen|~unterlagen|~bescheinigung~|~nachweis~|~pläne|~rechnung|dokumentation|~protokoll~|~anleitung~|~liste';
+  '~schicken|~senden|~reichen|~unterlagen|~bescheinigung~|~nachweis~|~pläne|~plan|~erklärung|~rechnung|dokumentation|~protokoll~|~anleitung~|~liste';
 export const allDefects =
   '(?:alle|aller|sämtliche|sämtlicher|die|der) (?:\\p{L}+ )?mängel|mängelbeseitigung|für alles';
 export const pronounSubject =
-  '(?:der|die|das|er|sie) (?:ist|sind|hat|fehl(?:t|en)|klemmt|wackelt|schleift|schließt|tropft)';
+  '(?:der|die|das|er|sie) (?:ist|sind|hat|fehl(?:t|en)|klemmt|wackelt|schleift|schließt|tropft|fällt|splittert|klappert|quietscht|hakt|flackert)';
+export const earlierVisit =
+  'war(?:en)? … (?:letzte woche|letzten mal|vorbegehung|neulich|damals)|^hier war|(?:letzte woche|letzten mal) war(?:en)?';
+export const personalMatter =
+  'meine? (?:\\p{L}+ )?(?:brille|handy|auto|akku|stift|kamera|lampe|knie|rücken|fuß)';
+export const defectOpener = 'und|außerdem|dann|nächster|weiterer|auch';
+export const replyOpener = 'ja|ah|ach|stimmt|da|das|mhm';
+export const doorway = '~(?:tür|türen|wand|durchgang)(?: hier)? zu[mr]';
+export const movement =
+  'fangen wir|weiter|jetzt|dann|nächste[rs]?|gehen wir|wir (?:sind|gehen|stehen)|hier|^im|^in der';
+
+// Each `[cue, replacement]` turns a spoken defect into a written one: "The blind, it is torn, look".
+export const defectRules = [
+  ['(\\S+), na, (\\S+)', '$1 $2'],
+  ['(\\S+), (?:tatsächlich|sehen sie|schauen sie)$', '$1'],
+  ['^(?:(?:ah|mhm|moment|hm|dann(?: gleich)?(?: hier)?|entschuldigung),? )+(\\S+)', '$1'],
+  ['^((?:der|die|das) [^,]+), (?:der|die|das) (ist|sind|hat|haben|fehlen|\\p{L}+t)', '$1 $2'],
+];
+export const tour = 'fangen wir … an|wir gehen von';

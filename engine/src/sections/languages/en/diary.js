@@ -7,11 +7,11 @@ export const condition =
 export const ambiguousCondition =
   '(?:dry|wet|damp|clear|bright|fine(?= (?:day|and|all|weather))|(?<=weather(?: was| is|[,:])? )fine|dull|grey|cold|chilly|freezing|icy|mild|warm|hot|humid|calm|sun|winds?|shower)(?! works?| lining| water| stores?| rooms?| riser| box)';
 export const airCondition =
-  'hot|cold|chilly|freezing|mild|warm|humid|muggy|scorch~|swelter~|bitter|nippy|raw|cool|frost|baltic|roasting|boiling|sun|lovely|glorious|beautiful|bright|(?:dry|wet|dull|grey|clear|damp)(?=,| and| day)|perishing|dreich|parky|nithering|mizzl~|smirr|blustery|blowy|squall~|stinker|scorcher|balmy|crisp|arctic|frozen|thunder~|downpours?|sky|skies|haz[ey]|murky|gloomy|breeze|(?:cold|warm|mild|hott)e(?:r|st)|nice|pleasant';
+  'hot|cold|chilly|freezing|mild|warm|humid|muggy|scorch~|swelter~|bitter|nippy|raw|cool|frost|baltic|roasting|boiling|sun|lovely|glorious|beautiful|bright|(?:dry|wet|dull|grey|clear|damp)(?=,| and| day)|perishing|dreich|parky|nithering|mizzl~|smirr|blustery|blowy|squall~|stinker|scorcher|balmy|crisp|arctic|frozen|thunder~|downpours?|sky|skies|haz[ey]|murky|gloomy|breeze|(?:cold|warm|mild|hott)e(?:r|st)|nice|pleasant|stifling|sticky';
 export const conditionPrefix =
   'no|not|light|heavy|hard|strong|high|thick|steady|persistent|scattered|occasional|odd|some|partly|mostly|mainly|very|bitterly|then';
 export const conditionSuffix =
-  'spells|later|at first|all day|on and off|overnight|(?:in the|this|all) (?:morning|afternoon)|(?:until|till|after|from) (?:\\d+(?::\\d+)?(?! degrees| to)|lunch|noon|midday)';
+  'spells|later|at first|all day|on and off|overnight|(?:in the|this|all) (?:morning|afternoon)|(?:until|till|after|from) (?:\\d+(?::\\d+)?(?! degrees| to)|lunch|noon|midday)|(?<=winds? )(?:light|strong|moderate)';
 
 export const outdoors =
   'outside|outdoors?|ambient|air temp~|thermometer(?! in)|shade|(?:on|in) the (?:van|car|truck|dash~|gauge|phone|yard|compound|sun)|at the gate|(?:van|car|truck|dash~|phone|app) (?:said|reckoned|told|had|gave|show~|read~|was (?:say|show|read)ing)|the mercury';
@@ -29,7 +29,7 @@ export const temperatureChange =
   '(?:up|down) to|ris(?:ing|en)|rose|(?:climb|dropp|reach|peak|warm|topp)(?:ed|ing)|falling|fell|above|it got to';
 export const temperatureWord = `${temperatureChange}|first|thing|overnight|later|early|max|min|high|low|tops|maybe|barely|(?:cold|warm|hott|high|low)est|arrival|mid|best|peak|top|nearly|already|almost|touch~|pushing|nudg~|managed|crept|struggled|never|once|better|saw|seen|get|made|much|most|warmer|higher|hit|mild|warm|cold|hot|cooler|colder`;
 export const lowMarker =
-  'lows?|lowest|min|minimum|morning|overnight|night|first thing|dawn|early|down to';
+  'lows?(?! cloud| tide| water| sun)|lowest|min|minimum|morning|overnight|night|first thing|dawn|early|down to';
 export const startOfDay =
   'sun[ -]?(?:up|rise)|daybreak|first light|breakfast|start(?:ed)?|arrival|(?:i|we) arrived|unlocked|(?:got|came|pulled) (?:in|here|there)|opened up|at [4-9](?::\\d+)?(?! ?°| degree)|midnight';
 export const dayPart =
@@ -52,7 +52,7 @@ export const timeSuffix = "[ap]\\.?m\\.?|o'clock|hours";
 export const workStart =
   'start~|began|commenced|kick(?:ed)?[ -]?off|(?:clocked|signed|booked) (?:on|in)|g[eo]t (?:there|here|in|going|cracking|under ?way)|first (?:man |one |1 )?in|open(?:ed)?|unlocked|arrived|on site$|(?:on site|in|here|on) (?:at|from|by|for|since)';
 export const workEnd =
-  'finish~|ceased|work stopped|stopped work|end(?:ed)?|closed|shut|locked|(?:knock|clock|sign|book)(?:ed|ing)?[ -](?:off|out)|packed (?:up|in|away)|wrapped(?: up)?|called it(?: a day)?|tools down|downed tools|(?:done|away|off|out|gone|cleared) (?:at|by|for)|(?:left|off) site|home|left at|last (?:man |one )?out|(?:worked|working|stayed|carried|went|here|on site)(?: on| through| late)? (?:till|until|through to)';
+  'finish~|ceased|work stopped|stopped work|end(?:ed)?|closed|shut|locked|(?:knock|clock|sign|book)(?:ed|ing)?[ -](?:off|out)|packed (?:up|in|away)|wrapped(?: up)?|called it(?: a day)?|tools down|downed tools|(?<!topped )(?:done|away|off|out|gone|cleared) (?:at|by|for)|(?:left|off) site|home|left at|last (?:man |one )?out|(?:worked|working|stayed|carried|went|here|on site)(?: on| through| late)? (?:till|until|through to)';
 
 export const measure =
   'hours?|days?|tons?|tonnes?|met(?:re|er)s?|pallets?|loads?|minutes?|percent|mph|(?:week|month|year|mile|lit(?:re|er)|kilo|cube|bag|length|bundle|knot|mil|min)s?|packs|sheets|rolls|square|cubic|mm|cm|kv|foot|feet|inch(?:es)?|thousand|hundred|×|m|times|(?:milli|centi|kilo)met(?:re|er)s?|bar';
@@ -72,9 +72,9 @@ export const presenceVerb =
 export const staffingVerb =
   '(?:had|has|have|got|sent|brought|fielded|numbered|supplied|provided|turned out|put|were|was|are|with|(?:were|are|was|went) down to|went up to)(?: (?:only|just|about|the|their|his|usual|same|all|another|a (?:gang|crew|team) of))*';
 export const activity =
-  '(?:(?:were|are) )?(?:on|in|at|up|for|\\p{L}+ing)|worked|started|finished|and|plus|from|with|all day|today|(?:first|second) fix~|(?:was|were) (?:on|in|here|\\p{L}+ing)|came in|here|(?:was|were) (?:back|with us)';
+  '(?:(?:were|are) )?(?:on|in|at|up|for|\\p{L}+ing)|worked|started|finished|and|plus|from|with|all day|today|(?:first|second) fix~|(?:was|were) (?:on|in|here|\\p{L}+ing)|came in|here|(?:was|were) (?:back|with us)|put|drove|laid|did|took|carried';
 export const notQualifier =
-  '\\p{L}{2,}(?:[^e]ed|[^sao]s|ly)|\\p{L}+(?:stairs|side|doors)|first|second|third|plant';
+  '\\p{L}{2,}(?:[^e]ed|[^saou]s|ly)|\\p{L}+(?:stairs|side|doors)|first|second|third|plant';
 export const placePreposition =
   '(?:on|in|at|to|for|of|along|behind)(?: the)?(?: north| south| east| west| front| rear| main| top| first| second| third)?';
 export const groupSuffix =
@@ -93,17 +93,17 @@ export const ownStaffName = 'Own staff';
 export const total =
   '(?<!the )total|total(?! \\p{L})|total (?:was|is|of)|altogether|in all|all told|overall|that (?:is|makes)';
 export const notAttendance =
-  '(?:spoke|met|talked|meeting|checked) with|need~|want~|should|will|would|expect~|promised \\d+|asked|told|of them (?:left|went|had|did)|short|sick|ill|absent|missing|injur~|cut (?:his|her)|hurt|tripped|slipped|fell|(?:sent|went) home|induct~|without|visit~|warned|(?:meant|supposed|due) to|(?:never|not) (?:show(?:ed)?|c[ao]me|turn(?:ed)?)|cancelled|stolen|on hire|toolbox|brief(?:ed|ing)|it took|from the client|to inspect|(?:were|was) delivered|committee|council|residents?|neighbou?rs?|students?|public|a look|look(?:ed)? (?:a?round|at)|watch(?:ed|ing)?|tour|audit~|head office|damaged|(?:booked|ordered|requested|could do with) \\d+|\\d+ \\p{L}+ down$|(?:men|lads|operatives) (?:were )?(?:stood|standing|idle|waiting)|(?:his|her) (?:eye|hand|foot|ankle|finger|thumb|back|knee)|complain~|police~|walked a?round|could use|light$|shown a?round|insur~|they brought an?|priced|sent for|start~ (?:on )?(?:next|monday)|(?:vacuum|pile|impact|led|floor|paint|wallpaper) (?:cleaner|driver|polisher|sprayer|stripper)s?|from the bank|were a?round|waiting (?:on|for) an?|(?:are|is) (?:bringing|sending|putting)';
+  '(?:spoke|met|talked|meeting|checked) with|need~|want~|should|will|would|expect~|promised \\d+|asked|told|of them (?:left|went|had|did)|short|sick|ill|absent|missing|injur~|cut (?:his|her)|hurt|tripped|slipped|fell|(?:sent|went) home|induct~|without|visit~|warned|(?:meant|supposed|due) to|(?:never|not) (?:show(?:ed)?|c[ao]me|turn(?:ed)?)|cancelled|stolen|on hire|toolbox|brief(?:ed|ing)|it took|from the client|to inspect|(?:were|was) delivered|committee|council|residents?|neighbou?rs?|students?|public|a look|look(?:ed)? (?:a?round|at)|watch(?:ed)?|tour|audit~|head office|damaged|(?:booked|ordered|requested|could do with) \\d+|\\d+ \\p{L}+ down$|(?:men|lads|operatives) (?:were )?(?:stood|standing|idle|waiting)|(?:his|her) (?:eye|hand|foot|ankle|finger|thumb|back|knee)|complain~|police~|walked a?round|could use|light$|shown a?round|insur~|they brought an?|priced|sent for|start~ (?:on )?(?:next|monday)|(?:vacuum|pile|impact|led|floor|paint|wallpaper) (?:cleaner|driver|polisher|sprayer|stripper)s?|from the bank|were a?round|waiting (?:on|for) an?|(?:are|is) (?:bringing|sending|putting)|postponed|put (?:off|back)|called off|cried off|turned away';
 
 export const addition = 'and|plus';
 export const origin = 'from';
-export const weatherDuration = `(?:until|till|til|by|after|before|since) (?:about|around|roughly|gone|nearly)|(?:${condition}) (?:from|between)(?: about| around)?(?: [\\d:]+ \\p{L}+)?|(?:shower|downpour|thunder|storm|stopped|cleared|lifted|eased) (?:about|around)|(?:${condition}) up to${hedge}|came out${hedge}`;
+export const weatherDuration = `(?:until|till|til|by|after|before|since) (?:about|around|roughly|gone|nearly|almost|maybe|like|past|just (?:gone|past))|(?:${condition}) (?:from|between)(?: about| around)?(?: [\\d:]+ \\p{L}+)?|(?:shower|downpour|thunder|storm|stopped|cleared|lifted|eased) (?:about|around)|(?:${condition}) up to${hedge}|came out${hedge}`;
 export const highMarker =
   'high|highest|max|maximum|afternoon|all day|up to|at best|tops|midday|lunch~|reach~|hit';
 export const notCountSuffix = 'of|to|is|was|has|left|which|more|till|until';
 export const windSpeed = `(?:${wind}|humidity)(?: (?:of|to|up|was|were))*${hedge}`;
 export const degreeRangeEnd = `(?:to|and|or|${temperatureChange})(?: to)?${hedge} -?[\\d.]+ (?:${degreeUnit})`;
-export const temperaturePrefix = `(?:(?:${temperatureWord}|${dayPart}|${outdoors}|temps?|temperatures?|minimum|maximum|lows|highs|today|morning|afternoon|midday|noon|rang(?:ed|ing)|got|it|ended up|topped out|hover~|said|showed|read|start~ (?:off|out))(?: (?:of|to|at|was|were|is|from|between|past|than|said|showed|read|today))*(?: -?\\d+ (?:to|and))?|(?:-\\d+|${degreeUnit}) (?:to|and|then|and then))${hedge}`;
+export const temperaturePrefix = `(?:(?:${temperatureWord}|${dayPart}|^outside|(?:${outdoors}) (?:was|is)|temps?|temperatures?|minimum|maximum|lows|highs|today|morning|afternoon|midday|noon|rang(?:ed|ing)|got|it|ended up|topped out|hover~|said|showed|read|start~ (?:off|out))(?: (?:of|to|at|was|were|is|from|between|past|than|said|showed|read|today))*(?: -?\\d+ (?:to|and))?|(?:-\\d+|${degreeUnit}) (?:to|and|then|and then))${hedge}`;
 export const temperatureSuffix = `(?:or so )?(?:${temperatureWord}|${dayPart}|${outdoors}|today|minimum|maximum|in the shade|all day|at (?:the )?(?:most|best|warmest)|(?:at|by) \\d+|when (?:i|we|it|the sun)|to -\\d+|last night|to start)|at the very (?:best|most)`;
 export const until = 'until|till?';
 export const extreme = '(?:low|high|min|max|minimum|maximum)(?: of)?';
@@ -114,3 +114,6 @@ export const timeRangeEnd = '(?:till?|until) \\d+|or \\d+ (?!degree)\\p{L}+s';
 export const objectPronoun = 'them';
 export const sequence = 'and|then|but|only|say|was';
 export const listLink = 'today|only|just|all|site|again|about|is|so|still|now';
+export const visitingSubject =
+  'crane|pump|wagon|lorry|sweeper|rig|inspector|architect|engineer|client';
+export const bareTimeVerb = '(?:on|in|here|away|off|gone|out) (?:at|by|from)|arrived|left';

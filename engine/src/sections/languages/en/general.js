@@ -48,7 +48,7 @@ export const afterSubject = 'were|was|are|is|has|have|had|of|on|from|with|room|[
 export const denial = 'none|nothing(?: to report)?|nil|no';
 export const anaphor = 'it|he|she|that|which|so|except';
 export const framing =
-  '(?:site |daily )?(?:diary|log)|daily (?:report|record)|(?:doing|dictating|recording) this … (?:van|car|cabin|home)|^(?:~,? ){0,2}that is (?:it|all)|end of (?:report|entry)';
+  '(?:site |daily )?(?:diary|log)|daily (?:report|record)|(?:doing|dictating|recording) this … (?:van|car|cabin|home)|^(?:~,? ){0,2}that is (?:it|all)|end of (?:report|entry)|for the (?:file|record)$|what else$';
 export const smallTalk =
   'football|rugby|cricket|golf|pub|pints?|beers?|birthday|wedding|(?:staff|leaving|christmas) do|telly|my (?:wife|husband|kids|dog|tea|dinner)|the phone out|want this down|nothing to do with us';
 export const hypothetical = 'if|unless|whether|would|might|once|as soon as|before we';
@@ -61,7 +61,7 @@ export const isTradeFirst = false;
 export const firmPrefix = 'subcontractor called|firm called';
 export const firmPartner = 'sons?|co|partners|daughters';
 export const firmWord =
-  '(?!day)\\p{L}+works|management|asbestos|contractors?|security|ceilings|drainage|fencing|paving|surfacing|landscaping|decorators|fabrications|shopfitting|systems|solutions|brickwork|carpentry|demolition|piling|plastering|decorating|tiling|cladding|formwork|brothers|bros|electrics?|(?:fire ?stopp|waterproof|fireproof|screed|render|paint|clean|shutter|steel ?fix|weld|rigg|lagg|kerb|earthmov|underpinn|bricklay|lin|plan|drill|shopfitt|tarmack|tunnell)ing|protection|access|logistics|agency|insulation|ductwork|pipework|steelwork|stonework|metalwork|leadwork|blockwork|rebar|drywall|hvac|m&e|ventilation|sprinklers|partitions|utilities|highways|reinstatement|lighting|controls|subcontractors?|installations|restoration|conservation|foundations|frames|construction|builders|contracts|contracting|engineering|roofing|electrical|mechanical|plumbing|interiors|joinery|scaffolding|masonry|glazing|flooring|civils|facades|drylining|landscapes|sons|grading|excavating|framing|dismantling|diving|concreting|slating|thatching|pointing|walling|instrumentation|sheeting|decking|racking|seating|grouting|jointing|cabling|tacking|taping|commissioning|sealants|signage|telecoms|refrigeration|earthing|fit-?out|strip-?out';
+  '(?!day)\\p{L}+works|management|asbestos|contractors?|security|ceilings|drainage|fencing|paving|surfacing|landscaping|decorators|fabrications|shopfitting|systems|solutions|brickwork|carpentry|demolition|piling|plastering|decorating|tiling|cladding|formwork|brothers|bros|electrics?|(?:fire ?stopp|waterproof|fireproof|screed|render|paint|clean|shutter|steel ?fix|weld|rigg|lagg|kerb|earthmov|underpinn|bricklay|lin|plan|drill|shopfitt|tarmack|tunnell)ing|protection|access|logistics|agency|insulation|ductwork|pipework|steelwork|stonework|metalwork|leadwork|blockwork|rebar|drywall|hvac|m&e|ventilation|sprinklers|partitions|utilities|highways|reinstatement|lighting|controls|subcontractors?|installations|restoration|conservation|foundations|frames|construction|builders|contracts|contracting|engineering|roofing|electrical|mechanical|plumbing|interiors|joinery|scaffolding|masonry|glazing|flooring|civils|facades|drylining|landscapes|sons|grading|excavating|framing|dismantling|diving|concreting|slating|thatching|pointing|walling|instrumentation|sheeting|decking|racking|seating|grouting|jointing|cabling|tacking|taping|commissioning|sealants|signage|telecoms|refrigeration|earthing|fit-?out|strip-?out|tensioning';
 export const person =
   'm[ae]n|lads?|guys?|blokes?|people|persons?|operatives?|workers?|staff|hands|strong|of (?:us|them|ours|our own)';
 
@@ -84,3 +84,13 @@ export const dayPreposition = 'on|by|until|till|from|since|next|last';
 export const pluralForm = '\\p{L}{2,}[^siu]s';
 export const hasTaggerVocabulary = true;
 export const singularForm = '~(?:[eo]r|ian|man|mason)';
+// These contain the cue of a section that they do not belong in.
+export const falseCue =
+  'and stopped at|signed for (?:them|it) as damaged|nothing to stop the \\p{L}+|\\d+ loads? of(?= [^,]*(?:left site|went out|away|off site))';
+export const abandonedPlan =
+  '(?:i|we) (?:had )?said (?:this morning|earlier|at first) (?:that )?(?:we|i) would';
+export const followUpOpener = 'i will|we will|that is me|which means';
+export const openDetail = 'did not say when|not got a name|no date';
+// What a speaker says while looking something up.
+export const fumbling =
+  'where is the \\p{L}+|hang on|let me (?:see|think|check)|what was it|as i record this';

@@ -49,6 +49,8 @@ const FIGURE_RULES = [
     `(?:too|(?<=\\b(?:had|with|plus|there were) )to)(?= (?:${trade}|men|lads|from)(?<=s|men|from)\\b)`,
     '2',
   ],
+  // "We'd 2 roofers" has been expanded to "would".
+  ['(we|they|i) would(?= \\d)', '$1 had'],
   ['to day', 'today'],
 ];
 

@@ -1,8 +1,8 @@
-import { containsCue } from '../text/cues.js';
+import { containsCue } from '../../text/cues.js';
 import { findTemperatureProof } from './temperatureEvidence.js';
-import { getMagnitude, getSymbol, listNumberFeatures } from './verifier/numberFeatures.js';
-import { classifyWords } from './words/classifyWords.js';
-import { getSurroundingText, hasKind } from './words/spans.js';
+import { getMagnitude, listNumberFeatures } from '../verifier/numberFeatures.js';
+import { classifyWords } from '../words/classifyWords.js';
+import { getSurroundingText, hasKind } from '../words/spans.js';
 
 const TEMPERATURE = /^-?\d{1,3}(?:[.,]\d)?$/;
 const DEGREE_SIGN = /(?<=\d) ?(?:° ?[CF]?|C\b)/gi;
@@ -47,11 +47,6 @@ function listTemperatureFeatures(words, start, proof, vocabulary) {
       `${proof} ${feature}`,
     ]),
     `proof ${proof}`,
-    `${proof} after ${getSymbol(words[start - 1])}`,
-    `${proof} before ${words
-      .slice(end, end + 3)
-      .map(getSymbol)
-      .join(' ')}`,
     `size ${getMagnitude(parseInt(words[start].text, 10))}`,
     `sinceWeather ${getDistanceTo('weather')}`,
     `sinceDegrees ${getDistanceTo('degree')}`,

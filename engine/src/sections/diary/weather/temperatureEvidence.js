@@ -1,11 +1,12 @@
-import { containsCue, endsWithCue, equalsCue, startsWithCue } from '../text/cues.js';
+import { endsWithCue, startsWithCue } from '../../text/cues.js';
 import {
   getSurroundingText,
   hasKind,
   joinTexts,
   listWordsAfter,
   listWordsBefore,
-} from './words/spans.js';
+} from '../words/spans.js';
+import { isAirTemperature, isNearWeather } from './airEvidence.js';
 
 const CLAUSE_WORD_COUNT = 7;
 const STATEMENT_WORD_COUNT = 14;
@@ -15,14 +16,6 @@ const TOPIC_KINDS = ['trade', 'person', 'group', 'firm', 'name', 'place'];
 
 const isExplicit = (word) =>
   hasKind(word, 'degree') || (hasKind(word, 'number') && word.text.startsWith('-'));
-
-/** Lists the words after the last one about the weather, which ends any earlier subject. */
-function listSubjectWords(words, { outdoors, condition, weatherTopic }) {
-  const index = words.findLastIndex(({ norm }) =>
-    equalsCue(norm, [outdoors, condition, weatherTopic]),
-  );
-  return words.slice(index + 1);
-}
 
 function describeNumber(words, index) {
   const clauseBefore = listWordsBefore(words, index, CLAUSE_WORD_COUNT, ['separator']);
@@ -43,56 +36,13 @@ function describeNumber(words, index) {
   };
 }
 
-/** Whether the degrees are those of a material, a room, an angle or a limit. */
-function measuresSomethingElse(number, vocabulary) {
-  const { word, clauseBefore, statementBefore, textBefore, textAfter } = number;
-  const { material, otherMeasure, temperatureLimit, outdoors, indoors, dayPart } = vocabulary;
-  const hasSubject = (words, cues) =>
-    containsCue(joinTexts(listSubjectWords(words, vocabulary)), cues);
-  if (
-    hasSubject(clauseBefore, [otherMeasure, temperatureLimit]) ||
-    startsWithCue(textAfter, indoors)
-  )
-    return true;
-  // A project's name, such as "Water Lane", may run into the weather.
-  const opensDiary =
-    word.sentence.index === 0 && containsCue(`${textBefore} ${textAfter}`, dayPart);
-  return (
-    hasSubject(statementBefore, material) && !opensDiary && !startsWithCue(textAfter, outdoors)
-  );
-}
-
-function isNearWeather({ reportWords }, { temperatureTopic, outdoors }) {
-  return (
-    reportWords.some((word) => hasKind(word, 'weather')) ||
-    containsCue(joinTexts(reportWords), [temperatureTopic, outdoors])
-  );
-}
-
-/** Degrees are the air's near words about the weather, at a time of day, or if said of nothing. */
-function isAirTemperature(number, vocabulary) {
-  const clause = [...number.clauseBefore, ...number.clauseAfter];
-  const { dayPart, startOfDay, lowMarker, highMarker, temperatureChange } = vocabulary;
-  return (
-    isNearWeather(number, vocabulary) ||
-    containsCue(number.statementText, [
-      dayPart,
-      startOfDay,
-      lowMarker,
-      highMarker,
-      temperatureChange,
-    ]) ||
-    !clause.some((word) => hasKind(word, 'other', 'place'))
-  );
-}
-
 /** "Foggy till about 10", "8 till 1", "gusts of 40", "week 3" and "3 men" are no temperatures. */
 function hasOtherMeaning({ clauseBefore, clauseAfter: [next], textBefore, textAfter }, vocabulary) {
   const { timePrefix, weatherDuration, windSpeed, timeRangeEnd, extreme } = vocabulary;
   if (endsWithCue(textBefore, extreme)) return false;
   const hasOwnNoun =
-    hasKind(next, 'measure', 'person', 'month', 'own') ||
-    (next?.isCased && hasKind(next, 'other', 'trade'));
+    hasKind(next, 'measure', 'person', 'month', 'own', 'trade') ||
+    (next?.isCased && hasKind(next, 'other'));
   return (
     endsWithCue(textBefore, [timePrefix, weatherDuration, windSpeed]) ||
     startsWithCue(textAfter, timeRangeEnd) ||
@@ -150,7 +100,6 @@ const PROOF_TESTS = {
 /** Names what proves that the number at `index` is the air's temperature, or returns undefined. */
 export function findTemperatureProof(words, index, vocabulary) {
   const number = describeNumber(words, index);
-  if (measuresSomethingElse(number, vocabulary) || !isAirTemperature(number, vocabulary))
-    return undefined;
+  if (!isAirTemperature(number, vocabulary)) return undefined;
   return Object.keys(PROOF_TESTS).find((proof) => PROOF_TESTS[proof](number, vocabulary));
 }
