@@ -2,6 +2,7 @@ import { readFile, rename, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MODEL_CATALOGUE } from './catalogue.js';
 import { describeModel, getDefaultModelDirectory } from './modelFiles.js';
+import { preferSearch } from './moonshine/searchFiles.js';
 
 function getMarkerPath(model, modelDirectory) {
   return path.join(modelDirectory, `${model.id}.active.json`);
@@ -37,7 +38,7 @@ export async function listActiveModels({ modelDirectory = getDefaultModelDirecto
   const models = await Promise.all(
     MODEL_CATALOGUE.map((model) => readActiveModel(model, modelDirectory)),
   );
-  return models.filter(Boolean);
+  return models.filter(Boolean).map((description) => preferSearch(description, modelDirectory));
 }
 
 export async function listActiveLanguages(options) {

@@ -1,13 +1,12 @@
 import { createHash } from 'node:crypto';
 import { createReadStream, existsSync } from 'node:fs';
-import { copyFile, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { extract } from 'tar';
 import createBzip2Decoder from 'unbzip2-stream';
 import { downloadSource } from './downloadSource.js';
-import { optimizeMoonshineDecoder } from './moonshineDecoder.js';
-import { createMoonshineTokens } from './moonshineTokens.js';
+import { createMoonshineTokens } from './moonshine/tokens.js';
 
 async function verifyChecksum(filePath, expected) {
   const hash = createHash('sha256');
@@ -34,19 +33,15 @@ async function extractArchive(model, archivePath, outputDirectory) {
   await pipeline(createReadStream(archivePath), ...decoders, extractor);
 }
 
-async function prepareMoonshine(directory) {
-  const decoderPath = path.join(directory, 'decoder_model_merged.onnx');
-  await writeFile(decoderPath, optimizeMoonshineDecoder(await readFile(decoderPath)));
-  await writeFile(path.join(directory, 'tokens.txt'), createMoonshineTokens());
-}
-
 async function unpackSource(model, sourcePath, outputDirectory) {
   if (sourcePath.endsWith('.onnx')) {
     await copyFile(sourcePath, path.join(outputDirectory, model.source.fileName));
   } else {
     await extractArchive(model, sourcePath, outputDirectory);
   }
-  if (model.architecture === 'moonshine') await prepareMoonshine(outputDirectory);
+  if (model.architecture === 'moonshine') {
+    await writeFile(path.join(outputDirectory, 'tokens.txt'), createMoonshineTokens());
+  }
 }
 
 /**

@@ -1,9 +1,11 @@
 import path from 'node:path';
 import lockfile from 'proper-lockfile';
-import { createInferenceClient } from '../inference/client.js';
 import { markModelActive, readActiveModel } from './activeModels.js';
 import { fetchModel } from './fetchModel.js';
 import { describeModel, findModelFiles } from './modelFiles.js';
+import { installSearch } from './moonshine/installSearch.js';
+import { isSearchMissing } from './moonshine/searchFiles.js';
+import { runSelfTest } from './runSelfTest.js';
 
 const LOCK_OPTIONS = {
   realpath: false,
@@ -13,18 +15,6 @@ const LOCK_OPTIONS = {
   // Waits for up to two hours, since another process may be downloading a large model.
   retries: { retries: 14_400, factor: 1, minTimeout: 500 },
 };
-
-async function runSelfTest(description) {
-  const inference = createInferenceClient({ concurrency: 1 });
-  try {
-    await inference.callFunction('testModel', description);
-  } catch (error) {
-    const files = Object.values(description.paths).join(', ');
-    throw new Error(`self-test of ${files} failed: ${error.message}`, { cause: error });
-  } finally {
-    await inference.close();
-  }
-}
 
 async function activateModel(model, { modelDirectory, onProgress }) {
   const relativePaths = await findModelFiles(model, modelDirectory);
@@ -47,17 +37,27 @@ async function activateOrReplaceModel(model, options) {
   }
 }
 
-/** Fetches the model unless its files exist, and activates it if it passes the self-test. */
+async function installFiles(model, options) {
+  if (await findModelFiles(model, options.modelDirectory)) {
+    await activateOrReplaceModel(model, options);
+  } else {
+    await fetchModel(model, options);
+    await activateModel(model, options);
+  }
+}
+
+/**
+ * Fetches the model unless its files exist, and activates it if it passes the self-test.
+ * Moonshine then gets its beam search.
+ */
 export async function installModel(model, options) {
-  const { modelDirectory } = options;
+  const { modelDirectory, onProgress } = options;
   const releaseLock = await lockfile.lock(path.join(modelDirectory, `.${model.id}`), LOCK_OPTIONS);
   try {
-    if (await readActiveModel(model, modelDirectory)) return;
-    if (await findModelFiles(model, modelDirectory)) {
-      await activateOrReplaceModel(model, options);
-    } else {
-      await fetchModel(model, options);
-      await activateModel(model, options);
+    if (!(await readActiveModel(model, modelDirectory))) await installFiles(model, options);
+    if (isSearchMissing(model, modelDirectory)) {
+      onProgress({ step: 'building' });
+      await installSearch(await readActiveModel(model, modelDirectory), modelDirectory);
     }
   } finally {
     await releaseLock();

@@ -5,6 +5,7 @@ import { readActiveModel } from './activeModels.js';
 import { DEFAULT_RELEASE_URL, MODEL_CATALOGUE } from './catalogue.js';
 import { SourceUnreachableError } from './downloadSource.js';
 import { findModelFiles, getDefaultModelDirectory } from './modelFiles.js';
+import { isSearchMissing } from './moonshine/searchFiles.js';
 
 function isRequested(model, tier, languages) {
   if (model.tier === 'builtIn') return true;
@@ -17,13 +18,23 @@ async function isOnDisk(model, modelDirectory) {
   return Boolean(await findModelFiles(model, modelDirectory));
 }
 
+/** In a read-only directory, Moonshine of an earlier release goes on without its beam search. */
+async function isInstalled(model, modelDirectory) {
+  if (!(await readActiveModel(model, modelDirectory))) return false;
+  if (!isSearchMissing(model, modelDirectory)) return true;
+  return access(modelDirectory, constants.W_OK).then(
+    () => false,
+    () => true,
+  );
+}
+
 /**
  * Installs the built-in models, any that were copied into `modelDirectory`, and with tier
  * 'recommended' also those for `languages` (default: all). Returns `{ activeIds, failures }`.
  * Rejects only if a built-in model fails.
  *
  * `onProgress` receives `{ modelId, step }`. The step is downloading (with `receivedBytes` and
- * `totalBytes`), unpacking, testing, active, or failed (with `message`).
+ * `totalBytes`), unpacking, testing, building, active, or failed (with `message`).
  */
 export async function installModels({
   modelDirectory = getDefaultModelDirectory(),
@@ -39,7 +50,7 @@ export async function installModels({
   let isReleaseReachable = true;
 
   for (const model of catalogue) {
-    if (await readActiveModel(model, modelDirectory)) {
+    if (await isInstalled(model, modelDirectory)) {
       activeIds.push(model.id);
       continue;
     }

@@ -1,6 +1,6 @@
 import cliProgress from 'cli-progress';
 
-const PERCENT_BY_STEP = { unpacking: 80, testing: 90 };
+const PERCENT_BY_STEP = { unpacking: 70, testing: 80, building: 90 };
 
 function computePercent({ step, receivedBytes, totalBytes }) {
   if (step !== 'downloading') return PERCENT_BY_STEP[step];

@@ -53,10 +53,15 @@ async function readWordList(fileName) {
     .flatMap((line) => line.split(', '));
 }
 
-async function readVocabulary() {
+/** Returns the English construction terms with their plurals. */
+export async function readConstructionTerms() {
   const texts = await readWordList('constructionTerms.txt');
+  return [...texts, ...texts.map(pluralizeTerm)];
+}
+
+async function readVocabulary() {
   return {
-    termIndex: createTermIndex([...texts, ...texts.map(pluralizeTerm)]),
+    termIndex: createTermIndex(await readConstructionTerms()),
     protectedWords: new Set(await readWordList('protectedWords.txt')),
   };
 }

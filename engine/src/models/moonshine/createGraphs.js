@@ -1,0 +1,42 @@
+import { createInput, onnx } from '../onnx/operators.js';
+import { serializeModel } from '../onnx/serializeModel.js';
+import { BOOL, createTensor, FLOAT, INT64 } from '../onnx/tensors.js';
+import { searchTokens } from './beamSearch.js';
+import { encodeAudio } from './encoder.js';
+import { TOKENS } from './tokens.js';
+
+// sherpa-onnx decodes Moonshine only greedily. So the graph that it loads as the encoder does the
+// whole search and outputs token ids, and the one that it loads as the decoder replays them.
+
+/** Returns the ONNX file that turns samples into token ids. */
+export function createSearchGraph({ encoderWeights, decoderWeights, languageModel }) {
+  const samples = createInput('input_values', FLOAT, [1, null]);
+  const tokenIds = searchTokens(
+    encodeAudio(samples, encoderWeights),
+    decoderWeights,
+    languageModel,
+  );
+  return serializeModel({ inputs: [samples], outputs: [{ value: tokenIds, dataType: INT64 }] });
+}
+
+/** Returns an ONNX file with the interface of a one-layer decoder, whose cache counts the steps. */
+export function createReplayGraph() {
+  const tokenIds = createInput('encoder_hidden_states', INT64, [1, null]);
+  const cache = ['decoder.key', 'decoder.value', 'encoder.key', 'encoder.value'].map((name) =>
+    createInput(`past_key_values.0.${name}`, FLOAT, [1, 1, null, 1]),
+  );
+  const position = onnx.Shape([cache[0]], { start: 2, end: 3 });
+  const tokenId = onnx.Gather([tokenIds, position], { axis: 1 });
+  const vocabulary = createTensor(INT64, [...TOKENS.keys()], [1, 1, TOKENS.length]);
+  const logits = onnx.Cast([onnx.Equal([vocabulary, tokenId])], { to: FLOAT });
+  const nextCache = cache.map((input) => onnx.Pad([input, [0, 1], null, [2]]));
+  return serializeModel({
+    inputs: [
+      createInput('input_ids', INT64, [1, 1]),
+      tokenIds,
+      ...cache,
+      createInput('use_cache_branch', BOOL, [1]),
+    ],
+    outputs: [logits, ...nextCache].map((value) => ({ value, dataType: FLOAT })),
+  });
+}

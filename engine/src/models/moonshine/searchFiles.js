@@ -1,0 +1,37 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+let sourceHash;
+
+/** The files of this directory define the search, so a release that changes one builds it again. */
+function computeSourceHash() {
+  const hash = createHash('sha256');
+  for (const name of readdirSync(new URL('.', import.meta.url)).sort()) {
+    hash.update(readFileSync(new URL(name, import.meta.url)));
+  }
+  return hash.digest('hex').slice(0, 12);
+}
+
+export function getSearchDirectory(modelDirectory) {
+  sourceHash ??= computeSourceHash();
+  return path.resolve(modelDirectory, `beam-search-${sourceHash}`);
+}
+
+/** Returns Moonshine's `description` with the graphs in `directory` for the released ones. */
+export function describeSearch(description, directory) {
+  const encoder = path.join(directory, 'search.onnx');
+  const mergedDecoder = path.join(directory, 'replay.onnx');
+  return { ...description, paths: { ...description.paths, encoder, mergedDecoder } };
+}
+
+export function isSearchMissing({ architecture }, modelDirectory) {
+  return architecture === 'moonshine' && !existsSync(getSearchDirectory(modelDirectory));
+}
+
+/** Until its search is built, Moonshine runs from the released files, and decodes greedily. */
+export function preferSearch(description, modelDirectory) {
+  const directory = getSearchDirectory(modelDirectory);
+  const hasSearch = description.architecture === 'moonshine' && existsSync(directory);
+  return hasSearch ? describeSearch(description, directory) : description;
+}

@@ -1,0 +1,35 @@
+import llamaTokenizer from 'llama-tokenizer-js';
+
+const VOCABULARY_SIZE = 32_768;
+
+export const START_TOKEN_ID = 1;
+export const END_TOKEN_ID = 2;
+
+/** Moonshine's vocabulary is Llama's, padded with unused ids. "▁" stands for a space. */
+export const TOKENS = Array.from(
+  { length: VOCABULARY_SIZE },
+  (_, tokenId) => llamaTokenizer.vocabById[tokenId] ?? `<unused${tokenId}>`,
+);
+
+function encodeToken(token) {
+  const byteMatch = /^<0x([0-9A-F]{2})>$/.exec(token);
+  return (byteMatch ? Buffer.from(byteMatch[1], 'hex') : Buffer.from(token)).toString('base64');
+}
+
+/** Returns the content of tokens.txt, which Moonshine's package lacks. */
+export function createMoonshineTokens() {
+  return TOKENS.map((token, tokenId) => `${encodeToken(token)} ${tokenId}\n`).join('');
+}
+
+/** Lists how far a lower-case `word` is spelt after each of its tokens, capitalized or not. */
+export function listTokenPrefixes(word) {
+  const prefixes = new Set();
+  for (const spelling of [word, word[0].toUpperCase() + word.slice(1)]) {
+    let prefix = '';
+    for (const tokenId of llamaTokenizer.encode(spelling, false)) {
+      prefix += TOKENS[tokenId].replace('▁', '').toLowerCase();
+      if (prefix) prefixes.add(prefix);
+    }
+  }
+  return [...prefixes];
+}
