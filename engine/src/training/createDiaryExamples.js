@@ -1,17 +1,12 @@
 import { matchesName } from '../evaluation/sections/scoreSections.js';
-import { createContext } from '../minutes/createContext.js';
-import { parseSentences } from '../minutes/sentences/parseSentences.js';
+import { parseTranscript } from '../minutes/analyzeTranscript.js';
 import { listCrewReadings } from '../sections/diary/crews/crewReadings.js';
 import { listTemperatureReadings } from '../sections/diary/weather/temperatures.js';
 import { createSectionContext } from '../sections/sectionContext.js';
 
 export async function parseDiary({ transcript, meeting, expected }) {
-  const context = await createContext(meeting);
-  const sentences = parseSentences(transcript, context);
-  return {
-    context: createSectionContext({ ...context, transcript, sentences }),
-    labels: expected.sections,
-  };
+  const context = createSectionContext(await parseTranscript(transcript, meeting));
+  return { context, labels: expected.sections };
 }
 
 function createHeadCountExamples({ context, labels: { workforce = [] } }) {
@@ -48,8 +43,8 @@ function createTemperatureExamples({ context, labels: { weather = {} } }) {
     .map((reading) => [{ ...reading, isCorrect: [low, high].includes(reading.degrees) }]);
 }
 
-/** Each function takes the result of `parseDiary`, and returns examples for `fitWeights`. */
+/** Each function takes the result of `parseDiary`, and returns examples for the model of its key. */
 export const EXAMPLE_CREATORS = {
-  headCounts: createHeadCountExamples,
-  temperatures: createTemperatureExamples,
+  diaryHeadCounts: createHeadCountExamples,
+  diaryTemperatures: createTemperatureExamples,
 };

@@ -1,7 +1,7 @@
 import { deriveRowKey } from '@chalkline/domain/sections';
 import { findBest } from '../../minutes/text/collections.js';
 import { listCrewReadings } from './crews/crewReadings.js';
-import { readVerifierWeights, verifyReadings } from './verifier/verifyReadings.js';
+import { verifyReadings } from './verifier/verifyReadings.js';
 
 const PLURAL_ENDING = /s$/;
 
@@ -40,7 +40,7 @@ function selectLatestCounts(readings) {
 export function extractHeadCounts({ fields: [nameField, countField] }, context) {
   const readings = verifyReadings(
     listCrewReadings(context),
-    readVerifierWeights('headCounts'),
+    context.weights.diaryHeadCounts,
   ).flatMap(selectName);
   return selectLatestCounts(removeAdditions(readings)).flatMap(
     ({ name, count, sentence }, order) => {

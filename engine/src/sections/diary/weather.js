@@ -3,7 +3,7 @@ import { capitalizeText } from '../../minutes/text/tokens.js';
 import { containsCue, listCueMatches, replaceCues, startsWithCue } from '../text/cues.js';
 import { listContentWords } from '../text/words.js';
 import { listTemperatureReadings } from './weather/temperatures.js';
-import { readVerifierWeights, verifyReadings } from './verifier/verifyReadings.js';
+import { verifyReadings } from './verifier/verifyReadings.js';
 
 const MAX_OTHER_WORDS = 2;
 
@@ -34,7 +34,7 @@ export function extractWeather(section, context) {
   const { sentences, vocabulary } = context;
   const temperatures = verifyReadings(
     listTemperatureReadings(context),
-    readVerifierWeights('temperatures'),
+    context.weights.diaryTemperatures,
   ).flat();
   const conditions = sentences.flatMap((sentence) => {
     const hasTemperature = temperatures.some((reading) => reading.sentence === sentence);

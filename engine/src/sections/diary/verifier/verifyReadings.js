@@ -1,21 +1,10 @@
-import { readFileSync } from 'node:fs';
 import { listUnique, sumBy } from '../../../minutes/text/collections.js';
-
-export const WEIGHTS_URL = new URL('../../../../classifiers/diary.json', import.meta.url);
 
 // An empty field is far cheaper than an invented one, so a likely reading is not enough.
 const MIN_PROBABILITY = 0.7;
 
-let weightsByTask;
-
-/** Returns the weight of each feature for `task`: 'headCounts' or 'temperatures'. */
-export function readVerifierWeights(task) {
-  weightsByTask ??= JSON.parse(readFileSync(WEIGHTS_URL, 'utf8'));
-  return weightsByTask[task];
-}
-
 /** A softmax over the `scores` of one number's readings and, with the score 0, "none of them". */
-export function computeProbabilities(scores) {
+function computeProbabilities(scores) {
   const total = 1 + sumBy(scores, Math.exp);
   return scores.map((score) => Math.exp(score) / total);
 }
