@@ -3,7 +3,7 @@ import { Checkbox as ExpoCheckbox } from 'expo-checkbox';
 import { Pressable, View } from 'react-native';
 import { useDevice } from '../store/deviceContext.js';
 import { useTheme } from '../theme/useTheme.js';
-import { Text } from './Text.jsx';
+import { MAX_CONTROL_TEXT_SCALE, Text } from './Text.jsx';
 
 const BOX_STYLE = { width: 26, height: 26, borderRadius: 8 };
 
@@ -45,9 +45,9 @@ export function Checkbox({
       </View>
       {!isLabelHidden && (
         <View className="flex-1">
-          <Text>{label}</Text>
+          <Text maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}>{label}</Text>
           {Boolean(description) && (
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}>
               {description}
             </Text>
           )}

@@ -61,8 +61,8 @@ function FieldPlaceholder() {
 
 function PagePlaceholder() {
   return (
-    <View className="flex-1 overflow-hidden rounded-card bg-subtle">
-      <Sweep color="card" />
+    <View className="flex-1 overflow-hidden rounded-card bg-card">
+      <Sweep color="subtle" />
     </View>
   );
 }

@@ -31,20 +31,13 @@ export function DeleteAccountScreen() {
   }
 
   const footer = (
-    <>
-      <Checkbox
-        label={t('account.delete.confirmation')}
-        value={isConfirmed}
-        onValueChange={setIsConfirmed}
-      />
-      <Button
-        label={t('account.delete.action')}
-        variant="danger"
-        disabled={!isConfirmed}
-        isLoading={isLoading}
-        onPress={handleDelete}
-      />
-    </>
+    <Button
+      label={t('account.delete.action')}
+      variant="danger"
+      disabled={!isConfirmed}
+      isLoading={isLoading}
+      onPress={handleDelete}
+    />
   );
 
   return (
@@ -63,6 +56,11 @@ export function DeleteAccountScreen() {
           />
         )}
       </RowGroup>
+      <Checkbox
+        label={t('account.delete.confirmation')}
+        value={isConfirmed}
+        onValueChange={setIsConfirmed}
+      />
     </Screen>
   );
 }

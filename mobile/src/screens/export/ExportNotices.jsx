@@ -54,7 +54,7 @@ export function ExportNotices({ snapshot, rendered, onRetry }) {
       : { label: t('export.notices.openMinutes'), onPress: openMinutes };
 
   return (
-    <ScrollView className="max-h-44 shrink-0 grow-0" alwaysBounceVertical={false}>
+    <ScrollView className="max-h-48 shrink-0 grow-0" alwaysBounceVertical={false}>
       <Banner tone="warning" action={action}>
         {notices.map((notice) => (
           <Text key={notice} variant="caption">

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { Chip } from '../../components/Chip.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
+import { MAX_CONTROL_TEXT_SCALE } from '../../components/Text.jsx';
 import { TextField } from '../../components/TextField.jsx';
 
 const MAX_VISIBLE_COUNT = 12;
@@ -53,6 +54,7 @@ export function PersonSearch({
         label={label}
         isLabelHidden
         placeholder={label}
+        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
         value={name}
         onValueChange={setName}
         maxLength={MAX_NAME_LENGTH}

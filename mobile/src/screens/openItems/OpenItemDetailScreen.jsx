@@ -73,7 +73,7 @@ function ItemDetail({ openItem, photoMinutesId, navigation }) {
       />
       <View className="flex-row gap-3">
         <ItemField openItem={openItem} fieldName="location" className="flex-1" />
-        <ItemNumberField openItem={openItem} className="w-2/5" />
+        <ItemNumberField openItem={openItem} className="w-[45%]" />
       </View>
       <Section title={t('openItems.fields.photoUris')}>
         <AttachmentGrid

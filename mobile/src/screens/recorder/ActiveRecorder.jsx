@@ -1,3 +1,4 @@
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -45,7 +46,11 @@ export function ActiveRecorder({ minutesId }) {
   const footer = (
     <>
       {timer.isHidden && (
-        <RecordingStatus labelKey="recorder.scrollToTop" onPress={timer.scrollToTop} />
+        <RecordingStatus
+          labelKey="recorder.scrollToTop"
+          icon={ChevronUp}
+          onPress={timer.scrollToTop}
+        />
       )}
       <RecorderControls minutes={minutes} isRecording={isRecording} />
     </>

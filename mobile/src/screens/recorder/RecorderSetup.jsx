@@ -59,7 +59,7 @@ export function RecorderSetup({ projectId, type, heldAt }) {
   }
 
   const title = t(`minutesTypes.${type}.name`);
-  if (!projectQuery.data) return <QueryScreen title={title} query={projectQuery} shape="page" />;
+  if (!projectQuery.data) return <QueryScreen title={title} query={projectQuery} shape="form" />;
 
   const footer = (
     <>

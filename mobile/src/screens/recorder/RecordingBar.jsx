@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useSelector } from 'react-redux';
 import { selectIsRecordingActive } from '../../store/recorderSlice.js';
 import { RecordingStatus } from './RecordingStatus.jsx';
@@ -14,6 +15,7 @@ export function RecordingBar() {
   return (
     <RecordingStatus
       labelKey="recorder.returnToRecorder"
+      icon={ChevronRight}
       className="mx-3 mb-2"
       onPress={() => navigation.navigate('Recorder', undefined, { pop: true })}
     />

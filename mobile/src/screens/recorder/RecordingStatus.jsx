@@ -1,19 +1,18 @@
 import { clsx } from 'clsx';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Icon } from '../../components/Icon.jsx';
-import { Text } from '../../components/Text.jsx';
+import { MAX_CONTROL_TEXT_SCALE, Text } from '../../components/Text.jsx';
 import { selectRecorderStatus } from '../../store/recorderSlice.js';
 import { TONES } from '../../theme/tones.js';
 import { ElapsedTime } from './ElapsedTime.jsx';
 import { useAlertNames } from './RecorderAlerts.jsx';
 
-/** The timer, with the state or the most urgent alert. `labelKey` names what a press does. */
-export function RecordingStatus({ labelKey, onPress, className }) {
+/** The timer, with the state or the most urgent alert. `labelKey` and `icon` say what a press does. */
+export function RecordingStatus({ labelKey, icon, onPress, className }) {
   const { t } = useTranslation();
   const status = useSelector(selectRecorderStatus);
   const [alertName] = useAlertNames();
@@ -34,11 +33,16 @@ export function RecordingStatus({ labelKey, onPress, className }) {
       )}
     >
       <Icon icon={isRecording ? Mic : MicOff} color={color} size={22} />
-      <Text variant="label" numberOfLines={2} className="flex-1">
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+        numberOfLines={2}
+        className="flex-1"
+      >
         {label}
       </Text>
-      <ElapsedTime variant="label" color={color} />
-      <Icon icon={ChevronRight} color="muted" size={20} />
+      <ElapsedTime variant="label" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE} color={color} />
+      <Icon icon={icon} color="muted" size={20} />
     </Pressable>
   );
 }

@@ -6,6 +6,7 @@ import { BottomSheet } from '../../components/BottomSheet.jsx';
 import { Button } from '../../components/Button.jsx';
 import { FormField } from '../../components/FormField.jsx';
 import { getMinutesTypeIcon, getMinutesTypeName } from '../../components/minutesLabels.js';
+import { Pill } from '../../components/Pill.jsx';
 import { Row, RowGroup } from '../../components/Rows.jsx';
 import { useMessages } from '../../components/useMessages.js';
 import { useZodForm } from '../../components/useZodForm.js';
@@ -65,7 +66,7 @@ export function SeriesNumbers({ project }) {
             key={series.type}
             icon={getMinutesTypeIcon(series.type)}
             label={getMinutesTypeName(series, t)}
-            value={String(series.nextNumber)}
+            trailing={<Pill tone="accent" label={String(series.nextNumber)} />}
             onPress={() => setEditedSeries(series)}
           />
         ))}

@@ -23,7 +23,7 @@ function ToolbarButton({ icon, label, onPress }) {
       className="min-h-12 min-w-12 items-center justify-center active:opacity-60 min-[360px]:px-1"
     >
       <Icon icon={icon} />
-      <Text variant="caption" weight="medium" maxFontSizeMultiplier={1.2}>
+      <Text variant="caption" weight="medium" maxFontSizeMultiplier={1.1}>
         {label}
       </Text>
     </Pressable>
@@ -81,12 +81,12 @@ export function DocumentFooter() {
       return <Button {...doneAction} variant="secondary" size="small" className="ml-auto" />;
     return (
       <>
-        <Button {...exportAction} variant="secondary" size="small" className="flex-1" />
+        <Button {...exportAction} variant="secondary" size="small" className="shrink grow" />
         <Button
           {...sendAction}
           variant={isReady ? 'primary' : 'secondary'}
           size="small"
-          className="flex-1"
+          className="min-w-32 grow"
         />
       </>
     );

@@ -29,7 +29,7 @@ export function SourcePanel({ source, isCompact }) {
     </Text>
   );
   return (
-    <View className="rounded-card border border-accent-text/40 bg-sheet">
+    <View className="rounded-card border border-accent-text bg-highlight">
       <View className="flex-row items-center p-1">
         <IconButton
           icon={isPaused ? Play : Pause}

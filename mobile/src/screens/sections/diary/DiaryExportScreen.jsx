@@ -1,10 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button.jsx';
+import { Icon } from '../../../components/Icon.jsx';
 import { MemberGate } from '../../../components/MemberGate.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { useExclusiveAction } from '../../../components/useExclusiveAction.js';
@@ -33,6 +35,12 @@ export function DiaryExportScreen({ route }) {
     setRange(isOrdered ? changedRange : { ...range, fromDate: date, toDate: date });
   }
 
+  const getDateProps = (fieldName) => ({
+    label: t(`sections.range.${fieldName}`),
+    value: range[fieldName],
+    onValueChange: (date) => changeDate(fieldName, date),
+  });
+
   return (
     <Screen
       title={t('sections.range.title')}
@@ -51,16 +59,10 @@ export function DiaryExportScreen({ route }) {
       }
     >
       <MemberGate>
-        <View className="-my-1 flex-row flex-wrap gap-x-2">
-          {['fromDate', 'toDate'].map((fieldName) => (
-            <DateChip
-              key={fieldName}
-              label={t(`sections.range.${fieldName}`)}
-
-              value={range[fieldName]}
-              onValueChange={(date) => changeDate(fieldName, date)}
-            />
-          ))}
+        <View className="-my-1 flex-row flex-wrap items-center gap-x-2">
+          <DateChip {...getDateProps('fromDate')} />
+          <Icon icon={ArrowRight} color="muted" size={16} />
+          <DateChip {...getDateProps('toDate')} />
         </View>
         <RangePreview pdfQuery={pdfQuery} />
       </MemberGate>

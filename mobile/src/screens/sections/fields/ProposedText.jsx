@@ -10,7 +10,14 @@ export function ProposedText({ field, cell, label }) {
 
   return (
     <Proposal label={label} isLabelHidden onConfirm={confirmText}>
-      <TypedField field={field} cell={cell} label={label} isLabelHidden />
+      <TypedField
+        field={field}
+        cell={cell}
+        label={label}
+        isLabelHidden
+        isInline
+        className="-mb-2 -mt-1"
+      />
     </Proposal>
   );
 }
