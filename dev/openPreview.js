@@ -7,7 +7,14 @@ const ACTION_TIMEOUT_MS = 120_000;
 /** Opens the preview at `url` in a phone-sized page. `microphonePath` is a WAV file to record. */
 export async function openPreview(
   url,
-  { width = 390, height = 844, deviceScaleFactor = 1, preferences, microphonePath } = {},
+  {
+    width = 390,
+    height = 844,
+    deviceScaleFactor = 1,
+    preferences,
+    microphonePath,
+    initScripts = [],
+  } = {},
 ) {
   const browser = await launchChromium([
     // Phones do not hint glyphs.
@@ -32,6 +39,7 @@ export async function openPreview(
       globalThis.localStorage.preferences ??= json;
     }, JSON.stringify(preferences));
   }
+  for (const script of initScripts) await page.addInitScript(script);
   await page.goto(url, { timeout: LOAD_TIMEOUT_MS });
   return { page, pageErrors, close: () => browser.close() };
 }

@@ -1,3 +1,4 @@
+import { contacts } from './contacts.js';
 import './preview.css';
 import { createApp } from '../../mobile/App.jsx';
 import { device as phoneDevice } from '../../mobile/src/device/index.js';
@@ -17,7 +18,7 @@ export function createPreviewApp({ billing, serverUrl }) {
   const device = {
     ...phoneDevice,
     backgroundTasks: { registerSync: async () => {} },
-    contacts: { listContacts: async () => [] },
+    contacts,
     database,
     DateTimePicker,
     files,

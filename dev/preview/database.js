@@ -1,13 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { adaptConnection } from '../../mobile/src/device/database.js';
-
-/** `npm run screenshots` defines the interceptor, to reach the loading and error states. */
-function makeInterceptable(readRows) {
-  return (sql, params) => {
-    const runRead = () => readRows(sql, params);
-    return globalThis.databaseReadInterceptor?.interceptRead(runRead) ?? runRead();
-  };
-}
+import { makeInterceptable } from './makeInterceptable.js';
 
 // The browser build has no exclusive transactions. db/ serializes its writes, so plain ones suffice.
 async function open(name) {

@@ -47,9 +47,22 @@ export function auditScreen() {
     return textNodes.flatMap(listBrokenWords).map(([word]) => `broken word: "${word}"`);
   }
 
+  function auditPlaceholder(input) {
+    const { fontSize, fontFamily, paddingLeft, paddingRight } = getComputedStyle(input);
+    const context = new OffscreenCanvas(1, 1).getContext('2d');
+    context.font = `${fontSize} ${fontFamily}`;
+    const maxWidth = input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
+    const isClipped = context.measureText(input.placeholder).width > maxWidth;
+    return isClipped && `clipped placeholder: "${input.placeholder}"`;
+  }
+
   const listElements = (selector) => [...root.querySelectorAll(selector)].filter(isExposed);
   const problems = [
     ...listElements(`${nativeControlSelector}, [tabindex="0"]`).flatMap(auditControl),
+    ...listElements('div[aria-label]:not([role])').map(
+      (element) => `no role: "${getName(element)}"`,
+    ),
+    ...listElements('input:placeholder-shown').map(auditPlaceholder),
     // React Native's Text is the only element with this attribute, apart from inputs.
     ...listElements('[dir=auto]:not(input, textarea)').flatMap(auditText),
   ];

@@ -1,9 +1,9 @@
 import { parseArgs } from 'node:util';
 
 export const SIZES = {
-  small: { width: 320, height: 568 },
   large: { width: 412, height: 892 },
   'large-text': { width: 412, height: 892, hasLargeText: true },
+  small: { width: 320, height: 568 },
   tablet: { width: 820, height: 1180 },
 };
 
@@ -33,9 +33,19 @@ export function parseFilters(args, routeNames) {
   );
 }
 
-/** The language changes least often, because that renders every mounted screen again. */
-export function listVariants(filters) {
-  return filters.language.flatMap((language) =>
-    filters.theme.flatMap((theme) => filters.size.map((size) => ({ language, theme, size }))),
+/** Reverses every second pass through `variants`, so that neighbours differ in one setting. */
+function addSetting(variants, name, values) {
+  return values.flatMap((value, index) =>
+    (index % 2 === 0 ? variants : variants.toReversed()).map((variant) => ({
+      ...variant,
+      [name]: value,
+    })),
   );
+}
+
+/** Language and theme change least often, because each renders every mounted screen again. */
+export function listVariants(filters) {
+  const sizeVariants = filters.size.map((size) => ({ size }));
+  const themeVariants = addSetting(sizeVariants, 'theme', filters.theme);
+  return addSetting(themeVariants, 'language', filters.language);
 }

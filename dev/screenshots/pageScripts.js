@@ -1,11 +1,18 @@
 // These functions run in the page, so each is self-contained.
 
+/** Without this, React's development build records a stack trace and a timing for each element. */
+export function disableReactTracing() {
+  delete console.createTask;
+  delete console.timeStamp;
+  Object.defineProperty(Error, 'stackTraceLimit', { get: () => 0, set() {} });
+}
+
 /** In the mode "blocked", database reads wait. In the mode "failing", they throw. */
 export function installReadInterceptor() {
   let mode = 'normal';
   let modeChange = Promise.withResolvers();
 
-  globalThis.databaseReadInterceptor = {
+  globalThis.readInterceptor = {
     runningReadCount: 0,
     setMode(nextMode) {
       mode = nextMode;
@@ -25,7 +32,19 @@ export function installReadInterceptor() {
   };
 }
 
-/** Resolves after an interval in which no element was added or removed and no read ran. */
+/** Empties the query cache, so that the mounted screens read their data again. */
+export function resetQueryCache() {
+  const element = document.querySelector('[dir=auto]');
+  let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+  while (!fiber.memoizedProps?.store) fiber = fiber.return;
+  fiber.memoizedProps.store.dispatch({ type: 'api/resetApiState' });
+}
+
+export function dismissMessages() {
+  document.querySelectorAll('[data-testid^=message-] > button').forEach((button) => button.click());
+}
+
+/** Resolves after an interval in which no element was added or removed, and no read or animation ran. */
 export async function waitUntilIdle(intervalMs) {
   const deadlineMs = Date.now() + 100 * intervalMs;
   let hasChanged;
@@ -34,7 +53,8 @@ export async function waitUntilIdle(intervalMs) {
   });
   observer.observe(document.body, { childList: true, subtree: true });
   do {
-    hasChanged = globalThis.databaseReadInterceptor.runningReadCount > 0;
+    hasChanged =
+      globalThis.readInterceptor.runningReadCount > 0 || document.getAnimations().length > 0;
     // At this priority, the task runs only after React's pending work.
     await scheduler.postTask(() => {}, { delay: intervalMs, priority: 'background' });
   } while (hasChanged && Date.now() < deadlineMs);
@@ -61,10 +81,8 @@ export function scrollToPage(pageIndex) {
   return list.scrollTop > previousOffset;
 }
 
-export function replaceStyleSheet(css) {
-  const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync(css);
-  document.adoptedStyleSheets = css ? [styleSheet] : [];
+export function toggleLargeText(hasLargeText) {
+  document.documentElement.classList.toggle('large-text', hasLargeText);
 }
 
 /** Copies each text's `maxFontSizeMultiplier`, which only React's tree has, into a CSS variable. */

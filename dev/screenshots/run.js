@@ -2,7 +2,9 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { spawnDevInstance } from '../automation/devInstance.js';
 import { writeMicrophoneInput } from '../automation/microphoneInput.js';
+import { listCoverageFailures } from './coverage.js';
 import { FLOWS_BY_ACCOUNT } from './flows/index.js';
+import { OMITTED_STATES } from './omittedStates.js';
 import { listVariants, parseFilters } from './options.js';
 import { describeProblems, writeIndexPage } from './report.js';
 import { listRouteNames } from './routeNames.js';
@@ -20,18 +22,19 @@ function readFilters() {
 }
 
 /** Returns the failures: the flow that could not finish, and the errors that the page threw. */
-async function runFlows(flows, sessionOptions) {
+async function runFlows(account, sessionOptions) {
   const session = await openSession(sessionOptions);
   try {
-    for (const runFlow of flows) {
+    for (const runFlow of FLOWS_BY_ACCOUNT[account]) {
       console.log(runFlow.name);
       await runFlow(session);
     }
     return session.pageErrors;
   } catch (error) {
     if (session.page.isClosed()) throw error;
-    await session.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'failure.png') });
-    return [...session.pageErrors, `${error.stack}\nfailure.png shows the screen.`];
+    const fileName = `failure-${account}.png`;
+    await session.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+    return [...session.pageErrors, `${error.stack}\n${fileName} shows the screen.`];
   } finally {
     await session.close();
   }
@@ -54,22 +57,25 @@ try {
     outputDirectory: OUTPUT_DIRECTORY,
     onPicture: (picture) => pictures.push(picture),
   };
-  for (const account of filters.account) {
+  const accountRuns = filters.account.map(async (account) => {
     if (account === 'sample') await instance.waitForSample();
-    failures.push(...(await runFlows(FLOWS_BY_ACCOUNT[account], sessionOptions)));
-  }
+    failures.push(...(await runFlows(account, sessionOptions)));
+    console.log(`The flows of account (${account}) have ended.`);
+  });
+  await Promise.all(accountRuns);
 } finally {
   await instance.removeInstance();
 }
 
-// Only the flows of all accounts together visit every route.
-if (filters.account.length === Object.keys(FLOWS_BY_ACCOUNT).length) {
-  const capturedNames = new Set(pictures.map(({ routeName }) => routeName));
-  const missingNames = filters.route.filter((routeName) => !capturedNames.has(routeName));
-  failures.push(...missingNames.map((routeName) => `Route ${routeName} has no picture.`));
+// Only the complete flows of all accounts together visit every state.
+const hasAllAccounts = filters.account.length === Object.keys(FLOWS_BY_ACCOUNT).length;
+if (hasAllAccounts && failures.length === 0) {
+  failures.push(
+    ...listCoverageFailures({ routeNames: filters.route, pictures, omittedStates: OMITTED_STATES }),
+  );
 }
 
-describeProblems(pictures).forEach((problem) => console.warn(problem));
+failures.push(...describeProblems(pictures));
 console.log(`${pictures.length} pictures: ${await writeIndexPage(OUTPUT_DIRECTORY, pictures)}`);
 failures.forEach((failure) => console.error(failure));
 process.exitCode = failures.length > 0 ? 1 : 0;

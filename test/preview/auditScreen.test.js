@@ -28,6 +28,8 @@ test('a large, labelled button has no problem', async () => {
 
 test.each([
   ['no role', `<div tabindex="0" ${TARGET_STYLE}>Send</div>`],
+  ['no role', '<div aria-label="Loading">…</div>'],
+  ['clipped placeholder', `<input aria-label="Type" placeholder="Baubesprechung" ${TARGET_STYLE}>`],
   ['no label', `<button ${TARGET_STYLE}></button>`],
   ['small target', '<button style="width: 48px; height: 40px">Send</button>'],
   ['horizontal overflow', buildText('width: 400px')],

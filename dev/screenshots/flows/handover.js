@@ -8,18 +8,19 @@ export async function captureHandover({
   user,
   captureScreen,
   captureOfflineState,
-  openScreenWithStates,
+  captureReadStates,
 }) {
-  await user.pressButtons('Project options');
-  await openScreenWithStates('Export project');
+  await user.pressButtons('Project options', 'Export project');
   await captureScreen();
+  await captureReadStates();
   await captureOfflineState();
 
   await user.pressButtons('Back', 'Project options', 'Import open items');
   await captureScreen('empty');
+  await captureReadStates();
   const file = { name: 'items.csv', mimeType: 'text/csv', buffer: Buffer.from(ITEM_LIST_CSV) };
   await user.chooseFile('Choose a file', file);
   await user.getControl('Import 2 items').waitFor();
-  await captureScreen('default', 2);
+  await captureScreen('default', { maxPageCount: 2 });
   await user.pressButtons('Back');
 }

@@ -1,10 +1,18 @@
 import {
   captureAccount,
+  captureExpiredSession,
+  captureMemberSettings,
   captureNoCredit,
   captureProjectDeletion,
-  captureRefusedChange,
+  captureSignOut,
+  captureSyncProblems,
 } from './account.js';
-import { captureEmptyTabs, captureFirstProject, captureTour } from './firstLaunch.js';
+import {
+  captureEmptyTabs,
+  captureFirstPeople,
+  captureFirstProject,
+  captureTour,
+} from './firstLaunch.js';
 import {
   captureFirstDraft,
   capturePhotoTools,
@@ -12,16 +20,20 @@ import {
   captureSignIn,
 } from './firstMinutes.js';
 import { captureHandover } from './handover.js';
-import { captureAudioImport, captureFailedProcessing, captureRecorder } from './recording.js';
 import {
-  captureMemberSettings,
-  captureOpenItems,
+  captureAudioImport,
+  captureFailedProcessing,
+  captureRecorder,
   captureRecorderWithItems,
-  captureSampleMinutes,
-  captureSampleProject,
-  captureSearch,
-} from './sampleProject.js';
-import { captureAcceptance, captureDiary } from './sections.js';
+} from './recording.js';
+import { captureSampleDraft, captureSentMinutes, captureUnfetchedFiles } from './sampleMinutes.js';
+import { captureOpenItems, captureSampleProject, captureSearch } from './sampleProject.js';
+import {
+  captureDiary,
+  captureProposedValues,
+  captureSignatures,
+  captureWrittenMinutes,
+} from './sections.js';
 
 /** Each account starts on a fresh install, and each flow where the previous one ended. */
 export const FLOWS_BY_ACCOUNT = {
@@ -29,6 +41,7 @@ export const FLOWS_BY_ACCOUNT = {
     captureTour,
     captureEmptyTabs,
     captureFirstProject,
+    captureFirstPeople,
     captureAudioImport,
     captureRecorder,
     captureFailedProcessing,
@@ -36,20 +49,26 @@ export const FLOWS_BY_ACCOUNT = {
     capturePhotoTools,
     captureSignIn,
     captureSending,
-    captureRefusedChange,
+    captureSyncProblems,
     captureNoCredit,
     captureProjectDeletion,
     captureAccount,
+    captureSignOut,
   ],
   sample: [
     captureSampleProject,
-    captureSampleMinutes,
-    captureOpenItems,
+    captureUnfetchedFiles,
+    captureSampleDraft,
+    captureSentMinutes,
     captureRecorderWithItems,
     captureHandover,
+    captureWrittenMinutes,
     captureDiary,
-    captureAcceptance,
+    captureProposedValues,
+    captureSignatures,
+    captureOpenItems,
     captureSearch,
     captureMemberSettings,
+    captureExpiredSession,
   ],
 };
