@@ -1,107 +1,91 @@
 import { findObjectHead } from '../languages/findPlainVerb.js';
 import { isLabel } from '../sentences/findNounPhrases.js';
 import { isNoun } from '../text/tokens.js';
-import { isAnaphor } from './cleanTokens.js';
 import { readFirstStep } from './createObjectQuery.js';
 import { getHeadNoun } from './describePhrase.js';
-import { readReferentTokens, removeCount } from './findSubject.js';
 
-/** The span of the "for it" or "dafür" that stands for a line's subject, with its `preposition`. */
-export function findSubjectPronoun({ complement }, lexicon) {
-  const step = readFirstStep(complement);
-  const index = step.findIndex(
-    ({ norm, pos }, position) =>
-      lexicon.words.proAdverb.has(norm) ||
-      (pos === 'ADP' &&
-        isNoun(step[position - 1]) &&
-        step[position + 1] &&
-        isAnaphor(complement, position + 1, lexicon)),
-  );
-  if (index < 0) return undefined;
-  const { norm, pos } = step[index];
-  return pos === 'ADP'
-    ? { index, length: 2, preposition: norm }
-    : { index, length: 1, preposition: lexicon.maps.subjectPreposition.get(norm) };
-}
+const PLACE_CLASSES = ['room', 'surface'];
 
 /** How the subject relates to the action, as a key of `[map.subjectPreposition]`, if that is certain. */
 function findRelation(verb, object, subject, { lexicon, getNounClass, getVerbClass }) {
   const [objectClass, subjectClass] = [object, subject].map((noun) => noun && getNounClass(noun));
   const verbClass = getVerbClass(verb);
-  if (subjectClass === 'person' || (objectClass && subjectClass === objectClass)) return undefined;
+  if (objectClass && subjectClass === objectClass) return undefined;
   if (objectClass === 'picture') return 'content';
   if (['document', 'activity'].includes(objectClass)) return 'purpose';
   if (verbClass === 'addressing') return 'topic';
-  if (verbClass === 'supplying') {
-    const isPurpose = object
-      ? subjectClass !== 'document'
-      : lexicon.words.intransitiveVerb.has(verb);
-    return isPurpose ? 'purpose' : undefined;
-  }
-  if (['room', 'surface'].includes(subjectClass)) return object && subjectClass;
-  return ['part', 'defect'].includes(objectClass) &&
-    subject.isSiteNoun &&
-    subjectClass !== 'document'
-    ? 'whole'
-    : undefined;
+  if (!object)
+    return verbClass === 'supplying' && lexicon.words.intransitiveVerb.has(verb)
+      ? 'purpose'
+      : undefined;
+  if (subjectClass === 'document') return undefined;
+  if (verbClass === 'supplying' || subjectClass === 'activity') return 'purpose';
+  if (PLACE_CLASSES.includes(subjectClass)) return subjectClass;
+  return ['part', 'defect'].includes(objectClass) && subject.isSiteNoun ? 'whole' : undefined;
 }
 
 /** The subject as it was spoken with a preposition of place: "behind the vestry", "im Flur". */
 function findSpokenPlace({ mentions }, { lexicon, getNounClass }) {
+  const isPlace = ({ features, tokens }) =>
+    features.isAttachedToLine ||
+    features.hasLabel ||
+    PLACE_CLASSES.includes(getNounClass(getHeadNoun({ tokens })));
   const mention = mentions.findLast(
-    (phrase) =>
-      lexicon.words.placePreposition.has(phrase.preposition?.norm) &&
-      (phrase.features.isAttachedToLine ||
-        ['room', 'surface'].includes(getNounClass(getHeadNoun(phrase)))),
+    (phrase) => lexicon.words.placePreposition.has(phrase.preposition?.norm) && isPlace(phrase),
   );
   return mention && { tokens: [mention.preposition, ...mention.tokens], source: mention.sentence };
 }
 
-/** "The pane" is "the cracked vestry pane" that was spoken of before. */
-function replaceObject({ complement }, object, referent) {
-  const tokens = readReferentTokens(referent, complement);
-  const index = complement.indexOf(object);
-  const start = complement.slice(0, index).findLastIndex((token) => !isNoun(token)) + 1;
-  const isFuller =
-    getHeadNoun(referent).norm.endsWith(object.norm) &&
-    complement.slice(start, index).every(({ norm }) => tokens.some((token) => token.norm === norm));
-  return (
-    isFuller &&
-    complement.toSpliced(start, index + 1 - start, ...tokens.slice(tokens.findIndex(isNoun)))
-  );
+/** Joins a subject that overlaps the object: "the plinth sizes" and "the pump plinths" give "the pump plinth sizes". */
+function mergeWithObject(complement, object, { tokens, sentence }) {
+  const end = complement.indexOf(object) + 1;
+  const start = complement.slice(0, end).findLastIndex((token) => !isNoun(token)) + 1;
+  const nouns = tokens.slice(tokens.findIndex(isNoun));
+  const overlapIndex = nouns.findIndex(({ lemma }) => lemma.endsWith(complement[start].lemma));
+  if (overlapIndex < 0 || !nouns.slice(0, overlapIndex).every(isNoun)) return undefined;
+  const isWholeObject = end === start + 1 && !isNoun(nouns[overlapIndex + 1]);
+  const merged = isWholeObject ? nouns : [...nouns.slice(0, overlapIndex), complement[start]];
+  return { complement: complement.toSpliced(start, 1, ...merged), source: sentence };
+}
+
+/** Where a prepositional phrase can stand in the complement without garbling it, or -1. */
+function findInsertionIndex(complement, object, { words }) {
+  const step = readFirstStep(complement);
+  if (!object) {
+    const isOpenEnded =
+      complement.length === step.length && !step.some(({ pos }) => pos === 'PRON');
+    return isOpenEnded ? step.length : -1;
+  }
+  const end = step.indexOf(object) + 1;
+  const index = end < step.length && isLabel(step[end]) ? end + 1 : end;
+  const next = step[index];
+  // Nothing may come between "a list" and "of names".
+  return words.attributeLead.has(next?.norm) || next?.pos === 'CCONJ' ? -1 : index;
 }
 
 /**
  * Works a subject into an action: "ask the mason about the pinnacle". Returns the new `complement`
  * and the subject's `source`, or nothing if no preposition is certain to fit.
  */
-export function attachSubject(action, referent, language) {
-  const { verb, complement, subjectPreposition } = action;
+export function attachSubject({ verb, complement, subjectPreposition }, subject, language) {
+  const { lexicon } = language;
   const step = readFirstStep(complement);
   const object = findObjectHead(step);
-  const fuller = object && replaceObject(action, object, referent);
-  if (fuller) return { complement: fuller, source: referent.sentence };
-  const relation = findRelation(verb, object, getHeadNoun(referent), language);
-  const preposition = subjectPreposition ?? language.lexicon.maps.subjectPreposition.get(relation);
-  const isPlace =
+  const merged = object && mergeWithObject(complement, object, subject);
+  if (merged) return merged;
+  const relation = findRelation(verb, object, getHeadNoun(subject.mentions[0]), language);
+  const preposition = subjectPreposition ?? lexicon.maps.subjectPreposition.get(relation);
+  const mayBePlace =
     object && !subjectPreposition && !['content', 'purpose', 'topic'].includes(relation);
-  const phrase = { ...referent, tokens: removeCount(readReferentTokens(referent, complement)) };
-  const { tokens, source } = (isPlace && findSpokenPlace(referent, language)) || {
-    tokens: preposition && language.toPrepositionalPhrase(preposition, phrase),
-    source: referent.sentence,
-  };
-  const objectEnd = step.indexOf(object) + 1;
-  const index =
-    relation === 'topic' || !object
-      ? step.length
-      : objectEnd + Number(objectEnd < step.length && isLabel(step[objectEnd]));
-  // A second "for", or a phrase between "a list" and "of names", would garble the line.
-  const isBlocked =
-    step.some(({ norm }) => norm === (preposition ?? tokens?.[0].norm)) ||
-    ['of', 'von', 'vom', 'der', 'des', 'and', 'und'].includes(step[index]?.norm) ||
-    ((relation === 'topic' || !object) &&
-      (complement.length > step.length || step.some(({ pos }) => pos === 'PRON')));
-  return tokens && !isBlocked
-    ? { complement: complement.toSpliced(index, 0, ...tokens), source }
-    : undefined;
+  const phrase =
+    (mayBePlace && findSpokenPlace(subject, language)) ||
+    (preposition && {
+      tokens: language.toPrepositionalPhrase(preposition, subject),
+      source: subject.sentence,
+    });
+  const index = findInsertionIndex(complement, relation === 'topic' ? undefined : object, lexicon);
+  const isTaken = ({ norm }) =>
+    norm === preposition || (relation === 'topic' && lexicon.words.topicPreposition.has(norm));
+  if (!phrase || index < 0 || step.some(isTaken)) return undefined;
+  return { complement: complement.toSpliced(index, 0, ...phrase.tokens), source: phrase.source };
 }

@@ -3,6 +3,9 @@ import { isAnaphor } from './cleanTokens.js';
 
 const MODIFIER_TAGS = ['DET', 'ADJ', 'NUM'];
 
+const isPreposition = (token) => token.pos === 'ADP';
+const endsNounPhrase = (token, index, tokens) => isNoun(token) && !isNoun(tokens[index + 1]);
+
 /** The words up to the next verb, comma or dependent clause. */
 export function readFirstStep(complement) {
   const end = complement.findIndex(
@@ -17,84 +20,80 @@ export function readFirstStep(complement) {
 
 /** A first noun phrase without its noun: "a new one", "all three", "die richtigen". */
 function findMissingHead(step, { words }) {
-  const isModifier = ({ pos, norm }, index) =>
-    !words.proForm.has(norm) &&
-    (MODIFIER_TAGS.includes(pos) ||
-      words.quantifier.has(norm) ||
-      (words.anaphor.has(norm) && words.quantifier.has(step[index + 1]?.norm)));
-  const end = [...step, {}].findIndex((token, index) => !isModifier(token, index));
-  const modifiers = step.slice(0, end);
-  const hasProForm = words.proForm.has(step[end]?.norm);
-  if (
-    isNoun(step[hasProForm ? end + 1 : end]) ||
-    ['of', 'von'].includes(step[hasProForm ? end + 1 : end]?.norm)
-  )
-    return undefined;
-  const isCounted = modifiers.some(({ pos, norm }) => pos === 'NUM' || words.quantifier.has(norm));
-  const isDescribed =
-    modifiers[0]?.pos === 'DET' &&
-    words.article.has(modifiers[0].norm) &&
-    modifiers.at(-1).pos === 'ADJ';
-  if (!isCounted && !isDescribed && !(hasProForm && end > 0)) return undefined;
+  const isCount = ({ pos, norm }) => pos === 'NUM' || words.quantifier.has(norm);
+  const isModifier = (token) =>
+    !words.proForm.has(token.norm) && (MODIFIER_TAGS.includes(token.pos) || isCount(token));
+  const otherIndex = step.findIndex((token) => !isModifier(token));
+  const modifiers = otherIndex < 0 ? step : step.slice(0, otherIndex);
+  const index = modifiers.length;
+  const length = Number(words.proForm.has(step[index]?.norm));
+  const next = step[index + length];
+  if (index === 0 || isNoun(next) || words.attributeLead.has(next?.norm)) return undefined;
   const [pluralAnaphor] = words.pluralAnaphor;
-  const anaphor = isCounted ? { norm: pluralAnaphor } : undefined;
-  return { index: end, length: Number(hasProForm), isHeadOnly: true, anaphor };
-}
-
-/** Where the complement leaves its object out: "a new one", "fix it", or nothing. */
-function findGap({ verb, complement }, { lexicon, getVerbClass }) {
-  const step = readFirstStep(complement);
-  const missingHead = findMissingHead(step, lexicon);
-  if (missingHead) return missingHead;
-  const isThing = (token) => isNoun(token) || token.party;
-  const index = step.findIndex((_, position) => isAnaphor(complement, position, lexicon));
-  const prepositionIndex = step.findIndex(
-    ({ pos, norm }, position) =>
-      pos === 'ADP' && !(position === 0 && lexicon.words.directionParticle?.has(norm)),
-  );
-  const object = step.slice(0, prepositionIndex < 0 ? undefined : prepositionIndex);
-  const hasObject = object.some(({ isSubjectNoun }) => isSubjectNoun);
-  // "Melde das der Haftpflicht".
-  const isBeforeRecipient = index === 0 && step[1]?.pos === 'DET' && /e[mr]$/.test(step[1].norm);
-  if (index >= 0 && (!hasObject || isBeforeRecipient))
-    return { index, length: 1, anaphor: step[index] };
-  const isIntransitive =
-    lexicon.words.intransitiveVerb.has(verb) ||
-    ['addressing', 'travelling'].includes(getVerbClass(verb));
-  const startsClause =
-    lexicon.words.questionWord.has(complement[0]?.norm) || complement[0]?.pos === 'SCONJ';
-  const isBare = !object.some((token) => isThing(token) || token.pos === 'PRON');
-  return isBare &&
-    !isIntransitive &&
-    !startsClause &&
-    countNounPhrases(step) <= countPrepositions(step)
-    ? { index: 0, length: 0 }
+  const anaphor = modifiers.some(isCount) ? { norm: pluralAnaphor } : undefined;
+  const isDescribed =
+    words.article.has(step[0].norm) && modifiers.at(-1).pos === 'ADJ' && step[0].pos === 'DET';
+  return anaphor || isDescribed || length > 0
+    ? { index, length, isHeadOnly: true, anaphor }
     : undefined;
 }
 
-const countPrepositions = (tokens) => tokens.filter(({ pos }) => pos === 'ADP').length;
-const countNounPhrases = (tokens) =>
-  tokens.filter((token, index) => isNoun(token) && !isNoun(tokens[index + 1])).length;
+/** The words before the first preposition. The "up" of "put up the sign" is none. */
+function readDirectObject(step, { words }) {
+  const end = step.findIndex(
+    (token, index) =>
+      isPreposition(token) && !(index === 0 && words.directionParticle?.has(token.norm)),
+  );
+  return end < 0 ? step : step.slice(0, end);
+}
+
+/** The "it" of "fix it", and the "das" of "melde das der Haftpflicht". */
+function findObjectPronoun(complement, lexicon) {
+  const step = readFirstStep(complement);
+  const index = step.findIndex((_, position) => isAnaphor(complement, position, lexicon));
+  const isBeforeRecipient = index === 0 && lexicon.words.dativeDeterminer?.has(step[1]?.norm);
+  const hasObject = readDirectObject(step, lexicon).some(({ isSubjectNoun }) => isSubjectNoun);
+  if (index < 0 || (hasObject && !isBeforeRecipient)) return undefined;
+  return { index, length: 1, anaphor: step[index] };
+}
+
+/** Whether a verb that takes an object has none: "order this week", "in beiden Zimmern nachkleben". */
+function lacksObject({ verb, complement, dependentClause = [] }, { lexicon, getVerbClass }) {
+  const { words } = lexicon;
+  const step = readFirstStep(complement);
+  const hasObjectClause =
+    complement[0]?.pos === 'SCONJ' ||
+    [complement[0], dependentClause[0]].some((token) => words.questionWord.has(token?.norm));
+  const hasObject =
+    readDirectObject(step, lexicon).some(
+      (token) => isNoun(token) || token.party || token.pos === 'PRON',
+    ) || step.filter(endsNounPhrase).length > step.filter(isPreposition).length;
+  const isIntransitive = words.intransitiveVerb.has(verb) || getVerbClass(verb) === 'travelling';
+  return !hasObject && !hasObjectClause && !isIntransitive;
+}
+
+/** Where the complement leaves its object out, as `index` and `length`. */
+function findGap(action, language) {
+  // What "ask them" and "das den Statiker fragen" leave out is a person or the subject.
+  if (language.getVerbClass(action.verb) === 'addressing') return undefined;
+  return (
+    findMissingHead(readFirstStep(action.complement), language.lexicon) ??
+    findObjectPronoun(action.complement, language.lexicon) ??
+    (lacksObject(action, language) ? { index: 0, length: 0 } : undefined)
+  );
+}
 
 /** The query with which `rankReferents` finds an action's missing object, if one is missing. */
-export function createObjectQuery(action, sentence, language) {
-  const { verb, complement, clauseIndex, dependentClause } = action;
+export function createObjectQuery(action, { tokens }, language) {
   const gap = findGap(action, language);
-  // In "prüfen, ob es passt", the clause is the object.
-  if (
-    !gap ||
-    (gap.length === 0 && language.lexicon.words.questionWord.has(dependentClause?.[0].norm))
-  )
-    return undefined;
-  const spokenIndex = sentence.tokens.indexOf(gap.anaphor);
-  const tokenIndex =
-    spokenIndex >= 0
-      ? spokenIndex
-      : sentence.tokens.findIndex((token) => token.clauseIndex === clauseIndex);
+  if (!gap) return undefined;
+  const tokenIndex = tokens.includes(gap.anaphor)
+    ? tokens.indexOf(gap.anaphor)
+    : tokens.findIndex(({ clauseIndex }) => clauseIndex === action.clauseIndex);
   return {
     ...gap,
-    verb,
-    lineTokens: complement,
+    verb: action.verb,
+    lineTokens: action.complement,
     tokenIndex: tokenIndex < 0 ? Infinity : tokenIndex,
   };
 }

@@ -48,6 +48,7 @@ function describePosition(phrase, sentence, lexicon) {
   const anaphorIndexes = [...tokens.keys()].filter((index) => isAnaphor(tokens, index, lexicon));
   const follows = (patterns) => findMatches(tokens, patterns).some((match) => match.end === start);
   return {
+    isPossession: follows(lexicon.patterns.possession),
     isIntroduced: follows(lexicon.patterns.introduction),
     isPredicate: follows(lexicon.patterns.predication),
     isPartitive:

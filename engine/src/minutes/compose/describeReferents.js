@@ -1,13 +1,8 @@
 import { getProbability } from '../classifier/labels.js';
 import { findObjectHead } from '../languages/findPlainVerb.js';
 import { getMaximum, sumBy } from '../text/collections.js';
-import {
-  countSharedTerms,
-  getCoverage,
-  getNounTerms,
-  getTerms,
-  includesTerm,
-} from '../text/terms.js';
+import { countSharedTerms, getNounTerms, getTerms, includesTerm } from '../text/terms.js';
+import { isNoun } from '../text/tokens.js';
 import { describePhrase, getHeadNoun } from './describePhrase.js';
 
 const MAX_LOOKBACK = 14;
@@ -76,45 +71,85 @@ function describeFit(phrase, sentence, { anaphor, verb, lineTokens }, language) 
   };
 }
 
+/** How a phrase and its neighbours share words with the line. */
+function describeOverlap(phrase, sentence, anchor, lineTokens) {
+  const lineTerms = getTerms(lineTokens);
+  const previousPhrase = sentence.phrases[sentence.phrases.indexOf(phrase) - 1];
+  const attachedTerms = getTerms(phrase.extendedTokens.slice(phrase.tokens.length));
+  return {
+    sharesSentenceWithLine:
+      sentence !== anchor && countSharedTerms(getNounTerms(lineTokens), sentence.terms) > 0,
+    isInActionClause:
+      sentence === anchor && phrase.tokens[0].clauseIndex === anchor.action?.clauseIndex,
+    sharesPhraseWithLine: countSharedTerms(phrase.terms, lineTerms) > 0,
+    isAttachedToLine: phrase.isAttached && countSharedTerms(previousPhrase.terms, lineTerms) > 0,
+    hasLineAttached: countSharedTerms(attachedTerms, lineTerms) > 0,
+  };
+}
+
+/** "Hundert Tonnen Wasser" names water. */
+function trimQuantity(phrase, { getNounClass }) {
+  const start =
+    phrase.tokens.findLastIndex((token) => isNoun(token) && getNounClass(token) === 'measure') + 1;
+  const isNamed = phrase.tokens.slice(start).some(({ isSubjectNoun }) => isSubjectNoun);
+  return isNamed
+    ? {
+        ...phrase,
+        tokens: phrase.tokens.slice(start),
+        extendedTokens: phrase.extendedTokens.slice(start),
+      }
+    : phrase;
+}
+
+/** Adds how many later phrases fit the line as well, since a listener takes the nearest that fits. */
+function addRivalCounts(referents) {
+  const isRival = ({ disagrees, isPrepositional, isPredicate }) =>
+    !disagrees && !isPrepositional && !isPredicate;
+  referents.forEach(({ features, terms }, index) => {
+    const rivals = referents
+      .slice(index + 1)
+      .filter((other) => isRival(other.features) && other.terms.at(-1) !== terms.at(-1));
+    features.rivals = Math.log1p(rivals.length);
+    features.isNearestFit =
+      isRival(features) &&
+      features.isSiteNoun &&
+      !rivals.some((other) => other.features.isSiteNoun);
+    features.hasDefectiveRival = rivals.some((other) => other.features.isDefective);
+  });
+  return referents;
+}
+
 /**
  * Lists the noun phrases that a line could refer to, each with its `features`. The query holds the
  * line's `lineTokens`, the `tokenIndex` at which it starts in `anchor`, and any `anaphor` and `verb`.
  */
 export function describeReferents(anchor, query, context) {
   const { sentences, language } = context;
-  const { lineTokens, tokenIndex = Infinity } = query;
-  const lineTerms = getTerms(lineTokens);
-  const lineNounTerms = getNounTerms(lineTokens);
+  const { lineTokens, tokenIndex = Infinity, verb = '' } = query;
+  const lineTerms = [...getTerms(lineTokens), language.stemWord(verb)];
+  const isCandidate = (phrase, sentence) =>
+    (sentence !== anchor || phrase.end <= tokenIndex) &&
+    !phrase.terms.every((term) => lineTerms.some((other) => other.includes(term))) &&
+    !EXCLUDED_NOUN_CLASSES.includes(language.getNounClass(getHeadNoun(phrase)));
   const window = [
     ...sentences.slice(Math.max(0, anchor.index - MAX_LOOKBACK), anchor.index),
     anchor,
   ];
-  return window.flatMap((sentence) => {
+  const referents = window.flatMap((sentence) => {
     const distanceFeatures = describeDistance(sentence, anchor, sentences);
-    const sharesSentenceWithLine =
-      sentence !== anchor && countSharedTerms(lineNounTerms, sentence.terms) > 0;
     return describePhrases(sentence, context).flatMap((phraseFeatures, index) => {
       const phrase = sentence.phrases[index];
-      const isInLine = phrase.terms.every((term) =>
-        lineTerms.some((other) => other.includes(term)),
+      if (!isCandidate(phrase, sentence)) return [];
+      const features = Object.assign(
+        describeFit(phrase, sentence, query, language),
+        describeOverlap(phrase, sentence, anchor, lineTokens),
+        distanceFeatures,
+        phraseFeatures,
       );
-      const isThing = !EXCLUDED_NOUN_CLASSES.includes(language.getNounClass(getHeadNoun(phrase)));
-      if (isInLine || !isThing || (sentence === anchor && phrase.end > tokenIndex)) return [];
-      const features = {
-        ...phraseFeatures,
-        ...distanceFeatures,
-        ...describeFit(phrase, sentence, query, language),
-        sharesSentenceWithLine,
-        sharesPhraseWithLine: getCoverage(phrase.terms, lineTerms) > 0,
-        isAttachedToLine:
-          phrase.isAttached && getCoverage(sentence.phrases[index - 1].terms, lineTerms) > 0,
-        hasLineAttached:
-          countSharedTerms(lineTerms, getTerms(phrase.extendedTokens.slice(phrase.tokens.length))) >
-          0,
-      };
-      return { ...phrase, sentence, features };
+      return { ...trimQuantity(phrase, language), sentence, features };
     });
   });
+  return addRivalCounts(referents);
 }
 
 /** The features of choosing no phrase, which compete with those of the phrases. */

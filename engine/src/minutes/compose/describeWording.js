@@ -1,4 +1,5 @@
 import { getProbability } from '../classifier/labels.js';
+import { getMaximum } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { getCoverage, getNounTerms } from '../text/terms.js';
 import { isVerb, isWord } from '../text/tokens.js';
@@ -79,6 +80,23 @@ function describeWords({ tokens, text, sentence }, { sentences, language }) {
   };
 }
 
+/** Whether a sentence outside a thread is about the same task. */
+function describeNearby(sentence, first, sentences) {
+  if (sentence.index > first.index) return { isLater: true };
+  const between = sentences.slice(sentence.index, first.index);
+  return {
+    isEarlier: true,
+    earlierDistance: Math.log(between.length),
+    earlierProposal: getProbability(sentence, 'propose', 'question'),
+    earlierIsDated: between.some(({ dueDate }) => dueDate),
+    earlierIsSettled: getMaximum(between, (other) =>
+      getProbability(other, 'accept', 'commit', 'reject'),
+    ),
+    earlierSiteNouns: between.slice(1).some(({ siteNounCount }) => siteNounCount > 0),
+    earlierSharesNoun: getCoverage(first.nounTerms, sentence.terms) > 0,
+  };
+}
+
 /** The features by which one of a thread's wordings is chosen, and its quality is estimated. */
 export function describeWording(wording, { statements }, context) {
   const { sentence, probability } = wording;
@@ -89,6 +107,7 @@ export function describeWording(wording, { statements }, context) {
     isFirstStatement: sentence === statements[0].sentence,
     isDated: Boolean(sentence.dueDate),
     isRecap: hasCue(sentence, 'recap'),
+    ...(wording.isNearby && describeNearby(sentence, statements[0].sentence, context.sentences)),
     ...describeAction(wording, context.language),
     ...describeWords(wording, context),
   };

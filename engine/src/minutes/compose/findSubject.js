@@ -1,12 +1,12 @@
 import { getCoverage, getNounTerms, getTerms } from '../text/terms.js';
 import { isNoun, joinTokens, trimTokens } from '../text/tokens.js';
-import { isSpecificNoun } from './describePhrase.js';
+import { getHeadNoun, isSpecificNoun } from './describePhrase.js';
 import { countTextWords, MAX_LINE_WORDS } from './limitWords.js';
 import { rankReferents } from './rankReferents.js';
 
 // By how many things the line names. A line that names none is useless without its subject, whereas
 // a wrong subject spoils one that stands alone.
-const MIN_SUBJECT_PROBABILITIES = [0.15, 0.25, 0.35];
+const MIN_SUBJECT_PROBABILITIES = [0.2, 0.28, 0.38];
 
 /** Writes a noun phrase as a label: "the gate on the ramp" becomes "gate on the ramp". */
 export function formatLabel(tokens, language) {
@@ -23,7 +23,9 @@ export function formatLabel(tokens, language) {
 }
 
 /** A referent's words, with the phrases attached to it unless the line already holds those. */
-export function readReferentTokens({ tokens, extendedTokens }, lineTokens) {
+export function readReferentTokens({ tokens, extendedTokens, features }, lineTokens) {
+  // "I've got fans in the van" tells where they are now, and not which are meant.
+  if (features.isPossession) return tokens;
   const attachedTerms = getNounTerms(extendedTokens.slice(tokens.length));
   return getCoverage(attachedTerms, getTerms(lineTokens)) > 0 ? tokens : extendedTokens;
 }
@@ -40,14 +42,21 @@ export function removeCount(tokens) {
 
 /** The phrase that a line needs to stand alone, if one is likely enough. */
 export function selectSubject({ tokens: lineTokens, text, verb, isIncomplete }, anchor, context) {
-  const [referent] = rankReferents(anchor, { lineTokens, verb }, context.weights.subjects, context);
+  const referent = rankReferents(
+    anchor,
+    { lineTokens, verb },
+    context.weights.subjects,
+    context,
+  ).find((phrase) => context.language.getNounClass(getHeadNoun(phrase)) !== 'person');
   const minProbability =
     MIN_SUBJECT_PROBABILITIES[isIncomplete ? 0 : lineTokens.filter(isSpecificNoun).length] ??
     MIN_SUBJECT_PROBABILITIES.at(-1);
   const isUsable =
     referent?.probability >= minProbability &&
     countTextWords(text) + referent.extendedTokens.length < MAX_LINE_WORDS;
-  return isUsable ? referent : undefined;
+  return isUsable
+    ? { ...referent, tokens: removeCount(readReferentTokens(referent, lineTokens)) }
+    : undefined;
 }
 
 /**
@@ -56,9 +65,7 @@ export function selectSubject({ tokens: lineTokens, text, verb, isIncomplete }, 
  */
 export function findSubject(line, anchor, context) {
   const referents = line.candidates ?? [selectSubject(line, anchor, context)].filter(Boolean);
-  const phrases = referents.map((referent) =>
-    removeCount(readReferentTokens(referent, line.tokens)),
-  );
+  const phrases = referents.map(({ tokens }) => tokens);
   return {
     labels: phrases.map((tokens) => formatLabel(tokens, context.language)),
     terms: getNounTerms(phrases.flat()),

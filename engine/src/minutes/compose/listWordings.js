@@ -1,44 +1,43 @@
 import { readStatement } from '../tasks/readStatement.js';
-import { createToken, isDate, isNoun, isWord, splitBefore, splitClauses } from '../text/tokens.js';
-import { findSubjectPronoun } from './attachSubject.js';
-import { cleanTokens, trimPhrase } from './cleanTokens.js';
+import { isDate, isNoun, isWord, splitBefore, splitClauses } from '../text/tokens.js';
+import { cleanTokens, isAnaphor, trimPhrase } from './cleanTokens.js';
+import { readFirstStep } from './createObjectQuery.js';
 import { isExcludedAction } from './selectAction.js';
+import { writeInstruction } from './writeInstruction.js';
 import { writeStatement } from './writeStatement.js';
 
 /** Only a date that tells which thing is meant belongs in the line: "the test on Friday". */
 function isLooseDate(tokens, index, { dueDate }) {
   const [previous, token, next] = [-1, 0, 1].map((offset) => tokens[index + offset]);
   const isAttached =
-    (dueDate && isNoun(previous)) || ['ADP', 'SCONJ', 'DET'].includes(previous?.pos);
+    (dueDate && isNoun(previous) && token.norm.includes(' ')) ||
+    ['ADP', 'SCONJ', 'DET'].includes(previous?.pos);
   return isDate(token) && !isAttached && !(isNoun(next) && token.norm.endsWith("'s"));
 }
 
-/** Names the speaker in "before we seal it", from the pronoun to the end of `tokens`. */
-function nameSpeaker(tokens, { speaker }, context) {
-  const { words } = context.language.lexicon;
-  const isSpeaker = ({ norm, pos }) =>
-    pos === 'PRON' && (words.speakerPronoun.has(norm) || words.groupPronoun.has(norm));
-  const index = tokens.findIndex(isSpeaker);
-  if (index < 1) return tokens;
-  const [, ...clauseWords] = writeStatement(
-    [createToken('x', { terms: [] }), ...tokens.slice(index)],
-    speaker,
-    context,
-  ).split(' ');
-  return [...tokens.slice(0, index), createToken(clauseWords.join(' '))];
-}
-
-/** Writes an action as an instruction. `tokens` are the spoken words that it holds. */
-export function writeInstruction(action, sentence, context) {
-  const { complement, dependentClause } = action;
-  return {
-    tokens: [...complement, ...(dependentClause ?? [])],
-    text: context.language.formatAction({
-      ...action,
-      complement: nameSpeaker(complement, sentence, context),
-      dependentClause: dependentClause && nameSpeaker(dependentClause, sentence, context),
-    }),
-  };
+/** The span of the "for it" or "dafür" that stands for a line's subject, with its `preposition`. */
+function findSubjectPronoun({ complement }, lexicon) {
+  const { maps, words } = lexicon;
+  const step = readFirstStep(complement);
+  const adverbIndex = step.findIndex(({ norm }) => words.proAdverb.has(norm));
+  if (adverbIndex >= 0)
+    return {
+      index: adverbIndex,
+      length: 1,
+      preposition: maps.subjectPreposition.get(step[adverbIndex].norm),
+    };
+  const index = step.findIndex(
+    ({ norm }, position) =>
+      words.attachingPreposition.has(norm) &&
+      step.slice(0, position).some(isNoun) &&
+      position + 1 < step.length &&
+      isAnaphor(complement, position + 1, lexicon),
+  );
+  // In "send the plan to them", the pronoun is a recipient and no subject.
+  const preposition = words.recipientPreposition.has(step[index]?.norm)
+    ? undefined
+    : step[index]?.norm;
+  return index < 0 ? undefined : { index, length: 2, preposition };
 }
 
 /** Removes dates, and the "for it" in whose place the subject will stand. */
@@ -87,19 +86,29 @@ function writeFragment({ tokens: spokenTokens, speaker }, context) {
   return { tokens, text: writeStatement(tokens, speaker, context) };
 }
 
-/** Lists the lines that one statement could give, each as a statement with its `tokens` and `text`. */
-export function listWordings(statement, context) {
+function writeWordings(statement, context) {
   const { sentence } = statement;
+  const { lexicon } = context.language;
+  if (!statement.action) return [{ ...statement, ...writeFragment(sentence, context) }];
+  return listCuts(tidyAction(statement.action, sentence, lexicon), lexicon).map((action) => ({
+    ...statement,
+    action,
+    ...writeInstruction(action, sentence, context),
+  }));
+}
+
+/** Lists the lines that a sentence's actions give, each as a statement with its `tokens` and `text`. */
+export function listActionWordings(sentence, context) {
   const { lexicon, listActions } = context.language;
-  const readings = listActions(sentence)
+  return listActions(sentence)
     .filter((action) => !isExcludedAction(action, sentence, lexicon))
-    .map((action) => readStatement(sentence, context, action));
-  return [...readings, ...(sentence.action ? [] : [statement])].flatMap((reading) => {
-    if (!reading.action) return { ...reading, ...writeFragment(sentence, context) };
-    return listCuts(tidyAction(reading.action, sentence, lexicon), lexicon).map((action) => ({
-      ...reading,
-      action,
-      ...writeInstruction(action, sentence, context),
-    }));
-  });
+    .flatMap((action) => writeWordings(readStatement(sentence, context, action), context));
+}
+
+/** A statement with no action of its own can also be written as it was read. */
+export function listWordings(statement, context) {
+  const wordings = listActionWordings(statement.sentence, context);
+  return statement.sentence.action && wordings.length > 0
+    ? wordings
+    : [...wordings, ...writeWordings(statement, context)];
 }

@@ -1,8 +1,8 @@
 import { sortByDescending, sumBy, weighFeatures } from '../text/collections.js';
-import { isSameTerm } from '../text/terms.js';
 import { describeNoReferent, describeReferents } from './describeReferents.js';
 
-const isSameThing = (first, second) => isSameTerm(first.terms.at(-1), second.terms.at(-1));
+// A mention of "Leitung" counts for "Wasserleitung", and not the other way round.
+const isSameThing = (first, second) => first.terms.at(-1).endsWith(second.terms.at(-1));
 
 /**
  * Ranks the phrases that a line could refer to by trained `weights`, the likeliest first. A phrase's

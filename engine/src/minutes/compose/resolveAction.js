@@ -1,4 +1,3 @@
-import { getProbability } from '../classifier/labels.js';
 import { countSharedTerms, getNounTerms } from '../text/terms.js';
 import { isNoun } from '../text/tokens.js';
 import { createObjectQuery } from './createObjectQuery.js';
@@ -7,32 +6,9 @@ import { rankReferents } from './rankReferents.js';
 import { resolvePerson } from './resolvePerson.js';
 
 // How many times as likely as the next thing an object has to be for the line to assert it.
-const MIN_OBJECT_ODDS = 1.8;
-const MAX_ACTION_LOOKBACK = 3;
+const MIN_OBJECT_ODDS = 1.7;
+const MIN_OBJECT_PROBABILITY = 0.33;
 const MAX_EXPANSION_LOOKBACK = 10;
-const MAX_UNRELATED_PROBABILITY = 0.6;
-
-/** What "I'll do that" stands for: an action that was spelled out just before. */
-function findEarlierAction(anchor, { sentences, language }) {
-  for (const sentence of sentences
-    .slice(Math.max(0, anchor.index - MAX_ACTION_LOOKBACK), anchor.index)
-    .reverse()) {
-    const action =
-      getProbability(sentence, 'chat', 'reject') < MAX_UNRELATED_PROBABILITY && sentence.action;
-    const isExplicit =
-      action?.isLed &&
-      !language.lexicon.words.proVerb.has(action.verb) &&
-      getNounTerms(action.complement).length > 0;
-    if (isExplicit) return { ...action, antecedent: { sentence } };
-    if (
-      sentence.opensTopic ||
-      sentence.dueDate ||
-      sentence.tokens.some(({ isSiteNoun }) => isSiteNoun)
-    )
-      break;
-  }
-  return undefined;
-}
 
 /** Gives a shortened noun its full form again: "the heap" was "the spoil heap by the gate". */
 function expandObject(action, anchor, { sentences }) {
@@ -80,9 +56,6 @@ export function resolveAction(spokenAction, sentence, context) {
   if (!query) return expandObject(action, sentence, context);
   const isProVerb =
     words.proVerb.has(action.verb) && action.complement.every(({ terms }) => !terms?.length);
-  const earlierAction = isProVerb && findEarlierAction(sentence, context);
-  if (earlierAction)
-    return { ...earlierAction, agent: action.agent, source: earlierAction.antecedent.sentence };
   const [antecedent, ...others] = rankReferents(sentence, query, weights.objects, context);
   if (!antecedent) return action;
   const object = toObjectTokens(antecedent, query, language);
@@ -90,7 +63,10 @@ export function resolveAction(spokenAction, sentence, context) {
   const verb = isVague && action.complement.length <= 1 ? maps.wording.get('resolve') : action.verb;
   const resolvedAction = { ...action, verb, isVague, antecedent, source: antecedent.sentence };
   const rival = others.find(({ terms }) => countSharedTerms(terms, getNounTerms(object)) === 0);
-  const isUncertain = !isVague && antecedent.probability < MIN_OBJECT_ODDS * rival?.probability;
+  const isUncertain =
+    !isVague &&
+    rival &&
+    antecedent.probability < Math.max(MIN_OBJECT_PROBABILITY, MIN_OBJECT_ODDS * rival.probability);
   return isUncertain
     ? { ...resolvedAction, candidates: [antecedent, rival] }
     : {

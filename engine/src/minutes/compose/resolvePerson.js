@@ -49,7 +49,9 @@ export function resolvePerson(action, anchor, context) {
     const end = sentence === anchor ? sentence.tokens.indexOf(complement[index]) : undefined;
     const person = findAbsentPerson(sentence.tokens.slice(0, end), context);
     if (!person) continue;
-    const tokens = person.isName ? person.tokens : language.toObjectPhrase(person);
+    const tokens = person.isName
+      ? person.tokens
+      : language.toPersonPhrase(person, complement[index]);
     return {
       ...action,
       personSource: sentence,

@@ -14,10 +14,12 @@ function createExample({ sentence, expectedText, context }) {
   const action = sentence.action && resolveAction(sentence.action, sentence, context);
   if (action?.candidates) return [];
   const lineTokens = action?.complement ?? sentence.tokens;
-  const lineTerms = getTerms(lineTokens);
+  const lineTerms = [...getTerms(lineTokens), ...sentence.terms];
   const isInExpectedLine = createTermMatcher(expectedText, context.language);
+  const { objectWords = [], subjectWords = [] } = sentence.line.referents ?? {};
   const isExpected = ({ tokens, terms }) =>
-    includesAnyWord(tokens, sentence.line.referents?.subjectWords) ||
+    includesAnyWord(tokens, subjectWords) ||
+    (includesAnyWord(tokens, objectWords) && !includesAnyWord(lineTokens, objectWords)) ||
     terms.some((term) => isInExpectedLine(term) && !lineTerms.includes(term));
   return createReferentChoices(sentence, { lineTokens, verb: action?.verb }, isExpected, context);
 }

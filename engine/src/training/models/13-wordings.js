@@ -1,9 +1,11 @@
 import { measureSimilarity } from '../../evaluation/measureSimilarity.js';
-import { listThreadWordings } from '../../minutes/tasks/composeTitle.js';
+import { listThreadWordings } from '../../minutes/compose/listThreadWordings.js';
 import { hasKeywords, listLabelledThreads } from '../createTitleExamples.js';
 import { fitRanker } from '../fitWeights.js';
 
 const KEYWORD_BONUS = 0.2;
+// Where every wording is far off, the closest one is so by chance.
+const MIN_SCORE = 0.35;
 const SCORE_TOLERANCE = 0.03;
 
 /** The expected wordings are those closest to the line that the corpus gives. */
@@ -13,7 +15,7 @@ function createExample({ label, thread, context }) {
     ({ text }) =>
       measureSimilarity(text, label.text) + (hasKeywords(text, label) ? KEYWORD_BONUS : 0),
   );
-  const minScore = Math.max(...scores) - SCORE_TOLERANCE;
+  const minScore = Math.max(MIN_SCORE, ...scores.map((score) => score - SCORE_TOLERANCE));
   return wordings.map(({ features }, index) => ({
     features,
     isExpected: scores[index] >= minScore,

@@ -42,9 +42,7 @@ function formatStep(verb, complement) {
     .filter((token, index) => !isPronounObject(token, index))
     .map(toMidSentence)
     .flatMap(neutralizeDeterminer);
-  const ordered = putObjectFirst(neutral);
-  const isRecipientFirst = ['dem', 'einem'].includes(ordered[0]?.norm);
-  const tokens = isRecipientFirst ? ordered : toBareObject(ordered);
+  const tokens = toBareObject(putObjectFirst(neutral));
   return `${joinTokens(tokens)} ${selectVerb(verb, tokens)}`.trim();
 }
 

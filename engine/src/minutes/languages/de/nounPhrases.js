@@ -81,9 +81,13 @@ function removeArticle(tokens, ending) {
 
 /** The start of an instruction: "den neuen Plan" becomes "neuen Plan". */
 export function toBareObject(tokens) {
-  const hasArticle =
-    words.article.has(tokens[0]?.norm) && tokens.some(isNoun) && tokens[1].pos !== 'DET';
-  return hasArticle ? removeArticle(tokens, STRONG_ENDINGS[getAgreement({ tokens })]) : tokens;
+  if (!words.article.has(tokens[0]?.norm) || !tokens.some(isNoun) || tokens[1].pos === 'DET')
+    return tokens;
+  const gender = getGender(tokens.find(isNoun));
+  // A recipient needs its article to show the case: "der Schule Bescheid geben".
+  const isRecipient =
+    tokens[0].norm.endsWith('em') || (tokens[0].norm === 'der' && gender === 'feminine');
+  return isRecipient ? tokens : removeArticle(tokens, STRONG_ENDINGS[getAgreement({ tokens })]);
 }
 
 /** A phrase in the nominative, with no article. Its spoken case is unknown, so only the noun shows the gender. */
@@ -110,7 +114,7 @@ export function toPrepositionalPhrase(preposition, phrase) {
   const gender = getAgreement(phrase);
   const isDative = !words.accusativePreposition.has(preposition);
   const noun =
-    isDative && gender === 'plural'
+    isDative && gender === 'plural' && preposition !== 'wegen'
       ? { ...spokenNoun, text: spokenNoun.text.replace(/e[lr]?$/, '$&n') }
       : toBaseForm(spokenNoun);
   // "In Zimmer zwölf" takes no article.
@@ -118,4 +122,12 @@ export function toPrepositionalPhrase(preposition, phrase) {
     !isLabel(rest[0] ?? noun) && (isDative ? DATIVE_ARTICLES : ACCUSATIVE_ARTICLES)[gender];
   const lead = article ? `${preposition} ${article}` : preposition;
   return [createToken(maps.fusedPreposition.get(lead) ?? lead, { pos: 'ADP' }), noun, ...rest];
+}
+
+/** A person in the case of the pronoun that stood for them: "ihm" becomes "dem Statiker". */
+export function toPersonPhrase(phrase, pronoun) {
+  const article = maps.articleByPronoun.get(pronoun.norm);
+  return article
+    ? [createToken(article, { pos: 'DET' }), ...phrase.tokens]
+    : toObjectPhrase(phrase);
 }

@@ -1,4 +1,4 @@
-import { isNoun, isVerb } from '../../text/tokens.js';
+import { isNoun, isVerb, isWord, splitBefore } from '../../text/tokens.js';
 import { lexicon } from './lexicon.js';
 import { analyzeTaskVerb } from './verbForms.js';
 
@@ -14,7 +14,9 @@ export function isSiteWord({ norm, lemma }) {
 
 function isInVerbPosition({ form }, before, next) {
   const [previous, beforePrevious] = before.filter(({ pos }) => pos !== 'ADV').reverse();
-  const hasObject = words.article.has(next?.norm) || OBJECT_PRONOUNS.includes(next?.norm);
+  const hasObject =
+    words.article.has(next?.norm) ||
+    [...OBJECT_PRONOUNS, 'both', 'those', 'these'].includes(next?.norm);
   if (form !== 'base')
     return form !== 'thirdPerson' && ['be', 'need', 'want'].includes(previous?.lemma);
   if (['i', 'we', 'they', 'please', ...words.modal].includes(previous?.norm)) return true;
@@ -38,6 +40,31 @@ function isInNounPhrase(before) {
   );
 }
 
+/** The tokens between the punctuation marks on both sides of `index`. */
+export function readPunctuatedPart(tokens, index) {
+  return splitBefore(tokens, (token) => !isWord(token)).find((part) =>
+    part.includes(tokens[index]),
+  );
+}
+
+/** Whether a noun is really the only verb of its clause: "the cable stops at unit ten". */
+function isMistaggedPredicate(tokens, index) {
+  const [previous, token, next] = [-1, 0, 1].map((offset) => tokens[index + offset]);
+  if (previous?.norm === 'is')
+    return (
+      token.norm.endsWith('ing') && ['ADP', 'ADV'].includes(next?.pos) && isNoun(tokens[index - 2])
+    );
+  return (
+    words.predicateVerb.has(token.lemma) &&
+    (isNoun(previous) || words.pluralAnaphor.has(previous?.norm)) &&
+    /s$|se$/.test(previous.norm) !== token.norm.endsWith('s') &&
+    Boolean(next) &&
+    isWord(next) &&
+    next.norm !== 'of' &&
+    !readPunctuatedPart(tokens, index).some((other) => isVerb(other) && !other.norm.endsWith('ing'))
+  );
+}
+
 /** Corrects the tagger, which was trained on prose, on construction vocabulary. */
 export function correctTag(token, index, tokens) {
   const [previous, next] = [tokens[index - 1], tokens[index + 1]];
@@ -48,6 +75,7 @@ export function correctTag(token, index, tokens) {
   if (token.pos === 'ADV' && previous?.pos === 'DET' && OPEN_CLASSES.includes(next?.pos))
     return 'ADJ';
   if (!OPEN_CLASSES.includes(token.pos) || token.form) return token.pos;
+  if (isMistaggedPredicate(tokens, index)) return 'VERB';
   const taskVerb = analyzeTaskVerb(token.norm);
   const before = tokens.slice(Math.max(0, index - 4), index);
   if (taskVerb && isInVerbPosition(taskVerb, before, next)) return 'VERB';

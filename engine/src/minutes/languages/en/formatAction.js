@@ -47,7 +47,8 @@ function selectWording(verb, tokens) {
   const isPlaceMissing =
     words.placingVerb.has(verb) && !tokens.some(({ pos }) => ['ADP', 'ADV'].includes(pos));
   if (index < 0) return [isPlaceMissing ? 'install' : (findVerb(verb) ?? verb), tokens];
-  const isOnlyParticle = !words.directionParticle.has(tokens[index + 1]?.norm);
+  const isOnlyParticle =
+    !words.directionParticle.has(tokens[index + 1]?.norm) && tokens[index + 1]?.norm !== 'of';
   const phrasalVerb = isOnlyParticle && findVerb(`${verb} ${tokens[index].norm}`);
   if (phrasalVerb) return [phrasalVerb, rest];
   const plainVerb = findPlainVerb(verb, undefined, lexicon) ?? verb;

@@ -65,3 +65,5 @@ export function toObjectPhrase({ tokens }) {
 export function toPrepositionalPhrase(preposition, phrase) {
   return [createToken(preposition, { pos: 'ADP' }), ...toObjectPhrase(phrase)];
 }
+
+export const toPersonPhrase = toObjectPhrase;

@@ -1,9 +1,10 @@
+import { removeMatches } from '../../text/patterns.js';
 import { createToken, isNoun, isVerb, isWord, trimTokens } from '../../text/tokens.js';
 import { lexicon } from './lexicon.js';
 import { readComplement } from './readComplement.js';
 import { analyzeTaskVerb, analyzeVerb } from './verbForms.js';
 
-const { maps, words } = lexicon;
+const { maps, patterns, words } = lexicon;
 const AGENT_PRONOUNS = ['i', 'we', 'you', 'he', 'she', 'they', 'someone', 'somebody'];
 const RECIPIENTS = ['me', 'us', 'you'];
 
@@ -46,7 +47,7 @@ function readSubject(tokens, verbIndex) {
   const start =
     clause.slice(0, end).findLastIndex(({ lemma }) => words.reportingVerb.has(lemma)) + 1;
   return trimTokens(
-    clause.slice(start, end),
+    removeMatches(clause.slice(start, end), patterns.taskPadding),
     (token) => token.isDiscourseMarker || ['ADV', 'SCONJ', 'PART'].includes(token.pos),
   );
 }
@@ -172,7 +173,11 @@ export function readVerbPhrase(tokens, start, chains) {
   }
   if (!RECIPIENTS.includes(complement[0]?.norm)) return { agent, verb, complement };
   const isReport = verb === 'let' && complement[1]?.norm === 'know';
-  if (verb === 'let' && !isReport) return undefined;
+  // "Give me till Friday" only asks for time.
+  const isDelay =
+    verb === 'give' &&
+    complement.slice(1).every((word) => !word.isSubjectNoun && word.pos !== 'PRON');
+  if (isDelay || (verb === 'let' && !isReport)) return undefined;
   return {
     agent,
     verb: maps.ditransitiveVerb.get(verb) ?? verb,

@@ -1,7 +1,7 @@
 import model from 'wink-eng-lite-web-model';
 import winkNlp from 'wink-nlp';
-import { createToken, isCapitalized, isNoun } from '../../text/tokens.js';
-import { correctTag } from './correctTag.js';
+import { createToken, isCapitalized, isNoun, isVerb } from '../../text/tokens.js';
+import { correctTag, readPunctuatedPart } from './correctTag.js';
 import { getAuxiliary } from './expandContractions.js';
 import { markNumbers } from './markNumbers.js';
 import { analyzeVerb } from './verbForms.js';
@@ -43,7 +43,11 @@ function addPartsOfSpeech(tokens) {
 function splitAuxiliary(token, index, tokens) {
   if (!token.norm.endsWith("'s")) return [token];
   const [next, afterNext] = tokens.slice(index + 1, index + 3);
-  const isParticiple = next?.norm.endsWith('ed') || next?.norm === 'fine';
+  // In "the edging's lifting at the corner", no other word can be the verb.
+  const isProgressive =
+    next?.norm.endsWith('ing') &&
+    !readPunctuatedPart(tokens, index).some((other) => other !== next && isVerb(other));
+  const isParticiple = next?.norm.endsWith('ed') || next?.norm === 'fine' || isProgressive;
   const isModifier = (isParticiple || next?.pos === 'ADJ') && isNoun(afterNext);
   if (!next || next.pos === 'PUNCT' || isModifier || (isNoun(next) && !isParticiple)) {
     return [{ ...token, pos: 'ADJ', form: 'possessive' }];
