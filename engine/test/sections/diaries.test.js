@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { beforeAll, expect, test } from 'vitest';
 import { evaluateMeetings } from '../../src/evaluation/evaluateMeetings.js';
 
-// The rules were developed on these diaries, so this guards against regressions only.
+// The rules and verifiers were fitted to these diaries, so this guards against regressions only.
 const DIARY_DIRECTORY = fileURLToPath(new URL('../../meetings/diaries', import.meta.url));
 const MIN_CORRECT_SHARE = 0.95;
 

@@ -96,6 +96,8 @@ test.each([
   ['en', 'We had for scaffolders.', 'Scaffolders 4'],
   ['de', 'Sprinklerbauer vier. Konvektoren, sechs, hängen.', 'Sprinklerbauer 4'],
   ['de', 'Die Asphaltkolonne mit sechs Mann ist abbestellt.', ''],
+  ['de', 'sturm bau war mit sieben mann da', 'Sturm Bau 7'],
+  ['en', 'Kelso, cold start, but we had thirteen. Four roofers.', 'Roofers 4'],
   ['en', 'Twelve men on site.', ''],
   ['en', 'Hale had four men. Skips, two.', 'Hale 4'],
   ['en', 'Hale had five, they brought an apprentice.', 'Hale 5'],

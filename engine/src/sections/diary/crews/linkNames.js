@@ -51,11 +51,12 @@ function describeLinkBefore(name, mention, words, vocabulary) {
   const isAdjacent =
     linkWords.every((word) => hasKind(word, ...LINK_KINDS)) &&
     !equalsCue(lastWord?.norm, vocabulary.addition);
-  // In "Voltec did the roof. They had 4", the pronoun carries the name into a new sentence.
+  // In "Voltec did the roof. They had 4", the pronoun keeps the subject. "But we had 4" changes it.
+  const opensStatement =
+    linkWords.some((word) => hasKind(word, 'stop')) ||
+    (!isAdjacent && containsCue(linkText, vocabulary.speakerPronoun));
   const keepsSubject =
-    !linkWords.some((word) => hasKind(word, 'stop')) ||
-    mention.hasPersonNoun ||
-    containsCue(linkText, vocabulary.firmPronoun);
+    !opensStatement || mention.hasPersonNoun || containsCue(linkText, vocabulary.firmPronoun);
   return {
     name,
     position: 'before',

@@ -18,8 +18,8 @@ function isUsedAsName([previous, word, next], context) {
     return word.isCased
       ? isCapitalized(word)
       : equalsCue(next?.norm, presenceVerb) || hasKind(next, 'number');
-  if (!isCapitalized(word)) return false;
-  if (hasCapitalNouns) return equalsCue(next?.norm, legalSuffix);
+  if (equalsCue(next?.norm, legalSuffix)) return true;
+  if (!isCapitalized(word) || hasCapitalNouns) return false;
   const opensName = isCapitalized(next) && !hasKind(next, 'common', 'month', 'place');
   return opensName || (Boolean(previous) && !hasKind(word, 'place'));
 }

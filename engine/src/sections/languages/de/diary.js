@@ -112,3 +112,4 @@ export const sequence = 'und|dann|aber|nur|so|um die|wohl';
 export const listLink = 'heute|nur|alle|noch|wieder|da|also|ort|etwa|circa';
 export const visitingSubject = '~kran|~pumpe|lkw|statiker|architekt~|bauherr~|prüfer';
 export const bareTimeVerb = 'abgerückt|vom hof';
+export const speakerPronoun = 'wir|ich';

@@ -117,3 +117,4 @@ export const listLink = 'today|only|just|all|site|again|about|is|so|still|now';
 export const visitingSubject =
   'crane|pump|wagon|lorry|sweeper|rig|inspector|architect|engineer|client';
 export const bareTimeVerb = '(?:on|in|here|away|off|gone|out) (?:at|by|from)|arrived|left';
+export const speakerPronoun = 'we|i';
