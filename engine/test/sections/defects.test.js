@@ -109,3 +109,13 @@ test.each([
 
   expect(openItems).toMatchObject([{ location: 'Corridor' }]);
 });
+
+test('a promise to remedy a defect adds no second one', async () => {
+  const { openItems } = await draftInspection(
+    'en',
+    ['A', 'There is a crack in the wall above the window.'],
+    ['B', 'We will repair the crack by Friday.'],
+  );
+
+  expect(openItems).toHaveLength(1);
+});

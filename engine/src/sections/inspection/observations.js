@@ -25,10 +25,12 @@ function explainsDefect(sentence, observed, vocabulary) {
   if (startsWithCue(sentence.text, vocabulary.defectOpener)) return false;
   const isReply =
     sentence.speaker !== observed.speaker && startsWithCue(sentence.text, vocabulary.replyOpener);
+  // "We will repair the crack" repeats only one word of the defect.
+  const minSharedWordCount = containsCue(sentence.text, vocabulary.remedy) ? 1 : 2;
   return (
     isReply ||
     startsWithCue(sentence.text, vocabulary.pronounSubject) ||
-    countSharedWords(sentence.text, observed.text, vocabulary) > 1
+    countSharedWords(sentence.text, observed.text, vocabulary) >= minSharedWordCount
   );
 }
 
