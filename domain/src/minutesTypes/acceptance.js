@@ -23,13 +23,16 @@ const scope = {
   ],
 };
 
+// A part of the works, such as a door, can be accepted without any legal effect.
+const WORKS = '(works?|job|installation|building(?! control| reg)|project(?! manager))';
+
 const outcomes = [
   {
     value: 'accepted',
     label: { en: 'The work is accepted.', de: 'Die Leistung wird abgenommen.' },
     cues: {
       en: [
-        'accept(ing)? (the|your) … (works?|job|installation)|(works?|job) (is|are) … accepted',
+        `accept(ing)? (the|your) … ${WORKS}|${WORKS} (is|are) … (accepted|practically complete)`,
         '(certify|grant)~ practical completion|practical completion … (achieved|granted|certified)',
       ],
       de: [
@@ -61,8 +64,9 @@ const outcomes = [
     cues: {
       en: [
         '(refus|withhold)~ … (accept~|practical completion)|acceptance … (refused|withheld)',
-        '(cannot|not) (going to |be )?(accept|certify|grant)(ing)? … (works?|job|practical completion)',
-        '(works?|job|practical completion) … (not|cannot) (be |been |yet )*(accepted|achieved|certified)',
+        `(cannot|not) (going to |be )?(accept|certify|grant)(ing)? … (${WORKS}|practical completion)`,
+        `(${WORKS}|practical completion) … (not|cannot) (be |been |yet )*(accepted|achieved|certified)`,
+        `${WORKS} (is|are) not (yet )?practically complete`,
         'reject(ing)? the works?',
       ],
       de: [

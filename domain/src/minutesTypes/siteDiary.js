@@ -149,7 +149,7 @@ const incidents = defineTextSection({
     isExceptional: true,
     headings: {
       en: ['incidents|accidents|(health and )?safety'],
-      de: ['(besondere )?vorkommnisse|unfälle'],
+      de: ['(besondere )?vorkommnisse|unfälle|(arbeits)?sicherheit'],
     },
     cues: {
       en: [
