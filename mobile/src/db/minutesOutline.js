@@ -87,11 +87,9 @@ export async function getMinutesOutline(reader, minutesId) {
   }
 
   const speakers = await listSpeakers(reader, minutesId);
-  const proposedValues = await listRecords(reader, 'sectionValue', { minutesId, isProposed: true });
   return {
     groups: [...groups.values()],
     hasSpeakers: speakers.length > 0,
     hasUnnamedSpeaker: speakers.some(({ personId }) => !personId),
-    hasProposedValue: proposedValues.length > 0,
   };
 }
