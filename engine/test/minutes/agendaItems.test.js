@@ -94,7 +94,7 @@ test('a notice of extra cost names who gave it', async () => {
     'C: The second outlet is a variation, and it means extra cost.',
   ]);
   expect(agendaItems[0].body).toContain(
-    'Pia Lindqvist gave notice: The second outlet is a variation',
+    'Pia Lindqvist gave notice that the second outlet is a variation',
   );
 });
 

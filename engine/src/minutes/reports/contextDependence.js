@@ -1,47 +1,59 @@
-import { isAnaphor, isPersonalPronoun } from '../compose/cleanTokens.js';
+import { isAnaphor, isListenerPronoun } from '../compose/cleanTokens.js';
+import { hasMatch, isCoveredBy } from '../text/patterns.js';
 import { isNoun, isVerb, isWord } from '../text/tokens.js';
 
-const namesReferent = (token) =>
-  token.isSubjectNoun || token.kind === 'trade' || Boolean(token.party);
+const namesPerson = ({ party, kind }) => Boolean(party) || kind === 'trade';
 
-function isReference(tokens, index, context) {
-  const { lexicon } = context.language;
-  const token = tokens[index];
-  if (token.pos === 'SCONJ' || token.pos === 'NUM') return false;
-  const next = tokens[index + 1];
+function isReference(tokens, index, lexicon) {
+  const { words, patterns } = lexicon;
+  const [token, next] = tokens.slice(index, index + 2);
   const isArticle =
-    lexicon.words.article.has(token.norm) &&
-    next &&
-    isWord(next) &&
-    (isNoun(next) || ['ADJ', 'NUM', 'DATE'].includes(next.pos));
-  if (isArticle) return false;
-  return (
+    words.article.has(token.norm) && (isNoun(next) || ['ADJ', 'NUM', 'DATE'].includes(next?.pos));
+  if (isArticle || ['SCONJ', 'NUM'].includes(token.pos)) return false;
+  const isPronoun =
     isAnaphor(tokens, index, lexicon) ||
-    context.language.lexicon.words.referringPronoun.has(token.norm)
-  );
+    words.referringPronoun.has(token.norm) ||
+    (words.deicticWord.has(token.norm) && Boolean(next) && isWord(next));
+  return isPronoun && !isCoveredBy(token, tokens, patterns.dummyPronoun);
 }
 
-/** Whether a pronoun comes before any noun that it could stand for. */
-export function hasDanglingPronoun(tokens, context) {
-  const nounIndex = tokens.findIndex(namesReferent);
+/** Whether a pronoun has no noun in an earlier clause or phrase that it could stand for. */
+export function hasDanglingPronoun(tokens, lexicon) {
+  const nounIndex = tokens.findIndex((token) => token.isSubjectNoun || namesPerson(token));
+  const isBoundary = ({ pos, norm }) =>
+    ['PUNCT', 'CCONJ', 'SCONJ'].includes(pos) || lexicon.words.referenceBoundary.has(norm);
+  const end = tokens.findIndex(
+    (token, index) => nounIndex >= 0 && index > nounIndex && isBoundary(token),
+  );
+  const isBound = (token, index) => isBoundary(token) && tokens.slice(0, index).some(isNoun);
   return tokens.some(
-    (_, index) => (nounIndex < 0 || index < nounIndex) && isReference(tokens, index, context),
+    (token, index) =>
+      (end < 0 || index < end) && isReference(tokens, index, lexicon) && !isBound(token, index),
   );
 }
 
-/** Whether there is a verb, and a subject for it. */
-export function isClause(tokens, context) {
-  const { lexicon } = context.language;
-  const verbIndex = tokens.findIndex(isVerb);
-  if (verbIndex < 1 || !tokens.slice(0, verbIndex).some(isWord)) return false;
-  const isSubject = (token) =>
-    isNoun(token) || token.pos === 'PRON' || isPersonalPronoun(token, lexicon);
-  // A German subject may follow its verb.
-  const hasInversion = context.meeting.language === 'de';
-  return (hasInversion ? tokens : tokens.slice(0, verbIndex)).some(isSubject);
+/** Whether `tokens` need the sentence before them: "It is loose", "Which is why". */
+export function isDependent(tokens, lexicon) {
+  return lexicon.words.dependentOpener.has(tokens[0].norm) || hasDanglingPronoun(tokens, lexicon);
 }
 
-/** Whether the first word ties a sentence to the one before: "Which is why", "Otherwise". */
-export function hasDependentOpener([first], context) {
-  return context.language.lexicon.words.dependentOpener.has(first.norm);
+/** Counts the finite verbs that follow a subject or an adverbial. */
+export function countFiniteVerbs(tokens) {
+  const words = tokens.filter(isWord);
+  const isFinite = (token) => isVerb(token) && !['gerund', 'participle'].includes(token.form);
+  const canPrecedeVerb = ({ pos, isParticiple }) =>
+    isParticiple || !['CCONJ', 'PART', 'AUX', 'VERB'].includes(pos);
+  return words.filter(
+    (token, index) => index > 0 && isFinite(token) && canPrecedeVerb(words[index - 1]),
+  ).length;
+}
+
+export const isClause = (tokens) => countFiniteVerbs(tokens) > 0;
+
+/** Whether minutes could only quote `tokens`: a figure of speech, "you", or "he" with no name. */
+export function isColloquial(tokens, lexicon) {
+  const isUnknownPerson = (token, index) =>
+    isListenerPronoun(token, lexicon) ||
+    (lexicon.words.personPronoun.has(token.norm) && !tokens.slice(0, index).some(namesPerson));
+  return tokens.some(isUnknownPerson) || hasMatch(tokens, lexicon.patterns.informal);
 }

@@ -1,72 +1,77 @@
-import { getProbability } from '../classifier/labels.js';
-import { cleanTokens, isListenerPronoun } from '../compose/cleanTokens.js';
-import { writeStatement } from '../compose/writeStatement.js';
-import { isConditionalAssent } from '../decisions/linkExchanges.js';
+import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
 import { SPONTANEITY_THRESHOLD } from '../describeMeeting.js';
-import { getSpeakerParty } from '../sentences/attendees.js';
-import { hasCue, hasMatch } from '../text/patterns.js';
-import { capitalizeText, countWords, joinTokens } from '../text/tokens.js';
-import { hasDependentOpener } from './contextDependence.js';
-import { replaceSpokenWords } from './toReportStyle.js';
+import { toConfidence } from '../lines/confidence.js';
+import { findMatches, hasCue, hasMatch } from '../text/patterns.js';
+import { describeObjection, listObjectionMarkers } from './describeObjection.js';
 
-const MIN_CUED_OBJECTION_PROBABILITY = 0.15;
-const MIN_OBJECTION_PROBABILITY = 0.65;
-const MAX_OBJECTION_WORDS = 45;
+const MIN_CONFIDENCE = 0.65;
+// With words of refusal or of a claim, a lost objection costs more than a needless sentence.
+const MIN_MARKED_CONFIDENCE = 0.15;
+const MIN_ACT_PROBABILITY = 0.1;
 const REPLY_LENGTH = 2;
 
-export function isObjection(sentence, { spontaneity }) {
-  const probability = getProbability(sentence, 'object');
-  if (sentence.isQuestion) return false;
-  if (hasCue(sentence, 'formalObjection')) return true;
-  if (
-    isConditionalAssent(sentence) &&
-    sentence.nounTerms.length > 0 &&
-    spontaneity < SPONTANEITY_THRESHOLD
-  )
-    return true;
-  if (hasCue(sentence, 'objection', 'notice'))
-    return probability > MIN_CUED_OBJECTION_PROBABILITY + spontaneity / 2;
+/** Whether any of `matches` stands outside a denial such as "keine Bedenken". */
+function isAffirmed(matches, tokens, { patterns }) {
+  const isDenied = (match) =>
+    findMatches(tokens, patterns.deniedObjection).some(
+      ({ start, end }) => start < match.end && match.start < end,
+    );
+  return !matches.every(isDenied);
+}
+
+export function canBeObjection(sentence) {
+  const probability = getProbability(sentence, 'object', 'report', 'reject', 'hypothetical');
+  return !sentence.isQuestion && probability > MIN_ACT_PROBABILITY;
+}
+
+export function scoreObjection(sentence, context) {
+  if (!canBeObjection(sentence)) return 0;
+  return toConfidence(describeObjection(sentence, context), context.weights.objections);
+}
+
+function isLikelyObjection(sentence, context) {
+  const isMarked =
+    hasCue(sentence, 'objection', 'notice') ||
+    listObjectionMarkers(sentence.tokens, context.language.lexicon).length > 0;
+  const minConfidence = isMarked ? MIN_MARKED_CONFIDENCE : MIN_CONFIDENCE;
+  return scoreObjection(sentence, context) > minConfidence + context.spontaneity / 2;
+}
+
+function setsCondition(sentence, { spontaneity, language }) {
   return (
-    probability > MIN_OBJECTION_PROBABILITY + spontaneity / 2 &&
-    sentence.terms.length > 1 &&
-    countWords(sentence.tokens) <= MAX_OBJECTION_WORDS
+    spontaneity < SPONTANEITY_THRESHOLD &&
+    sentence.nounTerms.length > 0 &&
+    hasCue(sentence, 'condition') &&
+    (hasCue(sentence, 'assent') || hasLikelyLabel(sentence, 'agree')) &&
+    hasLikelyLabel(sentence, 'agree', 'object', 'accept', 'report') &&
+    !hasMatch(sentence.tokens, language.lexicon.patterns.concessiveCondition)
   );
 }
 
-/** The reason for an objection is reported with it, even if it is an "if". */
-export function explainsObjection(sentence, { sentences, language }) {
-  const previous = sentences[sentence.index - 1];
-  if (previous?.turnIndex !== sentence.turnIndex || !hasCue(previous, 'formalObjection'))
-    return false;
-  return (
-    sentence.nounTerms.length > 0 &&
-    !sentence.isQuestion &&
-    !sentence.tokens.some((token) => isListenerPronoun(token, language.lexicon))
-  );
-}
-
-/** An objection names who raised it. Words that a report cannot use, such as "you", are quoted. */
-export function writeObjection(sentence, context) {
+/**
+ * Returns `objection`, `notice`, `condition` or `concern` for a sentence that disagrees. Only the
+ * speaker's own words make it one of the first three, and never a model alone.
+ */
+export function classifyObjection(sentence, context) {
+  if (sentence.isQuestion) return undefined;
   const { lexicon } = context.language;
-  const tokens = cleanTokens(sentence.tokens, lexicon);
-  const { name } = getSpeakerParty(sentence.speaker, context.parties);
-  const kind =
-    ['objection', 'notice', 'condition'].find((cueName) => hasCue(sentence, cueName)) ?? 'concern';
-  const isQuoted =
-    tokens.some((token) => isListenerPronoun(token, lexicon)) ||
-    hasMatch(tokens, context.language.lexicon.patterns.informal) ||
-    (tokens.length > 0 && hasDependentOpener(tokens, context));
-  const text = isQuoted
-    ? `"${capitalizeText(joinTokens(tokens))}"`
-    : writeStatement(replaceSpokenWords(tokens, context), sentence.speaker, context);
-  return !isQuoted && (text.includes(name) || context.isMonologue)
-    ? text
-    : `${name} ${lexicon.maps.wording.get(kind)}: ${text}`;
+  const { cues, tokens } = sentence;
+  const objections = cues.filter(({ name }) => name === 'formalObjection');
+  const notices = findMatches(tokens, lexicon.patterns.formalNotice).filter(
+    ({ end }) => !hasMatch(tokens.slice(0, end), lexicon.patterns.hearsay),
+  );
+  if (isAffirmed(notices, tokens, lexicon)) return 'notice';
+  if (isAffirmed(objections, tokens, lexicon)) return 'objection';
+  if (setsCondition(sentence, context)) return 'condition';
+  const isDenial = hasMatch(tokens, lexicon.patterns.deniedObjection);
+  const isRelayed = hasMatch(tokens, lexicon.patterns.relayedObjection);
+  return !isDenial && (isRelayed || isLikelyObjection(sentence, context)) ? 'concern' : undefined;
 }
 
-/** Whether an objection follows right after a sentence, which makes it one side's claim. */
-export function isContested(sentence, context) {
+/** Whether another speaker objects right after a sentence, which makes it one side's claim. */
+export function isContested({ index, speaker }, context) {
   return context.sentences
-    .slice(sentence.index + 1, sentence.index + 1 + REPLY_LENGTH)
-    .some((reply) => hasCue(reply, 'objection', 'formalObjection') && isObjection(reply, context));
+    .slice(index + 1, index + 1 + REPLY_LENGTH)
+    .filter((reply) => reply.speaker !== speaker && hasCue(reply, 'objection', 'formalObjection'))
+    .some((reply) => classifyObjection(reply, context));
 }

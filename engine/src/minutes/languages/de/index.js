@@ -1,3 +1,4 @@
+export { agreesWithPronoun } from './agreesWithPronoun.js';
 export { expandContractions } from './expandContractions.js';
 export { findNames } from './findNames.js';
 export * from './formatAction.js';

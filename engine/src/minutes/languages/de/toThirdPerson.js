@@ -6,6 +6,9 @@ const ARTICLE_BY_ENDING = { e: 'die', en: 'den', em: 'dem', er: 'der', es: 'des'
 
 const isSubject = ({ norm }) => norm === 'ich' || norm === 'wir';
 
+// The speaker's gender is unknown, so a second mention cannot be "er" or "sie".
+const toSurname = (name) => name.replace(/^\S+ (?=\p{L}\S*$)/u, '');
+
 /** The finite verb stands beside its subject, or last in a dependent clause. */
 function findFiniteVerb(tokens, subjectIndex) {
   const { clauseIndex } = tokens[subjectIndex];
@@ -24,10 +27,12 @@ function conjugateThirdPerson({ thirdPerson, norm }) {
 /** Replaces "ich" and "wir" with the name that `getName(isGroup)` gives. */
 export function toThirdPerson(spokenTokens, getName) {
   const tokens = spokenTokens.map((token) => ({ ...token }));
+  const writtenNames = new Set();
   tokens.forEach((token, index) => {
     const isGroup = words.groupPronoun.has(token.norm);
     if (!isGroup && !words.speakerPronoun.has(token.norm)) return;
-    const name = getName(isGroup);
+    const fullName = getName(isGroup);
+    const name = !isGroup && writtenNames.has(fullName) ? toSurname(fullName) : fullName;
     if (isSubject(token)) {
       const verb = findFiniteVerb(tokens, index);
       const coordinated = tokens.filter(
@@ -37,6 +42,7 @@ export function toThirdPerson(spokenTokens, getName) {
       for (const other of verb ? [verb, ...coordinated] : [])
         other.text = conjugateThirdPerson(other);
       token.text = name;
+      writtenNames.add(fullName);
     } else if (maps.laterPronoun.has(token.norm)) {
       const isReflexive = tokens.some(
         (other) => isSubject(other) && other.clauseIndex === token.clauseIndex,

@@ -1,3 +1,4 @@
+export { agreesWithPronoun } from './agreesWithPronoun.js';
 export { isSiteWord } from './correctTag.js';
 export { expandContractions } from './expandContractions.js';
 export { findNames } from './findNames.js';

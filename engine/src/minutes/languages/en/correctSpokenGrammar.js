@@ -1,0 +1,24 @@
+import { rewritePhrases } from '../../text/rewritePhrases.js';
+import { isNoun } from '../../text/tokens.js';
+import { lexicon } from './lexicon.js';
+
+const NOUN_PHRASE_TAGS = ['DET', 'NUM', 'ADJ', 'ADV', 'NOUN'];
+const PLURAL_ENDING = /[^su'a]s$/;
+
+export const isPluralNoun = (token) => isNoun(token) && PLURAL_ENDING.test(token.norm);
+
+function startsWithPlural(tokens) {
+  const end = tokens.findIndex(({ pos }) => !NOUN_PHRASE_TAGS.includes(pos));
+  const phrase = end < 0 ? tokens : tokens.slice(0, end);
+  return !['a', 'an', 'one'].includes(phrase[0]?.norm) && isPluralNoun(phrase.findLast(isNoun));
+}
+
+/** Writes "has" for "has got", and "there are five covers" for "there's five covers". */
+export function correctSpokenGrammar(spokenTokens) {
+  return rewritePhrases(spokenTokens, lexicon.maps.writtenGrammar).map((token, index, tokens) => {
+    const isExistential = token.norm === 'is' && tokens[index - 1]?.norm === 'there';
+    return isExistential && startsWithPlural(tokens.slice(index + 1))
+      ? { ...token, text: 'are' }
+      : token;
+  });
+}
