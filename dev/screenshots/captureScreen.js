@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { auditScreen } from './auditScreen.js';
+import { createPngCapture } from './createPngCapture.js';
 import { SIZES } from './options.js';
 import {
   dismissMessages,
@@ -25,16 +26,14 @@ export async function createScreenCapture({
   outputDirectory,
   onPicture,
 }) {
-  const devTools = await page.context().newCDPSession(page);
+  const capturePng = await createPngCapture(page);
   const waitForRender = () => page.evaluate(waitUntilIdle, RENDER_IDLE_MS);
 
   async function savePicture({ routeName, state, variant }, pageIndex) {
     const variantName = `${variant.size}-${variant.theme}-${variant.language}`;
     const fileName = `${variantName}/${routeName}-${state}-${pageIndex + 1}.png`;
-    // page.screenshot() cannot turn off the slow PNG compression.
-    const { data } = await devTools.send('Page.captureScreenshot', { optimizeForSpeed: true });
     await mkdir(path.join(outputDirectory, variantName), { recursive: true });
-    await writeFile(path.join(outputDirectory, fileName), data, 'base64');
+    await writeFile(path.join(outputDirectory, fileName), await capturePng());
     onPicture({ routeName, state, variant, fileName, problems: await page.evaluate(auditScreen) });
   }
 
