@@ -1,7 +1,6 @@
-import { findObjectHead } from '../languages/findPlainVerb.js';
 import { isLabel } from '../sentences/findNounPhrases.js';
 import { isNoun } from '../text/tokens.js';
-import { readFirstStep } from './createObjectQuery.js';
+import { findObjectHead, getFirstVerb, readFirstStep } from './actionParts.js';
 import { getHeadNoun } from './describePhrase.js';
 
 const PLACE_CLASSES = ['room', 'surface'];
@@ -42,7 +41,11 @@ function mergeWithObject(complement, object, { tokens, sentence }) {
   const start = complement.slice(0, end).findLastIndex((token) => !isNoun(token)) + 1;
   const nouns = tokens.slice(tokens.findIndex(isNoun));
   const overlapIndex = nouns.findIndex(({ lemma }) => lemma.endsWith(complement[start].lemma));
-  if (overlapIndex < 0 || !nouns.slice(0, overlapIndex).every(isNoun)) return undefined;
+  if (
+    overlapIndex < 0 ||
+    !nouns.slice(0, overlapIndex).every((token) => isNoun(token) && token.norm === token.lemma)
+  )
+    return undefined;
   const isWholeObject = end === start + 1 && !isNoun(nouns[overlapIndex + 1]);
   const merged = isWholeObject ? nouns : [...nouns.slice(0, overlapIndex), complement[start]];
   return { complement: complement.toSpliced(start, 1, ...merged), source: sentence };
@@ -67,13 +70,19 @@ function findInsertionIndex(complement, object, { words }) {
  * Works a subject into an action: "ask the mason about the pinnacle". Returns the new `complement`
  * and the subject's `source`, or nothing if no preposition is certain to fit.
  */
-export function attachSubject({ verb, complement, subjectPreposition }, subject, language) {
+export function attachSubject(action, subject, language) {
+  const { complement, subjectPreposition } = action;
   const { lexicon } = language;
   const step = readFirstStep(complement);
-  const object = findObjectHead(step);
+  const object = findObjectHead(step, lexicon);
   const merged = object && mergeWithObject(complement, object, subject);
   if (merged) return merged;
-  const relation = findRelation(verb, object, getHeadNoun(subject.mentions[0]), language);
+  const relation = findRelation(
+    getFirstVerb(action),
+    object,
+    getHeadNoun(subject.mentions[0]),
+    language,
+  );
   const preposition = subjectPreposition ?? lexicon.maps.subjectPreposition.get(relation);
   const mayBePlace =
     object && !subjectPreposition && !['content', 'purpose', 'topic'].includes(relation);

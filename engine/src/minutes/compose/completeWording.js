@@ -38,7 +38,8 @@ function addSubject({ action, sentence, tokens, text }, context) {
   const label = formatLabel(subject.tokens, context.language);
   if (getNounTerms(tokens).length === 0) return { ...addition, text: `${label}: ${text}` };
   const isComplete = tokens.filter(isSpecificNoun).length >= COMPLETE_NOUN_COUNT;
-  if (isComplete && subject.probability < MIN_BRACKET_PROBABILITY) return undefined;
+  if (subject.features.isGeneric || (isComplete && subject.probability < MIN_BRACKET_PROBABILITY))
+    return undefined;
   return { ...addition, text: `${text} (${label})` };
 }
 

@@ -1,4 +1,5 @@
-import { isNoun, isVerb } from '../text/tokens.js';
+import { isNoun } from '../text/tokens.js';
+import { getFirstVerb, readDirectObject, readFirstStep } from './actionParts.js';
 import { isAnaphor } from './cleanTokens.js';
 
 const MODIFIER_TAGS = ['DET', 'ADJ', 'NUM'];
@@ -6,29 +7,23 @@ const MODIFIER_TAGS = ['DET', 'ADJ', 'NUM'];
 const isPreposition = (token) => token.pos === 'ADP';
 const endsNounPhrase = (token, index, tokens) => isNoun(token) && !isNoun(tokens[index + 1]);
 
-/** The words up to the next verb, comma or dependent clause. */
-export function readFirstStep(complement) {
-  const end = complement.findIndex(
-    (token, index) =>
-      isVerb(token) ||
-      token.pos === 'PUNCT' ||
-      (token.pos === 'SCONJ' && index > 0) ||
-      (['CCONJ', 'PART'].includes(token.pos) && isVerb(complement[index + 1])),
-  );
-  return end < 0 ? complement : complement.slice(0, end);
-}
-
 /** A first noun phrase without its noun: "a new one", "all three", "die richtigen". */
 function findMissingHead(step, { words }) {
   const isCount = ({ pos, norm }) => pos === 'NUM' || words.quantifier.has(norm);
   const isModifier = (token) =>
     !words.proForm.has(token.norm) && (MODIFIER_TAGS.includes(token.pos) || isCount(token));
-  const otherIndex = step.findIndex((token) => !isModifier(token));
+  // "Those nine" starts with a word that is otherwise a pronoun.
+  const start = Number(
+    words.pluralAnaphor.has(step[0]?.norm) && step.length > 1 && isCount(step[1]),
+  );
+  const otherIndex = step.findIndex((token, position) => position >= start && !isModifier(token));
   const modifiers = otherIndex < 0 ? step : step.slice(0, otherIndex);
   const index = modifiers.length;
   const length = Number(words.proForm.has(step[index]?.norm));
   const next = step[index + length];
-  if (index === 0 || isNoun(next) || words.attributeLead.has(next?.norm)) return undefined;
+  const hasHead =
+    isNoun(next) || words.attributeLead.has(next?.norm) || words.anaphor.has(next?.norm);
+  if (index === 0 || hasHead) return undefined;
   const [pluralAnaphor] = words.pluralAnaphor;
   const anaphor = modifiers.some(isCount) ? { norm: pluralAnaphor } : undefined;
   const isDescribed =
@@ -36,15 +31,6 @@ function findMissingHead(step, { words }) {
   return anaphor || isDescribed || length > 0
     ? { index, length, isHeadOnly: true, anaphor }
     : undefined;
-}
-
-/** The words before the first preposition. The "up" of "put up the sign" is none. */
-function readDirectObject(step, { words }) {
-  const end = step.findIndex(
-    (token, index) =>
-      isPreposition(token) && !(index === 0 && words.directionParticle?.has(token.norm)),
-  );
-  return end < 0 ? step : step.slice(0, end);
 }
 
 /** The "it" of "fix it", and the "das" of "melde das der Haftpflicht". */
@@ -66,7 +52,7 @@ function lacksObject({ verb, complement, dependentClause = [] }, { lexicon, getV
     [complement[0], dependentClause[0]].some((token) => words.questionWord.has(token?.norm));
   const hasObject =
     readDirectObject(step, lexicon).some(
-      (token) => isNoun(token) || token.party || token.pos === 'PRON',
+      (token) => isNoun(token) || token.party || ['PRON', 'NUM'].includes(token.pos),
     ) || step.filter(endsNounPhrase).length > step.filter(isPreposition).length;
   const isIntransitive = words.intransitiveVerb.has(verb) || getVerbClass(verb) === 'travelling';
   return !hasObject && !hasObjectClause && !isIntransitive;
@@ -75,7 +61,7 @@ function lacksObject({ verb, complement, dependentClause = [] }, { lexicon, getV
 /** Where the complement leaves its object out, as `index` and `length`. */
 function findGap(action, language) {
   // What "ask them" and "das den Statiker fragen" leave out is a person or the subject.
-  if (language.getVerbClass(action.verb) === 'addressing') return undefined;
+  if (language.getVerbClass(getFirstVerb(action)) === 'addressing') return undefined;
   return (
     findMissingHead(readFirstStep(action.complement), language.lexicon) ??
     findObjectPronoun(action.complement, language.lexicon) ??
@@ -92,7 +78,7 @@ export function createObjectQuery(action, { tokens }, language) {
     : tokens.findIndex(({ clauseIndex }) => clauseIndex === action.clauseIndex);
   return {
     ...gap,
-    verb: action.verb,
+    verb: getFirstVerb(action),
     lineTokens: action.complement,
     tokenIndex: tokenIndex < 0 ? Infinity : tokenIndex,
   };

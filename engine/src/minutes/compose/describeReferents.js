@@ -1,8 +1,8 @@
 import { getProbability } from '../classifier/labels.js';
-import { findObjectHead } from '../languages/findPlainVerb.js';
 import { getMaximum, sumBy } from '../text/collections.js';
 import { countSharedTerms, getNounTerms, getTerms, includesTerm } from '../text/terms.js';
 import { isNoun } from '../text/tokens.js';
+import { findObjectHead } from './actionParts.js';
 import { describePhrase, getHeadNoun } from './describePhrase.js';
 
 const MAX_LOOKBACK = 14;
@@ -56,7 +56,7 @@ function describeDistance(sentence, anchor, sentences) {
 /** How well a phrase fits the pronoun and the verb of the line. */
 function describeFit(phrase, sentence, { anaphor, verb, lineTokens }, language) {
   const head = getHeadNoun(phrase);
-  const object = findObjectHead(lineTokens);
+  const object = findObjectHead(lineTokens, language.lexicon);
   const getClass = (noun) => language.getNounClass(noun) ?? (noun.isSiteNoun ? 'site' : 'other');
   return {
     ...(object && { [`${getClass(object)} with ${getClass(head)}`]: true }),

@@ -10,6 +10,8 @@ import { isTaskVerb } from './selectAction.js';
 
 const CONTEXT_LENGTH = 8;
 const USUAL_WORD_COUNT = 12;
+// A line has many pairs, and at full scale they would outweigh its other features.
+const WORD_ORDER_SCALE = 0.5;
 
 function describeAction({ action, spokenAction, sentence }, { lexicon, getVerbClass }) {
   if (!action) return { isFragment: true, fragmentHasVerb: sentence.tokens.some(isVerb) };
@@ -54,6 +56,14 @@ function describeAction({ action, spokenAction, sentence }, { lexicon, getVerbCl
   };
 }
 
+/** Each pair of neighbouring parts of speech, since written lines have fewer kinds than speech. */
+function describeWordOrder(tokens) {
+  const tags = ['start', ...tokens.map(({ pos }) => pos), 'end'];
+  return Object.fromEntries(
+    tags.slice(1).map((tag, index) => [`tags ${tags[index]} ${tag}`, WORD_ORDER_SCALE]),
+  );
+}
+
 function describeWords({ tokens, text, sentence }, { sentences, language }) {
   const { lexicon } = language;
   const earlierTerms = sentences
@@ -75,8 +85,7 @@ function describeWords({ tokens, text, sentence }, { sentences, language }) {
     hasPersonalPronoun: tokens.some((token) => isPersonalPronoun(token, lexicon)),
     hasAnaphor: tokens.some((_, index) => isAnaphor(tokens, index, lexicon)),
     [`object ${nouns[0] && language.getNounClass(nouns[0])}`]: true,
-    [`starts ${tokens[0]?.pos}`]: true,
-    [`ends ${tokens.at(-1)?.pos}`]: true,
+    ...describeWordOrder(tokens),
   };
 }
 

@@ -1,7 +1,7 @@
 import { readStatement } from '../tasks/readStatement.js';
 import { isDate, isNoun, isWord, splitBefore, splitClauses } from '../text/tokens.js';
+import { readFirstStep } from './actionParts.js';
 import { cleanTokens, isAnaphor, trimPhrase } from './cleanTokens.js';
-import { readFirstStep } from './createObjectQuery.js';
 import { isExcludedAction } from './selectAction.js';
 import { writeInstruction } from './writeInstruction.js';
 import { writeStatement } from './writeStatement.js';
@@ -19,7 +19,9 @@ function isLooseDate(tokens, index, { dueDate }) {
 function findSubjectPronoun({ complement }, lexicon) {
   const { maps, words } = lexicon;
   const step = readFirstStep(complement);
-  const adverbIndex = step.findIndex(({ norm }) => words.proAdverb.has(norm));
+  const adverbIndex = step.findIndex(
+    ({ norm, pos }) => pos !== 'PRON' && words.proAdverb.has(norm),
+  );
   if (adverbIndex >= 0)
     return {
       index: adverbIndex,
@@ -28,8 +30,9 @@ function findSubjectPronoun({ complement }, lexicon) {
     };
   const index = step.findIndex(
     ({ norm }, position) =>
-      words.attachingPreposition.has(norm) &&
-      step.slice(0, position).some(isNoun) &&
+      (words.attachingPreposition.has(norm) || words.topicPreposition.has(norm)) &&
+      step.slice(0, position).some((token) => isNoun(token) || token.party) &&
+      !words.particle.has(step[position + 2]?.norm) &&
       position + 1 < step.length &&
       isAnaphor(complement, position + 1, lexicon),
   );
@@ -61,7 +64,10 @@ function listCuts(action, { words }) {
   const cuts = parts.flatMap((_, index) => {
     const removed = [...parts.slice(index + 1).flat(), ...dependentClause];
     const isRemovable =
-      removed.length > 0 && !removed.some(({ norm }) => words.restrictingWord.has(norm));
+      removed.length > 0 &&
+      !removed.some(
+        ({ norm }) => words.restrictingWord.has(norm) || words.objectClauseLead.has(norm),
+      );
     return isRemovable
       ? {
           ...action,
@@ -105,10 +111,8 @@ export function listActionWordings(sentence, context) {
     .flatMap((action) => writeWordings(readStatement(sentence, context, action), context));
 }
 
-/** A statement with no action of its own can also be written as it was read. */
+/** A statement in which no action is found is written as it was spoken. */
 export function listWordings(statement, context) {
   const wordings = listActionWordings(statement.sentence, context);
-  return statement.sentence.action && wordings.length > 0
-    ? wordings
-    : [...wordings, ...writeWordings(statement, context)];
+  return wordings.length > 0 ? wordings : writeWordings(statement, context);
 }

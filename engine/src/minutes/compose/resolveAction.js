@@ -1,7 +1,8 @@
 import { countSharedTerms, getNounTerms } from '../text/terms.js';
 import { isNoun } from '../text/tokens.js';
+import { readFirstStep } from './actionParts.js';
 import { createObjectQuery } from './createObjectQuery.js';
-import { readReferentTokens } from './findSubject.js';
+import { readReferentTokens, removeCount } from './findSubject.js';
 import { rankReferents } from './rankReferents.js';
 import { resolvePerson } from './resolvePerson.js';
 
@@ -37,11 +38,22 @@ function expandObject(action, anchor, { sentences }) {
 }
 
 /** The referent's words, as they fit the gap that `query` describes. */
-function toObjectTokens(referent, query, language) {
-  const tokens = readReferentTokens(referent, query.lineTokens);
-  return query.isHeadOnly
-    ? tokens.slice(tokens.findIndex(isNoun))
-    : language.toObjectPhrase({ ...referent, tokens });
+function toObjectTokens(referent, { lineTokens, isHeadOnly }, language) {
+  const { isDefective, isNeeded, isPartitive } = referent.features;
+  // With a phrase of its own after the object, a line has no room for those attached to it.
+  const isAttribute = language.lexicon.words.attributeLead.has(
+    referent.extendedTokens[referent.tokens.length]?.norm,
+  );
+  const isCrowded = readFirstStep(lineTokens).some(isNoun) && !isAttribute;
+  const phrase = isCrowded ? referent.tokens : readReferentTokens(referent, lineTokens);
+  if (isHeadOnly) return phrase.slice(phrase.findIndex(isNoun));
+  // "Them" may be only some of "the twenty limes", unless it was said of all that they are faulty.
+  const isCountCertain =
+    (isDefective || isNeeded) && !isPartitive && !phrase.some(({ value }) => value === 1);
+  return language.toObjectPhrase({
+    ...referent,
+    tokens: isCountCertain ? phrase : removeCount(phrase),
+  });
 }
 
 /**

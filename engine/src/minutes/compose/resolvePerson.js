@@ -1,6 +1,6 @@
 import { isNoun } from '../text/tokens.js';
+import { getFirstVerb, readFirstStep } from './actionParts.js';
 import { isAnaphor } from './cleanTokens.js';
-import { readFirstStep } from './createObjectQuery.js';
 
 const MAX_LOOKBACK = 8;
 
@@ -9,7 +9,7 @@ function findPersonIndex({ verb, complement }, { lexicon, getVerbClass }) {
   const { words } = lexicon;
   const step = readFirstStep(complement);
   const isAddressee = ({ norm }, index) =>
-    getVerbClass(verb) === 'addressing' &&
+    getVerbClass(getFirstVerb({ verb, complement })) === 'addressing' &&
     !step.slice(0, index).some((token) => isNoun(token) || token.party) &&
     isAnaphor(step, index, lexicon) &&
     (words.pluralAnaphor.has(norm) || words.masculineAnaphor?.has(norm));

@@ -1,6 +1,7 @@
+import { findObjectHead } from '../../compose/actionParts.js';
 import { removeMatches } from '../../text/patterns.js';
 import { isNoun, isVerb, joinTokens, splitBefore, splitClauses } from '../../text/tokens.js';
-import { findObjectHead, findPlainVerb } from '../findPlainVerb.js';
+import { findPlainVerb } from '../findPlainVerb.js';
 import { lexicon } from './lexicon.js';
 import { neutralizeDeterminer, toBareObject, toMidSentence } from './nounPhrases.js';
 import { getNounClass } from './wordClasses.js';
@@ -18,7 +19,7 @@ function selectVerb(spokenVerb, tokens) {
   const [verb, ...auxiliaries] = spokenVerb.split(' ');
   // "Neu machen" and "dicht machen" need their verb as it is.
   if (verb === 'machen' && tokens.at(-1)?.pos === 'ADJ') return spokenVerb;
-  const plainVerb = findPlainVerb(verb, findObjectHead(tokens), lexicon, getNounClass);
+  const plainVerb = findPlainVerb(verb, findObjectHead(tokens, lexicon), lexicon, getNounClass);
   return [plainVerb ?? toWrittenParticle(verb), ...auxiliaries].join(' ');
 }
 
@@ -37,7 +38,9 @@ function putObjectFirst(tokens) {
 function formatStep(verb, complement) {
   // An instruction needs no "das" or "die" for its object: "nachkleben".
   const isPronounObject = (token, index) =>
-    token.pos === 'PRON' && words.anaphor.has(token.norm) && complement[index - 1]?.pos !== 'ADP';
+    token.pos === 'PRON' &&
+    (words.anaphor.has(token.norm) || words.personAnaphor.has(token.norm)) &&
+    complement[index - 1]?.pos !== 'ADP';
   const neutral = complement
     .filter((token, index) => !isPronounObject(token, index))
     .map(toMidSentence)

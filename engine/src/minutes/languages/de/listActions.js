@@ -1,30 +1,14 @@
-import {
-  isListenerPronoun,
-  isPersonalPronoun,
-  isPersonalTiming,
-} from '../../compose/cleanTokens.js';
+import { isListenerPronoun, isPersonalPronoun } from '../../compose/cleanTokens.js';
 import { removeMatches } from '../../text/patterns.js';
-import {
-  createToken,
-  isDate,
-  isVerb,
-  isWord,
-  splitBefore,
-  splitClauses,
-  trimTokens,
-} from '../../text/tokens.js';
+import { createToken, isVerb, isWord, splitBefore, splitClauses } from '../../text/tokens.js';
+import { addContinuation, trimClause } from './addContinuation.js';
 import { findAgentTokens } from './findAgentTokens.js';
 import { lexicon } from './lexicon.js';
+import { getVerbClass } from './wordClasses.js';
 
 const { patterns, words } = lexicon;
 
 const isFinite = (token) => isVerb(token) && !['participle', 'zuInfinitive'].includes(token.form);
-const trimClause = (clause) =>
-  trimTokens(
-    clause,
-    (token) => token.isDiscourseMarker,
-    () => false,
-  );
 
 /** Finds the verb that carries the meaning, and puts a separated particle back on it. */
 function readMainVerb(conjunct, hasAgent) {
@@ -42,7 +26,8 @@ function readMainVerb(conjunct, hasAgent) {
   const isRequired = token.lemma !== 'sein' || verbs.length > 1;
   const impliedVerb = isState && isRequired && lexicon.maps.verbByParticle.get(particle?.norm);
   if (impliedVerb || words.modal.has(token.lemma)) return { token, particle, verb: impliedVerb };
-  return { token, particle, verb: (particle?.norm ?? '') + token.lemma };
+  const prefix = token.pos === 'VERB' ? particle?.norm : undefined;
+  return { token, particle, verb: (prefix ?? '') + token.lemma };
 }
 
 /** "Ich will einen Plan" and "ich möchte einen Plan sehen" ask for the plan. */
@@ -77,7 +62,9 @@ function readConjunct(conjunct, agentTokens) {
 function joinConjuncts(conjuncts) {
   const meaningful = conjuncts.filter(
     ({ verb, complement }) =>
-      verb && (!words.lightVerb.has(verb) || complement.some(({ isSubjectNoun }) => isSubjectNoun)),
+      verb &&
+      getVerbClass(verb) !== 'travelling' &&
+      (!words.lightVerb.has(verb) || complement.some(({ isSubjectNoun }) => isSubjectNoun)),
   );
   const steps = meaningful.length > 0 ? meaningful : conjuncts.slice(-1);
   const earlier = steps
@@ -102,7 +89,9 @@ function readClause(clause, dueDate) {
   const isPerfect =
     isParticiple && !['werden', 'gehören'].some(hasLemma) && !words.modal.has(finiteVerb?.lemma);
   if (finiteVerb?.form === 'past' && finiteVerb.lemma !== 'sollen') return undefined;
-  if (isPerfect && !clause.includes(dueDate)) return undefined;
+  const isPoliteRequest =
+    finiteVerb?.form === 'subjunctive' && clause.some(({ norm }) => norm.startsWith('gern'));
+  if (isPerfect && !isPoliteRequest && !clause.includes(dueDate)) return undefined;
   const agentTokens = isPassive ? [] : findAgentTokens(clause, finiteVerb);
   const isConjunctStart = (token, index) =>
     token.norm === 'und' &&
@@ -133,33 +122,6 @@ function readClause(clause, dueDate) {
   }
   const isLed = Boolean(agent) || words.modal.has(finiteVerb?.lemma) || isPassive;
   return action.verb && { ...action, agent, isLed, isPassive };
-}
-
-/** A dependent clause, or a detail without a verb. */
-function continuesTask(tokens) {
-  if (tokens.length < 2) return false;
-  if (words.conditionWord.has(tokens[0].norm))
-    return tokens.some(({ terms }) => terms.length > 0) && !isPersonalTiming(tokens, lexicon);
-  const isAside = (token) =>
-    isVerb(token) || isDate(token) || token.party || isPersonalPronoun(token, lexicon);
-  return tokens.some(({ isSubjectNoun }) => isSubjectNoun) && !tokens.some(isAside);
-}
-
-/** Adds the clauses after an action that belong to it. A first "mit Datum" moves before the verb. */
-function addContinuation(action, laterClauses) {
-  const clauses = laterClauses
-    .map((clause) => trimClause(removeMatches(clause, patterns.padding)))
-    .map((clause) => (clause.some(isVerb) ? clause : removeMatches(clause, patterns.taskPadding)))
-    .filter((clause) => !clause.every(isDate));
-  const end = clauses.findIndex((clause) => !continuesTask(clause));
-  const kept = clauses.slice(0, end < 0 ? undefined : end);
-  const detail = kept[0]?.[0].pos === 'ADP' ? kept.shift() : [];
-  const dependentClause = kept.flatMap((clause) => [createToken(','), ...clause]).slice(1);
-  return {
-    ...action,
-    complement: [...action.complement, ...detail],
-    dependentClause: kept.length > 0 ? dependentClause : undefined,
-  };
 }
 
 /** Lists what a sentence says is to be done, each as `{ agent, verb, complement, isLed }`. */

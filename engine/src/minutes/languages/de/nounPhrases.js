@@ -10,6 +10,16 @@ const DATIVE_ARTICLES = { masculine: 'dem', feminine: 'der', neuter: 'dem', plur
 // Of an adjective in the accusative with no article before it.
 const STRONG_ENDINGS = { masculine: 'en', feminine: 'e', neuter: 'es', plural: 'e' };
 const ADJECTIVE_ENDING = /e[mnrs]?$/;
+// "Motoren" has that ending in every case.
+const DATIVE_PLURAL_ENDING = /(?<!or)e[lr]?n$/;
+
+const removeDeterminers = (tokens) =>
+  tokens.slice(
+    Math.max(
+      0,
+      tokens.findIndex(({ pos }) => pos !== 'DET'),
+    ),
+  );
 const GENDER_BY_ARTICLE = {
   der: 'masculine',
   den: 'masculine',
@@ -56,7 +66,8 @@ export function neutralizeDeterminer(token) {
 function toBaseForm(noun) {
   const base = { ...noun, text: noun.text.slice(0, -1), norm: noun.norm.slice(0, -1) };
   const isDativePlural =
-    /e[lr]?n$/.test(noun.norm) && ['masculine', 'neuter', 'plural'].includes(getGender(base));
+    DATIVE_PLURAL_ENDING.test(noun.norm) &&
+    ['masculine', 'neuter', 'plural'].includes(getGender(base));
   return isDativePlural && getGender(noun) === 'plural' ? base : noun;
 }
 
@@ -93,22 +104,16 @@ export function toBareObject(tokens) {
 /** A phrase in the nominative, with no article. Its spoken case is unknown, so only the noun shows the gender. */
 export function toLabelPhrase(tokens) {
   const gender = tokens.some(isNoun) && getGender(tokens.find(isNoun));
-  const label = tokens.map((token) =>
-    token.kind === 'ordinal'
-      ? { ...token, text: `${token.value}.`, norm: `${token.value}.` }
-      : token,
-  );
+  const label = removeDeterminers(tokens);
   return removeArticle(label, gender === 'masculine' ? 'er' : STRONG_ENDINGS[gender]);
 }
-
-const removeDeterminers = (tokens) => tokens.slice(tokens.findIndex(({ pos }) => pos !== 'DET'));
 
 /** Fits a noun phrase from an earlier sentence into the position of an accusative object. */
 export function toObjectPhrase(phrase) {
   return removeArticle(removeDeterminers(phrase.tokens), STRONG_ENDINGS[getAgreement(phrase)]);
 }
 
-/** A noun phrase from an earlier sentence, without its adjectives, in the case that `preposition` governs. */
+/** A noun phrase from an earlier sentence, with no adjective but an ordinal, in the case that `preposition` governs. */
 export function toPrepositionalPhrase(preposition, phrase) {
   const [spokenNoun, ...rest] = phrase.tokens.slice(phrase.tokens.findIndex(isNoun));
   const gender = getAgreement(phrase);
@@ -120,8 +125,18 @@ export function toPrepositionalPhrase(preposition, phrase) {
   // "In Zimmer zwölf" takes no article.
   const article =
     !isLabel(rest[0] ?? noun) && (isDative ? DATIVE_ARTICLES : ACCUSATIVE_ARTICLES)[gender];
+  const ending = isDative || ['masculine', 'plural'].includes(gender) ? 'en' : 'e';
+  const ordinals = phrase.tokens
+    .slice(0, phrase.tokens.indexOf(spokenNoun))
+    .filter(({ kind }) => kind === 'ordinal')
+    .map((token) => ({ ...token, text: token.norm.replace(ADJECTIVE_ENDING, ending) }));
   const lead = article ? `${preposition} ${article}` : preposition;
-  return [createToken(maps.fusedPreposition.get(lead) ?? lead, { pos: 'ADP' }), noun, ...rest];
+  return [
+    createToken(maps.fusedPreposition.get(lead) ?? lead, { pos: 'ADP' }),
+    ...ordinals,
+    noun,
+    ...rest,
+  ];
 }
 
 /** A person in the case of the pronoun that stood for them: "ihm" becomes "dem Statiker". */

@@ -1,39 +1,57 @@
 import { createClassLookup, listCompoundHeads } from '../createClassLookup.js';
 import { lexicon } from './lexicon.js';
-import { stemWord } from './tagTokens.js';
 
 const FEMININE_ENDING = /(?:e|ung|heit|keit|schaft|ion|tät|ei|ik|ur|erin)$/;
+const PLURAL_SUFFIXES = [/[ens]$/, /e[nr]$/, /ern$/];
+const FINAL_UMLAUT = /ä[^aeiou]+$/;
 const PLURAL_ENDING = /(?:en|[lr]n|[aeiouy]s|[äöü]\p{L}{1,3}er)$/u;
 
 const SIMPLE_NOUN_CLASSES = ['measure', 'aside'];
 
-const findNounClass = createClassLookup(lexicon.classes.noun, stemWord);
+const removeUmlauts = (word) => word.normalize('NFD').replace(/\p{M}/gu, '');
+
+const findNounClass = createClassLookup(lexicon.classes.noun, removeUmlauts);
 const findVerbClass = createClassLookup(lexicon.classes.verb);
 const findGender = createClassLookup(lexicon.classes.gender);
-
-/** The `[noun.CLASS]` of the lexicon that lists a noun or the last part of a compound, if any. */
-export function getNounClass({ norm }) {
-  const stem = stemWord(norm);
-  const nounClass = findNounClass(listCompoundHeads(stem));
-  // "Einsatz" is no "Satz", and "Manometer" no "Meter".
-  return SIMPLE_NOUN_CLASSES.includes(nounClass) ? findNounClass([stem]) : nounClass;
-}
 
 /** The `[verb.CLASS]` of the lexicon that lists an action's verb, if any. */
 export const getVerbClass = (verb) => findVerbClass(verb.split(' '));
 
-/** "Pläne" and "Rohre" end like a feminine noun, but their singular is listed. */
-function isPluralWithE(norm) {
-  const singular = norm.slice(0, -1).normalize('NFD').replace(/\p{M}/gu, '');
-  return (
-    norm.endsWith('e') && ['masculine', 'neuter'].includes(findGender(listCompoundHeads(singular)))
-  );
+/** "Pläne", "Wände" and "Oberlichter" have no ending that only plurals have, but their singular is listed. */
+function isListedPlural(norm) {
+  const [, stem, ending] = norm.match(/^(.+?)(er?)$/) ?? [];
+  if (!stem) return false;
+  const singular = removeUmlauts(stem);
+  const gender = findGender([...listCompoundHeads(stem), ...listCompoundHeads(singular)]);
+  if (gender === 'feminine') return ending === 'e' && FINAL_UMLAUT.test(stem);
+  return gender === 'neuter' || (gender === 'masculine' && ending === 'e');
 }
 
 /** `masculine`, `feminine`, `neuter` or `plural`, as far as the lexicon or the ending shows it. */
 export function getGender({ norm }) {
   const gender = findGender(listCompoundHeads(norm));
   if (gender) return gender;
-  if (PLURAL_ENDING.test(norm) || isPluralWithE(norm)) return 'plural';
+  if (PLURAL_ENDING.test(norm) || isListedPlural(norm)) return 'plural';
   return FEMININE_ENDING.test(norm) ? 'feminine' : undefined;
+}
+
+function classifyNoun(norm) {
+  const word = removeUmlauts(norm);
+  const singulars =
+    getGender({ norm }) === 'plural'
+      ? PLURAL_SUFFIXES.map((suffix) => word.replace(suffix, ''))
+      : [];
+  const forms = [word, ...singulars];
+  const nounClass = findNounClass(forms.flatMap(listCompoundHeads));
+  // "Einsatz" is no "Satz", and "Manometer" no "Meter".
+  return SIMPLE_NOUN_CLASSES.includes(nounClass) ? findNounClass(forms) : nounClass;
+}
+
+// Each line asks for the class of every noun near it.
+const classesByNoun = new WeakMap();
+
+/** The `[noun.CLASS]` of the lexicon that lists a noun or the last part of a compound, if any. */
+export function getNounClass(noun) {
+  if (!classesByNoun.has(noun)) classesByNoun.set(noun, classifyNoun(noun.norm));
+  return classesByNoun.get(noun);
 }

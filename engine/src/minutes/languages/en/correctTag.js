@@ -65,15 +65,26 @@ function isMistaggedPredicate(tokens, index) {
   );
 }
 
+/** The "round" of "turn that round" and "the window round the back". */
+function isMistaggedParticle({ norm }, previous) {
+  return norm === 'round' && (isNoun(previous) || words.anaphor.has(previous?.norm));
+}
+
 /** Corrects the tagger, which was trained on prose, on construction vocabulary. */
 export function correctTag(token, index, tokens) {
   const [previous, next] = [tokens[index - 1], tokens[index + 1]];
   if (POSSESSIVES.includes(token.norm)) return 'DET';
-  if (token.norm === 'that' && ['NOUN', 'ADJ'].includes(next?.pos) && !isNoun(previous))
+  if (
+    token.norm === 'that' &&
+    ['NOUN', 'ADJ'].includes(next?.pos) &&
+    !isNoun(previous) &&
+    !isMistaggedParticle(next, token)
+  )
     return 'DET';
   if (token.pos === 'SCONJ' && words.attachingPreposition.has(token.norm)) return 'ADP';
   if (token.pos === 'ADV' && previous?.pos === 'DET' && OPEN_CLASSES.includes(next?.pos))
     return 'ADJ';
+  if (isMistaggedParticle(token, previous)) return 'ADP';
   if (!OPEN_CLASSES.includes(token.pos) || token.form) return token.pos;
   if (isMistaggedPredicate(tokens, index)) return 'VERB';
   const taskVerb = analyzeTaskVerb(token.norm);

@@ -58,7 +58,9 @@ export function toObjectPhrase({ tokens }) {
   const isName =
     label[headIndex + 1]?.pos === 'NUM' ||
     (label[0].form === 'possessive' && label[0] === tokens[0]);
-  return isName ? label : [createToken('the', { pos: 'DET' }), ...label];
+  return isName || label.some(({ norm }) => norm === 'more')
+    ? label
+    : [createToken('the', { pos: 'DET' }), ...label];
 }
 
 /** A noun phrase from an earlier sentence, after `preposition`. */

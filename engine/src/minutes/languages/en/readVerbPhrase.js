@@ -78,7 +78,7 @@ function readPassive(
 function isResult(complement, index) {
   const [previous, token, next] = complement.slice(index - 1, index + 2);
   const form = analyzeTaskVerb(token.norm)?.form;
-  const isGerund = form === 'gerund' && !token.isSiteNoun && next?.pos !== 'DET' && isVerb(token);
+  const isGerund = form === 'gerund' && !token.isSiteNoun && !['DET', 'PRON'].includes(next?.pos);
   const isIrregular = maps.irregularParticiple.has(token.norm.replace(/^re-?/, ''));
   const followsObject = isNoun(previous) || ['PRON', 'NUM'].includes(previous.pos);
   return (
@@ -150,6 +150,8 @@ export function readVerbPhrase(tokens, start, chains) {
   }
   const complement = readComplement(tokens, index + 1);
   if (['need', 'want'].includes(verb) && !agent) {
+    const causative = readCausative(verb, complement);
+    if (causative.verb !== 'have') return causative;
     const purpose = [createToken('for', { pos: 'ADP' }), ...readSubject(tokens, index)];
     return {
       verb: 'provide',
@@ -177,6 +179,8 @@ export function readVerbPhrase(tokens, start, chains) {
   const isDelay =
     verb === 'give' &&
     complement.slice(1).every((word) => !word.isSubjectNoun && word.pos !== 'PRON');
+  const hasOnlyRecipient = [undefined, 'PUNCT', 'CCONJ'].includes(complement[1]?.pos);
+  if (hasOnlyRecipient && !words.taskVerb.has(verb)) return undefined;
   if (isDelay || (verb === 'let' && !isReport)) return undefined;
   return {
     agent,
