@@ -1,4 +1,5 @@
-import { describeNoReferent, describeReferents } from '../minutes/compose/describeReferents.js';
+import { describeNoReferent } from '../minutes/compose/describeFit.js';
+import { describeReferents } from '../minutes/compose/describeReferents.js';
 import { tokenizeText } from '../minutes/text/tokens.js';
 
 const STATEMENT_LABELS = ['request', 'commit', 'assign', 'propose', 'decide'];
@@ -37,7 +38,7 @@ export function listAnnotatedStatements({ context, expected }) {
 /** One example for `fitRanker`: the phrases that `query` could refer to, and the choice of none. */
 export function createReferentChoices(sentence, query, isExpected, context) {
   const choices = describeReferents(sentence, query, context).map((referent) => ({
-    features: referent.features,
+    features: { ...referent.features, ...referent.distance, ...referent.fit },
     isExpected: isExpected(referent),
   }));
   const noReferent = {

@@ -102,6 +102,8 @@ describe('the object', () => {
   test.each([
     ['en', 'The gullies are blocked.', 'They need clearing.', 'Clear the gullies'],
     ['en', 'The padlock is broken.', "I'll order a new one.", 'Order a new padlock'],
+    ['en', 'The brackets are short.', "I'll order another one.", 'Order another bracket'],
+    ['de', 'An den Glaswänden klebt Mörtel.', 'Die reinige ich.', 'Glaswände reinigen'],
     ['en', 'The engineer has not replied.', "I'll ring him.", 'Call the engineer'],
     ['de', 'Der alte Ablauf ist undicht.', 'Den tausche ich aus.', 'Alten Ablauf austauschen'],
     [

@@ -25,8 +25,8 @@ function findRelation(verb, object, subject, { lexicon, getNounClass, getVerbCla
 
 /** The subject as it was spoken with a preposition of place: "behind the vestry", "im Flur". */
 function findSpokenPlace({ mentions }, { lexicon, getNounClass }) {
-  const isPlace = ({ features, tokens }) =>
-    features.isAttachedToLine ||
+  const isPlace = ({ features, fit, tokens }) =>
+    fit.isAttachedToLine ||
     features.hasLabel ||
     PLACE_CLASSES.includes(getNounClass(getHeadNoun({ tokens })));
   const mention = mentions.findLast(

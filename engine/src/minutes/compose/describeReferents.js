@@ -1,8 +1,7 @@
 import { getProbability } from '../classifier/labels.js';
 import { getMaximum, sumBy } from '../text/collections.js';
-import { countSharedTerms, getNounTerms, getTerms, includesTerm } from '../text/terms.js';
 import { isNoun } from '../text/tokens.js';
-import { findObjectHead } from './actionParts.js';
+import { analyzeQuery, describeFit } from './describeFit.js';
 import { describePhrase, getHeadNoun } from './describePhrase.js';
 
 const MAX_LOOKBACK = 14;
@@ -53,40 +52,6 @@ function describeDistance(sentence, anchor, sentences) {
   };
 }
 
-/** How well a phrase fits the pronoun and the verb of the line. */
-function describeFit(phrase, sentence, { anaphor, verb, lineTokens }, language) {
-  const head = getHeadNoun(phrase);
-  const object = findObjectHead(lineTokens, language.lexicon);
-  const getClass = (noun) => language.getNounClass(noun) ?? (noun.isSiteNoun ? 'site' : 'other');
-  return {
-    ...(object && { [`${getClass(object)} with ${getClass(head)}`]: true }),
-    ...(anaphor && {
-      disagrees: !language.canReferTo(anaphor, phrase),
-      [`${anaphor.norm} for ${language.getAgreement(phrase)}`]: true,
-    }),
-    ...(verb && {
-      sharesVerb: includesTerm(sentence.terms, language.stemWord(verb)),
-      [`${language.getVerbClass(verb)} for ${getClass(head)}`]: true,
-    }),
-  };
-}
-
-/** How a phrase and its neighbours share words with the line. */
-function describeOverlap(phrase, sentence, anchor, lineTokens) {
-  const lineTerms = getTerms(lineTokens);
-  const previousPhrase = sentence.phrases[sentence.phrases.indexOf(phrase) - 1];
-  const attachedTerms = getTerms(phrase.extendedTokens.slice(phrase.tokens.length));
-  return {
-    sharesSentenceWithLine:
-      sentence !== anchor && countSharedTerms(getNounTerms(lineTokens), sentence.terms) > 0,
-    isInActionClause:
-      sentence === anchor && phrase.tokens[0].clauseIndex === anchor.action?.clauseIndex,
-    sharesPhraseWithLine: countSharedTerms(phrase.terms, lineTerms) > 0,
-    isAttachedToLine: phrase.isAttached && countSharedTerms(previousPhrase.terms, lineTerms) > 0,
-    hasLineAttached: countSharedTerms(attachedTerms, lineTerms) > 0,
-  };
-}
-
 /** "Hundert Tonnen Wasser" names water. */
 function trimQuantity(phrase, { getNounClass }) {
   const start =
@@ -103,30 +68,34 @@ function trimQuantity(phrase, { getNounClass }) {
 
 /** Adds how many later phrases fit the line as well, since a listener takes the nearest that fits. */
 function addRivalCounts(referents) {
-  const isRival = ({ disagrees, isPrepositional, isPredicate }) =>
-    !disagrees && !isPrepositional && !isPredicate;
-  referents.forEach(({ features, terms }, index) => {
+  const isRival = ({ features, fit }) =>
+    !fit.disagrees && !features.isPrepositional && !features.isPredicate;
+  referents.forEach((referent, index) => {
     const rivals = referents
       .slice(index + 1)
-      .filter((other) => isRival(other.features) && other.terms.at(-1) !== terms.at(-1));
-    features.rivals = Math.log1p(rivals.length);
-    features.isNearestFit =
-      isRival(features) &&
-      features.isSiteNoun &&
-      !rivals.some((other) => other.features.isSiteNoun);
-    features.hasDefectiveRival = rivals.some((other) => other.features.isDefective);
+      .filter((other) => isRival(other) && other.terms.at(-1) !== referent.terms.at(-1));
+    Object.assign(referent.fit, {
+      rivals: Math.log1p(rivals.length),
+      isNearestFit:
+        isRival(referent) &&
+        referent.features.isSiteNoun &&
+        !rivals.some(({ features }) => features.isSiteNoun),
+      hasDefectiveRival: rivals.some(({ features }) => features.isDefective),
+    });
   });
   return referents;
 }
 
 /**
- * Lists the noun phrases that a line could refer to, each with its `features`. The query holds the
- * line's `lineTokens`, the `tokenIndex` at which it starts in `anchor`, and any `anaphor` and `verb`.
+ * Lists the noun phrases that a line could refer to, each with its own `features` and those of its
+ * `distance` and `fit`. The query holds the line's `lineTokens`, the `tokenIndex` at which it starts
+ * in `anchor`, and any `anaphor` and `verb`.
  */
 export function describeReferents(anchor, query, context) {
   const { sentences, language } = context;
-  const { lineTokens, tokenIndex = Infinity, verb = '' } = query;
-  const lineTerms = [...getTerms(lineTokens), language.stemWord(verb)];
+  const { tokenIndex = Infinity } = query;
+  const line = analyzeQuery(query, anchor, language);
+  const lineTerms = [...line.terms, line.verbTerm ?? ''];
   const isCandidate = (phrase, sentence) =>
     (sentence !== anchor || phrase.end <= tokenIndex) &&
     !phrase.terms.every((term) => lineTerms.some((other) => other.includes(term))) &&
@@ -136,40 +105,14 @@ export function describeReferents(anchor, query, context) {
     anchor,
   ];
   const referents = window.flatMap((sentence) => {
-    const distanceFeatures = describeDistance(sentence, anchor, sentences);
-    return describePhrases(sentence, context).flatMap((phraseFeatures, index) => {
+    if (sentence.phrases.length === 0) return [];
+    const distance = describeDistance(sentence, anchor, sentences);
+    return describePhrases(sentence, context).flatMap((features, index) => {
       const phrase = sentence.phrases[index];
       if (!isCandidate(phrase, sentence)) return [];
-      const features = Object.assign(
-        describeFit(phrase, sentence, query, language),
-        describeOverlap(phrase, sentence, anchor, lineTokens),
-        distanceFeatures,
-        phraseFeatures,
-      );
-      return { ...trimQuantity(phrase, language), sentence, features };
+      const fit = describeFit(phrase, sentence, line, language);
+      return { sentence, features, distance, fit, ...trimQuantity(phrase, language) };
     });
   });
   return addRivalCounts(referents);
-}
-
-/** The features of choosing no phrase, which compete with those of the phrases. */
-export function describeNoReferent(anchor, { lineTokens, anaphor, verb }, { language }) {
-  const nouns = lineTokens.filter(({ isSubjectNoun }) => isSubjectNoun);
-  const specificNouns = nouns.filter(({ isGenericNoun }) => !isGenericNoun);
-  return {
-    none: true,
-    lineNouns: Math.log1p(specificNouns.length),
-    lineLetters: Math.log1p(getTerms(specificNouns).join('').length) - 2,
-    lineSiteNouns: Math.log1p(specificNouns.filter(({ isSiteNoun }) => isSiteNoun).length),
-    lineHasPlace: lineTokens.some(
-      (token, index) => token.pos === 'ADP' && lineTokens.lastIndexOf(specificNouns.at(-1)) > index,
-    ),
-    lineHasNumber: lineTokens.some(({ pos }) => pos === 'NUM'),
-    lineHasParty: lineTokens.some(({ kind }) => kind === 'party' || kind === 'trade'),
-    [`none after ${nouns.length > 0 && language.getNounClass(nouns.at(-1))}`]: true,
-    lineRefersBack: anchor.tokens.some(({ norm }) => language.lexicon.words.proAdverb.has(norm)),
-    lineIsChoice: getProbability(anchor, 'propose', 'decide', 'agree'),
-    [`none for ${anaphor?.norm}`]: true,
-    [`none for verb ${verb && language.getVerbClass(verb)}`]: true,
-  };
 }

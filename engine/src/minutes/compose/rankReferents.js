@@ -1,5 +1,6 @@
 import { sortByDescending, sumBy, weighFeatures } from '../text/collections.js';
-import { describeNoReferent, describeReferents } from './describeReferents.js';
+import { describeNoReferent } from './describeFit.js';
+import { describeReferents } from './describeReferents.js';
 
 // A mention of "Leitung" counts for "Wasserleitung", and not the other way round.
 const isSameThing = (first, second) => first.terms.at(-1).endsWith(second.terms.at(-1));
@@ -10,7 +11,10 @@ const isSameThing = (first, second) => first.terms.at(-1).endsWith(second.terms.
  */
 export function rankReferents(anchor, query, weights, context) {
   const referents = describeReferents(anchor, query, context);
-  for (const referent of referents) referent.score = weighFeatures(referent.features, weights);
+  for (const referent of referents) {
+    const { features, distance, fit } = referent;
+    referent.score = sumBy([features, distance, fit], (group) => weighFeatures(group, weights));
+  }
   const sumOdds = (choices) => sumBy(choices, ({ score }) => Math.exp(score));
   const noReferent = { score: weighFeatures(describeNoReferent(anchor, query, context), weights) };
   const oddsSum = sumOdds([...referents, noReferent]);

@@ -2,6 +2,7 @@ import { countSharedTerms, getNounTerms } from '../text/terms.js';
 import { isNoun } from '../text/tokens.js';
 import { readFirstStep } from './actionParts.js';
 import { createObjectQuery } from './createObjectQuery.js';
+import { getHeadNoun } from './describePhrase.js';
 import { readReferentTokens, removeCount } from './findSubject.js';
 import { rankReferents } from './rankReferents.js';
 import { resolvePerson } from './resolvePerson.js';
@@ -38,7 +39,7 @@ function expandObject(action, anchor, { sentences }) {
 }
 
 /** The referent's words, as they fit the gap that `query` describes. */
-function toObjectTokens(referent, { lineTokens, isHeadOnly }, language) {
+function toObjectTokens(referent, { lineTokens, isHeadOnly, index }, language) {
   const { isDefective, isNeeded, isPartitive } = referent.features;
   // With a phrase of its own after the object, a line has no room for those attached to it.
   const isAttribute = language.lexicon.words.attributeLead.has(
@@ -46,7 +47,17 @@ function toObjectTokens(referent, { lineTokens, isHeadOnly }, language) {
   );
   const isCrowded = readFirstStep(lineTokens).some(isNoun) && !isAttribute;
   const phrase = isCrowded ? referent.tokens : readReferentTokens(referent, lineTokens);
-  if (isHeadOnly) return phrase.slice(phrase.findIndex(isNoun));
+  if (isHeadOnly) {
+    // "Another one" of "the life rings" is "another life ring".
+    const singularHead = lineTokens[index]?.norm === 'one' && getHeadNoun(referent);
+    return phrase
+      .slice(phrase.findIndex(isNoun))
+      .map((token) =>
+        token === singularHead && token.norm !== token.lemma
+          ? { ...token, text: token.lemma }
+          : token,
+      );
+  }
   // "Them" may be only some of "the twenty limes", unless it was said of all that they are faulty.
   const isCountCertain =
     (isDefective || isNeeded) && !isPartitive && !phrase.some(({ value }) => value === 1);

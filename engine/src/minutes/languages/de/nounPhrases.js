@@ -10,8 +10,8 @@ const DATIVE_ARTICLES = { masculine: 'dem', feminine: 'der', neuter: 'dem', plur
 // Of an adjective in the accusative with no article before it.
 const STRONG_ENDINGS = { masculine: 'en', feminine: 'e', neuter: 'es', plural: 'e' };
 const ADJECTIVE_ENDING = /e[mnrs]?$/;
-// "Motoren" has that ending in every case.
-const DATIVE_PLURAL_ENDING = /(?<!or)e[lr]?n$/;
+// "Motoren" and "Eltern" have that ending in every case.
+const DATIVE_PLURAL_ENDING = /(?<!or|ant|^elt)e[lr]?n$/;
 
 const removeDeterminers = (tokens) =>
   tokens.slice(
@@ -65,9 +65,8 @@ export function neutralizeDeterminer(token) {
 /** Drops the ending of the dative plural: "Bädern", "Fundamenten". */
 function toBaseForm(noun) {
   const base = { ...noun, text: noun.text.slice(0, -1), norm: noun.norm.slice(0, -1) };
-  const isDativePlural =
-    DATIVE_PLURAL_ENDING.test(noun.norm) &&
-    ['masculine', 'neuter', 'plural'].includes(getGender(base));
+  // A feminine noun has that ending in every case: "die Dosen", "die Mauern".
+  const isDativePlural = DATIVE_PLURAL_ENDING.test(noun.norm) && getGender(base) !== 'feminine';
   return isDativePlural && getGender(noun) === 'plural' ? base : noun;
 }
 

@@ -1,14 +1,9 @@
 import { findMatches, isClauseStart } from '../../text/patterns.js';
 import { isNoun, isVerb } from '../../text/tokens.js';
 import { lexicon } from './lexicon.js';
+import { isParticiple, readCausative } from './readCausative.js';
 import { readComplement } from './readComplement.js';
-import {
-  isAgent,
-  isParticiple,
-  readCausative,
-  readVerbPhrase,
-  skipAdverbs,
-} from './readVerbPhrase.js';
+import { isAgent, readVerbPhrase, skipAdverbs } from './readVerbPhrase.js';
 import { analyzeTaskVerb } from './verbForms.js';
 
 /** Whether a task's verb can stand here with no lead such as "will" before it. */
