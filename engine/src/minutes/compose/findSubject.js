@@ -58,17 +58,3 @@ export function selectSubject({ tokens: lineTokens, text, verb, isIncomplete }, 
     ? { ...referent, tokens: removeCount(readReferentTokens(referent, lineTokens)) }
     : undefined;
 }
-
-/**
- * What is under discussion and left unsaid by a line, as `labels` to stand beside it. A line whose
- * object is one of several `candidates` gets those.
- */
-export function findSubject(line, anchor, context) {
-  const referents = line.candidates ?? [selectSubject(line, anchor, context)].filter(Boolean);
-  const phrases = referents.map(({ tokens }) => tokens);
-  return {
-    labels: phrases.map((tokens) => formatLabel(tokens, context.language)),
-    terms: getNounTerms(phrases.flat()),
-    sentences: referents.map(({ sentence }) => sentence),
-  };
-}

@@ -1,63 +1,45 @@
 import { getProbability } from '../classifier/labels.js';
-import { findBest, weighFeatures } from '../text/collections.js';
+import { listUnique } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
-import { getTerms } from '../text/terms.js';
-import { composeDecision, readDecisionTokens } from './composeDecision.js';
-import { isConditionalAssent, linkExchanges } from './linkExchanges.js';
-import { scoreDecision } from './scoreDecision.js';
+import { composeDecision } from './composeDecision.js';
+import { groupExchanges } from './groupExchanges.js';
+import { estimateConfidence, scoreDecision } from './scoreDecision.js';
+import { scoreExchanges } from './scoreExchanges.js';
 
-const MAX_TERM_COUNT = 3;
+// Wording takes time, and is skipped where even a perfect line would hardly be a suggestion.
+const MIN_CONFIDENCE = 0.2;
+const MIN_CITED_ASSENT = 0.3;
 
-const STATEMENT_WEIGHTS = {
-  decisionProbability: 1,
-  proposalProbability: 0.4,
-  termCount: 0.25,
-  hasNoun: 0.3,
-  hasSiteNoun: 0.2,
-  isQuestion: -0.2,
-  isConditionalAssent: -1,
-  isComment: -0.7,
-  tokenCount: -0.015,
-};
+const isAssent = (reply) =>
+  getProbability(reply, 'agree', 'decide') >= MIN_CITED_ASSENT ||
+  hasCue(reply, 'consent', 'closure');
 
-function scoreStatement(sentence, contentTerms) {
-  const features = {
-    decisionProbability: getProbability(sentence, 'decide'),
-    proposalProbability: getProbability(sentence, 'propose'),
-    termCount: Math.min(contentTerms.length, MAX_TERM_COUNT),
-    hasNoun: sentence.nounTerms.length > 0,
-    hasSiteNoun: sentence.siteNounCount > 0,
-    isQuestion: sentence.isQuestion,
-    isConditionalAssent: isConditionalAssent(sentence),
-    isComment: hasCue(sentence, 'drawback', 'personalRemark'),
-    tokenCount: sentence.tokens.length,
-  };
-  return weighFeatures(features, STATEMENT_WEIGHTS);
-}
-
-/** The sentence of an exchange that says best what was decided. */
-function selectStatement(members, getContent) {
-  return findBest(
-    members.filter((sentence) => getContent(sentence).length > 0),
-    (sentence) => scoreStatement(sentence, getContent(sentence)),
-  );
+/** What a line rests on: the sentence that it words, the likeliest one, and the assent to them. */
+function listCitedSentences(exchanges, line) {
+  const cited = exchanges
+    .filter(({ statement }, index) => index === 0 || statement === line.statement)
+    .flatMap(({ statement, link }) =>
+      link && isAssent(link.reply) ? [statement, link.reply] : statement,
+    );
+  return listUnique(cited).sort((first, second) => first.index - second.index);
 }
 
 /** Finds every candidate for a decision, each with its line and confidence. */
 export function findDecisions(usedSentences, context) {
-  const contents = [];
-  const getContent = (sentence) =>
-    (contents[sentence.index] ??= getTerms(readDecisionTokens(sentence, context.language.lexicon)));
-  return linkExchanges(usedSentences, { ...context, getContent }).flatMap((members) => {
-    const statement = selectStatement(members, getContent);
-    if (!statement) return [];
+  const candidates = scoreExchanges(context).filter(
+    ({ statement }) => !usedSentences.has(statement),
+  );
+  return groupExchanges(candidates, context).flatMap((exchanges) => {
+    const [head] = exchanges;
+    const line =
+      estimateConfidence(head, 1, context) >= MIN_CONFIDENCE && composeDecision(exchanges, context);
+    if (!line) return [];
     return {
-      ...composeDecision(statement, context),
+      ...line,
       kind: 'decision',
-      spokenTerms: members.flatMap(getContent),
-      confidence: scoreDecision({ members, statement }, context),
-      sentences: members,
-      statement,
+      confidence: scoreDecision(head, line, context),
+      spokenTerms: exchanges.flatMap(({ statement }) => statement.terms),
+      sentences: listCitedSentences(exchanges, line),
     };
   });
 }

@@ -1,6 +1,6 @@
 import { cleanTokens, isPersonalPronoun } from '../compose/cleanTokens.js';
 import { limitWords } from '../compose/limitWords.js';
-import { composeDecision } from '../decisions/composeDecision.js';
+import { composeDictatedDecision } from '../decisions/composeDecision.js';
 import { getSpeakerParty } from '../sentences/attendees.js';
 import { sliceSentence } from '../sentences/parseSentences.js';
 import { composeTitle } from '../tasks/composeTitle.js';
@@ -113,7 +113,7 @@ function readDecision(sentence, context) {
   const argumentStart = isWord(sentence.tokens[end - 1]) ? start + 1 : end;
   const { source, argument } = readArgument(sentence, argumentStart, context);
   if (!argument || argument.terms.length === 0) return [];
-  const line = composeDecision(argument, context);
+  const line = composeDictatedDecision(argument, context);
   // What was dictated as a whole statement is kept word for word.
   const isStatement =
     argument.nounTerms.length > 0 &&

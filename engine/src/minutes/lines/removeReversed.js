@@ -87,22 +87,32 @@ function isSuperseded(line, lines, sentences) {
   if (line.kind !== 'decision' || line.isCommand) return false;
   const ownTerms = listUnique([...line.terms, ...line.subjectTerms, ...line.spokenTerms]);
   return lines.some((later) => {
-    const start = later.sentences[0].index - LEAD_IN_LENGTH;
-    if (later.kind !== 'decision' || !isConfident(later) || start <= line.sentences.at(-1).index)
-      return false;
+    const [end, laterStart] = [line.sentences.at(-1).index + 1, later.sentences[0].index];
+    if (later.kind !== 'decision' || !isConfident(later) || laterStart < end) return false;
     if (
       countSharedTerms(ownTerms, later.terms) + countSharedTerms(ownTerms, later.subjectTerms) ===
       0
     )
       return false;
+    const start = Math.max(end, laterStart - LEAD_IN_LENGTH);
     const leadIn = sentences.slice(start, later.sentences.at(-1).index + 1);
+    // Directly after a decision, a rejection concerns the next proposal.
     const isReopened = leadIn.some(
-      (sentence) => hasCue(sentence, 'reversal') || hasLikelyLabel(sentence, 'reject'),
+      (sentence) =>
+        hasCue(sentence, 'reversal') || (start > end && hasLikelyLabel(sentence, 'reject')),
     );
     return (
       isReopened && leadIn.filter(({ terms }) => countSharedTerms(ownTerms, terms) > 0).length > 1
     );
   });
+}
+
+/** "Scrap the glass" is no line of its own when the next sentence says what takes its place. */
+function isMereCancellation({ kind, statement }, lines) {
+  if (kind !== 'decision' || !statement || !hasCue(statement, 'reversal')) return false;
+  const isReplacement = (line) =>
+    line.kind === 'decision' && isConfident(line) && line.statement?.index === statement.index + 1;
+  return statement.nounTerms.length <= 1 && lines.some(isReplacement);
 }
 
 /** Drops each decision or task that a later "scrap that" takes back. */
@@ -123,5 +133,10 @@ export function removeReversed(lines, { sentences }) {
       ),
     );
   }
-  return lines.filter((line) => !reversed.has(line) && !isSuperseded(line, lines, sentences));
+  return lines.filter(
+    (line) =>
+      !reversed.has(line) &&
+      !isSuperseded(line, lines, sentences) &&
+      !isMereCancellation(line, lines),
+  );
 }

@@ -1,12 +1,11 @@
 import { findObjectHead } from '../../compose/actionParts.js';
-import { removeMatches } from '../../text/patterns.js';
-import { isNoun, isVerb, joinTokens, splitBefore, splitClauses } from '../../text/tokens.js';
+import { isNoun, joinTokens, splitBefore } from '../../text/tokens.js';
 import { findPlainVerb } from '../findPlainVerb.js';
 import { lexicon } from './lexicon.js';
 import { neutralizeDeterminer, toBareObject, toMidSentence } from './nounPhrases.js';
 import { getNounClass } from './wordClasses.js';
 
-const { maps, patterns, words } = lexicon;
+const { maps, words } = lexicon;
 
 /** Writes "rausschneiden" as "herausschneiden". */
 function toWrittenParticle(verb) {
@@ -56,25 +55,4 @@ export function formatAction({ verb, complement, dependentClause }) {
     .map((step) => formatStep(step.at(-1).text, step.slice(0, -1)))
     .join(' und ');
   return dependentClause ? `${text}, ${joinTokens(dependentClause.map(toMidSentence))}` : text;
-}
-
-/** Writes what was chosen, after the `subject` that it was chosen for, if that was spoken. */
-export function formatChoice(chosen, subject) {
-  const [choice, ...details] = splitClauses(chosen);
-  const complement = removeMatches([...subject, ...choice], patterns.taskPadding);
-  return (
-    formatAction({ verb: 'verwenden', complement }) +
-    joinTokens(details.flat()).replace(/^(?=\p{L})/u, ' ')
-  );
-}
-
-/** Puts the subject first: "kann das Rohr hier laufen", "dann läuft das Rohr hier". */
-export function toAssertion(tokens, isQuestion) {
-  const isFronted = words.frontedAdverb.has(tokens[0]?.norm);
-  const [verb, ...rest] = isFronted ? tokens.slice(1) : tokens;
-  const headIndex = rest.findIndex(({ pos }) => !['DET', 'ADJ', 'NUM'].includes(pos));
-  const isSimpleSubject =
-    isNoun(rest[headIndex]) && !isNoun(rest[headIndex + 1]) && rest[headIndex + 1]?.pos !== 'NUM';
-  if (!(isQuestion || isFronted) || !isVerb(verb) || !isSimpleSubject) return tokens;
-  return rest.toSpliced(headIndex + 1, 0, toMidSentence(verb));
 }

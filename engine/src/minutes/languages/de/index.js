@@ -1,4 +1,7 @@
 export { agreesWithPronoun } from './agreesWithPronoun.js';
+export { toDefinitePhrase } from './decisionGrammar/readNounPhrase.js';
+export { toDecisionStatement } from './decisionGrammar/toDecisionStatement.js';
+export { addPurpose } from './decisionGrammar/toPassive.js';
 export { expandContractions } from './expandContractions.js';
 export { findNames } from './findNames.js';
 export * from './formatAction.js';

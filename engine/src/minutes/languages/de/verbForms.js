@@ -65,6 +65,7 @@ function indexVerbForms() {
         form,
         thirdPerson: modernizeSpelling(thirdPerson),
         isParticiple,
+        participle: modernizeSpelling(entry.PA2?.[0]),
       });
     }
   }
@@ -86,7 +87,11 @@ export function analyzeVerb(word) {
     const isParticiple =
       verb.isParticiple || (words.inseparablePrefix.has(prefix) && word.endsWith('t'));
     const thirdPerson = verb.thirdPerson && prefix + verb.thirdPerson;
-    return { ...verb, lemma: prefix + verb.lemma, thirdPerson, isParticiple };
+    const stem = words.inseparablePrefix.has(prefix)
+      ? verb.participle?.replace(/^ge/, '')
+      : verb.participle;
+    const participle = stem && prefix + stem;
+    return { ...verb, lemma: prefix + verb.lemma, thirdPerson, isParticiple, participle };
   }
   return undefined;
 }

@@ -1,11 +1,7 @@
-import { findMatches } from '../../text/patterns.js';
 import { createToken, isNoun, isVerb, joinTokens } from '../../text/tokens.js';
-import { lexicon } from './lexicon.js';
 import { neutralizeDeterminer, toMidSentence } from './nounPhrases.js';
 import { selectPlainWording } from './selectPlainWording.js';
 import { analyzeTaskVerb } from './verbForms.js';
-
-const { words } = lexicon;
 
 /** Writes the "relaid" of "dug up and relaid" as "relay", like the verb that it is joined to. */
 function toImperative(token, index, tokens) {
@@ -34,32 +30,4 @@ export function formatAction({ verb, complement, dependentClause = [] }) {
     .map(toObjectCase);
   const [plainVerb, rest] = selectPlainWording(verb, tokens);
   return joinTokens([createToken(plainVerb), ...rest]);
-}
-
-/** Writes what was chosen, after the `subject` that it was chosen for, if that was spoken. */
-export function formatChoice(chosen, subject) {
-  const choice = `proceed with ${joinTokens(chosen.map(neutralizeDeterminer))}`;
-  return subject.length > 0 ? `${joinTokens(subject)}, ${choice}` : choice;
-}
-
-/** Turns "could the pipe run here" into "the pipe is to run here", and "let us not" into "do not". */
-export function toAssertion(tokens, isQuestion) {
-  const [prohibition] = findMatches(tokens, lexicon.patterns.prohibition);
-  if (prohibition?.start === 0) return [createToken('do not'), ...tokens.slice(prohibition.end)];
-  if (!isQuestion || tokens[0]?.pos !== 'AUX') return tokens;
-  const verbIndex = tokens.findIndex(
-    (token, index) =>
-      index > 1 &&
-      (isVerb(token) ||
-        (index > 2 &&
-          words.taskVerb.has(token.norm) &&
-          !isNoun(tokens[index + 1]) &&
-          !isVerb(tokens[index + 1]))),
-  );
-  if (verbIndex < 0) return tokens;
-  const isModal = words.modal.has(tokens[0].norm);
-  const link = isModal
-    ? `${/[^s]s$|^they$/.test(tokens[verbIndex - 1].norm) ? 'are' : 'is'} to`
-    : tokens[0].norm;
-  return [...tokens.slice(1, verbIndex), createToken(link), ...tokens.slice(verbIndex)];
 }

@@ -1,0 +1,81 @@
+import { createToken, isCapitalized, isVerb } from '../../../text/tokens.js';
+import { measureLead, splitConjuncts } from '../../splitConjuncts.js';
+import { lexicon } from '../lexicon.js';
+import { neutralizeDeterminer, toMidSentence } from '../nounPhrases.js';
+import { readNounPhrase } from './readNounPhrase.js';
+import { readProposal } from './readProposal.js';
+import { toAssertion } from './toAssertion.js';
+import { toChoiceStatement, toPassive } from './toPassive.js';
+
+const { patterns, words } = lexicon;
+
+/** "Goes to the yard" has lost its subject, whereas in "sample two is approved" the tagger erred. */
+const lacksSubject = ([first, ...rest]) =>
+  first.pos === 'AUX' || (isVerb(first) && !isCapitalized(first) && !rest.some(isVerb));
+
+/** The form that fits every proposal: "it was decided to carry on downstream". */
+function toResolution({ verb, complement, isNegated }, isContinuation) {
+  const lead = isContinuation ? [] : ['it was decided'];
+  const marker = isNegated ? ['not to'] : lead.map(() => 'to');
+  const plainVerb =
+    verb !== 'get' && (words.wishingVerb.has(verb) || words.choosingVerb.has(verb)) ? 'have' : verb;
+  return [createToken([...lead, ...marker, plainVerb].join(' ')), ...complement];
+}
+
+/** States a clause that has no finite verb: "the grey one", "all joints armoured". */
+function completeFragment(clause) {
+  const subject = readNounPhrase(clause);
+  const rest = clause.slice(subject.length);
+  if (subject.length > 0 && rest[0]?.form === 'past' && !rest.slice(1).some(isVerb))
+    return undefined;
+  const isChoice =
+    !rest.some((token) => isVerb(token) && token.form !== 'gerund') &&
+    !['ADP', 'SCONJ', 'PART', 'PRON'].includes(clause[0].pos);
+  return isChoice ? toChoiceStatement(clause, 'agreed') : undefined;
+}
+
+/** Rewrites each conjunct that is a proposal with `writeProposal`. Returns undefined if one fails. */
+function rewriteProposals(conjuncts, writeProposal) {
+  const parts = conjuncts.map(({ connective, body, proposal }, index) => {
+    if (!proposal) return [...connective, ...body];
+    const clause = writeProposal(proposal, Boolean(conjuncts[index - 1]?.proposal));
+    return clause && [...connective, ...proposal.adverbial, ...clause];
+  });
+  return parts.every(Boolean) ? parts.flat() : undefined;
+}
+
+/** Writes a spoken proposal or ruling as a statement. Returns its `tokens` and the `form` that it got. */
+export function toDecisionStatement(spokenTokens) {
+  const tokens = spokenTokens
+    .slice(measureLead(spokenTokens, patterns.choiceLead))
+    .map(toMidSentence)
+    .map(neutralizeDeterminer);
+  const startsConjunct = ({ norm }, index) =>
+    norm === 'and' && Boolean(readProposal(tokens.slice(index + 1))?.adverbial.length === 0);
+  const parts = splitConjuncts(tokens, startsConjunct);
+  const mainIndex = parts.findIndex(({ body }) => body.some(isVerb) || readProposal(body));
+  // After "the crane stays", "and lift from there" is no proposal of its own.
+  const isProposed = mainIndex >= 0 && readProposal(parts[mainIndex].body);
+  const conjuncts = parts.map((part) => ({
+    ...part,
+    proposal: (isProposed || !isVerb(part.body[0])) && readProposal(part.body),
+  }));
+  if (conjuncts.some(({ proposal }) => proposal)) {
+    const passive = rewriteProposals(conjuncts, toPassive);
+    return passive
+      ? { form: 'passive', tokens: passive }
+      : { form: 'resolution', tokens: rewriteProposals(conjuncts, toResolution) };
+  }
+  const choice = conjuncts.length > 0 && mainIndex <= 0 && completeFragment(conjuncts[0].body);
+  if (choice)
+    return {
+      form: 'choice',
+      tokens: [...choice, ...tokens.slice(tokens.indexOf(conjuncts[0].body.at(-1)) + 1)],
+    };
+  const clause = mainIndex < 0 ? tokens : toAssertion(tokens);
+  const hasMainClause = parts.some(({ body }) => body.some(isVerb) && body[0].pos !== 'SCONJ');
+  return {
+    form: hasMainClause && !lacksSubject(clause) ? 'clause' : 'fragment',
+    tokens: clause,
+  };
+}

@@ -1,0 +1,14 @@
+import { lexicon } from '../lexicon.js';
+
+const PREFIX = /^(?:.*-|re|un|over|under|with)/;
+const SHORT_CLOSED_SYLLABLE = /^[^aeiou]*[aeiou][^aeiouwxy]$/;
+
+export function toParticiple(verb) {
+  const { participle } = lexicon.maps;
+  if (participle.has(verb)) return participle.get(verb);
+  const [prefix = ''] = verb.match(PREFIX) ?? [];
+  const stem = verb.slice(prefix.length);
+  if (participle.has(stem)) return prefix + participle.get(stem);
+  if (SHORT_CLOSED_SYLLABLE.test(verb)) return `${verb}${verb.at(-1)}ed`;
+  return `${verb.replace(/e$/, '').replace(/(?<=[^aeiou])y$/, 'i')}ed`;
+}

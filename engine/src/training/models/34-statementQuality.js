@@ -1,0 +1,22 @@
+import { formatStatement } from '../../minutes/decisions/formatStatement.js';
+import { selectStatement } from '../../minutes/decisions/composeDecision.js';
+import { describeQuality } from '../../minutes/decisions/describeQuality.js';
+import { holdsKeywords, listFoundDecisions, selectMeetings } from '../decisionLabels.js';
+import { fitLogisticRegression } from '../fitWeights.js';
+
+function createExample({ exchanges, expectedLine, context }) {
+  const statement = selectStatement(exchanges, context);
+  // An antecedent brings its own probability, which drafting multiplies in.
+  if (!statement || statement.antecedent) return [];
+  return {
+    features: describeQuality(statement, context.language),
+    isExpected: holdsKeywords(formatStatement(statement, context), expectedLine),
+  };
+}
+
+export function trainWeights(documents) {
+  return fitLogisticRegression(
+    selectMeetings(documents).flatMap(listFoundDecisions).flatMap(createExample),
+    { l2Penalty: 0.5 },
+  );
+}
