@@ -110,3 +110,22 @@ test('each earlier item has a paragraph of its own', async () => {
     '3.2 Repair the site fence: reported done.',
   ]);
 });
+
+test('a figure that the next sentence corrects is reported in its last form', async () => {
+  expect(
+    await draftReport(['B: The upstand is 600 mm high along the parapet. Sorry, 450.']),
+  ).toContain('The upstand is 450 mm high along the parapet.');
+});
+
+test('a date that has slipped since is not reported', async () => {
+  const report = await draftReport([
+    'B: The steel arrives on Monday.',
+    'A: Two rooflights are cracked.',
+    "B: Actually the steel has slipped, it's Wednesday now.",
+  ]);
+  expect(report).not.toContain('Monday');
+});
+
+test('a statement that is flatly contradicted is not reported', async () => {
+  expect(await draftReport(['B: The outlet is blocked.', "C: No it isn't."])).toBe(FACT);
+});

@@ -66,3 +66,15 @@ test("a disputed statement is written as its speaker's", async () => {
     await draftReport(['C: The deck was handed over 3 weeks late.', 'A: I dispute that.']),
   ).toContain('Pia Lindqvist stated that the deck was handed over 3 weeks late.');
 });
+
+test('work that depends on a condition is reported with it', async () => {
+  expect(await draftReport(["B: We can't start on the 16th unless the scaffold is up."])).toMatch(
+    /Tarrant.* cannot start on the 16th unless the scaffold is up/,
+  );
+});
+
+test('a German assent with a proviso is reported as a condition', async () => {
+  expect(
+    await draftGermanReport(['B: Einverstanden, sofern der Bauherr das Gerüst bezahlt.']),
+  ).toMatch(/Owen Tarrant stellt eine Bedingung: .*sofern der Bauherr das Gerüst bezahlt/);
+});

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { parseTranscript } from '../../src/minutes/analyzeTranscript.js';
 import { writeStatement } from '../../src/minutes/compose/writeStatement.js';
-import { listSpans } from '../../src/minutes/reports/listSpans.js';
-import { toReportStyle } from '../../src/minutes/reports/toReportStyle.js';
+import { listSpans } from '../../src/minutes/reports/wording/listSpans.js';
+import { toReportStyle } from '../../src/minutes/reports/wording/toReportStyle.js';
 import { ATTENDEES, createTranscript, HELD_AT } from './draftDialogue.js';
 
 /** Every wording of `text` that a model may choose from. */
@@ -18,10 +18,13 @@ async function listWordings(language, text) {
 test.each([
   ['en', 'If the pump fails, the basement floods.', 'If the pump fails'],
   ['en', 'The slab is fine, as long as the props stay in.', 'as long as'],
+  ['en', 'The slab is fine, so long as the props stay in.', 'fine, as long as'],
   ['en', 'Seven stones are cracked, not four.', 'not four'],
   ['en', 'The roof is finished, but the hatch leaks.', 'hatch leaks'],
   ['en', 'The joint has opened, about 12 mm.', '12 mm'],
   ['en', 'The supplier says, the doors are fire rated.', 'supplier says'],
+  ['en', "I don't believe, the slab is level.", 'not believe, the slab'],
+  ['en', 'Accidents, no, one near miss.', 'no'],
   ['en', 'Flat 7, the reveal is wet.', 'Flat 7'],
   ['de', 'Der Estrich hält, solange die Heizung läuft.', 'hält, solange'],
   ['de', 'Wenn die Pumpe ausfällt, läuft der Keller voll.', 'ausfällt, läuft'],

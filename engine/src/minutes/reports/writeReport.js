@@ -1,11 +1,11 @@
 import { listUnique } from '../text/collections.js';
 import { splitBefore } from '../text/tokens.js';
-import { formatWording } from './formatWording.js';
-import { classifyObjection } from './objections.js';
-import { isRejectedProposal, writeRejectedProposal } from './rejectedProposals.js';
-import { selectFacts } from './selectFacts.js';
-import { writeFact } from './writeFact.js';
-import { writeObjection } from './writeObjection.js';
+import { formatWording } from './wording/formatWording.js';
+import { classifyObjection } from './objections/classifyObjection.js';
+import { isRejectedProposal, writeRejectedProposal } from './objections/rejectedProposals.js';
+import { selectFacts } from './facts/selectFacts.js';
+import { writeFact } from './facts/writeFact.js';
+import { writeObjection } from './objections/writeObjection.js';
 import { writeSubjectList } from './writeSubjectList.js';
 
 function writeUpdate({ item, change, dueDate }, context) {

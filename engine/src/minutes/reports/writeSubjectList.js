@@ -29,7 +29,7 @@ export function writeSubjectList(sentences, context) {
   const phrases = sentences
     .filter((sentence) => !hasLikelyLabel(sentence, 'chat', 'next'))
     .flatMap((sentence) => sentence.phrases)
-    .filter(({ tokens }) => !tokens.at(-1).isGenericNoun);
+    .filter(({ tokens }) => tokens.at(-1).isSubjectNoun && !tokens.at(-1).isGenericNoun);
   const subjects = groupMentions(phrases).filter((group) => group.length >= MIN_MENTION_COUNT);
   if (subjects.length === 0) return '';
   const labels = sortByDescending(subjects, (group) => group.length)

@@ -15,6 +15,6 @@ export function rewritePhrases(tokens, textsByPattern) {
   const matches = findMatches(tokens, getPatterns(textsByPattern));
   return replaceMatches(tokens, matches, ([first], { name }) => {
     const text = textsByPattern.get(name);
-    return [{ ...first, text, norm: text }];
+    return [{ ...first, text, norm: text, isDiscourseMarker: false }];
   });
 }

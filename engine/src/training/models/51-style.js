@@ -1,5 +1,5 @@
-import { describeStyle } from '../../minutes/reports/describeStyle.js';
-import { listFactSpans } from '../../minutes/reports/readFact.js';
+import { describeStyle } from '../../minutes/reports/facts/describeStyle.js';
+import { listFactSpans } from '../../minutes/reports/facts/readFact.js';
 import { parseSentences } from '../../minutes/sentences/parseSentences.js';
 import { fitLogisticRegression } from '../fitWeights.js';
 import { measureFactSimilarity, MIN_FACT_SIMILARITY } from '../measureFactSimilarity.js';

@@ -1,5 +1,5 @@
-import { describeSpan } from '../../minutes/reports/describeSpan.js';
-import { listFactSpans } from '../../minutes/reports/readFact.js';
+import { describeSpan } from '../../minutes/reports/facts/describeSpan.js';
+import { listFactSpans } from '../../minutes/reports/facts/readFact.js';
 import { fitRanker } from '../fitWeights.js';
 import { measureFactSimilarity, MIN_FACT_SIMILARITY } from '../measureFactSimilarity.js';
 

@@ -1,5 +1,5 @@
-import { describeObjection } from '../../minutes/reports/describeObjection.js';
-import { canBeObjection } from '../../minutes/reports/objections.js';
+import { describeObjection } from '../../minutes/reports/objections/describeObjection.js';
+import { canBeObjection } from '../../minutes/reports/objections/scoreObjection.js';
 import { fitLogisticRegression } from '../fitWeights.js';
 
 const OPTIONS = { minExampleCount: 5, iterationCount: 60, minWeight: 0.05 };

@@ -1,7 +1,7 @@
 import { findLines } from '../../minutes/draftMinutes.js';
 import { isConfident } from '../../minutes/lines/confidence.js';
-import { describeFact } from '../../minutes/reports/describeFact.js';
-import { readFact } from '../../minutes/reports/readFact.js';
+import { describeFact } from '../../minutes/reports/facts/describeFact.js';
+import { readFact } from '../../minutes/reports/facts/readFact.js';
 import { fitLogisticRegression } from '../fitWeights.js';
 import { measureFactSimilarity, MIN_FACT_SIMILARITY } from '../measureFactSimilarity.js';
 

@@ -10,6 +10,7 @@ export const isPluralNoun = (token) => isNoun(token) && PLURAL_ENDING.test(token
 function startsWithPlural(tokens) {
   const end = tokens.findIndex(({ pos }) => !NOUN_PHRASE_TAGS.includes(pos));
   const phrase = end < 0 ? tokens : tokens.slice(0, end);
+  if (phrase[0]?.pos === 'NUM' && phrase[1]?.isSiteNoun && phrase[0].value > 1) return true;
   return !['a', 'an', 'one'].includes(phrase[0]?.norm) && isPluralNoun(phrase.findLast(isNoun));
 }
 

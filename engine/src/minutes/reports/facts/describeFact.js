@@ -1,10 +1,10 @@
-import { getProbability } from '../classifier/labels.js';
-import { toLogOdds } from '../lines/confidence.js';
-import { getMaximum, sumBy } from '../text/collections.js';
-import { getCoverage, getNounTerms, getTerms } from '../text/terms.js';
+import { getProbability } from '../../classifier/labels.js';
+import { toLogOdds } from '../../lines/confidence.js';
+import { getMaximum, sumBy } from '../../text/collections.js';
+import { getCoverage, getNounTerms, getTerms } from '../../text/terms.js';
 import { describeWording } from './describeSpan.js';
-import { describeActs, toFlags } from './features.js';
-import { scoreObjection } from './objections.js';
+import { describeActs, toFlags } from '../features.js';
+import { scoreObjection } from '../objections/scoreObjection.js';
 
 const NEIGHBOUR_COUNT = 4;
 const EDGE_SHARE = 0.04;

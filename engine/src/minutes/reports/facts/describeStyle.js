@@ -1,5 +1,5 @@
-import { toFlags } from './features.js';
-import { getWordClass, isFirstPerson } from './wordClasses.js';
+import { toFlags } from '../features.js';
+import { getWordClass, isFirstPerson } from '../wording/wordClasses.js';
 
 /** The features by which the `style` model tells a sentence of minutes from speech. */
 export function describeStyle(tokens, { language: { lexicon }, meeting }) {

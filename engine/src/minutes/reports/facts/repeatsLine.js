@@ -1,7 +1,7 @@
-import { hasLikelyLabel } from '../classifier/labels.js';
-import { hasCue } from '../text/patterns.js';
-import { countSharedTerms, getCoverage, getNounTerms, getTerms } from '../text/terms.js';
-import { tokenizeText } from '../text/tokens.js';
+import { hasLikelyLabel } from '../../classifier/labels.js';
+import { hasCue } from '../../text/patterns.js';
+import { countSharedTerms, getCoverage, getNounTerms, getTerms } from '../../text/terms.js';
+import { tokenizeText } from '../../text/tokens.js';
 
 const MAX_LINE_DISTANCE = 12;
 const MAX_LINE_COVERAGE = 0.85;

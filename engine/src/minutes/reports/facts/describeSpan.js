@@ -1,9 +1,9 @@
-import { weighFeatures } from '../text/collections.js';
-import { countWords, isNoun, isVerb, isWord } from '../text/tokens.js';
-import { isClause, isDependent } from './contextDependence.js';
+import { weighFeatures } from '../../text/collections.js';
+import { countWords, isNoun, isVerb, isWord } from '../../text/tokens.js';
+import { isClause, isDependent } from '../wording/contextDependence.js';
 import { describeStyle } from './describeStyle.js';
-import { toFlags } from './features.js';
-import { getWordClass, isFigure, isFirstPerson } from './wordClasses.js';
+import { toFlags } from '../features.js';
+import { getWordClass, isFigure, isFirstPerson } from '../wording/wordClasses.js';
 
 const LENGTH_BUCKET_SIZE = 4;
 const MAX_COUNT = 3;

@@ -1,8 +1,8 @@
-import { getProbability, LIKELY_PROBABILITY } from '../classifier/labels.js';
-import { hasCue } from '../text/patterns.js';
-import { getNounTerms } from '../text/terms.js';
-import { hasDanglingPronoun, isColloquial } from './contextDependence.js';
-import { formatWording } from './formatWording.js';
+import { getProbability, LIKELY_PROBABILITY } from '../../classifier/labels.js';
+import { hasCue } from '../../text/patterns.js';
+import { getNounTerms } from '../../text/terms.js';
+import { hasDanglingPronoun, isColloquial } from '../wording/contextDependence.js';
+import { formatWording } from '../wording/formatWording.js';
 
 const REPLY_COUNT = 2;
 const MIN_REJECTION_PROBABILITY = 0.6;

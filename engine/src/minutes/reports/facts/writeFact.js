@@ -1,13 +1,13 @@
-import { hasLikelyLabel } from '../classifier/labels.js';
-import { formatLabel } from '../compose/findSubject.js';
-import { writeStatement } from '../compose/writeStatement.js';
-import { countSharedTerms, getTerms } from '../text/terms.js';
-import { capitalizeText } from '../text/tokens.js';
-import { findRaisedSubject } from './addAntecedent.js';
-import { isClause } from './contextDependence.js';
-import { joinStatements } from './joinStatements.js';
-import { isContested } from './objections.js';
-import { writeAttribution } from './writeAttribution.js';
+import { hasLikelyLabel } from '../../classifier/labels.js';
+import { formatLabel } from '../../compose/findSubject.js';
+import { writeStatement } from '../../compose/writeStatement.js';
+import { countSharedTerms, getTerms } from '../../text/terms.js';
+import { capitalizeText } from '../../text/tokens.js';
+import { findRaisedSubject } from '../wording/addAntecedent.js';
+import { isNote } from '../wording/contextDependence.js';
+import { joinStatements } from '../wording/joinStatements.js';
+import { isContested } from '../objections/classifyObjection.js';
+import { writeAttribution, writeQuotation } from '../wording/writeAttribution.js';
 
 /** Puts what was asked about before an answer that has no verb: "Piles: Forty so far". */
 function writeNote(tokens, sentence, context) {
@@ -33,8 +33,11 @@ export function writeFact(group, context) {
     group.map((fact) => fact.tokens),
     context.language,
   );
-  if (!isClause(tokens)) return writeNote(tokens, sentence, context);
   const verbKey = getAttributionVerb(sentence, context);
+  if (isNote(tokens))
+    return verbKey
+      ? writeQuotation(verbKey, tokens, sentence.speaker, context)
+      : writeNote(tokens, sentence, context);
   return verbKey
     ? writeAttribution(verbKey, tokens, sentence.speaker, context)
     : writeStatement(tokens, sentence.speaker, context);

@@ -1,11 +1,11 @@
-import { findBest } from '../text/collections.js';
-import { findMatches, removeMatches } from '../text/patterns.js';
-import { countWords } from '../text/tokens.js';
-import { isColloquial } from './contextDependence.js';
+import { findBest } from '../../text/collections.js';
+import { findMatches, removeMatches } from '../../text/patterns.js';
+import { countWords } from '../../text/tokens.js';
+import { isColloquial } from '../wording/contextDependence.js';
 import { listObjectionMarkers } from './describeObjection.js';
-import { isFigure } from './wordClasses.js';
-import { listSpans } from './listSpans.js';
-import { toReportStyle } from './toReportStyle.js';
+import { isFigure } from '../wording/wordClasses.js';
+import { listSpans } from '../wording/listSpans.js';
+import { toReportStyle } from '../wording/toReportStyle.js';
 
 const ESSENTIAL_CUES = ['objection', 'formalObjection', 'notice', 'negation', 'condition'];
 

@@ -1,4 +1,4 @@
-import { countWords, isCapitalized, isWord } from '../text/tokens.js';
+import { countWords, isCapitalized, isWord } from '../../text/tokens.js';
 
 const MAX_WORD_COUNT = 28;
 const RESTART_DISTANCE = 2;

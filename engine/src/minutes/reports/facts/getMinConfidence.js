@@ -1,7 +1,7 @@
-import { hasLikelyLabel } from '../classifier/labels.js';
-import { hasCue } from '../text/patterns.js';
-import { isClause } from './contextDependence.js';
-import { isFigure, isFirstPerson } from './wordClasses.js';
+import { hasLikelyLabel } from '../../classifier/labels.js';
+import { hasCue } from '../../text/patterns.js';
+import { isClause } from '../wording/contextDependence.js';
+import { isFigure, isFirstPerson } from '../wording/wordClasses.js';
 
 // The less a needless sentence would harm the minutes, the less confidence it needs.
 const MIN_CONFIDENCES = { record: 0.03, finding: 0.1, statement: 0.3, note: 0.5 };

@@ -1,4 +1,4 @@
-import { countWords } from '../text/tokens.js';
+import { countWords } from '../../text/tokens.js';
 import { countFiniteVerbs } from './contextDependence.js';
 import { canEndAt, canStartAt } from './cuts.js';
 import { repairFronting } from './repairFronting.js';

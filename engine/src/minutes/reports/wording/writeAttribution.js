@@ -1,7 +1,7 @@
-import { writeClause } from '../compose/writeStatement.js';
-import { getSpeakerParty } from '../sentences/attendees.js';
-import { rewritePhrases } from '../text/rewritePhrases.js';
-import { capitalizeText, joinTokens } from '../text/tokens.js';
+import { writeClause } from '../../compose/writeStatement.js';
+import { getSpeakerParty } from '../../sentences/attendees.js';
+import { rewritePhrases } from '../../text/rewritePhrases.js';
+import { capitalizeText, joinTokens } from '../../text/tokens.js';
 import { formatWording } from './formatWording.js';
 
 function describeSource(verbKey, speaker, context) {

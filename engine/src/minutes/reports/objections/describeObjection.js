@@ -1,8 +1,8 @@
-import { getProbability } from '../classifier/labels.js';
-import { toLogOdds } from '../lines/confidence.js';
-import { hasCue, hasMatch } from '../text/patterns.js';
-import { describeActs, toFlags } from './features.js';
-import { isFirstPerson } from './wordClasses.js';
+import { getProbability } from '../../classifier/labels.js';
+import { toLogOdds } from '../../lines/confidence.js';
+import { hasCue, hasMatch } from '../../text/patterns.js';
+import { describeActs, toFlags } from '../features.js';
+import { isFirstPerson } from '../wording/wordClasses.js';
 
 const MARKER_PATTERNS = ['withheldConsent', 'claim', 'warning', 'formalNotice', 'recordRequest'];
 

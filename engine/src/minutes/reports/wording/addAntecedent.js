@@ -1,5 +1,5 @@
-import { hasCue } from '../text/patterns.js';
-import { isVerb } from '../text/tokens.js';
+import { hasCue } from '../../text/patterns.js';
+import { isVerb } from '../../text/tokens.js';
 import { hasDanglingPronoun } from './contextDependence.js';
 import { trimConnectives } from './splitParts.js';
 

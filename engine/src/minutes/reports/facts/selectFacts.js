@@ -1,14 +1,14 @@
-import { hasLikelyLabel } from '../classifier/labels.js';
-import { SPONTANEITY_THRESHOLD } from '../describeMeeting.js';
-import { toConfidence } from '../lines/confidence.js';
-import { getMaximum, sortByDescending } from '../text/collections.js';
-import { getNounTerms } from '../text/terms.js';
-import { isClause } from './contextDependence.js';
+import { hasLikelyLabel } from '../../classifier/labels.js';
+import { SPONTANEITY_THRESHOLD } from '../../describeMeeting.js';
+import { toConfidence } from '../../lines/confidence.js';
+import { getMaximum, sortByDescending } from '../../text/collections.js';
+import { countWords } from '../../text/tokens.js';
+import { countFiniteVerbs } from '../wording/contextDependence.js';
 import { describeFact } from './describeFact.js';
 import { getMinConfidence } from './getMinConfidence.js';
 import { groupFacts } from './groupFacts.js';
 import { isSuperseded } from './isSuperseded.js';
-import { classifyObjection } from './objections.js';
+import { classifyObjection } from '../objections/classifyObjection.js';
 import { readFact } from './readFact.js';
 import { repeatsLine } from './repeatsLine.js';
 
@@ -16,7 +16,8 @@ const MIN_FALLBACK_CONFIDENCE = 0.06;
 // Open discussion consists of opinions, which the model scores lower than the facts it learnt from.
 const MIN_DISCUSSION_CONFIDENCE = 0.01;
 const SENTENCES_PER_FALLBACK_FACT = 20;
-const MAX_FALLBACK_COUNT = 3;
+const MAX_FALLBACK_COUNT = 2;
+const MAX_FALLBACK_WORD_COUNT = 18;
 
 function listFacts(sentences, lines, context) {
   const { language, weights } = context;
@@ -30,14 +31,15 @@ function listFacts(sentences, lines, context) {
     }));
 }
 
-function isFallback([{ sentence, tokens, confidence }], context) {
-  const isDiscussion = context.spontaneity > SPONTANEITY_THRESHOLD;
-  const isRecurring = (term) => context.sentenceCountsByTerm.get(term) > 1;
+/** Whether a fact of low confidence is at least a short, plain statement about a thing. */
+function isFallback([{ sentence, tokens, confidence }], { spontaneity, isAboutSite }) {
+  const isDiscussion = spontaneity > SPONTANEITY_THRESHOLD;
   return (
     confidence >= (isDiscussion ? MIN_DISCUSSION_CONFIDENCE : MIN_FALLBACK_CONFIDENCE) &&
-    !hasLikelyLabel(sentence, 'chat', 'topic') &&
-    isClause(tokens) &&
-    (context.isAboutSite ? sentence.siteNounCount > 0 : getNounTerms(tokens).some(isRecurring))
+    !hasLikelyLabel(sentence, 'chat', 'topic', 'question') &&
+    countFiniteVerbs(tokens) === 1 &&
+    countWords(tokens) <= MAX_FALLBACK_WORD_COUNT &&
+    tokens.some((token) => (isAboutSite ? token.isSiteNoun : token.isSubjectNoun))
   );
 }
 

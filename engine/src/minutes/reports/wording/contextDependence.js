@@ -1,6 +1,6 @@
-import { isAnaphor, isListenerPronoun } from '../compose/cleanTokens.js';
-import { hasMatch, isCoveredBy } from '../text/patterns.js';
-import { isNoun, isVerb, isWord } from '../text/tokens.js';
+import { isAnaphor, isListenerPronoun } from '../../compose/cleanTokens.js';
+import { hasMatch, isCoveredBy } from '../../text/patterns.js';
+import { isNoun, isVerb, isWord } from '../../text/tokens.js';
 
 const namesPerson = ({ party, kind }) => Boolean(party) || kind === 'trade';
 
@@ -49,6 +49,10 @@ export function countFiniteVerbs(tokens) {
 }
 
 export const isClause = (tokens) => countFiniteVerbs(tokens) > 0;
+
+/** Whether there is no verb, or only a participle at the end: "No accidents", "Gates locked". */
+export const isNote = (tokens) =>
+  !isClause(tokens.at(-1).form === 'past' ? tokens.slice(0, -1) : tokens);
 
 /** Whether minutes could only quote `tokens`: a figure of speech, "you", or "he" with no name. */
 export function isColloquial(tokens, lexicon) {

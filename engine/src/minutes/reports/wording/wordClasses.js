@@ -1,4 +1,4 @@
-import { isNoun } from '../text/tokens.js';
+import { isNoun } from '../../text/tokens.js';
 
 const OPEN_CLASS_TAGS = ['ADJ', 'NUM', 'DATE', 'NAME'];
 

@@ -1,7 +1,7 @@
-import { cleanTokens } from '../compose/cleanTokens.js';
-import { removeMatches } from '../text/patterns.js';
-import { rewritePhrases } from '../text/rewritePhrases.js';
-import { isWord, trimTokens } from '../text/tokens.js';
+import { cleanTokens } from '../../compose/cleanTokens.js';
+import { removeMatches } from '../../text/patterns.js';
+import { rewritePhrases } from '../../text/rewritePhrases.js';
+import { isWord, trimTokens } from '../../text/tokens.js';
 import { removeRepetitions } from './removeRepetitions.js';
 
 function replaceSpokenWords(tokens, { maps }) {
@@ -22,12 +22,7 @@ function removeStrayPunctuation(tokens) {
 
 /** Spoken tokens without their padding, and with written words for colloquial ones. */
 export function toReportStyle(tokens, lexicon) {
-  const unpadded = removeMatches(
-    cleanTokens(removeRepetitions(tokens), lexicon),
-    lexicon.patterns.reportPadding,
-  );
-  return replaceSpokenWords(
-    rewritePhrases(removeStrayPunctuation(unpadded), lexicon.maps.formalPhrase),
-    lexicon,
-  );
+  const rephrased = rewritePhrases(removeRepetitions(tokens), lexicon.maps.formalPhrase);
+  const unpadded = removeMatches(cleanTokens(rephrased, lexicon), lexicon.patterns.reportPadding);
+  return replaceSpokenWords(removeStrayPunctuation(unpadded), lexicon);
 }

@@ -1,6 +1,6 @@
-import { getNounTerms } from '../text/terms.js';
-import { findRaisedSubject } from './addAntecedent.js';
-import { isClause, isDependent } from './contextDependence.js';
+import { getNounTerms } from '../../text/terms.js';
+import { findRaisedSubject } from '../wording/addAntecedent.js';
+import { isClause, isDependent } from '../wording/contextDependence.js';
 
 const MIN_CONTINUATION_CONFIDENCE = 0.06;
 const MAX_GROUP_SIZE = 2;

@@ -1,5 +1,5 @@
-import { hasMatch } from '../text/patterns.js';
-import { isVerb } from '../text/tokens.js';
+import { hasMatch } from '../../text/patterns.js';
+import { isVerb } from '../../text/tokens.js';
 import { isClause } from './contextDependence.js';
 import { isFigure } from './wordClasses.js';
 import { isCoordinated, isSubordinate, startsWithMatch, trimConnectives } from './splitParts.js';

@@ -1,5 +1,5 @@
-import { capitalizeText, createToken, isVerb } from '../text/tokens.js';
-import { isClause } from './contextDependence.js';
+import { capitalizeText, createToken, isVerb } from '../../text/tokens.js';
+import { isNote } from './contextDependence.js';
 import { isCoordinated, isSubordinate, trimConnectives } from './splitParts.js';
 
 /** An adverb resumes an adverbial ("Am Tor, da fehlt"), and a pronoun a definite noun phrase. */
@@ -18,8 +18,7 @@ export function repairFronting(parts, lexicon) {
   const clause = parts[clauseIndex];
   const isFronted =
     phrase.some(({ isSubjectNoun, kind }) => isSubjectNoun || kind === 'trade') &&
-    // "Gates locked" is a note like the parts before it.
-    isClause(clause.at(-1).form === 'past' ? clause.slice(0, -1) : clause) &&
+    !isNote(clause) &&
     !isCoordinated(clause, lexicon) &&
     !isSubordinate(clause, lexicon);
   if (!isFronted) return trimConnectives(parts.flat(), lexicon);

@@ -7,15 +7,16 @@ function isRepeated(tokens, start, length) {
   return (
     phrase.every(({ norm }, offset) => norm === tokens[start + length + offset]?.norm) &&
     phrase.every(({ pos }) => pos !== 'NUM') &&
-    (length > 1 || ['ADJ', 'NOUN', 'ADP'].includes(phrase[0].pos))
+    (length > 1 || ['ADJ', 'NOUN'].includes(phrase[0].pos))
   );
 }
 
 /** Whether a token is a broken start of the next: "si simplicity". */
-function isWordFragment({ norm, pos, isUnknownWord }, next) {
+function isWordFragment({ text, norm, pos, isUnknownWord }, next) {
   const isOpenClass = ['NOUN', 'PROPN', 'X', 'INTJ'].includes(pos);
   return (
     isOpenClass &&
+    text !== text.toUpperCase() &&
     (isUnknownWord || norm.length === MAX_FRAGMENT_LENGTH) &&
     Boolean(next?.norm.startsWith(norm))
   );

@@ -1,11 +1,12 @@
-import { hasLikelyLabel } from '../classifier/labels.js';
-import { capitalizeText, joinTokens } from '../text/tokens.js';
-import { isClause, isColloquial, isDependent } from './contextDependence.js';
-import { formatWording } from './formatWording.js';
-import { joinStatements } from './joinStatements.js';
+import { hasLikelyLabel } from '../../classifier/labels.js';
+import { capitalizeText, joinTokens } from '../../text/tokens.js';
+import { isClause, isColloquial, isDependent } from '../wording/contextDependence.js';
+import { formatWording } from '../wording/formatWording.js';
+import { joinStatements } from '../wording/joinStatements.js';
+import { classifyObjection } from './classifyObjection.js';
 import { readObjection } from './readObjection.js';
-import { splitParts } from './splitParts.js';
-import { writeAttribution, writeQuotation } from './writeAttribution.js';
+import { splitParts } from '../wording/splitParts.js';
+import { writeAttribution, writeQuotation } from '../wording/writeAttribution.js';
 
 const MAX_LOOKBACK = 3;
 const OBJECTION_CUES = ['objection', 'notice', 'formalObjection'];
@@ -16,12 +17,10 @@ function lacksSubject(sentence, lexicon) {
     sentence.cues.some(
       ({ name, start, end }) => OBJECTION_CUES.includes(name) && start <= index && index < end,
     );
-  const nouns = sentence.tokens.filter(
+  const hasNoun = sentence.tokens.some(
     ({ isSubjectNoun }, index) => isSubjectNoun && !isCue(index),
   );
-  return isDependent(readObjection(sentence, lexicon), lexicon)
-    ? !nouns.some(({ isSiteNoun }) => isSiteNoun)
-    : nouns.length === 0;
+  return !hasNoun || isDependent(readObjection(sentence, lexicon), lexicon);
 }
 
 function isSubstantial(sentence, lexicon) {
@@ -54,8 +53,13 @@ function findBackground({ sentence, kind }, { reportedSentences, lines }, { sent
   if (!antecedent || [...reasons, ...reportedSentences].includes(antecedent)) return { reasons };
   const isAnswered =
     hasLikelyLabel(antecedent, 'propose', 'decide') ||
-    (kind === 'objection' && antecedent.index === sentence.index - 1);
-  const quotation = `"${capitalizeText(joinTokens(readObjection(antecedent, lexicon)))}"`;
+    ((kind === 'objection' || sentence.nounTerms.length === 0) &&
+      antecedent.index === sentence.index - 1);
+  const quotation = formatWording(
+    'quoted',
+    { text: capitalizeText(joinTokens(readObjection(antecedent, lexicon))) },
+    { language },
+  );
   return { reasons, subject: findLine(antecedent)?.text ?? (isAnswered ? quotation : undefined) };
 }
 
@@ -74,6 +78,11 @@ export function writeObjection({ sentence, kind }, report, context) {
     isColloquial(tokens, lexicon) ||
     !isClause(splitParts(tokens, lexicon)[0]);
   const writeText = isQuoted ? writeQuotation : writeAttribution;
-  const statement = writeText(kind, tokens, sentence.speaker, context);
+  const previous = context.sentences[sentence.index - 1];
+  const isAddition =
+    kind === 'concern' &&
+    previous?.speaker === sentence.speaker &&
+    classifyObjection(previous, context);
+  const statement = writeText(isAddition ? 'addition' : kind, tokens, sentence.speaker, context);
   return subject ? formatWording('subject', { statement, subject }, context) : statement;
 }

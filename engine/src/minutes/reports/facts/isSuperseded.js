@@ -1,7 +1,8 @@
-import { hasLikelyLabel } from '../classifier/labels.js';
-import { findMatches, hasCue, hasMatch } from '../text/patterns.js';
-import { countSharedTerms, getCoverage, getNounTerms } from '../text/terms.js';
-import { isFigure } from './wordClasses.js';
+import { hasLikelyLabel } from '../../classifier/labels.js';
+import { findMatches, hasCue, hasMatch } from '../../text/patterns.js';
+import { countSharedTerms, getCoverage, getNounTerms } from '../../text/terms.js';
+import { startsWithMatch } from '../wording/splitParts.js';
+import { isFigure } from '../wording/wordClasses.js';
 
 const MAX_CORRECTION_DISTANCE = 2;
 // About ten minutes of talk. A bound keeps drafting linear in the meeting's length.
@@ -27,21 +28,27 @@ function correctsFact(later, { sentence, tokens }, lexicon) {
     (figure) => !isStated(figure) && figures.some(({ pos }) => pos === figure.pos),
   );
   if (!hasOtherFigure) return false;
-  const isSameSubject =
-    later.index - sentence.index <= MAX_CORRECTION_DISTANCE ||
-    countSharedTerms(later.nounTerms, getNounTerms(tokens)) > 0;
-  if (!isSameSubject) return false;
-  const { figureCorrection, deniedFigure } = lexicon.patterns;
+  const sharesNoun = countSharedTerms(later.nounTerms, getNounTerms(tokens)) > 0;
+  if (!sharesNoun && later.index - sentence.index > MAX_CORRECTION_DISTANCE) return false;
+  const { figureCorrection, figureRevision, deniedFigure } = lexicon.patterns;
+  const isRevision = sharesNoun && !sentence.isPast && hasMatch(later.tokens, figureRevision);
   const deniesFigure = findMatches(later.tokens, deniedFigure).some(({ end }) =>
     isStated(later.tokens[end - 1]),
   );
-  return deniesFigure || hasMatch(later.tokens, figureCorrection);
+  return isRevision || deniesFigure || hasMatch(later.tokens, figureCorrection);
 }
 
-/** Whether a later sentence takes a fact back or corrects it. */
+/** Whether the reply contradicts a fact, or a later sentence takes it back or corrects it. */
 export function isSuperseded(fact, { sentences, language }) {
   const start = fact.sentence.index + 1;
-  return sentences
-    .slice(start, start + MAX_LOOKAHEAD)
-    .some((later) => withdrawsFact(later, fact) || correctsFact(later, fact, language.lexicon));
+  // After a negative statement, "no, it isn't" agrees.
+  const isContradicted =
+    !hasCue(fact.sentence, 'negation') &&
+    startsWithMatch(sentences[start]?.tokens ?? [], language.lexicon.patterns.flatContradiction);
+  return (
+    isContradicted ||
+    sentences
+      .slice(start, start + MAX_LOOKAHEAD)
+      .some((later) => withdrawsFact(later, fact) || correctsFact(later, fact, language.lexicon))
+  );
 }

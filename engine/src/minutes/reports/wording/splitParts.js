@@ -1,5 +1,5 @@
-import { findMatches } from '../text/patterns.js';
-import { isVerb, isWord, splitBefore, trimTokens } from '../text/tokens.js';
+import { findMatches } from '../../text/patterns.js';
+import { isVerb, isWord, splitBefore, trimTokens } from '../../text/tokens.js';
 
 /** Splits before each punctuation mark, and before the conjunction between two main clauses. */
 export function splitParts(tokens, { patterns }) {

@@ -1,7 +1,7 @@
-import { getProbability } from '../classifier/labels.js';
-import { SPONTANEITY_THRESHOLD } from '../describeMeeting.js';
-import { hasCue } from '../text/patterns.js';
-import { isClause } from './contextDependence.js';
+import { getProbability } from '../../classifier/labels.js';
+import { SPONTANEITY_THRESHOLD } from '../../describeMeeting.js';
+import { findMatches, hasCue } from '../../text/patterns.js';
+import { isClause } from '../wording/contextDependence.js';
 
 const STATEMENT_LABELS = ['report', 'done', 'moved', 'object', 'reject', 'decide', 'topic'];
 // In open discussion the ideas are what there is to report.
@@ -19,6 +19,17 @@ function elaboratesProposal({ index, turnIndex, isPast }, { sentences }) {
   );
 }
 
+/** Whether a run-on may have been split after words that govern the rest: "There's no reason | we…". */
+function mayBeGoverned({ index, turnIndex }, { sentences, language }) {
+  const previous = sentences[index - 1];
+  return (
+    previous?.turnIndex === turnIndex &&
+    findMatches(previous.tokens, language.lexicon.patterns.reporting).some(
+      ({ end }) => end === previous.tokens.length,
+    )
+  );
+}
+
 /** Whether a sentence can state a fact, as opposed to asking, proposing or agreeing on a date. */
 export function isStatement(sentence, context) {
   const { isQuestion, dueDate, tokens } = sentence;
@@ -28,6 +39,7 @@ export function isStatement(sentence, context) {
   return (
     getProbability(sentence, ...labels) > MIN_STATEMENT_PROBABILITY &&
     !(isQuestion || setsDueDate || elaboratesProposal(sentence, context)) &&
+    !mayBeGoverned(sentence, context) &&
     !hasCue(sentence, 'topicCommand')
   );
 }

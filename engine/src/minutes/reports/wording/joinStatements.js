@@ -1,5 +1,5 @@
-import { hasMatch } from '../text/patterns.js';
-import { createToken } from '../text/tokens.js';
+import { hasMatch } from '../../text/patterns.js';
+import { createToken } from '../../text/tokens.js';
 import { isClause } from './contextDependence.js';
 import { splitParts, startsWithMatch } from './splitParts.js';
 

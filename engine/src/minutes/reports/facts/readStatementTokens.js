@@ -1,0 +1,41 @@
+import { findCue, hasCue, hasMatch } from '../../text/patterns.js';
+import { createToken } from '../../text/tokens.js';
+import { hasMainClause } from '../wording/listSpans.js';
+import { splitParts, startsWithMatch } from '../wording/splitParts.js';
+import { isFigure } from '../wording/wordClasses.js';
+
+function removeHeading(sentence) {
+  const heading = findCue(sentence, 'standardHeading');
+  const isHeaded = heading?.start === 0 && sentence.tokens[heading.end]?.pos === 'PUNCT';
+  return sentence.tokens.slice(isHeaded ? heading.end : 0);
+}
+
+function isRestriction(sentence, lexicon) {
+  return (
+    startsWithMatch(sentence.tokens, lexicon.patterns.afterthought) ||
+    (hasCue(sentence, 'condition') && !hasMainClause(splitParts(sentence.tokens, lexicon), lexicon))
+  );
+}
+
+/** Applies a bare "Sorry, 250" if `tokens` hold only one figure that it can mean. */
+function correctFigure(tokens, correction, lexicon) {
+  const figure = correction.tokens.find((token) => isFigure(token, lexicon));
+  const replaced = tokens.filter(({ pos }) => pos === figure?.pos);
+  const isCertain =
+    replaced.length === 1 &&
+    figure === correction.tokens.at(-1) &&
+    correction.nounTerms.length === 0 &&
+    !hasCue(correction, 'negation') &&
+    hasMatch(correction.tokens, lexicon.patterns.figureCorrection);
+  return isCertain ? tokens.with(tokens.indexOf(replaced[0]), figure) : tokens;
+}
+
+/** A sentence without a leading "Safety,", and with its speaker's afterthought: "Unless it rains." */
+export function readStatementTokens(sentence, { sentences, language }) {
+  const tokens = removeHeading(sentence);
+  const next = sentences[sentence.index + 1];
+  if (next?.turnIndex !== sentence.turnIndex) return tokens;
+  if (!isRestriction(next, language.lexicon)) return correctFigure(tokens, next, language.lexicon);
+  const comma = createToken(',', { terms: [], opensClause: true });
+  return [...tokens, comma, ...next.tokens.map(language.toMidSentence)];
+}
