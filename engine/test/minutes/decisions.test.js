@@ -98,3 +98,14 @@ test('a proposal and its restatement are one decision', async () => {
   ]);
   expect(listTexts(draft)).toEqual(['Drop seals will be fitted to the bedroom doors']);
 });
+
+test('a decision that is taken back without naming it counts in its last form', async () => {
+  const draft = await draftDialogue([
+    'A: Okay, so the generator stays in the basement.',
+    'A: Moving on to the car park.',
+    'C: The kerbs are laid along the north edge.',
+    'B: I have just heard that the insurers will not cover fuel indoors.',
+    'A: Right, forget what we said earlier. The generator goes in the yard, that is decided.',
+  ]);
+  expect(listTexts(draft)).toEqual(['The generator goes in the yard']);
+});

@@ -1,4 +1,4 @@
-import { getProbability } from '../classifier/labels.js';
+import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
 import { listUnique } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { composeDecision } from './composeDecision.js';
@@ -8,6 +8,7 @@ import { scoreExchanges } from './scoreExchanges.js';
 
 // Wording takes time, and is skipped where even a perfect line would hardly be a suggestion.
 const MIN_CONFIDENCE = 0.2;
+const MAX_WORDED_COUNT = 3;
 const MIN_CITED_ASSENT = 0.3;
 
 const isAssent = (reply) =>
@@ -24,13 +25,23 @@ function listCitedSentences(exchanges, line) {
   return listUnique(cited).sort((first, second) => first.index - second.index);
 }
 
+/** Whether a likelier statement stands between a proposal and the assent that it relies on. */
+function takesAssent(likelier, { statement, link }) {
+  const { index } = likelier.statement;
+  return (
+    index > statement.index && index < link?.reply.index && !hasLikelyLabel(statement, 'decide')
+  );
+}
+
 /** Finds every candidate for a decision, each with its line and confidence. */
 export function findDecisions(usedSentences, context) {
   const candidates = scoreExchanges(context).filter(
     ({ statement }) => !usedSentences.has(statement),
   );
-  return groupExchanges(candidates, context).flatMap((exchanges) => {
+  return groupExchanges(candidates, context).flatMap((group, index, groups) => {
+    const exchanges = group.slice(0, MAX_WORDED_COUNT);
     const [head] = exchanges;
+    if (groups.slice(0, index).some(([likelier]) => takesAssent(likelier, head))) return [];
     const line =
       estimateConfidence(head, 1, context) >= MIN_CONFIDENCE && composeDecision(exchanges, context);
     if (!line) return [];

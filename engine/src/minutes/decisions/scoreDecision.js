@@ -19,12 +19,10 @@ export function estimateConfidence({ statement, confidence }, quality, context) 
 
 /** Whether a line is a statement that names what it is about. */
 function standsAlone({ gaps, subjectTerms }, { spontaneity }) {
-  const lacksSubject =
-    subjectTerms.length === 0 && (gaps.isFragment || gaps.hasNoNoun || gaps.hasPronoun);
+  const lacksSubject = subjectTerms.length === 0 && (gaps.hasNoNoun || gaps.hasPronoun);
   // In rambling talk, a "we" that the grammar could not remove marks a broken sentence.
-  const isBroken =
-    spontaneity > SPONTANEITY_THRESHOLD && (gaps.hasPerson || gaps.isFragment || gaps.isDisfluent);
-  return !lacksSubject && !isBroken && !gaps.isRemark;
+  const isBroken = spontaneity > SPONTANEITY_THRESHOLD && (gaps.hasPerson || gaps.isDisfluent);
+  return !lacksSubject && !isBroken && !gaps.isFragment && !gaps.isRemark;
 }
 
 /** The confidence that a line belongs in the minutes. One that could not be sent is a suggestion at most. */

@@ -9,7 +9,7 @@ const TYPICAL_SENTENCE_COUNT = 700;
 
 // Tuned on AMI meetings, which are no training data. In the corpus, talk is more orderly than there.
 const WEIGHTS = {
-  bias: -0.8,
+  bias: -0.6,
   logOdds: 0.5,
   isJointPlan: 2.5,
   nearbyPlans: 0.6,

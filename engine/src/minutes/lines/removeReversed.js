@@ -1,4 +1,5 @@
-import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
+import { getProbability } from '../classifier/labels.js';
+import { isMereCancellation, isSuperseded } from '../decisions/isSuperseded.js';
 import { findBest, listUnique, weighFeatures } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { countSharedTerms } from '../text/terms.js';
@@ -82,39 +83,6 @@ function scoreTarget(line, reversal, sentences) {
   return weighFeatures(features, TARGET_WEIGHTS);
 }
 
-/** Whether the meeting came back to a decision's subject, found fault with it, and decided anew. */
-function isSuperseded(line, lines, sentences) {
-  if (line.kind !== 'decision' || line.isCommand) return false;
-  const ownTerms = listUnique([...line.terms, ...line.subjectTerms, ...line.spokenTerms]);
-  return lines.some((later) => {
-    const [end, laterStart] = [line.sentences.at(-1).index + 1, later.sentences[0].index];
-    if (later.kind !== 'decision' || !isConfident(later) || laterStart < end) return false;
-    if (
-      countSharedTerms(ownTerms, later.terms) + countSharedTerms(ownTerms, later.subjectTerms) ===
-      0
-    )
-      return false;
-    const start = Math.max(end, laterStart - LEAD_IN_LENGTH);
-    const leadIn = sentences.slice(start, later.sentences.at(-1).index + 1);
-    // Directly after a decision, a rejection concerns the next proposal.
-    const isReopened = leadIn.some(
-      (sentence) =>
-        hasCue(sentence, 'reversal') || (start > end && hasLikelyLabel(sentence, 'reject')),
-    );
-    return (
-      isReopened && leadIn.filter(({ terms }) => countSharedTerms(ownTerms, terms) > 0).length > 1
-    );
-  });
-}
-
-/** "Scrap the glass" is no line of its own when the next sentence says what takes its place. */
-function isMereCancellation({ kind, statement }, lines) {
-  if (kind !== 'decision' || !statement || !hasCue(statement, 'reversal')) return false;
-  const isReplacement = (line) =>
-    line.kind === 'decision' && isConfident(line) && line.statement?.index === statement.index + 1;
-  return statement.nounTerms.length <= 1 && lines.some(isReplacement);
-}
-
 /** Drops each decision or task that a later "scrap that" takes back. */
 export function removeReversed(lines, { sentences }) {
   const reversed = new Set();
@@ -125,13 +93,16 @@ export function removeReversed(lines, { sentences }) {
         line.confidence > MIN_TARGET_CONFIDENCE &&
         line.sentences.at(-1).index < reversal.index,
     );
-    reversed.add(
-      findBest(
-        candidates.reverse(),
-        (line) => scoreTarget(line, reversal, sentences),
-        MIN_TARGET_SCORE,
-      ),
-    );
+    // An uncertain line must not draw the reversal away from one that would be printed.
+    for (const targets of [candidates, candidates.filter(isConfident)]) {
+      reversed.add(
+        findBest(
+          targets.toReversed(),
+          (line) => scoreTarget(line, reversal, sentences),
+          MIN_TARGET_SCORE,
+        ),
+      );
+    }
   }
   return lines.filter(
     (line) =>

@@ -4,7 +4,7 @@ import { lexicon } from '../lexicon.js';
 const { words } = lexicon;
 
 const isAgent = ({ norm, text, pos }, index, clause) =>
-  ['wir', 'ich', 'man'].includes(norm) ||
+  ['wir', 'ich', 'man', 'ma'].includes(norm) ||
   (pos === 'PRON' && isVerb(clause[index - 1]) && ['Sie', 'ihr', 'du'].includes(text));
 
 /**

@@ -75,8 +75,8 @@ function rewriteConjunct({ connective, body }, previous, isQuestion) {
 
 /** Writes a spoken proposal or ruling as a statement. Returns its `tokens` and the `form` that it got. */
 export function toDecisionStatement(spokenTokens, isQuestion) {
-  const tokens = spokenTokens
-    .slice(measureLead(spokenTokens, patterns.choiceLead))
+  const choice = spokenTokens.slice(measureLead(spokenTokens, patterns.choiceLead));
+  const tokens = (choice.some(isVerb) ? spokenTokens : choice)
     .map(toMidSentence)
     .flatMap(neutralizeDeterminer);
   const parts = [];

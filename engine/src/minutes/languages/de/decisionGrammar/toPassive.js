@@ -1,3 +1,4 @@
+import { hasMatch } from '../../../text/patterns.js';
 import { createToken, isNoun } from '../../../text/tokens.js';
 import { lexicon } from '../lexicon.js';
 import { toPrepositionalPhrase } from '../nounPhrases.js';
@@ -5,9 +6,8 @@ import { analyzeVerb } from '../verbForms.js';
 import { findObject, isDefinite } from './findObject.js';
 import { isPluralPhrase, toNominative } from './readNounPhrase.js';
 
-const { maps, words } = lexicon;
+const { maps, patterns, words } = lexicon;
 const REFLEXIVE_PRONOUNS = ['uns', 'mich', 'mir', 'sich'];
-const DIRECTIONS = ['aus', 'vom', 'ins'];
 
 /** The finite verb in the singular and plural, and what ends the clause. */
 function selectPredicate({ verb, complement, isLeft }) {
@@ -17,7 +17,7 @@ function selectPredicate({ verb, complement, isLeft }) {
   // "Neu machen" and "aus dem Verkauf nehmen" need their verb as it is.
   const isIdiom =
     verb === 'nehmen'
-      ? complement.some(({ norm }) => DIRECTIONS.includes(norm))
+      ? hasMatch(complement, patterns.direction)
       : verb === 'machen' && complement.at(-1)?.pos === 'ADJ';
   const formalVerb = (!isIdiom && maps.formalVerb.get(verb)) || verb;
   if (words.activeOnlyVerb.has(formalVerb)) return {};

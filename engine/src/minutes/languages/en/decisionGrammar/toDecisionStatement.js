@@ -1,7 +1,8 @@
-import { createToken, isCapitalized, isVerb } from '../../../text/tokens.js';
+import { createToken, isCapitalized, isNoun, isVerb } from '../../../text/tokens.js';
 import { measureLead, splitConjuncts } from '../../splitConjuncts.js';
 import { lexicon } from '../lexicon.js';
 import { neutralizeDeterminer, toMidSentence } from '../nounPhrases.js';
+import { analyzeTaskVerb } from '../verbForms.js';
 import { readNounPhrase } from './readNounPhrase.js';
 import { readProposal } from './readProposal.js';
 import { toAssertion } from './toAssertion.js';
@@ -13,6 +14,15 @@ const { patterns, words } = lexicon;
 const lacksSubject = ([first, ...rest]) =>
   first.pos === 'AUX' || (isVerb(first) && !isCapitalized(first) && !rest.some(isVerb));
 
+/** "Moves" after a noun is a verb, and so is "filling" in "we are cutting it out and filling it". */
+function correctVerb(token, index, tokens) {
+  if (words.decidingVerb.has(token.norm) && isNoun(tokens[index - 1]))
+    return { ...token, pos: 'VERB' };
+  const isProgressive = measureLead(tokens, patterns.progressiveLead) > 0;
+  const verb = isProgressive && tokens[index - 1]?.norm === 'and' && analyzeTaskVerb(token.norm);
+  return verb?.form === 'gerund' ? { ...token, ...verb, pos: 'VERB', form: 'base' } : token;
+}
+
 /** The form that fits every proposal: "it was decided to carry on downstream". */
 function toResolution({ verb, complement, isNegated }, isContinuation) {
   const lead = isContinuation ? [] : ['it was decided'];
@@ -22,12 +32,9 @@ function toResolution({ verb, complement, isNegated }, isContinuation) {
   return [createToken([...lead, ...marker, plainVerb].join(' ')), ...complement];
 }
 
-/** States a clause that has no finite verb: "the grey one", "all joints armoured". */
+/** States a clause that has no finite verb, such as "the grey one", as a choice. */
 function completeFragment(clause) {
-  const subject = readNounPhrase(clause);
-  const rest = clause.slice(subject.length);
-  if (subject.length > 0 && rest[0]?.form === 'past' && !rest.slice(1).some(isVerb))
-    return undefined;
+  const rest = clause.slice(readNounPhrase(clause).length);
   const isChoice =
     !rest.some((token) => isVerb(token) && token.form !== 'gerund') &&
     !['ADP', 'SCONJ', 'PART', 'PRON'].includes(clause[0].pos);
@@ -49,9 +56,10 @@ export function toDecisionStatement(spokenTokens) {
   const tokens = spokenTokens
     .slice(measureLead(spokenTokens, patterns.choiceLead))
     .map(toMidSentence)
-    .map(neutralizeDeterminer);
+    .map(neutralizeDeterminer)
+    .map(correctVerb);
   const startsConjunct = ({ norm }, index) =>
-    norm === 'and' && Boolean(readProposal(tokens.slice(index + 1))?.adverbial.length === 0);
+    norm === 'and' && readProposal(tokens.slice(index + 1))?.adverbial.length === 0;
   const parts = splitConjuncts(tokens, startsConjunct);
   const mainIndex = parts.findIndex(({ body }) => body.some(isVerb) || readProposal(body));
   // After "the crane stays", "and lift from there" is no proposal of its own.
