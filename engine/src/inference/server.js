@@ -17,12 +17,12 @@ const segmentationPool = new Piscina({
   atomics: 'disabled',
 });
 
-async function transcribeBatch(samples, models, batchIndex) {
+async function transcribeBatch(samples, { models, batchIndex, meetingKeys }) {
   const [turns] = await Promise.all([
     segmentationPool.run({ samples, models }),
     loadRecognizer(models.speech),
   ]);
-  const decodeClip = (clip) => decodeSpeech(clip, models.speech);
+  const decodeClip = (clip) => decodeSpeech(clip, models.speech, meetingKeys);
   return recognizeBatch({ samples, turns, batchIndex }, decodeClip);
 }
 

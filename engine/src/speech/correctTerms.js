@@ -65,6 +65,14 @@ function correctProjectTerms(text, terms, isKnownWord) {
   return applyMatches(text, findMatches(listPhrases(text, isKnownWord), terms));
 }
 
+/** The recognizer's language model ignores case, so it can spell a name in lower case. */
+function restoreCapitals(texts, terms, dictionary) {
+  const spellings = new Map(terms.map(({ text }) => [text.toLowerCase(), text]));
+  const restoreWord = (word) =>
+    spellings.has(word) && !dictionary.has(word) ? spellings.get(word) : word;
+  return texts.map((text) => text.replace(/\p{L}+/gu, restoreWord));
+}
+
 /**
  * Replaces fuzzy matches of the meeting's glossary, attendee names and firms, and then, in English,
  * of general construction terms. A changed segment keeps the model's words in `recognizedText`.
@@ -78,6 +86,7 @@ export async function correctTerms(segments, meeting) {
 
   let texts = segments.map(({ text }) => correctProjectTerms(text, terms, isKnownWord));
   if (meeting.language === 'en') {
+    texts = restoreCapitals(texts, terms, dictionary);
     texts = await correctVocabulary(texts, { meeting, dictionary, projectWords });
   }
   return segments.map((segment, index) => {

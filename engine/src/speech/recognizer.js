@@ -1,6 +1,7 @@
 import sherpa from 'sherpa-onnx-node';
 import { SAMPLE_RATE } from '../audio/samples.js';
 import { cacheByModel } from '../inference/cacheByModel.js';
+import { packSearchInput } from '../models/moonshine/searchInput.js';
 import { createRecognizerConfig, getStreamOptions } from './recognizerConfig.js';
 
 export const loadRecognizer = cacheByModel((model) =>
@@ -8,7 +9,8 @@ export const loadRecognizer = cacheByModel((model) =>
 );
 
 /** Returns the model's raw text for one clip. sherpa-onnx returns '' after a runtime exception. */
-export async function decodeSpeech(samples, model) {
+export async function decodeSpeech(clip, model, meetingKeys = []) {
+  const samples = model.hasSearch ? packSearchInput(clip, meetingKeys) : clip;
   const recognizer = await loadRecognizer(model);
   const stream = recognizer.createStream();
   for (const [key, value] of Object.entries(getStreamOptions(model))) stream.setOption(key, value);

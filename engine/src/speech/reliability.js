@@ -3,7 +3,7 @@ import { sumBy } from '../diarization/vectors.js';
 const FULLY_SAMPLED_BATCH_COUNT = 2;
 const PREFERRED_SEGMENT_SEC = 4;
 const MIN_WORD_COUNT = 20;
-const MAX_ERROR_RATE = 0.6;
+const MAX_ERROR_RATE = 0.65;
 
 /**
  * Returns the segments of a batch to decode twice: all of the first two batches, which may be the

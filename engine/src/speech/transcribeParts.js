@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { readBatches } from '../audio/readBatches.js';
 import { SAMPLE_RATE } from '../audio/samples.js';
 import { computeWaveformLevels } from '../audio/waveform.js';
+import { listMeetingKeys } from '../models/moonshine/searchInput.js';
 import { getModelIds } from '../models/selectModels.js';
 import { selectCheckpoints, sumDurationSec } from './checkpoints.js';
 
@@ -13,6 +14,7 @@ export async function transcribeParts(request, { models, inference, ffmpegPath, 
   const { parts, isComplete, maxDurationSec, onCheckpoint, onProgress, signal } = request;
   const modelIds = getModelIds(models);
   const checkpoints = selectCheckpoints(request.checkpoints, modelIds);
+  const meetingKeys = listMeetingKeys(request.meeting);
   let hasRemainingAudio = false;
 
   async function* readPendingBatches() {
@@ -36,7 +38,11 @@ export async function transcribeParts(request, { models, inference, ffmpegPath, 
       startSample,
       endSample: startSample + samples.length,
       levels: computeWaveformLevels(samples),
-      ...(await inference.callFunction('transcribeBatch', samples, models, batchIndex)),
+      ...(await inference.callFunction('transcribeBatch', samples, {
+        models,
+        batchIndex,
+        meetingKeys,
+      })),
     };
   }
 

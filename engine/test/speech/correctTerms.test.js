@@ -19,6 +19,7 @@ async function correctSegment(text, meeting = MEETING) {
 
 test.each([
   ['Send the brainage drawing.', 'Send the drainage drawing.'],
+  ['Ask walcott in the lane.', 'Ask Walcott in the lane.'],
   ['Ask Walcot, please.', 'Ask Walcott, please.'],
   ["That is Wallcott's job.", "That is Walcott's job."],
   ['Call hail roofing today.', 'Call Hale Roofing today.'],

@@ -4,9 +4,9 @@ import { EMPTY_CACHE, predictNextToken } from './decoder.js';
 import { extendHypotheses, INITIAL_HYPOTHESIS } from './hypotheses.js';
 import { END_TOKEN_ID, START_TOKEN_ID } from './tokens.js';
 
-const BEAM_WIDTH = 6;
+const BEAM_WIDTH = 8;
 // The language model chooses only among the tokens that fit the audio best.
-const CANDIDATE_COUNT = 24;
+const CANDIDATE_COUNT = 32;
 // Ten tokens a second: only a decoder that loops reaches this.
 const MIN_FRAMES_PER_TOKEN = 4;
 const EXCLUDED_LOG_PROBABILITY = -1e4;

@@ -1,22 +1,45 @@
 import { createInput, onnx } from '../onnx/operators.js';
 import { serializeModel } from '../onnx/serializeModel.js';
-import { BOOL, createTensor, FLOAT, INT64 } from '../onnx/tensors.js';
+import { BOOL, createTensor, FLOAT, INT64, STRING } from '../onnx/tensors.js';
 import { searchTokens } from './beamSearch.js';
 import { encodeAudio } from './encoder.js';
+import { CHARACTER_COUNT, KEY_LENGTH } from './searchInput.js';
 import { TOKENS } from './tokens.js';
 
 // sherpa-onnx decodes Moonshine only greedily. So the graph that it loads as the encoder does the
 // whole search and outputs token ids, and the one that it loads as the decoder replays them.
 
-/** Returns the ONNX file that turns samples into token ids. */
-export function createSearchGraph({ encoderWeights, decoderWeights, languageModel }) {
-  const samples = createInput('input_values', FLOAT, [1, null]);
-  const tokenIds = searchTokens(
-    encodeAudio(samples, encoderWeights),
-    decoderWeights,
-    languageModel,
+/** Reverses packSearchInput. */
+function unpackSearchInput(input) {
+  const values = onnx.Reshape([input, [-1]]);
+  const samplesStart = onnx.Add([onnx.Cast([onnx.Gather([values, [0]])], { to: INT64 }), [1]]);
+  const codes = onnx.Cast([onnx.Slice([values, [1], samplesStart])], { to: INT64 });
+  const alphabet = Array.from({ length: CHARACTER_COUNT }, (_, code) =>
+    code === 0 ? '' : String.fromCodePoint(code),
   );
-  return serializeModel({ inputs: [samples], outputs: [{ value: tokenIds, dataType: INT64 }] });
+  const characters = onnx.Gather([
+    createTensor(STRING, alphabet),
+    onnx.Reshape([codes, [-1, KEY_LENGTH]]),
+  ]);
+  const columns = onnx.Split([characters], {
+    axis: 1,
+    num_outputs: KEY_LENGTH,
+    outputCount: KEY_LENGTH,
+  });
+  const keys = columns.reduce((text, column) => onnx.StringConcat([text, column]));
+  return {
+    samples: onnx.Slice([input, samplesStart, [Number.MAX_SAFE_INTEGER], [1]]),
+    meetingKeys: onnx.Squeeze([keys, [1]]),
+  };
+}
+
+/** Returns the ONNX file that turns the array of packSearchInput into token ids. */
+export function createSearchGraph({ encoderWeights, decoderWeights, languageModel }) {
+  const input = createInput('input_values', FLOAT, [1, null]);
+  const { samples, meetingKeys } = unpackSearchInput(input);
+  const audioStates = encodeAudio(samples, encoderWeights);
+  const tokenIds = searchTokens(audioStates, decoderWeights, { ...languageModel, meetingKeys });
+  return serializeModel({ inputs: [input], outputs: [{ value: tokenIds, dataType: INT64 }] });
 }
 
 /** Returns an ONNX file with the interface of a one-layer decoder, whose cache counts the steps. */

@@ -4,13 +4,12 @@ import { SENTENCE_END, splitWords } from './ngramCounts.js';
 import { scoreWords } from './scoreWords.js';
 import { TOKENS } from './tokens.js';
 
-// By itself a beam search prefers few tokens: it drops punctuation, and splits a long rare word.
-const WORD_START_SCORE = -0.1;
-const WORD_CONTINUATION_SCORE = 0.5;
-const PUNCTUATION_SCORE = 0.5;
-const INITIAL_EVIDENCE = 0;
+// By itself a beam search prefers few tokens: it drops full stops, and splits a long rare word.
+const CONTINUATION_SCORE = 0.5;
+const SENTENCE_END_SCORE = 1.3;
 
 const CONTROL_TOKEN = /^<.+>$/;
+const SENTENCE_END_MARK = /^[.?]/;
 const WORD_CONTINUATION = /^[\p{L}\p{N}]/u;
 
 export const INITIAL_HYPOTHESIS = {
@@ -18,16 +17,15 @@ export const INITIAL_HYPOTHESIS = {
   lastWord: createTensor(STRING, [`${SENTENCE_END} `], [1, 1]),
   lastTwoWords: createTensor(STRING, ['<none>'], [1, 1]),
   score: createTensor(FLOAT, [0], [1, 1]),
-  evidence: createTensor(FLOAT, [INITIAL_EVIDENCE], [1, 1]),
+  evidence: createTensor(FLOAT, [0], [1, 1]),
 };
 
 const getTokenText = (token) => (CONTROL_TOKEN.test(token) ? '' : (splitWords(token)[0] ?? ''));
 
 function getTokenScore(token) {
   const text = getTokenText(token);
-  if (/^[.,?]/.test(text)) return PUNCTUATION_SCORE;
-  if (token.startsWith('▁') || token === '-') return WORD_START_SCORE;
-  return text ? WORD_CONTINUATION_SCORE : 0;
+  if (SENTENCE_END_MARK.test(text)) return SENTENCE_END_SCORE;
+  return text && !token.startsWith('▁') ? CONTINUATION_SCORE : 0;
 }
 
 function mapTokens(tokenIds, dataType, getValue) {

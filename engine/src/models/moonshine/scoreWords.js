@@ -3,10 +3,11 @@ import { createTensor, FLOAT, STRING } from '../onnx/tensors.js';
 import { RARE_WORD_PROBABILITY } from './languageModel.js';
 
 const UNKNOWN_WORD_SCORE = -2;
+const MEETING_WORD_PROBABILITY = 1e-3;
 const FREQUENCY_WEIGHT = 1;
-const CONTEXT_WEIGHT = 0.35;
+const CONTEXT_WEIGHT = 0.3;
 // About the mean of the other terms in site talk, so that adding a likely phrase gains nothing.
-const EVIDENCE_OFFSET = -0.6;
+const EVIDENCE_OFFSET = -0.55;
 
 function lookUpKeys(table, defaultValue, keys) {
   return onnxMl.LabelEncoder([keys], {
@@ -22,24 +23,40 @@ function lookUpTogether(table, defaultValue, keyTensors) {
   return onnx.Split([values], { num_outputs: keyTensors.length, outputCount: keyTensors.length });
 }
 
+/** Numbers the distinct strings in order of appearance, so the `meetingKeys` get the lowest. */
+function lookUpMeetingShare(word, meetingKeys) {
+  const strings = onnx.Concat([meetingKeys, onnx.Reshape([word, [-1]])], { axis: 0 });
+  const [, , numbers] = onnx.Unique([strings], { sorted: 0, outputCount: 3 });
+  const keyCount = onnx.Shape([meetingKeys]);
+  const wordNumbers = onnx.Slice([numbers, keyCount, [Number.MAX_SAFE_INTEGER]]);
+  const isMeetingKey = onnx.Less([onnx.Reshape([wordNumbers, onnx.Shape([word])]), keyCount]);
+  return onnx.Where([isMeetingKey, MEETING_WORD_PROBABILITY, 0]);
+}
+
 function weighLogRatio(weight, numerator, denominator) {
   return onnx.Mul([weight, onnx.Log([onnx.Div([numerator, denominator])])]);
 }
 
 /**
  * Scores each whole or begun `word` after its `lastWord` and `lastTwoWords`. `score` is a penalty
- * for one that is not English. `evidence` says how much likelier the word is in site talk, by its
+ * for one that no list knows. `evidence` says how much likelier the word is in site talk, by its
  * frequency and its context, than in general English. An empty word scores 0.
  */
-export function scoreWords({ word, lastWord, lastTwoWords }, { general, site, backoff }) {
+export function scoreWords({ word, lastWord, lastTwoWords }, languageModel) {
+  const { general, site, backoff, meetingKeys } = languageModel;
   const contexts = [lastWord, lastTwoWords];
   const keys = [word, ...contexts.map((context) => onnx.StringConcat([context, word]))];
   const [unigramShare, bigramShare, trigramShare] = lookUpTogether(site, 0, keys);
   const [bigramBackoff, trigramBackoff] = lookUpTogether(backoff, 1, contexts);
   const generalShare = lookUpKeys(general, 0, word);
+  const meetingShare = lookUpMeetingShare(word, meetingKeys);
 
   const generalUnigram = onnx.Max([generalShare, RARE_WORD_PROBABILITY]);
-  const unigram = onnx.Add([unigramShare, onnx.Mul([backoff.get(''), generalUnigram])]);
+  const unigram = onnx.Sum([
+    unigramShare,
+    meetingShare,
+    onnx.Mul([backoff.get(''), generalUnigram]),
+  ]);
   const bigram = onnx.Add([bigramShare, onnx.Mul([bigramBackoff, unigram])]);
   const trigram = onnx.Add([trigramShare, onnx.Mul([trigramBackoff, bigram])]);
   const evidence = onnx.Sum([
@@ -47,7 +64,8 @@ export function scoreWords({ word, lastWord, lastTwoWords }, { general, site, ba
     weighLogRatio(CONTEXT_WEIGHT, trigram, unigram),
     EVIDENCE_OFFSET,
   ]);
-  const score = onnx.Where([onnx.Equal([generalShare, 0]), UNKNOWN_WORD_SCORE, 0]);
+  const isUnknown = onnx.Equal([onnx.Add([generalShare, meetingShare]), 0]);
+  const score = onnx.Where([isUnknown, UNKNOWN_WORD_SCORE, 0]);
 
   const isEmpty = onnx.Equal([word, '']);
   return { score: onnx.Where([isEmpty, 0, score]), evidence: onnx.Where([isEmpty, 0, evidence]) };

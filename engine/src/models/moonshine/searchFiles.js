@@ -22,7 +22,11 @@ export function getSearchDirectory(modelDirectory) {
 export function describeSearch(description, directory) {
   const encoder = path.join(directory, 'search.onnx');
   const mergedDecoder = path.join(directory, 'replay.onnx');
-  return { ...description, paths: { ...description.paths, encoder, mergedDecoder } };
+  return {
+    ...description,
+    hasSearch: true,
+    paths: { ...description.paths, encoder, mergedDecoder },
+  };
 }
 
 export function isSearchMissing({ architecture }, modelDirectory) {

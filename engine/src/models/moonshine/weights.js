@@ -1,19 +1,8 @@
 import onnxProto from 'onnx-proto';
-import { createTensor, INT8 } from '../onnx/tensors.js';
 
 // The maker's export names a matrix only through the node that multiplies by it.
 const MATRIX_PRODUCT_NAME = /(layers\.\d\/\w+\/\w+)\/MatMul/;
 const DECODER_NAME_AFFIXES = /^model\.decoder\.|_merged_0/g;
-
-/** Shifting a matrix and its zero point alike keeps its values. Signed bytes multiply faster. */
-function convertToSigned({ rawData, int32Data, dims }) {
-  const bytes = int32Data.length > 0 ? int32Data : rawData;
-  return createTensor(
-    INT8,
-    bytes.map((byte) => byte - 128),
-    dims,
-  );
-}
 
 function listNodes(graph) {
   const subgraphs = graph.node.flatMap(({ attribute }) => attribute.flatMap(({ g }) => g ?? []));
@@ -22,7 +11,8 @@ function listNodes(graph) {
 
 /**
  * Reads the weights of one of Moonshine's released ONNX files. `getTensor` returns a float
- * parameter, and `getMatrix` a quantized one as `[values, scale, zeroPoint]`.
+ * parameter, and `getMatrix` a quantized one as `[values, scale, zeroPoint]`. The values stay
+ * unsigned: signed bytes multiply faster, but overflow on processors without VNNI.
  */
 export function readWeights(modelBytes) {
   const { graph } = onnxProto.onnx.ModelProto.decode(modelBytes);
@@ -46,11 +36,7 @@ export function readWeights(modelBytes) {
 
   function getMatrix(name) {
     const getPart = (part) => getTensor(`${matrixNames.get(name) ?? name}_${part}`);
-    return [
-      convertToSigned(getPart('quantized')),
-      getPart('scale'),
-      convertToSigned(getPart('zero_point')),
-    ];
+    return ['quantized', 'scale', 'zero_point'].map(getPart);
   }
 
   return { getTensor, getMatrix };

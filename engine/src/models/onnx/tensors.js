@@ -1,6 +1,6 @@
 import onnxProto from 'onnx-proto';
 
-export const { BOOL, FLOAT, INT64, INT8, STRING } = onnxProto.onnx.TensorProto.DataType;
+export const { BOOL, FLOAT, INT64, STRING } = onnxProto.onnx.TensorProto.DataType;
 
 const toBytes = (typedArray) => new Uint8Array(typedArray.buffer);
 
@@ -8,7 +8,6 @@ const ENCODE_BY_DATA_TYPE = {
   [BOOL]: (values) => ({ rawData: Uint8Array.from(values) }),
   [FLOAT]: (values) => ({ rawData: toBytes(Float32Array.from(values)) }),
   [INT64]: (values) => ({ rawData: toBytes(BigInt64Array.from(values, BigInt)) }),
-  [INT8]: (values) => ({ rawData: toBytes(Int8Array.from(values)) }),
   [STRING]: (values) => ({ stringData: values.map((value) => Buffer.from(value)) }),
 };
 
