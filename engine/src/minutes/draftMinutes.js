@@ -5,13 +5,13 @@ import { loadLanguage } from './createContext.js';
 import { findNextMeeting } from './dates/findNextMeeting.js';
 import { findDecisions } from './decisions/findDecisions.js';
 import { formatDraft } from './formatDraft.js';
-import { applyCorrections } from './lines/applyCorrections.js';
 import { demoteIsolatedLines } from './lines/demoteIsolatedLines.js';
 import { mergeDuplicates } from './lines/mergeDuplicates.js';
 import { readCommands } from './lines/readCommands.js';
 import { removeReversed } from './lines/removeReversed.js';
 import { selectSuggestions } from './lines/selectSuggestions.js';
 import { findTasks } from './tasks/findTasks.js';
+import { linkThreads } from './threads/linkThreads.js';
 import { findTopics } from './topics/findTopics.js';
 import { findUpdates } from './updates/findUpdates.js';
 import { validateDraft } from './validateDraft.js';
@@ -24,20 +24,18 @@ export async function preloadDrafting(languageCode) {
 /** Finds the decisions, open items and updates of an analysed transcript, uncertain ones too. */
 export function findLines(context) {
   const commands = readCommands(context);
-  const updates = findUpdates(context);
   const nextMeeting = findNextMeeting(context);
+  const threads = linkThreads({ commands, nextMeeting }, context);
+  const updates = findUpdates(threads, context);
   const usedSentences = new Set(
     [...commands, ...updates, nextMeeting].flatMap(({ sentences }) => sentences),
   );
-  const tasks = findTasks(usedSentences, context);
+  const tasks = findTasks(threads, updates, context);
   const decisions = findDecisions(usedSentences, context);
 
-  const corrected = applyCorrections(
-    [...commands, ...updates, ...tasks, ...decisions],
-    nextMeeting,
-    context,
-  );
-  const merged = mergeDuplicates(removeReversed(corrected, context), context);
+  const decisionCommands = commands.filter(({ kind }) => kind === 'decision');
+  const lines = [...decisionCommands, ...updates, ...tasks, ...decisions];
+  const merged = mergeDuplicates(removeReversed(lines, context), context);
   return { lines: demoteIsolatedLines(merged, context), nextMeeting, usedSentences };
 }
 

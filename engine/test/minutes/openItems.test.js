@@ -197,3 +197,16 @@ test('other items are numbered by their agenda item', async () => {
   ]);
   expect(openItems[0]).toMatchObject({ number: '2.1', agendaItemIndex: 1 });
 });
+
+test.each([
+  ['en', "C: I'll order the skip today and repair the gate on Friday."],
+  ['de', 'C: Ich bestelle heute den Container, und am Freitag repariere ich das Tor.'],
+])(
+  'in %s, two dated tasks of one speaker in one sentence become two items',
+  async (language, turn) => {
+    expect((await draftDialogue([turn], { language })).openItems).toMatchObject([
+      { owner: 'Pia Lindqvist', dueDate: '2026-03-10' },
+      { owner: 'Pia Lindqvist', dueDate: '2026-03-13' },
+    ]);
+  },
+);

@@ -41,3 +41,25 @@ test('a task that its speaker delegates to an unnamed trade stays with the speak
   ]);
   expect(openItems[0].owner).toBe('Pia Lindqvist');
 });
+
+test.each([
+  ['en', ["C: I'll ring the supplier tomorrow.", "B: No, leave that with me, I'll do it."]],
+  ['de', ['C: Ich rufe morgen den Lieferanten an.', 'B: Nein, das übernehme ich.']],
+])('in %s, a task that another speaker takes over is theirs', async (language, turns) => {
+  const { openItems } = await draftDialogue(turns, { language });
+  expect(openItems).toMatchObject([{ owner: 'Owen Tarrant' }]);
+});
+
+test.each([
+  ['en', 'A: Hirebase need to replace the generator by Friday.', 'Hirebase'],
+  [
+    'de',
+    'A: Die Firma Sonnenschutz Url muss die Lamellen bis Freitag erneuern.',
+    'Sonnenschutz Url',
+  ],
+])(
+  'in %s, a firm that is on no list owns a task by its whole name',
+  async (language, turn, expected) => {
+    expect(await getOwner([turn], language)).toBe(expected);
+  },
+);

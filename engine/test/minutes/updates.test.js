@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { draftDialogue, draftGermanDialogue } from './draftDialogue.js';
+import { draftMinutes } from '../../src/minutes/draftMinutes.js';
+import { createTranscript, draftDialogue, draftGermanDialogue, HELD_AT } from './draftDialogue.js';
 
 const previousOpenItems = [
   {
@@ -82,4 +83,16 @@ test('an earlier item that is moved keeps its new date past the closing words', 
     updates: [{ number: '04.02', change: 'moved', dueDate: '2026-03-20' }],
     decisions: [],
   });
+});
+
+test('an earlier item is recognised by a misheard word', async () => {
+  const transcript = createTranscript([
+    'Speaker 1: What about the cutter?',
+    "Speaker 2: That's done.",
+  ]);
+  const { updates } = await draftMinutes({
+    transcript: transcript.map((segment) => ({ ...segment, isUnderstood: true })),
+    meeting: { language: 'en', heldAt: HELD_AT, previousOpenItems },
+  });
+  expect(updates).toMatchObject([{ number: '04.02', change: 'done' }]);
 });

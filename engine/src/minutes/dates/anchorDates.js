@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
+import { setDate } from 'date-fns/setDate';
 import { hasMatch, isCoveredBy } from '../text/patterns.js';
 import { countWords, isDate } from '../text/tokens.js';
 import { getComingWeekday, getDayInWeek } from './dateRules.js';
@@ -8,6 +9,7 @@ import { formatDay } from './markDates.js';
 const MAX_LOOKBACK = 3;
 const MAX_GAP_WORDS = 4;
 const MAX_ASSENT_WORDS = 2;
+const MAX_DAY_SHIFT = 7;
 const LATER_WEEK_RULES = [
   'nextWeek',
   'startOfNextWeek',
@@ -16,10 +18,13 @@ const LATER_WEEK_RULES = [
   'calendarWeek',
   'weekOfDay',
   'weekOfMonth',
+  'inWeeks',
 ];
+const MONTH_RULES = ['dayOfMonth', 'startOfMonth', 'middleOfMonth', 'endOfMonth'];
 
 const RELATIVE_RULES = {
   sameDay: (anchorDay) => anchorDay,
+  precedingDay: (anchorDay) => addDays(anchorDay, -1),
   followingDay: (anchorDay) => addDays(anchorDay, 1),
   followingWeek: (anchorDay) => addDays(anchorDay, 7),
   followingWeekday: getComingWeekday,
@@ -59,6 +64,14 @@ function isRefinement(anchor, window, { patterns }) {
   );
 }
 
+/** "End of July?" "The thirtieth." names a day of July, whatever the month of the meeting. */
+function getDayInAnchorMonth(token, { date, rule }) {
+  if (!token.date || token.weekday || !MONTH_RULES.includes(rule) || token.date > date)
+    return undefined;
+  const [day, anchorDay] = [parseISO(token.date).getDate(), parseISO(date)];
+  return Math.abs(day - anchorDay.getDate()) <= MAX_DAY_SHIFT ? setDate(anchorDay, day) : undefined;
+}
+
 function resolveAnchoredDay(token, window, lexicon) {
   const anchor = findAnchor(token, window);
   if (!anchor) return undefined;
@@ -70,8 +83,14 @@ function resolveAnchoredDay(token, window, lexicon) {
       anchor.sentence === window.at(-1) || countWords(anchor.gapTokens) <= MAX_GAP_WORDS;
     return isNearby ? parseISO(date) : undefined;
   }
+  if (token.rule === 'bareOrdinal') return getDayInAnchorMonth(token, anchor.token);
+  // "Next week, exceptionally on Wednesday" is one phrase.
+  const continuesAnchor =
+    anchor.sentence === window.at(-1) &&
+    anchor.gapTokens.every(({ pos }) => pos === 'ADV' || pos === 'ADJ' || pos === 'PUNCT');
   const isBareWeekday =
-    token.rule === 'weekday' && isCoveredBy(token, window.at(-1).tokens, lexicon.patterns.bareDate);
+    token.rule === 'weekday' &&
+    (continuesAnchor || isCoveredBy(token, window.at(-1).tokens, lexicon.patterns.bareDate));
   if (!isBareWeekday || !isRefinement(anchor, window, lexicon)) return undefined;
   if (hasMatch(anchor.sentence.tokens, lexicon.patterns.ruledOutWeek))
     return rule === 'thisWeek' && !weekday

@@ -97,6 +97,7 @@ export const DATE_RULES = {
   endOfNextMonth: (today) => lastDayOfMonth(addMonths(today, 1)),
   // Resolved by anchorDates, from the date that was spoken before.
   sameDay: () => undefined,
+  precedingDay: () => undefined,
   followingDay: () => undefined,
   followingWeek: () => undefined,
   followingWeekday: () => undefined,

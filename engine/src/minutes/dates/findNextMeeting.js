@@ -1,106 +1,92 @@
-import { getProbability, hasLikelyLabel, TASK_LABELS } from '../classifier/labels.js';
-import { SPONTANEITY_THRESHOLD } from '../describeMeeting.js';
-import { findBest, weighFeatures } from '../text/collections.js';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
+import { toLogOdds } from '../lines/confidence.js';
+import { selectChoice } from '../lines/rankChoices.js';
+import { describeLabels, getBucket, getWordClass, toFlags } from '../lines/sentenceFeatures.js';
+import { getMaximum } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
+import { describeSpokenDate } from './describeSpokenDate.js';
 
-const MIN_SCORE = 0.6;
-const CLOSING_LENGTH = 5;
+const EXCHANGE_LENGTH = 4;
+const CLOSING_LENGTH = 12;
 const MIN_MEETING_LENGTH = 15;
-const EXCHANGE_LENGTH = 6;
-const MIN_OPENING_PROBABILITY = 0.2;
-const MIN_NEW_SUBJECT_PROBABILITY = 0.6;
+const MIN_LABEL_PROBABILITY = 0.1;
 
-const OPENING_WEIGHTS = {
-  probability: 1,
-  isCued: 0.4,
-  isUncued: -0.2,
-  relativePosition: 0.3,
-  taskProbability: -0.5,
-};
+const measureEvidence = (sentence) =>
+  (getProbability(sentence, 'next') + Number(hasCue(sentence, 'nextMeeting'))) / 2;
 
-/** A bare date with which the chair closes the meeting: "Fortnight today, then." */
-function findClosingDate(datedSentences, sentences) {
-  const [last, previous] = datedSentences.toReversed();
-  if (
-    last?.speaker !== sentences[0]?.speaker ||
-    !(last?.index >= sentences.length - CLOSING_LENGTH)
-  )
-    return undefined;
-  const isRepetition =
-    previous?.dueDate.date === last.dueDate.date && last.index - previous.index <= CLOSING_LENGTH;
-  const isTask =
-    last.dueDate.kind === 'deadline' ||
-    last.siteNounCount > 0 ||
-    hasLikelyLabel(last, ...TASK_LABELS);
-  return isRepetition ||
-    isTask ||
-    last.dueDate.rule === 'tomorrow' ||
-    sentences.length < MIN_MEETING_LENGTH
-    ? undefined
-    : last;
+function listNeighbors({ index }, sentences) {
+  return {
+    before: sentences.slice(Math.max(0, index - EXCHANGE_LENGTH), index),
+    after: sentences.slice(index + 1, index + 1 + EXCHANGE_LENGTH),
+  };
 }
 
-function scoreOpening(sentence, sentenceCount) {
-  const isCued = hasCue(sentence, 'nextMeeting');
-  const features = {
-    probability: getProbability(sentence, 'next'),
-    isCued,
-    isUncued: !isCued,
-    relativePosition: sentence.index / sentenceCount,
-    taskProbability: getProbability(sentence, ...TASK_LABELS),
+/** The sentences left until the end. A short recording has no closing part. */
+const countRemaining = ({ index }, { length }) =>
+  length < MIN_MEETING_LENGTH ? Infinity : length - 1 - index;
+
+function describeChoice(token, sentence, { sentences, meetingDay, language, ...context }) {
+  const { before, after } = listNeighbors(sentence, sentences);
+  const dayCount = differenceInCalendarDays(parseISO(token.date), parseISO(meetingDay));
+  const laterRivals = after.filter(({ dueDate }) => dueDate && dueDate.date !== token.date);
+  return {
+    bias: 1,
+    ...describeSpokenDate(token, sentence, language),
+    ...describeLabels('label', sentence),
+    ...toFlags('word', sentence.tokens.map(getWordClass)),
+    [`remaining ${getBucket(countRemaining(sentence, sentences), [2, 5, CLOSING_LENGTH])}`]: true,
+    [`days ${getBucket(dayCount, [1, 6, 35])}`]: true,
+    isWholeWeeksAway: dayCount % 7 === 0,
+    labelLogOdds: toLogOdds(getProbability(sentence, 'next')),
+    isCued: hasCue(sentence, 'nextMeeting'),
+    isInCuedClause: sentence.cues.some(
+      ({ name, start }) =>
+        name === 'nextMeeting' && sentence.tokens[start].clauseIndex === token.clauseIndex,
+    ),
+    precedingEvidence: getMaximum(before, measureEvidence),
+    laterRivalEvidence: getMaximum(laterRivals, measureEvidence),
+    hasLaterRival: laterRivals.length > 0,
+    repeatsDate: before.some(({ dueDate }) => dueDate?.date === token.date),
+    hasSiteNoun: sentence.siteNounCount > 0,
+    isMonologue: context.isMonologue,
+    spontaneity: context.spontaneity,
   };
-  return weighFeatures(features, OPENING_WEIGHTS);
+}
+
+/** The choices of the `nextMeeting` model: none, or a day spoken in closing or in talk of meeting. */
+export function listNextMeetingChoices(context) {
+  const { sentences, meetingDay } = context;
+  const isCandidate = (sentence) =>
+    countRemaining(sentence, sentences) <= CLOSING_LENGTH ||
+    [...listNeighbors(sentence, sentences).before, sentence].some(
+      (other) => measureEvidence(other) >= MIN_LABEL_PROBABILITY,
+    );
+  const choices = sentences.filter(isCandidate).flatMap((sentence) =>
+    sentence.tokens
+      .filter(({ date }) => date > meetingDay)
+      .map((token) => ({
+        date: token.date,
+        sentence,
+        features: describeChoice(token, sentence, context),
+      })),
+  );
+  return [{ date: null, features: {} }, ...choices];
 }
 
 /** Finds the date of the next meeting, with the sentences that fix it. */
-export function findNextMeeting({ sentences, meetingDay, spontaneity, isMonologue }) {
-  // In spontaneous speech, a bare "the first" is rarely a day.
-  const hasFutureDate = ({ dueDate }) =>
-    dueDate?.date > meetingDay &&
-    !(spontaneity > SPONTANEITY_THRESHOLD && dueDate.rule === 'bareOrdinal' && !dueDate.weekday);
-  const readExchange = (opening) => {
-    const window = sentences.slice(opening.index, opening.index + EXCHANGE_LENGTH);
-    const end = window.findIndex(
-      (sentence) =>
-        sentence !== opening &&
-        sentence.nounTerms.length > 0 &&
-        getProbability(sentence, ...TASK_LABELS, 'topic') > MIN_NEW_SUBJECT_PROBABILITY,
-    );
-    return end < 0 ? window : window.slice(0, end);
-  };
-  const opening = findBest(
-    sentences
-      .filter(
-        (sentence) =>
-          getProbability(sentence, 'next') > MIN_OPENING_PROBABILITY ||
-          hasCue(sentence, 'nextMeeting'),
-      )
-      .filter((sentence) => readExchange(sentence).some(hasFutureDate)),
-    (sentence) => scoreOpening(sentence, sentences.length),
-    MIN_SCORE,
+export function findNextMeeting(context) {
+  const { date, sentence } = selectChoice(
+    listNextMeetingChoices(context),
+    context.weights.nextMeeting,
+    (choice) => choice.date,
   );
-  if (!opening) {
-    const closing = isMonologue
-      ? undefined
-      : findClosingDate(sentences.filter(hasFutureDate), sentences);
-    return { date: closing?.dueDate.date ?? null, sentences: closing ? [closing] : [] };
-  }
-  const dated = readExchange(opening).filter(hasFutureDate);
-  const finalSentence =
-    dated.findLast((sentence) =>
-      hasLikelyLabel(sentence, 'next', 'correct', 'accept', 'propose', 'agree', 'decide'),
-    ) ?? dated[0];
-  const { date } = finalSentence.dueDate;
-  // A task is often given a new date while the meeting closes.
-  const isTaskDate = (sentence) =>
-    sentence.dueDate &&
-    sentence.dueDate.date !== date &&
-    sentence.nounTerms.length > 0 &&
-    !hasCue(sentence, 'nextMeeting');
-  return {
-    date,
-    sentences: sentences
-      .slice(opening.index, finalSentence.index + 1)
-      .filter((sentence) => !isTaskDate(sentence)),
-  };
+  if (!date) return { date, sentences: [] };
+  const { before, after } = listNeighbors(sentence, context.sentences);
+  const isAboutMeeting = (other) =>
+    other === sentence ||
+    hasLikelyLabel(other, 'next') ||
+    (other.dueDate?.date === date && other.terms.length === 0);
+  return { date, sentences: [...before, sentence, ...after].filter(isAboutMeeting) };
 }

@@ -5,11 +5,14 @@ import { findMatches, replaceMatches } from '../text/patterns.js';
 import { isNoun, mergeTokens } from '../text/tokens.js';
 import { DATE_RULES } from './dateRules.js';
 
+// A lower ordinal with no article or month more often counts floors or agenda items.
+export const MIN_UNMARKED_DAY = 6;
 const MIN_YEAR = 2000;
 const UNDATED_RULES = [
   'vague',
   'nextMeeting',
   'sameDay',
+  'precedingDay',
   'followingDay',
   'followingWeek',
   'followingWeekday',
@@ -39,9 +42,13 @@ function readSlots(tokens) {
 }
 
 /** "The second" is a date, but not in "the second lift" or "the first of the panels". */
-function isAttributive(tokens, { name, end }, lexicon) {
+function isAttributive(tokens, { name, start, end }, lexicon) {
+  if (name !== 'bareOrdinal') return false;
   const next = tokens[end];
-  if (name !== 'bareOrdinal' || !next) return false;
+  const isLow = tokens[end - 1].value < MIN_UNMARKED_DAY;
+  if (isLow && end - start === 1) return true;
+  if (!next || (next.pos === 'CCONJ' && !isLow && tokens[end + 1]?.kind !== 'ordinal'))
+    return false;
   if (tokens[end - 1].isNominalized || lexicon.words.afterDateOrdinal.has(next.norm)) return false;
   return isNoun(next) || next.pos === 'ADJ' || lexicon.words.afterAttributiveOrdinal.has(next.norm);
 }

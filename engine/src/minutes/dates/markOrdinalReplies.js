@@ -1,14 +1,12 @@
 import { hasCue } from '../text/patterns.js';
 import { isWord } from '../text/tokens.js';
-import { createDateToken } from './markDates.js';
+import { createDateToken, MIN_UNMARKED_DAY } from './markDates.js';
 
 const MAX_LOOKBACK = 3;
-// A lower ordinal on its own more often counts floors or agenda items.
-const MIN_DAY_OF_MONTH = 6;
 
 function findLoneOrdinal({ tokens }) {
   const words = tokens.filter((token) => isWord(token) && !token.isDiscourseMarker);
-  return words.length === 1 && words[0].kind === 'ordinal' && words[0].value >= MIN_DAY_OF_MONTH
+  return words.length === 1 && words[0].kind === 'ordinal' && words[0].value >= MIN_UNMARKED_DAY
     ? words[0]
     : undefined;
 }

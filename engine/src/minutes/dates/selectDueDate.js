@@ -18,7 +18,7 @@ const DATE_WEIGHTS = {
 };
 
 /** Whether the date is ruled out ("not Thursday") or only recalled ("I said Friday"). */
-function isSuperseded(token, { tokens, cues }, language) {
+export function isSuperseded(token, { tokens, cues }, language) {
   const clauseCues = cues.filter(({ start }) => tokens[start].clauseIndex === token.clauseIndex);
   const coversDate = (name) =>
     cues.some((cue) => cue.name === name && tokens.slice(cue.start, cue.end).includes(token));
@@ -46,13 +46,14 @@ function isRefused(token, { tokens }, { patterns, words }) {
   );
 }
 
-function scoreDate(token, sentence, { patterns }) {
+/** What its own sentence says about the role of a date. */
+export function describeDate(token, sentence, { patterns }) {
   const position = sentence.tokens.indexOf(token);
   const clause = splitClauses(sentence.tokens).find((tokens) => tokens.includes(token));
   const isCorrection = sentence.cues.some(
     ({ name, end }) => name === 'correction' && end <= position,
   );
-  const features = {
+  return {
     isCorrection,
     isReplacement: isCoveredBy(token, sentence.tokens, patterns.replacementDate),
     isDeadline: token.kind === 'deadline',
@@ -61,19 +62,31 @@ function scoreDate(token, sentence, { patterns }) {
     isInSubordinateClause: clause.slice(0, 2).some(({ pos }) => pos === 'SCONJ'),
     isBareDate: isCoveredBy(token, sentence.tokens, patterns.bareDate),
     isEventDate: isCoveredBy(token, sentence.tokens, patterns.eventDate),
-    position,
   };
-  return weighFeatures(features, DATE_WEIGHTS);
+}
+
+/** The DATE tokens of a sentence on which something could be due. */
+export function listPossibleDates(sentence, lexicon) {
+  return (
+    sentence.tokens
+      .filter((token) => isDate(token) && (token.date || token.rule === 'nextMeeting'))
+      // "After the 20th" and "the day before Friday's pour" name a day on which nothing is due.
+      .filter((token) => !isCoveredBy(token, sentence.tokens, lexicon.patterns.referenceDate))
+      .filter((token) => !isRefused(token, sentence, lexicon))
+  );
 }
 
 /** The DATE token that a sentence gives as a deadline, if any. */
 export function selectDueDate(sentence, language) {
-  const { patterns } = language.lexicon;
-  const candidates = sentence.tokens
-    .filter((token) => isDate(token) && (token.date || token.rule === 'nextMeeting'))
-    .filter((token) => !isSuperseded(token, sentence, language))
-    // "After the 20th" and "the day before Friday's pour" name a day on which nothing is due.
-    .filter((token) => !isCoveredBy(token, sentence.tokens, patterns.referenceDate))
-    .filter((token) => !isRefused(token, sentence, language.lexicon));
-  return findBest(candidates, (token) => scoreDate(token, sentence, language.lexicon));
+  const { lexicon } = language;
+  return findBest(
+    listPossibleDates(sentence, lexicon).filter(
+      (token) => !isSuperseded(token, sentence, language),
+    ),
+    (token) =>
+      weighFeatures(
+        { ...describeDate(token, sentence, lexicon), position: sentence.tokens.indexOf(token) },
+        DATE_WEIGHTS,
+      ),
+  );
 }

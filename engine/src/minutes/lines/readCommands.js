@@ -1,10 +1,10 @@
 import { cleanTokens, isPersonalPronoun } from '../compose/cleanTokens.js';
 import { limitWords } from '../compose/limitWords.js';
 import { composeDictatedDecision } from '../decisions/composeDecision.js';
+import { resolveActor } from '../owners/actors.js';
 import { getSpeakerParty } from '../sentences/attendees.js';
 import { sliceSentence } from '../sentences/parseSentences.js';
 import { composeTitle } from '../tasks/composeTitle.js';
-import { findStatementOwner, resolveActor } from '../tasks/findStatementOwner.js';
 import { readStatement } from '../tasks/readStatement.js';
 import { findCue, hasCue } from '../text/patterns.js';
 import {
@@ -101,7 +101,7 @@ function readTask(sentence, context) {
     ...title,
     ...(isInstruction && quoteTokens(dictated, context)),
     kind: 'openItem',
-    owner: owner ?? (statement.action?.agent && findStatementOwner(statement, context)),
+    owner,
     dueDate: dated?.dueDate,
     sentences: [sentence, source, dated].filter(Boolean),
   };

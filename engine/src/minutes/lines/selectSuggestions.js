@@ -5,7 +5,7 @@ import { getProbability } from '../classifier/labels.js';
 import { findBest, listUnique, sortByDescending } from '../text/collections.js';
 import { compareByPosition, isConfident } from './confidence.js';
 
-const MIN_SUGGESTION_CONFIDENCE = 0.15;
+const MIN_SUGGESTION_CONFIDENCE = 0.08;
 // People tap "mark this" after hearing something, so the words before a marker count for more.
 const MARKER_LOOKBACK_SEC = 12;
 const MARKER_LOOKAHEAD_SEC = 4;

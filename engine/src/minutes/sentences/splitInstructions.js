@@ -1,5 +1,5 @@
 import { findMatches } from '../text/patterns.js';
-import { isVerb, splitBefore, trimTokens } from '../text/tokens.js';
+import { isNoun, isVerb, isWord, splitBefore, trimTokens } from '../text/tokens.js';
 
 const MIN_PART_LENGTH = 3;
 
@@ -18,10 +18,25 @@ function listTaskStarts(tokens, { patterns }) {
     .filter((start) => tokens.slice(0, start).some(isVerb) && tokens[0].pos !== 'SCONJ');
 }
 
+/** Where "and" joins two pieces of work, each with its day: "Price it today and fit the door Friday". */
+function listDatedTaskStarts(tokens, { words }) {
+  const isDatedWork = (part) => part.some(isVerb) && part.some(({ date }) => date);
+  const start = tokens.findIndex(({ norm }, index) => {
+    if (!words.taskConjunction.has(norm)) return false;
+    const [clause] = splitBefore(tokens.slice(index), (token) => !isWord(token));
+    return isDatedWork(tokens.slice(0, index)) && isDatedWork(clause) && clause.some(isNoun);
+  });
+  return start < 0 || tokens[0].pos === 'SCONJ' ? [] : [start];
+}
+
 /** Splits a sentence that holds several tasks or commands, so that each gets its own label. */
 export function splitInstructions(sentence, lexicon) {
   const { tokens } = sentence;
-  const starts = [...listCommandStarts(tokens, lexicon), ...listTaskStarts(tokens, lexicon)];
+  const starts = [
+    ...listCommandStarts(tokens, lexicon),
+    ...listTaskStarts(tokens, lexicon),
+    ...listDatedTaskStarts(tokens, lexicon),
+  ];
   let previousStart = 0;
   const parts = splitBefore(tokens, (_, index) => {
     const isStart = starts.includes(index) && index - previousStart >= MIN_PART_LENGTH;

@@ -1,23 +1,71 @@
+import { findDueDate } from '../dates/findDueDate.js';
+import { toConfidence } from '../lines/confidence.js';
+import { findOwner } from '../owners/findOwner.js';
+import { findBest } from '../text/collections.js';
+import { hasMatch } from '../text/patterns.js';
+import { citeThread } from '../threads/thread.js';
 import { composeTitle } from './composeTitle.js';
-import { findDueDate } from './findDueDate.js';
-import { findOwner } from './findOwner.js';
-import { linkThreads } from './linkThreads.js';
-import { scoreThread } from './scoreThread.js';
+import { describeTask } from './describeTask.js';
+
+const MIN_STATEMENT_PROBABILITY = 0.1;
+
+/** The statements that a title can be made of. A thread without one rests on its likeliest remark. */
+function listStatements({ remarks }, sentences) {
+  const exchange = remarks.filter(({ sentence }) => sentences.includes(sentence));
+  const statements = exchange
+    .map(({ statement }) => statement)
+    .filter(
+      ({ probability, sentence }) => probability >= MIN_STATEMENT_PROBABILITY || sentence.action,
+    );
+  return statements.length > 0
+    ? statements
+    : [findBest(exchange, ({ probability }) => probability).statement];
+}
+
+/** The line, owner and date of a thread, whether or not it is a real task. */
+export function readTask(thread, threads, context) {
+  const owner = findOwner(thread, context);
+  const { dueDate, sentence } = findDueDate(thread, threads, context);
+  const { sentences, sources, correction } = citeThread(thread, sentence);
+  const title = composeTitle({ sentences, statements: listStatements(thread, sentences) }, context);
+  return {
+    ...title,
+    kind: 'openItem',
+    owner,
+    dueDate,
+    sentences,
+    correction,
+    sources: [...title.sources, ...sources, ...(owner ? [owner.sentence] : [])],
+  };
+}
+
+/** A spoken command keeps what was dictated, unless later talk gives it a new date. */
+function completeCommand(thread, threads, context) {
+  const { command } = thread;
+  const { dueDate, sentence } = findDueDate(thread, threads, context);
+  const isRedated = thread.sentences.includes(sentence) && !command.sentences.includes(sentence);
+  const owner = command.owner ?? (command.action?.agent && findOwner(thread, context));
+  return {
+    ...command,
+    owner,
+    dueDate: isRedated ? dueDate : command.dueDate,
+    sources: [...command.sources, ...thread.sentences, ...(owner ? [owner.sentence] : [])],
+  };
+}
 
 /** Finds every candidate for an open item, each with its line, owner, date and confidence. */
-export function findTasks(usedSentences, context) {
-  return linkThreads(usedSentences, context).map((thread) => {
-    const title = composeTitle(thread, context);
-    const owner = findOwner(thread, context);
-    const dueDate = findDueDate(thread, context);
-    return {
-      ...title,
-      kind: 'openItem',
-      owner,
-      dueDate,
-      confidence: scoreThread(thread, { title, owner, dueDate }, context),
-      sentences: thread.sentences,
-      sources: [...title.sources, ...(owner ? [owner.sentence] : [])],
-    };
-  });
+export function findTasks(threads, updates, context) {
+  const updateSentences = new Set(updates.flatMap(({ sources }) => sources));
+  // A promise in a story that somebody tells is no task of this meeting.
+  const isNarrated = ({ tokens }) => hasMatch(tokens, context.language.lexicon.patterns.narration);
+  const isNewTask = ({ item, sentences }) =>
+    !item && !isNarrated(sentences[0]) && !sentences.some((other) => updateSentences.has(other));
+  return threads
+    .filter((thread) => thread.command || isNewTask(thread))
+    .map((thread) => {
+      if (thread.command) return completeCommand(thread, threads, context);
+      const task = readTask(thread, threads, context);
+      const features = describeTask(task, thread, context);
+      return { ...task, confidence: toConfidence(features, context.weights.openItems) };
+    });
 }

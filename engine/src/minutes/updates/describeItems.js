@@ -1,16 +1,15 @@
-import { distance } from 'fastest-levenshtein';
+import { describePhrase } from '../../speech/scoreFuzzyMatch.js';
 import { parseSentences } from '../sentences/parseSentences.js';
 import { sumBy } from '../text/collections.js';
 import { getTerms, includesTerm } from '../text/terms.js';
+import { measureSoundSimilarity } from './soundSimilarity.js';
 
 const ATTRIBUTE_WEIGHT = 0.45;
 const NUMBER_WEIGHT = 2;
-const FUZZY_MATCH_FACTOR = 0.75;
-const MIN_FUZZY_LENGTH = 4;
+const SOUND_MATCH_FACTOR = 0.9;
 const OWNER_WEIGHT = 0.3;
 const GENERIC_NOUN_FACTOR = 0.7;
 const SECONDARY_NOUN_FACTOR = 1.5;
-const MAX_SHORT_TERM_LENGTH = 6;
 
 /** The thing that an item is about counts fully. Its verb and its place are shared by many items. */
 function weighTerms({ tokens, phrases }) {
@@ -21,7 +20,12 @@ function weighTerms({ tokens, phrases }) {
       (isObject ? 1 : ATTRIBUTE_WEIGHT) *
       (token.isGenericNoun ? GENERIC_NOUN_FACTOR : 1) *
       (token.isSubjectNoun && !isObject && !token.isPlaceNoun ? SECONDARY_NOUN_FACTOR : 1);
-    return token.terms.map((term) => ({ term, weight, isGeneric: token.isGenericNoun }));
+    return token.terms.map((term) => ({
+      term,
+      weight,
+      isGeneric: token.isGenericNoun,
+      sound: describePhrase(token.lemma),
+    }));
   });
 }
 
@@ -62,34 +66,19 @@ function mentionsNumber({ tokens }, { numberParts }) {
   return `- ${spoken.join(' ')} -`.includes(`- ${numberParts} -`);
 }
 
-function isFuzzyMatch(spoken, term) {
-  return (
-    term.length >= MIN_FUZZY_LENGTH &&
-    spoken.slice(0, 2) === term.slice(0, 2) &&
-    distance(spoken, term) <= (term.length > MAX_SHORT_TERM_LENGTH ? 2 : 1)
-  );
-}
-
 /** How clearly a sentence speaks of an earlier item. From about 1 it names the item. */
-export function scoreMention(sentence, item) {
+export function scoreMention(sentence, sounds, item) {
   if (sentence.terms.length === 0) return mentionsNumber(sentence, item) ? NUMBER_WEIGHT : 0;
   const specificTerms = getTerms(
     sentence.tokens.filter((token) => !token.isPlaceNoun && !token.isGenericNoun),
   );
-  const unrecognizedTerms = getTerms(
-    sentence.tokens.filter(
-      (token) => !token.isSiteNoun && !token.isGenericNoun && !token.isPlaceNoun,
-    ),
-  );
-  const termScore = sumBy(item.weightedTerms, ({ term, weight, isGeneric }) => {
+  const termScore = sumBy(item.weightedTerms, ({ term, weight, isGeneric, sound }) => {
     if (
       sentence.terms.includes(term) ||
       includesTerm(isGeneric ? sentence.terms : specificTerms, term)
     )
       return weight;
-    return unrecognizedTerms.some((spoken) => isFuzzyMatch(spoken, term))
-      ? FUZZY_MATCH_FACTOR * weight
-      : 0;
+    return SOUND_MATCH_FACTOR * weight * measureSoundSimilarity(sound, sounds);
   });
   const namesOwner =
     termScore > 0 &&

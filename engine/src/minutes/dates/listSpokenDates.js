@@ -1,0 +1,67 @@
+import { getProbability, hasLikelyLabel, LIKELY_PROBABILITY } from '../classifier/labels.js';
+import { listUnique } from '../text/collections.js';
+import { hasMatch, isCoveredBy } from '../text/patterns.js';
+import { restatesDate } from './restatesDate.js';
+import { listPossibleDates } from './selectDueDate.js';
+
+const LOOKAHEAD = 4;
+// Excuses often come between the mention of a late item and its new date.
+const REVIEW_LOOKAHEAD = 8;
+
+/** Whether the next speaker declines the date: "Could you do Wednesday?" "No, sorry." */
+function isDeclined(sentence, { sentences, language }) {
+  const reply = sentences[sentence.index + 1];
+  return (
+    reply?.turnIndex === sentence.turnIndex + 1 &&
+    reply.nounTerms.length <= 1 &&
+    getProbability(sentence, 'accept', 'commit') < (sentence.isQuestion ? 1 : LIKELY_PROBABILITY) &&
+    hasMatch(reply.tokens, language.lexicon.patterns.refusal) &&
+    !hasMatch(reply.tokens, language.lexicon.patterns.concession)
+  );
+}
+
+/** Whether a bare date only repeats that of another task: "I'll order it Monday." "Monday, good." */
+function echoesOtherTask({ index, terms, dueDate }, thread, { sentences }) {
+  const previous = sentences[index - 1];
+  return (
+    terms.length === 0 &&
+    hasLikelyLabel(previous, 'commit') &&
+    previous.dueDate?.date === dueDate?.date &&
+    !thread.sentences.includes(previous)
+  );
+}
+
+/** Whether a date adds nothing to an earlier one: it is less exact, a fallback, or another event's. */
+function isSecondary({ dueDate, sentence }, earlier, { patterns }) {
+  return (
+    restatesDate(dueDate, earlier.dueDate) ||
+    (dueDate.date !== earlier.dueDate.date &&
+      isCoveredBy(dueDate, sentence.tokens, patterns.tentativeDate)) ||
+    (earlier.dueDate === sentence.dueDate &&
+      isCoveredBy(dueDate, sentence.tokens, patterns.eventDate))
+  );
+}
+
+/** The dates spoken in and just after a thread that could be its due date, in their order. */
+export function listSpokenDates(thread, context) {
+  const { lexicon } = context.language;
+  const lookahead = thread.item ? REVIEW_LOOKAHEAD : LOOKAHEAD;
+  const nearbySentences = thread.sentences.flatMap(({ index }) =>
+    context.sentences.slice(index, index + lookahead + 1),
+  );
+  const dates = listUnique(nearbySentences).flatMap((sentence) =>
+    listPossibleDates(sentence, lexicon)
+      .filter(() => !isDeclined(sentence, context) && !echoesOtherTask(sentence, thread, context))
+      .map((dueDate) => ({ dueDate, sentence, isInThread: thread.sentences.includes(sentence) })),
+  );
+  // "Next week, Wednesday" names one day.
+  const isRefined = ({ dueDate, sentence }) =>
+    !dueDate.weekday && sentence.tokens.some((token) => restatesDate(dueDate, token));
+  return dates.filter(
+    (date, index) =>
+      !isRefined(date) &&
+      !dates
+        .slice(0, index)
+        .some((earlier) => earlier.isInThread && isSecondary(date, earlier, lexicon)),
+  );
+}

@@ -1,0 +1,48 @@
+import { isCapitalized, splitBefore } from '../text/tokens.js';
+import { isActor, resolveActor } from './actors.js';
+
+const NAME_TAGS = ['NOUN', 'PROPN', 'NAME', 'ADJ'];
+const MAX_NAME_LENGTH = 3;
+
+const isNamePart = (token) =>
+  isCapitalized(token) &&
+  !token.isDiscourseMarker &&
+  (NAME_TAGS.includes(token.pos) || token.isUnknownWord);
+
+function getActorKind({ kind }, { name, isPerson, isTrade }, parties) {
+  if (kind === 'trade') return isTrade ? 'trade' : 'knownTrade';
+  if (isPerson) return 'attendee';
+  return parties.some((party) => party.name === name) ? 'knownFirm' : 'stranger';
+}
+
+/** The runs of capitalized words that are not already one known name. */
+function listRuns({ tokens }) {
+  const isKnownName = (run) =>
+    run.length === 1 ? isActor(run[0]) : run.some(({ party }) => party?.isPerson);
+  return splitBefore(tokens, (token, index) => !isNamePart(token) || !isNamePart(tokens[index - 1]))
+    .filter((run) => isNamePart(run[0]) && run.length <= MAX_NAME_LENGTH)
+    .filter((run) => !isKnownName(run));
+}
+
+/**
+ * Lists whatever in a sentence could name an owner, as `{ owner, tokens, kind }`. A firm that is not
+ * on the attendee list may be any run of capitalized words.
+ */
+export function listNames(sentence, { parties }) {
+  const runs = listRuns(sentence);
+  const actors = sentence.tokens.filter(isActor).map((token) => {
+    const owner = resolveActor(token, sentence, parties);
+    const isPartOfRun = runs.some((run) => run.includes(token));
+    return { owner, tokens: [token], kind: getActorKind(token, owner, parties), isPartOfRun };
+  });
+  const getSpelling = ({ party, text }) => (party && text.includes(party.name) ? party.name : text);
+  return [
+    ...actors,
+    ...runs.map((tokens) => ({
+      owner: { name: tokens.map(getSpelling).join(' '), sentence },
+      tokens,
+      kind: tokens.some(({ party }) => party) ? 'stranger' : 'words',
+      isRun: true,
+    })),
+  ];
+}

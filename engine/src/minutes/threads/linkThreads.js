@@ -1,0 +1,73 @@
+import { addProbabilities } from '../lines/rankChoices.js';
+import { prefixFeatures } from '../lines/sentenceFeatures.js';
+import { findBest } from '../text/collections.js';
+import { findItemMentions } from '../updates/findItemMentions.js';
+import { describeLink, describeUnlinked } from './describeLink.js';
+import { findRemark, readRemark } from './readRemark.js';
+import { findQuotedThread, listReachableThreads } from './resumption.js';
+import { addRemark, createThread } from './thread.js';
+
+const MIN_OPENING_PROBABILITY = 0.06;
+
+function listChoices(remark, threads, context) {
+  const features = describeUnlinked(remark);
+  const choices = [
+    { isOpening: true, features: prefixFeatures('opening', features) },
+    { isOpening: false, features: prefixFeatures('unrelated', features) },
+    ...listReachableThreads(threads, remark, context).map((thread) => ({
+      thread,
+      features: describeLink(remark, thread, context),
+    })),
+  ];
+  return addProbabilities(choices, context.weights.threadLinks);
+}
+
+function linkRemark(remark, threads, selectLink, context) {
+  const choices = listChoices(remark, threads, context);
+  const [opening, unrelated] = choices;
+  const linkedRemark = {
+    ...remark,
+    openingProbability: opening.probability,
+    linkProbability: 1 - opening.probability - unrelated.probability,
+  };
+  const selected = selectLink(choices, remark.sentence);
+  const thread =
+    selected.thread ??
+    findQuotedThread(
+      remark,
+      choices.flatMap((choice) => choice.thread ?? []),
+      context,
+    );
+  if (thread) addRemark(thread, linkedRemark);
+  else if (remark.probability >= MIN_OPENING_PROBABILITY)
+    threads.push(createThread(linkedRemark, {}, context));
+}
+
+const selectLikeliest = (choices) => findBest(choices, ({ probability }) => probability);
+
+/**
+ * Groups the sentences about each open item into a thread: request, acceptance, date, correction and
+ * recap. The mention of an earlier `item` and a spoken `command` each open one. Training passes a
+ * `selectLink(choices, sentence)` that follows the labels.
+ */
+export function linkThreads({ commands, nextMeeting }, context, selectLink = selectLikeliest) {
+  const mentions = findItemMentions(context);
+  const threads = [];
+  for (const sentence of context.sentences) {
+    const command = commands.find(({ sentences }) => sentences.includes(sentence));
+    const origins = command
+      ? [{ command }]
+      : mentions.filter((other) => other.sentence === sentence);
+    if (command?.kind === 'decision') continue;
+    if (command && threads.at(-1)?.command === command) {
+      addRemark(threads.at(-1), readRemark(sentence, 1, context));
+    } else if (origins.length > 0) {
+      const remark = readRemark(sentence, 1, context);
+      threads.push(...origins.map((origin) => createThread(remark, origin, context)));
+    } else if (!nextMeeting.sentences.includes(sentence)) {
+      const remark = findRemark(sentence, context);
+      if (remark) linkRemark(remark, threads, selectLink, context);
+    }
+  }
+  return threads;
+}

@@ -1,0 +1,30 @@
+import { describeTask } from '../../minutes/tasks/describeTask.js';
+import { readTask } from '../../minutes/tasks/findTasks.js';
+import { findBest } from '../../minutes/text/collections.js';
+import { HANDOUT_WEIGHT } from '../../minutes/threads/describeSpontaneity.js';
+import { fitLogisticRegression } from '../fitWeights.js';
+import { listFoundThreads } from '../listFoundThreads.js';
+
+// A missed task costs the user more than a line to delete, so one in three is likely enough.
+const RECALL_BIAS = Math.log(2);
+
+export function trainWeights(documents) {
+  const examples = listFoundThreads(documents).filter(
+    ({ thread }) => !thread.item && !thread.command,
+  );
+  // Where linking split one task, all but its likeliest thread are duplicates.
+  const findMainThread = (label) =>
+    findBest(
+      examples.filter((example) => example.label === label),
+      ({ thread }) => thread.probability,
+    ).thread;
+  const weights = fitLogisticRegression(
+    examples.map(({ thread, threads, context, label }) => ({
+      features: describeTask(readTask(thread, threads, context), thread, context),
+      isExpected: Boolean(label) && findMainThread(label) === thread,
+    })),
+    { l2Penalty: 4 },
+  );
+  const bias = Number(((weights.bias ?? 0) + RECALL_BIAS).toFixed(2));
+  return { ...weights, bias, handout: HANDOUT_WEIGHT };
+}
