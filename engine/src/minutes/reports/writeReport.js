@@ -22,10 +22,13 @@ function writeUpdate({ item, change, dueDate }, context) {
 
 /** Lists the report's sentences as `{ sentence, text, update }`, each with its spoken source. */
 function listEntries(sentences, lines, context) {
-  const factGroups = selectFacts(sentences, lines, context);
   const objections = sentences
     .map((sentence) => ({ sentence, kind: classifyObjection(sentence, context) }))
     .filter(({ kind }) => kind);
+  const statements = sentences.filter(
+    (sentence) => !objections.some((objection) => objection.sentence === sentence),
+  );
+  const factGroups = selectFacts(statements, lines, context);
   const reportedSentences = [...factGroups.flat(), ...objections].map(({ sentence }) => sentence);
   return [
     ...lines

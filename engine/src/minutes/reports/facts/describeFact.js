@@ -4,7 +4,6 @@ import { getMaximum, sumBy } from '../../text/collections.js';
 import { getCoverage, getNounTerms, getTerms } from '../../text/terms.js';
 import { describeWording } from './describeSpan.js';
 import { describeActs, toFlags } from '../features.js';
-import { scoreObjection } from '../objections/scoreObjection.js';
 
 const NEIGHBOUR_COUNT = 4;
 const EDGE_SHARE = 0.04;
@@ -67,7 +66,6 @@ export function describeFact(fact, lines, context) {
   return {
     bias: 1,
     statementOdds: toLogOdds(getProbability(sentence, 'report', 'done', 'object')),
-    objection: scoreObjection(sentence, context),
     isMonologue: context.isMonologue,
     isPast: sentence.isPast,
     opensTopic: Boolean(sentence.opensTopic),

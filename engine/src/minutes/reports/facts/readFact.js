@@ -21,7 +21,7 @@ export function listFactSpans(sentence, context) {
   const spans = listSpans(addAntecedent(tokens, sentence, context), lexicon)
     .filter(({ after }) => !sentence.isCutOff || after.length > 0)
     .filter((span) => !isColloquial(span.tokens, lexicon))
-    .filter((span) => !isSpontaneous || !isDisfluent(span.tokens));
+    .filter((span) => !isSpontaneous || !isDisfluent(span.tokens, lexicon));
   const maxNumberCount = getMaximum(spans, countNumbers);
   return spans
     .filter((span) => countNumbers(span) === maxNumberCount)

@@ -8,7 +8,6 @@ import { describeFact } from './describeFact.js';
 import { getMinConfidence } from './getMinConfidence.js';
 import { groupFacts } from './groupFacts.js';
 import { isSuperseded } from './isSuperseded.js';
-import { classifyObjection } from '../objections/classifyObjection.js';
 import { readFact } from './readFact.js';
 import { repeatsLine } from './repeatsLine.js';
 
@@ -22,7 +21,6 @@ const MAX_FALLBACK_WORD_COUNT = 18;
 function listFacts(sentences, lines, context) {
   const { language, weights } = context;
   return sentences
-    .filter((sentence) => !classifyObjection(sentence, context))
     .flatMap((sentence) => readFact(sentence, context) ?? [])
     .filter((fact) => !lines.some((line) => repeatsLine(fact, line, language)))
     .map((fact) => ({

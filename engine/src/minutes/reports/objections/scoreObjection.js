@@ -13,7 +13,7 @@ export function canBeObjection(sentence) {
   return !sentence.isQuestion && probability > MIN_ACT_PROBABILITY;
 }
 
-export function scoreObjection(sentence, context) {
+function scoreObjection(sentence, context) {
   if (!canBeObjection(sentence)) return 0;
   return toConfidence(describeObjection(sentence, context), context.weights.objections);
 }
@@ -23,6 +23,7 @@ export function isLikelyObjection(sentence, context) {
   const hasMarker = listObjectionMarkers(sentence.tokens, lexicon).length > 0;
   if (!hasMarker && hasMatch(sentence.tokens, lexicon.patterns.deniedObjection)) return false;
   const isMarked = hasMarker || hasCue(sentence, 'objection', 'notice');
+  if (!isMarked && getProbability(sentence, 'object') < MIN_ACT_PROBABILITY) return false;
   const minConfidence = isMarked ? MIN_MARKED_CONFIDENCE : MIN_CONFIDENCE;
   return scoreObjection(sentence, context) > minConfidence + context.spontaneity / 2;
 }

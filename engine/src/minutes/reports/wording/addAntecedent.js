@@ -16,7 +16,7 @@ export function findRaisedSubject(sentence, { sentences, language: { lexicon } }
     isSole &&
     !hasCue(previous, 'standardHeading') &&
     (previous.isQuestion || (previous.opensTopic && !previous.tokens.some(isVerb))) &&
-    (!phrase.preposition || lexicon.words.topicPreposition.has(phrase.preposition.norm)) &&
+    (!phrase.preposition || lexicon.words.raisingPreposition.has(phrase.preposition.norm)) &&
     !hasDanglingPronoun(previous.tokens, lexicon) &&
     !previous.tokens.slice(phrase.end).some(({ pos, form }) => pos === 'VERB' && form === 'base');
   return isRaised ? phrase : undefined;

@@ -1,4 +1,4 @@
-import { countWords, isCapitalized, isWord } from '../../text/tokens.js';
+import { isCapitalized, isWord } from '../../text/tokens.js';
 
 const MAX_WORD_COUNT = 28;
 const RESTART_DISTANCE = 2;
@@ -18,18 +18,32 @@ function isRestarted(words, index) {
   );
 }
 
-/** Whether spontaneous speech runs on or breaks off, or still holds a broken word or a restart. */
-export function isDisfluent(tokens) {
-  const isBrokenWord = (word) =>
-    word.pos === 'INTJ' ||
-    CONSONANTS.test(word.text) ||
-    (word.isUnknownWord && !isCapitalized(word) && SHORT_WORD.test(word.norm));
+function isBrokenWord(word) {
+  const isFragment = word.isUnknownWord && !isCapitalized(word) && SHORT_WORD.test(word.norm);
+  return isFragment || word.pos === 'INTJ' || CONSONANTS.test(word.text);
+}
+
+/** Whether a new utterance starts in the middle of this one: "the so I had", "what else So". */
+function isNewStart(words, index) {
+  const [previous, word] = [words[index - 1], words[index]];
   return (
-    countWords(tokens) > MAX_WORD_COUNT ||
-    !START_TAGS.includes(tokens[0].pos) ||
-    !END_TAGS.includes(tokens.at(-1).pos) ||
-    tokens
-      .filter(isWord)
-      .some((word, index, words) => isBrokenWord(word) || isRestarted(words, index))
+    index > 0 &&
+    word.isDiscourseMarker &&
+    word.pos !== 'ADJ' &&
+    (isCapitalized(word) || previous.pos === 'DET')
+  );
+}
+
+/** Whether spontaneous speech runs on or breaks off, or still holds a broken word or a restart. */
+export function isDisfluent(tokens, lexicon) {
+  const words = tokens.filter(isWord);
+  return (
+    words.length > MAX_WORD_COUNT ||
+    lexicon.words.questionWord.has(words[0].norm) ||
+    !START_TAGS.includes(words[0].pos) ||
+    !END_TAGS.includes(words.at(-1).pos) ||
+    words.some(
+      (word, index) => isBrokenWord(word) || isRestarted(words, index) || isNewStart(words, index),
+    )
   );
 }
