@@ -65,3 +65,9 @@ test.each([
     new Set([true]),
   );
 });
+
+test('a statement that starts like a question keeps its negation', async () => {
+  expect(await listStatementTexts('en', "Can't use the blue pipe.")).toEqual([
+    expect.stringMatching(/not/),
+  ]);
+});

@@ -23,8 +23,8 @@ function invertQuestion(clause) {
 }
 
 /** Writes a clause that has its own subject as settled: "the pipe could run" becomes "will run". */
-export function toAssertion(clause) {
-  const tokens = invertQuestion(clause);
+export function toAssertion(clause, isQuestion) {
+  const tokens = isQuestion ? invertQuestion(clause) : clause;
   const future = replaceMatches(
     tokens,
     findMatches(tokens, patterns.tentativeAuxiliary).slice(0, 1),

@@ -25,11 +25,14 @@ function correctVerb(token, index, tokens) {
 
 /** The form that fits every proposal: "it was decided to carry on downstream". */
 function toResolution({ verb, complement, isNegated }, isContinuation) {
-  const lead = isContinuation ? [] : ['it was decided'];
-  const marker = isNegated ? ['not to'] : lead.map(() => 'to');
+  const lead = [
+    !isContinuation && 'it was decided',
+    isNegated && 'not',
+    (isNegated || !isContinuation) && 'to',
+  ];
   const plainVerb =
     verb !== 'get' && (words.wishingVerb.has(verb) || words.choosingVerb.has(verb)) ? 'have' : verb;
-  return [createToken([...lead, ...marker, plainVerb].join(' ')), ...complement];
+  return [...[...lead.filter(Boolean), plainVerb].map((text) => createToken(text)), ...complement];
 }
 
 /** States a clause that has no finite verb, such as "the grey one", as a choice. */
@@ -52,7 +55,7 @@ function rewriteProposals(conjuncts, writeProposal) {
 }
 
 /** Writes a spoken proposal or ruling as a statement. Returns its `tokens` and the `form` that it got. */
-export function toDecisionStatement(spokenTokens) {
+export function toDecisionStatement(spokenTokens, isQuestion) {
   const tokens = spokenTokens
     .slice(measureLead(spokenTokens, patterns.choiceLead))
     .map(toMidSentence)
@@ -80,7 +83,7 @@ export function toDecisionStatement(spokenTokens) {
       form: 'choice',
       tokens: [...choice, ...tokens.slice(tokens.indexOf(conjuncts[0].body.at(-1)) + 1)],
     };
-  const clause = mainIndex < 0 ? tokens : toAssertion(tokens);
+  const clause = mainIndex < 0 ? tokens : toAssertion(tokens, isQuestion);
   const hasMainClause = parts.some(({ body }) => body.some(isVerb) && body[0].pos !== 'SCONJ');
   return {
     form: hasMainClause && !lacksSubject(clause) ? 'clause' : 'fragment',
