@@ -1,5 +1,7 @@
 import { isNoun, isVerb } from '../text/tokens.js';
 
+const isAttribute = ({ form }, next) => form === 'past' && isNoun(next);
+
 /** A German action keeps its earlier steps, each with its verb, in its complement. */
 export function getFirstVerb({ verb, complement }) {
   return complement.find(({ endsStep }) => endsStep)?.text ?? verb;
@@ -9,7 +11,7 @@ export function getFirstVerb({ verb, complement }) {
 export function readFirstStep(complement) {
   const end = complement.findIndex(
     (token, index) =>
-      isVerb(token) ||
+      (isVerb(token) && !isAttribute(token, complement[index + 1])) ||
       token.pos === 'PUNCT' ||
       (token.pos === 'SCONJ' && index > 0) ||
       (['CCONJ', 'PART'].includes(token.pos) && isVerb(complement[index + 1])),

@@ -8,6 +8,8 @@ import { writeInstruction } from './writeInstruction.js';
 // A line that names this many things takes a subject in brackets only if that is more likely than not.
 const COMPLETE_NOUN_COUNT = 2;
 const MIN_BRACKET_PROBABILITY = 0.5;
+// A preposition asserts a relation, whereas brackets only say what was being discussed.
+const MIN_ATTACHMENT_PROBABILITY = 0.22;
 
 /** Names both things that the pronoun may stand for: "Seal / hatch: replace it". */
 function addCandidates({ action: { candidates }, text }, { language }) {
@@ -30,7 +32,9 @@ function addSubject({ action, sentence, tokens, text }, context) {
   const subject = selectSubject(line, sentence, context);
   if (!subject) return undefined;
   const addition = { subject, addedTokens: subject.tokens, sources: [subject.sentence] };
-  const { complement, source } = (action && attachSubject(action, subject, context.language)) ?? {};
+  const isAttachable = action && subject.probability >= MIN_ATTACHMENT_PROBABILITY;
+  const { complement, source } =
+    (isAttachable && attachSubject(action, subject, context.language)) || {};
   if (complement) {
     const instruction = writeInstruction({ ...action, complement }, sentence, context);
     return { ...addition, text: instruction.text, sources: [source] };

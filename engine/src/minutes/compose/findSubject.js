@@ -6,7 +6,7 @@ import { rankReferents } from './rankReferents.js';
 
 // By how many things the line names. A line that names none is useless without its subject, whereas
 // a wrong subject spoils one that stands alone.
-const MIN_SUBJECT_PROBABILITIES = [0.2, 0.28, 0.38];
+const MIN_SUBJECT_PROBABILITIES = [0.15, 0.25, 0.38];
 
 /** Writes a noun phrase as a label: "the gate on the ramp" becomes "gate on the ramp". */
 export function formatLabel(tokens, language) {

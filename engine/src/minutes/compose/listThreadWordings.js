@@ -6,7 +6,10 @@ const MAX_LOOKBACK = 4;
 const MAX_LOOKAHEAD = 1;
 
 const hasFullTaskVerb = ({ action }, lexicon) =>
-  Boolean(action) && isTaskVerb(action.verb, lexicon) && !lexicon.words.lightVerb.has(action.verb);
+  Boolean(action) &&
+  isTaskVerb(action.verb, lexicon) &&
+  !lexicon.words.lightVerb.has(action.verb) &&
+  !lexicon.words.minutingVerb.has(action.verb);
 
 /** "I'll do that" and "Friday" stand for an action that was spelled out nearby. */
 function listNearbyWordings({ statements }, context) {
@@ -26,10 +29,16 @@ function listNearbyWordings({ statements }, context) {
 export function listThreadWordings(thread, context) {
   const wordings = thread.statements.flatMap((statement) => listWordings(statement, context));
   const isExplicit = wordings.some((wording) => hasFullTaskVerb(wording, context.language.lexicon));
-  return [...wordings, ...(isExplicit ? [] : listNearbyWordings(thread, context))].map(
-    (wording) => ({
-      ...wording,
-      features: describeWording(wording, thread, context),
-    }),
-  );
+  const candidates = isExplicit
+    ? wordings.filter(
+        ({ action }) =>
+          action &&
+          !action.isMissing &&
+          !context.language.lexicon.words.minutingVerb.has(action.verb),
+      )
+    : [...wordings, ...listNearbyWordings(thread, context)];
+  return candidates.map((wording) => ({
+    ...wording,
+    features: describeWording(wording, thread, context),
+  }));
 }

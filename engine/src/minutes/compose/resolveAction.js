@@ -85,7 +85,11 @@ export function resolveAction(spokenAction, sentence, context) {
   const isVague = isProVerb && action.complement.length <= 2;
   const verb = isVague && action.complement.length <= 1 ? maps.wording.get('resolve') : action.verb;
   const resolvedAction = { ...action, verb, isVague, antecedent, source: antecedent.sentence };
-  const rival = others.find(({ terms }) => countSharedTerms(terms, getNounTerms(object)) === 0);
+  const rival = others.find(
+    (other) =>
+      !antecedent.mentions.includes(other) &&
+      countSharedTerms(other.terms, getNounTerms(object)) === 0,
+  );
   const isUncertain =
     !isVague &&
     rival &&

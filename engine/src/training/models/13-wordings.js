@@ -1,21 +1,32 @@
 import { measureSimilarity } from '../../evaluation/measureSimilarity.js';
 import { listThreadWordings } from '../../minutes/compose/listThreadWordings.js';
+import { joinTokens } from '../../minutes/text/tokens.js';
+import { createTermMatcher } from '../createReferentExamples.js';
 import { hasKeywords, listLabelledThreads } from '../createTitleExamples.js';
 import { fitRanker } from '../fitWeights.js';
 
 const KEYWORD_BONUS = 0.2;
+const VERB_BONUS = 0.15;
 // Where every wording is far off, the closest one is so by chance.
 const MIN_SCORE = 0.35;
 const SCORE_TOLERANCE = 0.03;
 
-/** The expected wordings are those closest to the line that the corpus gives. */
+/** How close a wording comes to the line that the corpus gives, once it names its uncertain objects. */
+function scoreWording({ text, action }, label, language) {
+  const candidateTexts = (action?.candidates ?? []).map(({ tokens }) => joinTokens(tokens));
+  const line = [...candidateTexts, text].join(' ');
+  const hasVerb = action && createTermMatcher(label.text, language)(language.stemWord(action.verb));
+  return (
+    measureSimilarity(line, label.text) +
+    (hasKeywords(line, label) ? KEYWORD_BONUS : 0) +
+    (hasVerb ? VERB_BONUS : 0)
+  );
+}
+
 function createExample({ label, thread, context }) {
   const wordings = listThreadWordings(thread, context);
-  const scores = wordings.map(
-    ({ text }) =>
-      measureSimilarity(text, label.text) + (hasKeywords(text, label) ? KEYWORD_BONUS : 0),
-  );
-  const minScore = Math.max(MIN_SCORE, ...scores.map((score) => score - SCORE_TOLERANCE));
+  const scores = wordings.map((wording) => scoreWording(wording, label, context.language));
+  const minScore = Math.max(MIN_SCORE, Math.max(...scores) - SCORE_TOLERANCE);
   return wordings.map(({ features }, index) => ({
     features,
     isExpected: scores[index] >= minScore,
