@@ -1,126 +1,89 @@
-import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
-import { isAnaphor } from '../compose/cleanTokens.js';
-import { hasCue } from '../text/patterns.js';
-import { getCoverage } from '../text/terms.js';
-import { splitBefore } from '../text/tokens.js';
-import { createProfile, getSubjects, measureSimilarity } from './subjects.js';
-import { hasVocabularyCue } from './vocabulary.js';
+import { getProbability } from '../classifier/labels.js';
+import { toLogOdds } from '../lines/confidence.js';
+import { isNoun, isWord } from '../text/tokens.js';
+import { describeCohesion } from './describeCohesion.js';
+import { describeLabels, describeSentence, prefixFeatures } from './describeSentence.js';
+import { measureSimilarity, weighKeys } from './subjects.js';
 
-const WINDOW_LENGTH = 12;
 const NEAR_LENGTH = 4;
-export const REVIEW_GAP_LENGTH = 6;
-const MAX_RESPONSE_PROBABILITY = 0.6;
-const RESPONSE_LABELS = ['accept', 'agree', 'reject', 'commit', 'correct', 'propose', 'object'];
-const MIN_NEW_SUBJECT_WEIGHT = 1.5;
-const SPONTANEITY_WINDOW_FACTOR = 2;
-const CLOSING_SHARE = 0.125;
+const WINDOW_LENGTH = 8;
+const LEAD_WORD_COUNT = 6;
 
-/** The sentences at which a topic may start: each announcement, and else one for each segment. */
-function listCandidates(sentences) {
-  return splitBefore(
-    sentences,
-    ({ segmentIndexes }, index) => segmentIndexes[0] !== sentences[index - 1].segmentIndexes[0],
-  ).flatMap((segment) => {
-    const openings = segment.filter(({ opensSubtopic }) => opensSubtopic);
-    if (openings.length > 0) return openings;
-    return (
-      segment.find(
-        (sentence) => sentence.nounTerms.length > 0 || hasLikelyLabel(sentence, 'topic'),
-      ) ?? []
+function describeWords({ tokens }, { language }) {
+  const words = tokens.filter(isWord).slice(0, LEAD_WORD_COUNT);
+  // A content word belongs to one meeting, so only its part of speech counts.
+  const keys = words.map((word) => (word.terms?.length > 0 || word.party ? word.pos : word.norm));
+  const noun = words.find(isNoun);
+  return {
+    [`first ${keys[0]}`]: true,
+    [`first ${keys[0]} ${keys[1] ?? 'END'}`]: true,
+    ...Object.fromEntries(keys.map((key) => [`word ${key}`, true])),
+    startsWithRoom: Boolean(noun) && (noun.isPlaceNoun || language.getNounClass(noun) === 'room'),
+  };
+}
+
+function describeSpeakers(before, after) {
+  const [earlier, later] = [before, after].map((part) =>
+    weighKeys(part, ({ speaker }) => [speaker]),
+  );
+  const reply = after.find(({ speaker }) => speaker !== after[0].speaker);
+  return {
+    speakerSimilarity: measureSimilarity(earlier, later),
+    hasNewSpeaker: !earlier.has(after[0].speaker),
+    hasNewRespondent: Boolean(reply) && !earlier.has(reply.speaker),
+  };
+}
+
+/** For each sentence, where it stands in relation to the tasks, decisions and updates. */
+function describeLines(lines, { sentences }) {
+  const descriptions = sentences.map(() => ({}));
+  const markRange = (name, start, end) => {
+    for (const features of descriptions.slice(Math.max(0, start), end)) features[name] = true;
+  };
+  for (const line of lines) {
+    const start = line.sentences[0].index;
+    const end = line.sentences.findLast(({ index }) => index - start <= WINDOW_LENGTH).index + 1;
+    markRange(`before ${line.kind}`, start - NEAR_LENGTH, start);
+    markRange(`starts ${line.kind}`, start, start + 1);
+    markRange(`within ${line.kind}`, start + 1, end);
+    markRange(`ends ${line.kind}`, end, end + 1);
+    markRange(`after ${line.kind}`, end, end + NEAR_LENGTH);
+  }
+  return descriptions.map((features) => ({
+    ...features,
+    isBetweenUpdates: Boolean(
+      features['after update'] && (features['starts update'] || features['before update']),
+    ),
+  }));
+}
+
+/** For each sentence, the features that tell whether a topic starts with it. */
+export function describeBoundaries(lines, context) {
+  const { sentences, isMonologue } = context;
+  const descriptions = sentences.map((sentence) => describeSentence(sentence, context));
+  const cohesion = describeCohesion(context);
+  const linePositions = describeLines(lines, context);
+  return sentences.map((sentence, index) => {
+    const before = sentences.slice(Math.max(0, index - WINDOW_LENGTH), index);
+    const after = sentences.slice(index, index + WINDOW_LENGTH);
+    const topicProbability = getProbability(sentence, 'topic');
+    return Object.assign(
+      {
+        bias: 1,
+        topicLogOdds: toLogOdds(topicProbability) / 4,
+        isMonologue,
+        monologueTopicProbability: isMonologue && topicProbability,
+        isNearEnd: after.length < WINDOW_LENGTH,
+      },
+      prefixFeatures('own', descriptions[index]),
+      prefixFeatures('previous', descriptions[index - 1]),
+      prefixFeatures('next', descriptions[index + 1]),
+      prefixFeatures('earlier', describeLabels(before.slice(-NEAR_LENGTH))),
+      prefixFeatures('later', describeLabels(after.slice(1, 1 + NEAR_LENGTH))),
+      describeWords(sentence, context),
+      describeSpeakers(before, after),
+      cohesion[index],
+      linePositions[index],
     );
   });
-}
-
-function mayStartTopic(sentence) {
-  return (
-    sentence.opensTopic || getProbability(sentence, ...RESPONSE_LABELS) < MAX_RESPONSE_PROBABILITY
-  );
-}
-
-function countWordsBySpeaker(sentences) {
-  const counts = new Map();
-  for (const { speaker, terms } of sentences)
-    counts.set(speaker, (counts.get(speaker) ?? 0) + terms.length);
-  return counts;
-}
-
-function describeCohesion(sentence, context) {
-  const { sentences, spontaneity } = context;
-  const { index } = sentence;
-  const windowLength = Math.round(WINDOW_LENGTH * (1 + SPONTANEITY_WINDOW_FACTOR * spontaneity));
-  const before = sentences.slice(Math.max(0, index - windowLength), index);
-  const after = sentences.slice(index, index + windowLength);
-  const [earlier, later] = [before, after].map((part) => createProfile(part, context));
-  return {
-    // In spontaneous speech, a new topic is mostly a new main speaker.
-    speakerShift:
-      spontaneity *
-      (1 - measureSimilarity(countWordsBySpeaker(before), countWordsBySpeaker(after))),
-    spontaneity,
-    similarity: measureSimilarity(earlier, later),
-    termOverlap: getCoverage(
-      sentence.nounTerms,
-      before.slice(-WINDOW_LENGTH).flatMap(({ terms }) => terms),
-    ),
-    introducesSubject: getSubjects(sentence, context).some(
-      (subject) => !earlier.has(subject) && later.get(subject) > MIN_NEW_SUBJECT_WEIGHT,
-    ),
-  };
-}
-
-function describeLines({ index }, lines) {
-  const getStart = (line) => line.sentences[0].index;
-  const getEnd = (line) => line.sentences.at(-1).index;
-  const updates = lines.filter(({ kind }) => kind === 'update');
-  const followsUpdate = updates.some(
-    (line) => getStart(line) < index && index - getEnd(line) <= REVIEW_GAP_LENGTH,
-  );
-  const precedesUpdate = updates.some(
-    (line) => getStart(line) >= index && getStart(line) - index < NEAR_LENGTH,
-  );
-  return {
-    isWithinLine: lines.some((line) => getStart(line) < index && index <= getEnd(line)),
-    followsLine: lines.some((line) => getEnd(line) < index && index - getEnd(line) <= NEAR_LENGTH),
-    precedesCorrection: lines.some(
-      ({ correction }) => correction?.index >= index && correction.index - index < NEAR_LENGTH,
-    ),
-    startsReview: precedesUpdate && !followsUpdate,
-    isWithinReview: precedesUpdate && followsUpdate,
-    endsReview: followsUpdate && !precedesUpdate,
-  };
-}
-
-function describeDialogue(sentence, context) {
-  const { sentences, language } = context;
-  const { index, tokens } = sentence;
-  const previous = sentences[index - 1];
-  return {
-    topicProbability: getProbability(sentence, 'topic'),
-    opensTopic: sentence.opensTopic,
-    hasLead: hasCue(sentence, 'topicLead', 'otherBusiness'),
-    raisesSubject: hasVocabularyCue(tokens, 'raising', context),
-    hasHandoverCue: hasVocabularyCue(tokens, 'handover', context) ? context.spontaneity : 0,
-    responseProbability: getProbability(sentence, ...RESPONSE_LABELS),
-    isAnswer: Boolean(previous?.isQuestion) && previous.speaker !== sentence.speaker,
-    startsWithAnaphor: isAnaphor(tokens, 0, language.lexicon),
-    resumesTopic: sentences
-      .slice(Math.max(0, index - 1), index + NEAR_LENGTH)
-      .some((other) => hasCue(other, 'reversal', 'interruption')),
-    isNearEnd: sentences.length - index < Math.min(WINDOW_LENGTH, sentences.length * CLOSING_SHARE),
-  };
-}
-
-/** Lists `{ sentence, features }` for each sentence at which a topic may start. */
-export function describeBoundaries(lines, context) {
-  return listCandidates(context.sentences)
-    .filter(mayStartTopic)
-    .map((sentence) => ({
-      sentence,
-      features: {
-        bias: 1,
-        ...describeDialogue(sentence, context),
-        ...describeCohesion(sentence, context),
-        ...describeLines(sentence, lines),
-      },
-    }));
 }

@@ -1,122 +1,57 @@
 import { isConfident } from '../lines/confidence.js';
-import { hasCue } from '../text/patterns.js';
-import { countContentSentences } from './markTopicOpenings.js';
-import { matchStandingAgenda } from './matchStandingAgenda.js';
-import { mergeResumedTopics } from './mergeResumedTopics.js';
-import { isPreamble, isSmallTalk } from './smallTalk.js';
-import { splitPassages } from './splitPassages.js';
-import { writeHeading } from './writeHeading.js';
 import { writeReport } from '../reports/writeReport.js';
-import { writeSubjectList } from '../reports/writeSubjectList.js';
+import { hasCue } from '../text/patterns.js';
+import { isExplicitStart } from './announcements.js';
+import { groupPassages } from './groupPassages.js';
+import { getHeadingKey } from './headings/headingText.js';
+import { writeHeading } from './headings/writeHeading.js';
+import { matchStandingAgenda } from './headings/matchStandingAgenda.js';
+import { refileLines } from './refileLines.js';
+import { selectLines } from './selectLines.js';
+import { isSmallTalk, trimSmallTalk } from './smallTalk.js';
+import { scoreStarts, splitPassages } from './splitPassages.js';
 
-// A heading comes from a topic's first mention, and not from a return after a longer gap.
-const MAX_GAP_LENGTH = 10;
-const MIN_TOPIC_CONTENT_COUNT = 4;
-const MIN_SUBJECT_CONTENT_COUNT = 3;
+const hasLine = (sentences, lines) => selectLines(lines, sentences).length > 0;
 
-function describePassage(sentences, lines, context) {
-  const ownLines = lines.filter((line) => sentences.includes(line.sentences[0]));
-  const firstMention = sentences.filter(
-    ({ index }, position) => index - position - sentences[0].index <= MAX_GAP_LENGTH,
-  );
-  const isCommanded = hasCue(sentences[0], 'topicCommand');
-  const passage = {
-    sentences,
-    ...writeHeading(
-      firstMention.some(({ phrases }) => phrases.length > 0) ? firstMention : sentences,
-      context,
-    ),
-    isRequired: isCommanded || ownLines.length > 0,
-  };
-  const updateCount = ownLines.filter(({ kind }) => kind === 'update').length;
-  if (!isCommanded && updateCount > ownLines.length / 2)
-    return {
-      ...passage,
-      heading: context.language.lexicon.maps.wording.get('previousItems'),
-      headingTerms: [],
-      isAnnounced: true,
-      isReview: true,
-    };
-  const heading = matchStandingAgenda(passage, context);
-  return heading ? { ...passage, heading, isAnnounced: true } : passage;
-}
-
-function isPartOfHeading(terms, otherTerms) {
-  return (
-    terms.length > 0 && terms.every((term) => otherTerms.some((other) => other.startsWith(term)))
-  );
-}
-
-/** "Roof" and "Roof outlets" are one topic. "Flat 1" and "Flat 2" are two. */
-function isSameTopic(first, second) {
-  if (first.heading === second.heading) return true;
-  if (first.hasLabel || second.hasLabel) return false;
-  return (
-    isPartOfHeading(first.headingTerms, second.headingTerms) ||
-    isPartOfHeading(second.headingTerms, first.headingTerms)
-  );
-}
-
-/** A brief passage that nobody announced is not an agenda item of its own. */
-function isDigression({ isAnnounced, subjects, sentences }) {
-  const minCount = subjects.length > 0 ? MIN_SUBJECT_CONTENT_COUNT : MIN_TOPIC_CONTENT_COUNT;
-  return !isAnnounced && countContentSentences(sentences) < minCount;
-}
-
-function addPassage(topic, { sentences, isRequired }) {
-  topic.sentences = [...topic.sentences, ...sentences].sort(
-    (first, second) => first.index - second.index,
-  );
-  topic.isRequired ||= isRequired;
-}
-
-/** Joins a passage to the earlier topic that it returns to, and a digression to the topic it follows. */
-function groupPassages(passages, { sentences }) {
+/** Names each group of sentences. Groups that get the same heading are one topic. */
+function nameTopics(groups, lines, context) {
   const topics = [];
-  for (const passage of passages) {
-    const previous = sentences[passage.sentences[0].index - 1];
-    const topic =
-      topics.find((earlier) => isSameTopic(earlier, passage)) ??
-      topics.find(
-        (earlier) =>
-          isDigression(passage) && !earlier.isReview && earlier.sentences.includes(previous),
-      );
-    if (topic) addPassage(topic, passage);
-    else topics.push(passage);
+  for (const sentences of groups) {
+    const { kind, text } = writeHeading(sentences, selectLines(lines, sentences), context);
+    const heading =
+      (kind !== 'previousItems' && matchStandingAgenda(sentences, text, context)) || text;
+    const key = getHeadingKey(heading, context);
+    const earlier = topics.find((topic) => topic.key === key);
+    if (earlier) earlier.sentences.push(...trimSmallTalk(sentences));
+    else topics.push({ key, kind, heading, sentences: trimSmallTalk(sentences) });
   }
   return topics;
 }
 
-/** Files a task from the talk before the meeting under the first topic, and drops that talk. */
-function removePreamble([first, ...others], lines, context) {
-  if (others.length === 0 || first.isAnnounced || !isPreamble(first, context))
-    return first ? [first, ...others] : [];
-  const sentences = first.sentences.filter((sentence) =>
-    lines.some((line) => line.sentences[0] === sentence),
-  );
-  others[0].unreported = sentences;
-  addPassage(others[0], { ...first, sentences });
-  return others;
-}
-
-function writeBody({ sentences, unreported = [] }, lines, nextMeeting, context) {
-  const discussed = sentences.filter(
-    (sentence) => ![...unreported, ...nextMeeting.sentences].includes(sentence),
-  );
-  return writeReport(discussed, lines, context) || writeSubjectList(discussed, context);
-}
-
 /** Divides a meeting into agenda items, in the order of the standing agenda. Small talk is left out. */
-export function findTopics(lines, nextMeeting, context) {
-  const draftLines = lines.filter(isConfident);
-  const passages = mergeResumedTopics(splitPassages(draftLines, context), draftLines, context)
-    .map((sentences) => describePassage(sentences, draftLines, context))
-    .filter((passage) => !isSmallTalk(passage, context));
+export function findTopics(allLines, nextMeeting, context) {
+  const lines = allLines.filter(isConfident);
+  const startScores = scoreStarts(lines, context);
+  const passages = splitPassages(startScores, lines, context).filter(
+    (passage) =>
+      hasLine(passage, lines) ||
+      isExplicitStart(passage[0], context) ||
+      !isSmallTalk(passage, context),
+  );
+  const topics = nameTopics(groupPassages(passages, startScores, context), lines, context);
   const agenda = context.meeting.standingAgenda ?? [];
   const getAgendaIndex = ({ heading }) =>
     agenda.includes(heading) ? agenda.indexOf(heading) : agenda.length;
-  return groupPassages(removePreamble(passages, draftLines, context), context)
-    .map((topic) => ({ ...topic, body: writeBody(topic, draftLines, nextMeeting, context) }))
-    .filter(({ body, isRequired }) => body || isRequired)
+  return refileLines(topics, lines, context)
+    .map(({ heading, sentences }) => {
+      const discussed = sentences.filter((sentence) => !nextMeeting.sentences.includes(sentence));
+      return { heading, sentences, body: writeReport(discussed, lines, context) };
+    })
+    .filter(
+      ({ body, sentences }) =>
+        body ||
+        hasLine(sentences, lines) ||
+        sentences.some((sentence) => hasCue(sentence, 'topicCommand')),
+    )
     .sort((first, second) => getAgendaIndex(first) - getAgendaIndex(second));
 }

@@ -1,79 +1,64 @@
-import { getProbability, LIKELY_PROBABILITY } from '../classifier/labels.js';
-import { sumBy } from '../text/collections.js';
+import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
+import { findBest, sumBy, weighFeatures } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
+import { describeLabels, describeSentence, prefixFeatures } from './describeSentence.js';
 import { countContentSentences } from './markTopicOpenings.js';
-import { hasVocabularyCue } from './vocabulary.js';
+import { selectLines } from './selectLines.js';
 
 const MAX_CHAT_SHARE = 0.6;
-const MAX_OFF_SITE_CHAT_SHARE = 0.25;
-const MAX_PREAMBLE_LENGTH = 20;
-const LOOKAHEAD = 3;
-const MAX_FOLLOWING_CHAT_COUNT = 1.5;
+const MAX_OFF_SITE_CHAT_SHARE = 0.4;
+const MAX_SMALL_TALK_CONTENT_COUNT = 4;
+const MAX_PREAMBLE_LENGTH = 40;
+// Of the meeting's content, so that a short recording does not lose its only facts.
 const MAX_PREAMBLE_SHARE = 0.15;
-const MIN_PREAMBLE_CHAT_SHARE = 0.3;
-const MAX_ON_TOPIC_CHAT_PROBABILITY = 0.4;
+const LOOKAHEAD = 4;
 
-function isOnTopic(sentence, context) {
-  const next = context.sentences[sentence.index + 1];
-  if (hasCue(sentence, 'topicCommand', 'standardHeading', 'review')) return true;
-  if (
-    sentence.nounTerms.length === 0 ||
-    getProbability(sentence, 'chat') > MAX_ON_TOPIC_CHAT_PROBABILITY
-  )
-    return false;
-  const following = context.sentences.slice(sentence.index + 1, sentence.index + 1 + LOOKAHEAD);
-  const isFollowedByChat =
-    sumBy(following, (other) => getProbability(other, 'chat')) > MAX_FOLLOWING_CHAT_COUNT;
-  if (sentence.opensTopic)
-    return !isFollowedByChat || getProbability(next, 'chat') < LIKELY_PROBABILITY;
-  return !isFollowedByChat && (sentence.siteNounCount > 0 || !context.isAboutSite);
-}
+const isAboutWorks = ({ siteNounCount }) => siteNounCount > 0;
 
-/** Whether a sentence calls the meeting to order, so that what came before only sounded like business. */
-function isCallToOrder(sentence, context) {
-  const before = context.sentences.slice(0, sentence.index);
-  const chatShare = measureChatShare(before);
-  const isCall =
-    sentence.opensTopic ||
-    hasCue(sentence, 'review') ||
-    hasVocabularyCue(sentence.tokens, 'meetingTitle', context);
-  return (
-    isCall &&
-    getProbability(sentence, 'next') < LIKELY_PROBABILITY &&
-    chatShare > MIN_PREAMBLE_CHAT_SHARE
-  );
+/** Lists `{ index, features }` for each of `sentences` with which the first topic may start. */
+export function listFirstStarts(sentences, startScores, lines, context) {
+  const maxContentCount = Math.max(0.5, MAX_PREAMBLE_SHARE * countContentSentences(sentences));
+  const opening = sentences.slice(0, MAX_PREAMBLE_LENGTH);
+  return opening.flatMap((sentence, position) => {
+    const skipped = opening.slice(0, position);
+    const skippedLines = selectLines(lines, skipped);
+    const skipsBusiness =
+      countContentSentences(skipped) > maxContentCount ||
+      skippedLines.some(({ kind }) => kind === 'update') ||
+      skipped.some((other) => hasCue(other, 'topicCommand', 'standardHeading'));
+    if (skipsBusiness) return [];
+    const following = sentences.slice(position + 1, position + 1 + LOOKAHEAD);
+    const features = {
+      startScore: startScores[sentence.index] / 2,
+      skipsNothing: position === 0,
+      skippedContentCount: countContentSentences(skipped),
+      skippedWorksCount: countContentSentences(skipped.filter(isAboutWorks)),
+      skippedAnnouncementCount: sumBy(skipped, (other) => getProbability(other, 'topic')),
+      skippedLineCount: skippedLines.length,
+      ...prefixFeatures('own', describeSentence(sentence, context)),
+      ...prefixFeatures('later', describeLabels(following)),
+    };
+    return { index: sentence.index, features };
+  });
 }
 
 /** The index of the sentence that ends the greetings and small talk at the start of a meeting. */
-export function findPreambleEnd(lines, context) {
-  const firstLineIndex = Math.min(...lines.map((line) => line.sentences[0].index));
-  const preamble = context.sentences.slice(0, Math.min(MAX_PREAMBLE_LENGTH, firstLineIndex + 1));
-  const firstIndex = preamble.find((sentence) => isOnTopic(sentence, context))?.index ?? 0;
-  const call = preamble
-    .slice(firstIndex, Math.floor(MAX_PREAMBLE_SHARE * context.sentences.length))
-    .find((sentence) => isCallToOrder(sentence, context));
-  return call?.index ?? firstIndex;
+export function findPreambleEnd(startScores, lines, context) {
+  const starts = listFirstStarts(context.sentences, startScores, lines, context);
+  return findBest(starts, ({ features }) => weighFeatures(features, context.weights.firstTopic))
+    ?.index;
 }
 
-function measureChatShare(sentences) {
-  return sumBy(sentences, (sentence) => getProbability(sentence, 'chat')) / sentences.length;
+/** Removes the small talk, and the fixing of the next meeting, from the end of a passage. */
+export function trimSmallTalk(passage) {
+  const lastIndex = passage.findLastIndex((sentence) => !hasLikelyLabel(sentence, 'chat', 'next'));
+  return passage.slice(0, Math.max(0, lastIndex) + 1);
 }
 
-/** Whether a passage is the talk before the meeting is called to order. */
-export function isPreamble({ sentences }, context) {
-  const next = context.sentences[sentences.at(-1).index + 1];
-  return (
-    next?.index <= Math.min(MAX_PREAMBLE_LENGTH, MAX_PREAMBLE_SHARE * context.sentences.length) &&
-    isCallToOrder(next, context)
-  );
-}
-
-export function isSmallTalk({ sentences, isRequired }, { isAboutSite, spontaneity }) {
-  if (isRequired || hasCue(sentences[0], 'standardHeading')) return false;
-  const spoken = sentences.filter(({ terms }) => terms.length > 0);
-  const isOffSite =
-    isAboutSite &&
-    countContentSentences(spoken.filter(({ siteNounCount }) => siteNounCount > 0)) < 1;
-  const chatShare = measureChatShare(spoken);
-  return chatShare > (isOffSite && spontaneity === 0 ? MAX_OFF_SITE_CHAT_SHARE : MAX_CHAT_SHARE);
+export function isSmallTalk(passage, { isAboutSite }) {
+  if (countContentSentences(passage) > MAX_SMALL_TALK_CONTENT_COUNT) return false;
+  const spoken = passage.filter(({ terms }) => terms.length > 0);
+  const isOffSite = isAboutSite && countContentSentences(spoken.filter(isAboutWorks)) < 1;
+  const chatCount = sumBy(spoken, (sentence) => getProbability(sentence, 'chat', 'next'));
+  return chatCount > spoken.length * (isOffSite ? MAX_OFF_SITE_CHAT_SHARE : MAX_CHAT_SHARE);
 }

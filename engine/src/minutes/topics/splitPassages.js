@@ -1,103 +1,60 @@
-import { compareByPosition } from '../lines/confidence.js';
-import { sortByDescending, weighFeatures } from '../text/collections.js';
+import { weighFeatures } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { splitBefore } from '../text/tokens.js';
-import { describeBoundaries, REVIEW_GAP_LENGTH } from './describeBoundaries.js';
+import { isExplicitStart, isPlainAnnouncement } from './announcements.js';
+import { describeBoundaries } from './describeBoundaries.js';
 import { findPreambleEnd } from './smallTalk.js';
 
-// Log-odds of a topic's start: a logistic regression on labelled meetings, rounded.
-const BOUNDARY_WEIGHTS = {
-  bias: -2.1,
-  topicProbability: 1.6,
-  opensTopic: 1.4,
-  hasLead: 0.6,
-  responseProbability: -2.5,
-  isAnswer: -1.9,
-  startsWithAnaphor: -1.9,
-  resumesTopic: -1.2,
-  isNearEnd: -1.4,
-  similarity: -1.7,
-  termOverlap: -1.4,
-  introducesSubject: 0.4,
-  isWithinLine: -0.7,
-  followsLine: 0.4,
-  precedesCorrection: -1.2,
-  startsReview: 0.5,
-  isWithinReview: -3.1,
-  endsReview: 0.4,
-  // The weights below are heuristic, and were not fitted.
-  raisesSubject: 1.5,
-  spontaneity: -1.6,
-  speakerShift: 5,
-  hasHandoverCue: 3,
-};
-const MIN_SCORE = -2.2;
-const LENGTH_WEIGHT = 2;
-const MAX_LENGTH_PENALTY = 3;
-const MONOLOGUE_LENGTH_FACTOR = 0.6;
+// Both were chosen by cross-validation. The bonus is needed as a start's probability is spread
+// over neighbouring sentences.
+const START_BONUS = 2.1;
+const LENGTH_WEIGHT = 1.3;
+// A meeting of 100 sentences has topics of about 16, and one of 900 sentences of about 75.
+const LENGTH_FACTOR = 0.65;
+const LENGTH_EXPONENT = 0.7;
+const MAX_TYPICAL_LENGTH = 80;
+const MAX_PASSAGE_LENGTH = 400;
 
-/** Whether a sentence names its agenda item outright: "Next item: roof", "Deliveries". */
-export function isExplicitStart(sentence) {
-  return sentence.opensTopic && hasCue(sentence, 'topicCommand', 'standardHeading');
+export function getTypicalLength({ sentences }) {
+  return Math.min(MAX_TYPICAL_LENGTH, LENGTH_FACTOR * sentences.length ** LENGTH_EXPONENT);
 }
 
-/** The length in sentences below which a passage needs a clearer start. It grows with the meeting. */
-function getReferenceLength({ sentences, isMonologue }) {
-  const factor = isMonologue ? MONOLOGUE_LENGTH_FACTOR : 1;
-  return factor * Math.sqrt(sentences.length);
-}
-
-/** The indexes at which each run of reports on earlier open items starts and ends. */
-function listReviewBoundaries(lines, { sentences }) {
-  const ordered = lines.toSorted(compareByPosition);
-  const runs = splitBefore(ordered, (line, index) => {
-    const previous = ordered[index - 1];
-    const gapLength = line.sentences[0].index - previous.sentences.at(-1).index;
-    return line.kind !== previous.kind || gapLength > REVIEW_GAP_LENGTH;
+/** For each sentence, the log-odds that a topic starts with it. */
+export function scoreStarts(lines, context) {
+  return describeBoundaries(lines, context).map((features, index) => {
+    const score = weighFeatures(features, context.weights.topicStarts);
+    // The corpus has few topics as brief as a dictated one, so the model underrates their starts.
+    const isAnnounced = isPlainAnnouncement(context.sentences[index]) && !features['starts update'];
+    return isAnnounced ? Math.max(score, 0) : score;
   });
-  return runs
-    .filter((run) => run.length > 1 && run[0].kind === 'update')
-    .flatMap((run) => {
-      const start = run[0].sentences[0].index;
-      const leadIn = sentences.slice(Math.max(0, start - 2), start + 1);
-      const last = run.at(-1).sentences.at(-1);
-      const next = sentences
-        .slice(last.index + 1, last.index + 1 + REVIEW_GAP_LENGTH)
-        .find((sentence) => sentence.opensSubtopic);
-      return [
-        (leadIn.find(({ opensTopic }) => opensTopic) ?? sentences[start]).index,
-        next?.index ?? [],
-      ].flat();
-    });
 }
 
-/** Splits a meeting into passages, at the clearest changes of subject first. */
-export function splitPassages(lines, context) {
-  const { sentences } = context;
-  const referenceLength = getReferenceLength(context);
-  const firstIndex = findPreambleEnd(lines, context);
-  const starts = new Set([
-    firstIndex,
-    ...sentences.filter(isExplicitStart).map(({ index }) => index),
-    ...listReviewBoundaries(lines, context),
-  ]);
-  const candidates = describeBoundaries(lines, context)
-    .filter(({ sentence }) => sentence.index > firstIndex)
-    .map(({ sentence, features }) => ({
-      sentence,
-      score: weighFeatures(features, BOUNDARY_WEIGHTS),
-    }));
-  for (const { sentence, score } of sortByDescending(candidates, (candidate) => candidate.score)) {
-    const start = Math.max(...[...starts].filter((index) => index <= sentence.index));
-    const end = Math.min(...[...starts, sentences.length].filter((index) => index > start));
-    // After a "next item" command, only an announcement starts another passage.
-    if (hasCue(sentences[start], 'topicCommand') && !sentence.opensTopic) continue;
-    const length = Math.min(sentence.index - start, end - sentence.index);
-    const penalty = Math.min(
-      LENGTH_WEIGHT * Math.log(referenceLength / length),
-      MAX_LENGTH_PENALTY,
-    );
-    if (score - penalty > MIN_SCORE) starts.add(sentence.index);
+/** Finds, by dynamic programming, the cuts with the best sum of start scores and length scores. */
+function splitSection(sentences, startScores, typicalLength) {
+  // After a "next item" command, only an announcement starts another passage.
+  const isCommanded = hasCue(sentences[0], 'topicCommand');
+  const scores = sentences.map(({ index, opensTopic }) =>
+    isCommanded && !opensTopic ? -Infinity : startScores[index] + START_BONUS,
+  );
+  const paths = [{ score: 0 }];
+  for (let end = 1; end <= sentences.length; end++) {
+    paths[end] = { score: -Infinity, start: 0 };
+    for (let start = Math.max(0, end - MAX_PASSAGE_LENGTH); start < end; start++) {
+      const lengthPenalty = LENGTH_WEIGHT * Math.log((end - start) / typicalLength) ** 2;
+      const score = paths[start].score + scores[start] - lengthPenalty;
+      if (score > paths[end].score) paths[end] = { score, start };
+    }
   }
-  return splitBefore(sentences.slice(firstIndex), ({ index }) => starts.has(index));
+  const passages = [];
+  for (let end = sentences.length; end > 0; end = paths[end].start)
+    passages.unshift(sentences.slice(paths[end].start, end));
+  return passages;
+}
+
+/** Splits the talk after the opening small talk into passages, each a list of sentences. */
+export function splitPassages(startScores, lines, context) {
+  const sentences = context.sentences.slice(findPreambleEnd(startScores, lines, context));
+  return splitBefore(sentences, (sentence) => isExplicitStart(sentence, context)).flatMap(
+    (section) => splitSection(section, startScores, getTypicalLength(context)),
+  );
 }

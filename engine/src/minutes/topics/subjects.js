@@ -18,8 +18,8 @@ function findCompoundSubject(stem, subjectsByKeyword) {
 
 /** The trades and building elements that `tokens` mention, once for each mention. */
 export function listSubjects(tokens, context) {
-  if (!context.isAboutSite) return [];
-  const { subjectsByKeyword, hasCompounds, toKey } = getVocabulary(context);
+  const { siteSubjects, generalSubjects, hasCompounds, toKey } = getVocabulary(context);
+  const subjectsByKeyword = context.isAboutSite ? siteSubjects : generalSubjects;
   return tokens.flatMap((token, index) => {
     if (token.party) return [];
     if (hasCompounds) {
@@ -45,10 +45,14 @@ export function getSubjects(sentence, context) {
   return subjectsBySentence.get(sentence);
 }
 
-function weighKeys(sentences, listKeys) {
+/** The probability that a sentence is neither small talk nor about the next meeting. */
+export const getRelevance = (sentence) => 1 - getProbability(sentence, 'chat', 'next');
+
+/** Maps each key that `listKeys` gives for a sentence to the summed relevance of its sentences. */
+export function weighKeys(sentences, listKeys) {
   const weights = new Map();
   for (const sentence of sentences) {
-    const weight = 1 - getProbability(sentence, 'chat', 'next');
+    const weight = getRelevance(sentence);
     for (const key of listKeys(sentence)) weights.set(key, (weights.get(key) ?? 0) + weight);
   }
   return weights;

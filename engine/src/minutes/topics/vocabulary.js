@@ -1,3 +1,4 @@
+import { listCompoundHeads } from '../languages/createClassLookup.js';
 import { readLexicon } from '../languages/readLexicon.js';
 import { findMatches } from '../text/patterns.js';
 
@@ -11,16 +12,19 @@ function readVocabulary(languageCode, { stemWord }) {
   // German ones keep "-ung", which tells "Gründung" from "Grund".
   const toKey = (word) =>
     isGerman ? stemWord(word.replace(/ung(?:en)?$/, 'ungs')) : word.replace('_', ' ');
-  const entries = [...lexicon.maps.subject].flatMap(([subject, keywords]) =>
-    keywords.split(' ').map((keyword) => [toKey(keyword), subject]),
-  );
+  const listEntries = (keywordsBySubject) =>
+    [...keywordsBySubject].flatMap(([subject, keywords]) =>
+      keywords.split(' ').map((keyword) => [toKey(keyword), subject]),
+    );
+  const generalEntries = listEntries(lexicon.maps.generalSubject);
   return {
     ...lexicon,
     toKey,
-    subjectsByKeyword: new Map(entries),
+    agendaNounKeys: new Set([...lexicon.words.agendaNoun].map(toKey)),
+    generalSubjects: new Map(generalEntries),
+    siteSubjects: new Map([...generalEntries, ...listEntries(lexicon.maps.siteSubject)]),
     hasCompounds: isGerman,
     capitalizesNouns: isGerman,
-    hasInversion: isGerman,
   };
 }
 
@@ -31,8 +35,18 @@ export function getVocabulary({ meeting, language }) {
   return vocabularies.get(meeting.language);
 }
 
-export function hasVocabularyCue(tokens, cueName, context) {
+export function isAgendaNoun({ lemma, norm }, context) {
+  const { agendaNounKeys, hasCompounds, toKey } = getVocabulary(context);
+  const keys = hasCompounds ? listCompoundHeads(toKey(norm)) : [lemma, norm];
+  return keys.some((key) => agendaNounKeys.has(key));
+}
+
+export function listVocabularyCues(tokens, context) {
   if (!cuesByTokens.has(tokens))
     cuesByTokens.set(tokens, findMatches(tokens, getVocabulary(context).cues));
-  return cuesByTokens.get(tokens).some(({ name }) => name === cueName);
+  return cuesByTokens.get(tokens);
+}
+
+export function hasVocabularyCue(tokens, cueName, context) {
+  return listVocabularyCues(tokens, context).some(({ name }) => name === cueName);
 }

@@ -1,0 +1,24 @@
+import { hasCue } from '../text/patterns.js';
+import { countWords } from '../text/tokens.js';
+import { hasVocabularyCue } from './vocabulary.js';
+
+const MAX_ANNOUNCEMENT_WORDS = 6;
+
+/** Whether a sentence names its agenda item outright: "Next item: roof", "Deliveries". */
+export function isExplicitStart(sentence, context) {
+  return (
+    (sentence.opensTopic && hasCue(sentence, 'topicCommand', 'standardHeading')) ||
+    hasVocabularyCue(sentence.tokens, 'otherBusinessItem', context)
+  );
+}
+
+/** Whether a sentence does nothing but turn to a subject or place: "Back to the roof", "Plot 8". */
+export function isPlainAnnouncement(sentence) {
+  return (
+    sentence.opensTopic &&
+    hasCue(sentence, 'topicLead', 'placeHeading') &&
+    !sentence.isQuestion &&
+    sentence.phrases.length > 0 &&
+    countWords(sentence.tokens) <= MAX_ANNOUNCEMENT_WORDS
+  );
+}

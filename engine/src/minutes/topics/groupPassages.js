@@ -1,0 +1,75 @@
+import { findBest, weighFeatures } from '../text/collections.js';
+import { hasCue } from '../text/patterns.js';
+import { getCoverage } from '../text/terms.js';
+import { isExplicitStart, isPlainAnnouncement } from './announcements.js';
+import { describeLabels, prefixFeatures } from './describeSentence.js';
+import { countContentSentences } from './markTopicOpenings.js';
+import { getTypicalLength } from './splitPassages.js';
+import { createProfile, measureSimilarity } from './subjects.js';
+import { hasVocabularyCue } from './vocabulary.js';
+
+const OPENING_LENGTH = 3;
+// Cosines are small, and the penalty on large weights would otherwise mute them.
+const SIMILARITY_SCALE = 3;
+
+function hasReturnCue(sentence, context) {
+  return (
+    hasCue(sentence, 'interruption', 'reversal', 'correction') ||
+    hasVocabularyCue(sentence.tokens, 'returning', context)
+  );
+}
+
+/**
+ * Lists `{ group, features }` for each of the earlier `groups` of sentences that `passage` may
+ * continue or return to, and one choice without a group, for a new topic.
+ */
+export function listGroupChoices(passage, groups, startScores, context) {
+  const [{ index }] = passage;
+  const opening = passage.slice(0, OPENING_LENGTH);
+  const [profile, openingProfile] = [passage, opening].map((part) => createProfile(part, context));
+  const openingTerms = opening.flatMap(({ nounTerms }) => nounTerms);
+  const measureLength = (count) => Math.log((1 + count) / getTypicalLength(context));
+  const passageFeatures = {
+    bias: 1,
+    startScore: startScores[index] / 2,
+    contentLength: measureLength(countContentSentences(passage)),
+    isLast: passage.at(-1) === context.sentences.at(-1),
+    spontaneity: context.spontaneity,
+    ...describeLabels(opening),
+    hasReturnCue: opening.some((sentence) => hasReturnCue(sentence, context)),
+  };
+  const choices = groups.flatMap((group) => {
+    const groupProfile = createProfile(group, context);
+    const overlap = {
+      similarity: SIMILARITY_SCALE * measureSimilarity(profile, groupProfile),
+      openingSimilarity: SIMILARITY_SCALE * measureSimilarity(openingProfile, groupProfile),
+      announcementSimilarity:
+        SIMILARITY_SCALE *
+        measureSimilarity(openingProfile, createProfile(group.slice(0, OPENING_LENGTH), context)),
+      openingCoverage: getCoverage(openingTerms, [...groupProfile.keys()]),
+    };
+    const relation = group.at(-1).index === index - 1 ? 'continues' : 'returns';
+    if (relation === 'returns' && overlap.similarity === 0) return [];
+    const features = { ...passageFeatures, ...overlap, groupLength: measureLength(group.length) };
+    return { group, features: { ...overlap, ...prefixFeatures(relation, features) } };
+  });
+  return [{ features: {} }, ...choices];
+}
+
+/** Joins each passage to the earlier one that it continues or returns to, if any. */
+export function groupPassages(passages, startScores, context) {
+  const groups = [];
+  for (const passage of passages) {
+    const [opening] = passage;
+    const isNewTopic =
+      isExplicitStart(opening, context) ||
+      (isPlainAnnouncement(opening) && !hasReturnCue(opening, context));
+    const { group } = findBest(
+      listGroupChoices(passage, isNewTopic ? [] : groups, startScores, context),
+      ({ features }) => weighFeatures(features, context.weights.topicReturns),
+    );
+    if (group) group.push(...passage);
+    else groups.push([...passage]);
+  }
+  return groups;
+}

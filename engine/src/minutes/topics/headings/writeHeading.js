@@ -1,0 +1,29 @@
+import { getVocabulary, hasVocabularyCue } from '../vocabulary.js';
+import { formatHeading } from './headingText.js';
+import { listHeadings } from './listHeadings.js';
+import { readSpokenHeading } from './readSpokenHeading.js';
+import { selectHeading } from './selectHeading.js';
+
+/** Whether a topic goes through several earlier items, or holds little else than one. */
+function isReview(sentences, lines) {
+  const updates = lines.filter(({ kind }) => kind === 'update');
+  if (updates.length > 1) return updates.length >= lines.length / 2;
+  return lines.length === 1 && updates[0]?.sentences.length >= sentences.length / 2;
+}
+
+/** Returns `{ kind, text }` for the heading of a topic's `sentences`, in which `lines` were spoken. */
+export function writeHeading(sentences, lines, context) {
+  const createStandard = (kind) => ({ kind, text: getVocabulary(context).maps.wording.get(kind) });
+  const spokenTokens = readSpokenHeading(sentences, context);
+  if (spokenTokens) return { kind: 'spoken', text: formatHeading(spokenTokens, context) };
+  if (hasVocabularyCue(sentences[0].tokens, 'otherBusinessItem', context))
+    return createStandard('otherBusiness');
+  if (isReview(sentences, lines)) return createStandard('previousItems');
+  const headings = listHeadings(sentences, lines, context);
+  // Where no phrase or subject is credible, a familiar noun says more than a standard heading.
+  const hasCredibleMatter = headings.some(({ isCredible, subjects }) => isCredible && subjects);
+  const choices = headings.filter(
+    ({ isCredible, isFamiliar }) => isCredible || (isFamiliar && !hasCredibleMatter),
+  );
+  return choices.length > 0 ? selectHeading(choices, context) : createStandard('general');
+}
