@@ -109,3 +109,14 @@ test('a decision that is taken back without naming it counts in its last form', 
   ]);
   expect(listTexts(draft)).toEqual(['The generator goes in the yard']);
 });
+
+test('a decision that is repeated with another figure has the last one', async () => {
+  const draft = await draftDialogue([
+    "A: So the ramp will be 1200 wide, that's decided.",
+    'A: Moving on to the car park.',
+    'C: The kerbs are laid along the north edge.',
+    'B: Sorry, two wheelchairs have to pass on that ramp.',
+    "A: Then the ramp will be 1800 wide, that's final.",
+  ]);
+  expect(listTexts(draft)).toEqual(['The ramp will be 1800 wide']);
+});

@@ -1,4 +1,5 @@
 import { getProbability, hasLikelyLabel, TASK_LABELS } from '../classifier/labels.js';
+import { listFollowing, listPreceding } from '../lines/sentenceFeatures.js';
 import { getMaximum, listUnique, sumBy } from '../text/collections.js';
 import { countSharedTerms } from '../text/terms.js';
 import {
@@ -51,10 +52,8 @@ function describeUnanswered(statement) {
 
 /** The features that show whether an exchange settled something. */
 export function describeExchange({ statement, link }, { sentences, isMonologue, isAboutSite }) {
-  const { index } = statement;
-  const before = sentences.slice(Math.max(0, index - WIDE_WINDOW), index);
-  const after = sentences.slice(index + 1, index + 1 + WIDE_WINDOW);
-  const end = (link?.reply ?? statement).index + 1;
+  const before = listPreceding(statement, WIDE_WINDOW, sentences);
+  const after = listFollowing(statement, WIDE_WINDOW, sentences);
   return joinFeatures({
     meeting: { bias: 3, isMonologue, isAboutSite },
     statement: describeSentence(statement, sentences),
@@ -69,7 +68,7 @@ export function describeExchange({ statement, link }, { sentences, isMonologue, 
     justBefore: describePassage(before.slice(-NEAR_WINDOW)),
     justAfter: describePassage(after.slice(0, NEAR_WINDOW)),
     after: describePassage(after),
-    outcome: describePassage(sentences.slice(end, end + OUTCOME_WINDOW)),
+    outcome: describePassage(listFollowing(link?.reply ?? statement, OUTCOME_WINDOW, sentences)),
     ...(link
       ? { link: link.features, reply: describeSentence(link.reply, sentences) }
       : { unanswered: describeUnanswered(statement) }),

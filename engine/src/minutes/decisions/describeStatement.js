@@ -1,6 +1,5 @@
 import { getProbability } from '../classifier/labels.js';
 import { isPersonalPronoun } from '../compose/cleanTokens.js';
-import { MAX_LINE_WORDS } from '../compose/limitWords.js';
 import { toLogOdds } from '../lines/confidence.js';
 import { countSharedTerms, getCoverage, getNounTerms, getTerms } from '../text/terms.js';
 import { countWords, isDate, isVerb, isWord } from '../text/tokens.js';
@@ -8,6 +7,8 @@ import { describeGaps } from './describeQuality.js';
 import { joinFeatures } from './describeSentences.js';
 
 const ECHO_WINDOW = 6;
+const CONCISE_WORD_COUNT = 15;
+const EXCESS_WORD_UNIT = 6;
 const DECIDING_CUES = [
   'suggestion',
   'ruling',
@@ -67,7 +68,7 @@ export function describeStatement(wording, { statement, confidence }, context) {
       [form]: true,
       [`starts ${tokens[0].pos}`]: true,
       length: Math.log(countWords(tokens)),
-      excessLength: Math.max(0, countWords(tokens) / MAX_LINE_WORDS - 0.6) * 4,
+      excessLength: Math.max(0, countWords(tokens) - CONCISE_WORD_COUNT) / EXCESS_WORD_UNIT,
       nouns: Math.log1p(getNounTerms(tokens).length),
       echoes: Math.log1p(countSharedTerms(terms, nearbyTerms)),
       coverage: getCoverage(statement.terms, terms),

@@ -1,6 +1,7 @@
 import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
 import { listUnique } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
+import { changesFigure } from './changesFigure.js';
 import { composeDecision } from './composeDecision.js';
 import { groupExchanges } from './groupExchanges.js';
 import { estimateConfidence, scoreDecision } from './scoreDecision.js';
@@ -33,13 +34,24 @@ function takesAssent(likelier, { statement, link }) {
   );
 }
 
+/** After "fifty" was proposed and "sixty" decided, the proposal must not word the line. */
+function removeAmended(exchanges) {
+  const rulings = exchanges
+    .map(({ statement }) => statement)
+    .filter((statement) => hasLikelyLabel(statement, 'decide'));
+  return exchanges.filter(
+    ({ statement }) =>
+      !rulings.some((ruling) => ruling.index > statement.index && changesFigure(statement, ruling)),
+  );
+}
+
 /** Finds every candidate for a decision, each with its line and confidence. */
 export function findDecisions(usedSentences, context) {
   const candidates = scoreExchanges(context).filter(
     ({ statement }) => !usedSentences.has(statement),
   );
   return groupExchanges(candidates, context).flatMap((group, index, groups) => {
-    const exchanges = group.slice(0, MAX_WORDED_COUNT);
+    const exchanges = removeAmended(group).slice(0, MAX_WORDED_COUNT);
     const [head] = exchanges;
     if (groups.slice(0, index).some(([likelier]) => takesAssent(likelier, head))) return [];
     const line =

@@ -1,4 +1,5 @@
 import { hasLikelyLabel } from '../classifier/labels.js';
+import { listFollowing } from '../lines/sentenceFeatures.js';
 import { hasCue } from '../text/patterns.js';
 
 const VERDICT_WINDOW = 4;
@@ -18,9 +19,9 @@ export function isContested(statement, { sentences }) {
   const isDissent = (sentence) =>
     leavesOpen(sentence) ||
     (sentence.speaker !== statement.speaker && hasLikelyLabel(sentence, 'reject'));
-  const verdict = sentences
-    .slice(statement.index + 1, statement.index + 1 + VERDICT_WINDOW)
-    .find((sentence) => isAssent(sentence) || isDissent(sentence) || sentence.opensTopic);
+  const verdict = listFollowing(statement, VERDICT_WINDOW, sentences).find(
+    (sentence) => isAssent(sentence) || isDissent(sentence) || sentence.opensTopic,
+  );
   return (
     leavesOpen(statement) ||
     hasCue(statement, 'pastDecision') ||

@@ -1,5 +1,6 @@
 import { hasLikelyLabel } from '../classifier/labels.js';
 import { isConfident } from '../lines/confidence.js';
+import { listPreceding } from '../lines/sentenceFeatures.js';
 import { listUnique } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { countSharedTerms } from '../text/terms.js';
@@ -11,10 +12,9 @@ const isFirmDecision = (line) => line.kind === 'decision' && isConfident(line);
 
 /** The terms of a decision, and of the sentence that opened its topic shortly before. */
 function listOwnTerms(line, sentences) {
-  const { index } = line.sentences[0];
-  const opening = sentences
-    .slice(Math.max(0, index - LEAD_IN_LENGTH), index)
-    .findLast(({ opensTopic }) => opensTopic);
+  const opening = listPreceding(line.sentences[0], LEAD_IN_LENGTH, sentences).findLast(
+    ({ opensTopic }) => opensTopic,
+  );
   return listUnique(
     [line.terms, line.subjectTerms, line.spokenTerms, opening?.nounTerms ?? []].flat(),
   );

@@ -1,4 +1,5 @@
 import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
+import { listFollowing } from '../lines/sentenceFeatures.js';
 import { findBest, weighFeatures } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { countSharedTerms } from '../text/terms.js';
@@ -46,7 +47,7 @@ function describeLink(statement, reply, sentences) {
 
 /** The later sentences that could accept a statement, each as `{ reply, features }`. */
 export function listLinks(statement, { sentences }) {
-  const window = sentences.slice(statement.index + 1, statement.index + 1 + REPLY_WINDOW);
+  const window = listFollowing(statement, REPLY_WINDOW, sentences);
   // After a new topic or a "scrap that", assent is to something else.
   const end = window.findIndex(
     (sentence) =>

@@ -1,3 +1,4 @@
+import { changesFigure } from '../decisions/changesFigure.js';
 import { findBest } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { countSharedTerms, getCoverage } from '../text/terms.js';
@@ -28,6 +29,8 @@ function measureSimilarity(earlier, later, isRecap) {
 }
 
 function mergeDecisions(earlier, later) {
+  if (isConfident(later) && earlier.statement && changesFigure(earlier.statement, later.statement))
+    return later;
   if (!isConfident(earlier) && later.confidence > earlier.confidence) {
     const earlierSentences = earlier.confidence > MIN_CITED_CONFIDENCE ? earlier.sentences : [];
     return { ...later, sources: [...later.sources, ...earlierSentences] };
