@@ -30,18 +30,8 @@ export function DeleteAccountScreen() {
     if (!error) showInfo(t('account.delete.success'));
   }
 
-  const footer = (
-    <Button
-      label={t('account.delete.action')}
-      variant="danger"
-      disabled={!isConfirmed}
-      isLoading={isLoading}
-      onPress={handleDelete}
-    />
-  );
-
   return (
-    <Screen title={t('account.delete.title')} subtitle={email} footer={footer}>
+    <Screen title={t('account.delete.title')} subtitle={email}>
       <OfflineNotice message={t('account.delete.offline')} />
       <Text>{t('account.delete.message')}</Text>
       <RowGroup note={t('account.delete.note')}>
@@ -60,6 +50,13 @@ export function DeleteAccountScreen() {
         label={t('account.delete.confirmation')}
         value={isConfirmed}
         onValueChange={setIsConfirmed}
+      />
+      <Button
+        label={t('account.delete.action')}
+        variant="danger"
+        disabled={!isConfirmed}
+        isLoading={isLoading}
+        onPress={handleDelete}
       />
     </Screen>
   );
