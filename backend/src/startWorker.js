@@ -17,8 +17,9 @@ const BACKGROUND_CONCURRENCY = 3;
 /** Migrates the database and runs jobs. After `stop`, other workers resume from the checkpoints. */
 export async function startWorker({ settings }) {
   const { modelDirectory, ffmpegPath, engineConcurrency } = settings;
-  await installModels({ modelDirectory, tier: 'builtIn' });
+  const { failures } = await installModels({ modelDirectory, tier: 'builtIn' });
   const context = await openContext(settings);
+  for (const { message } of failures) context.logger.warn(message);
   const engine = await createEngine({ modelDirectory, ffmpegPath, concurrency: engineConcurrency });
   const audioCache = createAudioCache(context.storage);
   const sendDelivery = createDeliverySender(context);

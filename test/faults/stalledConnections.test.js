@@ -22,12 +22,12 @@ test('the API replaces its stalled database connections', async () => {
   await server.killAndRestartProcess('api');
   const guest = await createGuest(server);
   const getCredit = () => guest.sendRequest('GET', '/credit');
-  const occupyPool = () =>
+  const exhaustPool = () =>
     Promise.all(Array.from({ length: server.environment.DATABASE_POOL_SIZE }, getCredit));
-  await occupyPool();
+  await exhaustPool();
 
   server.databaseProxy.stallConnections();
-  await occupyPool();
+  await exhaustPool();
 
   expect((await getCredit()).status).toBe(200);
 });

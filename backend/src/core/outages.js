@@ -2,7 +2,7 @@
 const STORAGE_FULL_PATTERN = /^(ENOSPC|EDQUOT|53100)$/;
 const CONNECTION_CODE_PATTERN =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|EAI_AGAIN|08...|57P0.|53300)$/;
-// They fail with many codes, such as ENOENT for the Unix socket of a stopped PostgreSQL.
+// These system calls fail with many codes, such as ENOENT for the Unix socket of a stopped PostgreSQL.
 const CONNECTION_SYSCALLS = ['connect', 'getaddrinfo'];
 // The pg client gives these errors no code.
 const CONNECTION_MESSAGE_PATTERN =

@@ -18,7 +18,7 @@ function sendLeasedMail(context, delivery) {
 
 /** Returns `sendDelivery(deliveryId)`. */
 export function createDeliverySender(context) {
-  // Without these, each retry would mail the recipient again while the database's disk is full.
+  // Keeps a result until it is saved, so that a retry on a full database disk sends no second mail.
   const unsavedResults = new Map();
 
   return async function sendDelivery(deliveryId) {

@@ -44,7 +44,7 @@ async function runUntilEnded(context, options, stopRequest) {
   const runnerEnd = waitUntilEnded(runner);
   const startError = await getStartError(runner);
   if (!startError) await Promise.race([runnerEnd, stopRequest]);
-  // It rejects if the runner has stopped itself, and can hang as `runner.promise` does.
+  // `stop` rejects if the runner has stopped itself, and can hang as `runner.promise` does.
   runner.stop().catch((error) => context.logger.debug({ error }, 'runner.stop failed'));
   await runnerEnd;
   if (startError) throw startError;

@@ -2,7 +2,9 @@
 export function cacheByModel(loadModel) {
   const instances = new Map();
   return (model) => {
-    if (!instances.has(model.id)) instances.set(model.id, loadModel(model));
-    return instances.get(model.id);
+    // Moonshine keeps its id when its beam search is built, but then takes another input format.
+    const cacheKey = JSON.stringify([model.id, model.paths]);
+    if (!instances.has(cacheKey)) instances.set(cacheKey, loadModel(model));
+    return instances.get(cacheKey);
   };
 }

@@ -31,7 +31,7 @@ async function isInstalled(model, modelDirectory) {
 /**
  * Installs the built-in models, any that were copied into `modelDirectory`, and with tier
  * 'recommended' also those for `languages` (default: all). Returns `{ activeIds, failures }`.
- * Rejects only if a built-in model fails.
+ * Rejects only if a built-in model is not active afterwards.
  *
  * `onProgress` receives `{ modelId, step }`. The step is downloading (with `receivedBytes` and
  * `totalBytes`), unpacking, testing, building, active, or failed (with `message`).
@@ -72,10 +72,14 @@ export async function installModels({
       activeIds.push(model.id);
       reportProgress({ step: 'active' });
     } catch (error) {
-      const message = `Model ${model.id} was not installed: ${error.message}`;
+      // Moonshine is active although its beam search failed to build, as on a full disk.
+      const isActive = Boolean(await readActiveModel(model, modelDirectory));
+      if (isActive) activeIds.push(model.id);
+      const outcome = isActive ? 'runs without its beam search' : 'was not installed';
+      const message = `Model ${model.id} ${outcome}: ${error.message}`;
       if (error instanceof SourceUnreachableError) isReleaseReachable = false;
       reportProgress({ step: 'failed', message });
-      if (model.tier === 'builtIn') {
+      if (model.tier === 'builtIn' && !isActive) {
         const remedy = `Check access to npm, or copy ${model.source.fileName} into ${modelDirectory}`;
         throw new Error(`${message}. ${remedy}.`, { cause: error });
       }

@@ -3,8 +3,8 @@ import { SAMPLE_RATE } from '../audio/samples.js';
 import { recognizeClip } from './transcribeTurn.js';
 import { countWordErrors } from './wordErrors.js';
 
-// Both are within the range of speed and pitch by which people differ. The beam search's guesses
-// at another language often survive the smaller one.
+// Both are within the range of speed and pitch by which people differ. The beam search's output
+// for another language often stays the same at the smaller one.
 const RELIABILITY_STRETCH = 1.2;
 const CONFIRMATION_STRETCH = 1.1;
 

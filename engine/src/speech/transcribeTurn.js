@@ -3,11 +3,14 @@ import { isPlausibleText } from './isPlausibleText.js';
 import { prepareClip } from './prepareClip.js';
 
 const MIN_SPLIT_LENGTH = 4 * SAMPLE_RATE;
+// The beam search ignores case. One letter before the full stop is an abbreviation, as in "a.m.".
+const LOWER_CASE_SENTENCE_START = /(?<=\p{L}{2}[.?!] )\p{Ll}/gu;
 
 /** Returns the clip's text, or '' if that is implausible. */
 export async function recognizeClip(clip, decodeClip) {
   const text = await decodeClip(prepareClip(clip));
-  return isPlausibleText(text, clip.length / SAMPLE_RATE) ? text : '';
+  if (!isPlausibleText(text, clip.length / SAMPLE_RATE)) return '';
+  return text.replace(LOWER_CASE_SENTENCE_START, (letter) => letter.toUpperCase());
 }
 
 function splitSpan(samples, span) {

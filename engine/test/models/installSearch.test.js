@@ -1,4 +1,4 @@
-import { access, cp } from 'node:fs/promises';
+import { access, cp, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createEngine } from '../../src/index.js';
@@ -25,6 +25,20 @@ async function createEarlierInstallation() {
   return { modelDirectory };
 }
 
+async function startEngine(options) {
+  const engine = await createEngine({ ...options, concurrency: 1 });
+  onTestFinished(() => engine.close());
+  return engine;
+}
+
+async function transcribeGreeting(engine) {
+  const { transcript } = await engine.transcribeAudio({
+    parts: [{ path: await convertMeeting('start.wav', ['-t', '4.5']) }],
+    meeting: { language: 'en', attendees: [{ name: 'Gary Walcott' }] },
+  });
+  return transcript[0].text;
+}
+
 test('Moonshine of an earlier release gets its beam search with no download', async () => {
   const options = await createEarlierInstallation();
   await installModels(options);
@@ -39,11 +53,23 @@ test('Moonshine of an earlier release transcribes from a read-only directory', a
   access.mockRejectedValue(new Error('EROFS'));
   onTestFinished(() => access.mockReset());
   await installModels(options);
-  const engine = await createEngine({ ...options, concurrency: 1 });
-  onTestFinished(() => engine.close());
-  const { transcript } = await engine.transcribeAudio({
-    parts: [{ path: await convertMeeting('start.wav', ['-t', '4.5']) }],
-    meeting: { language: 'en' },
+  expect(await transcribeGreeting(await startEngine(options))).toContain('Good morning');
+});
+
+test('Moonshine stays active when a full disk prevents building its beam search', async () => {
+  const options = await createEarlierInstallation();
+  writeFile.mockRejectedValueOnce(new Error('ENOSPC'));
+  expect(await installModels(options)).toMatchObject({
+    activeIds: ['silero-v5', 'moonshine-tiny'],
+    failures: [{ message: expect.stringContaining('ENOSPC') }],
   });
-  expect(transcript[0].text).toContain('Good morning');
+});
+
+test('a running engine uses a beam search that was built after its first recording', async () => {
+  const options = await createEarlierInstallation();
+  const engine = await startEngine(options);
+  await transcribeGreeting(engine);
+  await installModels(options);
+  const expected = await transcribeGreeting(await startEngine(options));
+  expect(await transcribeGreeting(engine)).toBe(expected);
 });

@@ -22,6 +22,11 @@ test('a looping turn is decoded again in halves', async () => {
   expect(segments.map(({ text }) => text)).toEqual(['We need', 'the crane.']);
 });
 
+test('a sentence gets its capital, and the word after an abbreviation gets none', async () => {
+  const [{ text }] = await transcribeWithDecoder(3, async () => 'Good. we start at 9 a.m. today.');
+  expect(text).toBe('Good. We start at 9 a.m. today.');
+});
+
 test.each([LOOPING_TEXT, ''])(
   'a turn that always gives "%s" keeps its time and no text',
   async (text) => {

@@ -1,3 +1,4 @@
+import { mapValues } from '@chalkline/domain/collections';
 import { createLoop, onnx } from '../onnx/operators.js';
 import { createScalar, createTensor, INT64 } from '../onnx/tensors.js';
 import { EMPTY_CACHE, predictNextToken } from './decoder.js';
@@ -13,10 +14,6 @@ const EXCLUDED_LOG_PROBABILITY = -1e4;
 
 const isEndToken = (tokenIds) => onnx.Equal([tokenIds, [END_TOKEN_ID]]);
 
-function mapValues(object, mapValue) {
-  return Object.fromEntries(Object.entries(object).map(([name, value]) => [name, mapValue(value)]));
-}
-
 /**
  * A hypothesis may end only where the end is its likeliest token, since in noise one word would
  * otherwise outscore a long sentence. One that has ended repeats the end token at no cost.
@@ -25,11 +22,11 @@ function selectCandidates(logProbabilities, lastTokens) {
   const [topValues, topIds] = onnx.TopK([logProbabilities, [CANDIDATE_COUNT]], { outputCount: 2 });
   const hasEnded = isEndToken(lastTokens);
   const tokenIds = onnx.Where([hasEnded, [END_TOKEN_ID], topIds]);
-  const isRunnerUp = onnx.Greater([[...Array(CANDIDATE_COUNT).keys()], [0]]);
+  const isLowerRanked = onnx.Greater([[...Array(CANDIDATE_COUNT).keys()], [0]]);
   return {
     tokenIds,
     logProbabilities: onnx.Where([
-      onnx.And([isEndToken(tokenIds), isRunnerUp]),
+      onnx.And([isEndToken(tokenIds), isLowerRanked]),
       EXCLUDED_LOG_PROBABILITY,
       onnx.Where([hasEnded, 0, topValues]),
     ]),

@@ -38,7 +38,7 @@ const getOtherColumns = (tensor) => onnx.Slice([tensor, [1], [Number.MAX_SAFE_IN
 
 /**
  * Extends each of `hypotheses` [hypothesis, 1] by each of its `candidates` [hypothesis, candidate].
- * A hypothesis holds the `word` that is being spelt and those before it, and the `score` and
+ * A hypothesis holds its incomplete `word` and those before it, and the `score` and
  * `evidence` without that word. Returns the `extended` hypotheses, and the `totalScore` to rank by.
  */
 export function extendHypotheses(hypotheses, { tokenIds, logProbabilities }, languageModel) {
@@ -48,12 +48,13 @@ export function extendHypotheses(hypotheses, { tokenIds, logProbabilities }, lan
     mapTokens(tokenIds, BOOL, (token) => WORD_CONTINUATION.test(token)),
     onnx.Equal([word, '']),
   ]);
-  const choose = (ifContinued, ifEnded) => onnx.Where([continuesWord, ifContinued, ifEnded]);
+  const selectByWordEnd = (ifContinued, ifEnded) =>
+    onnx.Where([continuesWord, ifContinued, ifEnded]);
   const endedWord = onnx.StringConcat([word, ' ']);
   const text = {
-    word: choose(onnx.StringConcat([word, tokenText]), tokenText),
-    lastWord: choose(lastWord, endedWord),
-    lastTwoWords: choose(lastTwoWords, onnx.StringConcat([lastWord, endedWord])),
+    word: selectByWordEnd(onnx.StringConcat([word, tokenText]), tokenText),
+    lastWord: selectByWordEnd(lastWord, endedWord),
+    lastTwoWords: selectByWordEnd(lastTwoWords, onnx.StringConcat([lastWord, endedWord])),
   };
 
   // The first column scores the word in case it ends here, and the others each candidate's word.
@@ -68,8 +69,8 @@ export function extendHypotheses(hypotheses, { tokenIds, logProbabilities }, lan
   const tokenScore = onnx.Add([logProbabilities, mapTokens(tokenIds, FLOAT, getTokenScore)]);
   const extended = {
     ...text,
-    score: onnx.Sum([hypotheses.score, tokenScore, choose(0, getFirstColumn(score))]),
-    evidence: onnx.Add([hypotheses.evidence, choose(0, getFirstColumn(evidence))]),
+    score: onnx.Sum([hypotheses.score, tokenScore, selectByWordEnd(0, getFirstColumn(score))]),
+    evidence: onnx.Add([hypotheses.evidence, selectByWordEnd(0, getFirstColumn(evidence))]),
   };
   // The text is either site talk or not, so the evidence has no effect once it is far below 0.
   const siteScore = onnx.Softplus([onnx.Add([extended.evidence, getOtherColumns(evidence)])]);

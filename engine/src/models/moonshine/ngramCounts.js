@@ -1,6 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 
 const COUNTS_URL = new URL('./ngramCounts.tsv', import.meta.url);
+const MAX_NGRAM_LENGTH = 3;
 
 export const SENTENCE_END = '.';
 
@@ -14,12 +15,12 @@ export function splitWords(text) {
   return normalized.match(/'[a-z]*|[\p{L}\p{N}]+|[.,?]/gu) ?? [];
 }
 
-/** Counts the runs of one to three words within each of `wordLists`. Single trigrams are dropped. */
+/** Counts the n-grams within each of `wordLists`. Trigrams that occur once are dropped. */
 export function countNgrams(wordLists) {
   const counts = new Map();
   for (const words of wordLists) {
     for (let start = 0; start < words.length; start++) {
-      for (let end = start + 1; end <= Math.min(start + 3, words.length); end++) {
+      for (let end = start + 1; end <= Math.min(start + MAX_NGRAM_LENGTH, words.length); end++) {
         const ngram = words.slice(start, end).join(' ');
         counts.set(ngram, (counts.get(ngram) ?? 0) + 1);
       }
@@ -27,7 +28,7 @@ export function countNgrams(wordLists) {
   }
   return [...counts]
     .map(([ngram, count]) => ({ words: ngram.split(' '), count }))
-    .filter(({ words, count }) => words.length < 3 || count > 1);
+    .filter(({ words, count }) => words.length < MAX_NGRAM_LENGTH || count > 1);
 }
 
 export function writeNgramCounts(ngrams) {

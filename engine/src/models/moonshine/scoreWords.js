@@ -18,18 +18,18 @@ function lookUpKeys(table, defaultValue, keys) {
 }
 
 /** Looks up several tensors of keys with one node, since each node holds a copy of its table. */
-function lookUpTogether(table, defaultValue, keyTensors) {
+function lookUpKeyTensors(table, defaultValue, keyTensors) {
   const values = lookUpKeys(table, defaultValue, onnx.Concat(keyTensors, { axis: 0 }));
   return onnx.Split([values], { num_outputs: keyTensors.length, outputCount: keyTensors.length });
 }
 
-/** Numbers the distinct strings in order of appearance, so the `meetingKeys` get the lowest. */
+/** Unique indexes strings in order of appearance, so the `meetingKeys` get the lowest indexes. */
 function lookUpMeetingShare(word, meetingKeys) {
   const strings = onnx.Concat([meetingKeys, onnx.Reshape([word, [-1]])], { axis: 0 });
-  const [, , numbers] = onnx.Unique([strings], { sorted: 0, outputCount: 3 });
+  const [, , uniqueIndexes] = onnx.Unique([strings], { sorted: 0, outputCount: 3 });
   const keyCount = onnx.Shape([meetingKeys]);
-  const wordNumbers = onnx.Slice([numbers, keyCount, [Number.MAX_SAFE_INTEGER]]);
-  const isMeetingKey = onnx.Less([onnx.Reshape([wordNumbers, onnx.Shape([word])]), keyCount]);
+  const wordIndexes = onnx.Slice([uniqueIndexes, keyCount, [Number.MAX_SAFE_INTEGER]]);
+  const isMeetingKey = onnx.Less([onnx.Reshape([wordIndexes, onnx.Shape([word])]), keyCount]);
   return onnx.Where([isMeetingKey, MEETING_WORD_PROBABILITY, 0]);
 }
 
@@ -38,16 +38,16 @@ function weighLogRatio(weight, numerator, denominator) {
 }
 
 /**
- * Scores each whole or begun `word` after its `lastWord` and `lastTwoWords`. `score` is a penalty
- * for one that no list knows. `evidence` says how much likelier the word is in site talk, by its
+ * Scores each complete or incomplete `word` after its `lastWord` and `lastTwoWords`. `score` is a penalty
+ * for one outside the vocabulary. `evidence` says how much likelier the word is in site talk, by its
  * frequency and its context, than in general English. An empty word scores 0.
  */
 export function scoreWords({ word, lastWord, lastTwoWords }, languageModel) {
   const { general, site, backoff, meetingKeys } = languageModel;
   const contexts = [lastWord, lastTwoWords];
   const keys = [word, ...contexts.map((context) => onnx.StringConcat([context, word]))];
-  const [unigramShare, bigramShare, trigramShare] = lookUpTogether(site, 0, keys);
-  const [bigramBackoff, trigramBackoff] = lookUpTogether(backoff, 1, contexts);
+  const [unigramShare, bigramShare, trigramShare] = lookUpKeyTensors(site, 0, keys);
+  const [bigramBackoff, trigramBackoff] = lookUpKeyTensors(backoff, 1, contexts);
   const generalShare = lookUpKeys(general, 0, word);
   const meetingShare = lookUpMeetingShare(word, meetingKeys);
 

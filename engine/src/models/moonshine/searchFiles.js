@@ -2,13 +2,17 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+const SOURCE_DIRECTORY_URLS = [new URL('.', import.meta.url), new URL('../onnx/', import.meta.url)];
+
 let sourceHash;
 
-/** The files of this directory define the search, so a release that changes one builds it again. */
+/** Hashes the files that define the search, so that a release that changes one builds it again. */
 function computeSourceHash() {
   const hash = createHash('sha256');
-  for (const name of readdirSync(new URL('.', import.meta.url)).sort()) {
-    hash.update(readFileSync(new URL(name, import.meta.url)));
+  for (const directoryUrl of SOURCE_DIRECTORY_URLS) {
+    for (const fileName of readdirSync(directoryUrl).sort()) {
+      hash.update(readFileSync(new URL(fileName, directoryUrl)));
+    }
   }
   return hash.digest('hex').slice(0, 12);
 }
@@ -18,7 +22,7 @@ export function getSearchDirectory(modelDirectory) {
   return path.resolve(modelDirectory, `beam-search-${sourceHash}`);
 }
 
-/** Returns Moonshine's `description` with the graphs in `directory` for the released ones. */
+/** Returns Moonshine's `description` with the graphs in `directory` instead of the released ones. */
 export function describeSearch(description, directory) {
   const encoder = path.join(directory, 'search.onnx');
   const mergedDecoder = path.join(directory, 'replay.onnx');

@@ -5,6 +5,7 @@ export const KEY_LENGTH = 24;
 export const CHARACTER_COUNT = 0x250;
 // Every step of the search compares its candidates with all keys.
 const MAX_WORD_COUNT = 200;
+const ALPHABETIC_WORD = /^\p{L}{2,}$/u;
 
 const listCharacterCodes = (text) => [...text].map((character) => character.codePointAt(0));
 
@@ -22,21 +23,23 @@ function listMeetingTexts({ attendees, glossary, previousOpenItems, standingAgen
 
 function canEncodeWord(word) {
   const isLatin = listCharacterCodes(word).every((code) => code < CHARACTER_COUNT);
-  return isLatin && /^\p{L}{2,}$/u.test(word) && word.length < KEY_LENGTH;
+  return isLatin && ALPHABETIC_WORD.test(word) && word.length < KEY_LENGTH;
 }
 
-/** Lists the meeting's own words as the language model's keys: "a", "an", "ann" and "ann ". */
+/** Lists the language model's keys of `word`: "a", "an", "ann" and "ann ". */
+function listWordKeys(word) {
+  const prefixes = Array.from(word, (_, index) => word.slice(0, index + 1));
+  return [...prefixes, `${word} `];
+}
+
 export function listMeetingKeys(meeting) {
   const words = new Set(listMeetingTexts(meeting).flatMap((text) => splitWords(text.normalize())));
-  const keys = [...words]
-    .filter(canEncodeWord)
-    .slice(0, MAX_WORD_COUNT)
-    .flatMap((word) => Array.from(`${word} `, (_, index) => `${word} `.slice(0, index + 1)));
+  const keys = [...words].filter(canEncodeWord).slice(0, MAX_WORD_COUNT).flatMap(listWordKeys);
   return [...new Set(keys)];
 }
 
 /**
- * sherpa-onnx hands a graph nothing but samples, so the beam search gets `meetingKeys` in the same
+ * sherpa-onnx passes only samples to a graph, so the beam search gets `meetingKeys` in the same
  * array: the number of their character codes, the codes padded with zeros, and then the samples.
  */
 export function packSearchInput(samples, meetingKeys) {

@@ -21,7 +21,7 @@ export function createMoonshineTokens() {
   return TOKENS.map((token, tokenId) => `${encodeToken(token)} ${tokenId}\n`).join('');
 }
 
-/** Lists how far a lower-case `word` is spelt after each of its tokens, capitalized or not. */
+/** Lists the prefixes of a lower-case `word` that end at a token boundary, capitalized or not. */
 export function listTokenPrefixes(word) {
   const prefixes = new Set();
   for (const spelling of [word, word[0].toUpperCase() + word.slice(1)]) {
