@@ -90,17 +90,20 @@ export function classifySentence(sentence, previous, sections, context) {
   if (!cuedSection?.speech.isExceptional && isSuperseded(sentence, context)) return null;
   if (headedSection) return { section: headedSection, isHeaded: true };
   if (!cuedSection && isCoveredByLine(sentence, context)) return null;
-  if (sentence.isOtherDay && !cuedSection?.speech.isExceptional)
+  if (sentence.isOtherDay && !cuedSection?.speech.isExceptional) {
     return { section: findSection('isFallback') };
+  }
   const continuesPrevious =
     previous?.sentence.index === sentence.index - 1 &&
     startsWithCue(sentence.text, vocabulary.anaphor);
   // "Except 3 of those are bent" stays under the heading of the deliveries.
-  if (continuesPrevious && previous.section && !cuedSection)
+  if (continuesPrevious && previous.section && !cuedSection) {
     return { section: previous.section, isHeaded: previous.isHeaded };
+  }
   const eventSection = findEventSection(sentence, sections, context);
-  if (eventSection && (!cuedSection || cuedSection.speech.isDefault))
+  if (eventSection && (!cuedSection || cuedSection.speech.isDefault)) {
     return { section: eventSection };
+  }
   if (cuedSection) return { section: cuedSection };
   const reportsWork = sentence.siteNounCount > 0 && !context.hasDefaultHeading;
   return { section: findSection(reportsWork ? 'isDefault' : 'isFallback') };

@@ -30,8 +30,9 @@ function listStatements(sections, fieldValuesBySentence, context) {
   function classifyEntry({ sentence, heading }, previous) {
     const fieldValues = fieldValuesBySentence.get(sentence);
     if (heading) return { ...heading, isHeaded: true };
-    if (fieldValues)
+    if (fieldValues) {
       return { section: classifyRemainder(sentence, fieldValues, sections, context) };
+    }
     return classifySentence(sentence, previous, sections, { ...context, hasDefaultHeading });
   }
 
@@ -43,8 +44,8 @@ function listStatements(sections, fieldValuesBySentence, context) {
   return statements.filter(({ section, text }) => section && text);
 }
 
-function formatStatement(text, { fumbling }) {
-  const writtenText = replaceCues(text, `(?:${fumbling}), (\\S+)`, '$1')
+function formatStatement(text, { hesitation }) {
+  const writtenText = replaceCues(text, `(?:${hesitation}), (\\S+)`, '$1')
     .replace(SPELLED_NUMBER, (digits) => digits.replaceAll(' ', ''))
     .replaceAll('° C', '°C');
   return `${capitalizeText(writtenText).replace(/\.$/, '')}.`;

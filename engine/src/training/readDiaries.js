@@ -15,7 +15,7 @@ function parseCrewLabel(label) {
 }
 
 /** Reads `SEGMENT / SEGMENT|LOW;HIGH|STEM,STEM=COUNT;STEM=COUNT` as `readMeetingFile` reads a file. */
-export function parseExcerpt(line, language) {
+function parseExcerpt(line, language) {
   const [text, temperatures = '', crews = ''] = line.split('|');
   const [minTemperature, maxTemperature] = temperatures
     .split(';')
@@ -39,7 +39,7 @@ async function readExcerpts(language) {
 }
 
 /** Copies a diary without punctuation and capitals, as recognition often writes it. */
-export function removePunctuation(diary) {
+function removePunctuation(diary) {
   const transcript = diary.transcript.map((segment) => ({
     ...segment,
     text: segment.text.replace(PUNCTUATION, '').toLowerCase(),

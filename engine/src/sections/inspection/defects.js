@@ -1,10 +1,11 @@
 import { numberOpenItems } from '../../minutes/formatDraft.js';
 import { containsCue } from '../text/cues.js';
 import { countSharedWords, findSourceSentence, mergeSegmentIndexes } from '../text/sources.js';
+import { dismissesDefect } from './defectCues.js';
 import { addLocation } from './locations.js';
 import { listObservations } from './observations.js';
 
-// The draft names a task's context in brackets or before a colon. A defect brings its own.
+// The draft names a task's context in brackets or before a colon. A defect has its own context.
 const TASK_CONTEXT = /^.*: | \([^()]+\)$/g;
 
 const getAction = ({ title }) => title.replace(TASK_CONTEXT, '');
@@ -59,8 +60,8 @@ function listObservedItems(observation, tasks, context) {
     .filter((task) => task.observation === observation)
     .map((task) => task.item);
   if (item) return [{ ...item, title: composeTitle(observation, item, vocabulary) }, ...laterItems];
-  const isDismissed = observation.discussion.some(({ text }) =>
-    containsCue(text, vocabulary.dismissal),
+  const isDismissed = observation.discussion.some((sentence) =>
+    dismissesDefect(sentence, vocabulary),
   );
   // A defect that is raised a second time, by a pronoun, already has its task.
   const isRepeated =
@@ -106,7 +107,7 @@ export function listDefects(openItems, context) {
       ({ item, source }) =>
         !fieldSentences.has(source) || containsCue(item.title, vocabulary.remedy),
     )
-    .filter(({ source }) => !containsCue(source.text, vocabulary.tour))
+    .filter(({ source }) => !containsCue(source.text, vocabulary.routeAnnouncement))
     .map((task) => ({ ...task, observation: findObservation(task, observations, vocabulary) }));
 
   const defects = observations.flatMap((observation) =>

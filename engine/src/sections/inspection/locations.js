@@ -3,7 +3,7 @@ import { capitalizeText } from '../../minutes/text/tokens.js';
 import { containsCue, listCueMatches, replaceCues, startsWithCue } from '../text/cues.js';
 import { BRACKETED_CONTEXT, countSharedWords, mergeSegmentIndexes } from '../text/sources.js';
 import { removeOpeners } from '../text/words.js';
-import { statesDefect } from './observations.js';
+import { statesDefect } from './defectCues.js';
 
 // For how many sentences a named room stays the location.
 const LOCATION_RANGE = 16;
@@ -21,7 +21,7 @@ function readLocation({ text }, { location, doorway }) {
     .join(', ');
 }
 
-/** Whether the inspection is in the place that `sentence` names, and not merely talks about it. */
+/** Whether the inspection is in the location that `sentence` names, and not merely talks about it. */
 function entersLocation(sentence, vocabulary) {
   return (
     startsWithCue(removeOpeners(sentence.text, vocabulary), vocabulary.location) ||
@@ -30,16 +30,21 @@ function entersLocation(sentence, vocabulary) {
   );
 }
 
-/** Gives `item` the place that its `sources` name, or else the last one entered. */
-export function addLocation(item, sources, { sentences, fieldSentences, vocabulary }) {
+/** Finds the `location` that `sources` name, or else the last one entered, with its `sentence`. */
+export function findLocation(sources, { sentences, fieldSentences, vocabulary }) {
   const { index } = sources.at(-1);
   const sentence = sentences
     .slice(Math.max(0, index - LOCATION_RANGE), index + 1)
     .filter((candidate) => !fieldSentences.has(candidate) && readLocation(candidate, vocabulary))
     .findLast((candidate) => sources.includes(candidate) || entersLocation(candidate, vocabulary));
+  return sentence && { sentence, location: readLocation(sentence, vocabulary) };
+}
+
+export function addLocation(item, sources, context) {
+  const { vocabulary } = context;
+  const { sentence, location } = findLocation(sources, context) ?? {};
   if (!sentence) return item;
-  const location = readLocation(sentence, vocabulary);
-  // The draft names a task's context in brackets, where the place would be repeated.
+  // The draft names a task's context in brackets, where the location would be repeated.
   const title = item.title.replace(BRACKETED_CONTEXT, (text) =>
     countSharedWords(text, location, vocabulary) > 0 ? '' : text,
   );

@@ -1,38 +1,13 @@
 import { capitalizeText, splitBefore } from '../../minutes/text/tokens.js';
 import { applyRules, containsCue, startsWithCue } from '../text/cues.js';
-import { countSharedWords } from '../text/sources.js';
 import { listContentWords, removeOpeners } from '../text/words.js';
+import { statesDefect } from './defectCues.js';
+import { listDefectSentences } from './defectSentences.js';
 
 // How many sentences after a defect may still be about it.
 const DISCUSSION_LENGTH = 8;
-const EXPLANATION_RANGE = 4;
 const SUBJECT_RANGE = 4;
 const MIN_CONTENT_WORDS = 2;
-
-/** Whether `sentence` says that something is wrong with the work now. */
-export function statesDefect({ text, isQuestion }, vocabulary) {
-  const { defect, malfunction, negation, hypothetical, earlierVisit, personalMatter, paperwork } =
-    vocabulary;
-  if (isQuestion || containsCue(text, [hypothetical, earlierVisit, personalMatter, paperwork]))
-    return false;
-  const affirmsDefect = (clause) => containsCue(clause, defect) && !containsCue(clause, negation);
-  return containsCue(text, malfunction) || text.split(',').some(affirmsDefect);
-}
-
-/** "The foot is loose" explains "the partition wobbles", if it is the reply. */
-function explainsDefect(sentence, observed, vocabulary) {
-  if (!observed || sentence.index - observed.index > EXPLANATION_RANGE) return false;
-  if (startsWithCue(sentence.text, vocabulary.defectOpener)) return false;
-  const isReply =
-    sentence.speaker !== observed.speaker && startsWithCue(sentence.text, vocabulary.replyOpener);
-  // "We will repair the crack" repeats only one word of the defect.
-  const minSharedWordCount = containsCue(sentence.text, vocabulary.remedy) ? 1 : 2;
-  return (
-    isReply ||
-    startsWithCue(sentence.text, vocabulary.pronounSubject) ||
-    countSharedWords(sentence.text, observed.text, vocabulary) >= minSharedWordCount
-  );
-}
 
 function writeDefect(spokenText, vocabulary) {
   return applyRules(removeOpeners(spokenText, vocabulary), vocabulary.defectRules);
@@ -58,8 +33,11 @@ function describeDefect(sentence, { sentences, vocabulary }) {
       sources: [sentence],
     };
   }
-  const text = `${writeDefect(subject.text, vocabulary)}, ${statement[0].toLowerCase()}${statement.slice(1)}`;
-  return { text: capitalizeText(writeDefect(text, vocabulary)), sources: [subject, sentence] };
+  const predicate = statement.charAt(0).toLowerCase() + statement.slice(1);
+  const joinedText = `${writeDefect(subject.text, vocabulary)}, ${predicate}`;
+  // After a whole clause, the pronoun has to stay: "The door is scratched, it is also loose".
+  const text = statesDefect(subject, vocabulary) ? joinedText : writeDefect(joinedText, vocabulary);
+  return { text: capitalizeText(text), sources: [subject, sentence] };
 }
 
 /**
@@ -67,19 +45,14 @@ function describeDefect(sentence, { sentences, vocabulary }) {
  * null if the speaker never named the defective part.
  */
 export function listObservations(context) {
-  const { sentences, sectionSentences, vocabulary } = context;
-  const observed = [];
-  for (const sentence of sentences) {
-    const isObservation = statesDefect(sentence, vocabulary) && !sectionSentences.has(sentence);
-    if (isObservation && !explainsDefect(sentence, observed.at(-1), vocabulary))
-      observed.push(sentence);
-  }
-  // What follows another finding answers that one, also if it is no defect.
+  const { sentences, vocabulary } = context;
+  const defectSentences = listDefectSentences(context);
+  // What follows another finding answers that one, even if it is no defect.
   const raisesDefect = (sentence) =>
-    observed.includes(sentence) ||
+    defectSentences.includes(sentence) ||
     ((sentence.isQuestion || containsCue(sentence.text, vocabulary.earlierVisit)) &&
       containsCue(sentence.text, vocabulary.defect));
-  return observed.map((sentence) => {
+  return defectSentences.map((sentence) => {
     const [discussion] = splitBefore(
       sentences.slice(sentence.index, sentence.index + DISCUSSION_LENGTH),
       raisesDefect,

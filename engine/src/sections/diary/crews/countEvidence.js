@@ -1,6 +1,6 @@
 import { containsCue, equalsCue } from '../../text/cues.js';
 import { hasKind, joinTexts, listWordsAfter, listWordsBefore } from '../words/spans.js';
-import { isAmongCrews, isListEntry, isUnmistakableCrew } from './nameEvidence.js';
+import { isAmongCrews, isListEntry, isUnambiguousCrew } from './nameEvidence.js';
 
 const MAX_BARE_COUNT = 80;
 const CLAUSE_WORD_COUNT = 8;
@@ -27,7 +27,7 @@ function isPersonInEvent({ mention, position }, words, { addition }) {
 }
 
 /** "Hale had 2 deliveries", "Hale had 4 fitted" and "the tilers did 3 and 4" count no people. */
-function countsSomethingElse({ mention }, words, { adverb, addition, notCountSuffix }) {
+function countsNonPersons({ mention }, words, { adverb, addition, notCountSuffix }) {
   const [next, secondNext, thirdNext] = words.slice(mention.end);
   const isExplained = mention.precedesName || mention.isAtWork || equalsCue(next.norm, adverb);
   const hasObject = hasKind(next, 'other', 'place', 'verb') && !isExplained;
@@ -43,7 +43,7 @@ function countsSomethingElse({ mention }, words, { adverb, addition, notCountSuf
 function provesByNoun(reading, words, vocabulary) {
   const { mention, name, hasConstruction, isAdjacent } = reading;
   if (isPersonInEvent(reading, words, vocabulary)) return false;
-  if (hasConstruction || isUnmistakableCrew(reading, words, vocabulary)) return true;
+  if (hasConstruction || isUnambiguousCrew(reading, words, vocabulary)) return true;
   // "3 of them" may be things.
   if (!isAdjacent || equalsCue(words[mention.end - 1].norm, vocabulary.objectPronoun)) return false;
   // The first sentence names the project: "Riverside, 9 men".
@@ -54,13 +54,13 @@ function provesByNoun(reading, words, vocabulary) {
 /** Names what proves that the number of `reading` counts its name's people, or returns null. */
 export function findCountProof(reading, words, vocabulary) {
   const { mention, hasConstruction, hasListLink } = reading;
-  const passes = (test) => test(reading, words, vocabulary);
-  if (!passes(isAttendance)) return null;
-  if (mention.hasPersonNoun) return passes(provesByNoun) ? 'noun' : null;
-  if (mention.count > MAX_BARE_COUNT || passes(countsSomethingElse)) return null;
-  const isCertain = passes(isUnmistakableCrew);
-  if (hasConstruction && (isCertain || mention.isAtWork || passes(isAmongCrews)))
-    return 'construction';
-  const isListed = isCertain || (passes(isAmongCrews) && passes(isListEntry));
+  if (!isAttendance(reading, words, vocabulary)) return null;
+  if (mention.hasPersonNoun) return provesByNoun(reading, words, vocabulary) ? 'noun' : null;
+  if (mention.count > MAX_BARE_COUNT || countsNonPersons(reading, words, vocabulary)) return null;
+
+  const isCertain = isUnambiguousCrew(reading, words, vocabulary);
+  const hasCrewContext = isAmongCrews(reading, words, vocabulary);
+  if (hasConstruction && (isCertain || mention.isAtWork || hasCrewContext)) return 'construction';
+  const isListed = isCertain || (hasCrewContext && isListEntry(reading, words, vocabulary));
   return hasListLink && isListed ? 'list' : null;
 }

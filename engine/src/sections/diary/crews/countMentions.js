@@ -52,8 +52,9 @@ export function listCountMentions(words, names, vocabulary) {
 /** Lists the mentions that add to the first of `mentions`: "2 fitters, 1 mate and an apprentice". */
 export function listAdditions([mention, next, ...laterMentions], words, vocabulary) {
   const { addition, supportingRole, origin } = vocabulary;
-  if (!mention.hasPersonNoun || !next?.hasPersonNoun || equalsCue(words[next.end].norm, origin))
+  if (!mention.hasPersonNoun || !next?.hasPersonNoun || equalsCue(words[next.end].norm, origin)) {
     return [];
+  }
   // After a comma, "6 men" is the sum and no part.
   const isLink = (word) =>
     equalsCue(word.norm, addition) || (next.countedName && hasKind(word, 'separator'));

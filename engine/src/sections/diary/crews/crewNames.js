@@ -20,13 +20,15 @@ function isModifier(words, index, vocabulary) {
   if (
     isOrdinary &&
     equalsCue(words[index + 1].norm, [vocabulary.firmSuffix, vocabulary.genericRole])
-  )
+  ) {
     return true;
+  }
   if (!canModify(words[index])) return false;
   const head = listWordsAfter(words, index, MAX_MODIFIER_COUNT).find((word) => !canModify(word));
   const previous = words[index - 1];
-  if (hasKind(previous, 'name', 'firm') && equalsCue(head?.norm, vocabulary.presenceVerb))
+  if (hasKind(previous, 'name', 'firm') && equalsCue(head?.norm, vocabulary.presenceVerb)) {
     return true;
+  }
   const hasHead =
     hasKind(head, 'trade', 'firm') ||
     equalsCue(head?.norm, [vocabulary.groupSuffix, vocabulary.workerNoun]);
@@ -43,10 +45,12 @@ function joinsPartners(words, index, { partnerLink, firmPartner }) {
 /** Without punctuation, two names may adjoin: "4 sparks morgan plumbing had 3". */
 function endsName(words, index, { isTradeFirst }) {
   const [previous, word, next] = [words[index - 1], words[index], words[index + 1]];
-  if (hasKind(word, 'trade'))
+  if (hasKind(word, 'trade')) {
     return !isTradeFirst || hasKind(previous, 'number') || !hasKind(next, 'name');
-  if (isTradeFirst)
+  }
+  if (isTradeFirst) {
     return hasKind(previous, 'firm') && hasKind(word, 'name') && hasKind(next, 'trade');
+  }
   return hasKind(word, 'firm') && hasKind(next, 'name') && !startsWithCapital(word.text);
 }
 
@@ -74,8 +78,8 @@ export function listCrewNames(words, context) {
       isModifier(words, index, vocabulary) ||
       joinsPartners(words, index, vocabulary),
   );
-  const opensName = (index, position) =>
-    indexes[position - 1] !== index - 1 || endsName(words, index - 1, vocabulary);
+  const opensName = (wordIndex, listIndex) =>
+    indexes[listIndex - 1] !== wordIndex - 1 || endsName(words, wordIndex - 1, vocabulary);
   return splitBefore(indexes, opensName)
     .map((nameIndexes) => nameIndexes.slice(-MAX_NAME_WORDS))
     .map((nameIndexes) => {

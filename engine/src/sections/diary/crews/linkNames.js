@@ -24,8 +24,9 @@ function linkNameAfter(mention, { words, names }, { firmPreposition }) {
 
 /** "On the drainage" and "finished the roofing" name the work, and not its crew. */
 function namesWork(name, words, { placePreposition, definiteArticle }) {
-  if (isFirm(name) || name.kinds.at(-1) !== 'firm' || hasKind(words[name.end], 'group', 'person'))
+  if (isFirm(name) || name.kinds.at(-1) !== 'firm' || hasKind(words[name.end], 'group', 'person')) {
     return false;
+  }
   const hasArticle = equalsCue(words[name.start - 1]?.norm, definiteArticle);
   const governor = words[name.start - (hasArticle ? 2 : 1)];
   // Without punctuation, the word before is the name's own only after an article: "the stone cleaning".
@@ -37,7 +38,7 @@ function namesWork(name, words, { placePreposition, definiteArticle }) {
 
 /** The trade only describes a firm in "Voltec, the electricians, 4" and "Voltec had # fitters". */
 function describesFirm({ start, end }, words, { definiteArticle }) {
-  const [firm, separator, previous] = [3, 2, 1].map((distance) => words[start - distance]);
+  const [firm, separator, previous] = [words[start - 3], words[start - 2], words[start - 1]];
   const isEnclosed = hasKind(separator, 'separator') && hasKind(words[end], 'separator');
   return (
     hasKind(previous, 'masked') ||
@@ -47,7 +48,8 @@ function describesFirm({ start, end }, words, { definiteArticle }) {
 
 function describeLinkBefore(name, mention, words, vocabulary) {
   const linkWords = words.slice(name.end, mention.start);
-  const [linkText, lastWord] = [joinTexts(linkWords), linkWords.at(-1)];
+  const linkText = joinTexts(linkWords);
+  const lastWord = linkWords.at(-1);
   const isAdjacent =
     linkWords.every((word) => hasKind(word, ...LINK_KINDS)) &&
     !equalsCue(lastWord?.norm, vocabulary.addition);
@@ -71,18 +73,18 @@ function describeLinkBefore(name, mention, words, vocabulary) {
 /** Finds the names in "Voltec had 4" and "Voltec were on the roof with 4 men". */
 function linkNamesBefore(mention, diary, vocabulary) {
   const { words, names, mentions } = diary;
-  const takenNames = mentions
+  const linkedNames = mentions
     .filter(({ start }) => start < mention.start)
     .slice(-MAX_NAMES_BEFORE)
     .flatMap((earlier) => [
       earlier.countedName,
       linkNameAfter(earlier, diary, vocabulary)[0]?.name,
     ]);
-  // Without punctuation, a name may only seem taken: "week 3 tilers 6", "they did 9 tilers had 6".
+  // Without punctuation, a name may only seem linked: "week 3 tilers 6", "they did 9 tilers had 6".
   const endsEntry = (word) =>
     hasKind(word, 'separator', 'stop') || equalsCue(word.norm, vocabulary.addition);
-  const isTaken = ({ name, linkWords }) =>
-    takenNames.includes(name) &&
+  const isAlreadyLinked = ({ name, linkWords }) =>
+    linkedNames.includes(name) &&
     (linkWords.length > 0 ? linkWords.some(endsEntry) : mention.countedName);
   const hasOwnCount = ({ linkWords }) =>
     hasKind(
@@ -96,11 +98,11 @@ function linkNamesBefore(mention, diary, vocabulary) {
     )
     .slice(-MAX_NAMES_BEFORE)
     .map((name) => describeLinkBefore(name, mention, words, vocabulary))
-    .filter((link) => !isTaken(link) && (link.hasConstruction || !hasOwnCount(link)));
+    .filter((link) => !isAlreadyLinked(link) && (link.hasConstruction || !hasOwnCount(link)));
 }
 
 /** Without capitals, only a construction or a firm's word tells "hale 9 roofers" from "thunder 9 roofers". */
-function mayEmployTrade({ name, hasConstruction }, words) {
+function mayBeFirmOfTrade({ name, hasConstruction }, words) {
   const isMarked = hasConstruction || words[name.start].isCased || name.kinds.includes('firm');
   return isMarked && (isFirm(name) || !name.kinds.includes('trade'));
 }
@@ -118,7 +120,7 @@ export function linkNames(mention, diary, vocabulary) {
   if (!countedName) return links;
   const countedLink = { name: countedName, position: 'counted', linkWords: [], isAdjacent: true };
   if (!equalsCue(countedName.text, [vocabulary.genericRole, vocabulary.supportingRole])) {
-    return [...links.filter((link) => mayEmployTrade(link, diary.words)), countedLink];
+    return [...links.filter((link) => mayBeFirmOfTrade(link, diary.words)), countedLink];
   }
   // In "Voltec had 2 fitters", the firm names the crew better than the role does.
   const hasFirm = links.some(

@@ -1,14 +1,14 @@
 import { equalsCue } from '../../text/cues.js';
 import { hasKind } from '../words/spans.js';
 
-// How far the other entries of a list of crews may be.
+// The maximum distance to another entry of a list of crews.
 const LIST_WORD_COUNT = 18;
 const ENTRY_WORD_COUNT = 7;
 const MAX_SURNAME_LENGTH = 10;
 const CREW_KINDS = ['trade', 'person', 'group', 'firm', 'own'];
 
 /** "Roofers", "Hale Roofing", "Firma Roth" and "the kerb gang" need no context, unlike "Hale". */
-export function isUnmistakableCrew({ name: { kinds, start, end } }, words, { firmPrefix }) {
+export function isUnambiguousCrew({ name: { kinds, start, end } }, words, { firmPrefix }) {
   const namesPeople =
     kinds.includes('trade') || kinds.includes('own') || hasKind(words[end], 'group', 'person');
   const isFirmName = kinds.includes('firm') && kinds.length > 1;
@@ -46,18 +46,20 @@ export function isListEntry({ name, mention, linkWords }, words, vocabulary) {
     !hasKind(word, 'separator', 'stop') && !equalsCue(word.norm, [addition, today]);
   const isFirm = name.kinds.includes('firm');
   const isCompound = !isFirm && words[name.start].norm.length > MAX_SURNAME_LENGTH;
-  if (isCompound || linkWords.some((word) => isWord(word) && !equalsCue(word.norm, listLink)))
+  if (isCompound || linkWords.some((word) => isWord(word) && !equalsCue(word.norm, listLink))) {
     return false;
+  }
 
   const opensSentence = hasKind(words[name.start - 1], 'stop');
   const previous = words.slice(0, name.start).findLast(isWord);
   const followsEntry = hasKind(previous, 'number') || equalsCue(previous?.norm, workforceTopic);
   const followsCrew =
     hasKind(previous, 'person', 'trade') || hasKind(words[name.start - 1], 'separator');
-  if (precedesEntry(mention, words, isWord))
+  if (precedesEntry(mention, words, isWord)) {
     return isFirm || followsEntry || followsCrew || opensSentence;
+  }
   if (mention.isAtWork) return isFirm || followsEntry || followsCrew;
   const next = words.slice(mention.end).find((word) => !hasKind(word, 'separator'));
-  const isWhole = hasKind(next, 'stop', 'number') || equalsCue(next.norm, addition);
-  return isWhole && (isFirm || followsEntry || (followsCrew && !opensSentence));
+  const isWholeEntry = hasKind(next, 'stop', 'number') || equalsCue(next.norm, addition);
+  return isWholeEntry && (isFirm || followsEntry || (followsCrew && !opensSentence));
 }

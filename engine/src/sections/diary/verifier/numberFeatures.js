@@ -14,13 +14,11 @@ export const getMagnitude = (size) => Math.ceil(Math.log2(Math.abs(size) + 1));
 
 /** Describes the words around the span of a number, and which cues of `cueNames` they contain. */
 export function listNumberFeatures({ start, end }, words, cueNames, vocabulary) {
-  const [thirdLast, secondLast, last, next, secondNext] = [
-    start - 3,
-    start - 2,
-    start - 1,
-    end,
-    end + 1,
-  ].map((index) => getSymbol(words[index]));
+  const thirdLast = getSymbol(words[start - 3]);
+  const secondLast = getSymbol(words[start - 2]);
+  const last = getSymbol(words[start - 1]);
+  const next = getSymbol(words[end]);
+  const secondNext = getSymbol(words[end + 1]);
   const phrases = {
     phraseBefore: listWordsBefore(words, start, PHRASE_WORD_COUNT, PHRASE_BOUNDARIES),
     phraseAfter: listWordsAfter(words, end - 1, PHRASE_WORD_COUNT, PHRASE_BOUNDARIES),

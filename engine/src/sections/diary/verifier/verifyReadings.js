@@ -1,6 +1,6 @@
 import { listUnique, sumBy } from '../../../minutes/text/collections.js';
 
-// An empty field is far cheaper than an invented one, so a likely reading is not enough.
+// Above 0.5, since a false positive invents a figure and a false negative leaves a field empty.
 const MIN_PROBABILITY = 0.7;
 
 /** A softmax over the `scores` of one number's readings and, with the score 0, "none of them". */

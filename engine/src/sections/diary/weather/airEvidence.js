@@ -10,7 +10,7 @@ function listSubjectWords(words, { outdoors, condition, weatherTopic }) {
 }
 
 /** Whether the degrees are those of a material, a room, an angle or a limit. */
-function measuresSomethingElse(number, vocabulary) {
+function hasNonAirSubject(number, vocabulary) {
   const { word, clauseBefore, statementBefore, textBefore, textAfter } = number;
   const { material, otherMeasure, temperatureLimit, outdoors, indoors, dayPart } = vocabulary;
   const hasSubject = (words, cues) =>
@@ -18,8 +18,9 @@ function measuresSomethingElse(number, vocabulary) {
   if (
     hasSubject(clauseBefore, [otherMeasure, temperatureLimit]) ||
     startsWithCue(textAfter, indoors)
-  )
+  ) {
     return true;
+  }
   // A project's name, such as "Water Lane", may run into the weather.
   const opensDiary =
     word.sentence.index === 0 && containsCue(`${textBefore} ${textAfter}`, dayPart);
@@ -37,7 +38,7 @@ export function isNearWeather({ reportWords }, { temperatureTopic, outdoors }) {
 
 /** Degrees are the air's near words about the weather, at a time of day, or if said of nothing. */
 export function isAirTemperature(number, vocabulary) {
-  if (measuresSomethingElse(number, vocabulary)) return false;
+  if (hasNonAirSubject(number, vocabulary)) return false;
   const clause = [...number.clauseBefore, ...number.clauseAfter];
   const { dayPart, startOfDay, lowMarker, highMarker, temperatureChange } = vocabulary;
   return (

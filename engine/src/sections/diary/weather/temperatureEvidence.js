@@ -10,7 +10,7 @@ import { isAirTemperature, isNearWeather } from './airEvidence.js';
 
 const CLAUSE_WORD_COUNT = 7;
 const STATEMENT_WORD_COUNT = 14;
-// How far the rest of a weather report may be.
+// The maximum distance to another word of the same weather report.
 const REPORT_WORD_COUNT = 22;
 const TOPIC_KINDS = ['trade', 'person', 'group', 'firm', 'name', 'place'];
 
@@ -20,9 +20,8 @@ const isExplicit = (word) =>
 function describeNumber(words, index) {
   const clauseBefore = listWordsBefore(words, index, CLAUSE_WORD_COUNT, ['separator']);
   const hasUnit = hasKind(words[index + 1], 'degree');
-  const clauseAfter = listWordsAfter(words, index + Number(hasUnit), CLAUSE_WORD_COUNT, [
-    'separator',
-  ]);
+  const lastIndex = hasUnit ? index + 1 : index;
+  const clauseAfter = listWordsAfter(words, lastIndex, CLAUSE_WORD_COUNT, ['separator']);
   return {
     word: words[index],
     hasUnit,

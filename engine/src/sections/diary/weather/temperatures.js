@@ -1,8 +1,8 @@
 import { containsCue } from '../../text/cues.js';
-import { findTemperatureProof } from './temperatureEvidence.js';
 import { getMagnitude, listNumberFeatures } from '../verifier/numberFeatures.js';
 import { classifyWords } from '../words/classifyWords.js';
 import { getSurroundingText, hasKind } from '../words/spans.js';
+import { findTemperatureProof } from './temperatureEvidence.js';
 
 const TEMPERATURE = /^-?\d{1,3}(?:[.,]\d)?$/;
 const DEGREE_SIGN = /(?<=\d) ?(?:° ?[CF]?|C\b)/gi;

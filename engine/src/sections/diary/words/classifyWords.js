@@ -8,32 +8,31 @@ const NUMBER = new RegExp(`^${FIGURE}$`);
 
 const CAPITAL = /\p{Lu}\p{Ll}/u;
 
-const matchCues =
-  (...cueNames) =>
-  (word, { vocabulary }) =>
-    cueNames.some((name) => equalsCue(word, vocabulary[name]));
+function createCueTest(...cueNames) {
+  return (word, { vocabulary }) => cueNames.some((name) => equalsCue(word, vocabulary[name]));
+}
 
 // The first test that a word passes gives its kind.
 const KIND_TESTS = {
   number: (word) => NUMBER.test(word),
   masked: (word) => word === MASK,
   separator: isSeparator,
-  trade: matchCues('trade'),
-  person: matchCues('person'),
-  group: matchCues('groupSuffix'),
-  own: matchCues('ownStaff'),
-  degree: matchCues('degreeUnit'),
-  measure: matchCues('measure', 'timeSuffix'),
+  trade: createCueTest('trade'),
+  person: createCueTest('person'),
+  group: createCueTest('groupSuffix'),
+  own: createCueTest('ownStaff'),
+  degree: createCueTest('degreeUnit'),
+  measure: createCueTest('measure', 'timeSuffix'),
   common: (word, { vocabulary }) => !isContentWord(word, vocabulary),
-  firm: matchCues('firmWord', 'legalSuffix'),
-  weather: matchCues('condition', 'ambiguousCondition', 'airCondition', 'weatherTopic'),
-  temperature: matchCues('temperatureTopic', 'temperatureWord'),
+  firm: createCueTest('firmWord', 'legalSuffix'),
+  weather: createCueTest('condition', 'ambiguousCondition', 'airCondition', 'weatherTopic'),
+  temperature: createCueTest('temperatureTopic', 'temperatureWord'),
   month: (word, { language }) => language.lexicon.maps.month.has(word),
   place: (word, context) =>
     context.language.lexicon.words.placeWord.has(word) ||
-    matchCues('numberLabel', 'location')(word, context),
+    createCueTest('numberLabel', 'location')(word, context),
   name: mayBeName,
-  verb: matchCues('verbForm'),
+  verb: createCueTest('verbForm'),
   other: () => true,
 };
 

@@ -14,10 +14,11 @@ function isUsedAsName([previous, word, next], context) {
     context.vocabulary;
   const isIntroduced =
     equalsCue(previous?.norm, firmPrefix) || (isTradeFirst && hasKind(previous, 'firm'));
-  if (isIntroduced)
+  if (isIntroduced) {
     return word.isCased
       ? isCapitalized(word)
       : equalsCue(next?.norm, presenceVerb) || hasKind(next, 'number');
+  }
   if (equalsCue(next?.norm, legalSuffix)) return true;
   if (!isCapitalized(word) || hasCapitalNouns) return false;
   const opensName = isCapitalized(next) && !hasKind(next, 'common', 'month', 'place');
@@ -41,8 +42,9 @@ function isDoubtfulName([previous, word, next], context) {
     !isOrdinary ||
     isListedName(word.norm, context) ||
     isUsedAsName([previous, word, next], context)
-  )
+  ) {
     return false;
+  }
   return !(
     equalsCue(previous?.norm, origin) ||
     equalsCue(next?.norm, staffingVerb) ||

@@ -51,7 +51,6 @@ export const opener = 'also|gut|ja|okay|und|ach|genau|jedenfalls|vorab|so,';
 export const headingSuffix = 'heute|im einsatz|vor ort';
 export const afterSubject =
   'war(?:en)?|ist|sind|wurden?|gab|hat|haben|kam(?:en)?|de[rs]|vo[nm]|durch|für';
-export const denial = '(?:gab es )?keine|nichts|entfällt|fehlanzeige';
 export const anaphor = 'er|sie|das (?:ist|war|hat)|dadurch|deshalb';
 export const framing =
   '~tagebuch|~tagesbericht|der bericht|^(?:~,? ){0,2}das war es|ende des (?:eintrags|berichts)';
@@ -98,5 +97,5 @@ export const abandonedPlan = 'hieß es (?:erst|zuerst|zunächst)|(?:erst|zuerst|
 export const followUpOpener = 'das|dafür|da muss';
 export const openDetail = 'keine ahnung, wer|(?:tag|termin|datum) … nicht genannt';
 // What a speaker says while looking something up.
-export const fumbling =
+export const hesitation =
   '(?<!im )moment(?: mal)?|warte mal|wo ist (?:der|die|das) \\p{L}+|lass mich schauen';

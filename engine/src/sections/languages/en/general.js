@@ -45,7 +45,6 @@ export const exclusion =
 export const opener = 'right|okay|so|well|and|oh|also|anyway|yeah|then';
 export const headingSuffix = 'today|on site|wise';
 export const afterSubject = 'were|was|are|is|has|have|had|of|on|from|with|room|[a-z]+ed';
-export const denial = 'none|nothing(?: to report)?|nil|no';
 export const anaphor = 'it|he|she|that|which|so|except';
 export const framing =
   '(?:site |daily )?(?:diary|log)|daily (?:report|record)|(?:doing|dictating|recording) this … (?:van|car|cabin|home)|^(?:~,? ){0,2}that is (?:it|all)|end of (?:report|entry)|for the (?:file|record)$|what else$';
@@ -92,5 +91,5 @@ export const abandonedPlan =
 export const followUpOpener = 'i will|we will|that is me|which means';
 export const openDetail = 'did not say when|not got a name|no date';
 // What a speaker says while looking something up.
-export const fumbling =
+export const hesitation =
   'where is the \\p{L}+|hang on|let me (?:see|think|check)|what was it|as i record this';
