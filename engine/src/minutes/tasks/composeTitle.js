@@ -30,8 +30,6 @@ export function composeTitle(thread, context) {
     qualityFeatures,
     statement: wordings.find(({ isNearby }) => !isNearby).sentence,
     action,
-    hasOwnObject:
-      Boolean(action) && !action.antecedent && !action.isMissing && getNounTerms(tokens).length > 0,
     verbTerms: hasFullVerb ? action.verb.split('-').map(language.stemWord) : [],
     terms: getNounTerms([...tokens, ...(subject ? [] : addedTokens)]),
     subjectTerms: getNounTerms(addedTokens),
