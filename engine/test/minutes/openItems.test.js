@@ -210,3 +210,21 @@ test.each([
     ]);
   },
 );
+
+test('a date is corrected by a remark of several sentences', async () => {
+  const { openItems } = await draftDialogue([
+    "B: I'll send the window schedule on Wednesday.",
+    ...OTHER_TOPIC,
+    ...OTHER_TOPIC,
+    'B: Just on that schedule, my technician is on another job. Could we say the sixteenth?',
+  ]);
+  expect(openItems).toMatchObject([{ dueDate: '2026-03-16' }]);
+});
+
+test("an undated task does not take the next meeting's date", async () => {
+  const { openItems } = await draftDialogue([
+    "C: I'll repair the handrail on the landing.",
+    'A: Next meeting is on Thursday, same time.',
+  ]);
+  expect(openItems).toMatchObject([{ dueDate: null }]);
+});

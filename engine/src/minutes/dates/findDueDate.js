@@ -4,7 +4,7 @@ import { describeLabels, getBucket, prefixFeatures } from '../lines/sentenceFeat
 import { getMaximum } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { countSharedTerms, getNounTerms } from '../text/terms.js';
-import { isCounteroffer, splitExchanges } from '../threads/thread.js';
+import { getOpeningProbability, isCounteroffer, splitExchanges } from '../threads/thread.js';
 import { describeSpokenDate } from './describeSpokenDate.js';
 import { listSpokenDates } from './listSpokenDates.js';
 
@@ -45,8 +45,6 @@ function describeClause({ dueDate, sentence }, thread) {
     isOffTask: terms.length > 0 && !isOnTask && sentence !== thread.sentences[0],
   };
 }
-
-const getOpeningProbability = ({ remarks }) => remarks[0].openingProbability ?? 1;
 
 /** Whether a dated sentence that was not linked to the thread belongs to it after all. */
 function describeDistance(sentence, thread, threads, sentences) {
@@ -106,7 +104,7 @@ export function listDateChoices(thread, threads, context) {
   });
   return [
     { features: noDate },
-    ...listSpokenDates(thread, context).map((date) => ({
+    ...listSpokenDates(thread, threads, context).map((date) => ({
       ...date,
       features: describeChoice(date, thread, threads, context),
     })),

@@ -1,9 +1,12 @@
 import { getProbability, hasLikelyLabel, LIKELY_PROBABILITY } from '../classifier/labels.js';
 import { listUnique } from '../text/collections.js';
 import { hasMatch, isCoveredBy } from '../text/patterns.js';
+import { isDate } from '../text/tokens.js';
+import { getOpeningProbability } from '../threads/thread.js';
 import { restatesDate } from './restatesDate.js';
 import { listPossibleDates } from './selectDueDate.js';
 
+const MIN_DISTINCT_PROBABILITY = 0.7;
 const LOOKAHEAD = 4;
 // Excuses often come between the mention of a late item and its new date.
 const REVIEW_LOOKAHEAD = 8;
@@ -31,6 +34,15 @@ function echoesOtherTask({ index, terms, dueDate }, thread, { sentences }) {
   );
 }
 
+/** Whether a sentence fixes the next meeting, or is part of a thread that clearly has its own task. */
+function isTaken(sentence, threads) {
+  const thread = threads.find(({ sentences }) => sentences.includes(sentence));
+  return (
+    hasLikelyLabel(sentence, 'next') ||
+    (Boolean(thread) && getOpeningProbability(thread) > MIN_DISTINCT_PROBABILITY)
+  );
+}
+
 /** Whether a date adds nothing to an earlier one: it is less exact, a fallback, or another event's. */
 function isSecondary({ dueDate, sentence }, earlier, { patterns }) {
   return (
@@ -43,17 +55,25 @@ function isSecondary({ dueDate, sentence }, earlier, { patterns }) {
 }
 
 /** The dates spoken in and just after a thread that could be its due date, in their order. */
-export function listSpokenDates(thread, context) {
+export function listSpokenDates(thread, threads, context) {
   const { lexicon } = context.language;
   const lookahead = thread.item ? REVIEW_LOOKAHEAD : LOOKAHEAD;
   const nearbySentences = thread.sentences.flatMap(({ index }) =>
     context.sentences.slice(index, index + lookahead + 1),
   );
-  const dates = listUnique(nearbySentences).flatMap((sentence) =>
-    listPossibleDates(sentence, lexicon)
-      .filter(() => !isDeclined(sentence, context) && !echoesOtherTask(sentence, thread, context))
-      .map((dueDate) => ({ dueDate, sentence, isInThread: thread.sentences.includes(sentence) })),
-  );
+  const dates = listUnique(nearbySentences)
+    .filter(({ tokens }) => tokens.some(isDate))
+    .filter((sentence) => thread.sentences.includes(sentence) || !isTaken(sentence, threads))
+    .filter(
+      (sentence) => !isDeclined(sentence, context) && !echoesOtherTask(sentence, thread, context),
+    )
+    .flatMap((sentence) =>
+      listPossibleDates(sentence, lexicon).map((dueDate) => ({
+        dueDate,
+        sentence,
+        isInThread: thread.sentences.includes(sentence),
+      })),
+    );
   // "Next week, Wednesday" names one day.
   const isRefined = ({ dueDate, sentence }) =>
     !dueDate.weekday && sentence.tokens.some((token) => restatesDate(dueDate, token));

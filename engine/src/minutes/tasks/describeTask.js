@@ -7,6 +7,7 @@ import { hasCue } from '../text/patterns.js';
 import { describeSpontaneity } from '../threads/describeSpontaneity.js';
 
 const CONTEXT_WINDOW = 3;
+const MAX_NOTE_LENGTH = 15;
 
 function describeDialogue({ sentences: exchange }, { remarks, probability }, { sentences }) {
   const [first] = exchange;
@@ -42,6 +43,13 @@ export function describeTask(task, thread, context) {
   const { statement, action, owner, dueDate } = task;
   const { lexicon } = context.language;
   const hasTaskVerb = Boolean(action) && !action.isMissing && isTaskVerb(action.verb, lexicon);
+  const isSpelledOut =
+    hasTaskVerb &&
+    Boolean(
+      statement.action?.isLed && statement.action.complement.some(({ isSiteNoun }) => isSiteNoun),
+    ) &&
+    !statement.isQuestion &&
+    !hasCue(statement, 'hedge', 'negation');
   const cited = [...task.sentences, ...task.sources];
   return {
     bias: 1,
@@ -54,6 +62,8 @@ export function describeTask(task, thread, context) {
     isDictated: context.isMonologue,
     hasLedAction: Boolean(action?.isLed),
     hasTaskVerb,
+    isSpelledOut,
+    isShortNote: isSpelledOut && context.sentences.length <= MAX_NOTE_LENGTH,
     hasOtherVerb: !hasTaskVerb && task.verbTerms.length > 0,
     hasNoNoun: task.terms.length + task.subjectTerms.length === 0,
     followsDefect: cited.some((sentence) => hasCue(sentence, 'defect')),

@@ -2,7 +2,7 @@ import { findDueDate } from '../dates/findDueDate.js';
 import { toConfidence } from '../lines/confidence.js';
 import { findOwner } from '../owners/findOwner.js';
 import { findBest } from '../text/collections.js';
-import { hasMatch } from '../text/patterns.js';
+import { hasMatch, isCoveredBy } from '../text/patterns.js';
 import { citeThread } from '../threads/thread.js';
 import { composeTitle } from './composeTitle.js';
 import { describeTask } from './describeTask.js';
@@ -53,13 +53,23 @@ function completeCommand(thread, threads, context) {
   };
 }
 
+/** Whether a promise is part of a story. Recognition may have cut "he said" off as a sentence. */
+function isNarrated(sentence, { sentences, language }) {
+  const { narration } = language.lexicon.patterns;
+  const tokens = sentences
+    .slice(Math.max(0, sentence.index - 1), sentence.index + 2)
+    .filter(({ turnIndex }) => turnIndex === sentence.turnIndex)
+    .flatMap((other) => other.tokens);
+  return hasMatch(sentence.tokens, narration) || isCoveredBy(sentence.tokens[0], tokens, narration);
+}
+
 /** Finds every candidate for an open item, each with its line, owner, date and confidence. */
 export function findTasks(threads, updates, context) {
   const updateSentences = new Set(updates.flatMap(({ sources }) => sources));
-  // A promise in a story that somebody tells is no task of this meeting.
-  const isNarrated = ({ tokens }) => hasMatch(tokens, context.language.lexicon.patterns.narration);
   const isNewTask = ({ item, sentences }) =>
-    !item && !isNarrated(sentences[0]) && !sentences.some((other) => updateSentences.has(other));
+    !item &&
+    !isNarrated(sentences[0], context) &&
+    !sentences.some((other) => updateSentences.has(other));
   return threads
     .filter((thread) => thread.command || isNewTask(thread))
     .map((thread) => {

@@ -1,10 +1,12 @@
+import { hasLikelyLabel } from '../classifier/labels.js';
 import { addProbabilities } from '../lines/rankChoices.js';
 import { prefixFeatures } from '../lines/sentenceFeatures.js';
 import { findBest } from '../text/collections.js';
 import { findItemMentions } from '../updates/findItemMentions.js';
 import { describeLink, describeUnlinked } from './describeLink.js';
+import { findQuotedThread, findRedatedThread } from './findQuotedThread.js';
 import { findRemark, readRemark } from './readRemark.js';
-import { findQuotedThread, listReachableThreads } from './resumption.js';
+import { listReachableThreads, namesDate } from './resumption.js';
 import { addRemark, createThread } from './thread.js';
 
 const MIN_OPENING_PROBABILITY = 0.06;
@@ -22,6 +24,19 @@ function listChoices(remark, threads, context) {
   return addProbabilities(choices, context.weights.threadLinks);
 }
 
+/** A correction that runs over several sentences is rare in the corpus, so plain evidence overrules the model. */
+function reviseLink(thread, remark, choices, context) {
+  if (thread && namesDate(remark.sentence, thread)) return thread;
+  const threads = choices.flatMap((choice) => choice.thread ?? []);
+  const isCorrection = hasLikelyLabel(remark.sentence, 'correct', 'moved');
+  if (thread && !isCorrection) return thread;
+  return (
+    findQuotedThread(remark, threads, context) ??
+    thread ??
+    findRedatedThread(remark, threads, context)
+  );
+}
+
 function linkRemark(remark, threads, selectLink, context) {
   const choices = listChoices(remark, threads, context);
   const [opening, unrelated] = choices;
@@ -30,14 +45,7 @@ function linkRemark(remark, threads, selectLink, context) {
     openingProbability: opening.probability,
     linkProbability: 1 - opening.probability - unrelated.probability,
   };
-  const selected = selectLink(choices, remark.sentence);
-  const thread =
-    selected.thread ??
-    findQuotedThread(
-      remark,
-      choices.flatMap((choice) => choice.thread ?? []),
-      context,
-    );
+  const thread = reviseLink(selectLink(choices, remark.sentence).thread, remark, choices, context);
   if (thread) addRemark(thread, linkedRemark);
   else if (remark.probability >= MIN_OPENING_PROBABILITY)
     threads.push(createThread(linkedRemark, {}, context));

@@ -1,5 +1,3 @@
-import { hasLikelyLabel, TASK_LABELS } from '../classifier/labels.js';
-import { findBest } from '../text/collections.js';
 import { countSharedTerms, getNounTerms } from '../text/terms.js';
 import { measureOverlap } from './describeAgreement.js';
 import { MAX_EXCHANGE_GAP } from './thread.js';
@@ -9,10 +7,9 @@ const MAX_THREAD_LOOKBACK = 150;
 const MAX_REACHABLE_COUNT = 10;
 const MAX_THREAD_LENGTH = 16;
 const MIN_RESUMABLE_PROBABILITY = 0.2;
-const MIN_QUOTED_PROBABILITY = 0.5;
-const MIN_OVERLAP = 0.5;
+export const MIN_OVERLAP = 0.5;
 
-function namesDate({ tokens }, { sentences }) {
+export function namesDate({ tokens }, { sentences }) {
   return tokens.some(({ date }) => date && sentences.some(({ dueDate }) => dueDate?.date === date));
 }
 
@@ -50,23 +47,4 @@ export function listReachableThreads(threads, remark, context) {
     .slice(-MAX_THREAD_LOOKBACK)
     .filter((thread) => isReachable(thread, remark, context))
     .slice(-MAX_REACHABLE_COUNT);
-}
-
-/**
- * The thread whose thing and day a remark both names, without stating a new task: "Thursday's no
- * good for the lintels." Such a remark links even where the model finds it unrelated.
- */
-export function findQuotedThread({ sentence, isInRecap }, threads, context) {
-  if (hasLikelyLabel(sentence, ...TASK_LABELS) && !isInRecap) return undefined;
-  const isQuotable = (thread) =>
-    thread.probability >= MIN_QUOTED_PROBABILITY &&
-    namesDate(sentence, thread) &&
-    (isInRecap || thread.sentences.some(({ speaker }) => speaker === sentence.speaker));
-  return findBest(
-    threads.filter(isQuotable),
-    ({ terms, leadInTerms }) =>
-      measureOverlap(sentence.nounTerms, terms, context) +
-      measureOverlap(sentence.nounTerms, [...terms, ...leadInTerms], context),
-    MIN_OVERLAP,
-  );
 }

@@ -31,6 +31,9 @@ export function createThread(remark, { item, mentionProbability, command }, { se
   };
 }
 
+/** How surely a thread began something new. A command or the mention of an earlier item always does. */
+export const getOpeningProbability = ({ remarks }) => remarks[0].openingProbability ?? 1;
+
 /** Whether a speaker who has had a part in the thread comes back with only a date: "Monday, then." */
 export function isCounteroffer({ index, dueDate, nounTerms, tokens, speaker }, thread, { words }) {
   return (

@@ -5,6 +5,8 @@ import { getMaximum, listUnique } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { splitExchanges } from '../threads/thread.js';
 
+const MAX_ANSWER_DISTANCE = 2;
+const MIN_CLEAR_MENTION_PROBABILITY = 0.75;
 const MIN_LABEL_PROBABILITY = 0.1;
 
 /** The first exchange about an earlier item, with the answer to its mention whatever that says. */
@@ -36,13 +38,14 @@ function describeStatus(thread, { dueDate, sentence: dateSentence }, answers) {
       // "Friday" and "on the ninth" may as well have passed.
       isDateAhead:
         dueDate.kind === 'deadline' || !['weekday', 'bareOrdinal'].includes(dueDate.rule),
+      isDateNearby: dateSentence.index - thread.sentences[0].index <= MAX_ANSWER_DISTANCE,
       isDateInStatus: dateSentence === answers[0],
     }),
   };
 }
 
 /** Closing an item wrongly loses it, so a new date or a word against rules that out. */
-function mayBeDone(status, answers) {
+function mayBeDone(status, answers, { mentionProbability }) {
   const isRedated =
     status.isDateOffered &&
     status.isDateInThread &&
@@ -50,13 +53,24 @@ function mayBeDone(status, answers) {
     status.isDatePromised > Math.max(status.isDateOfCompletion, MIN_LABEL_PROBABILITY);
   if (isRedated) return false;
   const probability = getMaximum(answers, (answer) => getProbability(answer, 'done'));
-  if (status.hasUnfinishedCue) return probability > LIKELY_PROBABILITY;
-  return probability >= MIN_LABEL_PROBABILITY || status.hasFinishedCue || !status.hasNegation;
+  const [answer] = answers;
+  if (!answer) return false;
+  if (hasCue(answer, 'unfinished')) return probability > LIKELY_PROBABILITY;
+  const isAffirmative = !status.hasUnfinishedCue && (answer.isPast || !status.hasNegation);
+  return (
+    probability >= MIN_LABEL_PROBABILITY ||
+    status.hasFinishedCue ||
+    (isAffirmative && mentionProbability >= MIN_CLEAR_MENTION_PROBABILITY)
+  );
 }
 
-/** A date that is only recalled, or spoken nearby, moves an item only if that is said to be late. */
-function mayBeMoved({ isDateOffered, isDateInThread, hasUnfinishedCue, hasNegation, moved, done }) {
-  return (isDateOffered && isDateInThread) || hasUnfinishedCue || hasNegation || moved > done;
+/** A date that is only recalled, or spoken well after the answer, moves an item only if that is said to be late. */
+function mayBeMoved(status, answers) {
+  const isLate =
+    status.hasUnfinishedCue ||
+    (status.hasNegation && status.isDateOffered) ||
+    answers.some((answer) => getProbability(answer, 'moved') >= MIN_LABEL_PROBABILITY);
+  return isLate || (status.isDateOffered && (status.isDateInThread || status.isDateNearby));
 }
 
 /** The choices of the `itemChanges` model. An item can only be moved to a `date` that was spoken. */
@@ -64,10 +78,10 @@ export function listChangeChoices(thread, date, context) {
   const answers = listStatusSentences(thread, context);
   const features = describeStatus(thread, date, answers);
   const changes = [
-    mayBeDone(features, answers) && 'done',
-    date.dueDate && mayBeMoved(features) && 'moved',
+    mayBeDone(features, answers, thread) && 'done',
+    date.dueDate && mayBeMoved(features, answers) && 'moved',
   ].filter(Boolean);
-  const unchanged = { ...features, mentionLogOdds: toLogOdds(thread.mentionProbability) };
+  const unchanged = { bias: 1, mentionLogOdds: toLogOdds(thread.mentionProbability) };
   return [
     { features: prefixFeatures('unchanged', unchanged) },
     ...changes.map((change) => ({

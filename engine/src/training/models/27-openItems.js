@@ -7,6 +7,8 @@ import { listFoundThreads } from '../listFoundThreads.js';
 
 // A missed task costs the user more than a line to delete, so one in three is likely enough.
 const RECALL_BIAS = Math.log(2);
+// A recording of a few sentences is made for what it says. The corpus has none to train this on.
+const SHORT_NOTE_WEIGHT = 2;
 
 export function trainWeights(documents) {
   const examples = listFoundThreads(documents).filter(
@@ -26,5 +28,5 @@ export function trainWeights(documents) {
     { l2Penalty: 4 },
   );
   const bias = Number(((weights.bias ?? 0) + RECALL_BIAS).toFixed(2));
-  return { ...weights, bias, handout: HANDOUT_WEIGHT };
+  return { ...weights, bias, handout: HANDOUT_WEIGHT, isShortNote: SHORT_NOTE_WEIGHT };
 }
