@@ -10,6 +10,14 @@ const TASK_CONTEXT = /^.*: | \([^()]+\)$/g;
 
 const getAction = ({ title }) => title.replace(TASK_CONTEXT, '');
 
+/** Prefers the sentence with the words of the action, since the context may name an earlier defect. */
+function findTaskSource(item, context) {
+  const action = getAction(item);
+  const source = findSourceSentence({ ...item, title: action }, context);
+  const hasActionWords = source && countSharedWords(action, source.text, context.vocabulary) > 0;
+  return hasActionWords ? source : findSourceSentence(item, context);
+}
+
 /** Finds the defect that `task` was agreed for: the one under discussion, or one that it names. */
 function findObservation({ item, source }, observations, vocabulary) {
   if (containsCue(getAction(item), [vocabulary.paperwork, vocabulary.allDefects])) return undefined;
@@ -100,7 +108,7 @@ export function listDefects(openItems, context) {
   const tasks = openItems
     .map(({ number, ...item }) => ({
       item,
-      source: findSourceSentence(item, context) ?? sentences[0],
+      source: findTaskSource(item, context) ?? sentences[0],
     }))
     // "I will certify practical completion" is the result, and no task.
     .filter(
