@@ -29,13 +29,12 @@ async function trainModels() {
   const models = await listModels();
   // Every model starts empty, so that the result does not depend on the stored weights.
   const weights = Object.fromEntries(models.map(({ name }) => [name, {}]));
+  const classifiedDocuments = documents.map((document) => ({
+    ...document,
+    context: classifyTranscript({ ...document.context, weights }, document.classifier),
+  }));
   for (const { name, trainWeights } of models) {
-    weights[name] = trainWeights(
-      documents.map((document) => ({
-        ...document,
-        context: classifyTranscript(document.context, document.classifier, weights),
-      })),
-    );
+    weights[name] = trainWeights(classifiedDocuments);
     console.log(`${name}: ${Object.keys(weights[name]).length} weights`);
     await writeWeights(name, weights[name]);
   }

@@ -14,8 +14,8 @@ export async function parseTranscript(transcript, meeting) {
 }
 
 /** Classifies the sentences of a parsed transcript, and marks where the talk turns to a new subject. */
-export function classifyTranscript(parsedContext, classifier, weights) {
-  const context = { ...parsedContext, ...describeMeeting(parsedContext.sentences), weights };
+export function classifyTranscript(parsedContext, classifier) {
+  const context = { ...parsedContext, ...describeMeeting(parsedContext.sentences) };
   const sentences = markTopicOpenings(classifySentences(context.sentences, classifier), context);
   return { ...context, sentences: markOrdinalReplies(sentences, context) };
 }
@@ -25,6 +25,5 @@ export async function analyzeTranscript(transcript, meeting) {
   return classifyTranscript(
     await parseTranscript(transcript, meeting),
     await readClassifier(meeting.language),
-    await readWeights(),
   );
 }

@@ -6,6 +6,7 @@ function parseSections(content) {
   const groups = {};
   for (const section of content.replace(/^#.*$/gm, '').split(/^\[/m).slice(1)) {
     const [, group, name, body] = section.match(/^(\w+)\.(\w+)\]([^]*)$/);
+    if (groups[group]?.[name]) throw new Error(`section (${group}.${name}) is defined twice`);
     const entries = body.split(/[,\n]/).map((entry) => entry.trim());
     groups[group] = { ...groups[group], [name]: entries.filter(Boolean) };
   }
