@@ -119,3 +119,18 @@ test('a promise to remedy a defect adds no second one', async () => {
 
   expect(openItems).toHaveLength(1);
 });
+
+test.each([
+  ['en', 'The mirror is cracked', "I'll order the skip by Friday.", /skip/],
+  ['de', 'Der Spiegel hat einen Riss', 'Ich bestelle den Container bis Freitag.', /Container/],
+])(
+  'in %s, an unrelated task after a defect keeps its own line and date',
+  async (language, defect, task, expected) => {
+    const { openItems } = await draftInspection(language, ['A', `${defect}.`], ['B', task]);
+
+    expect(openItems).toMatchObject([
+      { title: defect, dueDate: null },
+      { title: expect.stringMatching(expected), dueDate: '2026-03-13' },
+    ]);
+  },
+);

@@ -1,40 +1,10 @@
 import { numberOpenItems } from '../../minutes/formatDraft.js';
 import { containsCue } from '../text/cues.js';
-import { countSharedWords, findSourceSentence, mergeSegmentIndexes } from '../text/sources.js';
+import { countSharedWords, mergeSegmentIndexes } from '../text/sources.js';
 import { dismissesDefect } from './defectCues.js';
 import { addLocation } from './locations.js';
 import { listObservations } from './observations.js';
-
-// The draft names a task's context in brackets or before a colon. A defect has its own context.
-const TASK_CONTEXT = /^.*: | \([^()]+\)$/g;
-
-const getAction = ({ title }) => title.replace(TASK_CONTEXT, '');
-
-/** Prefers the sentence with the words of the action, since the context may name an earlier defect. */
-function findTaskSource(item, context) {
-  const action = getAction(item);
-  const source = findSourceSentence({ ...item, title: action }, context);
-  const hasActionWords = source && countSharedWords(action, source.text, context.vocabulary) > 0;
-  return hasActionWords ? source : findSourceSentence(item, context);
-}
-
-/** Finds the defect that `task` was agreed for: the one under discussion, or one that it names. */
-function findObservation({ item, source }, observations, vocabulary) {
-  if (containsCue(getAction(item), [vocabulary.paperwork, vocabulary.allDefects])) return undefined;
-  const isNamed = ({ text }) => text && countSharedWords(getAction(item), text, vocabulary) > 0;
-  const discussed = observations.find(({ discussion, sources }) =>
-    [...sources, ...discussion].includes(source),
-  );
-  return (
-    discussed ??
-    observations.findLast(
-      (observation) =>
-        observation.sentence.index < source.index &&
-        isNamed(observation) &&
-        containsCue(item.title, vocabulary.remedy),
-    )
-  );
-}
+import { findObservation, findTaskSource, getAction } from './taskSources.js';
 
 /** A list of defects has to say what is wrong, so the task's wording stands only as a remedy. */
 function composeTitle({ text }, item, vocabulary) {
@@ -47,11 +17,12 @@ function composeTitle({ text }, item, vocabulary) {
 }
 
 /** A defect that nobody took on is the contractor's. Its deadline is the first one given in reply. */
-function createDefect({ sentence, text, discussion }, { sentences, contractor }) {
+function createDefect({ sentence, text, discussion }, tasks, { sentences, contractor }) {
   const nextTurn = sentences.filter(({ turnIndex }) => turnIndex === sentence.turnIndex + 1);
-  const reply = [...discussion, ...nextTurn].find(
-    ({ dueDate, isQuestion }) => dueDate?.kind === 'deadline' && !isQuestion,
-  );
+  const taskSources = tasks.map(({ source }) => source);
+  const reply = [...discussion, ...nextTurn]
+    .filter((other) => !taskSources.includes(other))
+    .find(({ dueDate, isQuestion }) => dueDate?.kind === 'deadline' && !isQuestion);
   return {
     title: text,
     owner: contractor ?? null,
@@ -82,7 +53,7 @@ function listObservedItems(observation, tasks, context) {
         countSharedWords(getAction(task.item), observation.text, vocabulary) > 0,
     );
   return observation.text && !isDismissed && !isRepeated
-    ? [createDefect(observation, context)]
+    ? [createDefect(observation, tasks, context)]
     : [];
 }
 
