@@ -2,6 +2,7 @@ import { selectChoice } from '../lines/rankChoices.js';
 import { getAgentClass } from '../lines/sentenceFeatures.js';
 import { getSpeakerParty } from '../sentences/attendees.js';
 import { listUnique } from '../text/collections.js';
+import { isCapitalized, isVerb } from '../text/tokens.js';
 import { splitExchanges } from '../threads/thread.js';
 import { findIsolatedActor, isActor, resolveActor } from './actors.js';
 import { describeName } from './describeName.js';
@@ -79,8 +80,26 @@ export function listOwnerChoices(thread, context) {
   ];
 }
 
+/** "… and repair the gate" has the subject of the part of the sentence before it. */
+function findSharedSubject(sentence, { sentences, parties, language }) {
+  const previous = sentences[sentence.index - 1];
+  const [conjunction, verb] = sentence.tokens;
+  const isElliptical =
+    conjunction.pos === 'CCONJ' &&
+    !isCapitalized(conjunction) &&
+    isVerb(verb) &&
+    !sentence.action?.agent;
+  if (!isElliptical || previous?.speaker !== sentence.speaker || !previous.action?.agent)
+    return undefined;
+  if (isActor(previous.action.agent)) return resolveActor(previous.action.agent, previous, parties);
+  const isOwnPromise = getAgentClass(previous, language.lexicon) === 'speaker';
+  return isOwnPromise ? { ...getSpeakerParty(sentence.speaker, parties), sentence } : undefined;
+}
+
 /** The owner of a task, with the `sentence` that shows it, or undefined if nobody clearly is. */
 export function findOwner(thread, context) {
+  const subject = findSharedSubject(thread.sentences[0], context);
+  if (subject) return { ...subject, probability: 1 };
   const { owner, probability } = selectChoice(
     listOwnerChoices(thread, context),
     context.weights.owners,

@@ -3,10 +3,11 @@ import { toConfidence } from '../lines/confidence.js';
 import { findOwner } from '../owners/findOwner.js';
 import { findBest } from '../text/collections.js';
 import { hasMatch, isCoveredBy } from '../text/patterns.js';
-import { citeThread } from '../threads/thread.js';
+import { citeThread, getOpeningProbability } from '../threads/thread.js';
 import { composeTitle } from './composeTitle.js';
 import { describeTask } from './describeTask.js';
 
+const MIN_OPENING_PROBABILITY = 0.05;
 const MIN_STATEMENT_PROBABILITY = 0.1;
 
 /** The statements that a title can be made of. A thread without one rests on its likeliest remark. */
@@ -63,6 +64,10 @@ function isNarrated(sentence, { sentences, language }) {
   return hasMatch(sentence.tokens, narration) || isCoveredBy(sentence.tokens[0], tokens, narration);
 }
 
+/** Writing a line is slow, and most threads are a single remark that begins nothing. */
+const isPlausible = (thread) =>
+  thread.sentences.length > 1 || getOpeningProbability(thread) >= MIN_OPENING_PROBABILITY;
+
 /** Finds every candidate for an open item, each with its line, owner, date and confidence. */
 export function findTasks(threads, updates, context) {
   const updateSentences = new Set(updates.flatMap(({ sources }) => sources));
@@ -71,7 +76,7 @@ export function findTasks(threads, updates, context) {
     !isNarrated(sentences[0], context) &&
     !sentences.some((other) => updateSentences.has(other));
   return threads
-    .filter((thread) => thread.command || isNewTask(thread))
+    .filter((thread) => thread.command || (isPlausible(thread) && isNewTask(thread)))
     .map((thread) => {
       if (thread.command) return completeCommand(thread, threads, context);
       const task = readTask(thread, threads, context);
