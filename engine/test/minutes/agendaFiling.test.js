@@ -41,3 +41,16 @@ test('an agenda item does not cite the small talk after it', async () => {
   ]);
   expect(agendaItems.at(-1).segmentIndexes).toEqual([3, 4, 5]);
 });
+
+test('an update is not reported under a topic that it has nothing to do with', async () => {
+  const { agendaItems } = await draftDialogue(
+    [
+      ...TOPICS.slice(0, 2),
+      'B: I issued the ironmongery schedule on Friday, so that is done.',
+      ...TOPICS.slice(2),
+    ],
+    { previousOpenItems: [{ number: '4.1', title: 'Issue the ironmongery schedule' }] },
+  );
+  const reportingItem = agendaItems.find(({ body }) => body.includes('4.1'));
+  expect(reportingItem.heading).toBe('Items from earlier meetings');
+});

@@ -7,7 +7,8 @@ import { getHeadingKey } from './headings/headingText.js';
 import { writeHeading } from './headings/writeHeading.js';
 import { matchStandingAgenda } from './headings/matchStandingAgenda.js';
 import { refileLines } from './refileLines.js';
-import { selectLines } from './selectLines.js';
+import { selectLines } from './topicLines.js';
+import { separateUpdates } from './separateUpdates.js';
 import { isSmallTalk, trimSmallTalk } from './smallTalk.js';
 import { scoreStarts, splitPassages } from './splitPassages.js';
 
@@ -38,7 +39,8 @@ export function findTopics(allLines, nextMeeting, context) {
       isExplicitStart(passage[0], context) ||
       !isSmallTalk(passage, context),
   );
-  const topics = nameTopics(groupPassages(passages, startScores, context), lines, context);
+  const groups = separateUpdates(groupPassages(passages, startScores, lines, context), lines);
+  const topics = nameTopics(groups, lines, context);
   const agenda = context.meeting.standingAgenda ?? [];
   const getAgendaIndex = ({ heading }) =>
     agenda.includes(heading) ? agenda.indexOf(heading) : agenda.length;

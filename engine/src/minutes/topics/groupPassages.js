@@ -6,9 +6,12 @@ import { describeLabels, prefixFeatures } from './describeSentence.js';
 import { countContentSentences } from './markTopicOpenings.js';
 import { getTypicalLength } from './splitPassages.js';
 import { createProfile, measureSimilarity } from './subjects.js';
+import { isReview, selectLines } from './topicLines.js';
 import { hasVocabularyCue } from './vocabulary.js';
 
 const OPENING_LENGTH = 3;
+const MIN_CONTENT_COUNT = 5;
+const MIN_CONTENT_SHARE = 0.2;
 // Cosines are small, and the penalty on large weights would otherwise mute them.
 const SIMILARITY_SCALE = 3;
 
@@ -56,19 +59,34 @@ export function listGroupChoices(passage, groups, startScores, context) {
   return [{ features: {} }, ...choices];
 }
 
+/** A brief passage that is not clearly announced is no agenda item of its own. */
+function isDigression(passage, startScores, context) {
+  const [{ opensTopic, index }] = passage;
+  const isClearlyAnnounced = opensTopic && startScores[index] >= 0;
+  const minCount = Math.min(MIN_CONTENT_COUNT, MIN_CONTENT_SHARE * getTypicalLength(context));
+  return !isClearlyAnnounced && countContentSentences(passage) < minCount;
+}
+
+function findEarlierGroup(passage, groups, startScores, context) {
+  const [opening] = passage;
+  if (isExplicitStart(opening, context)) return undefined;
+  if (isPlainAnnouncement(opening) && !hasReturnCue(opening, context)) return undefined;
+  const [newTopic, ...joins] = listGroupChoices(passage, groups, startScores, context);
+  const followsGroup = groups.some((group) => group.at(-1).index === opening.index - 1);
+  const mustJoin = followsGroup && isDigression(passage, startScores, context);
+  return findBest(mustJoin ? joins : [newTopic, ...joins], ({ features }) =>
+    weighFeatures(features, context.weights.topicReturns),
+  ).group;
+}
+
 /** Joins each passage to the earlier one that it continues or returns to, if any. */
-export function groupPassages(passages, startScores, context) {
+export function groupPassages(passages, startScores, lines, context) {
   const groups = [];
   for (const passage of passages) {
-    const [opening] = passage;
-    const isNewTopic =
-      isExplicitStart(opening, context) ||
-      (isPlainAnnouncement(opening) && !hasReturnCue(opening, context));
-    const { group } = findBest(
-      listGroupChoices(passage, isNewTopic ? [] : groups, startScores, context),
-      ({ features }) => weighFeatures(features, context.weights.topicReturns),
-    );
-    if (group) group.push(...passage);
+    // The review of earlier items touches many subjects, and is the first mention of none.
+    const candidates = groups.filter((group) => !isReview(group, selectLines(lines, group)));
+    const earlierGroup = findEarlierGroup(passage, candidates, startScores, context);
+    if (earlierGroup) earlierGroup.push(...passage);
     else groups.push([...passage]);
   }
   return groups;

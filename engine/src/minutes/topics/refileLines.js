@@ -24,7 +24,10 @@ function selectTopic(line, topics, profiles, context) {
   const remainder = spokenTopic?.sentences.filter((sentence) => !line.sentences.includes(sentence));
   const similarTopic = findBest(
     topics,
-    (topic, index) => (topic === spokenTopic ? 0 : measureSimilarity(profile, profiles[index])),
+    (topic, index) =>
+      topic === spokenTopic || MIXED_KINDS.includes(topic.kind)
+        ? 0
+        : measureSimilarity(profile, profiles[index]),
     measureSimilarity(profile, createProfile(remainder ?? [], context)) + SIMILARITY_MARGIN,
   );
   const precedingTopic = topics.findLast(({ sentences }) => sentences[0].index < first.index);

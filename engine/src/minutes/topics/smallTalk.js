@@ -3,7 +3,7 @@ import { findBest, sumBy, weighFeatures } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { describeLabels, describeSentence, prefixFeatures } from './describeSentence.js';
 import { countContentSentences } from './markTopicOpenings.js';
-import { selectLines } from './selectLines.js';
+import { selectLines } from './topicLines.js';
 
 const MAX_CHAT_SHARE = 0.6;
 const MAX_OFF_SITE_CHAT_SHARE = 0.4;

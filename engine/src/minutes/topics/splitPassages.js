@@ -31,10 +31,10 @@ export function scoreStarts(lines, context) {
 
 /** Finds, by dynamic programming, the cuts with the best sum of start scores and length scores. */
 function splitSection(sentences, startScores, typicalLength) {
-  // After a "next item" command, only an announcement starts another passage.
+  // After a "next item" command, an unannounced start has to be likely without the bonus.
   const isCommanded = hasCue(sentences[0], 'topicCommand');
-  const scores = sentences.map(({ index, opensTopic }) =>
-    isCommanded && !opensTopic ? -Infinity : startScores[index] + START_BONUS,
+  const scores = sentences.map(
+    ({ index, opensTopic }) => startScores[index] + (isCommanded && !opensTopic ? 0 : START_BONUS),
   );
   const paths = [{ score: 0 }];
   for (let end = 1; end <= sentences.length; end++) {

@@ -3,7 +3,7 @@ import { getCoverage } from '../../minutes/text/terms.js';
 import { tokenizeText } from '../../minutes/text/tokens.js';
 import { listHeadingTerms } from '../../minutes/topics/headings/headingText.js';
 import { listHeadings } from '../../minutes/topics/headings/listHeadings.js';
-import { selectLines } from '../../minutes/topics/selectLines.js';
+import { selectLines } from '../../minutes/topics/topicLines.js';
 import { listSubjects } from '../../minutes/topics/subjects.js';
 import { fitRanker } from '../fitWeights.js';
 import { listLabelledTopics } from '../listLabelledTopics.js';

@@ -1,15 +1,9 @@
+import { isReview } from '../topicLines.js';
 import { getVocabulary, hasVocabularyCue } from '../vocabulary.js';
 import { formatHeading } from './headingText.js';
 import { listHeadings } from './listHeadings.js';
 import { readSpokenHeading } from './readSpokenHeading.js';
 import { selectHeading } from './selectHeading.js';
-
-/** Whether a topic goes through several earlier items, or holds little else than one. */
-function isReview(sentences, lines) {
-  const updates = lines.filter(({ kind }) => kind === 'update');
-  if (updates.length > 1) return updates.length >= lines.length / 2;
-  return lines.length === 1 && updates[0]?.sentences.length >= sentences.length / 2;
-}
 
 /** Returns `{ kind, text }` for the heading of a topic's `sentences`, in which `lines` were spoken. */
 export function writeHeading(sentences, lines, context) {
