@@ -1,3 +1,4 @@
+import { getProbability, TASK_LABELS } from '../classifier/labels.js';
 import { findDueDate } from '../dates/findDueDate.js';
 import { toConfidence } from '../lines/confidence.js';
 import { findOwner } from '../owners/findOwner.js';
@@ -6,21 +7,21 @@ import { hasMatch, isCoveredBy } from '../text/patterns.js';
 import { citeThread, getOpeningProbability } from '../threads/thread.js';
 import { composeTitle } from './composeTitle.js';
 import { describeTask } from './describeTask.js';
+import { readStatement } from './readStatement.js';
 
 const MIN_OPENING_PROBABILITY = 0.05;
 const MIN_STATEMENT_PROBABILITY = 0.1;
 
 /** The statements that a title can be made of. A thread without one rests on its likeliest remark. */
-function listStatements({ remarks }, sentences) {
-  const exchange = remarks.filter(({ sentence }) => sentences.includes(sentence));
-  const statements = exchange
-    .map(({ statement }) => statement)
-    .filter(
-      ({ probability, sentence }) => probability >= MIN_STATEMENT_PROBABILITY || sentence.action,
-    );
-  return statements.length > 0
-    ? statements
-    : [findBest(exchange, ({ probability }) => probability).statement];
+function listStatements({ remarks }, sentences, context) {
+  const stating = sentences.filter(
+    (sentence) =>
+      sentence.action || getProbability(sentence, ...TASK_LABELS) >= MIN_STATEMENT_PROBABILITY,
+  );
+  const likeliest = findBest(remarks.slice(0, sentences.length), ({ probability }) => probability);
+  return (stating.length > 0 ? stating : [likeliest.sentence]).map((sentence) =>
+    readStatement(sentence, context),
+  );
 }
 
 /** The line, owner and date of a thread, whether or not it is a real task. */
@@ -28,7 +29,10 @@ export function readTask(thread, threads, context) {
   const owner = findOwner(thread, context);
   const { dueDate, sentence } = findDueDate(thread, threads, context);
   const { sentences, sources, correction } = citeThread(thread, sentence);
-  const title = composeTitle({ sentences, statements: listStatements(thread, sentences) }, context);
+  const title = composeTitle(
+    { sentences, statements: listStatements(thread, sentences, context) },
+    context,
+  );
   return {
     ...title,
     kind: 'openItem',

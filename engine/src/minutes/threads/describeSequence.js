@@ -30,7 +30,7 @@ function getContent({ dueDate, nounTerms, action }) {
 
 /** How a remark follows the thread's last sentence in the dialogue. */
 export function describeSequence(
-  { sentence, statement, isTakeover },
+  { sentence, action, isTakeover },
   thread,
   { sentences, language },
 ) {
@@ -62,6 +62,6 @@ export function describeSequence(
     crossesQuestion: between.some(
       ({ isQuestion, nounTerms }) => isQuestion && nounTerms.length > 0,
     ),
-    refersBeyondThread: statement.action?.source?.index > last.index,
+    refersBeyondThread: action?.source?.index > last.index,
   };
 }

@@ -7,7 +7,8 @@ import { hasCue, hasMatch } from '../text/patterns.js';
 import { getNounTerms } from '../text/terms.js';
 import { describeSentence, isCandidate } from './describeSentence.js';
 
-const MIN_REMARK_PROBABILITY = 0.02;
+const MIN_REMARK_PROBABILITY = 0.06;
+const MIN_RESOLVED_PROBABILITY = 0.3;
 const LEAD_IN_LENGTH = 3;
 const RECAP_LENGTH = 10;
 const CLOSING_LENGTH = 12;
@@ -17,7 +18,9 @@ const CHANGE_CUE_EVIDENCE = 0.6;
 /** A sentence with all that linking asks of it. `probability` is that it is about an open item. */
 export function readRemark(sentence, probability, context) {
   const { sentences, language } = context;
-  const statement = readStatement(sentence, context);
+  // Resolving an object is slow, and decides nothing about an unlikely remark.
+  const { action } =
+    probability >= MIN_RESOLVED_PROBABILITY ? readStatement(sentence, context) : sentence;
   const verb = sentence.action?.verb;
   // "That drawing. I said Monday." leads up to "Make it Friday."
   const leadIn = listPreceding(sentence, LEAD_IN_LENGTH, sentences).filter(
@@ -25,11 +28,11 @@ export function readRemark(sentence, probability, context) {
   );
   return {
     sentence,
-    statement,
+    action,
     leadIn,
     probability,
     verb: language.lexicon.words.lightVerb.has(verb) ? undefined : verb,
-    objectTerms: sentence.action ? getNounTerms(statement.action.complement) : [],
+    objectTerms: sentence.action ? getNounTerms(action.complement) : [],
     parties: sentence.tokens.flatMap(({ party, firm }) => party ?? firm ?? []),
     changeEvidence: getMaximum(
       [...leadIn.filter(({ speaker }) => speaker === sentence.speaker), sentence],

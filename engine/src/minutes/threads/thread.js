@@ -16,9 +16,9 @@ export function addRemark(thread, remark) {
 
 /** Opens a thread with its first remark. `leadInTerms` are the nouns spoken just before. */
 export function createThread(remark, { item, mentionProbability, command }, { sentences }) {
-  const { sentence, statement, probability } = remark;
+  const { sentence, action, probability } = remark;
   const leadIn = item ? [] : listPreceding(sentence, LEAD_IN_LENGTH, sentences);
-  const objectTerms = item?.terms ?? getNounTerms(statement.action?.complement ?? []);
+  const objectTerms = item?.terms ?? getNounTerms(action?.complement ?? []);
   return {
     item,
     mentionProbability,
