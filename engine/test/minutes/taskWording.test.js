@@ -1,32 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { analyzeTranscript } from '../../src/minutes/analyzeTranscript.js';
-import { composeTitle } from '../../src/minutes/tasks/composeTitle.js';
-import { readStatement } from '../../src/minutes/tasks/readStatement.js';
-import { ATTENDEES, createTranscript, HELD_AT } from './draftDialogue.js';
-
-// These replace trained weights, so that a test of grammar does not depend on one probability.
-const FIRST_PHRASE_WEIGHTS = { isFirstPhrase: 9 };
-const NO_PHRASE_WEIGHTS = { none: 9 };
-
-/** The title of the task that the last sentence states. */
-async function composeLastTitle(language, texts, weights = {}) {
-  const transcript = createTranscript(texts.map((text) => `C: ${text}`));
-  const analyzed = await analyzeTranscript(transcript, {
-    language,
-    heldAt: HELD_AT,
-    attendees: ATTENDEES,
-  });
-  const context = {
-    ...analyzed,
-    weights: {
-      ...analyzed.weights,
-      objects: FIRST_PHRASE_WEIGHTS,
-      subjects: NO_PHRASE_WEIGHTS,
-      ...weights,
-    },
-  };
-  return composeTitle({ statements: [readStatement(context.sentences.at(-1), context)] }, context);
-}
+import { composeLastTitle, FIRST_PHRASE_WEIGHTS } from './composeTaskTitle.js';
 
 describe('a spoken task becomes an instruction', () => {
   test.each([
@@ -49,6 +22,27 @@ describe('a spoken task becomes an instruction', () => {
       'Move the skip round behind the cabin',
     ],
     ['padding before the subject', 'Either way the pane needs replacing.', 'Replace the pane'],
+    ['a utility', "I'll have the power off.", 'Turn off the power'],
+    ['a person who is to come', "I'll have the surveyor out.", 'Call out the surveyor'],
+    ['a document that goes out', "I'll get the tender out.", 'Issue the tender'],
+    ['a state for a verb', "I'll get a pump on hire.", 'Hire a pump'],
+    ['two particles', 'The sign has to go back up.', 'Put the sign back up'],
+    [
+      'a particle after a comparative',
+      "I'll move the sensors higher up.",
+      'Move the sensors higher up',
+    ],
+    ['someone who is awaited', "I'm waiting on the lab.", 'Chase the lab'],
+    [
+      'an object as an afterthought',
+      "I'll send it, the drainage drawing.",
+      'Send the drainage drawing',
+    ],
+    [
+      'a remark after "and"',
+      "I'll call the insurer and he only does mornings.",
+      'Call the insurer',
+    ],
     ["the speaker's own day", "I'll order the lintels when I'm back.", 'Order the lintels'],
   ])('in English, with %s', async (_, text, expected) => {
     expect((await composeLastTitle('en', [text])).text).toBe(expected);
@@ -75,6 +69,32 @@ describe('a spoken task becomes an instruction', () => {
       'an afterthought',
       'Ich informiere die Anwohner, mit einem Brief.',
       'Anwohner mit einem Brief informieren',
+    ],
+    [
+      'a second verb that no dictionary has',
+      'Ich suche die Statik raus und maile sie.',
+      'Statik heraussuchen und mailen',
+    ],
+    [
+      'a firm that comes out',
+      'Die kommen raus und beproben die Auffüllung.',
+      'Auffüllung beproben',
+    ],
+    ['an object as an afterthought', 'Dann messe ich neu, die Höhen.', 'Höhen neu messen'],
+    [
+      'a question in an aside',
+      'Das Schloss muss getauscht werden, keine Ahnung, wer das bezahlt.',
+      'Schloss tauschen',
+    ],
+    [
+      'a literal adverb',
+      'Ich verlege die Platten parallel zur Wand.',
+      'Platten parallel zur Wand verlegen',
+    ],
+    [
+      'a firm of several words',
+      'Die Firma Reinhardt Saugtechnik saugt den Schutt ab.',
+      'Schutt absaugen',
     ],
     ['a recipient', 'Ich sag der Schule Bescheid.', 'Der Schule Bescheid geben'],
     [
@@ -104,6 +124,11 @@ describe('the object', () => {
     ['en', 'The padlock is broken.', "I'll order a new one.", 'Order a new padlock'],
     ['en', 'The brackets are short.', "I'll order another one.", 'Order another bracket'],
     ['de', 'An den Glaswänden klebt Mörtel.', 'Die reinige ich.', 'Glaswände reinigen'],
+    ['en', 'There is a sensor pointing at the ledge.', "I'll move it.", 'Move the sensor'],
+    ['en', "It's not the pump, it's the fan.", "I'll replace it.", 'Replace the fan'],
+    ['en', 'The rep has the sample.', "I'll collect it.", 'Collect the sample'],
+    ['de', 'Da sind richtige Kiesnester.', 'Die spachtle ich.', 'Kiesnester spachteln'],
+    ['de', 'Die richtigen Rinnen fehlen.', 'Die bestelle ich.', 'Richtige Rinnen bestellen'],
     ['en', 'The engineer has not replied.', "I'll ring him.", 'Call the engineer'],
     ['de', 'Der alte Ablauf ist undicht.', 'Den tausche ich aus.', 'Alten Ablauf austauschen'],
     [
@@ -121,10 +146,20 @@ describe('the object', () => {
     expect((await composeLastTitle('en', texts)).text).toBe('Pump / valve: replace it');
   });
 
+  test('is asserted where only the likelier of two suits the verb', async () => {
+    const texts = ['The video is sharp.', 'The pile is split.', "I'll upload it."];
+    expect((await composeLastTitle('en', texts)).text).toBe('Upload the video');
+  });
+
+  test('does not replace the "one" of "one of those"', async () => {
+    const texts = ['The holes are open.', "I'll hire one of those cameras."];
+    expect((await composeLastTitle('en', texts)).text).toBe('Hire one of the cameras');
+  });
+
   test('is left to the reader where one defect names both candidates', async () => {
-    const texts = ['The seal is loose near the hatch.', "I'll replace it."];
+    const texts = ['The board is loose near the hatch.', "I'll replace it."];
     const { text } = await composeLastTitle('en', texts, { objects: {} });
-    expect(text).toBe('The seal is loose near the hatch: replace it');
+    expect(text).toBe('The board is loose near the hatch: replace it');
   });
 
   test('has no count that was not said of the faulty ones', async () => {
@@ -165,6 +200,12 @@ describe('the subject', () => {
       'Ich tausche die Lampen.',
       'Lampen im dritten Stock tauschen',
     ],
+    [
+      'de',
+      'Wohnung sieben ist nass.',
+      'Ich klebe das Band in der Sieben nach.',
+      'Band in Wohnung sieben nachkleben',
+    ],
     ['de', 'Der Keller ist dunkel.', 'Ich tausche die Lampen.', 'Lampen im Keller tauschen'],
   ])('is worked in, in %s, after "%s"', async (language, report, task, expected) => {
     expect((await composeWithSubject(language, [report, task])).text).toBe(expected);
@@ -191,3 +232,11 @@ describe('the subject', () => {
     expect(sources.map(({ index }) => index)).toEqual([0]);
   });
 });
+
+test.each(['Can I have till Friday?', "We'll let the curve."])(
+  '"%s" states no action',
+  async (text) => {
+    const { statement } = await composeLastTitle('en', [text]);
+    expect(statement.action).toBeUndefined();
+  },
+);

@@ -35,3 +35,12 @@ export function findObjectHead(tokens, lexicon) {
     ? undefined
     : object.find((_, index) => index >= start && !isNoun(object[index + 1]));
 }
+
+/** Whether `tokens` are an article and the words that name a thing, and nothing else. */
+export function isNounPhrase(tokens, { words }) {
+  return (
+    words.article.has(tokens[0]?.norm) &&
+    tokens.every((token) => isNoun(token) || ['DET', 'ADJ'].includes(token.pos)) &&
+    tokens.some(({ isSubjectNoun }) => isSubjectNoun)
+  );
+}

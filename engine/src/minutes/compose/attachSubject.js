@@ -1,7 +1,7 @@
 import { isLabel } from '../sentences/findNounPhrases.js';
-import { isNoun } from '../text/tokens.js';
 import { findObjectHead, getFirstVerb, readFirstStep } from './actionParts.js';
 import { getHeadNoun } from './describePhrase.js';
+import { mergeWithLabel, mergeWithObject } from './mergeSubject.js';
 
 const PLACE_CLASSES = ['room', 'surface'];
 
@@ -35,22 +35,6 @@ function findSpokenPlace({ mentions }, { lexicon, getNounClass }) {
   return mention && { tokens: [mention.preposition, ...mention.tokens], source: mention.sentence };
 }
 
-/** Joins a subject that overlaps the object: "the plinth sizes" and "the pump plinths" give "the pump plinth sizes". */
-function mergeWithObject(complement, object, { tokens, sentence }) {
-  const end = complement.indexOf(object) + 1;
-  const start = complement.slice(0, end).findLastIndex((token) => !isNoun(token)) + 1;
-  const nouns = tokens.slice(tokens.findIndex(isNoun));
-  const overlapIndex = nouns.findIndex(({ lemma }) => lemma.endsWith(complement[start].lemma));
-  if (
-    overlapIndex < 0 ||
-    !nouns.slice(0, overlapIndex).every((token) => isNoun(token) && token.norm === token.lemma)
-  )
-    return undefined;
-  const isWholeObject = end === start + 1 && !isNoun(nouns[overlapIndex + 1]);
-  const merged = isWholeObject ? nouns : [...nouns.slice(0, overlapIndex), complement[start]];
-  return { complement: complement.toSpliced(start, 1, ...merged), source: sentence };
-}
-
 /** Where a prepositional phrase can stand in the complement without garbling it, or -1. */
 function findInsertionIndex(complement, object, { words }) {
   const step = readFirstStep(complement);
@@ -75,7 +59,8 @@ export function attachSubject(action, subject, language) {
   const { lexicon } = language;
   const step = readFirstStep(complement);
   const object = findObjectHead(step, lexicon);
-  const merged = object && mergeWithObject(complement, object, subject);
+  const merged =
+    mergeWithLabel(complement, subject) ?? (object && mergeWithObject(complement, object, subject));
   if (merged) return merged;
   const relation = findRelation(
     getFirstVerb(action),

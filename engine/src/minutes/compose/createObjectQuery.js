@@ -1,6 +1,7 @@
 import { isNoun } from '../text/tokens.js';
 import { getFirstVerb, readDirectObject, readFirstStep } from './actionParts.js';
 import { isAnaphor } from './cleanTokens.js';
+import { isTaskVerb } from './selectAction.js';
 
 const MODIFIER_TAGS = ['DET', 'ADJ', 'NUM'];
 
@@ -36,7 +37,13 @@ function findMissingHead(step, { words }) {
 /** The "it" of "fix it", and the "das" of "melde das der Haftpflicht". */
 function findObjectPronoun(complement, lexicon) {
   const step = readFirstStep(complement);
-  const index = step.findIndex((_, position) => isAnaphor(complement, position, lexicon));
+  const { proForm, attributeLead } = lexicon.words;
+  // "One of those surveys" names its noun.
+  const isPartitive = (position) =>
+    proForm.has(step[position].norm) && attributeLead.has(step[position + 1]?.norm);
+  const index = step.findIndex(
+    (_, position) => isAnaphor(complement, position, lexicon) && !isPartitive(position),
+  );
   const isBeforeRecipient = index === 0 && lexicon.words.dativeDeterminer?.has(step[1]?.norm);
   const hasObject = readDirectObject(step, lexicon).some(({ isSubjectNoun }) => isSubjectNoun);
   if (index < 0 || (hasObject && !isBeforeRecipient)) return undefined;
@@ -50,12 +57,17 @@ function lacksObject({ verb, complement, dependentClause = [] }, { lexicon, getV
   const hasObjectClause =
     complement[0]?.pos === 'SCONJ' ||
     [complement[0], dependentClause[0]].some((token) => words.questionWord.has(token?.norm));
+  const isObjectWord = (token) =>
+    isNoun(token) ||
+    token.party ||
+    ['PRON', 'NUM'].includes(token.pos) ||
+    words.negativeDeterminer.has(token.norm);
   const hasObject =
-    readDirectObject(step, lexicon).some(
-      (token) => isNoun(token) || token.party || ['PRON', 'NUM'].includes(token.pos),
-    ) || step.filter(endsNounPhrase).length > step.filter(isPreposition).length;
+    readDirectObject(step, lexicon).some(isObjectWord) ||
+    step.filter(endsNounPhrase).length > step.filter(isPreposition).length;
   const isIntransitive = words.intransitiveVerb.has(verb) || getVerbClass(verb) === 'travelling';
-  return !hasObject && !hasObjectClause && !isIntransitive;
+  const isKnownVerb = isTaskVerb(verb, lexicon) || words.lightVerb.has(verb) || getVerbClass(verb);
+  return isKnownVerb && !isIntransitive && !hasObject && !hasObjectClause;
 }
 
 /** Where the complement leaves its object out, as `index` and `length`. */

@@ -2,6 +2,7 @@ import { getCoverage, getNounTerms, getTerms } from '../text/terms.js';
 import { isNoun, joinTokens, trimTokens } from '../text/tokens.js';
 import { getHeadNoun, isSpecificNoun } from './describePhrase.js';
 import { countTextWords, MAX_LINE_WORDS } from './limitWords.js';
+import { isDeniedReferent } from './negations.js';
 import { rankReferents } from './rankReferents.js';
 
 // By how many things the line names. A line that names none is useless without its subject, whereas
@@ -40,6 +41,11 @@ export function removeCount(tokens) {
   return isCount ? tokens.toSpliced(countIndex, 1) : tokens;
 }
 
+/** Whether a line may name a referent as its object or subject. People are left to `resolvePerson`. */
+export function isEligibleReferent(referent, { lexicon, getNounClass }) {
+  return getNounClass(getHeadNoun(referent)) !== 'person' && !isDeniedReferent(referent, lexicon);
+}
+
 /** The phrase that a line needs to stand alone, if one is likely enough. */
 export function selectSubject({ tokens: lineTokens, text, verb, isIncomplete }, anchor, context) {
   const referent = rankReferents(
@@ -47,7 +53,7 @@ export function selectSubject({ tokens: lineTokens, text, verb, isIncomplete }, 
     { lineTokens, verb },
     context.weights.subjects,
     context,
-  ).find((phrase) => context.language.getNounClass(getHeadNoun(phrase)) !== 'person');
+  ).find((phrase) => isEligibleReferent(phrase, context.language));
   const minProbability =
     MIN_SUBJECT_PROBABILITIES[isIncomplete ? 0 : lineTokens.filter(isSpecificNoun).length] ??
     MIN_SUBJECT_PROBABILITIES.at(-1);

@@ -1,7 +1,9 @@
 import { readStatement } from '../tasks/readStatement.js';
 import { isDate, isNoun, isWord, splitBefore, splitClauses } from '../text/tokens.js';
 import { readFirstStep } from './actionParts.js';
+import { addLaterCondition } from './addLaterCondition.js';
 import { cleanTokens, isAnaphor, trimPhrase } from './cleanTokens.js';
+import { resolveNegations } from './negations.js';
 import { isExcludedAction } from './selectAction.js';
 import { writeInstruction } from './writeInstruction.js';
 import { writeStatement } from './writeStatement.js';
@@ -108,6 +110,8 @@ export function listActionWordings(sentence, context) {
   const { lexicon, listActions } = context.language;
   return listActions(sentence)
     .filter((action) => !isExcludedAction(action, sentence, lexicon))
+    .map((action) => resolveNegations(action, sentence, lexicon))
+    .map((action) => addLaterCondition(action, sentence, context))
     .flatMap((action) => writeWordings(readStatement(sentence, context, action), context));
 }
 

@@ -3,40 +3,21 @@ import { isNoun } from '../text/tokens.js';
 import { readFirstStep } from './actionParts.js';
 import { createObjectQuery } from './createObjectQuery.js';
 import { getHeadNoun } from './describePhrase.js';
-import { readReferentTokens, removeCount } from './findSubject.js';
+import { expandObject } from './expandObject.js';
+import { isEligibleReferent, readReferentTokens, removeCount } from './findSubject.js';
 import { rankReferents } from './rankReferents.js';
 import { resolvePerson } from './resolvePerson.js';
 
 // How many times as likely as the next thing an object has to be for the line to assert it.
 const MIN_OBJECT_ODDS = 1.7;
 const MIN_OBJECT_PROBABILITY = 0.33;
-const MAX_EXPANSION_LOOKBACK = 10;
-
-/** Gives a shortened noun its full form again: "the heap" was "the spoil heap by the gate". */
-function expandObject(action, anchor, { sentences }) {
-  const { complement } = action;
-  const index = complement.findIndex(({ isSubjectNoun }) => isSubjectNoun);
-  if (index < 0 || isNoun(complement[index + 1]) || complement[index + 1]?.pos === 'NUM')
-    return action;
-  const isLast = !complement.slice(index + 1).some(isNoun);
-  for (const sentence of sentences
-    .slice(Math.max(0, anchor.index - MAX_EXPANSION_LOOKBACK), anchor.index)
-    .reverse()) {
-    const phrase = sentence.phrases.find(({ tokens }) =>
-      tokens.at(-1).norm.endsWith(complement[index].norm),
-    );
-    const tokens =
-      phrase &&
-      (isLast ? phrase.extendedTokens : phrase.tokens).slice(
-        phrase.tokens.findIndex(({ isSubjectNoun }) => isSubjectNoun),
-      );
-    if (tokens && (tokens.length > 1 || tokens[0].norm !== complement[index].norm)) {
-      return { ...action, source: sentence, complement: complement.toSpliced(index, 1, ...tokens) };
-    }
-    if (sentence.opensTopic) break;
-  }
-  return action;
-}
+// The "it out" of "sort it out".
+const MAX_VAGUE_COMPLEMENT_LENGTH = 2;
+const TYPICAL_OBJECT_CLASSES = {
+  writing: ['document', 'picture'],
+  supplying: ['document'],
+  repairing: ['part', 'defect'],
+};
 
 /** The referent's words, as they fit the gap that `query` describes. */
 function toObjectTokens(referent, { lineTokens, isHeadOnly, index }, language) {
@@ -67,6 +48,14 @@ function toObjectTokens(referent, { lineTokens, isHeadOnly, index }, language) {
   });
 }
 
+/** Whether `antecedent` is far likelier than `rival`, or is the only typical object of `verb`. */
+function isCertainObject(antecedent, rival, verb, { getNounClass, getVerbClass }) {
+  const typicalClasses = TYPICAL_OBJECT_CLASSES[getVerbClass(verb)] ?? [];
+  const isTypical = (referent) => typicalClasses.includes(getNounClass(getHeadNoun(referent)));
+  const minProbability = Math.max(MIN_OBJECT_PROBABILITY, MIN_OBJECT_ODDS * rival.probability);
+  return antecedent.probability >= minProbability || (isTypical(antecedent) && !isTypical(rival));
+}
+
 /**
  * Fills in what an action only refers to. `source` is the sentence that it was taken from. A wrong
  * object would misquote the speaker, so two of similar probability are returned as `candidates`.
@@ -79,10 +68,12 @@ export function resolveAction(spokenAction, sentence, context) {
   if (!query) return expandObject(action, sentence, context);
   const isProVerb =
     words.proVerb.has(action.verb) && action.complement.every(({ terms }) => !terms?.length);
-  const [antecedent, ...others] = rankReferents(sentence, query, weights.objects, context);
+  const [antecedent, ...others] = rankReferents(sentence, query, weights.objects, context).filter(
+    (referent) => isEligibleReferent(referent, language),
+  );
   if (!antecedent) return action;
   const object = toObjectTokens(antecedent, query, language);
-  const isVague = isProVerb && action.complement.length <= 2;
+  const isVague = isProVerb && action.complement.length <= MAX_VAGUE_COMPLEMENT_LENGTH;
   const verb = isVague && action.complement.length <= 1 ? maps.wording.get('resolve') : action.verb;
   const resolvedAction = { ...action, verb, isVague, antecedent, source: antecedent.sentence };
   const rival = others.find(
@@ -91,9 +82,7 @@ export function resolveAction(spokenAction, sentence, context) {
       countSharedTerms(other.terms, getNounTerms(object)) === 0,
   );
   const isUncertain =
-    !isVague &&
-    rival &&
-    antecedent.probability < Math.max(MIN_OBJECT_PROBABILITY, MIN_OBJECT_ODDS * rival.probability);
+    !isVague && rival && !isCertainObject(antecedent, rival, query.verb, language);
   return isUncertain
     ? { ...resolvedAction, candidates: [antecedent, rival] }
     : {

@@ -1,5 +1,6 @@
 import { findBest, sumBy, weighFeatures } from '../text/collections.js';
 import { isWord } from '../text/tokens.js';
+import { listNegations } from './negations.js';
 
 const GENERIC_NOUN_WEIGHT = 0.6;
 const MAX_NOUN_COUNT = 4;
@@ -40,21 +41,18 @@ function scoreAction(action, { words }) {
   return weighFeatures(features, ACTION_WEIGHTS);
 }
 
-export function isExcludedAction(action, { tokens, cues }, { words }) {
-  const clause = tokens.filter(
-    (token) => token.clauseIndex === action.clauseIndex && isWord(token),
-  );
-  const isNegated = cues.some(
-    ({ name, start }) =>
-      name === 'negation' &&
-      clause.includes(tokens[start]) &&
-      !action.complement.includes(tokens[start]),
+/** Whether an action is negated, is a formula of the meeting, or has a verb that names no work. */
+export function isExcludedAction(action, sentence, lexicon) {
+  const { tokens, cues } = sentence;
+  const { words } = lexicon;
+  const negations = listNegations(sentence, lexicon);
+  const actionTokens = [...action.complement, ...(action.dependentClause ?? [])];
+  const isNegated = negations.some(
+    (token) => token.clauseIndex === action.clauseIndex && !actionTokens.includes(token),
   );
   const isDenial =
-    action.complement.every(({ terms }) => !terms?.length) &&
-    cues.some(
-      ({ name, start }) => name === 'negation' && action.complement.includes(tokens[start]),
-    );
+    action.complement.every(({ terms, pos }) => !terms?.length && pos !== 'NUM') &&
+    negations.some((token) => action.complement.includes(token));
   const isFormula = cues.some(
     ({ name, start }) =>
       ['correction', 'interruption', 'minuting'].includes(name) &&

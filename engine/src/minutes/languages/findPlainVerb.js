@@ -1,6 +1,12 @@
+function listObjectKeys(object, { words }, getNounClass) {
+  if (object.party || object.kind === 'trade') return ['{person}'];
+  const utilityKeys = words.utility.has(object.norm) ? ['{utility}'] : [];
+  return [object.lemma, ...utilityKeys, `{${getNounClass(object)}}`, '{any}'];
+}
+
 /** The written verb for a spoken one, where `[map.plainVerb]` has one for it and its `object`. */
-export function findPlainVerb(verb, object, { maps }, getNounClass) {
-  const objectKeys = object ? [object.lemma, `{${getNounClass(object)}}`, '{any}'] : [];
+export function findPlainVerb(verb, object, lexicon, getNounClass) {
+  const objectKeys = object ? listObjectKeys(object, lexicon, getNounClass) : [];
   const keys = [...objectKeys.map((key) => `${verb} ${key}`), verb];
-  return keys.map((key) => maps.plainVerb.get(key)).find(Boolean);
+  return keys.map((key) => lexicon.maps.plainVerb.get(key)).find(Boolean);
 }

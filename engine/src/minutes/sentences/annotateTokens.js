@@ -1,3 +1,4 @@
+import { isCoveredBy } from '../text/patterns.js';
 import { isNoun, isVerb, isWord } from '../text/tokens.js';
 
 const MIN_TERM_LENGTH = 2;
@@ -22,9 +23,12 @@ function isContentWord(token, { words }) {
   return token.pos === 'VERB' && !words.stopVerb.has(token.lemma);
 }
 
-function isClauseBoundary(tokens, index, { words }) {
+function isClauseBoundary(tokens, index, { patterns, words }) {
   const [token, next, afterNext] = tokens.slice(index, index + 3);
-  if (!isWord(token)) return true;
+  if (!isWord(token))
+    return !(
+      patterns.conjunctionWithComma && isCoveredBy(token, tokens, patterns.conjunctionWithComma)
+    );
   // "Has been provided" and "a while" open no clause.
   if (words.clauseConjunction.has(token.norm))
     return token.pos.endsWith('CONJ') || !['AUX', 'DET'].includes(tokens[index - 1].pos);

@@ -36,11 +36,14 @@ export function findNounPhrases(tokens, { words }) {
   return spans.map(({ start, end }, spanIndex) => {
     let extendedEnd = end;
     for (const next of spans.slice(spanIndex + 1, spanIndex + 1 + MAX_ATTACHMENT_COUNT)) {
-      if (
-        next.start !== extendedEnd + 1 ||
-        !words.attachingPreposition.has(tokens[extendedEnd].norm)
-      )
-        break;
+      const isAttached =
+        next.start === extendedEnd + 1 && words.attachingPreposition.has(tokens[extendedEnd].norm);
+      // "Pallets in front of it" would end as "pallets in front".
+      const needsPronoun =
+        tokens[next.end]?.pos === 'ADP' &&
+        words.attributeLead.has(tokens[next.end].norm) &&
+        tokens[next.end + 1]?.pos === 'PRON';
+      if (!isAttached || needsPronoun) break;
       extendedEnd = next.end;
     }
     const preposition = tokens[start - 1]?.pos === 'ADP' ? tokens[start - 1] : undefined;

@@ -28,7 +28,7 @@ function annotateSentence(sentence, language) {
     siteNounCount: tokens.filter(({ isSiteNoun }) => isSiteNoun).length,
     isPast: language.isPastTense(tokens),
     dueDate,
-    action: selectAction({ tokens, cues, dueDate }, language),
+    action: selectAction({ ...sentence, tokens, cues, dueDate }, language),
     segmentIndexes: listUnique(tokens.map(({ segmentIndex }) => segmentIndex)),
   };
 }

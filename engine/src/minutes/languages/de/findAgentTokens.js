@@ -27,8 +27,9 @@ function readName(clause, index) {
     previous?.norm === 'das'
       ? index === 1 || getGender({ norm: token.norm.split(' ')[0] }) === 'neuter'
       : words.article.has(previous?.norm) || previous?.pos === 'DET';
-  const endsSubject =
-    ['DET', 'NUM', 'PRON', 'AUX'].includes(afterNext?.pos) && afterNext !== clause.at(-1);
+  const startsPredicate =
+    ['DET', 'NUM', 'PRON', 'AUX'].includes(afterNext?.pos) || afterNext?.form === 'thirdPerson';
+  const endsSubject = startsPredicate && afterNext !== clause.at(-1);
   const hasSurname = isNoun(next)
     ? endsSubject || (!token.party && mayBeName(next))
     : !token.party && next?.party;

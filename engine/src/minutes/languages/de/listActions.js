@@ -1,9 +1,11 @@
 import { isListenerPronoun, isPersonalPronoun } from '../../compose/cleanTokens.js';
 import { removeMatches } from '../../text/patterns.js';
 import { createToken, isVerb, isWord, splitBefore, splitClauses } from '../../text/tokens.js';
+import { applyFigureCorrection } from '../applyFigureCorrection.js';
 import { addContinuation, trimClause } from './addContinuation.js';
 import { findAgentTokens } from './findAgentTokens.js';
 import { lexicon } from './lexicon.js';
+import { removeTaskPadding } from './removeTaskPadding.js';
 import { getVerbClass } from './wordClasses.js';
 
 const { patterns, words } = lexicon;
@@ -39,21 +41,15 @@ function isWish(clause, finiteVerb, verb) {
   );
 }
 
-function readConjunct(conjunct, agentTokens) {
-  const { token, particle, verb } = readMainVerb(
-    conjunct,
-    agentTokens.some(({ norm }) => !words.anaphor.has(norm)),
-  );
+function readConjunct(conjunct, agentTokens, hasAgent) {
+  const { token, particle, verb } = readMainVerb(conjunct, hasAgent);
   const isKept = (candidate, index) =>
     !isVerb(candidate) &&
     candidate !== particle &&
     !agentTokens.includes(candidate) &&
     !(candidate.norm === 'um' && verb === 'kümmern') &&
     !(candidate.norm === 'zu' && isVerb(conjunct[index + 1]));
-  const rest = removeMatches(
-    removeMatches(conjunct.filter(isKept), patterns.taskPadding),
-    patterns.padding,
-  );
+  const rest = removeMatches(removeTaskPadding(conjunct.filter(isKept)), patterns.padding);
   const isDelegated = token.lemma !== 'lassen' && conjunct.some(({ lemma }) => lemma === 'lassen');
   return { verb: isDelegated && verb ? `${verb} lassen` : verb, complement: trimClause(rest) };
 }
@@ -64,6 +60,7 @@ function joinConjuncts(conjuncts) {
     ({ verb, complement }) =>
       verb &&
       getVerbClass(verb) !== 'travelling' &&
+      !words.nonTaskVerb.has(verb) &&
       (!words.lightVerb.has(verb) || complement.some(({ isSubjectNoun }) => isSubjectNoun)),
   );
   const steps = meaningful.length > 0 ? meaningful : conjuncts.slice(-1);
@@ -97,8 +94,11 @@ function readClause(clause, dueDate) {
     token.norm === 'und' &&
     clause.slice(0, index).some(({ pos }) => pos === 'VERB') &&
     splitBefore(clause.slice(index), ({ norm }) => norm === 'und')[0].some(isVerb);
+  const conjuncts = splitBefore(clause, isConjunctStart);
+  // "Die" is a thing in "die kommen raus", and a firm in "die kommen raus und messen".
+  const hasAgent = agentTokens.some(({ norm }) => conjuncts.length > 1 || !words.anaphor.has(norm));
   const action = joinConjuncts(
-    splitBefore(clause, isConjunctStart).map((conjunct) => readConjunct(conjunct, agentTokens)),
+    conjuncts.map((conjunct) => readConjunct(conjunct, agentTokens, hasAgent)),
   );
   const agent = agentTokens.findLast(({ kind }) => kind) ?? agentTokens.at(-1);
   if (isWish(clause, finiteVerb, action.verb))
@@ -126,21 +126,26 @@ function readClause(clause, dueDate) {
 
 /** Lists what a sentence says is to be done, each as `{ agent, verb, complement, isLed }`. */
 export function listActions({ tokens, dueDate }) {
-  return splitClauses(tokens).flatMap((spokenClause, index, clauses) => {
-    const clause = trimClause(spokenClause.filter(isWord));
-    // The verb of a direct question comes second: "wann kommt der Plan".
-    const isIndirectQuestion =
-      words.questionWord.has(clause[0]?.norm) &&
-      clause.length > 2 &&
-      clause.findIndex(isVerb) > clause.length - 3 &&
-      !isVerb(clause[1]) &&
-      isVerb(clause.at(-1));
-    const action =
-      clause.some(isVerb) &&
-      !isIndirectQuestion &&
-      readClause(clause[0].pos === 'SCONJ' ? clause.slice(1) : clause, dueDate);
-    return action
-      ? { ...addContinuation(action, clauses.slice(index + 1)), clauseIndex: clause[0].clauseIndex }
-      : [];
-  });
+  return splitClauses(applyFigureCorrection(tokens, lexicon)).flatMap(
+    (spokenClause, index, clauses) => {
+      const clause = trimClause(spokenClause.filter(isWord));
+      // The verb of a direct question comes second: "wann kommt der Plan".
+      const isIndirectQuestion =
+        words.questionWord.has(clause[0]?.norm) &&
+        clause.length > 2 &&
+        clause.findIndex(isVerb) > clause.length - 3 &&
+        !isVerb(clause[1]) &&
+        isVerb(clause.at(-1));
+      const action =
+        clause.some(isVerb) &&
+        !isIndirectQuestion &&
+        readClause(clause[0].pos === 'SCONJ' ? clause.slice(1) : clause, dueDate);
+      return action
+        ? {
+            ...addContinuation(action, clauses.slice(index + 1)),
+            clauseIndex: clause[0].clauseIndex,
+          }
+        : [];
+    },
+  );
 }

@@ -13,13 +13,6 @@ const ADJECTIVE_ENDING = /e[mnrs]?$/;
 // "Motoren" and "Eltern" have that ending in every case.
 const DATIVE_PLURAL_ENDING = /(?<!or|ant|^elt)e[lr]?n$/;
 
-const removeDeterminers = (tokens) =>
-  tokens.slice(
-    Math.max(
-      0,
-      tokens.findIndex(({ pos }) => pos !== 'DET'),
-    ),
-  );
 const GENDER_BY_ARTICLE = {
   der: 'masculine',
   den: 'masculine',
@@ -28,6 +21,17 @@ const GENDER_BY_ARTICLE = {
   die: 'feminine',
   eine: 'feminine',
 };
+
+/** Also drops the emphasis of "richtige Kiesnester", but not the sense of "die richtigen Rinnen". */
+function removeDeterminers(tokens) {
+  const isDefinite = Object.values(ARTICLE_BY_ENDING).includes(tokens[0]?.norm);
+  const isIntensifier = ({ norm, pos }) =>
+    pos === 'ADJ' &&
+    !isDefinite &&
+    words.intensifyingAdjective.has(norm.replace(ADJECTIVE_ENDING, ''));
+  const start = tokens.findIndex((token) => token.pos !== 'DET' && !isIntensifier(token));
+  return start < 0 ? tokens : tokens.slice(start);
+}
 
 /** What a pronoun has to agree with: the gender of the phrase, or `plural`. */
 export function getAgreement({ tokens, preposition }) {

@@ -18,6 +18,7 @@ const CLOSED_CLASSES = [
 ];
 const MIN_PART_LENGTH = 3;
 const ADJECTIVE_ENDING = /e[mnrs]?$/;
+const FIRST_PERSON_ENDING = /en?$/;
 const ADJECTIVE_SUFFIX = /(?:ig|lich|isch|bar|los)(?:e[mnrs]?)?$/;
 
 function parseCardinal(word) {
@@ -94,7 +95,13 @@ function analyzeLowerCaseWord(token, previousTokens, next) {
     /e[lr]?n$/.test(token.norm) &&
     !(next && isWord(next)) &&
     clause.some(({ lemma }) => words.modal.has(lemma));
-  return (isBesideSubject && !hasVerb) || isFinalInfinitive
+  // "Such ich raus und maile sie".
+  const isConjoinedVerb =
+    previous?.norm === 'und' &&
+    clause.some(({ norm }) => ['ich', 'wir'].includes(norm)) &&
+    FIRST_PERSON_ENDING.test(token.norm) &&
+    (words.pronoun.has(next?.norm) || words.article.has(next?.norm));
+  return (isBesideSubject && !hasVerb) || isFinalInfinitive || isConjoinedVerb
     ? addVerbTag(guessPresentVerb(token.norm))
     : { pos: 'ADJ' };
 }

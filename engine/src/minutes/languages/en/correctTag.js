@@ -54,14 +54,22 @@ function isMistaggedPredicate(tokens, index) {
     return (
       token.norm.endsWith('ing') && ['ADP', 'ADV'].includes(next?.pos) && isNoun(tokens[index - 2])
     );
+  const followsLabel = previous?.pos === 'NUM' && isNoun(tokens[index - 2]) && isNoun(next);
   return (
     words.predicateVerb.has(token.lemma) &&
-    (isNoun(previous) || words.pluralAnaphor.has(previous?.norm)) &&
+    (isNoun(previous) || followsLabel || words.pluralAnaphor.has(previous?.norm)) &&
     /s$|se$/.test(previous.norm) !== token.norm.endsWith('s') &&
     Boolean(next) &&
     isWord(next) &&
     next.norm !== 'of' &&
     !readPunctuatedPart(tokens, index).some((other) => isVerb(other) && !other.norm.endsWith('ing'))
+  );
+}
+
+/** The "pointing" of "a sensor pointing at the ledge" is no masonry. */
+function isMistaggedParticiple({ norm }, previous, next) {
+  return (
+    words.directionParticiple.has(norm) && isNoun(previous) && words.directionLead.has(next?.norm)
   );
 }
 
@@ -86,7 +94,8 @@ export function correctTag(token, index, tokens) {
     return 'ADJ';
   if (isMistaggedParticle(token, previous)) return 'ADP';
   if (!OPEN_CLASSES.includes(token.pos) || token.form) return token.pos;
-  if (isMistaggedPredicate(tokens, index)) return 'VERB';
+  if (isMistaggedPredicate(tokens, index) || isMistaggedParticiple(token, previous, next))
+    return 'VERB';
   const taskVerb = analyzeTaskVerb(token.norm);
   const before = tokens.slice(Math.max(0, index - 4), index);
   if (taskVerb && isInVerbPosition(taskVerb, before, next)) return 'VERB';

@@ -1,9 +1,11 @@
-import { findMatches, isClauseStart } from '../../text/patterns.js';
+import { findMatches, isClauseStart, isCoveredBy } from '../../text/patterns.js';
 import { isNoun, isVerb } from '../../text/tokens.js';
+import { addLeadingCondition } from './addLeadingCondition.js';
+import { isAgent } from './findAgent.js';
 import { lexicon } from './lexicon.js';
 import { isParticiple, readCausative } from './readCausative.js';
 import { readComplement } from './readComplement.js';
-import { isAgent, readVerbPhrase, skipAdverbs } from './readVerbPhrase.js';
+import { readVerbPhrase, skipAdverbs } from './readVerbPhrase.js';
 import { analyzeTaskVerb } from './verbForms.js';
 
 /** Whether a task's verb can stand here with no lead such as "will" before it. */
@@ -11,6 +13,7 @@ function isUnledVerb(tokens, index) {
   const token = tokens[index];
   const previous = tokens.slice(0, index).findLast(({ pos }) => pos !== 'ADV');
   if (!isVerb(token) || token.form === 'past' || previous?.norm === 'not') return false;
+  if (token.isDiscourseMarker && tokens[index + 1]?.pos !== 'ADP') return false;
   if (token.norm === 'be' && previous?.norm === 'to') return isParticiple(tokens[index + 1]);
   if (token.lemma === 'be')
     return (
@@ -37,28 +40,48 @@ function isSecondaryVerb(tokens, index) {
     : isVerb(token) && hasObject && (isNoun(previous) || Boolean(previous?.party));
 }
 
-/** Lists what a sentence says is to be done, each as `{ agent, verb, complement, isLed, isSecondary }`. */
-export function listActions({ tokens, cues }) {
+function listVerbActions({ tokens, cues }) {
   const chains = findMatches(tokens, lexicon.patterns.auxiliaryChain);
   const ledStarts = cues.filter(({ name }) => name === 'taskLead').map(({ end }) => end);
-  const verbActions = tokens.flatMap((token, index) => {
+  return tokens.flatMap(({ clauseIndex }, index) => {
     const isLed = ledStarts.includes(index);
     const isSecondary = !isLed && !isUnledVerb(tokens, index);
-    const action =
-      (!isSecondary || isSecondaryVerb(tokens, index)) && readVerbPhrase(tokens, index, chains);
-    return action ? { ...action, isLed, isSecondary, clauseIndex: token.clauseIndex } : [];
+    if (isSecondary && !isSecondaryVerb(tokens, index)) return [];
+    const action = readVerbPhrase(tokens, index, chains);
+    if (!action) return [];
+    return addLeadingCondition({ ...action, isLed, isSecondary, clauseIndex }, tokens);
   });
-  const needLeads = cues.filter(({ name }) => name === 'needLead');
-  const neededObjects = [...needLeads, ...findMatches(tokens, lexicon.patterns.wishToSee)]
-    .filter(({ end }) => !['to', 'you'].includes(tokens[end]?.norm))
-    .map(({ end }) => ({
-      ...readCausative('have', readComplement(tokens, end)),
-      isImplied: true,
-      isLed: true,
-      clauseIndex: tokens[end - 1].clauseIndex,
-    }));
-  const isNeed = (action) =>
+}
+
+/** The action that "I need the plan" or "I'm waiting on the lab" implies. Its object is at `start`. */
+function readNeed(tokens, start) {
+  const complement = readComplement(tokens, start);
+  const awaitsPerson =
+    tokens[start - 2]?.norm === 'waiting' &&
+    complement.some(isAgent) &&
+    !complement.some((token) => token.isSubjectNoun || isVerb(token));
+  return {
+    ...(awaitsPerson ? { verb: 'chase', complement } : readCausative('have', complement)),
+    isImplied: true,
+    isLed: true,
+    clauseIndex: tokens[start - 1].clauseIndex,
+  };
+}
+
+function listNeeds({ tokens, cues }) {
+  const { delayRequest, wishToSee } = lexicon.patterns;
+  const hasObject = ({ start, end }) =>
+    !['to', 'you'].includes(tokens[end]?.norm) && !isCoveredBy(tokens[start], tokens, delayRequest);
+  return [...cues.filter(({ name }) => name === 'needLead'), ...findMatches(tokens, wishToSee)]
+    .filter(hasObject)
+    .map(({ end }) => readNeed(tokens, end));
+}
+
+/** Lists what a sentence says is to be done, each as `{ agent, verb, complement, isLed, isSecondary }`. */
+export function listActions(sentence) {
+  const needs = listNeeds(sentence);
+  const repeatsNeed = (action) =>
     ['have', 'get'].includes(action.verb) &&
-    neededObjects.some(({ clauseIndex }) => clauseIndex === action.clauseIndex);
-  return [...neededObjects, ...verbActions.filter((action) => !isNeed(action))];
+    needs.some(({ clauseIndex }) => clauseIndex === action.clauseIndex);
+  return [...needs, ...listVerbActions(sentence).filter((action) => !repeatsNeed(action))];
 }

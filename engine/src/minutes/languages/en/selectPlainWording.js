@@ -1,4 +1,4 @@
-import { findObjectHead } from '../../compose/actionParts.js';
+import { findObjectHead, readDirectObject } from '../../compose/actionParts.js';
 import { isAnaphor } from '../../compose/cleanTokens.js';
 import { findMatches, hasMatch } from '../../text/patterns.js';
 import { createToken, isNoun, isVerb } from '../../text/tokens.js';
@@ -8,6 +8,8 @@ import { getNounClass } from './wordClasses.js';
 
 const { maps, words } = lexicon;
 const AFTER_PARTICLE_TAGS = ['ADP', 'PUNCT', 'CCONJ', 'SCONJ', 'PART', 'ADV', undefined];
+
+const isPerson = ({ kind }) => ['party', 'trade'].includes(kind);
 
 /** The index of the "up" in "put up the sign" and "put the sign up", or -1. */
 function findParticleIndex(complement) {
@@ -23,21 +25,22 @@ function findParticleIndex(complement) {
   );
 }
 
-/** A pronoun stands before a particle: "put them in". */
+/** Moves a particle behind a pronoun ("put them in"), or up to a second one ("put the sign back up"). */
 function splitPhrasalVerb(phrasalVerb, tokens) {
   const [verb, particle] = phrasalVerb.split(' ');
   const hasPronoun = tokens.length > 0 && isAnaphor(tokens, 0, lexicon);
-  return hasPronoun && words.directionParticle.has(particle)
-    ? [verb, tokens.toSpliced(1, 0, createToken(particle))]
-    : [phrasalVerb, tokens];
+  const endsInParticle = words.directionParticle.has(tokens.at(-1)?.norm);
+  if (!words.directionParticle.has(particle) || !(hasPronoun || endsInParticle))
+    return [phrasalVerb, tokens];
+  return [verb, tokens.toSpliced(hasPronoun ? 1 : -1, 0, createToken(particle))];
 }
 
 /** Returns `[verb, complement]` with a particle beside its verb, and a plain verb for a spoken one. */
 function replaceVerb(verb, tokens) {
   const index = findParticleIndex(tokens);
   const rest = index < 0 ? tokens : tokens.toSpliced(index, 1);
-  const findVerb = (spoken) =>
-    findPlainVerb(spoken, findObjectHead(rest, lexicon), lexicon, getNounClass);
+  const object = findObjectHead(rest, lexicon) ?? readDirectObject(rest, lexicon).find(isPerson);
+  const findVerb = (spokenVerb) => findPlainVerb(spokenVerb, object, lexicon, getNounClass);
   // "Put" and "stick" need a place.
   const isPlaceMissing =
     words.placingVerb.has(verb) && !tokens.some(({ pos }) => ['ADP', 'ADV'].includes(pos));
@@ -49,8 +52,10 @@ function replaceVerb(verb, tokens) {
   const plainVerb = findPlainVerb(verb, undefined, lexicon) ?? verb;
   const isMovable =
     isOnlyParticle &&
+    !verb.includes(' ') &&
     words.directionParticle.has(tokens[index].norm) &&
     tokens.slice(0, index).some(isNoun) &&
+    !['ADJ', 'ADV'].includes(tokens[index - 1].pos) &&
     tokens[index + 1]?.pos !== 'ADP' &&
     !words.particle.has(tokens[index + 1]?.norm) &&
     !['get', 'have'].includes(verb);
@@ -62,6 +67,9 @@ function replaceIdiom(verb, tokens) {
   const isConfirmation =
     words.lightVerb.has(verb) && hasMatch(tokens, lexicon.patterns.writtenForm);
   if (isConfirmation) return ['confirm', tokens];
+  const [state] = findMatches(tokens, lexicon.patterns.orderedState);
+  if (state && ['get', 'have', 'provide', 'put'].includes(verb))
+    return [tokens[state.end - 1].norm, tokens.toSpliced(state.start, state.end - state.start)];
   const nounIndex = tokens.findIndex(
     ({ norm }, index) =>
       tokens[index - 1]?.norm === 'a' && maps.recipientIdiom.has(`${verb} ${norm}`),
@@ -79,5 +87,7 @@ function replaceIdiom(verb, tokens) {
 
 /** Returns `[verb, complement]` as they are written, for a spoken verb and its complement. */
 export function selectPlainWording(verb, tokens) {
+  const isProhibition = verb === 'do' && tokens[0]?.norm === 'not';
+  if (isProhibition) return [verb, tokens];
   return splitPhrasalVerb(...(replaceIdiom(verb, tokens) ?? replaceVerb(verb, tokens)));
 }
