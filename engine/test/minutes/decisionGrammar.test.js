@@ -30,6 +30,11 @@ test.each([
     'It was decided to move the skip by the gate to the yard',
   ],
   ['No drilling before eight.', 'There will be no drilling before eight'],
+  ['We do want latex on the floor.', 'There will be latex on the floor'],
+  ['We should be getting the roof leak tested.', 'The roof will be leak tested'],
+  ["We'll never use the lift for materials.", 'The lift will not be used for materials'],
+  ["I don't think we should paint the soffit.", 'The soffit will not be painted'],
+  ['The roundabout moves three metres.', 'The roundabout moves three metres'],
   ['So sample two is approved.', 'Sample two is approved'],
 ])('"%s" is stated as "%s"', async (text, expected) => {
   expect(await listStatementTexts('en', text)).toEqual([expected]);
@@ -41,6 +46,13 @@ test.each([
   ['Ich würde die Leitungen dämmen.', 'Die Leitungen werden gedämmt'],
   ['Wir bauen einen neuen Schacht ein.', 'Es wird ein neuer Schacht eingebaut'],
   ['Ich schlage vor, die Wand nicht zu streichen.', 'Die Wand wird nicht gestrichen'],
+  [
+    'Fällt die Prüfung durch, tauschen wir die Abdichtung.',
+    'Fällt die Prüfung durch, wird die Abdichtung getauscht',
+  ],
+  ['Den Aufzug können wir nicht nutzen.', 'Der Aufzug wird nicht genutzt'],
+  ['Können wir die Wand nicht dämmen?', 'Die Wand wird gedämmt'],
+  ['Wir tauschen nicht die ganze Abdichtung.', 'Es wird nicht die ganze Abdichtung getauscht'],
   ['Wir lassen die Mauer stehen.', 'Die Mauer bleibt stehen'],
   ['Ich möchte, dass die Wand täglich gemessen wird.', 'Die Wand wird täglich gemessen'],
   ['Dann läuft das Rohr unter der Decke.', 'Das Rohr läuft unter der Decke'],
@@ -56,6 +68,10 @@ test.each([
   ],
   ['en', 'If the cubes pass, we strike the bridge formwork.', 'If the cubes pass'],
   ['en', "We'll close the bridge, from six in the morning.", 'from six'],
+  ['en', "We'll lift the bridge on Friday, weather permitting.", 'weather permitting'],
+  ['en', "The test is on Monday, and if it fails, we'll close the bridge.", 'it fails'],
+  ['en', "If not, we'll close the bridge.", 'If not'],
+  ['de', 'Ich glaube nicht, dass wir die Brücke sperren sollten.', 'nicht'],
   ['de', 'Wir sperren die Brücke, sobald die Umleitung steht.', 'sobald die Umleitung'],
 ])('in %s, no statement of "%s" loses its restriction', async (languageCode, text, restriction) => {
   const texts = (await listStatementTexts(languageCode, text)).filter((statement) =>

@@ -78,3 +78,13 @@ test('a German assent with a proviso is reported as a condition', async () => {
     await draftGermanReport(['B: Einverstanden, sofern der Bauherr das Gerüst bezahlt.']),
   ).toMatch(/Owen Tarrant stellt eine Bedingung: .*sofern der Bauherr das Gerüst bezahlt/);
 });
+
+test('an objection that is relayed in the present tense is reported', async () => {
+  expect(await draftReport(['A: The client objects to the zinc gutters.'])).toContain(
+    'client objects to the zinc gutters',
+  );
+});
+
+test('"would not stand under it" is no objection', async () => {
+  expect(await draftReport(["B: I wouldn't stand under it."])).not.toContain('stand under');
+});

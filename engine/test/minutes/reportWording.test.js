@@ -4,6 +4,7 @@ import { writeStatement } from '../../src/minutes/compose/writeStatement.js';
 import { listSpans } from '../../src/minutes/reports/wording/listSpans.js';
 import { toReportStyle } from '../../src/minutes/reports/wording/toReportStyle.js';
 import { ATTENDEES, createTranscript, HELD_AT } from './draftDialogue.js';
+import { draftReport } from './draftReport.js';
 
 /** Every wording of `text` that a model may choose from. */
 async function listWordings(language, text) {
@@ -61,4 +62,9 @@ test.each([
   ],
 ])('the %s "%s" can be written as "%s"', async (language, text, expected) => {
   expect(await listWordings(language, text)).toContain(expected);
+});
+
+test('the predicate of a question does not become the subject of its answer', async () => {
+  const report = await draftReport(['A: Is that more money?', "C: It's three more stones."]);
+  expect(report).not.toMatch(/more money is/i);
 });

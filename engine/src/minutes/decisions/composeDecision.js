@@ -1,10 +1,12 @@
 import { limitWords } from '../compose/limitWords.js';
-import { writeStatement } from '../compose/writeStatement.js';
+import { writeClause, writeStatement } from '../compose/writeStatement.js';
 import { toConfidence } from '../lines/confidence.js';
 import { findBest, weighFeatures } from '../text/collections.js';
 import { getTerms } from '../text/terms.js';
+import { amendFigure } from './amendFigure.js';
 import { describeGaps, describeQuality } from './describeQuality.js';
 import { describeStatement, describeSubject } from './describeStatement.js';
+import { findProviso } from './findProviso.js';
 import { formatStatement } from './formatStatement.js';
 import { listExcerpts } from './listExcerpts.js';
 import { completesLine, isBareChoice, listSubjects } from './listSubjects.js';
@@ -15,14 +17,15 @@ export function listStatements(exchange, context) {
   const { language } = context;
   const { statement } = exchange;
   const subjects = listSubjects(statement, context);
-  return listExcerpts(statement, language.lexicon)
+  const { tokens } = amendFigure(statement, context) ?? statement;
+  return listExcerpts({ ...statement, tokens }, language.lexicon)
     .flatMap((excerpt) => [excerpt, resolvePronoun(excerpt, statement, context)].filter(Boolean))
     .map((excerpt) => ({
       ...excerpt,
       statement,
       ...language.toDecisionStatement(excerpt.tokens, statement.isQuestion),
     }))
-    .filter(({ tokens }) => tokens.length > 0)
+    .filter((wording) => wording.tokens.length > 0)
     .flatMap((wording) => {
       const features = describeStatement(wording, exchange, context);
       const withSubjects = subjects
@@ -49,15 +52,24 @@ export function composeDecision(exchanges, context) {
   const { language, weights } = context;
   const wording = selectStatement(exchanges, context);
   if (!wording) return undefined;
+  const proviso = findProviso(wording.statement, context);
+  const clauses = [
+    formatStatement(wording, context),
+    proviso && writeClause(proviso.tokens, proviso.sentence.speaker, context),
+  ];
+  const amendment = amendFigure(wording.statement, context);
   return {
-    text: limitWords(formatStatement(wording, context), language.lexicon),
+    text: limitWords(clauses.filter(Boolean).join(', '), language.lexicon),
+    wording,
     quality: toConfidence(describeQuality(wording, language), weights.statementQuality),
     gaps: describeGaps(wording, language),
     antecedentProbability: wording.antecedent?.probability ?? 1,
     statement: wording.statement,
     terms: getTerms(wording.tokens),
     subjectTerms: wording.subject?.terms ?? [],
-    sources: [wording.antecedent?.sentence, wording.subject?.sentence].filter(Boolean),
+    sources: [wording.antecedent, wording.subject, proviso, amendment].flatMap(
+      (source) => source?.sentence ?? [],
+    ),
   };
 }
 

@@ -1,18 +1,16 @@
+import { joinFeatures, toMagnitude } from '../classifier/features.js';
 import { getProbability, hasLikelyLabel, TASK_LABELS } from '../classifier/labels.js';
 import { listFollowing, listPreceding } from '../lines/sentenceFeatures.js';
 import { getMaximum, listUnique, sumBy } from '../text/collections.js';
 import { countSharedTerms } from '../text/terms.js';
-import {
-  describePassage,
-  describeSentence,
-  joinFeatures,
-  toMagnitude,
-} from './describeSentences.js';
+import { describePassage, describeSentence } from './describeSentences.js';
 import { hasCue } from '../text/patterns.js';
 
 const NEAR_WINDOW = 2;
 const OUTCOME_WINDOW = 3;
 const WIDE_WINDOW = 8;
+// A value above 1 regularizes the intercept less than the other weights.
+const BIAS_VALUE = 3;
 
 /** Whether the talk around a statement is about the same thing, and what it does with it. */
 function describeRecurrence(statement, before, after) {
@@ -55,7 +53,7 @@ export function describeExchange({ statement, link }, { sentences, isMonologue, 
   const before = listPreceding(statement, WIDE_WINDOW, sentences);
   const after = listFollowing(statement, WIDE_WINDOW, sentences);
   return joinFeatures({
-    meeting: { bias: 3, isMonologue, isAboutSite },
+    meeting: { bias: BIAS_VALUE, isMonologue, isAboutSite },
     statement: describeSentence(statement, sentences),
     content: {
       terms: Math.log1p(statement.terms.length),

@@ -1,11 +1,9 @@
+import { toMagnitude } from '../classifier/features.js';
 import { getProbability, LABELS, TASK_LABELS } from '../classifier/labels.js';
 import { listTraits } from '../classifier/listTraits.js';
 import { getMaximum } from '../text/collections.js';
 import { isWord } from '../text/tokens.js';
 
-const MIN_PROBABILITY = 0.001;
-const MIN_FEATURE_VALUE = 0.02;
-const MAGNITUDE_SCALE = 2;
 // Words are many and each is rare, so a value below 1 regularizes their weights more.
 const WORD_VALUE = 0.6;
 
@@ -39,11 +37,9 @@ const PASSAGE_CUES = new Set([
   'undecided',
 ]);
 
-/** Grows with a probability's order of magnitude, which still tells much where it is near 0. */
-export const toMagnitude = (probability) =>
-  MAGNITUDE_SCALE * (1 - Math.log(probability + MIN_PROBABILITY) / Math.log(MIN_PROBABILITY));
-
-const getFunctionWord = ({ terms, kind, norm, pos }) => (terms.length > 0 || kind ? pos : norm);
+/** A function word itself, and the part of speech of any other word. */
+export const getFunctionWord = ({ terms, kind, norm, pos }) =>
+  terms.length > 0 || kind ? pos : norm;
 
 /** The features of one sentence: its labels, its traits and its function words. */
 export function describeSentence(sentence, sentences) {
@@ -75,16 +71,4 @@ export function describePassage(passage) {
     if (PASSAGE_CUES.has(name)) features[`cue ${name}`] = true;
   }
   return features;
-}
-
-/** Joins groups of features, each name prefixed with that of its group. */
-export function joinFeatures(featuresByGroup) {
-  const joinedFeatures = {};
-  for (const [group, features] of Object.entries(featuresByGroup)) {
-    for (const name of Object.keys(features)) {
-      if (Math.abs(features[name]) > MIN_FEATURE_VALUE)
-        joinedFeatures[`${group} ${name}`] = features[name];
-    }
-  }
-  return joinedFeatures;
 }

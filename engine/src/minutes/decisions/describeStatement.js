@@ -1,14 +1,16 @@
+import { joinFeatures } from '../classifier/features.js';
 import { getProbability } from '../classifier/labels.js';
 import { isPersonalPronoun } from '../compose/cleanTokens.js';
 import { toLogOdds } from '../lines/confidence.js';
 import { countSharedTerms, getCoverage, getNounTerms, getTerms } from '../text/terms.js';
 import { countWords, isDate, isVerb, isWord } from '../text/tokens.js';
 import { describeGaps } from './describeQuality.js';
-import { joinFeatures } from './describeSentences.js';
+import { getFunctionWord } from './describeSentences.js';
 
-const ECHO_WINDOW = 6;
+const NEARBY_WINDOW = 6;
 const CONCISE_WORD_COUNT = 15;
 const EXCESS_WORD_UNIT = 6;
+const ANTECEDENT_SCALE = 2;
 const DECIDING_CUES = [
   'suggestion',
   'ruling',
@@ -25,12 +27,11 @@ function describeClauses(clauses, statement, { language }) {
   const cuedTokens = statement.cues
     .filter(({ name }) => DECIDING_CUES.includes(name))
     .map(({ end }) => statement.tokens[end - 1]);
-  for (const clause of clauses
+  const wordClauses = clauses
     .map((tokens) => tokens.filter(isWord))
-    .filter(({ length }) => length > 0)) {
-    const [first, second] = clause.map(({ terms, kind, pos, norm }) =>
-      terms.length > 0 || kind ? pos : norm,
-    );
+    .filter((words) => words.length > 0);
+  for (const clause of wordClauses) {
+    const [first, second] = clause.map(getFunctionWord);
     const flags = {
       count: true,
       isVerbless: !clause.some(isVerb),
@@ -54,7 +55,7 @@ export function describeStatement(wording, { statement, confidence }, context) {
   const { tokens, form, kept, before, after, antecedent } = wording;
   const terms = getTerms(tokens);
   const nearbyTerms = context.sentences
-    .slice(Math.max(0, statement.index - ECHO_WINDOW), statement.index + ECHO_WINDOW)
+    .slice(Math.max(0, statement.index - NEARBY_WINDOW), statement.index + NEARBY_WINDOW)
     .flatMap((sentence) => (sentence.index === statement.index ? [] : sentence.terms));
   return joinFeatures({
     sentence: {
@@ -73,7 +74,7 @@ export function describeStatement(wording, { statement, confidence }, context) {
       echoes: Math.log1p(countSharedTerms(terms, nearbyTerms)),
       coverage: getCoverage(statement.terms, terms),
       isResolved: Boolean(antecedent),
-      antecedent: 2 * (antecedent?.probability ?? 0),
+      antecedent: ANTECEDENT_SCALE * (antecedent?.probability ?? 0),
     },
     gap: describeGaps(wording, context.language),
     first: describeClauses(kept.slice(0, 1), statement, context),

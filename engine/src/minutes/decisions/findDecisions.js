@@ -1,8 +1,12 @@
 import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
+import { isConfident } from '../lines/confidence.js';
 import { listUnique } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
+import { amendFigure } from './amendFigure.js';
+import { canBeDecision, hasDecidingWords } from './canBeDecision.js';
 import { changesFigure } from './changesFigure.js';
 import { composeDecision } from './composeDecision.js';
+import { readProviso } from './findProviso.js';
 import { groupExchanges } from './groupExchanges.js';
 import { estimateConfidence, scoreDecision } from './scoreDecision.js';
 import { scoreExchanges } from './scoreExchanges.js';
@@ -12,16 +16,22 @@ const MIN_CONFIDENCE = 0.2;
 const MAX_WORDED_COUNT = 3;
 const MIN_CITED_ASSENT = 0.3;
 
-const isAssent = (reply) =>
-  getProbability(reply, 'agree', 'decide') >= MIN_CITED_ASSENT ||
-  hasCue(reply, 'consent', 'closure');
+function isAssent(reply, statement) {
+  // "Scrap the ramp" is a ruling too, but against the statement.
+  const wasSettled = hasCue(statement, 'closure', 'settled') && !hasCue(statement, 'reversal');
+  if (wasSettled && hasCue(reply, 'reversal')) return false;
+  return (
+    getProbability(reply, 'agree', 'decide') >= MIN_CITED_ASSENT ||
+    hasCue(reply, 'consent', 'closure')
+  );
+}
 
 /** What a line rests on: the sentence that it words, the likeliest one, and the assent to them. */
 function listCitedSentences(exchanges, line) {
   const cited = exchanges
     .filter(({ statement }, index) => index === 0 || statement === line.statement)
     .flatMap(({ statement, link }) =>
-      link && isAssent(link.reply) ? [statement, link.reply] : statement,
+      link && isAssent(link.reply, statement) ? [statement, link.reply] : statement,
     );
   return listUnique(cited).sort((first, second) => first.index - second.index);
 }
@@ -45,10 +55,28 @@ function removeAmended(exchanges) {
   );
 }
 
+/** A proviso or a corrected figure belongs to the line of the statement before it. */
+function modifiesPrevious(statement, context) {
+  const previous = context.sentences[statement.index - 1];
+  if (!previous) return false;
+  return Boolean(
+    readProviso(statement, context.language.lexicon) ?? amendFigure(previous, context),
+  );
+}
+
+/** A mere report is no suggestion, and the reason for a reversal is no decision. */
+function isWorthListing(decision, exchanges) {
+  const precedesReversal = decision.sentences.some(
+    (sentence) => sentence.index > decision.statement.index && hasCue(sentence, 'reversal'),
+  );
+  if (precedesReversal && hasLikelyLabel(decision.statement, 'report')) return false;
+  return isConfident(decision) || exchanges.some(hasDecidingWords);
+}
+
 /** Finds every candidate for a decision, each with its line and confidence. */
 export function findDecisions(usedSentences, context) {
   const candidates = scoreExchanges(context).filter(
-    ({ statement }) => !usedSentences.has(statement),
+    ({ statement }) => !usedSentences.has(statement) && !modifiesPrevious(statement, context),
   );
   return groupExchanges(candidates, context).flatMap((group, index, groups) => {
     const exchanges = removeAmended(group).slice(0, MAX_WORDED_COUNT);
@@ -56,13 +84,14 @@ export function findDecisions(usedSentences, context) {
     if (groups.slice(0, index).some(([likelier]) => takesAssent(likelier, head))) return [];
     const line =
       estimateConfidence(head, 1, context) >= MIN_CONFIDENCE && composeDecision(exchanges, context);
-    if (!line) return [];
-    return {
+    if (!line || !canBeDecision(line.wording, context)) return [];
+    const decision = {
       ...line,
       kind: 'decision',
       confidence: scoreDecision(head, line, context),
       spokenTerms: exchanges.flatMap(({ statement }) => statement.terms),
       sentences: listCitedSentences(exchanges, line),
     };
+    return isWorthListing(decision, exchanges) ? decision : [];
   });
 }

@@ -25,6 +25,9 @@ export function isSuperseded(line, lines, sentences) {
   if (line.kind !== 'decision' || line.isCommand) return false;
   const ownTerms = listOwnTerms(line, sentences);
   const sharesTerm = (terms) => countSharedTerms(ownTerms, terms) > 0;
+  const isRejection = (sentence) =>
+    hasLikelyLabel(sentence, 'reject') ||
+    (hasCue(sentence, 'refusal') && sharesTerm(sentence.terms));
   const end = line.sentences.at(-1).index + 1;
   return lines.filter(isFirmDecision).some((later) => {
     const laterStart = later.sentences[0].index;
@@ -34,8 +37,7 @@ export function isSuperseded(line, lines, sentences) {
     const reversal = leadIn.findLast((sentence) => hasCue(sentence, 'reversal'));
     if (reversal?.index >= laterStart - MAX_REVERSAL_DISTANCE) return true;
     // Directly after a decision, a rejection concerns the next proposal.
-    const isReopened =
-      reversal || (start > end && leadIn.some((sentence) => hasLikelyLabel(sentence, 'reject')));
+    const isReopened = reversal || (start > end && leadIn.some(isRejection));
     return isReopened && leadIn.filter(({ terms }) => sharesTerm(terms)).length > 1;
   });
 }

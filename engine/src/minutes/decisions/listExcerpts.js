@@ -1,5 +1,6 @@
 import { trimPhrase } from '../compose/cleanTokens.js';
-import { measureLead } from '../languages/splitConjuncts.js';
+import { isInvertedCondition, measureLead } from '../languages/splitConjuncts.js';
+import { findMatches, hasMatch } from '../text/patterns.js';
 import { isDate, isVerb, isWord } from '../text/tokens.js';
 import { readClauses } from './readClauses.js';
 
@@ -7,7 +8,20 @@ const MAX_CLAUSE_COUNT = 4;
 const PROVISO_LEAD_LENGTH = 3;
 
 const isProviso = (words, lexicon) =>
-  words.slice(0, PROVISO_LEAD_LENGTH).some(({ norm }) => lexicon.words.provisoWord.has(norm));
+  words.slice(0, PROVISO_LEAD_LENGTH).some(({ norm }) => lexicon.words.provisoWord.has(norm)) ||
+  measureLead(words, lexicon.patterns.afterthought) > 0;
+
+/** Whether a clause makes the next one conditional or doubtful: "and if it fails", "ich glaube nicht". */
+function governsNextClause(words, nextWords, { patterns }) {
+  const startsWithCondition = findMatches(words, patterns.conditionMarker).some(
+    ({ start }) => start < PROVISO_LEAD_LENGTH,
+  );
+  return (
+    startsWithCondition ||
+    isInvertedCondition(words, nextWords) ||
+    hasMatch(words, patterns.doubtingClause)
+  );
+}
 
 /** A clause without a verb that adds a figure, a date or a circumstance: ", from eight". */
 function isDetail(words) {
@@ -22,6 +36,7 @@ function listCutIndexes(clauses, lexicon) {
     isProviso(words, lexicon) ||
     isDetail(words) ||
     measureLead(words, lexicon.patterns.restrictiveClause) > 0 ||
+    governsNextClause(clauseWords[index - 1], words, lexicon) ||
     (index === 1 && isProviso(clauseWords[0], lexicon));
   const indexes = [...clauses.keys()].filter(
     (index) => index === 0 || !isAttached(clauseWords[index], index),

@@ -1,10 +1,11 @@
+import { toMagnitude } from '../classifier/features.js';
 import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
 import { listFollowing } from '../lines/sentenceFeatures.js';
 import { findBest, weighFeatures } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { countSharedTerms } from '../text/terms.js';
 import { readClauses } from './readClauses.js';
-import { describePassage, toMagnitude } from './describeSentences.js';
+import { describePassage } from './describeSentences.js';
 
 const MIN_STATEMENT_PROBABILITY = 0.004;
 const MIN_REPLY_PROBABILITY = 0.03;

@@ -1,9 +1,12 @@
+import { hasLikelyLabel } from '../classifier/labels.js';
 import { rankReferents } from '../compose/rankReferents.js';
-import { getCoverage, getNounTerms, getTerms } from '../text/terms.js';
+import { hasCue } from '../text/patterns.js';
+import { countSharedTerms, getCoverage, getNounTerms, getTerms } from '../text/terms.js';
 import { isNoun } from '../text/tokens.js';
 
 const MAX_SUBJECT_COUNT = 3;
 const MIN_SUBJECT_PROBABILITY = 0.12;
+const SELF_CONTAINED_NOUN_COUNT = 2;
 
 /** "Steel" in "oak or steel" is the option that lost, and must not stand in the line. */
 function isOption({ sentence, start, end }) {
@@ -19,11 +22,25 @@ function isOption({ sentence, start, end }) {
   });
 }
 
+/** Whether a thing was only mentioned, and a proposal about another thing has followed. */
+function isOutdated({ sentence, terms, mentions }, statement, { sentences }) {
+  const isRaised = (mention) =>
+    mention.terms.includes(terms.at(-1)) &&
+    (mention.sentence.isQuestion || hasLikelyLabel(mention.sentence, 'topic'));
+  if (mentions.some(isRaised)) return false;
+  const proposesOtherThing = (other) =>
+    other.siteNounCount > 0 &&
+    (hasLikelyLabel(other, 'propose', 'decide') || hasCue(other, 'jointPlan', 'suggestion')) &&
+    countSharedTerms(terms, other.terms) === 0;
+  return sentences.slice(sentence.index + 1, statement.index).some(proposesOtherThing);
+}
+
 /** The things that a sentence is most likely about without naming them, each by its best mention. */
 export function listSubjects(sentence, context) {
   const query = { lineTokens: sentence.tokens, verb: sentence.action?.verb };
   return rankReferents(sentence, query, context.weights.subjects, context)
     .filter((referent) => referent.probability >= MIN_SUBJECT_PROBABILITY && !isOption(referent))
+    .filter((referent) => !isOutdated(referent, sentence, context))
     .filter(
       (referent, index, referents) =>
         referents.findIndex(({ mentions }) => mentions.includes(referent)) === index,
@@ -43,13 +60,20 @@ export function findShortenedNoun(subject, tokens) {
   );
 }
 
+/** A line that names its own things takes only a subject that was announced or asked about. */
+function isUnrelatedLabel({ sentence }, tokens) {
+  const siteNounCount = tokens.filter(({ isSiteNoun }) => isSiteNoun).length;
+  return siteNounCount >= SELF_CONTAINED_NOUN_COUNT && !sentence.opensTopic && !sentence.isQuestion;
+}
+
 /** "The glass canopy" adds nothing to a line about "a zinc canopy": it is another thing of its kind. */
 export function completesLine(subject, tokens) {
   const lineTerms = getTerms(tokens);
   const sharesHead = lineTerms.includes(subject.terms.at(-1));
+  const isLabel = !sharesHead && !isUnrelatedLabel(subject, tokens);
   return (
     getCoverage(subject.terms, lineTerms) < 1 &&
-    (!sharesHead || findShortenedNoun(subject, tokens) >= 0)
+    (isLabel || findShortenedNoun(subject, tokens) >= 0)
   );
 }
 

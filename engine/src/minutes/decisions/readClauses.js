@@ -1,17 +1,25 @@
 import { cleanTokens } from '../compose/cleanTokens.js';
-import { removeMatches } from '../text/patterns.js';
+import { findMatches, hasMatch, removeMatches } from '../text/patterns.js';
 import { isDate, splitClauses } from '../text/tokens.js';
 
+function removeRhetoricalNegation({ tokens, isQuestion }, { patterns }) {
+  const [match] = isQuestion ? findMatches(tokens, patterns.rhetoricalNegation) : [];
+  return match ? tokens.toSpliced(match.end - 1, 1) : tokens;
+}
+
 /** The clauses of a sentence that say what was decided, without "agreed" and "that's final". */
-export function readClauses({ tokens }, lexicon) {
+export function readClauses(sentence, lexicon) {
   const { decisionWord, qualifier, provisoWord } = lexicon.words;
+  const { decisionPreamble, doubtingClause } = lexicon.patterns;
   const isContent = (token) =>
     (token.terms.length > 0 || token.pos === 'NUM' || isDate(token)) &&
     !decisionWord.has(token.lemma) &&
     !decisionWord.has(token.norm);
   const isQualifier = ({ lemma, norm }) => qualifier.has(lemma) || provisoWord.has(norm);
-  const clauses = splitClauses(removeMatches(tokens, lexicon.patterns.decisionPreamble)).filter(
-    (clause, index) => clause.some(isContent) || (index > 0 && clause.some(isQualifier)),
-  );
-  return splitClauses(cleanTokens(clauses.flat(), lexicon));
+  const isEssential = (clause, index) =>
+    clause.some(isContent) ||
+    hasMatch(clause, doubtingClause) ||
+    (index > 0 && clause.some(isQualifier));
+  const tokens = removeMatches(removeRhetoricalNegation(sentence, lexicon), decisionPreamble);
+  return splitClauses(cleanTokens(splitClauses(tokens).filter(isEssential).flat(), lexicon));
 }

@@ -1,5 +1,6 @@
 import { SPONTANEITY_THRESHOLD } from '../describeMeeting.js';
 import { toConfidence, toLogOdds } from '../lines/confidence.js';
+import { hasCue, hasMatch } from '../text/patterns.js';
 import { isContested } from './isContested.js';
 import { scoreInDiscussion } from './scoreInDiscussion.js';
 
@@ -25,6 +26,14 @@ function standsAlone({ gaps, subjectTerms }, { spontaneity }) {
   return !lacksSubject && !isBroken && !gaps.isFragment && !gaps.isRemark;
 }
 
+/** "Zinc or aluminium" settles nothing, whereas "no drilling or cutting" does. */
+function leavesChoiceOpen({ wording, statement }, { language }) {
+  return (
+    hasMatch(wording.tokens, language.lexicon.patterns.openChoice) &&
+    !hasCue(statement, 'negation', 'standingRule')
+  );
+}
+
 /** The confidence that a line belongs in the minutes. One that could not be sent is a suggestion at most. */
 export function scoreDecision(exchange, line, context) {
   const confidence = estimateConfidence(
@@ -32,6 +41,9 @@ export function scoreDecision(exchange, line, context) {
     line.quality * line.antecedentProbability,
     context,
   );
-  const isSendable = standsAlone(line, context) && !isContested(line.statement, context);
+  const isSendable =
+    standsAlone(line, context) &&
+    !leavesChoiceOpen(line, context) &&
+    !isContested(line.statement, context);
   return isSendable ? confidence : Math.min(confidence, MAX_SUGGESTION_CONFIDENCE);
 }

@@ -1,7 +1,7 @@
+import { toMagnitude } from '../classifier/features.js';
 import { getProbability } from '../classifier/labels.js';
 import { weighFeatures } from '../text/collections.js';
 import { hasCue, hasMatch } from '../text/patterns.js';
-import { toMagnitude } from './describeSentences.js';
 
 const SUMMARY_WINDOW = 8;
 const PLAN_WINDOW = 4;

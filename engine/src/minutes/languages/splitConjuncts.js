@@ -1,5 +1,5 @@
 import { findMatches } from '../text/patterns.js';
-import { isWord, splitBefore } from '../text/tokens.js';
+import { isCapitalized, isVerb, isWord, splitBefore } from '../text/tokens.js';
 
 const isConnective = (token) => !isWord(token) || token.pos === 'CCONJ';
 
@@ -14,6 +14,11 @@ export function splitConjuncts(tokens, startsConjunct) {
     const start = conjunct.findIndex((token) => !isConnective(token));
     return start < 0 ? [] : { connective: conjunct.slice(0, start), body: conjunct.slice(start) };
   });
+}
+
+/** Whether a sentence opens with a condition that has no conjunction: "Regnet es, warten wir". */
+export function isInvertedCondition([first], [nextFirst]) {
+  return isVerb(first) && isCapitalized(first) && isVerb(nextFirst);
 }
 
 /** The length of the longest match of `patterns` that `tokens` start with, or 0. */

@@ -10,6 +10,7 @@ const MIN_CITED_CONFIDENCE = 0.3;
 const RECAP_LENGTH = 13;
 const REVERSE_COVERAGE_FACTOR = 0.8;
 const MAX_SHARED_COUNT = 3;
+const MAX_COMPLETION_DISTANCE = 3;
 
 const WEIGHTS = { sharedTerm: 0.15, recap: 0.45, confidence: 0.01 };
 
@@ -28,9 +29,22 @@ function measureSimilarity(earlier, later, isRecap) {
   );
 }
 
+/** Whether `later` says in full what was just chosen: "The middle one." "The middle panel is approved." */
+function completesChoice(earlier, later) {
+  if (earlier.wording?.form !== 'choice' || !isConfident(later)) return false;
+  const distance = later.statement.index - earlier.statement.index;
+  return (
+    distance <= MAX_COMPLETION_DISTANCE &&
+    later.terms.length > 1 &&
+    later.terms.includes(earlier.terms[0])
+  );
+}
+
 function mergeDecisions(earlier, later) {
   if (isConfident(later) && earlier.statement && changesFigure(earlier.statement, later.statement))
     return later;
+  if (completesChoice(earlier, later))
+    return { ...later, sources: [...later.sources, ...earlier.sentences] };
   if (!isConfident(earlier) && later.confidence > earlier.confidence) {
     const earlierSentences = earlier.confidence > MIN_CITED_CONFIDENCE ? earlier.sentences : [];
     return { ...later, sources: [...later.sources, ...earlierSentences] };
@@ -60,8 +74,11 @@ function findRepeatedDecision(line, earlierLines, sentences) {
   const isRecap = [...listPreceding(first, RECAP_LENGTH, sentences), first].some((sentence) =>
     hasCue(sentence, 'recap'),
   );
+  const decisions = earlierLines.filter(({ kind }) => kind === 'decision');
+  const completed = decisions.findLast((earlier) => completesChoice(earlier, line));
+  if (completed) return completed;
   return findBest(
-    earlierLines.filter(({ kind }) => kind === 'decision'),
+    decisions,
     (earlier) => measureSimilarity(earlier, line, isRecap),
     MIN_SIMILARITY,
   );

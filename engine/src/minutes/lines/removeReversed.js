@@ -83,6 +83,18 @@ function scoreTarget(line, reversal, sentences) {
   return weighFeatures(features, TARGET_WEIGHTS);
 }
 
+/** Whether the assent to `line` runs on into `other`, which makes them two wordings of one decision. */
+function isSettledWith(line, other) {
+  if (line.kind !== 'decision' || other?.kind !== 'decision' || line.isCommand) return false;
+  const [assent, next] = [line.sentences.at(-1), other.sentences.at(-1)];
+  return (
+    assent !== line.statement &&
+    assent.turnIndex === next.turnIndex &&
+    Math.abs(next.index - assent.index) === 1 &&
+    hasCue(next, 'closure')
+  );
+}
+
 /** Drops each decision or task that a later "scrap that" takes back. */
 export function removeReversed(lines, { sentences }) {
   const reversed = new Set();
@@ -107,6 +119,7 @@ export function removeReversed(lines, { sentences }) {
   return lines.filter(
     (line) =>
       !reversed.has(line) &&
+      ![...reversed].some((other) => isSettledWith(line, other)) &&
       !isSuperseded(line, lines, sentences) &&
       !isMereCancellation(line, lines),
   );

@@ -8,6 +8,10 @@ import { writeFact } from './facts/writeFact.js';
 import { writeObjection } from './objections/writeObjection.js';
 import { writeSubjectList } from './writeSubjectList.js';
 
+const FINAL_FULL_STOP = /\.$/;
+
+const removeFullStop = (text) => text.replace(FINAL_FULL_STOP, '');
+
 function writeUpdate({ item, change, dueDate }, context) {
   const format = new Intl.DateTimeFormat(context.language.lexicon.maps.wording.get('locale'), {
     dateStyle: 'long',
@@ -17,7 +21,7 @@ function writeUpdate({ item, change, dueDate }, context) {
     dueDate?.date && change === 'moved'
       ? formatWording('newDate', { date: format.format(new Date(dueDate.date)) }, context)
       : formatWording(change, {}, context);
-  return `${item.number} ${item.title.replace(/\.$/, '')}: ${status}`;
+  return `${item.number} ${removeFullStop(item.title)}: ${status}`;
 }
 
 /** Lists the report's sentences as `{ sentence, text, update }`, each with its spoken source. */
@@ -73,7 +77,7 @@ export function writeReport(sentences, lines, context) {
   if (entries.length === 0 && !hasLine) return writeSubjectList(sentences, context);
   return splitBefore(entries, (entry, index) => startsParagraph(entry, entries.slice(0, index)))
     .map((paragraph) =>
-      listUnique(paragraph.map(({ text }) => text.replace(/\.?$/, '.'))).join(' '),
+      listUnique(paragraph.map(({ text }) => `${removeFullStop(text)}.`)).join(' '),
     )
     .join('\n');
 }

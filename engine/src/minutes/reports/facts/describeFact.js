@@ -3,7 +3,7 @@ import { toLogOdds } from '../../lines/confidence.js';
 import { getMaximum, sumBy } from '../../text/collections.js';
 import { getCoverage, getNounTerms, getTerms } from '../../text/terms.js';
 import { describeWording } from './describeSpan.js';
-import { describeActs, toFlags } from '../features.js';
+import { describeActs, toFlags } from '../../classifier/features.js';
 
 const NEIGHBOUR_COUNT = 4;
 const EDGE_SHARE = 0.04;
@@ -38,7 +38,7 @@ function describeDialogue({ sentence, tokens }, { sentences, sentenceCountsByTer
   };
 }
 
-function describeBearing({ sentence, tokens }, lines) {
+function describeNearbyLines({ sentence, tokens }, lines) {
   const terms = getTerms(tokens);
   const getOffset = (line) => line.sentences[0].index - sentence.index;
   const nearLines = lines.filter((line) => Math.abs(getOffset(line)) <= NEAR_LINE_DISTANCE);
@@ -74,7 +74,7 @@ export function describeFact(fact, lines, context) {
     ...describeActs('act', sentence),
     ...describeWording(fact, context),
     ...describeDialogue(fact, context),
-    ...describeBearing(fact, lines),
+    ...describeNearbyLines(fact, lines),
     ...toFlags([
       `language ${context.meeting.language}`,
       ...sentence.cues.map(({ name }) => `cue ${name}`),

@@ -2,7 +2,7 @@ import { weighFeatures } from '../../text/collections.js';
 import { countWords, isNoun, isVerb, isWord } from '../../text/tokens.js';
 import { isClause, isDependent } from '../wording/contextDependence.js';
 import { describeStyle } from './describeStyle.js';
-import { toFlags } from '../features.js';
+import { toFlags } from '../../classifier/features.js';
 import { getWordClass, isFigure, isFirstPerson } from '../wording/wordClasses.js';
 
 const LENGTH_BUCKET_SIZE = 4;

@@ -1,4 +1,4 @@
-import { toFlags } from '../features.js';
+import { toFlags } from '../../classifier/features.js';
 import { getWordClass, isFirstPerson } from '../wording/wordClasses.js';
 
 /** The features by which the `style` model tells a sentence of minutes from speech. */

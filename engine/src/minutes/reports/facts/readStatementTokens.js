@@ -1,8 +1,8 @@
 import { findCue, hasCue, hasMatch } from '../../text/patterns.js';
 import { createToken } from '../../text/tokens.js';
 import { hasMainClause } from '../wording/listSpans.js';
+import { replaceFigure } from '../wording/replaceFigure.js';
 import { splitParts, startsWithMatch } from '../wording/splitParts.js';
-import { isFigure } from '../wording/wordClasses.js';
 
 function removeHeading(sentence) {
   const heading = findCue(sentence, 'standardHeading');
@@ -17,17 +17,9 @@ function isRestriction(sentence, lexicon) {
   );
 }
 
-/** Applies a bare "Sorry, 250" if `tokens` hold only one figure that it can mean. */
 function correctFigure(tokens, correction, lexicon) {
-  const figure = correction.tokens.find((token) => isFigure(token, lexicon));
-  const replaced = tokens.filter(({ pos }) => pos === figure?.pos);
-  const isCertain =
-    replaced.length === 1 &&
-    figure === correction.tokens.at(-1) &&
-    correction.nounTerms.length === 0 &&
-    !hasCue(correction, 'negation') &&
-    hasMatch(correction.tokens, lexicon.patterns.figureCorrection);
-  return isCertain ? tokens.with(tokens.indexOf(replaced[0]), figure) : tokens;
+  const isCorrection = hasMatch(correction.tokens, lexicon.patterns.figureCorrection);
+  return (isCorrection && replaceFigure(tokens, correction, lexicon)) || tokens;
 }
 
 /** A sentence without a leading "Safety,", and with its speaker's afterthought: "Unless it rains." */

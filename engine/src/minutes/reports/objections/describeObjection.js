@@ -1,7 +1,7 @@
 import { getProbability } from '../../classifier/labels.js';
 import { toLogOdds } from '../../lines/confidence.js';
 import { hasCue, hasMatch } from '../../text/patterns.js';
-import { describeActs, toFlags } from '../features.js';
+import { describeActs, toFlags } from '../../classifier/features.js';
 import { isFirstPerson } from '../wording/wordClasses.js';
 
 const MARKER_PATTERNS = ['withheldConsent', 'claim', 'warning', 'formalNotice', 'recordRequest'];

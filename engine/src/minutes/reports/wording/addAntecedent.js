@@ -5,6 +5,10 @@ import { trimConnectives } from './splitParts.js';
 
 const MAX_LOOKBACK = 2;
 
+/** In "Is that more money?" the phrase is what is asked, and not what is asked about. */
+const isPredicate = ({ start, end }, { tokens }) =>
+  tokens[0].pos === 'AUX' && start === 1 && end === tokens.length;
+
 /** The one thing that a question or announcement just named: "What about the boardroom table?" */
 export function findRaisedSubject(sentence, { sentences, language: { lexicon } }) {
   const previous = sentences
@@ -15,6 +19,7 @@ export function findRaisedSubject(sentence, { sentences, language: { lexicon } }
   const isRaised =
     isSole &&
     !hasCue(previous, 'standardHeading') &&
+    !isPredicate(phrase, previous) &&
     (previous.isQuestion || (previous.opensTopic && !previous.tokens.some(isVerb))) &&
     (!phrase.preposition || lexicon.words.raisingPreposition.has(phrase.preposition.norm)) &&
     !hasDanglingPronoun(previous.tokens, lexicon) &&

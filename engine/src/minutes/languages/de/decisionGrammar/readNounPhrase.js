@@ -13,17 +13,22 @@ const GENDER_BY_PRONOUN = {
   sie: 'feminine',
   die: 'feminine',
 };
+const DEFINITE_ENDINGS = { determiner: 'er', adjective: 'e' };
+const INDEFINITE_ENDINGS = { determiner: '', adjective: 'er' };
+const ADJECTIVE_ENDING = /e[mnrs]?$/;
+const ACCUSATIVE_ENDING = /en$/;
+const DEFINITE_ACCUSATIVE = /^(?:den|diesen|jeden)$/;
 const SINGULAR_DETERMINER = /^(?:ein|das|de[nr]|jede|kein(?:en)?$)/;
 // These end like a feminine singular.
 const PLURAL_WITH_E =
-  /(?:ate|mente|ile|ale|dule|öre|äte|än[dgk]e|äume|äufe|ächte|öcke|ähle|üsse|ätze|äne)$/;
+  /(?:ate|mente|ile|ale|dule|borde|öre|äte|än[dgk]e|äume|äufe|ächte|öcke|ähle|üsse|ätze|äne)$/;
 
 const isModifier = (token) => ['DET', 'ADJ', 'NUM'].includes(token?.pos);
 
 /** The noun phrase that `tokens` start with, with its genitive: "die Montage der Module". */
 export function readNounPhrase(tokens) {
   const headIndex = tokens.findIndex((token) => !isModifier(token));
-  const isInflected = (token) => token.pos !== 'ADJ' || /e[mnrs]?$/.test(token.norm);
+  const isInflected = (token) => token.pos !== 'ADJ' || ADJECTIVE_ENDING.test(token.norm);
   if (!(isNoun(tokens[headIndex]) || tokens[headIndex]?.party) || !isInflected(tokens[0]))
     return [];
   const isPart = (token, index) =>
@@ -52,13 +57,13 @@ export function isPluralPhrase(tokens) {
 export function toNominative(phrase) {
   const [first] = phrase;
   if (first.norm === 'ihn') return [{ ...first, text: 'er' }];
-  if (!/en$/.test(first.norm) || isNoun(first) || first.pos === 'NUM') return phrase;
-  const isWeak = /^(?:den|diesen|jeden)$/.test(first.norm);
+  if (!ACCUSATIVE_ENDING.test(first.norm) || isNoun(first) || first.pos === 'NUM') return phrase;
+  const endings = DEFINITE_ACCUSATIVE.test(first.norm) ? DEFINITE_ENDINGS : INDEFINITE_ENDINGS;
   const headIndex = phrase.findIndex(isNoun);
   return phrase.map((token, index) => {
     if (token.pos === 'NUM' || (headIndex >= 0 && index >= headIndex)) return token;
-    const endings = token.pos === 'ADJ' ? ['er', 'e'] : ['', 'er'];
-    return { ...token, text: token.text.replace(/en$/, endings[Number(isWeak)]) };
+    const ending = token.pos === 'ADJ' ? endings.adjective : endings.determiner;
+    return { ...token, text: token.text.replace(ACCUSATIVE_ENDING, ending) };
   });
 }
 

@@ -1,5 +1,5 @@
 import { createToken, isVerb, splitBefore, splitClauses } from '../../../text/tokens.js';
-import { measureLead, splitConjuncts } from '../../splitConjuncts.js';
+import { isInvertedCondition, measureLead, splitConjuncts } from '../../splitConjuncts.js';
 import { lexicon } from '../lexicon.js';
 import { neutralizeDeterminer, toMidSentence } from '../nounPhrases.js';
 import { isPluralPhrase, readNounPhrase, toNominative } from './readNounPhrase.js';
@@ -79,8 +79,14 @@ export function toDecisionStatement(spokenTokens, isQuestion) {
   const tokens = (choice.some(isVerb) ? spokenTokens : choice)
     .map(toMidSentence)
     .flatMap(neutralizeDeterminer);
-  const parts = [];
-  for (const conjunct of splitConjuncts(tokens, (_, index) => startsConjunct(tokens, index)))
+  const conjuncts = splitConjuncts(tokens, (_, index) => startsConjunct(tokens, index));
+  const [first, second] = conjuncts;
+  const startsWithCondition =
+    !isQuestion &&
+    second?.connective.at(-1)?.norm === ',' &&
+    isInvertedCondition(spokenTokens, second.body);
+  const parts = startsWithCondition ? [{ ...first, clause: first.body, kind: 'dependent' }] : [];
+  for (const conjunct of conjuncts.slice(parts.length))
     parts.push({ ...conjunct, ...rewriteConjunct(conjunct, parts, isQuestion) });
   const form = ['passive', 'clause'].find((name) => parts.some(({ kind }) => kind === name));
   if (form)

@@ -12,8 +12,9 @@ const REFLEXIVE_PRONOUNS = ['uns', 'mich', 'mir', 'sich'];
 /** The finite verb in the singular and plural, and what ends the clause. */
 function selectPredicate({ verb, complement, isLeft }) {
   if (verb === 'lassen' || (isLeft && words.positionVerb.has(verb)))
-    return { finiteVerbs: ['bleibt', 'bleiben'], ending: isLeft ? verb : '' };
-  if (verb === 'bleiben') return { finiteVerbs: ['bleibt', 'bleibt'], ending: '' };
+    return { finiteVerbs: { singular: 'bleibt', plural: 'bleiben' }, ending: isLeft ? verb : '' };
+  if (verb === 'bleiben')
+    return { finiteVerbs: { singular: 'bleibt', plural: 'bleibt' }, ending: '' };
   // "Neu machen" and "aus dem Verkauf nehmen" need their verb as it is.
   const isIdiom =
     verb === 'nehmen'
@@ -22,7 +23,7 @@ function selectPredicate({ verb, complement, isLeft }) {
   const formalVerb = (!isIdiom && maps.formalVerb.get(verb)) || verb;
   if (words.activeOnlyVerb.has(formalVerb)) return {};
   return {
-    finiteVerbs: ['wird', 'werden'],
+    finiteVerbs: { singular: 'wird', plural: 'werden' },
     ending: maps.participle.get(formalVerb) ?? analyzeVerb(formalVerb)?.participle,
   };
 }
@@ -39,16 +40,18 @@ export function toPassive(proposal, isContinuation) {
     ? [createToken(ending, { kind: ending === 'gewählt' ? 'choice' : undefined })]
     : [];
   if (isContinuation && !object.some(isNoun)) return [...rest, ...end];
-  const finiteVerb = createToken(
-    finiteVerbs[Number(isPluralPhrase(object.length > 0 ? object : complement.slice(0, 2)))],
-  );
+  const isPlural = isPluralPhrase(object.length > 0 ? object : complement.slice(0, 2));
+  const finiteVerb = createToken(isPlural ? finiteVerbs.plural : finiteVerbs.singular);
   const subject = object.length > 0 ? toNominative(object) : [];
   const isCoordinated = complement[complement.indexOf(object.at(-1)) + 1]?.norm === 'und';
-  if (isDefinite(object) && !isCoordinated) return [...subject, finiteVerb, ...rest, ...end];
+  // Moving the object out of "nicht die ganze Wand" would negate the verb instead.
+  const isInScope = words.scopeWord.has(complement[complement.indexOf(object[0]) - 1]?.norm);
+  if (isDefinite(object) && !isCoordinated && !isInScope)
+    return [...subject, finiteVerb, ...rest, ...end];
   const middle = complement.map((token) => subject[object.indexOf(token)] ?? token);
   return [
     createToken('es'),
-    isCoordinated && object.length > 0 ? createToken(finiteVerbs[1]) : finiteVerb,
+    isCoordinated && object.length > 0 ? createToken(finiteVerbs.plural) : finiteVerb,
     ...middle,
     ...end,
   ];

@@ -32,6 +32,6 @@ export function readProposal(clause) {
     verb: token.pos === 'AUX' ? token.lemma : analyzeVerb(token).lemma,
     isVerbCertain: token.pos !== 'ADJ',
     complement: clause.slice(end + 1),
-    isNegated: !isRhetorical && lead.some(({ norm }) => norm === 'not'),
+    isNegated: !isRhetorical && lead.some(({ norm }) => ['not', 'never'].includes(norm)),
   };
 }

@@ -16,8 +16,11 @@ const lacksSubject = ([first, ...rest]) =>
 
 /** "Moves" after a noun is a verb, and so is "filling" in "we are cutting it out and filling it". */
 function correctVerb(token, index, tokens) {
-  if (words.decidingVerb.has(token.norm) && isNoun(tokens[index - 1]))
-    return { ...token, pos: 'VERB' };
+  // The tagger takes the subject of "the roundabout moves three metres" for an adjective.
+  const followsSubject =
+    isNoun(tokens[index - 1]) ||
+    (tokens[index - 1]?.pos === 'ADJ' && tokens[index + 1]?.pos === 'NUM');
+  if (words.decidingVerb.has(token.norm) && followsSubject) return { ...token, pos: 'VERB' };
   const isProgressive = measureLead(tokens, patterns.progressiveLead) > 0;
   const verb = isProgressive && tokens[index - 1]?.norm === 'and' && analyzeTaskVerb(token.norm);
   return verb?.form === 'gerund' ? { ...token, ...verb, pos: 'VERB', form: 'base' } : token;

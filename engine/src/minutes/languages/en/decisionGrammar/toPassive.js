@@ -1,5 +1,5 @@
 import { createToken, isVerb } from '../../../text/tokens.js';
-import { hasMatch } from '../../../text/patterns.js';
+import { findMatches, hasMatch } from '../../../text/patterns.js';
 import { lexicon } from '../lexicon.js';
 import { toPrepositionalPhrase } from '../nounPhrases.js';
 import { isPluralPhrase, readNounPhrase } from './readNounPhrase.js';
@@ -19,11 +19,13 @@ export function toChoiceStatement(choice, participle) {
 
 /** "We want the wall painted", "we'll have a ramp". */
 function stateWish({ complement, isNegated }) {
-  const object = readNounPhrase(complement).map(toSubjectCase);
+  const [compound] = findMatches(complement, patterns.compoundParticiple);
+  const object = readNounPhrase(complement.slice(0, compound?.start)).map(toSubjectCase);
   const rest = complement.slice(object.length);
   const auxiliary = isNegated ? 'will not' : 'will';
   if (object.length === 0) return undefined;
-  if (rest[0]?.form === 'past') return [...object, createToken(`${auxiliary} be`), ...rest];
+  if (rest[0]?.form === 'past' || compound?.start === object.length)
+    return [...object, createToken(`${auxiliary} be`), ...rest];
   if (rest[0]?.norm === 'to' && isVerb(rest[1]))
     return [...object, createToken(auxiliary), ...rest.slice(1)];
   const isDefinite = object[0].pos === 'PRON' || (object[0].pos === 'DET' && !isIndefinite(object));

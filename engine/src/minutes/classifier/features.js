@@ -1,0 +1,30 @@
+import { getProbability, LABELS } from './labels.js';
+
+const MIN_PROBABILITY = 0.001;
+const MAGNITUDE_SCALE = 2;
+const MIN_FEATURE_VALUE = 0.02;
+
+export const toFlags = (names) => Object.fromEntries(names.map((name) => [name, true]));
+
+/** Maps a probability to a logarithmic scale, which separates values near 0. */
+export const toMagnitude = (probability) =>
+  MAGNITUDE_SCALE * (1 - Math.log(probability + MIN_PROBABILITY) / Math.log(MIN_PROBABILITY));
+
+/** One feature for each dialogue act, whose value is the act's probability. */
+export function describeActs(prefix, sentence) {
+  return Object.fromEntries(
+    LABELS.map((label) => [`${prefix} ${label}`, getProbability(sentence, label)]),
+  );
+}
+
+/** Joins groups of features, each name prefixed with that of its group. Values near 0 are omitted. */
+export function joinFeatures(featuresByGroup) {
+  const joinedFeatures = {};
+  for (const [group, features] of Object.entries(featuresByGroup)) {
+    for (const name of Object.keys(features)) {
+      if (Math.abs(features[name]) > MIN_FEATURE_VALUE)
+        joinedFeatures[`${group} ${name}`] = features[name];
+    }
+  }
+  return joinedFeatures;
+}
