@@ -3,7 +3,7 @@ import { findMatches, hasMatch, removeMatches } from '../text/patterns.js';
 import { isDate, splitClauses } from '../text/tokens.js';
 
 function removeRhetoricalNegation({ tokens, isQuestion }, { patterns }) {
-  const [match] = isQuestion ? findMatches(tokens, patterns.rhetoricalNegation) : [];
+  const [match] = isQuestion ? findMatches(tokens, patterns.negatedProposalQuestion) : [];
   return match ? tokens.toSpliced(match.end - 1, 1) : tokens;
 }
 
