@@ -36,3 +36,8 @@ test('glossary terms that are not spoken change no word', async () => {
   const glossary = ['Rooflite', 'Fridley', 'Prepaire', 'Yeadon'];
   expect(await recognizeText(filePath, { glossary })).toBe(await recognizeText(filePath));
 });
+
+test('a number of one word is not replaced by one of two that sounds like it', async () => {
+  const filePath = await createAudio('week.aac', ['-i', getFixturePath('series-week-2.opus')]);
+  expect(await recognizeText(filePath)).toContain('twentieth');
+});

@@ -8,6 +8,12 @@ const FREQUENCY_WEIGHT = 1;
 const CONTEXT_WEIGHT = 0.3;
 // About the mean of the other terms in site talk, so that adding a likely phrase gains nothing.
 const EVIDENCE_OFFSET = -0.55;
+// The second word of a number adds little, or "twenty-eighth" would be preferred to "twentieth".
+const MAX_EVIDENCE_BY_LAST_WORD = new Map(
+  ['twenty ', 'thirty ', 'forty ', 'fifty ', 'sixty ', 'seventy ', 'eighty ', 'ninety '].map(
+    (lastWord) => [lastWord, 1],
+  ),
+);
 
 function lookUpKeys(table, defaultValue, keys) {
   return onnxMl.LabelEncoder([keys], {
@@ -59,11 +65,13 @@ export function scoreWords({ word, lastWord, lastTwoWords }, languageModel) {
   ]);
   const bigram = onnx.Add([bigramShare, onnx.Mul([bigramBackoff, unigram])]);
   const trigram = onnx.Add([trigramShare, onnx.Mul([trigramBackoff, bigram])]);
-  const evidence = onnx.Sum([
+  const uncappedEvidence = onnx.Sum([
     weighLogRatio(FREQUENCY_WEIGHT, unigram, generalUnigram),
     weighLogRatio(CONTEXT_WEIGHT, trigram, unigram),
     EVIDENCE_OFFSET,
   ]);
+  const maxEvidence = lookUpKeys(MAX_EVIDENCE_BY_LAST_WORD, Infinity, lastWord);
+  const evidence = onnx.Min([uncappedEvidence, maxEvidence]);
   const isUnknown = onnx.Equal([onnx.Add([generalShare, meetingShare]), 0]);
   const score = onnx.Where([isUnknown, UNKNOWN_WORD_SCORE, 0]);
 
