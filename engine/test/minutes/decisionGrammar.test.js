@@ -35,6 +35,8 @@ test.each([
   ["We'll never use the lift for materials.", 'The lift will not be used for materials'],
   ["I don't think we should paint the soffit.", 'The soffit will not be painted'],
   ['The roundabout moves three metres.', 'The roundabout moves three metres'],
+  ["We won't replace all the windows.", 'It was decided not to replace all the windows'],
+  ["We don't need to replace the membrane.", 'The membrane will not be replaced'],
   ['So sample two is approved.', 'Sample two is approved'],
 ])('"%s" is stated as "%s"', async (text, expected) => {
   expect(await listStatementTexts('en', text)).toEqual([expected]);

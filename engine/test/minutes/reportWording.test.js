@@ -68,3 +68,13 @@ test('the predicate of a question does not become the subject of its answer', as
   const report = await draftReport(['A: Is that more money?', "C: It's three more stones."]);
   expect(report).not.toMatch(/more money is/i);
 });
+
+test('hearsay is not reported as a finding', async () => {
+  const report = await draftReport(['C: Apparently the drain is blocked.']);
+  expect(report).not.toContain('The drain is blocked');
+});
+
+test('a result that the reply denies is not reported', async () => {
+  const report = await draftReport(['C: The slab passed the test.', 'B: No, it failed.']);
+  expect(report).not.toContain('passed');
+});

@@ -1,10 +1,5 @@
-import { getProbability } from '../classifier/labels.js';
 import { hasCue, hasMatch } from '../text/patterns.js';
-import { isVerb } from '../text/tokens.js';
-
-const MIN_DECIDING_PROBABILITY = 0.1;
-const SETTLING_CUES = ['settled', 'resolution', 'ruling', 'decisionLead'];
-const PROPOSING_CUES = ['suggestion', 'preference', 'jointPlan', 'standingRule', 'change'];
+import { isVerb, isWord } from '../text/tokens.js';
 
 /** Whether a line only tells what happened: "The council voted on Sunday". */
 function isPastEvent({ tokens, form }, { isPastTense, lexicon }) {
@@ -15,25 +10,26 @@ function isPastEvent({ tokens, form }, { isPastTense, lexicon }) {
   return form === 'clause' && isPast && !hasMatch(tokens, lexicon.patterns.reportedOutcome);
 }
 
-/** Whether a wording can state a decision at all, as opposed to a report or a rejected proposal. */
-export function canBeDecision(wording, { sentences, language }) {
-  const { disclaimer, flatRefusal, selfRetraction } = language.lexicon.patterns;
-  const { index, speaker, tokens } = wording.statement;
-  const reply = sentences[index + 1];
-  const isRefused =
-    reply?.speaker !== speaker &&
-    !hasCue(wording.statement, 'negation') &&
-    hasMatch(reply?.tokens ?? [], flatRefusal);
-  const isRetracted =
-    hasMatch(wording.after.flat(), selfRetraction) ||
-    (wording.before.length === 0 && hasMatch(tokens, disclaimer));
-  return !isRefused && !isRetracted && !isPastEvent(wording, language);
+function isRefused(statement, reply, { patterns, words }) {
+  // After a negative statement, "no" agrees.
+  if (!reply || reply.speaker === statement.speaker || hasCue(statement, 'negation')) return false;
+  const isBareNo = reply.tokens.filter(isWord).every(({ norm }) => words.negativeReply.has(norm));
+  return (
+    (isBareNo && !hasCue(statement, 'consentQuestion')) ||
+    hasMatch(reply.tokens, patterns.flatRefusal)
+  );
 }
 
-/** Whether a statement's own words propose or settle something, whatever the talk around it does. */
-export function hasDecidingWords({ statement }) {
+/** Whether a wording can state a decision at all, as opposed to a report or a rejected proposal. */
+export function canBeDecision(wording, { sentences, language }) {
+  const { disclaimer, selfRetraction } = language.lexicon.patterns;
+  const { statement } = wording;
+  const isRetracted =
+    hasMatch(wording.after.flat(), selfRetraction) ||
+    (wording.before.length === 0 && hasMatch(statement.tokens, disclaimer));
   return (
-    getProbability(statement, 'propose', 'decide', 'agree') >= MIN_DECIDING_PROBABILITY ||
-    hasCue(statement, ...SETTLING_CUES, ...PROPOSING_CUES)
+    !isRefused(statement, sentences[statement.index + 1], language.lexicon) &&
+    !isRetracted &&
+    !isPastEvent(wording, language)
   );
 }

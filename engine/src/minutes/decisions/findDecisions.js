@@ -1,13 +1,13 @@
 import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
-import { isConfident } from '../lines/confidence.js';
 import { listUnique } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { amendFigure } from './amendFigure.js';
-import { canBeDecision, hasDecidingWords } from './canBeDecision.js';
+import { canBeDecision } from './canBeDecision.js';
 import { changesFigure } from './changesFigure.js';
 import { composeDecision } from './composeDecision.js';
 import { readProviso } from './findProviso.js';
 import { groupExchanges } from './groupExchanges.js';
+import { isMereReport } from './isMereReport.js';
 import { estimateConfidence, scoreDecision } from './scoreDecision.js';
 import { scoreExchanges } from './scoreExchanges.js';
 
@@ -64,15 +64,6 @@ function modifiesPrevious(statement, context) {
   );
 }
 
-/** A mere report is no suggestion, and the reason for a reversal is no decision. */
-function isWorthListing(decision, exchanges) {
-  const precedesReversal = decision.sentences.some(
-    (sentence) => sentence.index > decision.statement.index && hasCue(sentence, 'reversal'),
-  );
-  if (precedesReversal && hasLikelyLabel(decision.statement, 'report')) return false;
-  return isConfident(decision) || exchanges.some(hasDecidingWords);
-}
-
 /** Finds every candidate for a decision, each with its line and confidence. */
 export function findDecisions(usedSentences, context) {
   const candidates = scoreExchanges(context).filter(
@@ -92,6 +83,6 @@ export function findDecisions(usedSentences, context) {
       spokenTerms: exchanges.flatMap(({ statement }) => statement.terms),
       sentences: listCitedSentences(exchanges, line),
     };
-    return isWorthListing(decision, exchanges) ? decision : [];
+    return isMereReport(decision, exchanges) ? [] : decision;
   });
 }

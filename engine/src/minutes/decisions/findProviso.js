@@ -3,6 +3,7 @@ import { cleanTokens } from '../compose/cleanTokens.js';
 import { listFollowing } from '../lines/sentenceFeatures.js';
 import { hasMainClause } from '../reports/wording/listSpans.js';
 import { splitParts } from '../reports/wording/splitParts.js';
+import { isFirstPerson } from '../reports/wording/wordClasses.js';
 import { findMatches, hasCue, hasMatch } from '../text/patterns.js';
 import { isWord } from '../text/tokens.js';
 
@@ -32,8 +33,19 @@ export function readProviso(sentence, lexicon) {
   return isBare ? cleanTokens(tokens.slice(start), lexicon) : undefined;
 }
 
-/** The `{ sentence, tokens }` by which a statement's speaker, or whoever assents, restricts it. */
-export function findProviso(statement, { sentences, language }) {
+/** The condition of the question that a statement answers: "What if the cubes fail?" "Then we…" */
+function findAskedCondition(statement, { sentences, language }) {
+  const { contingencyQuestion, consequenceLead } = language.lexicon.patterns;
+  const sentence = sentences[statement.index - 1];
+  if (!sentence?.isQuestion || !hasMatch(statement.tokens, consequenceLead)) return undefined;
+  const [lead] = findMatches(sentence.tokens, contingencyQuestion);
+  const tokens = lead && sentence.tokens.slice(lead.end);
+  // "What if we use zinc?" is a proposal.
+  const isCondition = tokens && !tokens.some((token) => isFirstPerson(token, language.lexicon));
+  return isCondition ? { sentence, tokens } : undefined;
+}
+
+function findLaterProviso(statement, { sentences, language }) {
   for (const sentence of listFollowing(statement, PROVISO_WINDOW, sentences)) {
     const tokens = readProviso(sentence, language.lexicon);
     if (tokens?.length > 0) return { sentence, tokens: tokens.map(language.toMidSentence) };
@@ -41,4 +53,9 @@ export function findProviso(statement, { sentences, language }) {
     if (sentence.nounTerms.length > 0 || sentence.dueDate) return undefined;
   }
   return undefined;
+}
+
+/** The `{ sentence, tokens }` of a condition that restricts a statement from outside its own sentence. */
+export function findProviso(statement, context) {
+  return findAskedCondition(statement, context) ?? findLaterProviso(statement, context);
 }

@@ -47,8 +47,12 @@ export function toPassive(proposal, isContinuation) {
   const particles = complement.slice(0, Number(hasParticle));
   const object = readNounPhrase(complement.slice(particles.length));
   const rest = complement.slice(particles.length + object.length);
+  // "All the doors will not be painted" reads as if none were.
+  const negatesQuantifier =
+    isNegated && object.some(({ norm }) => words.universalQuantifier.has(norm));
   const isUnsafe =
     !isVerbCertain ||
+    negatesQuantifier ||
     object.length === 0 ||
     words.activeOnlyVerb.has(verb) ||
     hasMatch(rest, patterns.objectContinuation);

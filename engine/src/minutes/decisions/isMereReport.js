@@ -1,0 +1,31 @@
+import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
+import { isConfident } from '../lines/confidence.js';
+import { hasCue } from '../text/patterns.js';
+
+const MIN_DECIDING_PROBABILITY = 0.1;
+const SETTLING_CUES = ['settled', 'resolution', 'ruling', 'decisionLead', 'change'];
+const PROPOSING_CUES = ['suggestion', 'preference', 'jointPlan', 'standingRule'];
+
+/** Whether a statement's own words propose or settle something, whatever the talk around it does. */
+function hasDecidingWords({ statement }) {
+  // "Let's start with the roof" has the cue of a proposal.
+  const isCued =
+    hasCue(statement, ...SETTLING_CUES, ...PROPOSING_CUES) && !hasLikelyLabel(statement, 'topic');
+  return (
+    isCued || getProbability(statement, 'propose', 'decide', 'agree') >= MIN_DECIDING_PROBABILITY
+  );
+}
+
+/** Whether a candidate is an unanswered report, the reason for a reversal, or an uncertain remark. */
+export function isMereReport(decision, exchanges) {
+  const { statement, sentences } = decision;
+  const isReport =
+    hasLikelyLabel(statement, 'report', 'done') && !hasCue(statement, ...SETTLING_CUES);
+  const isUnanswered = exchanges.every(({ link }) => !link);
+  const precedesReversal = sentences.some(
+    (sentence) => sentence.index > statement.index && hasCue(sentence, 'reversal'),
+  );
+  if (isReport && decision.wording.form === 'clause' && (isUnanswered || precedesReversal))
+    return true;
+  return !isConfident(decision) && !exchanges.some(hasDecidingWords);
+}
