@@ -37,6 +37,7 @@ export function composeTitle(thread, context) {
       wording.isNearby && sentence,
       action?.source,
       action?.personSource,
+      action?.conditionSource,
       ...sources,
     ].filter(Boolean),
   };
