@@ -180,6 +180,7 @@ describe('the subject', () => {
       'Write to the architect about the pinnacle',
     ],
     ['en', 'The canopy has changed.', "I'll send a drawing.", 'Send a drawing for the canopy'],
+    ['en', 'The strainers are dirty.', "I'll look.", 'Look at the strainers'],
     ['en', 'The joist is notched.', "I'll send a photo of it.", 'Send a photo of the joist'],
     ['en', 'It leaks in the kitchen.', "I'll seal the gully.", 'Seal the gully in the kitchen'],
     [
@@ -214,6 +215,18 @@ describe('the subject', () => {
   test('stands in brackets where no preposition is certain', async () => {
     const { text } = await composeWithSubject('en', ['The hoist is dark.', "I'll move the cable."]);
     expect(text).toBe('Move the cable (hoist)');
+  });
+
+  test('stands in brackets where it is itself uncertain', async () => {
+    const texts = ['The canopy has changed.', "I'll send a drawing."];
+    const { text } = await composeLastTitle('en', texts, { subjects: { none: 1 } });
+    expect(text).toBe('Send a drawing (canopy)');
+  });
+
+  test('is left out where it is uncertain and of an earlier subtopic', async () => {
+    const texts = ['The canopy has changed.', 'Next item.', "I'll send a drawing."];
+    const { text } = await composeLastTitle('en', texts, { subjects: { none: 1 } });
+    expect(text).toBe('Send a drawing');
   });
 
   test('keeps an ordinal as the word that was spoken', async () => {

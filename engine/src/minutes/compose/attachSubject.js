@@ -1,9 +1,10 @@
 import { isLabel } from '../sentences/findNounPhrases.js';
 import { findObjectHead, getFirstVerb, readFirstStep } from './actionParts.js';
 import { getHeadNoun } from './describePhrase.js';
-import { mergeWithLabel, mergeWithObject } from './mergeSubject.js';
 
-const PLACE_CLASSES = ['room', 'surface'];
+const LOCATION_CLASSES = ['room', 'surface'];
+// Of a verb that takes no object: "quote for", "look at".
+const RELATION_BY_VERB_CLASS = { supplying: 'purpose', checking: 'target' };
 
 /** How the subject relates to the action, as a key of `[map.subjectPreposition]`, if that is certain. */
 function findRelation(verb, object, subject, { lexicon, getNounClass, getVerbClass }) {
@@ -14,23 +15,21 @@ function findRelation(verb, object, subject, { lexicon, getNounClass, getVerbCla
   if (['document', 'activity'].includes(objectClass)) return 'purpose';
   if (verbClass === 'addressing') return 'topic';
   if (!object)
-    return verbClass === 'supplying' && lexicon.words.intransitiveVerb.has(verb)
-      ? 'purpose'
-      : undefined;
+    return lexicon.words.intransitiveVerb.has(verb) ? RELATION_BY_VERB_CLASS[verbClass] : undefined;
   if (subjectClass === 'document') return undefined;
   if (verbClass === 'supplying' || subjectClass === 'activity') return 'purpose';
-  if (PLACE_CLASSES.includes(subjectClass)) return subjectClass;
+  if (LOCATION_CLASSES.includes(subjectClass)) return subjectClass;
   return ['part', 'defect'].includes(objectClass) && subject.isSiteNoun ? 'whole' : undefined;
 }
 
 /** The subject as it was spoken with a preposition of place: "behind the vestry", "im Flur". */
-function findSpokenPlace({ mentions }, { lexicon, getNounClass }) {
-  const isPlace = ({ features, fit, tokens }) =>
+function findSpokenLocation({ mentions }, { lexicon, getNounClass }) {
+  const isLocation = ({ features, fit, tokens }) =>
     fit.isAttachedToLine ||
     features.hasLabel ||
-    PLACE_CLASSES.includes(getNounClass(getHeadNoun({ tokens })));
+    LOCATION_CLASSES.includes(getNounClass(getHeadNoun({ tokens })));
   const mention = mentions.findLast(
-    (phrase) => lexicon.words.placePreposition.has(phrase.preposition?.norm) && isPlace(phrase),
+    (phrase) => lexicon.words.placePreposition.has(phrase.preposition?.norm) && isLocation(phrase),
   );
   return mention && { tokens: [mention.preposition, ...mention.tokens], source: mention.sentence };
 }
@@ -59,9 +58,6 @@ export function attachSubject(action, subject, language) {
   const { lexicon } = language;
   const step = readFirstStep(complement);
   const object = findObjectHead(step, lexicon);
-  const merged =
-    mergeWithLabel(complement, subject) ?? (object && mergeWithObject(complement, object, subject));
-  if (merged) return merged;
   const relation = findRelation(
     getFirstVerb(action),
     object,
@@ -69,17 +65,17 @@ export function attachSubject(action, subject, language) {
     language,
   );
   const preposition = subjectPreposition ?? lexicon.maps.subjectPreposition.get(relation);
-  const mayBePlace =
+  const mayBeLocation =
     object && !subjectPreposition && !['content', 'purpose', 'topic'].includes(relation);
   const phrase =
-    (mayBePlace && findSpokenPlace(subject, language)) ||
+    (mayBeLocation && findSpokenLocation(subject, language)) ||
     (preposition && {
       tokens: language.toPrepositionalPhrase(preposition, subject),
       source: subject.sentence,
     });
   const index = findInsertionIndex(complement, relation === 'topic' ? undefined : object, lexicon);
-  const isTaken = ({ norm }) =>
+  const repeatsPreposition = ({ norm }) =>
     norm === preposition || (relation === 'topic' && lexicon.words.topicPreposition.has(norm));
-  if (!phrase || index < 0 || step.some(isTaken)) return undefined;
+  if (!phrase || index < 0 || step.some(repeatsPreposition)) return undefined;
   return { complement: complement.toSpliced(index, 0, ...phrase.tokens), source: phrase.source };
 }

@@ -2,6 +2,7 @@ import { getNounTerms } from '../text/terms.js';
 import { attachSubject } from './attachSubject.js';
 import { isSpecificNoun } from './describePhrase.js';
 import { formatLabel, removeCount, selectSubject } from './findSubject.js';
+import { mergeSubject } from './mergeSubject.js';
 import { quoteProblem } from './quoteProblem.js';
 import { writeInstruction } from './writeInstruction.js';
 
@@ -9,7 +10,7 @@ import { writeInstruction } from './writeInstruction.js';
 const COMPLETE_NOUN_COUNT = 2;
 const MIN_BRACKET_PROBABILITY = 0.5;
 // A preposition asserts a relation, whereas brackets only say what was being discussed.
-const MIN_ATTACHMENT_PROBABILITY = 0.22;
+const MIN_ATTACHMENT_PROBABILITY = 0.33;
 
 /** Names both things that the pronoun may stand for: "Seal / hatch: replace it". */
 function addCandidates({ action: { candidates }, text }, { language }) {
@@ -19,6 +20,13 @@ function addCandidates({ action: { candidates }, text }, { language }) {
     addedTokens: candidates.flatMap(({ tokens }) => tokens),
     sources: candidates.map(({ sentence }) => sentence),
   };
+}
+
+/** The `complement` with the subject inside it, and its `source`, if their relation is certain. */
+function insertSubject(action, subject, language) {
+  const merged = mergeSubject(action, subject, language);
+  if (merged || subject.probability < MIN_ATTACHMENT_PROBABILITY) return merged;
+  return attachSubject(action, subject, language);
 }
 
 /** Adds what the line is about: inside its phrase where a preposition is certain, and else beside it. */
@@ -32,10 +40,9 @@ function addSubject({ action, sentence, tokens, text }, context) {
   const subject = selectSubject(line, sentence, context);
   if (!subject) return undefined;
   const addition = { subject, addedTokens: subject.tokens, sources: [subject.sentence] };
-  const isAttachable = action && subject.probability >= MIN_ATTACHMENT_PROBABILITY;
-  const { complement, source } =
-    (isAttachable && attachSubject(action, subject, context.language)) || {};
-  if (complement) {
+  const insertion = action && insertSubject(action, subject, context.language);
+  if (insertion) {
+    const { complement, source } = insertion;
     const instruction = writeInstruction({ ...action, complement }, sentence, context);
     return { ...addition, text: instruction.text, sources: [source] };
   }

@@ -8,6 +8,7 @@ import { rankReferents } from './rankReferents.js';
 // By how many things the line names. A line that names none is useless without its subject, whereas
 // a wrong subject spoils one that stands alone.
 const MIN_SUBJECT_PROBABILITIES = [0.15, 0.25, 0.38];
+const MIN_EARLIER_SUBTOPIC_PROBABILITY = 0.4;
 
 /** Writes a noun phrase as a label: "the gate on the ramp" becomes "gate on the ramp". */
 export function formatLabel(tokens, language) {
@@ -46,21 +47,21 @@ export function isEligibleReferent(referent, { lexicon, getNounClass }) {
   return getNounClass(getHeadNoun(referent)) !== 'person' && !isDeniedReferent(referent, lexicon);
 }
 
+function getMinProbability({ tokens, isIncomplete }, { distance }) {
+  if (distance.crossesSubtopic && getNounTerms(tokens).length > 0)
+    return MIN_EARLIER_SUBTOPIC_PROBABILITY;
+  const nounCount = isIncomplete ? 0 : tokens.filter(isSpecificNoun).length;
+  return MIN_SUBJECT_PROBABILITIES[nounCount] ?? MIN_SUBJECT_PROBABILITIES.at(-1);
+}
+
 /** The phrase that a line needs to stand alone, if one is likely enough. */
-export function selectSubject({ tokens: lineTokens, text, verb, isIncomplete }, anchor, context) {
-  const referent = rankReferents(
-    anchor,
-    { lineTokens, verb },
-    context.weights.subjects,
-    context,
-  ).find((phrase) => isEligibleReferent(phrase, context.language));
-  const minProbability =
-    MIN_SUBJECT_PROBABILITIES[isIncomplete ? 0 : lineTokens.filter(isSpecificNoun).length] ??
-    MIN_SUBJECT_PROBABILITIES.at(-1);
-  const isUsable =
-    referent?.probability >= minProbability &&
-    countTextWords(text) + referent.extendedTokens.length < MAX_LINE_WORDS;
-  return isUsable
-    ? { ...referent, tokens: removeCount(readReferentTokens(referent, lineTokens)) }
-    : undefined;
+export function selectSubject(line, anchor, context) {
+  const query = { lineTokens: line.tokens, verb: line.verb };
+  const referent = rankReferents(anchor, query, context.weights.subjects, context).find((phrase) =>
+    isEligibleReferent(phrase, context.language),
+  );
+  if (!referent || referent.probability < getMinProbability(line, referent)) return undefined;
+  if (countTextWords(line.text) + referent.extendedTokens.length >= MAX_LINE_WORDS)
+    return undefined;
+  return { ...referent, tokens: removeCount(readReferentTokens(referent, line.tokens)) };
 }

@@ -1,7 +1,8 @@
 import { isNoun } from '../text/tokens.js';
+import { findObjectHead, readFirstStep } from './actionParts.js';
 
 /** Joins a subject that overlaps the object: "the plinth sizes" and "the pump plinths" give "the pump plinth sizes". */
-export function mergeWithObject(complement, object, { tokens, sentence }) {
+function mergeWithObject(complement, object, { tokens, sentence }) {
   const end = complement.indexOf(object) + 1;
   const start = complement.slice(0, end).findLastIndex((token) => !isNoun(token)) + 1;
   const nouns = tokens.slice(tokens.findIndex(isNoun));
@@ -17,7 +18,7 @@ export function mergeWithObject(complement, object, { tokens, sentence }) {
 }
 
 /** Gives a bare number the noun of the subject that it labels: "in seven" becomes "in plot seven". */
-export function mergeWithLabel(complement, { tokens, sentence }) {
+function mergeWithLabel(complement, { tokens, sentence }) {
   const labelIndex = tokens.findIndex(
     ({ kind }, index) => kind === 'number' && isNoun(tokens[index - 1]),
   );
@@ -34,4 +35,12 @@ export function mergeWithLabel(complement, { tokens, sentence }) {
     complement: complement.toSpliced(start, end - start, ...labelledNoun),
     source: sentence,
   };
+}
+
+/** Merges a subject that an action already names in part. Returns the `complement` and its `source`. */
+export function mergeSubject({ complement }, subject, { lexicon }) {
+  const object = findObjectHead(readFirstStep(complement), lexicon);
+  return (
+    mergeWithLabel(complement, subject) ?? (object && mergeWithObject(complement, object, subject))
+  );
 }
