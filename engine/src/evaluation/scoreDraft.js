@@ -2,9 +2,9 @@ import { sumBy } from '../minutes/text/collections.js';
 import { citesLabel, getLineText, matchLines } from './matchLines.js';
 import { measureSimilarity } from './measureSimilarity.js';
 
-const TOPIC_TOLERANCE = 2;
+const TOPIC_TURN_TOLERANCE = 2;
 const MIN_FACT_SIMILARITY = 0.4;
-const SENTENCE_BORDER = /(?<=\D\.|\d{3}\.)\s+|\n/;
+const SENTENCE_BOUNDARY = /(?<=\D\.|\d{3}\.)\s+|\n/;
 
 function matchesUpdate(update, label) {
   const hasSameDate = label.change === 'done' || update.dueDate === (label.dueDate ?? null);
@@ -12,7 +12,7 @@ function matchesUpdate(update, label) {
 }
 
 function matchesTopic({ segmentIndexes }, { firstTurn }) {
-  return Math.abs(segmentIndexes[0] - firstTurn) <= TOPIC_TOLERANCE;
+  return Math.abs(segmentIndexes[0] - firstTurn) <= TOPIC_TURN_TOLERANCE;
 }
 
 function matchesFact(sentence, fact) {
@@ -23,7 +23,7 @@ function matchesFact(sentence, fact) {
 function listReportSentences({ agendaItems, updates }) {
   return agendaItems
     .flatMap(({ body, segmentIndexes }) =>
-      body.split(SENTENCE_BORDER).map((text) => ({ text, segmentIndexes })),
+      body.split(SENTENCE_BOUNDARY).map((text) => ({ text, segmentIndexes })),
     )
     .filter(({ text }) => text && !updates.some(({ number }) => text.startsWith(number)));
 }
@@ -39,7 +39,7 @@ export function scoreDraft(
   { decisions = [], openItems = [], updates = [], topics = [], facts, nextMeeting = null },
 ) {
   const openItemMatches = matchLines(draft.openItems, openItems);
-  const detailedPairs = openItemMatches.pairs.filter(({ label }) => label.owner);
+  const ownerLabelledPairs = openItemMatches.pairs.filter(({ label }) => label.owner);
   const draftLines = [...draft.decisions, ...draft.openItems];
   const labels = [...decisions, ...openItems];
   return {
@@ -48,9 +48,11 @@ export function scoreDraft(
     updates: matchLines(draft.updates, updates, matchesUpdate),
     topics: matchLines(draft.agendaItems, topics, matchesTopic),
     facts: matchLines(facts ? listReportSentences(draft) : [], facts ?? [], matchesFact),
-    detailedCount: detailedPairs.length,
-    wrongOwners: detailedPairs.filter(hasWrongOwner),
-    wrongDates: detailedPairs.filter(({ line, label }) => line.dueDate !== (label.dueDate ?? null)),
+    detailedCount: ownerLabelledPairs.length,
+    wrongOwners: ownerLabelledPairs.filter(hasWrongOwner),
+    wrongDates: ownerLabelledPairs.filter(
+      ({ line, label }) => line.dueDate !== (label.dueDate ?? null),
+    ),
     labelCount: labels.length,
     uncited: labels.filter(
       (label) => ![...draftLines, ...draft.suggestions].some((line) => citesLabel(line, label)),

@@ -8,6 +8,7 @@ const DEFAULT_OPTIONS = {
   minExampleCount: 3,
   minWeight: 0.02,
 };
+const WEIGHT_DECIMAL_COUNT = 2;
 
 const listActiveFeatures = (features) => Object.keys(features).filter((name) => features[name]);
 
@@ -87,7 +88,7 @@ export function fitRanker(allExamples, overrides = {}) {
     names
       .map((name, index) => [name, weights[index]])
       .filter(([, weight]) => Math.abs(weight) >= options.minWeight)
-      .map(([name, weight]) => [name, Number(weight.toFixed(2))]),
+      .map(([name, weight]) => [name, Number(weight.toFixed(WEIGHT_DECIMAL_COUNT))]),
   );
 }
 

@@ -15,13 +15,16 @@ const DEFAULT_OPTIONS = {
   chainLength: 25,
 };
 const MIN_GRADIENT = 0.002;
+const INITIAL_SQUARED_GRADIENT = 0.3;
+const MINSTD_MULTIPLIER = 48_271;
+const MINSTD_MODULUS = 2_147_483_647;
 
 /** A seeded generator of numbers in [0, 1), so that training is reproducible. */
 function createRandomGenerator() {
   let state = 1;
   return () => {
-    state = (state * 48_271) % 2_147_483_647;
-    return state / 2_147_483_647;
+    state = (state * MINSTD_MULTIPLIER) % MINSTD_MODULUS;
+    return state / MINSTD_MODULUS;
   };
 }
 
@@ -33,7 +36,7 @@ function createParameters(examples, minFeatureCount) {
   const createParameter = (isTransition) => ({
     isTransition,
     weights: new Float64Array(LABELS.length),
-    squaredGradients: new Float64Array(LABELS.length).fill(0.3),
+    squaredGradients: new Float64Array(LABELS.length).fill(INITIAL_SQUARED_GRADIENT),
   });
   const transitionFeatures = LABELS.flatMap((_, label) =>
     [false, true].map((startsTurn) => getTransitionFeature(label, startsTurn)),
@@ -67,14 +70,14 @@ function trainOnChain(chain, parametersByFeature, { getRandomNumber, dropoutRate
   steps.forEach(({ parameters, labelIndex, startsTurn }, index) => {
     updateParameters(parameters, results[index].marginals, labelIndex, learningRate);
     if (index === 0) return;
-    LABELS.forEach((_, previous) => {
-      const isObserved = previous === steps[index - 1].labelIndex;
-      if (!isObserved && results[index - 1].marginals[previous] < MIN_GRADIENT) return;
-      const transition = parametersByFeature.get(getTransitionFeature(previous, startsTurn));
+    LABELS.forEach((_, previousLabel) => {
+      const isObserved = previousLabel === steps[index - 1].labelIndex;
+      if (!isObserved && results[index - 1].marginals[previousLabel] < MIN_GRADIENT) return;
+      const transition = parametersByFeature.get(getTransitionFeature(previousLabel, startsTurn));
       const observedLabel = isObserved ? labelIndex : undefined;
       updateParameters(
         [transition],
-        results[index].getPairMarginals(previous),
+        results[index].getPairMarginals(previousLabel),
         observedLabel,
         learningRate,
       );
@@ -85,8 +88,10 @@ function trainOnChain(chain, parametersByFeature, { getRandomNumber, dropoutRate
 /** Scales the weights for use without dropout, and leaves out the small ones. */
 function exportWeights(parametersByFeature, { dropoutRate, minWeight }) {
   const entries = [...parametersByFeature].map(([feature, { weights, isTransition }]) => {
-    const scaled = weights.map((weight) => (isTransition ? weight : weight * (1 - dropoutRate)));
-    return [feature, scaled.map((weight) => (Math.abs(weight) < minWeight ? 0 : weight))];
+    const scaledWeights = weights.map((weight) =>
+      isTransition ? weight : weight * (1 - dropoutRate),
+    );
+    return [feature, scaledWeights.map((weight) => (Math.abs(weight) < minWeight ? 0 : weight))];
   });
   return new Map(entries.filter(([, weights]) => weights.some(Boolean)));
 }
@@ -104,12 +109,12 @@ export function trainClassifier(documents, overrides = {}) {
     splitBefore(examples.map(addParameters), (_, index) => index % options.chainLength === 0),
   );
   for (let epoch = 0; epoch < options.epochCount; epoch++) {
-    const shuffled = chains
+    const shuffledChains = chains
       .map((chain) => ({ chain, key: options.getRandomNumber() }))
       .sort((first, second) => first.key - second.key);
     // The learning rate decays linearly, so that the last chains do not dominate the weights.
     const learningRate = options.learningRate * (1 - epoch / options.epochCount);
-    for (const { chain } of shuffled)
+    for (const { chain } of shuffledChains)
       trainOnChain(chain, parametersByFeature, { ...options, learningRate });
   }
   return exportWeights(parametersByFeature, options);

@@ -4,7 +4,7 @@ function formatPercent(fraction) {
   return `${(100 * fraction).toFixed(1)}%`;
 }
 
-function formatWords({ errorCount, wordCount }) {
+function formatWordErrors({ errorCount, wordCount }) {
   return `WER ${formatPercent(errorCount / wordCount)} (${errorCount} of ${wordCount} words)`;
 }
 
@@ -15,7 +15,7 @@ function formatSpeakers({ speakerCount, expectedSpeakerCount, speakerAccuracy, c
 
 function formatMetrics({ name, words, speakers, isNoise, actualText }) {
   const figures = [
-    words && formatWords(words),
+    words && formatWordErrors(words),
     speakers && formatSpeakers(speakers),
     isNoise && (actualText ? `invented text: ${actualText}` : 'no text'),
   ].filter(Boolean);
@@ -23,24 +23,24 @@ function formatMetrics({ name, words, speakers, isNoise, actualText }) {
 }
 
 function formatMiss({ name, words, expectedText, actualText }) {
-  return `  ${name}: ${formatWords(words)}\n    expected: ${expectedText}\n    actual:   ${actualText}`;
+  return `  ${name}: ${formatWordErrors(words)}\n    expected: ${expectedText}\n    actual:   ${actualText}`;
 }
 
 /** Returns the misses, worst first, and then the figures. */
 export function formatSpeechReport({ directory, clipScores, joinedScores }) {
-  const transcribed = clipScores.filter(({ words }) => words);
-  const misses = transcribed
+  const transcribedScores = clipScores.filter(({ words }) => words);
+  const misses = transcribedScores
     .filter(({ words }) => words.errorCount > 0)
     .sort((first, second) => second.words.errorCount - first.words.errorCount);
   const total = {
-    name: `${transcribed.length} files, one by one`,
+    name: `${transcribedScores.length} files, one by one`,
     words: {
-      errorCount: sumBy(transcribed, ({ words }) => words.errorCount),
-      wordCount: sumBy(transcribed, ({ words }) => words.wordCount),
+      errorCount: sumBy(transcribedScores, ({ words }) => words.errorCount),
+      wordCount: sumBy(transcribedScores, ({ words }) => words.wordCount),
     },
   };
   const figures = [
-    ...(transcribed.length > 0 ? [total] : []),
+    ...(transcribedScores.length > 0 ? [total] : []),
     ...clipScores.filter(({ speakers, isNoise }) => speakers || isNoise),
     ...joinedScores,
   ];

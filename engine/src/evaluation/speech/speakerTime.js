@@ -11,14 +11,18 @@ function findSpeakers(turns, timeSec) {
 function sumBestMatching(rows) {
   let sumByColumnMask = new Map([[0, 0]]);
   for (const row of rows) {
-    const next = new Map(sumByColumnMask);
+    const nextSumByColumnMask = new Map(sumByColumnMask);
     for (const [mask, sum] of sumByColumnMask) {
       row.forEach((value, column) => {
         const nextMask = mask | (1 << column);
-        if (nextMask !== mask) next.set(nextMask, Math.max(next.get(nextMask) ?? 0, sum + value));
+        if (nextMask !== mask)
+          nextSumByColumnMask.set(
+            nextMask,
+            Math.max(nextSumByColumnMask.get(nextMask) ?? 0, sum + value),
+          );
       });
     }
-    sumByColumnMask = next;
+    sumByColumnMask = nextSumByColumnMask;
   }
   return Math.max(...sumByColumnMask.values());
 }

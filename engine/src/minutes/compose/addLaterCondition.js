@@ -1,5 +1,6 @@
 import { measureLead } from '../languages/splitConjuncts.js';
 import { countFiniteVerbs } from '../reports/wording/contextDependence.js';
+import { isPartyMention } from '../sentences/attendees.js';
 import { isWord } from '../text/tokens.js';
 import { cleanTokens } from './cleanTokens.js';
 
@@ -15,9 +16,7 @@ function isBareCondition(tokens, { patterns, words }) {
   const hasMainClause =
     countFiniteVerbs(body) > 1 || body.slice(1).some(({ norm }) => words.subjectPronoun.has(norm));
   // "If you can" and "wenn's geht" are only polite.
-  const hasNoun = body.some(
-    ({ isSubjectNoun, kind }) => isSubjectNoun || ['party', 'trade'].includes(kind),
-  );
+  const hasNoun = body.some((token) => token.isSubjectNoun || isPartyMention(token));
   return hasNoun && !hasMainClause;
 }
 

@@ -1,7 +1,8 @@
 import { getProbability } from '../classifier/labels.js';
+import { isPartyMention } from '../sentences/attendees.js';
 import { countSharedTerms, getNounTerms, getTerms, includesTerm } from '../text/terms.js';
 import { findObjectHead } from './actionParts.js';
-import { getHeadNoun } from './describePhrase.js';
+import { getHeadNoun, USUAL_LOG_LENGTH } from './describePhrase.js';
 
 const getClass = (noun, { getNounClass }) =>
   getNounClass(noun) ?? (noun.isSiteNoun ? 'site' : 'other');
@@ -50,13 +51,13 @@ export function describeNoReferent(anchor, { lineTokens, anaphor, verb }, { lang
   return {
     none: true,
     lineNouns: Math.log1p(specificNouns.length),
-    lineLetters: Math.log1p(getTerms(specificNouns).join('').length) - 2,
+    lineLetters: Math.log1p(getTerms(specificNouns).join('').length) - USUAL_LOG_LENGTH,
     lineSiteNouns: Math.log1p(specificNouns.filter(({ isSiteNoun }) => isSiteNoun).length),
     lineHasPlace: lineTokens.some(
       (token, index) => token.pos === 'ADP' && lineTokens.lastIndexOf(specificNouns.at(-1)) > index,
     ),
     lineHasNumber: lineTokens.some(({ pos }) => pos === 'NUM'),
-    lineHasParty: lineTokens.some(({ kind }) => kind === 'party' || kind === 'trade'),
+    lineHasParty: lineTokens.some(isPartyMention),
     [`none after ${nouns.length > 0 && language.getNounClass(nouns.at(-1))}`]: true,
     lineRefersBack: anchor.tokens.some(({ norm }) => language.lexicon.words.proAdverb.has(norm)),
     lineIsChoice: getProbability(anchor, 'propose', 'decide', 'agree'),

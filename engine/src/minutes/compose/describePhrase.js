@@ -5,9 +5,11 @@ import { includesTerm } from '../text/terms.js';
 import { isCapitalized, isVerb, isWord } from '../text/tokens.js';
 import { isAnaphor, isPersonalPronoun } from './cleanTokens.js';
 
-const NEAR_WINDOW = 8;
-const FAR_WINDOW = 60;
-const FOLLOWING_COUNT = 3;
+const NEAR_SENTENCE_COUNT = 8;
+const FAR_SENTENCE_COUNT = 60;
+const FOLLOWING_SENTENCE_COUNT = 3;
+// Subtracted from the logarithm of a letter count, so that a usual phrase has a value near 0.
+export const USUAL_LOG_LENGTH = 2;
 
 export const isSpecificNoun = (token) => token.isSubjectNoun && !token.isGenericNoun;
 export const getHeadNoun = ({ tokens }) => tokens.findLast(({ isSubjectNoun }) => isSubjectNoun);
@@ -46,11 +48,12 @@ function describePosition(phrase, sentence, lexicon) {
   const hasClauseCue = (...names) =>
     cues.some((cue) => names.includes(cue.name) && clause.includes(tokens[cue.start]));
   const anaphorIndexes = [...tokens.keys()].filter((index) => isAnaphor(tokens, index, lexicon));
-  const follows = (patterns) => findMatches(tokens, patterns).some((match) => match.end === start);
+  const followsMatch = (patterns) =>
+    findMatches(tokens, patterns).some((match) => match.end === start);
   return {
-    isPossession: follows(lexicon.patterns.possession),
-    isIntroduced: follows(lexicon.patterns.introduction),
-    isPredicate: follows(lexicon.patterns.predication),
+    isPossession: followsMatch(lexicon.patterns.possession),
+    isIntroduced: followsMatch(lexicon.patterns.introduction),
+    isPredicate: followsMatch(lexicon.patterns.predication),
     isPartitive:
       Boolean(phrase.preposition) &&
       ['NUM', 'DET', 'PRON'].includes(tokens[start - 2]?.pos) &&
@@ -92,7 +95,7 @@ function describeWords(phrase, language) {
     isName: head.pos === 'PROPN' && isCapitalized(head) && !head.isSentenceStart,
     hasLabel: tokens.at(-1) !== head,
     hasAdjective: tokens.some(({ pos }) => pos === 'ADJ'),
-    length: Math.log(terms.join('').length) - 2,
+    length: Math.log(terms.join('').length) - USUAL_LOG_LENGTH,
     [`first ${getWordClass(tokens[0])}`]: true,
     [`class ${language.getNounClass(head)}`]: true,
   };
@@ -102,14 +105,14 @@ function describeWords(phrase, language) {
 function describeMentions(phrase, { index }, sentences) {
   const term = getHeadNoun(phrase).terms.at(-1);
   const mentions = sentences
-    .slice(Math.max(0, index - NEAR_WINDOW), index + FAR_WINDOW)
+    .slice(Math.max(0, index - NEAR_SENTENCE_COUNT), index + FAR_SENTENCE_COUNT)
     .filter((other) => other.index !== index && includesTerm(other.terms, term));
   const countMentions = (from, to) =>
     Math.log1p(mentions.filter((other) => other.index >= from && other.index < to).length);
   return {
     earlierMentions: countMentions(0, index),
-    nearMentions: countMentions(index, index + NEAR_WINDOW),
-    farMentions: countMentions(index + NEAR_WINDOW, Infinity),
+    nearMentions: countMentions(index, index + NEAR_SENTENCE_COUNT),
+    farMentions: countMentions(index + NEAR_SENTENCE_COUNT, Infinity),
     mentionInTask: getMaximum(mentions, (other) => getProbability(other, ...TASK_LABELS)),
     mentionInTopic: getMaximum(mentions, (other) => getProbability(other, 'topic')),
   };
@@ -122,8 +125,8 @@ function describeContinuation(phrase, { index }, { sentences, language }) {
       (token, position) =>
         isAnaphor(tokens, position, language.lexicon) && language.canReferTo(token, phrase),
     );
-  const following = sentences.slice(index + 1, index + 1 + FOLLOWING_COUNT);
-  return { continuation: following.filter(isContinued).length / FOLLOWING_COUNT };
+  const following = sentences.slice(index + 1, index + 1 + FOLLOWING_SENTENCE_COUNT);
+  return { continuation: following.filter(isContinued).length / FOLLOWING_SENTENCE_COUNT };
 }
 
 /** The features of a noun phrase that hold whichever line refers to it. */

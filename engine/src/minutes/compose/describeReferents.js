@@ -67,20 +67,20 @@ function trimQuantity(phrase, { getNounClass }) {
 }
 
 /** Adds how many later phrases fit the line as well, since a listener takes the nearest that fits. */
-function addRivalCounts(referents) {
-  const isRival = ({ features, fit }) =>
+function addCompetitorFeatures(referents) {
+  const isCompetitor = ({ features, fit }) =>
     !fit.disagrees && !features.isPrepositional && !features.isPredicate;
   referents.forEach((referent, index) => {
-    const rivals = referents
+    const competitors = referents
       .slice(index + 1)
-      .filter((other) => isRival(other) && other.terms.at(-1) !== referent.terms.at(-1));
+      .filter((other) => isCompetitor(other) && other.terms.at(-1) !== referent.terms.at(-1));
     Object.assign(referent.fit, {
-      rivals: Math.log1p(rivals.length),
+      rivals: Math.log1p(competitors.length),
       isNearestFit:
-        isRival(referent) &&
+        isCompetitor(referent) &&
         referent.features.isSiteNoun &&
-        !rivals.some(({ features }) => features.isSiteNoun),
-      hasDefectiveRival: rivals.some(({ features }) => features.isDefective),
+        !competitors.some(({ features }) => features.isSiteNoun),
+      hasDefectiveRival: competitors.some(({ features }) => features.isDefective),
     });
   });
   return referents;
@@ -100,11 +100,11 @@ export function describeReferents(anchor, query, context) {
     (sentence !== anchor || phrase.end <= tokenIndex) &&
     !phrase.terms.every((term) => lineTerms.some((other) => other.includes(term))) &&
     !EXCLUDED_NOUN_CLASSES.includes(language.getNounClass(getHeadNoun(phrase)));
-  const window = [
+  const candidateSentences = [
     ...sentences.slice(Math.max(0, anchor.index - MAX_LOOKBACK), anchor.index),
     anchor,
   ];
-  const referents = window.flatMap((sentence) => {
+  const referents = candidateSentences.flatMap((sentence) => {
     if (sentence.phrases.length === 0) return [];
     const distance = describeDistance(sentence, anchor, sentences);
     return describePhrases(sentence, context).flatMap((features, index) => {
@@ -114,5 +114,5 @@ export function describeReferents(anchor, query, context) {
       return { sentence, features, distance, fit, ...trimQuantity(phrase, language) };
     });
   });
-  return addRivalCounts(referents);
+  return addCompetitorFeatures(referents);
 }

@@ -3,15 +3,19 @@ export const MAX_LINE_WORDS = 25;
 const MIN_HEAD_WORDS = 6;
 // Keeps the "as" of "as long as", and the "but do" of "but do not".
 const RESTRICTION_LEAD_WORDS = 2;
+const CLAUSE_END_PUNCTUATION = /[,:;]$/;
 
 export const countTextWords = (text) => text.split(' ').length;
 
-const removePunctuation = (text) => text.replace(/[,:;]$/, '');
+const removePunctuation = (text) => text.replace(CLAUSE_END_PUNCTUATION, '');
+
+function findClauseStart(words, index) {
+  return words.slice(0, index).findLastIndex((word) => CLAUSE_END_PUNCTUATION.test(word)) + 1;
+}
 
 /** The index from which a negation or condition would be lost or broken by a cut at `cutIndex`, or -1. */
 function findRestrictionStart(words, cutIndex, lexicon) {
-  const clauseStart =
-    words.slice(0, cutIndex).findLastIndex((word) => word !== removePunctuation(word)) + 1;
+  const clauseStart = findClauseStart(words, cutIndex);
   const index = words.findIndex(
     (word, wordIndex) =>
       wordIndex >= clauseStart &&
@@ -19,8 +23,7 @@ function findRestrictionStart(words, cutIndex, lexicon) {
   );
   if (index < 0) return -1;
   const leadStart = Math.max(0, index - RESTRICTION_LEAD_WORDS);
-  const ownClauseStart =
-    words.slice(0, index).findLastIndex((word) => word !== removePunctuation(word)) + 1;
+  const ownClauseStart = findClauseStart(words, index);
   return ownClauseStart >= MIN_HEAD_WORDS ? ownClauseStart : leadStart;
 }
 

@@ -2,7 +2,7 @@ import { isCoveredBy } from '../text/patterns.js';
 import { createToken, isDate } from '../text/tokens.js';
 
 /** Whether `token` is the "not" of "can't you move it?", which asks for the thing to be done. */
-export function isRhetoricalNegation(token, { tokens, isQuestion }, { patterns, words }) {
+function isRhetoricalNegation(token, { tokens, isQuestion }, { patterns, words }) {
   if (!isQuestion || !words.negatingAdverb.has(token.norm)) return false;
   const isProhibition = patterns.prohibition && isCoveredBy(token, tokens, patterns.prohibition);
   return !isProhibition && isCoveredBy(token, tokens, patterns.rhetoricalNegation);

@@ -3,7 +3,7 @@ import { describeNoReferent } from './describeFit.js';
 import { describeReferents } from './describeReferents.js';
 
 // A mention of "Leitung" counts for "Wasserleitung", and not the other way round.
-const isSameThing = (first, second) => first.terms.at(-1).endsWith(second.terms.at(-1));
+const isCoreferent = (first, second) => first.terms.at(-1).endsWith(second.terms.at(-1));
 
 /**
  * Ranks the phrases that a line could refer to by trained `weights`, the likeliest first. A phrase's
@@ -19,7 +19,7 @@ export function rankReferents(anchor, query, weights, context) {
   const noReferent = { score: weighFeatures(describeNoReferent(anchor, query, context), weights) };
   const oddsSum = sumOdds([...referents, noReferent]);
   for (const referent of referents) {
-    referent.mentions = referents.filter((other) => isSameThing(referent, other));
+    referent.mentions = referents.filter((other) => isCoreferent(referent, other));
     referent.probability = sumOdds(referent.mentions) / oddsSum;
   }
   return sortByDescending(

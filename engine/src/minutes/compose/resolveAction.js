@@ -26,8 +26,8 @@ function toObjectTokens(referent, { lineTokens, isHeadOnly, index }, language) {
   const isAttribute = language.lexicon.words.attributeLead.has(
     referent.extendedTokens[referent.tokens.length]?.norm,
   );
-  const isCrowded = readFirstStep(lineTokens).some(isNoun) && !isAttribute;
-  const phrase = isCrowded ? referent.tokens : readReferentTokens(referent, lineTokens);
+  const omitsAttachments = readFirstStep(lineTokens).some(isNoun) && !isAttribute;
+  const phrase = omitsAttachments ? referent.tokens : readReferentTokens(referent, lineTokens);
   if (isHeadOnly) {
     // "Another one" of "the life rings" is "another life ring".
     const singularHead = lineTokens[index]?.norm === 'one' && getHeadNoun(referent);
@@ -48,12 +48,14 @@ function toObjectTokens(referent, { lineTokens, isHeadOnly, index }, language) {
   });
 }
 
-/** Whether `antecedent` is far likelier than `rival`, or is the only typical object of `verb`. */
-function isCertainObject(antecedent, rival, verb, { getNounClass, getVerbClass }) {
+/** Whether `antecedent` is far likelier than `competitor`, or is the only typical object of `verb`. */
+function isCertainObject(antecedent, competitor, verb, { getNounClass, getVerbClass }) {
   const typicalClasses = TYPICAL_OBJECT_CLASSES[getVerbClass(verb)] ?? [];
   const isTypical = (referent) => typicalClasses.includes(getNounClass(getHeadNoun(referent)));
-  const minProbability = Math.max(MIN_OBJECT_PROBABILITY, MIN_OBJECT_ODDS * rival.probability);
-  return antecedent.probability >= minProbability || (isTypical(antecedent) && !isTypical(rival));
+  const minProbability = Math.max(MIN_OBJECT_PROBABILITY, MIN_OBJECT_ODDS * competitor.probability);
+  return (
+    antecedent.probability >= minProbability || (isTypical(antecedent) && !isTypical(competitor))
+  );
 }
 
 /**
@@ -76,15 +78,15 @@ export function resolveAction(spokenAction, sentence, context) {
   const isVague = isProVerb && action.complement.length <= MAX_VAGUE_COMPLEMENT_LENGTH;
   const verb = isVague && action.complement.length <= 1 ? maps.wording.get('resolve') : action.verb;
   const resolvedAction = { ...action, verb, isVague, antecedent, source: antecedent.sentence };
-  const rival = others.find(
+  const competitor = others.find(
     (other) =>
       !antecedent.mentions.includes(other) &&
       countSharedTerms(other.terms, getNounTerms(object)) === 0,
   );
   const isUncertain =
-    !isVague && rival && !isCertainObject(antecedent, rival, query.verb, language);
+    !isVague && competitor && !isCertainObject(antecedent, competitor, query.verb, language);
   return isUncertain
-    ? { ...resolvedAction, candidates: [antecedent, rival] }
+    ? { ...resolvedAction, candidates: [antecedent, competitor] }
     : {
         ...resolvedAction,
         complement: action.complement.toSpliced(query.index, query.length, ...object),

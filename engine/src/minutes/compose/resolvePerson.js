@@ -41,11 +41,11 @@ export function resolvePerson(action, anchor, context) {
   const { complement } = action;
   const index = findPersonIndex(action, language);
   if (index < 0) return action;
-  const window = [
+  const candidateSentences = [
     ...sentences.slice(Math.max(0, anchor.index - MAX_LOOKBACK), anchor.index),
     anchor,
   ];
-  for (const sentence of window.reverse()) {
+  for (const sentence of candidateSentences.reverse()) {
     const end = sentence === anchor ? sentence.tokens.indexOf(complement[index]) : undefined;
     const person = findAbsentPerson(sentence.tokens.slice(0, end), context);
     if (!person) continue;

@@ -2,7 +2,7 @@ import { createToken } from '../text/tokens.js';
 import { writeStatement } from './writeStatement.js';
 
 /** Names the speaker in "seal it before we pour", and rewrites the words after that pronoun. */
-function nameSpeaker(tokens, { speaker }, context) {
+function replaceSpeakerPronoun(tokens, { speaker }, context) {
   const { words } = context.language.lexicon;
   const index = tokens.findIndex(
     ({ norm, pos }) =>
@@ -24,8 +24,8 @@ export function writeInstruction(action, sentence, context) {
     tokens: [...complement, ...(dependentClause ?? [])],
     text: context.language.formatAction({
       ...action,
-      complement: nameSpeaker(complement, sentence, context),
-      dependentClause: dependentClause && nameSpeaker(dependentClause, sentence, context),
+      complement: replaceSpeakerPronoun(complement, sentence, context),
+      dependentClause: dependentClause && replaceSpeakerPronoun(dependentClause, sentence, context),
     }),
   };
 }

@@ -1,5 +1,7 @@
+import { isPartyMention } from '../sentences/attendees.js';
+
 function listObjectKeys(object, { words }, getNounClass) {
-  if (object.party || object.kind === 'trade') return ['{person}'];
+  if (isPartyMention(object)) return ['{person}'];
   const utilityKeys = words.utility.has(object.norm) ? ['{utility}'] : [];
   return [object.lemma, ...utilityKeys, `{${getNounClass(object)}}`, '{any}'];
 }

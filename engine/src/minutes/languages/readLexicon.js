@@ -21,7 +21,7 @@ function parseSections(content) {
  * `[noun.CLASS]`, `[verb.CLASS]` and `[gender.CLASS]` list the words of a class.
  *
  * A pattern is a list of elements: `word`, `lemma~`, `{TAG}` (part of speech, verb form or token
- * kind), `a|b` (either), `a?` (optional), `*` (up to five words), `^` and `$` (clause borders).
+ * kind), `a|b` (either), `a?` (optional), `*` (up to five words), `^` and `$` (clause boundaries).
  * The elements before a `<` or after a `>` have to be there, and are not part of the match.
  */
 function parseLexicon(content) {

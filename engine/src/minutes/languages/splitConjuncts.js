@@ -4,7 +4,7 @@ import { isCapitalized, isVerb, isWord, splitBefore } from '../text/tokens.js';
 const isConnective = (token) => !isWord(token) || token.pos === 'CCONJ';
 
 /**
- * Splits a sentence at its clause borders, and where `startsConjunct(token, index)` holds. Each part
+ * Splits a sentence at its clause boundaries, and where `startsConjunct(token, index)` holds. Each part
  * is the `connective` that joins it to the one before (", and") and its `body`.
  */
 export function splitConjuncts(tokens, startsConjunct) {

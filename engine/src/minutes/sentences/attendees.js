@@ -68,3 +68,6 @@ export function isSameParty(first, second) {
   if (!first || !second) return false;
   return first.name === second.name || Boolean(first.company && first.company === second.company);
 }
+
+/** Whether a token names a person or firm, by name or by trade. */
+export const isPartyMention = ({ kind }) => kind === 'party' || kind === 'trade';

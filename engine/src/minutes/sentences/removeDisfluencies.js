@@ -37,25 +37,26 @@ function removeFillers(tokens, { lexicon: { maps, words }, isUnknownWord }) {
   );
 }
 
+function startsWithPhrase(tokens, start, phrase) {
+  return phrase.every(({ norm }, offset) => norm === tokens[start + offset]?.norm);
+}
+
 function removeRepetitions(spokenTokens, { words }) {
   const tokens = [...spokenTokens];
   for (let index = 0; index < tokens.length; index++) {
     // Repeated figures ("four four seven") are meant, so only function words start a stutter.
     if (!words.stutterWord.has(tokens[index].norm)) continue;
-    const isRepeated = (length) =>
-      tokens
-        .slice(index, index + length)
-        .every(({ norm }, offset) => norm === tokens[index + length + offset]?.norm);
     for (let length = 1; length <= MAX_REPEATED_WORDS; length++) {
       const end = index + length;
+      const phrase = tokens.slice(index, end);
+      // "Fix it, it leaks" repeats nothing.
+      const isLoneAnaphor = length === 1 && words.anaphor.has(tokens[index].norm);
       const restartsAfterComma =
         tokens[end]?.text === ',' &&
-        tokens
-          .slice(index, end)
-          .every((token, offset) => isWord(token) && token.norm === tokens[end + 1 + offset]?.norm);
-      if (restartsAfterComma && (length > 1 || !words.anaphor.has(tokens[index].norm)))
-        tokens.splice(end, 1);
-      while (isRepeated(length)) tokens.splice(end, length);
+        phrase.every(isWord) &&
+        startsWithPhrase(tokens, end + 1, phrase);
+      if (restartsAfterComma && !isLoneAnaphor) tokens.splice(end, 1);
+      while (startsWithPhrase(tokens, end, phrase)) tokens.splice(end, length);
     }
   }
   return tokens;

@@ -6,6 +6,7 @@ const JOINED_WORDS = [
   /^(\p{L}+tag|mittwoch)(früh|morgen|vormittag|mittag|nachmittag|abend)$/iu,
   /^(kw)(\d+)$/i,
 ];
+const ORDINAL_DIGITS = /^\d\d?(?:\.\d\d?)?$/;
 const SENTENCE_OPENERS = [
   words.article,
   words.pronoun,
@@ -22,8 +23,7 @@ function expandToken({ text, norm }) {
 
 /** Whether the full stop after the token at `index` marks an ordinal: "am 20.", "3. OG". */
 function isOrdinal(tokens, index) {
-  if (tokens[index + 1]?.text !== '.' || !/^\d\d?(?:\.\d\d?)?$/.test(tokens[index]?.text))
-    return false;
+  if (tokens[index + 1]?.text !== '.' || !ORDINAL_DIGITS.test(tokens[index]?.text)) return false;
   const next = tokens[index + 2]?.norm;
   return (
     tokens[index].text.includes('.') ||

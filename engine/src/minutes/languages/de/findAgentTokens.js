@@ -1,4 +1,5 @@
 import { isPersonalPronoun } from '../../compose/cleanTokens.js';
+import { isPartyMention } from '../../sentences/attendees.js';
 import { isNoun } from '../../text/tokens.js';
 import { listCompoundHeads } from '../createClassLookup.js';
 import { lexicon } from './lexicon.js';
@@ -71,8 +72,7 @@ export function findAgentTokens(clause, finiteVerb) {
   const isNominative = (index) =>
     hasNoPreposition(index) && !['den', 'dem'].includes(clause[index - 1]?.norm);
   const index = clause.findIndex(
-    (token, position) =>
-      (['party', 'trade'].includes(token.kind) || isFirmNoun(token)) && isNominative(position),
+    (token, position) => (isPartyMention(token) || isFirmNoun(token)) && isNominative(position),
   );
   if (index >= 0) return readName(clause, index);
   const unlistedAgent = findUnlistedAgent(clause, finiteVerb);

@@ -1,13 +1,15 @@
 import { findMatches } from '../../text/patterns.js';
 import { isNoun, isWord, splitBefore } from '../../text/tokens.js';
 import { lexicon } from './lexicon.js';
-import { isSiteWord, siteStems, stemWord } from './tagTokens.js';
+import { isSiteWord, siteStems, stemWord } from './stems.js';
 
 const { words, patterns } = lexicon;
 const COMMON_WORDS = [words.vagueNoun, words.genericNoun, words.placeWord, words.trade];
 const COMMON_NOUN_SUFFIX =
   /(?:ung|ungen|heit|keit|schaft|tion|seite|arbeiten|haus|raum|plan|wand|tür)$/;
 const NOUN_PHRASE_TAGS = ['DET', 'ADJ', 'NUM', 'ADP'];
+// Unlike "der" and "die", these never stand before a surname.
+const COMMON_NOUN_ARTICLES = ['das', 'ein', 'eine', 'einen', 'im', 'am', 'zur'];
 const LEGAL_FORMS = ['gmbh', 'ag', 'kg', 'bau'];
 
 const isFirmPrefix = ({ norm }) =>
@@ -20,46 +22,45 @@ function isBareSubject(run, clause) {
   const verb = [clause[start - 1], clause[start + run.length]].find(
     (token) => token?.form === 'thirdPerson',
   );
+  if (!verb) return false;
   const isArrival =
-    verb?.lemma === 'kommen' && clause.filter(({ pos }) => pos === 'VERB').length === 1;
-  if (
-    !verb ||
-    isArrival ||
-    words.nonTaskVerb.has(verb.lemma) ||
-    ['geben', 'haben'].includes(verb.lemma)
-  )
-    return false;
-  if (
-    clause.some(
-      ({ norm, lemma }) =>
-        ['ich', 'er', 'ihr', 'man'].includes(norm) || ['werden', 'sein'].includes(lemma),
-    )
-  )
-    return false;
+    verb.lemma === 'kommen' && clause.filter(({ pos }) => pos === 'VERB').length === 1;
+  const isState = words.nonTaskVerb.has(verb.lemma) || ['geben', 'haben'].includes(verb.lemma);
+  const hasPronounSubject = clause.some(({ norm }) => ['ich', 'er', 'ihr', 'man'].includes(norm));
+  const mayBePassive = clause.some(({ lemma }) => ['werden', 'sein'].includes(lemma));
+  if (isArrival || isState || hasPronounSubject || mayBePassive) return false;
   return clause.some(
     ({ pos, norm }, index) =>
       (pos === 'DET' || words.anaphor.has(norm)) && clause[index - 1]?.pos !== 'ADP',
   );
 }
 
+/** An honorific and the one or two words after it: "Herr Wendt", "Firma Wendt Holzbau". */
+function readTitledName([title, first, second], clause) {
+  const endsVerblessClause = second === clause.at(-1) && clause.every(({ pos }) => pos !== 'VERB');
+  const hasSecondPart =
+    second &&
+    ((title.norm === 'firma' && endsVerblessClause) ||
+      words.firmWord.has(second.norm) ||
+      isFirmPrefix(first) ||
+      words.honorific.has(first.norm));
+  return hasSecondPart ? [title, first, second] : [title, first].filter(Boolean);
+}
+
+/** Whether a run of nouns starts with a name and a kind of firm: "Holzbau Wendt", "Wendt GmbH". */
+function startsWithFirmName([first, second, third], isCommonNoun) {
+  if (!second) return false;
+  const startsWithKind = isFirmPrefix(first) || (words.trade.has(first.norm) && Boolean(third));
+  const endsWithKind = LEGAL_FORMS.includes(second.norm) || isFirmPrefix(second);
+  return (startsWithKind && !isCommonNoun(second)) || (endsWithKind && !isCommonNoun(first));
+}
+
+/** The part of a `run` of nouns that is a name, which may be empty. */
 function extractName(run, clause, { tokens, isCommonNoun }) {
   const titleIndex = run.findIndex(({ norm }) => words.honorific.has(norm));
-  if (titleIndex >= 0) {
-    const hasSecondPart =
-      (run[titleIndex].norm === 'firma' &&
-        run[titleIndex + 2] === clause.at(-1) &&
-        clause.every(({ pos }) => pos !== 'VERB')) ||
-      words.firmWord.has(run[titleIndex + 2]?.norm) ||
-      (run.length > titleIndex + 2 && isFirmPrefix(run[titleIndex + 1])) ||
-      words.honorific.has(run[titleIndex + 1]?.norm);
-    return run.slice(titleIndex, titleIndex + (hasSecondPart ? 3 : 2));
-  }
+  if (titleIndex >= 0) return readTitledName(run.slice(titleIndex), clause);
   const [first, second] = run;
-  if (second && isFirmPrefix(first) && !isCommonNoun(second)) return [first, second];
-  if (second && (LEGAL_FORMS.includes(second.norm) || isFirmPrefix(second)) && !isCommonNoun(first))
-    return [first, second];
-  if (second && words.trade.has(first.norm) && run.length > 2 && !isCommonNoun(second))
-    return [first, second];
+  if (startsWithFirmName(run, isCommonNoun)) return [first, second];
   if (run.length > 2 || isCommonNoun(run.at(-1))) return [];
   if (second && words.trade.has(first.norm)) return run;
   const end = tokens.indexOf(run.at(-1)) + 1;
@@ -85,7 +86,7 @@ export function findNames(sentences) {
       tokens
         .filter(
           (_, index) =>
-            ['das', 'ein', 'eine', 'einen', 'im', 'am', 'zur'].includes(tokens[index - 1]?.norm) &&
+            COMMON_NOUN_ARTICLES.includes(tokens[index - 1]?.norm) &&
             tokens[index - 1].pos !== 'PRON',
         )
         .map(({ norm }) => norm),

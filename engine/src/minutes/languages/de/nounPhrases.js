@@ -1,6 +1,7 @@
 import { isLabel } from '../../sentences/findNounPhrases.js';
 import { createToken, isNoun } from '../../text/tokens.js';
 import { lexicon } from './lexicon.js';
+import { ADJECTIVE_ENDING } from './stems.js';
 import { getGender } from './wordClasses.js';
 
 const { maps, words } = lexicon;
@@ -9,7 +10,8 @@ const ACCUSATIVE_ARTICLES = { masculine: 'den', feminine: 'die', neuter: 'das', 
 const DATIVE_ARTICLES = { masculine: 'dem', feminine: 'der', neuter: 'dem', plural: 'den' };
 // Of an adjective in the accusative with no article before it.
 const STRONG_ENDINGS = { masculine: 'en', feminine: 'e', neuter: 'es', plural: 'e' };
-const ADJECTIVE_ENDING = /e[mnrs]?$/;
+const INFLECTED_DETERMINER = /^(?:dies|welch|[mds]ein|unser|eur|ihr)(e[mnrs]?)$/;
+const PLURAL_ENDING_WITHOUT_N = /e[lr]?$/;
 // "Motoren" and "Eltern" have that ending in every case.
 const DATIVE_PLURAL_ENDING = /(?<!or|ant|^elt)e[lr]?n$/;
 
@@ -60,7 +62,7 @@ export function toMidSentence(token) {
 /** Writes "unsere Pläne" as "die Pläne". "Unser Plan" shows no gender, and loses the word. */
 export function neutralizeDeterminer(token) {
   if (token.pos !== 'DET' || !words.determinerToReplace.has(token.norm)) return [token];
-  const ending = token.norm.match(/^(?:dies|welch|[mds]ein|unser|eur|ihr)(e[mnrs]?)$/)?.[1];
+  const ending = token.norm.match(INFLECTED_DETERMINER)?.[1];
   return ending
     ? [{ ...token, text: ARTICLE_BY_ENDING[ending], norm: ARTICLE_BY_ENDING[ending] }]
     : [];
@@ -123,7 +125,7 @@ export function toPrepositionalPhrase(preposition, phrase) {
   const isDative = !words.accusativePreposition.has(preposition);
   const noun =
     isDative && gender === 'plural' && preposition !== 'wegen'
-      ? { ...spokenNoun, text: spokenNoun.text.replace(/e[lr]?$/, '$&n') }
+      ? { ...spokenNoun, text: spokenNoun.text.replace(PLURAL_ENDING_WITHOUT_N, '$&n') }
       : toBaseForm(spokenNoun);
   // "In Zimmer zwölf" takes no article.
   const article =

@@ -1,7 +1,15 @@
 import { isCapitalized, isWord } from '../../text/tokens.js';
 import { listCompoundHeads } from '../createClassLookup.js';
+import { analyzeNumber } from './analyzeNumber.js';
 import { lexicon } from './lexicon.js';
-import { analyzeVerb, guessParticiple, guessPresentVerb } from './verbForms.js';
+import { ADJECTIVE_ENDING, siteStems, stemWord } from './stems.js';
+import {
+  analyzeVerb,
+  guessParticiple,
+  guessPresentVerb,
+  INFINITIVE_ENDING,
+  isAuxiliary,
+} from './verbForms.js';
 
 const { maps, words } = lexicon;
 const CLOSED_CLASSES = [
@@ -16,33 +24,13 @@ const CLOSED_CLASSES = [
   ['SCONJ', words.clauseConjunction],
   ['ADV', words.particle],
 ];
-const MIN_PART_LENGTH = 3;
-const ADJECTIVE_ENDING = /e[mnrs]?$/;
+const LETTER = /\p{L}/u;
+const MAX_NOUN_PHRASE_LENGTH = 6;
 const FIRST_PERSON_ENDING = /en?$/;
 const ADJECTIVE_SUFFIX = /(?:ig|lich|isch|bar|los)(?:e[mnrs]?)?$/;
 
-function parseCardinal(word) {
-  if (/^\d+$/.test(word)) return Number(word);
-  const values = word.split('und').map((part) => Number(maps.number.get(part)));
-  return values.some(Number.isNaN) ? undefined : values[0] + (values[1] ?? 0);
-}
-
-function analyzeNumber(token) {
-  const { norm } = token;
-  if (/^\d\d?\.\d\d?\.(?:\d\d|\d{4})?$/.test(norm)) return { pos: 'NUM', kind: 'numericDate' };
-  if (/^20\d\d$/.test(norm)) return { pos: 'NUM', kind: 'year', value: Number(norm) };
-  const value = norm === 'ein' ? undefined : parseCardinal(norm);
-  if (value !== undefined) return { pos: 'NUM', kind: 'number', value };
-  const stem = norm.match(/^(.+?)(?:(?<=ig)ste[mnr]?|te[mnrs]?|\.)$/)?.[1];
-  const ordinal = stem && Number(maps.ordinal.get(stem) ?? parseCardinal(stem));
-  if (ordinal)
-    return { pos: 'ADJ', kind: 'ordinal', value: ordinal, isNominalized: isCapitalized(token) };
-  return /^[-+€]?\d|hundert|tausend|einhalb$/.test(norm) ? { pos: 'NUM' } : undefined;
-}
-
 function addVerbTag(verb) {
-  const isAuxiliary = words.auxiliary.has(verb.lemma) || words.modal.has(verb.lemma);
-  return { ...verb, pos: isAuxiliary ? 'AUX' : 'VERB' };
+  return { ...verb, pos: isAuxiliary(verb) ? 'AUX' : 'VERB' };
 }
 
 function isAdjective({ norm }) {
@@ -92,7 +80,7 @@ function analyzeLowerCaseWord(token, previousTokens, next) {
   const hasVerb = clause.some(({ form }) => form);
   const isBesideSubject = [previous, next].some((other) => ['ich', 'wir'].includes(other?.norm));
   const isFinalInfinitive =
-    /e[lr]?n$/.test(token.norm) &&
+    INFINITIVE_ENDING.test(token.norm) &&
     !(next && isWord(next)) &&
     clause.some(({ lemma }) => words.modal.has(lemma));
   // "Such ich raus und maile sie".
@@ -114,7 +102,7 @@ function analyzeWord(token, previousTokens, next) {
   if (number || isNoun) return number ?? { pos: 'NOUN' };
   const pos = CLOSED_CLASSES.find(([, list]) => list.has(token.norm))?.[0];
   if (pos) return { pos, kind: token.norm === 'morgen' ? 'tomorrow' : undefined };
-  if (!/\p{L}/u.test(token.text)) return { pos: 'SYM' };
+  if (!LETTER.test(token.text)) return { pos: 'SYM' };
   return isCapitalized(token)
     ? analyzeFirstWord(token, next)
     : analyzeLowerCaseWord(token, previousTokens, next);
@@ -149,34 +137,10 @@ export function tagTokens(untaggedTokens) {
     tokens.find(({ norm }) => norm === 'weiß');
   if (colour) Object.assign(colour, { pos: 'ADJ', lemma: 'weiß', form: undefined });
   return tokens.map((token, index) =>
-    token.pos === 'DET' && isStandalone(tokens.slice(index + 1, index + 6))
+    token.pos === 'DET' && isStandalone(tokens.slice(index + 1, index + MAX_NOUN_PHRASE_LENGTH))
       ? { ...token, pos: 'PRON' }
       : token,
   );
-}
-
-export function stemWord(word) {
-  const folded = word.normalize('NFD').replace(/\p{M}/gu, '').replace(/ß/g, 'ss');
-  return folded.replace(/(?<=.{3})(?:ungen|ung|ern|en|er|es|e|(?<=el)n|(?<!s)s)$/, '');
-}
-
-export const siteStems = new Set([...words.siteNoun].map(stemWord));
-
-/** Whether a noun, or the first or last part of a compound, belongs to building work. */
-export function isSiteWord({ terms }) {
-  return terms.some((term) => {
-    const splitIndexes = [...term]
-      .map((_, index) => index)
-      .slice(MIN_PART_LENGTH, 1 - MIN_PART_LENGTH);
-    return (
-      siteStems.has(term) ||
-      splitIndexes.some(
-        (index) =>
-          siteStems.has(term.slice(index)) ||
-          (index > MIN_PART_LENGTH && siteStems.has(term.slice(0, index))),
-      )
-    );
-  });
 }
 
 // There is no list of all German words, so none is classified as a word fragment.

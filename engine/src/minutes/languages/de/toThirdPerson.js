@@ -4,10 +4,12 @@ import { lexicon } from './lexicon.js';
 const { maps, words } = lexicon;
 const ARTICLE_BY_ENDING = { e: 'die', en: 'den', em: 'dem', er: 'der', es: 'des' };
 
+const FIRST_NAME = /^\S+ (?=\p{L}\S*$)/u;
+
 const isSubject = ({ norm }) => norm === 'ich' || norm === 'wir';
 
 // The speaker's gender is unknown, so a second mention cannot be "er" or "sie".
-const toSurname = (name) => name.replace(/^\S+ (?=\p{L}\S*$)/u, '');
+const toSurname = (name) => name.replace(FIRST_NAME, '');
 
 /** The finite verb stands beside its subject, or last in a dependent clause. */
 function findFiniteVerb(tokens, subjectIndex) {

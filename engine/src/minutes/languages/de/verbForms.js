@@ -9,6 +9,16 @@ const PREFIXES = [...words.particle, ...words.adjectivePrefix, ...words.insepara
   (first, second) => second.length - first.length,
 );
 const MIN_STEM_LENGTH = 4;
+const SHARP_S_AFTER_SHORT_VOWEL = /(?<!ei|ie|a)ß|(?<=[fp]a)ß/;
+// Both capture a separable prefix and a stem.
+const GE_PARTICIPLE = /^(\p{L}*?)ge(\p{L}{3,}?)e?t$/u;
+const IERT_PARTICIPLE = /^()(.+ier)t$/;
+const PRESENT_ENDING = /(?:en|e|(?<=e[lr])n)$/;
+const UNSTRESSED_EL_OR_ER = /(?<!i)e[lr]$/;
+
+export const INFINITIVE_ENDING = /e[lr]?n$/;
+
+export const isAuxiliary = ({ lemma }) => words.auxiliary.has(lemma) || words.modal.has(lemma);
 
 /** Lists `[word, form, third person singular of the same tense]`; the first listed form wins. */
 function listForms({ INF, PA2 = [], EIZ, PRÄ, PRT, KJ2, IMP, hasPrefix }) {
@@ -47,18 +57,13 @@ function indexVerbForms() {
     const entry = dictionary[lemma];
     // The dictionary spells some forms as before the reform: "muß".
     const modernizeSpelling = (word) =>
-      lemma.includes('ss') ? word?.replace(/(?<!ei|ie|a)ß|(?<=[fp]a)ß/, 'ss') : word;
+      lemma.includes('ss') ? word?.replace(SHARP_S_AFTER_SHORT_VOWEL, 'ss') : word;
     for (const [word, form, thirdPerson] of listForms(entry)) {
       if (typeof word !== 'string') continue;
       const indexedVerb = verbsByWord.get(modernizeSpelling(word));
-      if (
-        indexedVerb &&
-        (word !== lemma ||
-          words.auxiliary.has(indexedVerb.lemma) ||
-          words.modal.has(indexedVerb.lemma) ||
-          indexedVerb.lemma === lemma)
-      )
-        continue;
+      // An infinitive overrides another full verb's form of the same spelling.
+      const canOverride = (other) => word === lemma && other.lemma !== lemma && !isAuxiliary(other);
+      if (indexedVerb && !canOverride(indexedVerb)) continue;
       const isParticiple = entry.PA2?.includes(word);
       verbsByWord.set(modernizeSpelling(word), {
         lemma,
@@ -96,23 +101,21 @@ export function analyzeVerb(word) {
   return undefined;
 }
 
-const toInfinitive = (stem) =>
-  /e[lr]$/.test(stem) && !/ie[lr]$/.test(stem) ? `${stem}n` : `${stem}en`;
+const toInfinitive = (stem) => (UNSTRESSED_EL_OR_ER.test(stem) ? `${stem}n` : `${stem}en`);
 
 /** Analyses a word that is in no dictionary as a regular participle: "eingescannt". */
 export function guessParticiple(word) {
-  const [, prefix, stem] =
-    word.match(/^(\p{L}*?)ge(\p{L}{3,}?)e?t$/u) ?? word.match(/^()(.+ier)t$/) ?? [];
+  const [, prefix, stem] = word.match(GE_PARTICIPLE) ?? word.match(IERT_PARTICIPLE) ?? [];
   if (!stem || (prefix && !words.particle.has(prefix))) return undefined;
   return { lemma: prefix + toInfinitive(stem), form: 'participle', isParticiple: true };
 }
 
 /** Analyses a word that is in no dictionary as a regular verb in the present tense. */
 export function guessPresentVerb(word) {
-  const stem = word.replace(/(?:en|e|(?<=e[lr])n)$/, '');
+  const stem = word.replace(PRESENT_ENDING, '');
   return {
     lemma: toInfinitive(stem),
-    form: /e[lr]?n$/.test(word) ? 'base' : 'firstPerson',
+    form: INFINITIVE_ENDING.test(word) ? 'base' : 'firstPerson',
     thirdPerson: /[dt]$/.test(stem) ? `${stem}et` : `${stem}t`,
   };
 }

@@ -1,5 +1,6 @@
 import { createClassLookup, listCompoundHeads } from '../createClassLookup.js';
 import { lexicon } from './lexicon.js';
+import { removeUmlauts } from './stems.js';
 
 const FEMININE_ENDING = /(?:e|ung|heit|keit|schaft|ion|tät|ei|ik|ur|erin)$/;
 const PLURAL_SUFFIXES = [/[ens]$/, /e[nr]$/, /ern$/];
@@ -7,8 +8,6 @@ const FINAL_UMLAUT = /ä[^aeiou]+$/;
 const PLURAL_ENDING = /(?:en|[lr]n|[aeiouy]s|[äöü]\p{L}{1,3}er)$/u;
 
 const SIMPLE_NOUN_CLASSES = ['measure', 'aside'];
-
-const removeUmlauts = (word) => word.normalize('NFD').replace(/\p{M}/gu, '');
 
 const findNounClass = createClassLookup(lexicon.classes.noun, removeUmlauts);
 const findVerbClass = createClassLookup(lexicon.classes.verb);

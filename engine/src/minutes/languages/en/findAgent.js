@@ -1,8 +1,9 @@
+import { isPartyMention } from '../../sentences/attendees.js';
+
 const NOMINATIVE_PRONOUNS = ['i', 'we', 'he', 'she', 'they'];
 const AGENT_PRONOUNS = [...NOMINATIVE_PRONOUNS, 'you', 'someone', 'somebody'];
 
-export const isAgent = (token) =>
-  AGENT_PRONOUNS.includes(token.norm) || ['party', 'trade'].includes(token.kind);
+export const isAgent = (token) => AGENT_PRONOUNS.includes(token.norm) || isPartyMention(token);
 
 /** Who acts: the nearest person before the verb that no preposition governs. */
 export function findAgent(tokens, verbIndex) {

@@ -4,6 +4,8 @@ import { lexicon } from './lexicon.js';
 
 const { words, patterns } = lexicon;
 const COMMON_WORDS = [words.vagueNoun, words.discourseMarker, words.trade];
+const PLURAL_OR_GERUND_ENDING = /(?:[^s]s|ing)$/;
+const LOWER_CASE_LETTER = /\p{Ll}/u;
 
 function isNamePart(token, next, previous) {
   if (token.text === '&') return true;
@@ -27,30 +29,33 @@ function isName(run, tokens, lowerCaseWords) {
     return false;
   if (run.length > 1 && words.firmWord.has(run.at(-1).norm)) return true;
   if (run.length === 1 && (run[0].text.length < 2 || lowerCaseWords.has(run[0].norm))) return false;
-  const isActing = findMatches(tokens, patterns.afterName).some((match) => match.start === end);
+  const precedesPredicate = findMatches(tokens, patterns.afterName).some(
+    (match) => match.start === end,
+  );
   // The first word of a sentence is capitalized anyway: "Lintels are coming" names no firm.
   if (start === 0 && run.length === 1)
     return (
-      isActing &&
-      !/(?:[^s]s|ing)$/.test(run[0].norm) &&
+      precedesPredicate &&
+      !PLURAL_OR_GERUND_ENDING.test(run[0].norm) &&
       (run[0].isUnknownWord || run[0].pos === 'PROPN')
     );
   const isProductName =
     isNoun(tokens[end]) ||
     tokens[end]?.pos === 'NUM' ||
-    run.some(({ text }) => !/\p{Ll}/u.test(text));
-  return isActing || (start > 0 && !isProductName);
+    run.some(({ text }) => !LOWER_CASE_LETTER.test(text));
+  return precedesPredicate || (start > 0 && !isProductName);
 }
 
 /** Lists the token runs that name a person or firm, judged by capitals and position. */
 export function findNames(sentences) {
   const lowerCaseWords = new Set(sentences.flatMap(({ tokens }) => tokens.map(({ text }) => text)));
   return sentences.flatMap(({ tokens }) => {
-    const flags = tokens.map((token, index) =>
+    const namePartFlags = tokens.map((token, index) =>
       isNamePart(token, tokens[index + 1], tokens[index - 1]),
     );
-    return splitBefore(tokens, (_, index) => !flags[index] || !flags[index - 1]).filter(
-      (run) => flags[tokens.indexOf(run[0])] && isName(run, tokens, lowerCaseWords),
-    );
+    return splitBefore(
+      tokens,
+      (_, index) => !namePartFlags[index] || !namePartFlags[index - 1],
+    ).filter((run) => namePartFlags[tokens.indexOf(run[0])] && isName(run, tokens, lowerCaseWords));
   });
 }

@@ -2,10 +2,12 @@ import { mergeTokens, splitBefore } from '../../text/tokens.js';
 import { lexicon } from './lexicon.js';
 
 const { maps } = lexicon;
+const YEAR = /^20\d\d$/;
+const DIGITS_WITH_ORDINAL_SUFFIX = /^(\d+)(st|nd|rd|th)?$/;
 
 function parseNumber(word) {
-  if (/^20\d\d$/.test(word)) return { kind: 'year', value: Number(word) };
-  const [, digits, suffix] = word.match(/^(\d+)(st|nd|rd|th)?$/) ?? [];
+  if (YEAR.test(word)) return { kind: 'year', value: Number(word) };
+  const [, digits, suffix] = word.match(DIGITS_WITH_ORDINAL_SUFFIX) ?? [];
   if (digits) return { kind: suffix ? 'ordinal' : 'number', value: Number(digits) };
   const parts = word.split(/[- ]/);
   const values = parts.map((part) => Number(maps.number.get(part) ?? maps.ordinal.get(part)));

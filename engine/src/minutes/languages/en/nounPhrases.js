@@ -3,6 +3,7 @@ import { createToken, isCapitalized, isNoun } from '../../text/tokens.js';
 import { lexicon } from './lexicon.js';
 
 const { maps, words } = lexicon;
+const ACRONYM_OR_CODE = /^\p{Lu}(?:$|.*[\p{Lu}\d])/u;
 const PLURAL_ENDING = /(?:[^sua]|[^g]a)s$|^(?:men|people|children|staff)$/;
 
 /** What a pronoun has to agree with: `singular` or `plural`. */
@@ -20,7 +21,7 @@ export function toMidSentence(token, index, tokens) {
   const isName =
     token.party ||
     (isCapitalized(tokens[index + 1]) && isNoun(token) && isNoun(tokens[index + 1])) ||
-    /^\p{Lu}(?:$|.*[\p{Lu}\d])/u.test(token.text) ||
+    ACRONYM_OR_CODE.test(token.text) ||
     token.pos === 'DATE' ||
     ['weekday', 'month'].includes(token.kind);
   return token.isSentenceStart && !isName ? { ...token, text: token.norm } : token;
@@ -37,17 +38,12 @@ export function neutralizeDeterminer(token, index, tokens) {
     : token;
 }
 
+/** Drops a phrase's determiners and empty adjectives: "the whole gate" becomes "gate". */
 export function toLabelPhrase(tokens) {
-  return tokens.slice(
-    Math.max(
-      0,
-      tokens.findIndex(
-        ({ pos, norm }) =>
-          pos !== 'DET' &&
-          !(pos === 'ADJ' && words.stopAdjective.has(norm) && !maps.ordinal.has(norm)),
-      ),
-    ),
-  );
+  const isEmptyModifier = ({ pos, norm }) =>
+    pos === 'DET' || (pos === 'ADJ' && words.stopAdjective.has(norm) && !maps.ordinal.has(norm));
+  const start = tokens.findIndex((token) => !isEmptyModifier(token));
+  return start < 0 ? tokens : tokens.slice(start);
 }
 
 /** Fits a noun phrase from an earlier sentence into the position of an object. */

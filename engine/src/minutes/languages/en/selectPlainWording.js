@@ -1,5 +1,6 @@
 import { findObjectHead, readDirectObject } from '../../compose/actionParts.js';
 import { isAnaphor } from '../../compose/cleanTokens.js';
+import { isPartyMention } from '../../sentences/attendees.js';
 import { findMatches, hasMatch } from '../../text/patterns.js';
 import { createToken, isNoun, isVerb } from '../../text/tokens.js';
 import { findPlainVerb } from '../findPlainVerb.js';
@@ -8,8 +9,6 @@ import { getNounClass } from './wordClasses.js';
 
 const { maps, words } = lexicon;
 const AFTER_PARTICLE_TAGS = ['ADP', 'PUNCT', 'CCONJ', 'SCONJ', 'PART', 'ADV', undefined];
-
-const isPerson = ({ kind }) => ['party', 'trade'].includes(kind);
 
 /** The index of the "up" in "put up the sign" and "put the sign up", or -1. */
 function findParticleIndex(complement) {
@@ -39,12 +38,13 @@ function splitPhrasalVerb(phrasalVerb, tokens) {
 function replaceVerb(verb, tokens) {
   const index = findParticleIndex(tokens);
   const rest = index < 0 ? tokens : tokens.toSpliced(index, 1);
-  const object = findObjectHead(rest, lexicon) ?? readDirectObject(rest, lexicon).find(isPerson);
+  const object =
+    findObjectHead(rest, lexicon) ?? readDirectObject(rest, lexicon).find(isPartyMention);
   const findVerb = (spokenVerb) => findPlainVerb(spokenVerb, object, lexicon, getNounClass);
-  // "Put" and "stick" need a place.
-  const isPlaceMissing =
+  // "Put" and "stick" need a location.
+  const lacksLocation =
     words.placingVerb.has(verb) && !tokens.some(({ pos }) => ['ADP', 'ADV'].includes(pos));
-  if (index < 0) return [isPlaceMissing ? 'install' : (findVerb(verb) ?? verb), tokens];
+  if (index < 0) return [lacksLocation ? 'install' : (findVerb(verb) ?? verb), tokens];
   const isOnlyParticle =
     !words.directionParticle.has(tokens[index + 1]?.norm) && tokens[index + 1]?.norm !== 'of';
   const phrasalVerb = isOnlyParticle && findVerb(`${verb} ${tokens[index].norm}`);

@@ -1,10 +1,13 @@
 import model from 'wink-eng-lite-web-model';
 import winkNlp from 'wink-nlp';
 import { createToken, isCapitalized, isNoun, isVerb } from '../../text/tokens.js';
-import { correctTag, readPunctuatedPart } from './correctTag.js';
+import { correctTag } from './correctTag.js';
 import { getAuxiliary } from './expandContractions.js';
+import { readPunctuatedPart } from './isMistaggedVerb.js';
 import { markNumbers } from './markNumbers.js';
 import { analyzeVerb } from './verbForms.js';
+
+const HYPHEN_OR_CLITIC = /(?<=\p{L})-|'s$/gu;
 
 const nlp = winkNlp(model, ['pos']);
 export const isUnknownWord = nlp.readDoc('').isOOV;
@@ -16,7 +19,7 @@ function addPartsOfSpeech(tokens) {
     (index === 0 && norm !== 'i' && !isUnknownWord(norm) && !isCapitalized(tokens[1])
       ? norm
       : text
-    ).replace(/(?<=\p{L})-|'s$/gu, ''),
+    ).replace(HYPHEN_OR_CLITIC, ''),
   );
   const document = nlp.readDoc(inputs.join(' '));
   const [texts, tags, lemmas] = [nlp.its.value, nlp.its.pos, nlp.its.lemma].map((property) =>

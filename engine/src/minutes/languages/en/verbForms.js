@@ -3,11 +3,18 @@ import { lexicon } from './lexicon.js';
 
 const { maps, words } = lexicon;
 const REPETITION_PREFIX = /^(?:re-?|un)/;
+const HYPHENATED_PREFIX = /^.*-/;
+const INFLECTED_WORD = /^(.{2,})(ing|ed|s)$/;
+const PARTICIPLE = /^(.*[aeiouy].*[^e])(ing|ed)$/;
+const DOUBLED_CONSONANT = /([bdgmnpt])\1$/;
+const ENDING_BEFORE_SILENT_E = /(?:[cuvz]|is|at)$/;
+const CONSONANT_AND_Y = /[^aeiou]y$/;
+const SIBILANT_ENDING = /(?:s|x|ch|sh)$/;
 const FORM_BY_SUFFIX = { ing: 'gerund', ed: 'past', s: 'thirdPerson' };
 
 /** Splits "re-fix" or "pressure-test" into a prefix and the part that inflects. */
 function listSplits(word) {
-  const prefixes = ['', word.match(/^.*-/)?.[0], word.match(REPETITION_PREFIX)?.[0]];
+  const prefixes = ['', word.match(HYPHENATED_PREFIX)?.[0], word.match(REPETITION_PREFIX)?.[0]];
   return prefixes
     .filter((prefix) => prefix !== undefined)
     .map((prefix) => [prefix, word.slice(prefix.length)]);
@@ -18,7 +25,7 @@ function analyzeSimpleVerb(word) {
   if (maps.irregularParticiple.has(word)) {
     return { lemma: maps.irregularParticiple.get(word), form: 'past' };
   }
-  const [, stem, suffix] = word.match(/^(.{2,})(ing|ed|s)$/) ?? [];
+  const [, stem, suffix] = word.match(INFLECTED_WORD) ?? [];
   if (!stem) return undefined;
   const candidates = [`${stem}e`, stem, stem.slice(0, -1), stem.replace(/ie?$/, 'y')];
   const lemma = candidates.slice(suffix === 's' ? 1 : 0).find((verb) => words.taskVerb.has(verb));
@@ -38,9 +45,11 @@ export function analyzeTaskVerb(word) {
 export function analyzeVerb({ norm, lemma }) {
   const taskVerb = analyzeTaskVerb(norm);
   if (taskVerb) return taskVerb;
-  const [, stem, suffix] = norm.match(/^(.*[aeiouy].*[^e])(ing|ed)$/) ?? [];
+  const [, stem, suffix] = norm.match(PARTICIPLE) ?? [];
   if (suffix) {
-    const guessedLemma = stem.replace(/([bdgmnpt])\1$/, '$1').replace(/(?:[cuvz]|is|at)$/, '$&e');
+    const guessedLemma = stem
+      .replace(DOUBLED_CONSONANT, '$1')
+      .replace(ENDING_BEFORE_SILENT_E, '$&e');
     return { lemma: lemma === norm ? guessedLemma : lemma, form: FORM_BY_SUFFIX[suffix] };
   }
   if (lemma === norm) return { lemma, form: 'base' };
@@ -50,8 +59,8 @@ export function analyzeVerb({ norm, lemma }) {
 
 export function conjugateThirdPerson(verb) {
   if (maps.thirdPersonVerb.has(verb)) return maps.thirdPersonVerb.get(verb);
-  if (/[^aeiou]y$/.test(verb)) return `${verb.slice(0, -1)}ies`;
-  return /(?:s|x|ch|sh)$/.test(verb) ? `${verb}es` : `${verb}s`;
+  if (CONSONANT_AND_Y.test(verb)) return `${verb.slice(0, -1)}ies`;
+  return SIBILANT_ENDING.test(verb) ? `${verb}es` : `${verb}s`;
 }
 
 /** Whether a clause tells of the past: "it went", "we have sent", but not "it is booked". */
