@@ -58,3 +58,8 @@ test.each([
     expect.stringContaining(condition),
   ]);
 });
+
+test('an informal passive is not taken for a past event', async () => {
+  const turns = ["A: That's decided, the joists get spliced in Douglas fir.", ASSENTS.en];
+  expect(await listDecisions('en', turns)).toEqual(['The joists will be spliced in Douglas fir']);
+});

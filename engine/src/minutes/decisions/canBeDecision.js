@@ -2,7 +2,8 @@ import { hasCue, hasMatch } from '../text/patterns.js';
 import { isVerb, isWord } from '../text/tokens.js';
 
 /** Whether a line only tells what happened: "The council voted on Sunday". */
-function isPastEvent({ tokens, form }, { isPastTense, lexicon }) {
+function isPastEvent({ kept, form }, { isPastTense, lexicon }) {
+  const tokens = kept.flat().filter(isWord);
   const verb = tokens.find(isVerb);
   // In "Headboards oiled", the participle looks like a past tense.
   const isFinite = verb?.pos === 'AUX' || tokens[0].pos === 'DET' || tokens[0].pos === 'PRON';

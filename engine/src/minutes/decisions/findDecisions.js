@@ -83,6 +83,6 @@ export function findDecisions(usedSentences, context) {
       spokenTerms: exchanges.flatMap(({ statement }) => statement.terms),
       sentences: listCitedSentences(exchanges, line),
     };
-    return isMereReport(decision, exchanges) ? [] : decision;
+    return isMereReport(decision, exchanges, context) ? [] : decision;
   });
 }

@@ -1,7 +1,10 @@
 import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
 import { isConfident } from '../lines/confidence.js';
+import { listPreceding } from '../lines/sentenceFeatures.js';
 import { hasCue } from '../text/patterns.js';
+import { countSharedTerms } from '../text/terms.js';
 
+const CHOICE_WINDOW = 8;
 const MIN_DECIDING_PROBABILITY = 0.1;
 const SETTLING_CUES = ['settled', 'resolution', 'ruling', 'decisionLead', 'change'];
 const PROPOSING_CUES = ['suggestion', 'preference', 'jointPlan', 'standingRule'];
@@ -17,11 +20,15 @@ function hasDecidingWords({ statement }) {
 }
 
 /** Whether a candidate is an unanswered report, the reason for a reversal, or an uncertain remark. */
-export function isMereReport(decision, exchanges) {
+export function isMereReport(decision, exchanges, context) {
   const { statement, sentences } = decision;
   const isReport =
     hasLikelyLabel(statement, 'report', 'done') && !hasCue(statement, ...SETTLING_CUES);
-  const isUnanswered = exchanges.every(({ link }) => !link);
+  const answersChoice = listPreceding(statement, CHOICE_WINDOW, context.sentences).some(
+    (sentence) =>
+      hasCue(sentence, 'alternative') && countSharedTerms(statement.terms, sentence.terms) > 0,
+  );
+  const isUnanswered = !answersChoice && exchanges.every(({ link }) => !link);
   const precedesReversal = sentences.some(
     (sentence) => sentence.index > statement.index && hasCue(sentence, 'reversal'),
   );

@@ -1,4 +1,5 @@
 import { changesFigure } from '../decisions/changesFigure.js';
+import { completesChoice } from '../decisions/completesChoice.js';
 import { findBest } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { countSharedTerms, getCoverage } from '../text/terms.js';
@@ -10,7 +11,6 @@ const MIN_CITED_CONFIDENCE = 0.3;
 const RECAP_LENGTH = 13;
 const REVERSE_COVERAGE_FACTOR = 0.8;
 const MAX_SHARED_COUNT = 3;
-const MAX_COMPLETION_DISTANCE = 3;
 
 const WEIGHTS = { sharedTerm: 0.15, recap: 0.45, confidence: 0.01 };
 
@@ -29,21 +29,10 @@ function measureSimilarity(earlier, later, isRecap) {
   );
 }
 
-/** Whether `later` says in full what was just chosen: "The middle one." "The middle panel is approved." */
-function completesChoice(earlier, later) {
-  if (earlier.wording?.form !== 'choice' || !isConfident(later)) return false;
-  const distance = later.statement.index - earlier.statement.index;
-  return (
-    distance <= MAX_COMPLETION_DISTANCE &&
-    later.terms.length > 1 &&
-    later.terms.includes(earlier.terms[0])
-  );
-}
-
-function mergeDecisions(earlier, later) {
+function mergeDecisions(earlier, later, lexicon) {
   if (isConfident(later) && earlier.statement && changesFigure(earlier.statement, later.statement))
     return later;
-  if (completesChoice(earlier, later))
+  if (completesChoice(earlier, later, lexicon))
     return { ...later, sources: [...later.sources, ...earlier.sentences] };
   if (!isConfident(earlier) && later.confidence > earlier.confidence) {
     const earlierSentences = earlier.confidence > MIN_CITED_CONFIDENCE ? earlier.sentences : [];
@@ -68,14 +57,16 @@ function isOutranked(line, lines) {
   );
 }
 
-function findRepeatedDecision(line, earlierLines, sentences) {
+function findRepeatedDecision(line, earlierLines, { sentences, language }) {
   if (line.kind !== 'decision' || line.isCommand) return undefined;
   const [first] = line.sentences;
   const isRecap = [...listPreceding(first, RECAP_LENGTH, sentences), first].some((sentence) =>
     hasCue(sentence, 'recap'),
   );
   const decisions = earlierLines.filter(({ kind }) => kind === 'decision');
-  const completed = decisions.findLast((earlier) => completesChoice(earlier, line));
+  const completed = decisions.findLast((earlier) =>
+    completesChoice(earlier, line, language.lexicon),
+  );
   if (completed) return completed;
   return findBest(
     decisions,
@@ -85,12 +76,13 @@ function findRepeatedDecision(line, earlierLines, sentences) {
 }
 
 /** Merges a decision that is recapped or repeated into its first statement. Threads do so for tasks. */
-export function mergeDuplicates(lines, { sentences }) {
+export function mergeDuplicates(lines, context) {
   const merged = [];
   const distinctLines = lines.filter((line) => !isOutranked(line, lines)).sort(compareByPosition);
   for (const line of distinctLines) {
-    const original = findRepeatedDecision(line, merged, sentences);
-    if (original) merged[merged.indexOf(original)] = mergeDecisions(original, line);
+    const original = findRepeatedDecision(line, merged, context);
+    if (original)
+      merged[merged.indexOf(original)] = mergeDecisions(original, line, context.language.lexicon);
     else merged.push(line);
   }
   return merged;
