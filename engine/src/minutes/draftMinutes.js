@@ -14,6 +14,7 @@ import { findTasks } from './tasks/findTasks.js';
 import { linkThreads } from './threads/linkThreads.js';
 import { findTopics } from './topics/findTopics.js';
 import { findUpdates } from './updates/findUpdates.js';
+import { mergeTasksIntoUpdates } from './updates/mergeTasksIntoUpdates.js';
 import { validateDraft } from './validateDraft.js';
 
 /** Loads a language's grammar and classifier, so that a caller can overlap that with other work. */
@@ -34,7 +35,7 @@ export function findLines(context) {
   const decisions = findDecisions(usedSentences, context);
 
   const decisionCommands = commands.filter(({ kind }) => kind === 'decision');
-  const lines = [...decisionCommands, ...updates, ...tasks, ...decisions];
+  const lines = [...decisionCommands, ...mergeTasksIntoUpdates(tasks, updates), ...decisions];
   const merged = mergeDuplicates(removeReversed(lines, context), context);
   return { lines: demoteIsolatedLines(merged, context), nextMeeting, usedSentences };
 }

@@ -10,6 +10,9 @@ const MIN_SUGGESTION_CONFIDENCE = 0.08;
 const MARKER_LOOKBACK_SEC = 12;
 const MARKER_LOOKAHEAD_SEC = 4;
 const MAX_MARKER_DISTANCE = 2;
+const MAX_COUNTED_NOUNS = 2;
+const NOUN_WEIGHT = 0.3;
+const SMALL_TALK_PENALTY = 0.5;
 
 /** The distance of a segment from a marker, where 1 is the edge of what the marker covers. */
 function measureDistance({ startSec, endSec }, offsetSec) {
@@ -61,8 +64,8 @@ function findMarkedLine(offsetSec, lines, { sentences, transcript, ...context })
   const sentence = findBest(
     sentences,
     (candidate) =>
-      Math.min(candidate.nounTerms.length, 2) * 0.3 -
-      getProbability(candidate, 'chat', 'topic') * 0.5 -
+      Math.min(candidate.nounTerms.length, MAX_COUNTED_NOUNS) * NOUN_WEIGHT -
+      getProbability(candidate, 'chat', 'topic') * SMALL_TALK_PENALTY -
       getDistance(candidate),
   );
   if (!sentence || getDistance(sentence) > MAX_MARKER_DISTANCE)
@@ -74,12 +77,22 @@ function findMarkedLine(offsetSec, lines, { sentences, transcript, ...context })
   return findBest(candidates, ({ confidence }) => confidence) ?? quoteSentence(sentence, context);
 }
 
+/** Keeps the first of `candidates` with each text, unless one of `draftLines` has that text. */
+function removeRepeatedLines(candidates, draftLines) {
+  const texts = new Set(draftLines.map(({ text }) => text));
+  const distinctLines = [];
+  for (const line of candidates) {
+    if (!texts.has(line.text)) distinctLines.push(line);
+    texts.add(line.text);
+  }
+  return distinctLines;
+}
+
 /** The likeliest uncertain lines, no more than the draft has lines, and one for each marked moment. */
 export function selectSuggestions(lines, context) {
-  const draftLineCount = lines.filter((line) => line.kind !== 'update' && isConfident(line)).length;
-  const covered = new Set(
-    lines.filter(isConfident).flatMap((line) => [line.statement, line.action?.source]),
-  );
+  const draftLines = lines.filter(isConfident);
+  const draftLineCount = draftLines.filter(({ kind }) => kind !== 'update').length;
+  const covered = new Set(draftLines.flatMap((line) => [line.statement, line.action?.source]));
   const uncertain = lines.filter(
     (line) =>
       !isConfident(line) &&
@@ -87,10 +100,10 @@ export function selectSuggestions(lines, context) {
       line.terms.length + line.subjectTerms.length > 0 &&
       !covered.has(line.statement),
   );
-  const suggestions = sortByDescending(uncertain, ({ confidence }) => confidence).slice(
-    0,
-    draftLineCount,
-  );
+  const suggestions = removeRepeatedLines(
+    sortByDescending(uncertain, ({ confidence }) => confidence),
+    draftLines,
+  ).slice(0, draftLineCount);
   for (const offsetSec of context.meeting.markerOffsetsSec ?? []) {
     const line = findMarkedLine(offsetSec, [...lines, ...suggestions], context);
     if (line && !isConfident(line)) suggestions.push(line);

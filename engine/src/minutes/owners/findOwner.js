@@ -1,7 +1,9 @@
+import { hasLikelyLabel } from '../classifier/labels.js';
 import { selectChoice } from '../lines/rankChoices.js';
 import { getAgentClass } from '../lines/sentenceFeatures.js';
 import { getSpeakerParty } from '../sentences/attendees.js';
 import { listUnique } from '../text/collections.js';
+import { hasMatch } from '../text/patterns.js';
 import { isCapitalized, isVerb } from '../text/tokens.js';
 import { splitExchanges } from '../threads/thread.js';
 import { findIsolatedActor, isActor, resolveActor } from './actors.js';
@@ -96,6 +98,20 @@ function findSharedSubject(sentence, { sentences, parties, language }) {
   return isOwnPromise ? { ...getSpeakerParty(sentence.speaker, parties), sentence } : undefined;
 }
 
+/** Whether `speaker` disclaims the task, and promises nothing: "That's not in my scope." */
+function hasDisclaimed({ speaker }, thread, { sentences, language }) {
+  const [exchange] = splitExchanges(thread);
+  const disclaimer = sentences
+    .slice(exchange[0].index + 1, exchange.at(-1).index + LOOKAHEAD + 1)
+    .findLast(
+      (other) =>
+        other.speaker === speaker && hasMatch(other.tokens, language.lexicon.patterns.outOfScope),
+    );
+  const isPromise = (other) =>
+    other.speaker === speaker && (other.dueDate || hasLikelyLabel(other, 'accept', 'commit'));
+  return Boolean(disclaimer) && !thread.sentences.some(isPromise);
+}
+
 /** The owner of a task, with the `sentence` that shows it, or undefined if nobody clearly is. */
 export function findOwner(thread, context) {
   const subject = findSharedSubject(thread.sentences[0], context);
@@ -105,5 +121,7 @@ export function findOwner(thread, context) {
     context.weights.owners,
     (choice) => choice.owner?.name,
   );
-  return owner && probability >= MIN_PROBABILITY ? { ...owner, probability } : undefined;
+  if (!owner || probability < MIN_PROBABILITY || hasDisclaimed(owner, thread, context))
+    return undefined;
+  return { ...owner, probability };
 }

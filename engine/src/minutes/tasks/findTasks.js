@@ -7,6 +7,7 @@ import { hasMatch, isCoveredBy } from '../text/patterns.js';
 import { citeThread, getOpeningProbability } from '../threads/thread.js';
 import { composeTitle } from './composeTitle.js';
 import { describeTask } from './describeTask.js';
+import { mergeRepeatedTasks } from './mergeRepeatedTasks.js';
 import { readStatement } from './readStatement.js';
 
 const MIN_OPENING_PROBABILITY = 0.05;
@@ -40,6 +41,7 @@ export function readTask(thread, threads, context) {
     dueDate,
     sentences,
     correction,
+    isInRecap: thread.remarks[0].isInRecap,
     sources: [...title.sources, ...sources, ...(owner ? [owner.sentence] : [])],
   };
 }
@@ -79,7 +81,7 @@ export function findTasks(threads, updates, context) {
     !item &&
     !isNarrated(sentences[0], context) &&
     !sentences.some((other) => updateSentences.has(other));
-  return threads
+  const tasks = threads
     .filter((thread) => thread.command || (isPlausible(thread) && isNewTask(thread)))
     .map((thread) => {
       if (thread.command) return completeCommand(thread, threads, context);
@@ -87,4 +89,5 @@ export function findTasks(threads, updates, context) {
       const features = describeTask(task, thread, context);
       return { ...task, confidence: toConfidence(features, context.weights.openItems) };
     });
+  return mergeRepeatedTasks(tasks, context);
 }

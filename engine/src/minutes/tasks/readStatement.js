@@ -2,7 +2,7 @@ import { getProbability, LIKELY_PROBABILITY, TASK_LABELS } from '../classifier/l
 import { cleanTokens } from '../compose/cleanTokens.js';
 import { resolveAction } from '../compose/resolveAction.js';
 import { getTerms } from '../text/terms.js';
-import { isDate, isVerb, splitClauses } from '../text/tokens.js';
+import { createToken, isDate, isVerb, splitClauses } from '../text/tokens.js';
 
 /** A deadline has its own field. Any other date ("the test on Friday") stays in the line. */
 function removeDueDate(action, { dueDate }) {
@@ -17,6 +17,7 @@ function removeDueDate(action, { dueDate }) {
 
 /** "If the cubes pass, I'll strike it" keeps its condition, wherever in the sentence that stands. */
 function addCondition(action, { tokens }, lexicon) {
+  const { complement, dependentClause = [] } = action;
   const condition = splitClauses(tokens)
     .map((clause) => cleanTokens(clause, lexicon))
     .find(
@@ -24,9 +25,11 @@ function addCondition(action, { tokens }, lexicon) {
         lexicon.words.provisoWord.has(clause[0]?.norm) &&
         clause[0].clauseIndex !== action.clauseIndex &&
         getTerms(clause).length > 0 &&
-        !action.complement.includes(clause[0]),
+        ![...complement, ...dependentClause].includes(clause[0]),
     );
-  return condition ? { ...action, dependentClause: condition } : action;
+  if (!condition) return action;
+  const separator = dependentClause.length > 0 ? [createToken(',')] : [];
+  return { ...action, dependentClause: [...dependentClause, ...separator, ...condition] };
 }
 
 /** Reads what one sentence says about a task: its action as spoken, and with the object filled in. */

@@ -27,6 +27,15 @@ export function getNounTerms(tokens) {
   return getTerms(tokens.filter((token) => token.isSubjectNoun));
 }
 
+/** The noun stems of `sentences`, without the places and generic nouns that many subjects share. */
+export function listSpecificTerms(sentences) {
+  return getNounTerms(
+    sentences
+      .flatMap(({ tokens }) => tokens)
+      .filter((token) => !token.isPlaceNoun && !token.isGenericNoun),
+  );
+}
+
 export function includesTerm(terms, term) {
   return terms.some((candidate) => isSameTerm(candidate, term));
 }

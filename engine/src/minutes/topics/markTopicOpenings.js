@@ -2,7 +2,7 @@ import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
 import { SPONTANEITY_THRESHOLD } from '../describeMeeting.js';
 import { getMaximum, sumBy, weighFeatures } from '../text/collections.js';
 import { findCue, hasCue } from '../text/patterns.js';
-import { countSharedTerms, getCoverage, getNounTerms } from '../text/terms.js';
+import { countSharedTerms, getCoverage, listSpecificTerms } from '../text/terms.js';
 
 const MIN_ANNOUNCEMENT_SCORE = 0.55;
 const OVERLAP_WINDOW = 5;
@@ -31,14 +31,6 @@ const PENALTY_WEIGHTS = { isContinuation: 0.35, termOverlap: 0.3, isOffSite: 0.2
 export function countContentSentences(sentences) {
   return sumBy(sentences, (sentence) =>
     sentence.nounTerms.length > 0 ? 1 - getProbability(sentence, 'chat', 'next', 'topic') : 0,
-  );
-}
-
-function listSpecificTerms(sentences) {
-  return getNounTerms(
-    sentences
-      .flatMap(({ tokens }) => tokens)
-      .filter((token) => !token.isPlaceNoun && !token.isGenericNoun),
   );
 }
 
@@ -123,7 +115,7 @@ function startsSubtopic(sentence, passage, upcoming, { isAboutSite, isMonologue,
  * Sets `opensTopic` on each sentence that announces a subject, and `opensSubtopic` on those and on
  * each that turns to another subject without saying so.
  */
-export function markTopicOpenings(sentences, profile) {
+export function markTopicOpenings(sentences, context) {
   let passage = [];
   let contentCount = 0;
   return sentences.map((sentence, index) => {
@@ -134,16 +126,16 @@ export function markTopicOpenings(sentences, profile) {
         (passage[0].opensSubtopic && passage[0].turnIndex === sentence.turnIndex)) &&
       !hasCue(sentence, 'standardHeading');
     const mayOpen =
-      !isSubtitle && contentCount >= (profile.spontaneity * SPONTANEITY_CONTENT_COUNT) / 2;
+      !isSubtitle && contentCount >= (context.spontaneity * SPONTANEITY_CONTENT_COUNT) / 2;
     const opensTopic =
       hasCue(sentence, 'topicCommand') ||
-      (mayOpen && scoreAnnouncement(sentence, passage, profile) >= MIN_ANNOUNCEMENT_SCORE);
+      (mayOpen && scoreAnnouncement(sentence, passage, context) >= MIN_ANNOUNCEMENT_SCORE);
     const mayShift =
-      contentCount >= MIN_CONTENT_COUNT + profile.spontaneity * SPONTANEITY_CONTENT_COUNT;
+      contentCount >= MIN_CONTENT_COUNT + context.spontaneity * SPONTANEITY_CONTENT_COUNT;
     const opensSubtopic =
       opensTopic ||
       (mayShift &&
-        startsSubtopic(sentence, passage, sentences.slice(index, index + LOOKAHEAD), profile));
+        startsSubtopic(sentence, passage, sentences.slice(index, index + LOOKAHEAD), context));
     const marked = { ...sentence, opensTopic, opensSubtopic };
     if (opensSubtopic) [passage, contentCount] = [[], 0];
     passage.push(marked);

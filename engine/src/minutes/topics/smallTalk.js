@@ -11,13 +11,17 @@ const MAX_SMALL_TALK_CONTENT_COUNT = 4;
 const MAX_PREAMBLE_LENGTH = 40;
 // Of the meeting's content, so that a short recording does not lose its only facts.
 const MAX_PREAMBLE_SHARE = 0.15;
+const MIN_PREAMBLE_CONTENT_LIMIT = 0.5;
 const LOOKAHEAD = 4;
 
 const isAboutWorks = ({ siteNounCount }) => siteNounCount > 0;
 
 /** Lists `{ index, features }` for each of `sentences` with which the first topic may start. */
 export function listFirstStarts(sentences, startScores, lines, context) {
-  const maxContentCount = Math.max(0.5, MAX_PREAMBLE_SHARE * countContentSentences(sentences));
+  const maxContentCount = Math.max(
+    MIN_PREAMBLE_CONTENT_LIMIT,
+    MAX_PREAMBLE_SHARE * countContentSentences(sentences),
+  );
   const opening = sentences.slice(0, MAX_PREAMBLE_LENGTH);
   return opening.flatMap((sentence, position) => {
     const skipped = opening.slice(0, position);
@@ -51,7 +55,9 @@ export function findPreambleEnd(startScores, lines, context) {
 
 /** Removes the small talk, and the fixing of the next meeting, from the end of a passage. */
 export function trimSmallTalk(passage) {
-  const lastIndex = passage.findLastIndex((sentence) => !hasLikelyLabel(sentence, 'chat', 'next'));
+  const lastIndex = passage.findLastIndex(
+    (sentence) => !hasLikelyLabel(sentence, 'chat', 'next') || hasCue(sentence, 'formalObjection'),
+  );
   return passage.slice(0, Math.max(0, lastIndex) + 1);
 }
 

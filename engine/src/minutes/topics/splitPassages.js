@@ -1,3 +1,4 @@
+import { SPONTANEITY_THRESHOLD } from '../describeMeeting.js';
 import { weighFeatures } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { splitBefore } from '../text/tokens.js';
@@ -9,14 +10,19 @@ import { findPreambleEnd } from './smallTalk.js';
 // over neighbouring sentences.
 const START_BONUS = 2.1;
 const LENGTH_WEIGHT = 1.3;
-// A meeting of 100 sentences has topics of about 16, and one of 900 sentences of about 75.
+// A meeting of 100 sentences has topics of about 16, and a discussion of 900 of about 75.
 const LENGTH_FACTOR = 0.65;
 const LENGTH_EXPONENT = 0.7;
-const MAX_TYPICAL_LENGTH = 80;
+// A longer businesslike meeting has more topics, and only an open discussion has longer ones.
+const MAX_BUSINESS_LENGTH = 25;
+const MAX_DISCUSSION_LENGTH = 80;
 const MAX_PASSAGE_LENGTH = 400;
 
-export function getTypicalLength({ sentences }) {
-  return Math.min(MAX_TYPICAL_LENGTH, LENGTH_FACTOR * sentences.length ** LENGTH_EXPONENT);
+export function getTypicalLength({ sentences, spontaneity }) {
+  const discussionShare = Math.min(1, spontaneity / SPONTANEITY_THRESHOLD);
+  const maxLength =
+    MAX_BUSINESS_LENGTH + discussionShare * (MAX_DISCUSSION_LENGTH - MAX_BUSINESS_LENGTH);
+  return Math.min(maxLength, LENGTH_FACTOR * sentences.length ** LENGTH_EXPONENT);
 }
 
 /** For each sentence, the log-odds that a topic starts with it. */

@@ -2,6 +2,7 @@ import { describePhrase } from '../../speech/scoreFuzzyMatch.js';
 import { parseSentences } from '../sentences/parseSentences.js';
 import { sumBy } from '../text/collections.js';
 import { getTerms, includesTerm } from '../text/terms.js';
+import { namesOtherThing } from './namesOtherThing.js';
 import { measureSoundSimilarity } from './soundSimilarity.js';
 
 const ATTRIBUTE_WEIGHT = 0.45;
@@ -10,6 +11,12 @@ const SOUND_MATCH_FACTOR = 0.9;
 const OWNER_WEIGHT = 0.3;
 const GENERIC_NOUN_FACTOR = 0.7;
 const SECONDARY_NOUN_FACTOR = 1.5;
+const DIGITS = /\d+/g;
+const ITEM_NUMBER = /^\d+\.\d+\.?$/;
+const NUMBER_SEPARATORS = ['oh', 'zero', 'null', 'point', 'punkt', 'dot'];
+
+/** "04.02" becomes "4 2". */
+const toNumberParts = (text) => text?.match(DIGITS)?.map(Number).join(' ');
 
 /** The thing that an item is about counts fully. Its verb and its place are shared by many items. */
 function weighTerms({ tokens, phrases }) {
@@ -29,14 +36,20 @@ function weighTerms({ tokens, phrases }) {
   });
 }
 
-/** Prepares the open items of earlier meetings for being recognised in speech. */
-export function describeItems(context) {
-  const items = (context.meeting.previousOpenItems ?? []).map((item) => ({
+function parseItem(item, context) {
+  const titleSentences = parseSentences([{ speaker: '', text: item.title }], context);
+  return {
     ...item,
     party: context.parties.find(({ name }) => name === item.owner),
-    numberParts: item.number?.match(/\d+/g)?.map(Number).join(' '),
-    weightedTerms: parseSentences([{ speaker: '', text: item.title }], context).flatMap(weighTerms),
-  }));
+    numberParts: toNumberParts(item.number),
+    tokens: titleSentences.flatMap(({ tokens }) => tokens),
+    weightedTerms: titleSentences.flatMap(weighTerms),
+  };
+}
+
+/** Prepares the open items of earlier meetings for being recognised in speech. */
+export function describeItems(context) {
+  const items = (context.meeting.previousOpenItems ?? []).map((item) => parseItem(item, context));
   const countItemsWith = (term) =>
     items.filter(({ weightedTerms }) => weightedTerms.some((other) => other.term === term)).length;
   return items.map((item) => ({
@@ -53,16 +66,11 @@ export function describeItems(context) {
 function mentionsNumber({ tokens }, { numberParts }) {
   if (!numberParts?.includes(' ')) return false;
   const spoken = tokens
-    .filter(({ norm }) => !['oh', 'zero', 'null', 'point', 'punkt', 'dot'].includes(norm))
-    .map(({ kind, value, norm }) =>
-      kind === 'number'
-        ? value
-        : (norm
-            .match(/^(\d+)\.(\d+)\.?$/)
-            ?.slice(1)
-            .map(Number)
-            .join(' ') ?? '-'),
-    );
+    .filter(({ norm }) => !NUMBER_SEPARATORS.includes(norm))
+    .map(({ kind, value, norm }) => {
+      if (kind === 'number') return value;
+      return ITEM_NUMBER.test(norm) ? toNumberParts(norm) : '-';
+    });
   return `- ${spoken.join(' ')} -`.includes(`- ${numberParts} -`);
 }
 
@@ -86,5 +94,6 @@ export function scoreMention(sentence, sounds, item) {
     sentence.tokens.some(({ party }) => party?.name === item.party.name);
   const hasNumber =
     sentence.tokens.some(({ pos }) => pos === 'NUM') && mentionsNumber(sentence, item);
+  if (termScore > 0 && !hasNumber && namesOtherThing(sentence, item)) return 0;
   return termScore + (namesOwner ? OWNER_WEIGHT : 0) + (hasNumber ? NUMBER_WEIGHT : 0);
 }

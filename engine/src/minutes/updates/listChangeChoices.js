@@ -4,6 +4,7 @@ import { listFollowing, prefixFeatures } from '../lines/sentenceFeatures.js';
 import { getMaximum, listUnique } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { splitExchanges } from '../threads/thread.js';
+import { isCompletionInDoubt } from './isCompletionInDoubt.js';
 
 const MAX_ANSWER_DISTANCE = 2;
 const MIN_CLEAR_MENTION_PROBABILITY = 0.75;
@@ -44,7 +45,7 @@ function describeStatus(thread, { dueDate, sentence: dateSentence }, answers) {
   };
 }
 
-/** Closing an item wrongly loses it, so a new date or a word against rules that out. */
+/** Closing an item wrongly loses it, so a new date or an `unfinished` cue rules that out. */
 function mayBeDone(status, answers, { mentionProbability }) {
   const isRedated =
     status.isDateOffered &&
@@ -78,7 +79,9 @@ export function listChangeChoices(thread, date, context) {
   const answers = listStatusSentences(thread, context);
   const features = describeStatus(thread, date, answers);
   const changes = [
-    mayBeDone(features, answers, thread) && 'done',
+    mayBeDone(features, answers, thread) &&
+      !isCompletionInDoubt(answers, thread.item, context) &&
+      'done',
     date.dueDate && mayBeMoved(features, answers) && 'moved',
   ].filter(Boolean);
   const unchanged = { bias: 1, mentionLogOdds: toLogOdds(thread.mentionProbability) };
