@@ -121,6 +121,19 @@ describe('a negation', () => {
     expect(await composeText(language, text)).toBe(expected);
   });
 
+  test('of a passive becomes a prohibition', async () => {
+    const text = await composeText('en', 'The props must not be removed before Friday.');
+    expect(text).toBe('Do not remove the props before Friday');
+  });
+
+  test('takes no object from an earlier sentence', async () => {
+    const { text } = await composeLastTitle('en', [
+      'The slab is green.',
+      "Please don't remove the props.",
+    ]);
+    expect(text).toBe('Do not remove the props');
+  });
+
   test('stays in a question that asks to refrain', async () => {
     const text = await composeText('de', 'Können Sie bitte nicht auf der Rampe parken?');
     expect(text).toBe('Nicht auf der Rampe parken');
@@ -143,9 +156,39 @@ describe('a figure', () => {
     );
   });
 
+  test('keeps its approximation', async () => {
+    expect(await composeText('en', "I'll order 20 or so sheets.")).toBe('Order 20 or so sheets');
+  });
+
+  test('stays where it has the form of an article', async () => {
+    expect(await composeText('de', 'Ich bestelle einen Kubikmeter Beton.')).toBe(
+      'Einen Kubikmeter Beton bestellen',
+    );
+  });
+
+  test('of the faulty part of a set stays with its pronoun', async () => {
+    const { text } = await composeLastTitle('en', [
+      'Three of the twelve panels are cracked.',
+      "I'll replace them.",
+    ]);
+    expect(text).toBe('Replace three of the twelve panels');
+  });
+
   test('keeps its bound', async () => {
     expect(await composeText('de', 'Ich schicke wenigstens drei Muster.')).toBe(
       'Wenigstens drei Muster schicken',
     );
   });
+});
+
+test('work that is only asked about is not the task', async () => {
+  expect(await composeText('en', "I'll ask whether they can remove the tree.")).toBe(
+    'Ask whether they can remove the tree',
+  );
+});
+
+test('the date that work is moved to stays in the line', async () => {
+  expect(await composeText('en', "I'll put the pour back to next month.")).toBe(
+    'Put the pour back to next month',
+  );
 });

@@ -1,4 +1,4 @@
-import { isNoun } from '../text/tokens.js';
+import { isNoun, isVerb } from '../text/tokens.js';
 import { getFirstVerb, readDirectObject, readFirstStep } from './actionParts.js';
 import { isAnaphor } from './cleanTokens.js';
 import { isTaskVerb } from './selectAction.js';
@@ -74,6 +74,9 @@ function lacksObject({ verb, complement, dependentClause = [] }, { lexicon, getV
 function findGap(action, language) {
   // What "ask them" and "das den Statiker fragen" leave out is a person or the subject.
   if (language.getVerbClass(getFirstVerb(action)) === 'addressing') return undefined;
+  // The "do" of "do not remove" takes no object.
+  const [first, second] = action.complement;
+  if (language.lexicon.words.negatingAdverb.has(first?.norm) && isVerb(second)) return undefined;
   return (
     findMissingHead(readFirstStep(action.complement), language.lexicon) ??
     findObjectPronoun(action.complement, language.lexicon) ??

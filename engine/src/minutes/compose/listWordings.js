@@ -3,8 +3,9 @@ import { isDate, isWord, splitBefore, splitClauses } from '../text/tokens.js';
 import { addLaterCondition } from './addLaterCondition.js';
 import { cleanAction } from './cleanAction.js';
 import { cleanTokens } from './cleanTokens.js';
-import { resolveNegations } from './negations.js';
-import { isExcludedAction } from './selectAction.js';
+import { isExcludedAction } from './isExcludedAction.js';
+import { keepEssentialDates } from './keepEssentialDates.js';
+import { removeRhetoricalNegation } from './negations.js';
 import { writeInstruction } from './writeInstruction.js';
 import { writeStatement } from './writeStatement.js';
 
@@ -61,7 +62,8 @@ export function listActionWordings(sentence, context) {
   const { lexicon, listActions } = context.language;
   return listActions(sentence)
     .filter((action) => !isExcludedAction(action, sentence, lexicon))
-    .map((action) => resolveNegations(action, sentence, lexicon))
+    .map((action) => removeRhetoricalNegation(action, sentence, lexicon))
+    .map((action) => keepEssentialDates(action, sentence, lexicon))
     .map((action) => addLaterCondition(action, sentence, context))
     .flatMap((action) => writeWordings(readStatement(sentence, context, action), context));
 }

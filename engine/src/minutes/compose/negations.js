@@ -1,5 +1,4 @@
 import { isCoveredBy } from '../text/patterns.js';
-import { createToken, isDate } from '../text/tokens.js';
 
 /** Whether `token` is the "not" of "can't you move it?", which asks for the thing to be done. */
 function isRhetoricalNegation(token, { tokens, isQuestion }, { patterns, words }) {
@@ -16,25 +15,9 @@ export function listNegations(sentence, lexicon) {
     .filter((token) => !isRhetoricalNegation(token, sentence, lexicon));
 }
 
-/**
- * Removes a rhetorical negation from an action. The date of a real one ("not before Friday") is
- * retagged as an adverb, since a line loses its dates and would then forbid the work for good.
- */
-export function resolveNegations(action, sentence, lexicon) {
-  const tokens = action.complement.filter(
+export function removeRhetoricalNegation(action, sentence, lexicon) {
+  const complement = action.complement.filter(
     (token) => !isRhetoricalNegation(token, sentence, lexicon),
-  );
-  const { negatingAdverb, timeLimitWord } = lexicon.words;
-  // "Without" negates only its own phrase.
-  const isNegated = listNegations(sentence, lexicon).some(
-    (token) => token.pos !== 'ADP' && tokens.includes(token),
-  );
-  const isTimeLimit = ({ norm }, index) =>
-    timeLimitWord.has(norm.split(' ')[0]) || negatingAdverb.has(tokens[index - 1]?.norm);
-  const complement = tokens.map((token, index) =>
-    isNegated && isDate(token) && isTimeLimit(token, index)
-      ? createToken(token.text, { pos: 'ADV', terms: [] })
-      : token,
   );
   return { ...action, complement };
 }

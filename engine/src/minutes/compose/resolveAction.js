@@ -39,6 +39,10 @@ function toObjectTokens(referent, { lineTokens, isHeadOnly, index }, language) {
           : token,
       );
   }
+  const { sentence, start } = referent;
+  const [count, preposition] = sentence.tokens.slice(Math.max(0, start - 2), start);
+  // "The panels" would mean all of them, where "three of the panels" are cracked.
+  if (isPartitive && isDefective && count.pos === 'NUM') return [count, preposition, ...phrase];
   // "Them" may be only some of "the twenty limes", unless it was said of all that they are faulty.
   const isCountCertain =
     (isDefective || isNeeded) && !isPartitive && !phrase.some(({ value }) => value === 1);

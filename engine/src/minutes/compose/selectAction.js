@@ -1,6 +1,6 @@
 import { findBest, sumBy, weighFeatures } from '../text/collections.js';
 import { isWord } from '../text/tokens.js';
-import { listNegations } from './negations.js';
+import { isExcludedAction } from './isExcludedAction.js';
 
 const GENERIC_NOUN_WEIGHT = 0.6;
 const MAX_NOUN_COUNT = 4;
@@ -39,33 +39,6 @@ function scoreAction(action, { words }) {
     isImplied: Boolean(action.isImplied),
   };
   return weighFeatures(features, ACTION_WEIGHTS);
-}
-
-/** Whether an action is negated, is a formula of the meeting, or has a verb that names no work. */
-export function isExcludedAction(action, sentence, lexicon) {
-  const { tokens, cues } = sentence;
-  const { words } = lexicon;
-  const negations = listNegations(sentence, lexicon);
-  const actionTokens = [...action.complement, ...(action.dependentClause ?? [])];
-  const isNegated = negations.some(
-    (token) => token.clauseIndex === action.clauseIndex && !actionTokens.includes(token),
-  );
-  const isDenial =
-    action.complement.every(({ terms, pos }) => !terms?.length && pos !== 'NUM') &&
-    negations.some((token) => action.complement.includes(token));
-  const isFormula = cues.some(
-    ({ name, start }) =>
-      ['correction', 'interruption', 'minuting'].includes(name) &&
-      tokens[start].clauseIndex === action.clauseIndex &&
-      tokens[start].lemma === action.verb,
-  );
-  const isAboutOwnership = cues.some(
-    ({ name, start }) =>
-      name === 'unassigned' && action.complement.slice(0, 2).includes(tokens[start]),
-  );
-  return (
-    isAboutOwnership || isNegated || isDenial || isFormula || words.nonTaskVerb.has(action.verb)
-  );
 }
 
 /** The action of a sentence that most likely is its task, if it has one. */

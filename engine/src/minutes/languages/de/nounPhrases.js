@@ -2,7 +2,7 @@ import { isLabel } from '../../sentences/findNounPhrases.js';
 import { createToken, isNoun } from '../../text/tokens.js';
 import { lexicon } from './lexicon.js';
 import { ADJECTIVE_ENDING } from './stems.js';
-import { getGender } from './wordClasses.js';
+import { getGender, getNounClass } from './wordClasses.js';
 
 const { maps, words } = lexicon;
 const ARTICLE_BY_ENDING = { e: 'die', en: 'den', em: 'dem', er: 'der', es: 'das' };
@@ -103,7 +103,11 @@ export function toBareObject(tokens) {
   // A recipient needs its article to show the case: "der Schule Bescheid geben".
   const isRecipient =
     tokens[0].norm.endsWith('em') || (tokens[0].norm === 'der' && gender === 'feminine');
-  return isRecipient ? tokens : removeArticle(tokens, STRONG_ENDINGS[getAgreement({ tokens })]);
+  // The "einen" of "einen Kubikmeter" is a figure.
+  const isCount = tokens[0].norm.startsWith('ein') && getNounClass(tokens[1]) === 'measure';
+  return isRecipient || isCount
+    ? tokens
+    : removeArticle(tokens, STRONG_ENDINGS[getAgreement({ tokens })]);
 }
 
 /** A phrase in the nominative, with no article. Its spoken case is unknown, so only the noun shows the gender. */

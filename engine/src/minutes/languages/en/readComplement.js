@@ -25,7 +25,9 @@ const hasContent = (clause) =>
 /** Where a reason or a new statement starts. The "but" of "but not the props" starts neither. */
 function findComplementEnd(tokens) {
   const startsRestriction = (token) =>
-    [patterns.restrictionLead, patterns.exception].some((list) => isCoveredBy(token, tokens, list));
+    [patterns.restrictionLead, patterns.exception, patterns.approximation].some((list) =>
+      isCoveredBy(token, tokens, list),
+    );
   return findMatches(tokens, patterns.complementEnd).find(
     ({ start }) => !startsRestriction(tokens.slice(start).find(isWord)),
   )?.start;

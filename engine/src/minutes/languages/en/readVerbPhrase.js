@@ -1,4 +1,4 @@
-import { isNoun, isVerb } from '../../text/tokens.js';
+import { createToken, isNoun, isVerb } from '../../text/tokens.js';
 import { findAgent } from './findAgent.js';
 import { lexicon } from './lexicon.js';
 import { readActive } from './readActive.js';
@@ -73,6 +73,15 @@ function readIntransitive(tokens, index, verb) {
   return { verb: 'provide', complement: readSubject(tokens, index), isImplied: true };
 }
 
+/** Reads "the props must not be removed" as "do not remove the props". `tokens[index]` is its "not". */
+function readProhibition(tokens, index, chains) {
+  if (!words.obligingModal.has(tokens[index - 1]?.norm)) return undefined;
+  const action = readVerbPhrase(tokens, index + 1, chains);
+  if (!action?.isPassive || !analyzeTaskVerb(action.verb)) return undefined;
+  const verb = createToken(action.verb, { pos: 'VERB', terms: [] });
+  return { ...action, verb: 'do', complement: [tokens[index], verb, ...action.complement] };
+}
+
 function readMainVerb(tokens, index, chains) {
   const token = tokens[index];
   const verb = token.pos === 'AUX' ? token.lemma : analyzeVerb(token).lemma;
@@ -91,6 +100,7 @@ function readMainVerb(tokens, index, chains) {
 export function readVerbPhrase(tokens, start, chains) {
   const index = skipAdverbs(tokens, start);
   if (index >= tokens.length) return undefined;
+  if (tokens[index].norm === 'not') return readProhibition(tokens, index, chains);
   const compoundVerbAction = readCompoundVerb(tokens, index);
   if (compoundVerbAction) return compoundVerbAction;
   if (!mayBeVerb(tokens, index)) return undefined;
