@@ -88,3 +88,8 @@ test('an objection that is relayed in the present tense is reported', async () =
 test('"would not stand under it" is no objection', async () => {
   expect(await draftReport(["B: I wouldn't stand under it."])).not.toContain('stand under');
 });
+
+test('a statement for the record is reported even without an objection', async () => {
+  const turns = ['B: I have no objection, but I want it noted that the warranty is void.'];
+  expect(await draftReport(turns)).toContain('the warranty is void');
+});

@@ -19,7 +19,7 @@ function governsNextClause(words, nextWords, { patterns }) {
   return (
     startsWithCondition ||
     isInvertedCondition(words, nextWords) ||
-    hasMatch(words, patterns.doubtingClause)
+    hasMatch(words, patterns.governingClause)
   );
 }
 

@@ -10,7 +10,7 @@ function removeRhetoricalNegation({ tokens, isQuestion }, { patterns }) {
 /** The clauses of a sentence that say what was decided, without "agreed" and "that's final". */
 export function readClauses(sentence, lexicon) {
   const { decisionWord, qualifier, provisoWord } = lexicon.words;
-  const { decisionPreamble, doubtingClause } = lexicon.patterns;
+  const { decisionPreamble, governingClause } = lexicon.patterns;
   const isContent = (token) =>
     (token.terms.length > 0 || token.pos === 'NUM' || isDate(token)) &&
     !decisionWord.has(token.lemma) &&
@@ -18,7 +18,7 @@ export function readClauses(sentence, lexicon) {
   const isQualifier = ({ lemma, norm }) => qualifier.has(lemma) || provisoWord.has(norm);
   const isEssential = (clause, index) =>
     clause.some(isContent) ||
-    hasMatch(clause, doubtingClause) ||
+    hasMatch(clause, governingClause) ||
     (index > 0 && clause.some(isQualifier));
   const tokens = removeMatches(removeRhetoricalNegation(sentence, lexicon), decisionPreamble);
   return splitClauses(cleanTokens(splitClauses(tokens).filter(isEssential).flat(), lexicon));

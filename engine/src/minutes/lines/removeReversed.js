@@ -1,28 +1,13 @@
 import { getProbability } from '../classifier/labels.js';
 import { isMereCancellation, isSuperseded } from '../decisions/isSuperseded.js';
-import { findBest, listUnique, weighFeatures } from '../text/collections.js';
+import { scoreReversalTarget } from '../decisions/scoreReversalTarget.js';
+import { findBest } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
-import { countSharedTerms } from '../text/terms.js';
 import { isConfident } from './confidence.js';
 
-const LEAD_IN_LENGTH = 8;
-const FOLLOW_UP_LENGTH = 2;
 const MIN_TARGET_SCORE = 1.4;
-const MIN_CANCELLATION_PROBABILITY = 0.3;
 const MIN_TARGET_CONFIDENCE = 0.3;
 const MAX_UNRELATED_PROBABILITY = 0.6;
-const MIN_REPLACEMENT_PROBABILITY = 0.4;
-const MAX_DIRECT_DISTANCE = 3;
-const NEARBY_DISTANCE = 2;
-const MAX_SHARED_TERM_COUNT = 2;
-
-const TARGET_WEIGHTS = {
-  reversalOverlap: 0.7,
-  nearbyOverlap: 0.4,
-  contextOverlap: 0.4,
-  isDirect: 1.5,
-  isReplaced: 1.1,
-};
 
 function isReversal(sentence) {
   if (!hasCue(sentence, 'reversal') || sentence.isQuestion) return false;
@@ -30,57 +15,6 @@ function isReversal(sentence) {
     getProbability(sentence, 'report', 'hypothetical', 'chat', 'done', 'commit') <
     MAX_UNRELATED_PROBABILITY
   );
-}
-
-function scoreTarget(line, reversal, sentences) {
-  const lastIndex = line.sentences.at(-1).index;
-  const surroundings = sentences.slice(
-    Math.max(lastIndex + 1, reversal.index - LEAD_IN_LENGTH),
-    reversal.index + FOLLOW_UP_LENGTH + 1,
-  );
-  const terms = listUnique([...line.terms, ...line.subjectTerms, ...(line.spokenTerms ?? [])]);
-  const isDirect =
-    surroundings.filter(({ index, nounTerms }) => index <= reversal.index && nounTerms.length > 0)
-      .length === 0 && reversal.index - lastIndex <= MAX_DIRECT_DISTANCE;
-  const isReplaced =
-    line.kind === 'decision' &&
-    surroundings.some(
-      (other) =>
-        other.index >= reversal.index &&
-        getProbability(other, 'decide') > MIN_REPLACEMENT_PROBABILITY,
-    );
-  const nearbySentences = surroundings.filter(
-    ({ index }) => index <= reversal.index && index >= reversal.index - NEARBY_DISTANCE,
-  );
-  const countShared = (others) =>
-    Math.min(
-      countSharedTerms(
-        terms,
-        others.flatMap((other) => other.terms),
-      ),
-      MAX_SHARED_TERM_COUNT,
-    );
-  if (!isDirect && countShared(isReplaced ? surroundings : [reversal]) === 0) return 0;
-  const previous = sentences[reversal.index - 1];
-  const answersProposal =
-    previous.index > lastIndex &&
-    previous.isQuestion &&
-    previous.speaker !== reversal.speaker &&
-    countShared([previous]) === 0;
-  if (answersProposal) return 0;
-  if (
-    line.kind === 'openItem' &&
-    getProbability(reversal, 'reject', 'decide', 'correct') < MIN_CANCELLATION_PROBABILITY
-  )
-    return 0;
-  const features = {
-    reversalOverlap: countShared([reversal]),
-    nearbyOverlap: countShared(nearbySentences),
-    contextOverlap: countShared(surroundings),
-    isDirect,
-    isReplaced,
-  };
-  return weighFeatures(features, TARGET_WEIGHTS);
 }
 
 /** Whether the assent to `line` runs on into `other`, which makes them two wordings of one decision. */
@@ -110,7 +44,7 @@ export function removeReversed(lines, { sentences }) {
       reversed.add(
         findBest(
           targets.toReversed(),
-          (line) => scoreTarget(line, reversal, sentences),
+          (line) => scoreReversalTarget(line, reversal, sentences),
           MIN_TARGET_SCORE,
         ),
       );

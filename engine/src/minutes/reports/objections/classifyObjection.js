@@ -27,7 +27,7 @@ function setsCondition(sentence, { spontaneity, language }) {
   );
 }
 
-/** Whether a sentence relays another's objection, or says "we can't start unless…". */
+/** Whether a sentence relays another's objection, is for the record, or says "we can't start unless…". */
 function statesConcern(sentence, { spontaneity, language: { lexicon } }) {
   const { tokens } = sentence;
   const isConditionalRefusal =
@@ -37,6 +37,7 @@ function statesConcern(sentence, { spontaneity, language: { lexicon } }) {
     !hasLikelyLabel(sentence, 'chat');
   return (
     isConditionalRefusal ||
+    hasMatch(tokens, lexicon.patterns.recordedStatement) ||
     isAffirmed(findMatches(tokens, lexicon.patterns.relayedObjection), tokens, lexicon)
   );
 }
