@@ -22,6 +22,7 @@ describe('a spoken task becomes an instruction', () => {
       'Move the skip round behind the cabin',
     ],
     ['padding before the subject', 'Either way the pane needs replacing.', 'Replace the pane'],
+    ['a state of removal', 'The scaffold will be down by Friday.', 'Take down the scaffold'],
     ['a utility', "I'll have the power off.", 'Turn off the power'],
     ['a person who is to come', "I'll have the surveyor out.", 'Call out the surveyor'],
     ['a document that goes out', "I'll get the tender out.", 'Issue the tender'],

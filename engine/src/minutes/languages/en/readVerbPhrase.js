@@ -67,10 +67,17 @@ function isPerfect(verb, previous, next) {
 /** An action whose object is the clause's subject: "the props come out", "the plan will be ready". */
 function readIntransitive(tokens, index, verb) {
   const transitiveVerb = maps.intransitiveTask.get(`${verb} ${tokens[index + 1]?.norm}`);
-  if (transitiveVerb && readSubject(tokens, index).length > 0)
+  const subject = readSubject(tokens, index);
+  if (transitiveVerb && subject.length > 0)
     return { ...readPassive(tokens, index, index + 1), verb: transitiveVerb };
   if (tokens[index].norm !== 'be') return undefined;
-  return { verb: 'provide', complement: readSubject(tokens, index), isImplied: true };
+  // "It will be off" is "have it off", whose particle selects the plain verb.
+  const [particle, next] = readComplement(tokens, index + 1);
+  const isPhrasal =
+    words.removalParticle.has(particle?.norm) && [undefined, 'DATE', 'PUNCT'].includes(next?.pos);
+  return isPhrasal
+    ? { verb: 'have', complement: [...subject, particle], isImplied: true }
+    : { verb: 'provide', complement: subject, isImplied: true };
 }
 
 /** Reads "the props must not be removed" as "do not remove the props". `tokens[index]` is its "not". */
