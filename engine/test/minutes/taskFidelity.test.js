@@ -10,6 +10,13 @@ test.each([
   expect(openItems).toMatchObject([{ dueDate: null }]);
 });
 
+test('a promise keeps its date when it also mentions a holiday', async () => {
+  const { openItems } = await draftGermanDialogue([
+    'B: Ich schicke den Plan am Donnerstag vor meinem Urlaub.',
+  ]);
+  expect(openItems).toMatchObject([{ dueDate: '2026-03-12' }]);
+});
+
 test('the date of an unrelated report is no due date', async () => {
   const { openItems } = await draftGermanDialogue([
     'A: Pia, bitte die Rinnen reinigen.',
@@ -33,6 +40,14 @@ test('a task that is dictated again is one item with the later date', async () =
     'A: Action for Gary: order the skips by Monday.',
   ]);
   expect(openItems).toMatchObject([{ title: 'Order the skips', dueDate: '2026-03-16' }]);
+});
+
+test.each([
+  ['en', 'A: Action for Gary and Pia: clear the stairwell.', 'Gary and Pia Lindqvist'],
+  ['de', 'A: Aufgabe für Owen und Pia: Treppenhaus räumen.', 'Owen Tarrant und Pia Lindqvist'],
+])('a task that is dictated for two people names both (%s)', async (language, turn, owner) => {
+  const { openItems } = await draftDialogue([turn], { language });
+  expect(openItems).toMatchObject([{ owner }]);
 });
 
 test('the same task in two agenda items is two items', async () => {

@@ -55,6 +55,23 @@ test.each([
   expect((await draftReview(language, turns)).updates).toEqual([]);
 });
 
+test("another party's follow-up task does not move an earlier item", async () => {
+  const { updates } = await draftReview('en', [
+    'A: Owen, the drainage drawing?',
+    'B: Not yet, Thursday.',
+    "C: Then I'll get the drainage drawing to the groundworker on Friday.",
+  ]);
+  expect(updates).toMatchObject([{ dueDate: '2026-03-12' }]);
+});
+
+test('a time of day is no partial progress', async () => {
+  const { updates } = await draftReview('en', [
+    'A: Pia, the flashing?',
+    'C: Finished it at half four yesterday.',
+  ]);
+  expect(updates).toMatchObject([{ change: 'done' }]);
+});
+
 test('postponing an earlier item is no new task', async () => {
   const { openItems } = await draftReview('de', [
     'A: Die Dachrinne?',

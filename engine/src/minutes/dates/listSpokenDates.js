@@ -1,4 +1,9 @@
-import { getProbability, hasLikelyLabel, LIKELY_PROBABILITY } from '../classifier/labels.js';
+import {
+  getProbability,
+  hasLikelyLabel,
+  LIKELY_PROBABILITY,
+  TASK_LABELS,
+} from '../classifier/labels.js';
 import { listPreceding } from '../lines/sentenceFeatures.js';
 import { listUnique } from '../text/collections.js';
 import { hasMatch, isCoveredBy } from '../text/patterns.js';
@@ -58,8 +63,9 @@ function isSecondary({ dueDate, sentence }, earlier, { patterns }) {
 }
 
 /** "I'm on holiday on Friday" names a day on which nothing is due, unlike "They're off by Friday". */
-function isAbsenceDate({ dueDate, sentence: { cues, tokens } }) {
-  if (dueDate.kind === 'deadline') return false;
+function isAbsenceDate({ dueDate, sentence }) {
+  if (dueDate.kind === 'deadline' || hasLikelyLabel(sentence, ...TASK_LABELS)) return false;
+  const { cues, tokens } = sentence;
   return cues.some(
     ({ name, start }) => name === 'absence' && tokens[start].clauseIndex === dueDate.clauseIndex,
   );

@@ -1,4 +1,6 @@
+import { hasLikelyLabel } from '../classifier/labels.js';
 import { isConfident } from '../lines/confidence.js';
+import { isSameParty } from '../sentences/attendees.js';
 import { hasCue } from '../text/patterns.js';
 import { countSharedTerms, getCoverage } from '../text/terms.js';
 import { MAX_EXCHANGE_GAP } from '../threads/thread.js';
@@ -11,6 +13,12 @@ const listCitedSentences = ({ sentences, sources }) => [...sentences, ...sources
 /** Whether `task` is only more talk about the earlier item that `update` moves, and no further work. */
 function repeatsUpdate(task, { change, item, sentences }) {
   if (task.isCommand || change !== 'moved') return false;
+  const isPromisedByOtherParty =
+    hasLikelyLabel(task.statement, 'commit') &&
+    task.owner?.isPerson &&
+    item.party &&
+    !isSameParty(task.owner, item.party);
+  if (isPromisedByOtherParty) return false;
   const isNearby = listCitedSentences(task).some(({ index }) =>
     sentences.some((other) => Math.abs(other.index - index) <= MAX_EXCHANGE_GAP),
   );
