@@ -1,3 +1,4 @@
+import { sumBy } from '../minutes/text/collections.js';
 import { agglomerateClusters, findNearestPair } from './agglomerateClusters.js';
 import {
   createCluster,
@@ -7,7 +8,7 @@ import {
 } from './clusters.js';
 import { downweightDuplicates } from './downweightDuplicates.js';
 import { measureSeparation } from './measureSeparation.js';
-import { computeSquaredDistance, sumBy, sumWeights } from './vectors.js';
+import { computeSquaredDistance, sumWeights } from './vectors.js';
 
 const MAX_SPEAKER_COUNT = 12;
 const INITIAL_CLUSTER_COUNT = 16;

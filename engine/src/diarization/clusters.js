@@ -1,11 +1,6 @@
+import { sumBy } from '../minutes/text/collections.js';
 import { computeLogDeterminant } from './covariance.js';
-import {
-  computeCentroid,
-  computeMean,
-  computeSquaredDistance,
-  sumBy,
-  sumWeights,
-} from './vectors.js';
+import { computeCentroid, computeMean, computeSquaredDistance, sumWeights } from './vectors.js';
 
 function poolCovariances(voices) {
   const covariance = computeMean(

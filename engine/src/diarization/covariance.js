@@ -1,5 +1,6 @@
+import { sumBy } from '../minutes/text/collections.js';
 import { CholeskyDecomposition, inverse, Matrix } from 'ml-matrix';
-import { computeDotProduct, computeMean, sumBy } from './vectors.js';
+import { computeDotProduct, computeMean } from './vectors.js';
 
 // A covariance is stored as its lower triangle, row by row.
 

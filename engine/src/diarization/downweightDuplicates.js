@@ -1,4 +1,5 @@
-import { computeSquaredDistance, sumBy, sumWeights } from './vectors.js';
+import { sumBy } from '../minutes/text/collections.js';
+import { computeSquaredDistance, sumWeights } from './vectors.js';
 
 // Independent windows of one speaker practically never come this near each other.
 const MAX_MFCC_DISTANCE = 0.012;

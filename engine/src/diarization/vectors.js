@@ -1,3 +1,5 @@
+import { sumBy } from '../minutes/text/collections.js';
+
 export function computeDotProduct(first, second) {
   let sum = 0;
   for (let index = 0; index < first.length; index++) sum += first[index] * second[index];
@@ -35,10 +37,6 @@ export function computeCentroid(points) {
     points.map(({ vector }) => vector),
     points.map(({ weight }) => weight),
   );
-}
-
-export function sumBy(items, getValue) {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
 export function sumWeights(items) {

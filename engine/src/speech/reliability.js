@@ -1,4 +1,4 @@
-import { sumBy } from '../diarization/vectors.js';
+import { sumBy } from '../minutes/text/collections.js';
 
 const FULLY_SAMPLED_BATCH_COUNT = 2;
 const PREFERRED_SEGMENT_SEC = 4;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { sumBy } from '../../src/diarization/vectors.js';
+import { sumBy } from '../../src/minutes/text/collections.js';
 import { createLanguageModel } from '../../src/models/moonshine/languageModel.js';
 import { countNgrams, splitWords } from '../../src/models/moonshine/ngramCounts.js';
 

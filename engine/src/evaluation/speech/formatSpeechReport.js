@@ -1,4 +1,4 @@
-import { sumBy } from '../../diarization/vectors.js';
+import { sumBy } from '../../minutes/text/collections.js';
 
 function formatPercent(fraction) {
   return `${(100 * fraction).toFixed(1)}%`;

@@ -28,3 +28,12 @@ export function joinFeatures(featuresByGroup) {
   }
   return joinedFeatures;
 }
+
+/** Puts `prefix` before the name of each non-zero feature, so that it has its own weight in that role. */
+export function prefixFeatures(prefix, features) {
+  const prefixedFeatures = {};
+  for (const name in features) {
+    if (features[name]) prefixedFeatures[`${prefix} ${name}`] = features[name];
+  }
+  return prefixedFeatures;
+}

@@ -1,6 +1,7 @@
 import { getProbability } from '../classifier/labels.js';
+import { prefixFeatures } from '../classifier/features.js';
 import { selectChoice } from '../lines/rankChoices.js';
-import { describeLabels, getBucket, prefixFeatures } from '../lines/sentenceFeatures.js';
+import { describeLabels, getBucket } from '../lines/sentenceFeatures.js';
 import { getMaximum } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { countSharedTerms, getNounTerms } from '../text/terms.js';
@@ -14,19 +15,19 @@ const MIN_PROBABILITY = 0.4;
 /** How a date stands to the other dates of the thread: the last one agreed usually counts. */
 function describeOrder({ dueDate, sentence }, thread) {
   const others = thread.sentences.filter((other) => other.dueDate && other !== sentence);
-  const rivals = others.filter((other) => other.dueDate.date !== dueDate.date);
-  const laterRivals = rivals.filter(({ index }) => index > sentence.index);
-  const earlierRivals = rivals.filter(({ index }) => index < sentence.index);
+  const conflicts = others.filter((other) => other.dueDate.date !== dueDate.date);
+  const laterConflicts = conflicts.filter(({ index }) => index > sentence.index);
+  const earlierConflicts = conflicts.filter(({ index }) => index < sentence.index);
   return {
     isOnlyDate: others.length === 0,
-    isRepeated: others.length > rivals.length,
-    hasLaterRival: laterRivals.length > 0,
-    isReplaced: getMaximum(laterRivals, (other) =>
+    isRepeated: others.length > conflicts.length,
+    hasLaterRival: laterConflicts.length > 0,
+    isReplaced: getMaximum(laterConflicts, (other) =>
       getProbability(other, 'accept', 'correct', 'commit', 'moved'),
     ),
-    isReplacedBySpeaker: laterRivals.some(({ speaker }) => speaker === sentence.speaker),
-    replacesOwnDate: earlierRivals.some(({ speaker }) => speaker === sentence.speaker),
-    ...(earlierRivals.length > 0 && describeLabels('replacing', sentence)),
+    isReplacedBySpeaker: laterConflicts.some(({ speaker }) => speaker === sentence.speaker),
+    replacesOwnDate: earlierConflicts.some(({ speaker }) => speaker === sentence.speaker),
+    ...(earlierConflicts.length > 0 && describeLabels('replacing', sentence)),
   };
 }
 

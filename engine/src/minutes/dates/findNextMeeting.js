@@ -3,7 +3,12 @@ import { parseISO } from 'date-fns/parseISO';
 import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
 import { toLogOdds } from '../lines/confidence.js';
 import { selectChoice } from '../lines/rankChoices.js';
-import { describeLabels, getBucket, getWordClass, toFlags } from '../lines/sentenceFeatures.js';
+import {
+  describeLabels,
+  getBucket,
+  getWordClass,
+  toPrefixedFlags,
+} from '../lines/sentenceFeatures.js';
 import { getMaximum } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { describeSpokenDate } from './describeSpokenDate.js';
@@ -30,12 +35,12 @@ const countRemaining = ({ index }, { length }) =>
 function describeChoice(token, sentence, { sentences, meetingDay, language, ...context }) {
   const { before, after } = listNeighbors(sentence, sentences);
   const dayCount = differenceInCalendarDays(parseISO(token.date), parseISO(meetingDay));
-  const laterRivals = after.filter(({ dueDate }) => dueDate && dueDate.date !== token.date);
+  const laterConflicts = after.filter(({ dueDate }) => dueDate && dueDate.date !== token.date);
   return {
     bias: 1,
     ...describeSpokenDate(token, sentence, language),
     ...describeLabels('label', sentence),
-    ...toFlags('word', sentence.tokens.map(getWordClass)),
+    ...toPrefixedFlags('word', sentence.tokens.map(getWordClass)),
     [`remaining ${getBucket(countRemaining(sentence, sentences), [2, 5, CLOSING_LENGTH])}`]: true,
     [`days ${getBucket(dayCount, [1, 6, 35])}`]: true,
     isWholeWeeksAway: dayCount % 7 === 0,
@@ -46,8 +51,8 @@ function describeChoice(token, sentence, { sentences, meetingDay, language, ...c
         name === 'nextMeeting' && sentence.tokens[start].clauseIndex === token.clauseIndex,
     ),
     precedingEvidence: getMaximum(before, measureEvidence),
-    laterRivalEvidence: getMaximum(laterRivals, measureEvidence),
-    hasLaterRival: laterRivals.length > 0,
+    laterRivalEvidence: getMaximum(laterConflicts, measureEvidence),
+    hasLaterRival: laterConflicts.length > 0,
     repeatsDate: before.some(({ dueDate }) => dueDate?.date === token.date),
     hasSiteNoun: sentence.siteNounCount > 0,
     isMonologue: context.isMonologue,

@@ -1,3 +1,4 @@
+import { prefixFeatures, toFlags } from '../classifier/features.js';
 import { getProbability, LABELS } from '../classifier/labels.js';
 import { isListenerPronoun } from '../compose/cleanTokens.js';
 import { isWord } from '../text/tokens.js';
@@ -17,14 +18,7 @@ export function getLogProbability(sentence, ...labels) {
   return Math.log10(1 + getProbability(sentence, ...labels) / LOG_FLOOR);
 }
 
-export function prefixFeatures(prefix, features) {
-  const prefixed = {};
-  for (const name in features) if (features[name]) prefixed[`${prefix} ${name}`] = features[name];
-  return prefixed;
-}
-
-export const toFlags = (prefix, names) =>
-  Object.fromEntries(names.map((name) => [`${prefix} ${name}`, true]));
+export const toPrefixedFlags = (prefix, names) => prefixFeatures(prefix, toFlags(names));
 
 /** Lists `[label, probability]` for the labels that a sentence may have. */
 export function listProbableLabels(sentence) {
@@ -37,7 +31,7 @@ export const describeLabels = (prefix, sentence) =>
   prefixFeatures(prefix, Object.fromEntries(listProbableLabels(sentence)));
 
 export const describeCues = (prefix, ...sentences) =>
-  toFlags(
+  toPrefixedFlags(
     prefix,
     sentences.flatMap((sentence) => sentence?.cues.map(({ name }) => name) ?? []),
   );

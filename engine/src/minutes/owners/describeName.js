@@ -1,17 +1,17 @@
+import { prefixFeatures } from '../classifier/features.js';
 import {
   describeLabels,
   getAgentClass,
   getBucket,
   getWordClass,
-  prefixFeatures,
-  toFlags,
+  toPrefixedFlags,
 } from '../lines/sentenceFeatures.js';
 import { findCue } from '../text/patterns.js';
 import { isVerb, isWord } from '../text/tokens.js';
 import { splitExchanges } from '../threads/thread.js';
 import { findIsolatedActor, isActor } from './actors.js';
 
-/** The place of a name in its sentence: subject, form of address, or one of a list. */
+/** The syntactic role of a name in its sentence: subject, form of address, or one of a list. */
 function describeSyntax({ tokens: name, owner: { sentence }, isAntecedent }, { words }) {
   const { tokens, action } = sentence;
   const start = tokens.indexOf(name[0]);
@@ -73,7 +73,7 @@ export function describeName(name, thread, context) {
       ...prefixFeatures('nearby', {
         ...shared,
         ...describeLabels(syntax.isIsolated ? 'addressed' : 'mentioned', first),
-        ...toFlags(
+        ...toPrefixedFlags(
           'agent',
           thread.sentences.map((other) => getAgentClass(other, lexicon)),
         ),

@@ -1,11 +1,11 @@
 import { getProbability } from '../classifier/labels.js';
+import { prefixFeatures } from '../classifier/features.js';
 import {
   describeCues,
   describeLabels,
   getAgentClass,
   getFirstWord,
-  prefixFeatures,
-  toFlags,
+  toPrefixedFlags,
 } from '../lines/sentenceFeatures.js';
 import { getMaximum } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
@@ -32,7 +32,7 @@ export function describeSpeaker(sentence, thread, addressee, { sentences, langua
     ...prefixFeatures('speaker', {
       ...describeLabels('label', sentence),
       ...describeCues('cue', sentence),
-      ...toFlags('word', listFunctionWords(sentence)),
+      ...toPrefixedFlags('word', listFunctionWords(sentence)),
       [`agent ${getAgentClass(sentence, language.lexicon)}`]: true,
       [`first ${getFirstWord(sentence)}`]: true,
       isAddressed: addressee?.speaker === sentence.speaker,
@@ -64,7 +64,7 @@ export function describeNobody(thread, passage, { language, isMonologue }) {
     bias: 1,
     ...describeLabels('label', first),
     ...describeCues('cue', first),
-    ...toFlags('word', thread.sentences.flatMap(listFunctionWords)),
+    ...toPrefixedFlags('word', thread.sentences.flatMap(listFunctionWords)),
     [`agent ${getAgentClass(first, language.lexicon)}`]: true,
     isPassive: Boolean(first.action?.isPassive),
     isUnassigned: passage.some(

@@ -13,15 +13,17 @@ import { readStatement } from './readStatement.js';
 const MIN_OPENING_PROBABILITY = 0.05;
 const MIN_STATEMENT_PROBABILITY = 0.1;
 
-/** The statements that a title can be made of. A thread without one rests on its likeliest remark. */
+/** The statements that a title can be made of. A thread without one falls back on its likeliest remark. */
 function listStatements({ remarks }, sentences, context) {
-  const stating = sentences.filter(
+  const taskSentences = sentences.filter(
     (sentence) =>
       sentence.action || getProbability(sentence, ...TASK_LABELS) >= MIN_STATEMENT_PROBABILITY,
   );
   const likeliest = findBest(remarks.slice(0, sentences.length), ({ probability }) => probability);
-  return (stating.length > 0 ? stating : [likeliest.sentence]).map((sentence) =>
-    readStatement(sentence, context),
+  return (taskSentences.length > 0 ? taskSentences : [likeliest.sentence]).map(
+    (sentence) =>
+      remarks.find((remark) => remark.sentence === sentence)?.statement ??
+      readStatement(sentence, context),
   );
 }
 

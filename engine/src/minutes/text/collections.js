@@ -31,20 +31,9 @@ export function listUnique(elements) {
 
 /** The sum of each feature's value, a number or a boolean, times its weight. */
 export function weighFeatures(features, weights) {
-  return sumBy(Object.keys(features), (name) => Number(features[name]) * (weights[name] ?? 0));
-}
-
-/** Multiplies `score` by each `[factor, isApplicable]` of `factors` that is applicable. */
-export function applyFactors(score, factors) {
-  return factors.reduce(
-    (product, [factor, isApplicable]) => (isApplicable ? product * factor : product),
-    score,
-  );
-}
-
-/** Converts each boolean of `flags` to a feature value: `scale` if true, otherwise 0. */
-export function scaleFlags(flags, scale) {
-  return Object.fromEntries(
-    Object.entries(flags).map(([name, isSet]) => [name, isSet ? scale : 0]),
-  );
+  let sum = 0;
+  for (const name in features) {
+    if (features[name]) sum += features[name] * (weights[name] ?? 0);
+  }
+  return sum;
 }

@@ -28,7 +28,7 @@ function matchesElement({ norm, lemma, pos, form, kind }, { norms, lemmas, tags 
 
 /** Indexes named patterns by their first token. readLexicon.js describes the syntax. */
 export function compilePatterns(sourcesByName) {
-  const index = TOKEN_FIELDS.map(() => new Map());
+  const index = Object.fromEntries(TOKEN_FIELDS.map((field) => [field, new Map()]));
   for (const [name, sources] of Object.entries(sourcesByName)) {
     for (const source of sources) {
       const isAnchored = source.startsWith('^ ');
@@ -38,7 +38,7 @@ export function compilePatterns(sourcesByName) {
       const elements = parts.filter((part) => part !== '<' && part !== '>').map(parseElement);
       const leading = elements.slice(0, elements.findIndex(({ isOptional }) => !isOptional) + 1);
       for (const [field, value] of leading.flatMap(({ keys }) => keys)) {
-        const patternsByValue = index[TOKEN_FIELDS.indexOf(field)];
+        const patternsByValue = index[field];
         patternsByValue.set(value, [
           ...(patternsByValue.get(value) ?? []),
           { name, isAnchored, contextLength, lookaheadLength, elements },
@@ -79,21 +79,28 @@ function matchElements(tokens, elements, elementIndex, index) {
     : end;
 }
 
+/** Appends to `matches` each of the patterns in `candidates` that matches at `start`. */
+function addMatches(matches, tokens, start, candidates) {
+  if (!candidates) return;
+  for (const { name, isAnchored, contextLength, lookaheadLength, elements } of candidates) {
+    if (isAnchored && !isClauseStart(tokens, start)) continue;
+    const end = matchElements(tokens, elements, 0, start);
+    if (end > start)
+      matches.push({ name, start: start + contextLength, end: end - lookaheadLength });
+  }
+}
+
 /** Finds all matches as `{ name, start, end }`, ordered by start and then longest first. */
 export function findMatches(tokens, patterns) {
   const matches = [];
-  tokens.forEach((token, start) => {
-    TOKEN_FIELDS.forEach((field, fieldIndex) => {
-      patterns[fieldIndex]
-        .get(token[field])
-        ?.forEach(({ name, isAnchored, contextLength, lookaheadLength, elements }) => {
-          if (isAnchored && !isClauseStart(tokens, start)) return;
-          const end = matchElements(tokens, elements, 0, start);
-          if (end > start)
-            matches.push({ name, start: start + contextLength, end: end - lookaheadLength });
-        });
-    });
-  });
+  for (let start = 0; start < tokens.length; start++) {
+    const { norm, lemma, pos, form, kind } = tokens[start];
+    addMatches(matches, tokens, start, patterns.norm.get(norm));
+    addMatches(matches, tokens, start, patterns.lemma.get(lemma));
+    addMatches(matches, tokens, start, patterns.pos.get(pos));
+    addMatches(matches, tokens, start, patterns.form.get(form));
+    addMatches(matches, tokens, start, patterns.kind.get(kind));
+  }
   return matches.sort((first, second) => first.start - second.start || second.end - first.end);
 }
 

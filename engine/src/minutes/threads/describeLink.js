@@ -1,12 +1,12 @@
 import { mapValues } from '@chalkline/domain/collections';
 import { getProbability, TASK_LABELS } from '../classifier/labels.js';
+import { prefixFeatures } from '../classifier/features.js';
 import { toLogOdds } from '../lines/confidence.js';
 import {
   describeCues,
   describeLabels,
   getBucket,
   getFirstWord,
-  prefixFeatures,
 } from '../lines/sentenceFeatures.js';
 import { describeAgreement } from './describeAgreement.js';
 import { describeSequence } from './describeSequence.js';

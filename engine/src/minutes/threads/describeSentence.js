@@ -1,4 +1,5 @@
 import { getProbability, TASK_LABELS } from '../classifier/labels.js';
+import { prefixFeatures } from '../classifier/features.js';
 import { isTaskVerb } from '../compose/selectAction.js';
 import { toLogOdds } from '../lines/confidence.js';
 import {
@@ -10,7 +11,6 @@ import {
   getWordClass,
   listFollowing,
   listPreceding,
-  prefixFeatures,
 } from '../lines/sentenceFeatures.js';
 import { isActor } from '../owners/actors.js';
 import { getMaximum, sumBy } from '../text/collections.js';
@@ -22,6 +22,7 @@ const OWNERSHIP_CUES = ['selfAssignment', 'partyAssignment', 'roleAssignment', '
 const MIN_ITEM_PROBABILITY = 0.03;
 const CONTEXT_WINDOW = 3;
 const EDGE_LENGTH = 6;
+const MAX_SHORT_MEETING_LENGTH = 24;
 
 /** Whether a sentence could be part of the talk about an open item. Most are not. */
 export function isCandidate(sentence) {
@@ -70,7 +71,7 @@ export function describeSentence(sentence, context) {
   const { index, dueDate, tokens } = sentence;
   const before = listPreceding(sentence, CONTEXT_WINDOW, sentences);
   const after = listFollowing(sentence, CONTEXT_WINDOW, sentences);
-  const hasEdges = sentences.length > 4 * EDGE_LENGTH;
+  const hasOpeningAndClosing = sentences.length > MAX_SHORT_MEETING_LENGTH;
   return {
     bias: 1,
     itemLogOdds: toLogOdds(getProbability(sentence, ...ITEM_LABELS)),
@@ -96,8 +97,8 @@ export function describeSentence(sentence, context) {
     precedesAcceptance: getMaximum(after, (other) => getProbability(other, 'accept')),
     smallTalk:
       sumBy([...before, ...after], (other) => getProbability(other, 'chat')) / CONTEXT_WINDOW,
-    isInOpening: hasEdges && index < EDGE_LENGTH,
-    isInClosing: hasEdges && index >= sentences.length - EDGE_LENGTH,
+    isInOpening: hasOpeningAndClosing && index < EDGE_LENGTH,
+    isInClosing: hasOpeningAndClosing && index >= sentences.length - EDGE_LENGTH,
     isMonologue,
     ...describeSpontaneity([sentence], context),
   };

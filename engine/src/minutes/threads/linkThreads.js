@@ -1,6 +1,6 @@
 import { hasLikelyLabel } from '../classifier/labels.js';
+import { prefixFeatures } from '../classifier/features.js';
 import { addProbabilities } from '../lines/rankChoices.js';
-import { prefixFeatures } from '../lines/sentenceFeatures.js';
 import { findBest } from '../text/collections.js';
 import { findItemMentions } from '../updates/findItemMentions.js';
 import { describeLink, describeUnlinked } from './describeLink.js';

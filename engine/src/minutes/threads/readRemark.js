@@ -15,12 +15,13 @@ const CLOSING_LENGTH = 12;
 const CHANGE_CUES = ['correction', 'supersededDate', 'interruption', 'absence'];
 const CHANGE_CUE_EVIDENCE = 0.6;
 
-/** A sentence with all that linking asks of it. `probability` is that it is about an open item. */
+/** A sentence with the properties that linking needs. `probability` is that it is about an open item. */
 export function readRemark(sentence, probability, context) {
   const { sentences, language } = context;
   // Resolving an object is slow, and decides nothing about an unlikely remark.
-  const { action } =
-    probability >= MIN_RESOLVED_PROBABILITY ? readStatement(sentence, context) : sentence;
+  const statement =
+    probability >= MIN_RESOLVED_PROBABILITY ? readStatement(sentence, context) : undefined;
+  const { action } = statement ?? sentence;
   const verb = sentence.action?.verb;
   // "That drawing. I said Monday." leads up to "Make it Friday."
   const leadIn = listPreceding(sentence, LEAD_IN_LENGTH, sentences).filter(
@@ -28,6 +29,7 @@ export function readRemark(sentence, probability, context) {
   );
   return {
     sentence,
+    statement,
     action,
     leadIn,
     probability,

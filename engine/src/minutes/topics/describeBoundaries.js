@@ -1,13 +1,15 @@
 import { getProbability } from '../classifier/labels.js';
+import { prefixFeatures } from '../classifier/features.js';
 import { toLogOdds } from '../lines/confidence.js';
 import { isNoun, isWord } from '../text/tokens.js';
 import { describeCohesion } from './describeCohesion.js';
-import { describeLabels, describeSentence, prefixFeatures } from './describeSentence.js';
+import { describeMeanLabels, describeSentence } from './describeSentence.js';
 import { measureSimilarity, weighKeys } from './subjects.js';
 
 const NEAR_LENGTH = 4;
 const WINDOW_LENGTH = 8;
 const LEAD_WORD_COUNT = 6;
+const LOG_ODDS_SCALE = 0.25;
 
 function describeWords({ tokens }, { language }) {
   const words = tokens.filter(isWord).slice(0, LEAD_WORD_COUNT);
@@ -70,7 +72,7 @@ export function describeBoundaries(lines, context) {
     return Object.assign(
       {
         bias: 1,
-        topicLogOdds: toLogOdds(topicProbability) / 4,
+        topicLogOdds: LOG_ODDS_SCALE * toLogOdds(topicProbability),
         isMonologue,
         monologueTopicProbability: isMonologue && topicProbability,
         isNearEnd: after.length < WINDOW_LENGTH,
@@ -78,8 +80,8 @@ export function describeBoundaries(lines, context) {
       prefixFeatures('own', descriptions[index]),
       prefixFeatures('previous', descriptions[index - 1]),
       prefixFeatures('next', descriptions[index + 1]),
-      prefixFeatures('earlier', describeLabels(before.slice(-NEAR_LENGTH))),
-      prefixFeatures('later', describeLabels(after.slice(1, 1 + NEAR_LENGTH))),
+      prefixFeatures('earlier', describeMeanLabels(before.slice(-NEAR_LENGTH))),
+      prefixFeatures('later', describeMeanLabels(after.slice(1, 1 + NEAR_LENGTH))),
       describeWords(sentence, context),
       describeSpeakers(before, after),
       cohesion[index],

@@ -18,7 +18,11 @@ const sumRange = (values, start, end) => sumBy(values.slice(Math.max(0, start), 
 
 /** A chain is the repetitions of one key. Few cross a topic's start, and many begin there. */
 function describeChains(name, keyLists, sentences) {
-  const [crossing, starting, ending, continuing] = [0, 0, 0, 0].map(() => sentences.map(() => 0));
+  const createCounts = () => sentences.map(() => 0);
+  const crossing = createCounts();
+  const starting = createCounts();
+  const ending = createCounts();
+  const continuing = createCounts();
   keyLists.forEach((keys, index) => {
     const weight = 1 - getProbability(sentences[index], 'chat') / 2;
     for (const key of keys) {

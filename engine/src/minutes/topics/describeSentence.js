@@ -5,15 +5,8 @@ import { listVocabularyCues } from './vocabulary.js';
 
 const MIN_LABEL_PROBABILITY = 0.05;
 
-/** Puts `prefix` before each feature's name, so that a model weighs it apart in that role. */
-export function prefixFeatures(prefix, features) {
-  const prefixed = {};
-  for (const name in features) if (features[name]) prefixed[`${prefix} ${name}`] = features[name];
-  return prefixed;
-}
-
 /** The mean probability of each dialogue act in `sentences`. */
-export function describeLabels(sentences) {
+export function describeMeanLabels(sentences) {
   const features = {};
   for (const { probabilities } of sentences) {
     for (const label of LABELS.filter((name) => probabilities[name] >= MIN_LABEL_PROBABILITY))
@@ -22,7 +15,7 @@ export function describeLabels(sentences) {
   return features;
 }
 
-export function describeCues(sentences, context) {
+export function describeTopicCues(sentences, context) {
   const cues = sentences.flatMap(({ cues, tokens }) => [
     ...cues,
     ...listVocabularyCues(tokens, context),
@@ -36,8 +29,8 @@ export function describeSentence(sentence, context) {
   const previous = context.sentences[index - 1];
   const startsTurn = previous?.speaker !== speaker;
   return {
-    ...describeLabels([sentence]),
-    ...describeCues([sentence], context),
+    ...describeMeanLabels([sentence]),
+    ...describeTopicCues([sentence], context),
     opensTopic: sentence.opensTopic,
     opensSubtopic: sentence.opensSubtopic,
     startsTurn,

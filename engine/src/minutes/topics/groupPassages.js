@@ -1,10 +1,12 @@
+import { prefixFeatures } from '../classifier/features.js';
 import { findBest, weighFeatures } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { getCoverage } from '../text/terms.js';
 import { isExplicitStart, isPlainAnnouncement } from './announcements.js';
-import { describeLabels, prefixFeatures } from './describeSentence.js';
+import { describeMeanLabels } from './describeSentence.js';
 import { countContentSentences } from './markTopicOpenings.js';
 import { getTypicalLength } from './splitPassages.js';
+import { START_SCORE_SCALE } from './smallTalk.js';
 import { createProfile, measureSimilarity } from './subjects.js';
 import { isReview, selectLines } from './topicLines.js';
 import { hasVocabularyCue } from './vocabulary.js';
@@ -12,8 +14,20 @@ import { hasVocabularyCue } from './vocabulary.js';
 const OPENING_LENGTH = 3;
 const MIN_CONTENT_COUNT = 5;
 const MIN_CONTENT_SHARE = 0.2;
-// Cosines are small, and the penalty on large weights would otherwise mute them.
+// Cosines are small, and L2 regularisation would otherwise shrink their effect.
 const SIMILARITY_SCALE = 3;
+
+const profilesByGroup = new WeakMap();
+
+/** Each passage is compared with every group, so a group's profile is cached until the group grows. */
+function getGroupProfile(group, context) {
+  if (profilesByGroup.get(group)?.sentenceCount !== group.length)
+    profilesByGroup.set(group, {
+      sentenceCount: group.length,
+      profile: createProfile(group, context),
+    });
+  return profilesByGroup.get(group).profile;
+}
 
 function hasReturnCue(sentence, context) {
   return (
@@ -34,25 +48,26 @@ export function listGroupChoices(passage, groups, startScores, context) {
   const measureLength = (count) => Math.log((1 + count) / getTypicalLength(context));
   const passageFeatures = {
     bias: 1,
-    startScore: startScores[index] / 2,
+    startScore: START_SCORE_SCALE * startScores[index],
     contentLength: measureLength(countContentSentences(passage)),
     isLast: passage.at(-1) === context.sentences.at(-1),
     spontaneity: context.spontaneity,
-    ...describeLabels(opening),
+    ...describeMeanLabels(opening),
     hasReturnCue: opening.some((sentence) => hasReturnCue(sentence, context)),
   };
   const choices = groups.flatMap((group) => {
-    const groupProfile = createProfile(group, context);
+    const groupProfile = getGroupProfile(group, context);
+    const similarity = SIMILARITY_SCALE * measureSimilarity(profile, groupProfile);
+    const relation = group.at(-1).index === index - 1 ? 'continues' : 'returns';
+    if (relation === 'returns' && similarity === 0) return [];
     const overlap = {
-      similarity: SIMILARITY_SCALE * measureSimilarity(profile, groupProfile),
+      similarity,
       openingSimilarity: SIMILARITY_SCALE * measureSimilarity(openingProfile, groupProfile),
       announcementSimilarity:
         SIMILARITY_SCALE *
         measureSimilarity(openingProfile, createProfile(group.slice(0, OPENING_LENGTH), context)),
       openingCoverage: getCoverage(openingTerms, [...groupProfile.keys()]),
     };
-    const relation = group.at(-1).index === index - 1 ? 'continues' : 'returns';
-    if (relation === 'returns' && overlap.similarity === 0) return [];
     const features = { ...passageFeatures, ...overlap, groupLength: measureLength(group.length) };
     return { group, features: { ...overlap, ...prefixFeatures(relation, features) } };
   });

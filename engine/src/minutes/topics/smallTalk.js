@@ -1,7 +1,8 @@
 import { getProbability, hasLikelyLabel } from '../classifier/labels.js';
+import { prefixFeatures } from '../classifier/features.js';
 import { findBest, sumBy, weighFeatures } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
-import { describeLabels, describeSentence, prefixFeatures } from './describeSentence.js';
+import { describeMeanLabels, describeSentence } from './describeSentence.js';
 import { countContentSentences } from './markTopicOpenings.js';
 import { selectLines } from './topicLines.js';
 
@@ -13,6 +14,9 @@ const MAX_PREAMBLE_LENGTH = 40;
 const MAX_PREAMBLE_SHARE = 0.15;
 const MIN_PREAMBLE_CONTENT_LIMIT = 0.5;
 const LOOKAHEAD = 4;
+
+/** Scales the log-odds of a topic start to the range of the other features. */
+export const START_SCORE_SCALE = 0.5;
 
 const isAboutWorks = ({ siteNounCount }) => siteNounCount > 0;
 
@@ -33,14 +37,14 @@ export function listFirstStarts(sentences, startScores, lines, context) {
     if (skipsBusiness) return [];
     const following = sentences.slice(position + 1, position + 1 + LOOKAHEAD);
     const features = {
-      startScore: startScores[sentence.index] / 2,
+      startScore: START_SCORE_SCALE * startScores[sentence.index],
       skipsNothing: position === 0,
       skippedContentCount: countContentSentences(skipped),
       skippedWorksCount: countContentSentences(skipped.filter(isAboutWorks)),
       skippedAnnouncementCount: sumBy(skipped, (other) => getProbability(other, 'topic')),
       skippedLineCount: skippedLines.length,
       ...prefixFeatures('own', describeSentence(sentence, context)),
-      ...prefixFeatures('later', describeLabels(following)),
+      ...prefixFeatures('later', describeMeanLabels(following)),
     };
     return { index: sentence.index, features };
   });

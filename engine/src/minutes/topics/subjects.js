@@ -3,12 +3,17 @@ import { isNoun } from '../text/tokens.js';
 import { getVocabulary } from './vocabulary.js';
 
 const MIN_COMPOUND_PART_LENGTH = 4;
+const MIN_REMAINDER_LENGTH = 3;
 
 const subjectsBySentence = new WeakMap();
 
 /** The subject of the longest known first or last part of a compound. */
 function findCompoundSubject(stem, subjectsByKeyword) {
-  for (let length = stem.length - 3; length >= MIN_COMPOUND_PART_LENGTH; length--) {
+  for (
+    let length = stem.length - MIN_REMAINDER_LENGTH;
+    length >= MIN_COMPOUND_PART_LENGTH;
+    length--
+  ) {
     const subject =
       subjectsByKeyword.get(stem.slice(0, length)) ?? subjectsByKeyword.get(stem.slice(-length));
     if (subject) return subject;

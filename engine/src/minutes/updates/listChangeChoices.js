@@ -1,6 +1,7 @@
 import { getProbability, LIKELY_PROBABILITY } from '../classifier/labels.js';
+import { prefixFeatures } from '../classifier/features.js';
 import { toLogOdds } from '../lines/confidence.js';
-import { listFollowing, prefixFeatures } from '../lines/sentenceFeatures.js';
+import { listFollowing } from '../lines/sentenceFeatures.js';
 import { getMaximum, listUnique } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { splitExchanges } from '../threads/thread.js';

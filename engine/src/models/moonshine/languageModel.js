@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
-import { sumBy } from '../../diarization/vectors.js';
+import { sumBy } from '../../minutes/text/collections.js';
 import { listTokenPrefixes } from './tokens.js';
 
 // Rarer entries of the subtitle list are mostly names and misspellings.

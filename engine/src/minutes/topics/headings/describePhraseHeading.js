@@ -1,10 +1,11 @@
 import { getProbability } from '../../classifier/labels.js';
+import { prefixFeatures } from '../../classifier/features.js';
 import { isLabel } from '../../sentences/findNounPhrases.js';
 import { getMaximum, listUnique, sumBy } from '../../text/collections.js';
 import { hasCue } from '../../text/patterns.js';
 import { getTerms, includesTerm } from '../../text/terms.js';
 import { isNoun, isVerb } from '../../text/tokens.js';
-import { describeLabels, prefixFeatures } from '../describeSentence.js';
+import { describeMeanLabels } from '../describeSentence.js';
 import { getRelevance, listSubjects } from '../subjects.js';
 import { hasVocabularyCue, isAgendaNoun } from '../vocabulary.js';
 import { endsClause, standsAlone } from './listMentions.js';
@@ -44,7 +45,7 @@ function describeFirstMention(mention, sentences, context) {
   const phraseRank =
     sumBy(sentences.slice(0, position), (other) => other.phrases.length) + phrases.indexOf(phrase);
   return {
-    ...describeLabels([sentence]),
+    ...describeMeanLabels([sentence]),
     isInOpening: position === 0,
     isFirstPhrase: phraseRank === 0,
     phraseRank: Math.log1p(phraseRank),

@@ -1,5 +1,6 @@
+import { prefixFeatures } from '../../classifier/features.js';
 import { sumBy } from '../../text/collections.js';
-import { describeCues, describeLabels, prefixFeatures } from '../describeSentence.js';
+import { describeTopicCues, describeMeanLabels } from '../describeSentence.js';
 import { getSubjects, weighSubjects } from '../subjects.js';
 import { getVocabulary } from '../vocabulary.js';
 import { listPhraseHeadings } from './listPhraseHeadings.js';
@@ -52,8 +53,8 @@ function listStandardHeadings({ sentences, lines }, context) {
     updateShare: countLines('update') / (1 + lines.length),
     taskCount: Math.log1p(countLines('openItem')),
     subtopicCount: Math.log1p(sentences.filter(({ opensSubtopic }) => opensSubtopic).length),
-    ...describeLabels(sentences),
-    ...describeCues(
+    ...describeMeanLabels(sentences),
+    ...describeTopicCues(
       context.sentences.slice(Math.max(0, index - 1), index + OPENING_LENGTH),
       context,
     ),

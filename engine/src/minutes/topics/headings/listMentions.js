@@ -58,7 +58,7 @@ function listForms(phrase, sentence, context) {
 }
 
 /** People make a heading only as a group that the works affect: "Residents", and not "Ceiling guys". */
-function namesMatter(tokens, context) {
+function namesTopic(tokens, context) {
   const head = tokens.findLast((token) => isNoun(token) && !isLabel(token));
   if (!head || head.kind || tokens.some(({ party }) => party)) return false;
   if (getVocabulary(context).words.emptyNoun.has(head.lemma)) return false;
@@ -78,7 +78,7 @@ export function listMentions(sentence, context) {
     .flatMap((phrase) =>
       listForms(phrase, sentence, context).map(([form, tokens]) => ({ form, tokens, phrase })),
     )
-    .filter(({ tokens }) => namesMatter(tokens, context))
+    .filter(({ tokens }) => namesTopic(tokens, context))
     .map((mention) => ({ ...mention, sentence, text: formatHeading(mention.tokens, context) }))
     .filter(({ text }) => hasHeadingLength(text));
 }

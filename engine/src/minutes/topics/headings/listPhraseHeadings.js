@@ -32,9 +32,9 @@ function assessEvidence(mentions, { sentences }, context) {
   const isSpecific = isAgendaWord || tokens.length > 1 || text.length > MAX_EVERYDAY_WORD_LENGTH;
   const isGeneric = nouns.every((noun) => noun.isGenericNoun || noun.isPlaceNoun);
   // A nickname or an exclamation is never part of a clause.
-  const isCall = !isFamiliar && text !== text.toUpperCase() && mentions.every(standsAlone);
+  const isVocative = !isFamiliar && text !== text.toUpperCase() && mentions.every(standsAlone);
   const isTakenUp = isRepeated || sentence.opensTopic;
-  const isCredible = isSpecific ? isFamiliar || isTakenUp : isTakenUp && !isGeneric && !isCall;
+  const isCredible = isSpecific ? isFamiliar || isTakenUp : isTakenUp && !isGeneric && !isVocative;
   return { isFamiliar, isRepeated, isSpecific, isTakenUp, isCredible };
 }
 

@@ -3,8 +3,8 @@ import { countSharedTerms } from '../../text/terms.js';
 import { getVocabulary } from '../vocabulary.js';
 import { joinHeadings, listHeadingTerms } from './headingText.js';
 
-// In log-odds: a rival is at least about a quarter as likely as the best heading.
-const MAX_RIVAL_GAP = 1.3;
+// In log-odds: an alternative is at least about a quarter as likely as the best heading.
+const MAX_SCORE_GAP = 1.3;
 const MIN_TRADE_SHARE = 0.45;
 
 /** Whether `other` is the prevailing trade of a thing that was only mentioned in passing. */
@@ -40,13 +40,13 @@ function isComplement(heading, other, context) {
 }
 
 /** "Roof and scaffolding", "East wing: screed", or undefined if `heading` needs no addition. */
-function extendHeading(heading, rivals, headings, context) {
+function extendHeading(heading, alternatives, headings, context) {
   const trade = headings.find(
     ({ share, text }) => share >= MIN_TRADE_SHARE && !heading.subjects?.includes(text),
   );
   if (heading.isPlace && trade && context.meeting.type !== 'acceptance')
     return joinHeadings(heading, ': ', trade, context);
-  const complement = rivals.find((other) => isComplement(heading, other, context));
+  const complement = alternatives.find((other) => isComplement(heading, other, context));
   const conjunction = getVocabulary(context).maps.wording.get('conjunction');
   return complement && joinHeadings(heading, ` ${conjunction} `, complement, context);
 }
@@ -55,10 +55,13 @@ function extendHeading(heading, rivals, headings, context) {
 export function selectHeading(headings, context) {
   const getScore = ({ features }) => weighFeatures(features, context.weights.headings);
   const [best, ...others] = sortByDescending(headings, getScore);
-  const rivals = others.filter((other) => getScore(best) - getScore(other) < MAX_RIVAL_GAP);
+  const alternatives = others.filter((other) => getScore(best) - getScore(other) < MAX_SCORE_GAP);
   const first =
     others.find((other) => isGeneralization(best, other)) ??
-    rivals.find((other) => isRefinement(best, other)) ??
+    alternatives.find((other) => isRefinement(best, other)) ??
     best;
-  return { kind: first.kind, text: extendHeading(first, rivals, headings, context) ?? first.text };
+  return {
+    kind: first.kind,
+    text: extendHeading(first, alternatives, headings, context) ?? first.text,
+  };
 }

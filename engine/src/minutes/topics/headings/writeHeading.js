@@ -15,9 +15,9 @@ export function writeHeading(sentences, lines, context) {
   if (isReview(sentences, lines)) return createStandard('previousItems');
   const headings = listHeadings(sentences, lines, context);
   // Where no phrase or subject is credible, a familiar noun says more than a standard heading.
-  const hasCredibleMatter = headings.some(({ isCredible, subjects }) => isCredible && subjects);
+  const hasCredibleSubject = headings.some(({ isCredible, subjects }) => isCredible && subjects);
   const choices = headings.filter(
-    ({ isCredible, isFamiliar }) => isCredible || (isFamiliar && !hasCredibleMatter),
+    ({ isCredible, isFamiliar }) => isCredible || (isFamiliar && !hasCredibleSubject),
   );
   return choices.length > 0 ? selectHeading(choices, context) : createStandard('general');
 }
