@@ -3,6 +3,7 @@ import { hasCue } from './text/patterns.js';
 /** A meeting whose `spontaneity` exceeds this counts as spontaneous speech. */
 export const SPONTANEITY_THRESHOLD = 0.5;
 
+const MAX_NOTE_SENTENCE_COUNT = 15;
 const MIN_SITE_SHARE = 0.33;
 const MIN_SPONTANEITY_SHARE = 0.06;
 const MAX_SPONTANEITY_SHARE = 0.2;
@@ -48,6 +49,7 @@ export function describeMeeting(sentences) {
     isAboutSite: isSiteMeeting,
     spontaneity: measureSpontaneity(sentences) * (isSiteMeeting ? SITE_SPONTANEITY_FACTOR : 1),
     sentenceCountsByTerm: countSentencesByTerm(sentences),
+    isShortNote: sentences.length <= MAX_NOTE_SENTENCE_COUNT,
     isMonologue: sentences.every(({ turnIndex }) => turnIndex === 0),
   };
 }

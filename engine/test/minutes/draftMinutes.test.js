@@ -136,3 +136,14 @@ test('a marked moment yields a suggestion even where nothing was understood', as
   });
   expect(suggestions).toMatchObject([{ text: 'Marked moment', segmentIndexes: [0] }]);
 });
+
+test.each([
+  ['en', 'The scaffold tags need renewing.', 'scaffold tags'],
+  ['de', 'Wenn der Plan kommt, prüfe ich, ob die Maße stimmen.', 'ob die Maße stimmen'],
+])(
+  'in %s, the only task of a short note is at least suggested',
+  async (language, text, expected) => {
+    const { openItems, suggestions } = await draftDialogue([`A: ${text}`], { language });
+    expect(openItems[0]?.title ?? suggestions[0]?.text).toContain(expected);
+  },
+);

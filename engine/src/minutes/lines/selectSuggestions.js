@@ -92,6 +92,8 @@ function removeRepeatedLines(candidates, draftLines) {
 export function selectSuggestions(lines, context) {
   const draftLines = lines.filter(isConfident);
   const draftLineCount = draftLines.filter(({ kind }) => kind !== 'update').length;
+  // A short note would otherwise lose the one thing that it was recorded for.
+  const maxCount = context.isShortNote ? Math.max(1, draftLineCount) : draftLineCount;
   const covered = new Set(draftLines.flatMap((line) => [line.statement, line.action?.source]));
   const uncertain = lines.filter(
     (line) =>
@@ -103,7 +105,7 @@ export function selectSuggestions(lines, context) {
   const suggestions = removeRepeatedLines(
     sortByDescending(uncertain, ({ confidence }) => confidence),
     draftLines,
-  ).slice(0, draftLineCount);
+  ).slice(0, maxCount);
   for (const offsetSec of context.meeting.markerOffsetsSec ?? []) {
     const line = findMarkedLine(offsetSec, [...lines, ...suggestions], context);
     if (line && !isConfident(line)) suggestions.push(line);

@@ -7,7 +7,6 @@ import { hasCue } from '../text/patterns.js';
 import { describeSpontaneity } from '../threads/describeSpontaneity.js';
 
 const CONTEXT_WINDOW = 3;
-const MAX_NOTE_LENGTH = 15;
 
 function describeDialogue({ sentences: exchange }, { remarks, probability }, { sentences }) {
   const [first] = exchange;
@@ -63,7 +62,7 @@ export function describeTask(task, thread, context) {
     hasLedAction: Boolean(action?.isLed),
     hasTaskVerb,
     isSpelledOut,
-    isShortNote: isSpelledOut && context.sentences.length <= MAX_NOTE_LENGTH,
+    isShortNote: isSpelledOut && context.isShortNote,
     hasOtherVerb: !hasTaskVerb && task.verbTerms.length > 0,
     hasNoNoun: task.terms.length + task.subjectTerms.length === 0,
     followsDefect: cited.some((sentence) => hasCue(sentence, 'defect')),
