@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { parseTranscript } from '../../src/minutes/analyzeTranscript.js';
 import { writeStatement } from '../../src/minutes/compose/writeStatement.js';
 import { listSpans } from '../../src/minutes/reports/wording/listSpans.js';
-import { toReportStyle } from '../../src/minutes/reports/wording/toReportStyle.js';
+import { applyReportStyle } from '../../src/minutes/reports/wording/applyReportStyle.js';
 import { ATTENDEES, createTranscript, HELD_AT } from './draftDialogue.js';
 import { draftReport } from './draftReport.js';
 
@@ -11,8 +11,8 @@ async function listWordings(language, text) {
   const meeting = { language, heldAt: HELD_AT, attendees: ATTENDEES };
   const context = await parseTranscript(createTranscript([`C: ${text}`]), meeting);
   const { lexicon } = context.language;
-  return listSpans(toReportStyle(context.sentences[0].tokens, lexicon), lexicon).map(({ tokens }) =>
-    writeStatement(tokens, 'C', context),
+  return listSpans(applyReportStyle(context.sentences[0].tokens, lexicon), lexicon).map(
+    ({ tokens }) => writeStatement(tokens, 'C', context),
   );
 }
 

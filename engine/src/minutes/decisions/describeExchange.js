@@ -37,7 +37,7 @@ function describeRecurrence(statement, before, after) {
 }
 
 /** Without a reply, a statement counts only if it rules rather than suggests. */
-function describeUnanswered(statement) {
+function describeUnansweredStatement(statement) {
   return {
     bias: 1,
     decision: toMagnitude(getProbability(statement, 'decide')),
@@ -69,6 +69,6 @@ export function describeExchange({ statement, link }, { sentences, isMonologue, 
     outcome: describePassage(listFollowing(link?.reply ?? statement, OUTCOME_WINDOW, sentences)),
     ...(link
       ? { link: link.features, reply: describeSentence(link.reply, sentences) }
-      : { unanswered: describeUnanswered(statement) }),
+      : { unanswered: describeUnansweredStatement(statement) }),
   });
 }

@@ -13,7 +13,7 @@ import { scoreExchanges } from './scoreExchanges.js';
 
 // Wording takes time, and is skipped where even a perfect line would hardly be a suggestion.
 const MIN_CONFIDENCE = 0.2;
-const MAX_WORDED_COUNT = 3;
+const MAX_COMPOSED_EXCHANGE_COUNT = 3;
 const MIN_CITED_ASSENT = 0.3;
 
 function isAssent(reply, statement) {
@@ -45,7 +45,7 @@ function takesAssent(likelier, { statement, link }) {
 }
 
 /** After "fifty" was proposed and "sixty" decided, the proposal must not word the line. */
-function removeAmended(exchanges) {
+function removeAmendedExchanges(exchanges) {
   const rulings = exchanges
     .map(({ statement }) => statement)
     .filter((statement) => hasLikelyLabel(statement, 'decide'));
@@ -70,7 +70,7 @@ export function findDecisions(usedSentences, context) {
     ({ statement }) => !usedSentences.has(statement) && !modifiesPrevious(statement, context),
   );
   return groupExchanges(candidates, context).flatMap((group, index, groups) => {
-    const exchanges = removeAmended(group).slice(0, MAX_WORDED_COUNT);
+    const exchanges = removeAmendedExchanges(group).slice(0, MAX_COMPOSED_EXCHANGE_COUNT);
     const [head] = exchanges;
     if (groups.slice(0, index).some(([likelier]) => takesAssent(likelier, head))) return [];
     const line =

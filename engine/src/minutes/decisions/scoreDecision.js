@@ -19,7 +19,7 @@ export function estimateConfidence({ statement, confidence }, quality, context) 
 }
 
 /** Whether a line is a statement that names what it is about. */
-function standsAlone({ gaps, subjectTerms }, { spontaneity }) {
+function isStandalone({ gaps, subjectTerms }, { spontaneity }) {
   const lacksSubject = subjectTerms.length === 0 && (gaps.hasNoNoun || gaps.hasPronoun);
   // In rambling talk, a "we" that the grammar could not remove marks a broken sentence.
   const isBroken = spontaneity > SPONTANEITY_THRESHOLD && (gaps.hasPerson || gaps.isDisfluent);
@@ -42,7 +42,7 @@ export function scoreDecision(exchange, line, context) {
     context,
   );
   const isSendable =
-    standsAlone(line, context) &&
+    isStandalone(line, context) &&
     !leavesChoiceOpen(line, context) &&
     !isContested(line.statement, context);
   return isSendable ? confidence : Math.min(confidence, MAX_SUGGESTION_CONFIDENCE);

@@ -58,7 +58,7 @@ export function describeSpeaker(sentence, thread, addressee, { sentences, langua
 }
 
 /** The features of the choice that nobody has taken the thread's task. */
-export function describeNobody(thread, passage, { language, isMonologue }) {
+export function describeUnassignedTask(thread, passage, { language, isMonologue }) {
   const [first] = thread.sentences;
   return prefixFeatures('nobody', {
     bias: 1,

@@ -8,7 +8,7 @@ import { isCapitalized, isVerb } from '../text/tokens.js';
 import { splitExchanges } from '../threads/thread.js';
 import { findIsolatedActor, isActor, resolveActor } from './actors.js';
 import { describeName } from './describeName.js';
-import { describeNobody, describeSpeaker } from './describeSpeaker.js';
+import { describeUnassignedTask, describeSpeaker } from './describeSpeaker.js';
 import { listNames } from './listNames.js';
 
 const LOOKBACK = 4;
@@ -76,7 +76,7 @@ export function listOwnerChoices(thread, context) {
       ),
     }));
   return [
-    { features: describeNobody(thread, passage, context) },
+    { features: describeUnassignedTask(thread, passage, context) },
     ...listSpeakerChoices(thread, passage, context),
     ...nameChoices,
   ];

@@ -52,7 +52,7 @@ export function describeLink(remark, thread, context) {
 }
 
 /** The features of the choices that `remark` opens a thread, or is about no open item. */
-export function describeUnlinked({ sentence, probability, verb, parties, ...remark }) {
+export function describeUnlinkedRemark({ sentence, probability, verb, parties, ...remark }) {
   return {
     bias: 1,
     remarkLogOdds: toLogOdds(probability),

@@ -3,7 +3,7 @@ import { prefixFeatures } from '../classifier/features.js';
 import { addProbabilities } from '../lines/rankChoices.js';
 import { findBest } from '../text/collections.js';
 import { findItemMentions } from '../updates/findItemMentions.js';
-import { describeLink, describeUnlinked } from './describeLink.js';
+import { describeLink, describeUnlinkedRemark } from './describeLink.js';
 import { findQuotedThread, findRedatedThread } from './findQuotedThread.js';
 import { findRemark, readRemark } from './readRemark.js';
 import { listReachableThreads, namesDate } from './resumption.js';
@@ -12,7 +12,7 @@ import { addRemark, createThread } from './thread.js';
 const MIN_OPENING_PROBABILITY = 0.06;
 
 function listChoices(remark, threads, context) {
-  const features = describeUnlinked(remark);
+  const features = describeUnlinkedRemark(remark);
   const choices = [
     { isOpening: true, features: prefixFeatures('opening', features) },
     { isOpening: false, features: prefixFeatures('unrelated', features) },
@@ -51,14 +51,14 @@ function linkRemark(remark, threads, selectLink, context) {
     threads.push(createThread(linkedRemark, {}, context));
 }
 
-const selectLikeliest = (choices) => findBest(choices, ({ probability }) => probability);
+const selectLikeliestLink = (choices) => findBest(choices, ({ probability }) => probability);
 
 /**
  * Groups the sentences about each open item into a thread: request, acceptance, date, correction and
  * recap. The mention of an earlier `item` and a spoken `command` each open one. Training passes a
  * `selectLink(choices, sentence)` that follows the labels.
  */
-export function linkThreads({ commands, nextMeeting }, context, selectLink = selectLikeliest) {
+export function linkThreads({ commands, nextMeeting }, context, selectLink = selectLikeliestLink) {
   const mentions = findItemMentions(context);
   const threads = [];
   for (const sentence of context.sentences) {

@@ -23,12 +23,12 @@ function findCompoundSubject(stem, subjectsByKeyword) {
 
 /** The trades and building elements that `tokens` mention, once for each mention. */
 export function listSubjects(tokens, context) {
-  const { siteSubjects, generalSubjects, hasCompounds, toKey } = getVocabulary(context);
+  const { siteSubjects, generalSubjects, hasCompounds, getTermKey } = getVocabulary(context);
   const subjectsByKeyword = context.isAboutSite ? siteSubjects : generalSubjects;
   return tokens.flatMap((token, index) => {
     if (token.party) return [];
     if (hasCompounds) {
-      const stem = toKey(token.norm);
+      const stem = getTermKey(token.norm);
       return (
         (isNoun(token) &&
           (subjectsByKeyword.get(stem) ?? findCompoundSubject(stem, subjectsByKeyword))) ||

@@ -10,17 +10,17 @@ function readVocabulary(languageCode, { stemWord }) {
   const isGerman = languageCode === 'de';
   // English stems would confuse "flooring" with "floor", and "planning" with "plan".
   // German ones keep "-ung", which tells "Gründung" from "Grund".
-  const toKey = (word) =>
+  const getTermKey = (word) =>
     isGerman ? stemWord(word.replace(/ung(?:en)?$/, 'ungs')) : word.replace('_', ' ');
   const listEntries = (keywordsBySubject) =>
     [...keywordsBySubject].flatMap(([subject, keywords]) =>
-      keywords.split(' ').map((keyword) => [toKey(keyword), subject]),
+      keywords.split(' ').map((keyword) => [getTermKey(keyword), subject]),
     );
   const generalEntries = listEntries(lexicon.maps.generalSubject);
   return {
     ...lexicon,
-    toKey,
-    agendaNounKeys: new Set([...lexicon.words.agendaNoun].map(toKey)),
+    getTermKey,
+    agendaNounKeys: new Set([...lexicon.words.agendaNoun].map(getTermKey)),
     generalSubjects: new Map(generalEntries),
     siteSubjects: new Map([...generalEntries, ...listEntries(lexicon.maps.siteSubject)]),
     hasCompounds: isGerman,
@@ -36,8 +36,8 @@ export function getVocabulary({ meeting, language }) {
 }
 
 export function isAgendaNoun({ lemma, norm }, context) {
-  const { agendaNounKeys, hasCompounds, toKey } = getVocabulary(context);
-  const keys = hasCompounds ? listCompoundHeads(toKey(norm)) : [lemma, norm];
+  const { agendaNounKeys, hasCompounds, getTermKey } = getVocabulary(context);
+  const keys = hasCompounds ? listCompoundHeads(getTermKey(norm)) : [lemma, norm];
   return keys.some((key) => agendaNounKeys.has(key));
 }
 

@@ -16,7 +16,7 @@ const ITEM_NUMBER = /^\d+\.\d+\.?$/;
 const NUMBER_SEPARATORS = ['oh', 'zero', 'null', 'point', 'punkt', 'dot'];
 
 /** "04.02" becomes "4 2". */
-const toNumberParts = (text) => text?.match(DIGITS)?.map(Number).join(' ');
+const formatNumberParts = (text) => text?.match(DIGITS)?.map(Number).join(' ');
 
 /** The thing that an item is about counts fully. Its verb and its place are shared by many items. */
 function weighTerms({ tokens, phrases }) {
@@ -41,7 +41,7 @@ function parseItem(item, context) {
   return {
     ...item,
     party: context.parties.find(({ name }) => name === item.owner),
-    numberParts: toNumberParts(item.number),
+    numberParts: formatNumberParts(item.number),
     tokens: titleSentences.flatMap(({ tokens }) => tokens),
     weightedTerms: titleSentences.flatMap(weighTerms),
   };
@@ -69,7 +69,7 @@ function mentionsNumber({ tokens }, { numberParts }) {
     .filter(({ norm }) => !NUMBER_SEPARATORS.includes(norm))
     .map(({ kind, value, norm }) => {
       if (kind === 'number') return value;
-      return ITEM_NUMBER.test(norm) ? toNumberParts(norm) : '-';
+      return ITEM_NUMBER.test(norm) ? formatNumberParts(norm) : '-';
     });
   return `- ${spoken.join(' ')} -`.includes(`- ${numberParts} -`);
 }

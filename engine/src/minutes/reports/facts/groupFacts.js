@@ -6,7 +6,7 @@ const MIN_CONTINUATION_CONFIDENCE = 0.06;
 const MAX_GROUP_SIZE = 2;
 
 /** A note such as "About three thousand" needs a noun of its own, or the subject of its question. */
-function standsAlone({ sentence, tokens }, context) {
+function isStandalone({ sentence, tokens }, context) {
   const hasSubject =
     isClause(tokens) || getNounTerms(tokens).length > 0 || findRaisedSubject(sentence, context);
   return Boolean(hasSubject) && !isDependent(tokens, context.language.lexicon);
@@ -25,7 +25,7 @@ export function groupFacts(facts, context) {
       previous.after.length + fact.before.length === 0;
     const isAfterthought = previous?.tokens.includes(fact.tokens.at(-1));
     if (isAfterthought) continue;
-    if (standsAlone(fact, context)) groups.push([fact]);
+    if (isStandalone(fact, context)) groups.push([fact]);
     else if (isContinuation && group.length < MAX_GROUP_SIZE) group.push(fact);
   }
   return groups;

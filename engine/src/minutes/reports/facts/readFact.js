@@ -7,14 +7,14 @@ import { isDisfluent } from '../wording/isDisfluent.js';
 import { isStatement } from './isStatement.js';
 import { listSpans } from '../wording/listSpans.js';
 import { readStatementTokens } from './readStatementTokens.js';
-import { toReportStyle } from '../wording/toReportStyle.js';
+import { applyReportStyle } from '../wording/applyReportStyle.js';
 import { isFigure } from '../wording/wordClasses.js';
 
 /** The spans of a sentence that minutes could print, and that lose no number needlessly. */
 export function listFactSpans(sentence, context) {
   if (!isStatement(sentence, context)) return [];
   const { lexicon } = context.language;
-  const tokens = toReportStyle(readStatementTokens(sentence, context), lexicon);
+  const tokens = applyReportStyle(readStatementTokens(sentence, context), lexicon);
   const isSpontaneous = context.spontaneity > SPONTANEITY_THRESHOLD;
   const countNumbers = (span) =>
     span.tokens.filter((token) => token.pos === 'NUM' && isFigure(token, lexicon)).length;

@@ -5,7 +5,7 @@ import { isColloquial } from '../wording/contextDependence.js';
 import { listObjectionMarkers } from './describeObjection.js';
 import { isFigure } from '../wording/wordClasses.js';
 import { listSpans } from '../wording/listSpans.js';
-import { toReportStyle } from '../wording/toReportStyle.js';
+import { applyReportStyle } from '../wording/applyReportStyle.js';
 
 const ESSENTIAL_CUES = ['objection', 'formalObjection', 'notice', 'negation', 'condition'];
 
@@ -19,7 +19,10 @@ function isAside(part, lexicon) {
 
 /** An objection loses only padding and colloquial asides, since any other word may matter in a dispute. */
 export function readObjection({ tokens }, lexicon) {
-  const statement = toReportStyle(removeMatches(tokens, lexicon.patterns.recordRequest), lexicon);
+  const statement = applyReportStyle(
+    removeMatches(tokens, lexicon.patterns.recordRequest),
+    lexicon,
+  );
   if (countWords(statement) < 2) return tokens;
   const isDispensable = (part) =>
     isAside(part, lexicon) &&

@@ -8,7 +8,7 @@ import { isNoun, isVerb } from '../../text/tokens.js';
 import { describeMeanLabels } from '../describeSentence.js';
 import { getRelevance, listSubjects } from '../subjects.js';
 import { hasVocabularyCue, isAgendaNoun } from '../vocabulary.js';
-import { endsClause, standsAlone } from './listMentions.js';
+import { endsClause, isStandalone } from './listMentions.js';
 
 const SUFFIX_LENGTH = 3;
 
@@ -55,7 +55,7 @@ function describeFirstMention(mention, sentences, context) {
     isRaised: hasCue(sentence, 'topicLead') || hasVocabularyCue(tokens, 'raising', context),
     isInMeetingTitle: hasVocabularyCue(tokens, 'meetingTitle', context),
     isInFragment: !tokens.some(isVerb),
-    standsAlone: standsAlone(mention),
+    standsAlone: isStandalone(mention),
     endsOpening: position === 0 && endsClause(mention),
     isAttached: phrase.isAttached,
     [`lead ${phrase.tokens[0].pos === 'DET' ? phrase.tokens[0].norm : phrase.tokens[0].pos}`]: true,
@@ -73,16 +73,18 @@ function describeCoverage(
   const hasAllTerms = (part) => terms.every((term) => includesTerm(part.terms, term));
   const hasAnyTerm = (part) => terms.some((term) => includesTerm(part.terms, term));
   const covered = sentences.filter(hasAllTerms);
-  const touched = sentences.filter(hasAnyTerm);
+  const matchingSentences = sentences.filter(hasAnyTerm);
   const measureLocalShare = (term) =>
-    touched.filter((sentence) => sentence.terms.includes(term)).length /
+    matchingSentences.filter((sentence) => sentence.terms.includes(term)).length /
     (1 + (context.sentenceCountsByTerm.get(term) ?? 0));
   return {
     coveredCount: Math.log1p(sumBy(covered, getRelevance)),
-    touchedCount: Math.log1p(sumBy(touched, getRelevance)),
-    touchesOpening: touched[0] === sentences[0],
-    span: (sentences.indexOf(touched.at(-1)) - sentences.indexOf(touched[0])) / sentences.length,
-    speakerCount: Math.log1p(listUnique(touched.map(({ speaker }) => speaker)).length),
+    touchedCount: Math.log1p(sumBy(matchingSentences, getRelevance)),
+    touchesOpening: matchingSentences[0] === sentences[0],
+    span:
+      (sentences.indexOf(matchingSentences.at(-1)) - sentences.indexOf(matchingSentences[0])) /
+      sentences.length,
+    speakerCount: Math.log1p(listUnique(matchingSentences.map(({ speaker }) => speaker)).length),
     localShare: getMaximum(terms, measureLocalShare),
     lineShare: coveredLines.length / (1 + lines.length),
     isSpokenOnce: covered.length === 1,

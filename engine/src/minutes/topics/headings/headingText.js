@@ -12,7 +12,7 @@ const INITIAL_CAPITAL = /^\p{Lu}(?=\p{Ll})/u;
 export const hasHeadingLength = (text) => text.split(' ').length <= MAX_HEADING_WORDS;
 
 /** "Plot seven" is written "Plot 7". */
-function toDigits(token, index) {
+function convertToDigits(token, index) {
   const isSpelledLabel = index > 0 && token.kind === 'number' && !DIGIT.test(token.text);
   return isSpelledLabel && Number.isInteger(token.value)
     ? { ...token, text: String(token.value) }
@@ -20,7 +20,7 @@ function toDigits(token, index) {
 }
 
 export function formatHeading(tokens, { language }) {
-  return capitalizeText(formatLabel(tokens.map(toDigits), language));
+  return capitalizeText(formatLabel(tokens.map(convertToDigits), language));
 }
 
 /** Returns undefined if the result would be too long, or would repeat `separator`. */
@@ -35,7 +35,9 @@ export function joinHeadings(first, separator, second, context) {
 
 /** A key that the singular and the plural of a heading share. */
 export function getHeadingKey(text, context) {
-  return getVocabulary(context).toKey(text.toLowerCase().replace(/ies$/, 'y').replace(/s$/, ''));
+  return getVocabulary(context).getTermKey(
+    text.toLowerCase().replace(/ies$/, 'y').replace(/s$/, ''),
+  );
 }
 
 export function listHeadingTerms(text, { language: { lexicon, stemWord } }) {

@@ -12,7 +12,7 @@ const isBreak = (token) => !token || !isWord(token) || token.isDiscourseMarker;
 
 export const endsClause = ({ phrase, sentence }) => isBreak(sentence.tokens[phrase.end]);
 
-export function standsAlone(mention) {
+export function isStandalone(mention) {
   return isBreak(mention.sentence.tokens[mention.phrase.start - 1]) && endsClause(mention);
 }
 

@@ -4,10 +4,10 @@ import { getRelevance, listSubjects } from '../subjects.js';
 import { isAgendaNoun } from '../vocabulary.js';
 import { describePhraseHeading } from './describePhraseHeading.js';
 import { getHeadingKey } from './headingText.js';
-import { listMentions, standsAlone } from './listMentions.js';
+import { isStandalone, listMentions } from './listMentions.js';
 
 // A longer word is mostly a compound or a technical term.
-const MAX_EVERYDAY_WORD_LENGTH = 8;
+const MAX_COMMON_WORD_LENGTH = 8;
 const MIN_RELEVANCE = 0.5;
 const OFF_TOPIC_CLASSES = [undefined, 'aside', 'person', 'measure'];
 
@@ -29,10 +29,10 @@ function assessEvidence(mentions, { sentences }, context) {
       getRelevance(other) > MIN_RELEVANCE &&
       terms.some((term) => includesTerm(other.terms, term)),
   );
-  const isSpecific = isAgendaWord || tokens.length > 1 || text.length > MAX_EVERYDAY_WORD_LENGTH;
+  const isSpecific = isAgendaWord || tokens.length > 1 || text.length > MAX_COMMON_WORD_LENGTH;
   const isGeneric = nouns.every((noun) => noun.isGenericNoun || noun.isPlaceNoun);
   // A nickname or an exclamation is never part of a clause.
-  const isVocative = !isFamiliar && text !== text.toUpperCase() && mentions.every(standsAlone);
+  const isVocative = !isFamiliar && text !== text.toUpperCase() && mentions.every(isStandalone);
   const isTakenUp = isRepeated || sentence.opensTopic;
   const isCredible = isSpecific ? isFamiliar || isTakenUp : isTakenUp && !isGeneric && !isVocative;
   return { isFamiliar, isRepeated, isSpecific, isTakenUp, isCredible };

@@ -38,7 +38,7 @@ function removeReplyWord(tokens, { words }) {
 }
 
 /** Spoken tokens without their padding, and with written words for colloquial ones. */
-export function toReportStyle(tokens, lexicon) {
+export function applyReportStyle(tokens, lexicon) {
   const rephrased = rewritePhrases(removeRepetitions(tokens), lexicon.maps.formalPhrase);
   const unpadded = removeMatches(
     cleanTokens(markNegativeReplies(rephrased, lexicon), lexicon),
