@@ -18,7 +18,7 @@ export const ACTION_IDLE_MS = 300;
 const RENDER_IDLE_MS = 55;
 const SHIMMER_SELECTOR = '[role=progressbar][aria-busy=true]:visible';
 
-/** Returns `captureScreen(state, options)`, which photographs the open screen in all `variants`. */
+/** Returns `captureScreen(state, options)`, which captures the open screen in all `variants`. */
 export async function createScreenCapture({
   page,
   routeNames,
@@ -37,15 +37,15 @@ export async function createScreenCapture({
     onPicture({ routeName, state, variant, fileName, problems: await page.evaluate(auditScreen) });
   }
 
-  async function savePages(subject, maxPageCount) {
+  async function savePages(target, maxPageCount) {
     for (let pageIndex = 0; pageIndex < maxPageCount; pageIndex += 1) {
       if (pageIndex > 0 && !(await page.evaluate(scrollToPage, pageIndex))) break;
       await waitForRender();
-      if (SIZES[subject.variant.size].hasLargeText) {
+      if (SIZES[target.variant.size].hasLargeText) {
         await page.evaluate(exposeTextScaleLimits);
         await waitForRender();
       }
-      await savePicture(subject, pageIndex);
+      await savePicture(target, pageIndex);
     }
     if (maxPageCount > 1) await page.evaluate(scrollToPage, 0);
   }

@@ -2,7 +2,7 @@ import { ACTION_IDLE_MS } from './captureScreen.js';
 import { resetQueryCache, waitUntilIdle } from './pageScripts.js';
 import { injectError } from './serverResponses.js';
 
-/** Returns functions that put the open screen into a state, photograph it, and restore it. */
+/** Returns functions that put the open screen into a state, capture it, and restore it. */
 export function createStateCaptures({ page, user, captureScreen }) {
   const waitForScreen = () => page.evaluate(waitUntilIdle, ACTION_IDLE_MS);
   const setReadMode = (mode) =>
@@ -33,7 +33,7 @@ export function createStateCaptures({ page, user, captureScreen }) {
   }
 
   /** The error that a press of `buttonName` shows. */
-  async function captureRefusal(state, buttonName) {
+  async function captureErrorAlert(state, buttonName) {
     const button = await user.getControl(buttonName).elementHandle();
     async function enterState() {
       await button.click();
@@ -42,7 +42,7 @@ export function createStateCaptures({ page, user, captureScreen }) {
     await captureScreen(state, { enterState });
   }
 
-  /** The states while the request that `buttonName` sends is under way, and after it has failed. */
+  /** The states while the request that `buttonName` sends is pending, and after it has failed. */
   async function captureRequestStates(buttonName, urlPattern) {
     let sendResponse;
     const delay = new Promise((resolve) => {
@@ -54,9 +54,9 @@ export function createStateCaptures({ page, user, captureScreen }) {
     await captureScreen('loading');
     sendResponse();
     await page.getByRole('alert').first().waitFor();
-    await captureRefusal('error', buttonName);
+    await captureErrorAlert('error', buttonName);
     await restoreServer();
   }
 
-  return { captureOfflineState, captureReadStates, captureRefusal, captureRequestStates };
+  return { captureOfflineState, captureReadStates, captureErrorAlert, captureRequestStates };
 }

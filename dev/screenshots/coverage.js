@@ -14,7 +14,9 @@ export function listCoverageFailures({ routeNames, pictures, omittedStates }) {
 
     return REQUIRED_STATES.flatMap((state) => {
       const isCaptured = capturedStates.includes(state);
-      if (isCaptured !== explainedStates.includes(state)) return [];
+      const isExplained = explainedStates.includes(state);
+      const isCoveredOnce = isCaptured !== isExplained;
+      if (isCoveredOnce) return [];
       const problem = isCaptured ? 'both a picture and' : 'neither a picture nor';
       return [
         `State (${state}) of route ${routeName} has ${problem} a reason in omittedStates.js.`,

@@ -19,8 +19,8 @@ function addConflict(change) {
 
 export async function captureSyncProblems(session) {
   const { page, user, captureScreen, captureOfflineState, captureReadStates } = session;
-  const refusal = { status: 422, code: 'LIMIT_EXCEEDED' };
-  const restoreServer = await injectError(page, '**/projects/*', refusal);
+  const limitError = { status: 422, code: 'LIMIT_EXCEEDED' };
+  const restoreServer = await injectError(page, '**/projects/*', limitError);
   await user.pressButtons('Project options', 'Edit project');
   await user.getField('Client').waitFor();
   await captureReadStates();

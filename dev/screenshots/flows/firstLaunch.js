@@ -34,10 +34,10 @@ export async function captureEmptyTabs({ user, captureScreen, captureReadStates 
 }
 
 export async function captureFirstProject(session) {
-  const { user, captureScreen, captureReadStates, captureRefusal } = session;
+  const { user, captureScreen, captureReadStates, captureErrorAlert } = session;
   await user.pressButtons('New project');
   await captureScreen('empty');
-  await captureRefusal('invalid', 'Create project');
+  await captureErrorAlert('invalid', 'Create project');
   await user.enterText('Project name', 'Harbour School');
   await user.pressButtons('Back');
   await captureScreen('discard');

@@ -1,6 +1,6 @@
 // Each of these flows starts and ends on the screen of the sample project.
 
-export async function captureSampleDraft({ page, user, captureScreen, captureRefusal }) {
+export async function captureSampleDraft({ page, user, captureScreen, captureErrorAlert }) {
   await user.pressButtons('Site meeting no. 7');
   await user.getControl('Next to check').waitFor();
   await captureScreen('series', { maxPageCount: 3 });
@@ -17,7 +17,7 @@ export async function captureSampleDraft({ page, user, captureScreen, captureRef
   await user.pressButtons('Close', 'Back', 'Transcript');
   await captureScreen();
   await page.context().setOffline(true);
-  await captureRefusal('offline', 'Play the recording');
+  await captureErrorAlert('offline', 'Play the recording');
   await page.context().setOffline(false);
   await user.pressButtons(/the kitchen is dry/);
   await captureScreen('passage');

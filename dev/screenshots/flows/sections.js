@@ -92,7 +92,7 @@ export async function captureProposedValues({ page, user, captureScreen }) {
 }
 
 export async function captureSignatures(session) {
-  const { user, captureScreen, captureReadStates, captureRefusal } = session;
+  const { user, captureScreen, captureReadStates, captureErrorAlert } = session;
   await writeMinutes(user, 'Acceptance inspection');
   await user.selectOption('The work is accepted.');
   await user.pressButtons('Signatures');
@@ -100,7 +100,7 @@ export async function captureSignatures(session) {
   await captureReadStates();
   await user.pressButtons('Add signature');
   await captureScreen('empty');
-  await captureRefusal('error', 'Sign');
+  await captureErrorAlert('error', 'Sign');
   await user.enterText('Name', 'Helen Okafor');
   await user.pressButtons('Client');
   await drawSignature(session);

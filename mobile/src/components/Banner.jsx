@@ -12,7 +12,7 @@ export function Banner({
   title,
   message,
   action,
-  secondAction,
+  secondaryAction,
   children,
 }) {
   const { color, fill, border } = TONES[tone];
@@ -31,8 +31,8 @@ export function Banner({
         {action && (
           <View className="-mb-3 -ml-3 -mt-1 flex-row flex-wrap">
             <Button variant="plain" size="small" className="max-w-full" {...action} />
-            {secondAction && (
-              <Button variant="plain" size="small" className="max-w-full" {...secondAction} />
+            {secondaryAction && (
+              <Button variant="plain" size="small" className="max-w-full" {...secondaryAction} />
             )}
           </View>
         )}

@@ -12,7 +12,7 @@ function ConflictBanner({ conflict, formatValue }) {
       tone="warning"
       title={t('projects.conflict.status')}
       action={{ label: t('projects.conflict.restore'), onPress: restoreText }}
-      secondAction={{ label: t('projects.conflict.keep'), onPress: keepCurrentText }}
+      secondaryAction={{ label: t('projects.conflict.keep'), onPress: keepCurrentText }}
     >
       <Text variant="caption" color="muted">
         {t('projects.conflict.overwrittenText')}

@@ -68,16 +68,16 @@ function PagePlaceholder() {
 }
 
 const SHAPES = {
-  card: { Placeholder: CardPlaceholder, count: 1 },
-  list: { Placeholder: CardPlaceholder, count: 3 },
-  form: { Placeholder: FieldPlaceholder, count: 4 },
-  page: { Placeholder: PagePlaceholder, count: 1, className: 'flex-1' },
+  card: { Placeholder: CardPlaceholder, placeholderCount: 1 },
+  list: { Placeholder: CardPlaceholder, placeholderCount: 3 },
+  form: { Placeholder: FieldPlaceholder, placeholderCount: 4 },
+  page: { Placeholder: PagePlaceholder, placeholderCount: 1, className: 'flex-1' },
 };
 
 /** Outlines content that is loading, in the `shape` that it will have. */
 export function Shimmer({ shape = 'list' }) {
   const { t } = useTranslation();
-  const { Placeholder, count, className = 'gap-3' } = SHAPES[shape];
+  const { Placeholder, placeholderCount, className = 'gap-3' } = SHAPES[shape];
   return (
     <View
       accessible
@@ -86,7 +86,7 @@ export function Shimmer({ shape = 'list' }) {
       aria-label={t('common.loading')}
       className={className}
     >
-      {Array.from({ length: count }, (_, index) => (
+      {Array.from({ length: placeholderCount }, (_, index) => (
         <Placeholder key={index} />
       ))}
     </View>

@@ -25,7 +25,8 @@ function EventContent({ event: { minutes, createdAt, entries } }) {
   const { t } = useTranslation();
   const { formatDate, formatDateTime, formatTime } = useDateFormatters();
   // An imported item has only a day, which is stored as its midnight.
-  const formatCreatedAt = formatTime(createdAt) === '00:00' ? formatDate : formatDateTime;
+  const isDateOnly = formatTime(createdAt) === '00:00';
+  const formatCreatedAt = isDateOnly ? formatDate : formatDateTime;
   const changes = entries.filter(({ kind }) => kind !== 'carried');
   const note = entries.find((entry) => entry.note)?.note;
   const describeEntry = (entry) =>

@@ -25,7 +25,11 @@ function LanguageBanner({ minutesId, language }) {
         label: t(`minutes.reprocess.label.${otherLanguage}`),
         onPress: () => reprocessMinutes({ language: otherLanguage, previousLanguage: language }),
       }}
-      secondAction={{ label: t('minutes.status.unreliable.keep'), isLoading, onPress: keepDraft }}
+      secondaryAction={{
+        label: t('minutes.status.unreliable.keep'),
+        isLoading,
+        onPress: keepDraft,
+      }}
     />
   );
 }

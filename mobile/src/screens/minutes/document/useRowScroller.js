@@ -5,7 +5,7 @@ import useLatestCallback from 'use-latest-callback';
 const RETRY_DELAY_MS = 100;
 const MAX_ATTEMPT_COUNT = 50;
 // Rows load their records after they mount, which can move a requested row for this long.
-const SETTLING_MS = 4000;
+const LAYOUT_TIMEOUT_MS = 4000;
 // A row stops this far down the screen, where a thumb reaches it and the keyboard does not.
 const VIEW_OFFSET_RATIO = 0.2;
 
@@ -41,7 +41,7 @@ export function useRowScroller(rows, initialKey) {
   useEffect(() => {
     const retry = retryRef.current;
     retry.attemptCount = 0;
-    layoutDeadlineRef.current = Date.now() + SETTLING_MS;
+    layoutDeadlineRef.current = Date.now() + LAYOUT_TIMEOUT_MS;
     scrollToRow();
     return () => clearTimeout(retry.timer);
   }, [request, isRowListed, scrollToRow]);
