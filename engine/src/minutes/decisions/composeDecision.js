@@ -7,6 +7,7 @@ import { amendFigure } from './amendFigure.js';
 import { describeGaps, describeQuality } from './describeQuality.js';
 import { describeStatement, describeSubject } from './describeStatement.js';
 import { findProviso } from './findProviso.js';
+import { hasCue } from '../text/patterns.js';
 import { formatStatement } from './formatStatement.js';
 import { listExcerpts } from './listExcerpts.js';
 import { completesLine, isBareChoice, listSubjects } from './listSubjects.js';
@@ -40,9 +41,14 @@ export function listStatements(exchange, context) {
     });
 }
 
+/** "Oak or steel?" must not word the line of its answer. */
+const isOpenQuestion = ({ statement }) => statement.isQuestion && hasCue(statement, 'alternative');
+
 export function selectStatement(exchanges, context) {
+  const answers = exchanges.filter((exchange) => !isOpenQuestion(exchange));
+  const candidates = answers.length > 0 ? answers : exchanges;
   return findBest(
-    exchanges.flatMap((exchange) => listStatements(exchange, context)),
+    candidates.flatMap((exchange) => listStatements(exchange, context)),
     ({ features }) => weighFeatures(features, context.weights.statements),
   );
 }

@@ -3,7 +3,7 @@ import { selectChoice } from '../lines/rankChoices.js';
 import { getAgentClass } from '../lines/sentenceFeatures.js';
 import { getSpeakerParty } from '../sentences/attendees.js';
 import { listUnique } from '../text/collections.js';
-import { hasMatch } from '../text/patterns.js';
+import { hasCue, hasMatch } from '../text/patterns.js';
 import { isCapitalized, isVerb } from '../text/tokens.js';
 import { splitExchanges } from '../threads/thread.js';
 import { findIsolatedActor, isActor, resolveActor } from './actors.js';
@@ -112,10 +112,21 @@ function hasDisclaimed({ speaker }, thread, { sentences, language }) {
   return Boolean(disclaimer) && !thread.sentences.some(isPromise);
 }
 
+/** The speaker who answers another's promise with "No, leave that with me". */
+function findNewOwner({ sentences: [first, reply] }, { parties }) {
+  const isTakeover =
+    reply?.turnIndex === first.turnIndex + 1 &&
+    hasLikelyLabel(first, 'commit') &&
+    hasCue(reply, 'selfAssignment') &&
+    !reply.isQuestion;
+  return isTakeover ? { ...getSpeakerParty(reply.speaker, parties), sentence: reply } : undefined;
+}
+
 /** The owner of a task, with the `sentence` that shows it, or undefined if nobody clearly is. */
 export function findOwner(thread, context) {
-  const subject = findSharedSubject(thread.sentences[0], context);
-  if (subject) return { ...subject, probability: 1 };
+  const explicitOwner =
+    findNewOwner(thread, context) ?? findSharedSubject(thread.sentences[0], context);
+  if (explicitOwner) return { ...explicitOwner, probability: 1 };
   const { owner, probability } = selectChoice(
     listOwnerChoices(thread, context),
     context.weights.owners,

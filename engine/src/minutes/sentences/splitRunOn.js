@@ -23,7 +23,8 @@ function findSentenceStart(tokens, lexicon, weights) {
   return findBest(
     wordIndexes
       .slice(MIN_PART_WORD_COUNT, wordIndexes.length - MIN_PART_WORD_COUNT + 1)
-      .filter((index) => !separatesCondition(tokens, index, lexicon)),
+      .filter((index) => !separatesCondition(tokens, index, lexicon))
+      .filter((index) => !lexicon.words.commandWord.has(tokens[index - 1].norm)),
     (index) => weighFeatures(describeGap(tokens, index, lexicon), weights),
     MIN_LOG_ODDS,
   );

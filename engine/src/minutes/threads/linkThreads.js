@@ -10,6 +10,8 @@ import { listReachableThreads, namesDate } from './resumption.js';
 import { addRemark, createThread } from './thread.js';
 
 const MIN_OPENING_PROBABILITY = 0.06;
+// A missed link costs a duplicate line and a stale date, which is worse than a needless link.
+const LINK_FACTOR = 2;
 
 function listChoices(remark, threads, context) {
   const features = describeUnlinkedRemark(remark);
@@ -51,7 +53,9 @@ function linkRemark(remark, threads, selectLink, context) {
     threads.push(createThread(linkedRemark, {}, context));
 }
 
-const selectLikeliestLink = (choices) => findBest(choices, ({ probability }) => probability);
+function selectLikeliestLink(choices) {
+  return findBest(choices, ({ probability, thread }) => probability * (thread ? LINK_FACTOR : 1));
+}
 
 /**
  * Groups the sentences about each open item into a thread: request, acceptance, date, correction and

@@ -12,13 +12,21 @@ export function isExplicitStart(sentence, context) {
   );
 }
 
-/** Whether a sentence does nothing but turn to a subject or place: "Back to the roof", "Plot 8". */
-export function isPlainAnnouncement(sentence) {
+function hasAnnouncementForm(sentence) {
   return (
-    sentence.opensTopic &&
     hasCue(sentence, 'topicLead', 'placeHeading') &&
     !sentence.isQuestion &&
     sentence.phrases.length > 0 &&
     countWords(sentence.tokens) <= MAX_ANNOUNCEMENT_WORDS
   );
+}
+
+/** Whether a sentence does nothing but turn to a subject or place: "Now the roof", "Plot 8". */
+export function isPlainAnnouncement(sentence) {
+  return sentence.opensTopic && hasAnnouncementForm(sentence);
+}
+
+/** Whether a sentence does nothing but go back to an earlier subject: "Back to the roof". */
+export function isAnnouncedReturn(sentence, context) {
+  return hasAnnouncementForm(sentence) && hasVocabularyCue(sentence.tokens, 'returning', context);
 }

@@ -2,7 +2,7 @@ import { prefixFeatures } from '../classifier/features.js';
 import { findBest, weighFeatures } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { getCoverage } from '../text/terms.js';
-import { isExplicitStart, isPlainAnnouncement } from './announcements.js';
+import { isAnnouncedReturn, isExplicitStart, isPlainAnnouncement } from './announcements.js';
 import { describeMeanLabels } from './describeSentence.js';
 import { countContentSentences } from './markTopicOpenings.js';
 import { getTypicalLength } from './splitPassages.js';
@@ -82,9 +82,17 @@ function isDigression(passage, startScores, context) {
   return !isClearlyAnnounced && countContentSentences(passage) < minCount;
 }
 
+/** The group that "Back to the roof" names. */
+function findNamedGroup(sentence, groups, context) {
+  if (!isAnnouncedReturn(sentence, context)) return undefined;
+  return groups.find(([opening]) => getCoverage(sentence.nounTerms, opening.nounTerms) === 1);
+}
+
 function findEarlierGroup(passage, groups, startScores, context) {
   const [opening] = passage;
   if (isExplicitStart(opening, context)) return undefined;
+  const namedGroup = findNamedGroup(opening, groups, context);
+  if (namedGroup) return namedGroup;
   if (isPlainAnnouncement(opening) && !hasReturnCue(opening, context)) return undefined;
   const [newTopic, ...joins] = listGroupChoices(passage, groups, startScores, context);
   const followsGroup = groups.some((group) => group.at(-1).index === opening.index - 1);

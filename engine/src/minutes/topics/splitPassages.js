@@ -2,7 +2,7 @@ import { SPONTANEITY_THRESHOLD } from '../describeMeeting.js';
 import { weighFeatures } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { splitBefore } from '../text/tokens.js';
-import { isExplicitStart, isPlainAnnouncement } from './announcements.js';
+import { isAnnouncedReturn, isExplicitStart, isPlainAnnouncement } from './announcements.js';
 import { describeBoundaries } from './describeBoundaries.js';
 import { findPreambleEnd } from './smallTalk.js';
 
@@ -60,7 +60,9 @@ function splitSection(sentences, startScores, typicalLength) {
 /** Splits the talk after the opening small talk into passages, each a list of sentences. */
 export function splitPassages(startScores, lines, context) {
   const sentences = context.sentences.slice(findPreambleEnd(startScores, lines, context));
-  return splitBefore(sentences, (sentence) => isExplicitStart(sentence, context)).flatMap(
-    (section) => splitSection(section, startScores, getTypicalLength(context)),
+  const isCertainStart = (sentence) =>
+    isExplicitStart(sentence, context) || isAnnouncedReturn(sentence, context);
+  return splitBefore(sentences, isCertainStart).flatMap((section) =>
+    splitSection(section, startScores, getTypicalLength(context)),
   );
 }

@@ -9,7 +9,7 @@ import { describeItems, scoreMention } from './describeItems.js';
 import { listSounds } from './soundSimilarity.js';
 
 // Low, since the `itemChanges` model can still find that nothing was said of the item.
-const MIN_MENTION_PROBABILITY = 0.3;
+const MIN_MENTION_PROBABILITY = 0.15;
 const MIN_CLEAR_SCORE = 0.65;
 const MAX_SCORE = 2;
 const ANSWER_LENGTH = 3;

@@ -1,8 +1,17 @@
 import { findDueDate } from '../dates/findDueDate.js';
-import { selectChoice } from '../lines/rankChoices.js';
-import { listUnique } from '../text/collections.js';
+import { addProbabilities } from '../lines/rankChoices.js';
+import { findBest, listUnique } from '../text/collections.js';
 import { citeThread } from '../threads/thread.js';
 import { listChangeChoices } from './listChangeChoices.js';
+
+// An update is only a proposal, so a missed one costs the user more than a false one.
+const MIN_CHANGE_PROBABILITY = 0.05;
+
+/** The likelier of `done` and `moved`, or undefined if the item was hardly reported on. */
+function selectChange(choices, weights) {
+  const changes = addProbabilities(choices, weights).filter(({ change }) => change);
+  return findBest(changes, ({ probability }) => probability, MIN_CHANGE_PROBABILITY)?.change;
+}
 
 /** Finds the earlier items that were reported done or given a new date. */
 export function findUpdates(threads, context) {
@@ -12,7 +21,7 @@ export function findUpdates(threads, context) {
       const { item } = thread;
       const date = findDueDate(thread, threads, context);
       const choices = listChangeChoices(thread, date, context);
-      const { change } = selectChoice(choices, context.weights.itemChanges);
+      const change = selectChange(choices, context.weights.itemChanges);
       if (!change) return [];
       const { dueDate, sentence } = change === 'moved' ? date : {};
       const sentences = listUnique(thread.sentences.concat(sentence ?? [])).sort(
