@@ -5,6 +5,7 @@ import { loadLanguage } from './createContext.js';
 import { findNextMeeting } from './dates/findNextMeeting.js';
 import { findDecisions } from './decisions/findDecisions.js';
 import { formatDraft } from './formatDraft.js';
+import { demoteIdeas } from './lines/demoteIdeas.js';
 import { demoteIsolatedLines } from './lines/demoteIsolatedLines.js';
 import { mergeDuplicates } from './lines/mergeDuplicates.js';
 import { readCommands } from './lines/readCommands.js';
@@ -31,7 +32,7 @@ export function findLines(context) {
   const usedSentences = new Set(
     [...commands, ...updates, nextMeeting].flatMap(({ sentences }) => sentences),
   );
-  const tasks = findTasks(threads, updates, context);
+  const tasks = demoteIdeas(findTasks(threads, updates, context), context);
   const decisions = findDecisions(usedSentences, context);
 
   const decisionCommands = commands.filter(({ kind }) => kind === 'decision');
