@@ -1,9 +1,8 @@
 import { deriveRowKey } from '@chalkline/domain/sections';
 import { findBest } from '../../minutes/text/collections.js';
+import { getCrewKey } from './crews/crewNames.js';
 import { listCrewReadings } from './crews/crewReadings.js';
 import { verifyReadings } from './verifier/verifyReadings.js';
-
-const PLURAL_ENDING = /s$/;
 
 const MIN_NAME_PROBABILITY = 0.5;
 
@@ -21,12 +20,16 @@ function removeAdditions(readings) {
   return readings.filter(({ mention }) => !additions.has(mention));
 }
 
-/** Of a crew's counts in one sentence the highest stands, and a later sentence replaces it. */
+/** Of a crew's counts in one sentence the highest stands, and a later one replaces or adds to it. */
 function selectLatestCounts(readings) {
   const readingsByCrew = new Map();
   for (const reading of readings) {
-    const crew = reading.name.text.toLowerCase().replace(PLURAL_ENDING, '');
+    const crew = getCrewKey(reading.name);
     const earlier = readingsByCrew.get(crew);
+    if (earlier && reading.mention.isIncrement) {
+      readingsByCrew.set(crew, { ...earlier, count: earlier.count + reading.count });
+      continue;
+    }
     // After "4 roofers", "a roofer" is one of them.
     const isPart =
       earlier?.count > reading.count &&

@@ -34,11 +34,13 @@ function getPhraseAround({ input, index, 0: matchedText }, { conjunction }) {
 export function listTimeMentions(text, vocabulary) {
   const { timePrefix, timeSuffix, rangeWord, person, trade, degreeUnit, measure } = vocabulary;
   const cue = String.raw`(?<![-.,:])${TIME}(?![:.,]\d| ?°)(?: ?(?<suffix>${timeSuffix}))?`;
-  // "Finished 4 walls" has a count where "finished at 4" has a time.
+  const startsWithNounOrVerb = (after) =>
+    isContentWord(splitWords(after)[0], vocabulary) ||
+    startsWithCue(after, vocabulary.bareTimeVerb);
+  // "Finished 4 walls" and "2 left at noon" have a count where "finished at 4" has a time.
   const isCount = ({ before, after }) =>
     startsWithCue(after, [person, degreeUnit, measure, 'of', trade]) ||
-    (isContentWord(splitWords(after)[0], vocabulary) &&
-      !endsWithCue(before, [timePrefix, rangeWord]));
+    (startsWithNounOrVerb(after) && !endsWithCue(before, [timePrefix, rangeWord]));
   return listCueMatches(text, cue)
     .map((match) => ({
       ...match.groups,

@@ -22,9 +22,14 @@ export function concernsWholeSite(phrase, vocabulary) {
 /** Returns the words before a time, less those that belong to the weather or to a count. */
 export function getSubjectText({ before, followsFigure }, vocabulary) {
   const { trade, condition, ambiguousCondition, workingTime } = vocabulary;
+  const { conditionSuffix, temperatureTopic, workStart } = vocabulary;
   const text = replaceCues(
     before,
-    `^.*(?:${condition}|${ambiguousCondition})(?= .*(?:${workingTime}))`,
+    [
+      `^.*(?:${condition}|${ambiguousCondition})(?: (?:${conditionSuffix}))*(?= .*(?:${workingTime}))`,
+      // Unlike rain, these cannot be what started.
+      `^.*(?:${temperatureTopic}|${conditionSuffix})(?= (?:${workStart}))`,
+    ],
     '',
   );
   return followsFigure ? replaceCues(text, `^(?:\\p{L}+ )?(?:${trade})`, '') : text;

@@ -5,12 +5,13 @@ import {
   listCueMatches,
   startsWithCue,
 } from '../text/cues.js';
-import { FIGURE } from '../text/words.js';
+import { FIGURE, splitWords } from '../text/words.js';
 import { formatTime, listTimeMentions } from './timeMentions.js';
 import { concernsWholeSite, getSubjectText } from './timeSubjects.js';
 
 // Without a start to compare with, "finished at 5" means the afternoon.
 const DEFAULT_START_TIME = '09:00';
+const MAX_WORDS_TO_VERB = 8;
 const DAY_SHIFT = { earliestStart: '05:00', latestStart: '10:00', earliestEnd: '14:00' };
 
 /** Returns 'startTime' or 'endTime' for a time whose verb is about the whole site, or null. */
@@ -21,9 +22,14 @@ function classifyTime(mention, vocabulary) {
   // A verb between two figures belongs to the second, unless a preposition introduces the first.
   const ownsNextVerb = !mention.precedesFigure || endsWithCue(before, vocabulary.timePrefix);
   const [trailingMatch] = ownsNextVerb
-    ? listCueMatches(mention.after, `^(?:\\S+ )*?(?:${workStart}|${workEnd})`)
+    ? listCueMatches(
+        mention.after,
+        `^(?:\\S+ ){0,${MAX_WORDS_TO_VERB}}?(?:${workStart}|${workEnd})`,
+      )
     : [];
-  const phrase = hasLeadingVerb ? before : `${before} ${trailingMatch?.[0] ?? mention.after}`;
+  const textAfter =
+    trailingMatch?.[0] ?? splitWords(mention.after).slice(0, MAX_WORDS_TO_VERB).join(' ');
+  const phrase = hasLeadingVerb ? before : `${before} ${textAfter}`;
   const verb = listCueMatches(phrase, `(?<end>${workEnd})|${workStart}`).at(-1);
   if (!verb || !concernsWholeSite(phrase, vocabulary) || startsWithCue(mention.after, verbNegation))
     return null;

@@ -4,6 +4,7 @@ import { listUnique } from '../../minutes/text/collections.js';
 import { isWord, joinTokens, splitBefore } from '../../minutes/text/tokens.js';
 import { applyFigureCorrections, joinCorrectionMarkers } from './corrections.js';
 import { equalsCue } from './cues.js';
+import { joinFragments } from './joinFragments.js';
 import { findAnnouncedWeekday, separateToday } from './otherDays.js';
 
 const MIN_PART_LENGTH = 2;
@@ -29,7 +30,7 @@ function splitAtPauses(sentence, vocabulary) {
 }
 
 /** Gives each sentence its `text`, with figures as digits and corrected, and the texts of today. */
-export function prepareSentences({ sentences, language, meetingDay }, vocabulary) {
+export function prepareSentences({ sentences, transcript, language, meetingDay }, vocabulary) {
   const written = sentences
     .flatMap((sentence) => splitAtPauses(sentence, vocabulary))
     .map((sentence) => ({
@@ -37,11 +38,10 @@ export function prepareSentences({ sentences, language, meetingDay }, vocabulary
       text: vocabulary.writeFigures(joinTokens(sentence.tokens), language.lexicon.maps.number),
     }));
   const weekdayIndex = findAnnouncedWeekday(written, vocabulary) ?? getDay(parseISO(meetingDay));
-  return applyFigureCorrections(joinCorrectionMarkers(written, vocabulary), vocabulary).map(
-    (sentence, index) => ({
-      ...sentence,
-      index,
-      ...separateToday(sentence.text, weekdayIndex, vocabulary),
-    }),
-  );
+  const joined = joinCorrectionMarkers(joinFragments(written, transcript, vocabulary), vocabulary);
+  return applyFigureCorrections(joined, vocabulary).map((sentence, index) => ({
+    ...sentence,
+    index,
+    ...separateToday(sentence.text, weekdayIndex, vocabulary),
+  }));
 }

@@ -7,13 +7,14 @@ const CLAUSE_WORD_COUNT = 8;
 const CLAUSE_BOUNDARIES = ['separator', 'number', 'trade', 'firm'];
 
 /** Visitors, absentees and the men whom a firm should send are people too, but no workforce. */
-function isAttendance({ mention: { start, end } }, words, { notAttendance }) {
+export function isAttendance({ mention: { start, end } }, words, vocabulary) {
+  const { notAttendance, visitorCompanion } = vocabulary;
   const clause = [
     ...listWordsBefore(words, start, CLAUSE_WORD_COUNT, CLAUSE_BOUNDARIES),
     ...words.slice(start, end),
     ...listWordsAfter(words, end - 1, CLAUSE_WORD_COUNT, CLAUSE_BOUNDARIES),
   ];
-  return !containsCue(joinTexts(clause), notAttendance);
+  return !containsCue(joinTexts(clause), [notAttendance, visitorCompanion]);
 }
 
 /** One person is a crew only if listed or at work, unlike in "a driver hit the gate". */

@@ -22,7 +22,8 @@ function readCountedPeople(words, index, name, { person, singularForm }) {
 
 /**
  * Lists the numbers that may count people, as `{ start, end, count, countedName, precedesName,
- * hasPersonNoun, isAtWork }`. `isAtWork` is true for "4 on the roof" and "1 welder all day".
+ * hasPersonNoun, isIncrement, isAtWork }`. `isIncrement` is true for "another 2", and `isAtWork` for
+ * "4 on the roof" and "1 welder all day".
  */
 export function listCountMentions(words, names, vocabulary) {
   const { singleArticle, timePrefix, until, identifierPrefix, groupPrefix, activity } = vocabulary;
@@ -44,6 +45,7 @@ export function listCountMentions(words, names, vocabulary) {
       countedName,
       precedesName: Boolean(nextName),
       hasPersonNoun: Boolean(people) || endsWithCue(getTextBefore(words, start), groupPrefix),
+      isIncrement: endsWithCue(getTextBefore(words, start), vocabulary.incrementPrefix),
       isAtWork: startsWithCue(getTextAfter(words, end - 1, []), activity),
     };
   });

@@ -7,7 +7,11 @@ import { getTextBefore, hasKind, joinTexts, listWordsAfter } from '../words/span
 const NAME_KINDS = ['name', 'firm', 'trade', 'own'];
 // "Mit 3 Maurern" counts the "Maurer".
 const DATIVE_ENDING = /(?<=er|eure|leute|kräfte|werke)n$/;
+const PLURAL_ENDING = /s$/;
 const MAX_MODIFIER_COUNT = 2;
+
+/** Returns a key that is equal for the singular and the plural of a name. */
+export const getCrewKey = ({ text }) => text.toLowerCase().replace(PLURAL_ENDING, '');
 
 /** Whether an ordinary word is part of a name: "fire alarm engineers", "Delgado concrete had". */
 function isModifier(words, index, vocabulary) {

@@ -1,6 +1,7 @@
 import { sumBy } from '../../../minutes/text/collections.js';
 import { applyRules } from '../../text/cues.js';
 import { classifyWords } from '../words/classifyWords.js';
+import { applyCountChanges } from './countChanges.js';
 import { findCountProof } from './countEvidence.js';
 import { listAdditions, listCountMentions } from './countMentions.js';
 import { listCrewFeatures } from './crewFeatures.js';
@@ -24,13 +25,14 @@ export function listCrewReadings(context) {
       if (!proof) return [];
       const isFirmCount = reading.position === 'before' && !reading.name.kinds.includes('trade');
       const additions = isFirmCount ? listAdditions(mentions.slice(index), words, vocabulary) : [];
-      return {
+      const provenReading = {
         ...reading,
         additions,
         count: sumBy([mention, ...additions], ({ count }) => count),
         sentence: words[mention.start].sentence,
         features: listCrewFeatures({ ...reading, proof }, words, vocabulary),
       };
+      return applyCountChanges(provenReading, diary, vocabulary);
     }),
   );
 }

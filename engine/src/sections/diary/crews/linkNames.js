@@ -1,8 +1,9 @@
 import { containsCue, endsWithCue, equalsCue } from '../../text/cues.js';
-import { getTextBefore, hasKind, joinTexts } from '../words/spans.js';
+import { getSurroundingText, getTextBefore, hasKind, joinTexts } from '../words/spans.js';
 
 const MAX_NAMES_BEFORE = 3;
 const MAX_LINK_WORDS = 14;
+const PRONOUN_WORD_COUNT = 4;
 const LINK_KINDS = ['separator', 'common', 'group', 'person', 'masked', 'trade'];
 
 const isFirm = ({ kinds }) => kinds.includes('name') || kinds.includes('own');
@@ -70,6 +71,20 @@ function describeLinkBefore(name, mention, words, vocabulary) {
   };
 }
 
+/** A pronoun, as in "There were 5 of them", refers to the subject of the whole sentence before. */
+function isInLinkRange(name, mention, words, { firmPronoun }) {
+  if (mention.start - name.end <= MAX_LINK_WORDS) return true;
+  const { sentence } = words[mention.start];
+  const isSubject =
+    hasKind(words[name.start - 1], 'stop') || hasKind(words[name.start - 2], 'stop');
+  return (
+    isSubject &&
+    mention.hasPersonNoun &&
+    words[name.start].sentence.index === sentence.index - 1 &&
+    containsCue(getSurroundingText(words, mention.start, PRONOUN_WORD_COUNT), firmPronoun)
+  );
+}
+
 /** Finds the names in "Voltec had 4" and "Voltec were on the roof with 4 men". */
 function linkNamesBefore(mention, diary, vocabulary) {
   const { words, names, mentions } = diary;
@@ -92,7 +107,7 @@ function linkNamesBefore(mention, diary, vocabulary) {
       'number',
     );
   return names
-    .filter(({ end }) => end <= mention.start && mention.start - end <= MAX_LINK_WORDS)
+    .filter((name) => name.end <= mention.start && isInLinkRange(name, mention, words, vocabulary))
     .filter(
       (name) => !namesWork(name, words, vocabulary) && !describesFirm(name, words, vocabulary),
     )

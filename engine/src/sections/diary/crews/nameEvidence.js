@@ -55,10 +55,9 @@ export function isListEntry({ name, mention, linkWords }, words, vocabulary) {
   const followsEntry = hasKind(previous, 'number') || equalsCue(previous?.norm, workforceTopic);
   const followsCrew =
     hasKind(previous, 'person', 'trade') || hasKind(words[name.start - 1], 'separator');
-  if (precedesEntry(mention, words, isWord)) {
+  if (mention.isAtWork || precedesEntry(mention, words, isWord)) {
     return isFirm || followsEntry || followsCrew || opensSentence;
   }
-  if (mention.isAtWork) return isFirm || followsEntry || followsCrew;
   const next = words.slice(mention.end).find((word) => !hasKind(word, 'separator'));
   const isWholeEntry = hasKind(next, 'stop', 'number') || equalsCue(next.norm, addition);
   return isWholeEntry && (isFirm || followsEntry || (followsCrew && !opensSentence));

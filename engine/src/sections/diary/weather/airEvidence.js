@@ -11,7 +11,7 @@ function listSubjectWords(words, { outdoors, condition, weatherTopic }) {
 
 /** Whether the degrees are those of a material, a room, an angle or a limit. */
 function hasNonAirSubject(number, vocabulary) {
-  const { word, clauseBefore, statementBefore, textBefore, textAfter } = number;
+  const { word, clauseBefore, subjectWords, textBefore, textAfter } = number;
   const { material, otherMeasure, temperatureLimit, outdoors, indoors, dayPart } = vocabulary;
   const hasSubject = (words, cues) =>
     containsCue(joinTexts(listSubjectWords(words, vocabulary)), cues);
@@ -24,9 +24,7 @@ function hasNonAirSubject(number, vocabulary) {
   // A project's name, such as "Water Lane", may run into the weather.
   const opensDiary =
     word.sentence.index === 0 && containsCue(`${textBefore} ${textAfter}`, dayPart);
-  return (
-    hasSubject(statementBefore, material) && !opensDiary && !startsWithCue(textAfter, outdoors)
-  );
+  return hasSubject(subjectWords, material) && !opensDiary && !startsWithCue(textAfter, outdoors);
 }
 
 export function isNearWeather({ reportWords }, { temperatureTopic, outdoors }) {

@@ -30,6 +30,12 @@ function describeNumber(words, index) {
     textBefore: joinTexts(clauseBefore),
     textAfter: joinTexts(clauseAfter),
     statementBefore: listWordsBefore(words, index, STATEMENT_WORD_COUNT),
+    // Without punctuation, a sentence may span several subjects.
+    subjectWords: listWordsBefore(
+      words,
+      index,
+      words[index].isCased ? index : STATEMENT_WORD_COUNT,
+    ),
     statementText: getSurroundingText(words, index, STATEMENT_WORD_COUNT),
     reportWords: words.slice(Math.max(0, index - REPORT_WORD_COUNT), index + REPORT_WORD_COUNT),
   };

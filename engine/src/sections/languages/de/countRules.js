@@ -1,3 +1,5 @@
+import { trade } from './trades.js';
+
 const WORD = String.raw`\p{L}+`;
 const COUNT = String.raw`(\d+)`;
 const FOREMAN = '(?:ein~|1) (?:polier|vorarbeiter|obermonteur)';
@@ -17,6 +19,13 @@ export const countRules = [
   ['die beiden', '2'],
   [`${COUNT} stück`, '$1'],
   [`${COUNT}-mann-(?:kolonne|truppe?|partie)`, '$1 Mann'],
+  [`${COUNT} (?:weitere|zusätzliche)n?`, 'weitere $1'],
+  [
+    `(?:noch )?(?<!weitere )${COUNT}(?=(?: ${WORD})? (?:(?:dazu|hinzu|nach)ge(?:kommen|stoßen)|(?:dazu|hinzu|mehr)(?:,|$| also)))`,
+    'weitere $1',
+  ],
+  ['(?<=(?:war|kam)(?: nur| noch| auch| heute)* )einer(?= da| hier| vor ort)', '1 Mann'],
+  [`(?<=kamen )noch ${COUNT}(?=(?: mann| leute)?(?:,|$))`, 'weitere $1'],
   [OWN_STAFF, 'eigene'],
   ['(?<=(?:war|kam|heute) )alleine?', 'mit 1 Mann'],
   [`und (${WORD}(?: ${WORD})?) mit (?:je|jeweils) (\\d+ ${WORD})`, 'mit $2, $1 mit $2'],
@@ -24,14 +33,23 @@ export const countRules = [
   [`(firma ${WORD}), ${WORD}, ${COUNT}`, '$1, $2'],
 
   // These add a person who is named, and not counted: "Sepp mit 2 Helfern, also 3".
+  [
+    `${COUNT} (?:mann|leuten?|personen) plus (?:de[mnr] )?(?:polier|vorarbeiter|obermonteur|lehrling|azubi)`,
+    (text, count) => `${Number(count) + 1} Mann`,
+  ],
   [`${FOREMAN}${MORE_TRADES},? ${STATED_SUM}(?: mann)?`, 'mit $1 Mann'],
   [`${NOT_AFTER_COUNT}${COMPANIONS},? ${STATED_SUM}${SUM_END}`, 'mit $1 Mann'],
   [
     `${NOT_AFTER_COUNT}(?:mit seinem|und sein) (?:lehrling|azubi|helfer|gesellen?|sohn)`,
     'mit 2 Mann',
   ],
+  [
+    `(?<=der (?:${trade})(?: war)? )mit ${COUNT} (?:gesellen|helfern|lehrlingen|azubis)`,
+    (text, count) => `mit ${Number(count) + 1} Mann`,
+  ],
 
-  // This drops the count that was only promised.
+  // These drop the count that was only promised.
+  [`(?:an)?statt(?: ${WORD}){0,2} #(?=,? (?:nur )?(?:mit )?\\d)`, ''],
   [
     `\\d+( ${WORD})?(?: waren)? (?:zugesagt|versprochen|angekündigt|sollten kommen),?(?: aber)? (?:geschickt|gekommen|da|es)(?: ${WORD}){1,4} ${COUNT}`,
     '$2$1',

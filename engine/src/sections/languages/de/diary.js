@@ -22,7 +22,7 @@ export const temperatureTopic =
 export const otherMeasure =
   '~(?:beton|wasser|vorlauf|estrich|asphalt|mischgut|raum|flächen|bauteil|innen|boden|untergrund|material|schienen|einbau|stahl)temperatur|taupunkt|(?:stahl|wand|bahn|platte|blech|untergrund) (?:hat|war)(?:te)?|hatte (?:der|die|das) (?:stahl|wand|bahn|platte|blech|untergrund)|innen|drinnen|(?:ein)?gestellt|~geheizt|~b[oö]gen|~winkel|~neigung|gefälle|gedreht|geneigt|pegel';
 export const material =
-  '~(?:beton|mörtel|estrich|asphalt|bitumen|mischgut|binder|wasser|raum|heizung)|vorlauf|schienen~|thermostat|klima~|~heiz~|im container|~trockner|~kühl(?:zelle|regal|haus|theke)|fühler|kern|im (?:haus|gebäude|zelt|keller)|wintergarten|~räume|säle|saal|~zimmer|wohnungen';
+  '~(?:beton|mörtel|estrich|asphalt|bitumen|mischgut|binder|wasser|raum|heizung)|vorlauf|schienen~|thermostat|klima~|~heiz~|im container|~trockner|~kühl(?:zelle|regal|haus|theke)|~fühler|~sensor~|kern|kerntemperatur|im (?:haus|gebäude|zelt|keller)|wintergarten|~räume|säle|saal|~zimmer|wohnungen';
 export const timePrefix = 'um|gegen|ab|seit|windstärke';
 export const temperatureChange =
   'tagsüber|nachts|~mittags?|später|maximal|minimal|(?:ge)?stieg(?:en)?|gefallen|hoch|rauf|runter|steigend|fallend';
@@ -38,9 +38,9 @@ export const temperatureLimit =
 export const workingTime =
   'arbeitszeit~|gearbeitet|arbeiten|besetzt|baustelle|vor ort|~betrieb|~schicht';
 export const generalSubject =
-  'wir|alle|arbeits(?:zeit|beginn|ende)~|feierabend|gearbeitet|~betrieb|~schicht|ich|(?:der|die) (?:erste|letzte)n?';
+  'wir|alle|arbeits(?:zeit|beginn|ende)~|feierabend|(?:schluss|beginn|anfang)(?= war)|los(?= ging)|(?:angefangen|begonnen|aufgehört)(?= haben wir)|gearbeitet|~betrieb|~schicht|ich|(?:der|die) (?:erste|letzte)n?';
 export const hoursWord =
-  'erst|pünktlich|wegen (?:de[rms] )?\\p{L}+|punkt|kurz|spät|bereits|durch~|normale?|regulär|langer|kurzer|üblich|tor|gings?|gingen|zirka|wars';
+  'erst|deswegen|deshalb|daher|darum|trotzdem|extra|ausnahmsweise|früher|dran|draußen|zugange|pünktlich|wegen (?:de[rms] )?\\p{L}+|punkt|kurz|spät|bereits|durch~|normale?|regulär|langer|kurzer|üblich|tor|gings?|gingen|zirka|wars';
 export const otherSubject = 'er';
 export const between = 'zwischen';
 export const interruption =
@@ -49,7 +49,7 @@ export const afternoon = 'abends|nachmittags|am (?:abend|nachmittag)';
 export const rangeWord = 'bis';
 export const timeSuffix = 'uhr';
 export const workStart =
-  '(?:arbeits|schicht|bau|dienst)?beginn|anfang|ange?fangen|beg[oa]nnen|(?:ge)?start(?:et)?|los(?:gelegt|gegangen)?|aufgemacht|ersten? (?:war|kam)(?:en)?|ab(?= (?:auf der baustelle|vor ort|gearbeitet))|auf(?:gesperrt|sperren|geschlossen|schließen)|aufgenommen';
+  '(?:arbeits|schicht|bau|dienst)?beginn|anfang|ange?fangen|beg[oa]nnen|(?:ge)?start(?:et)?|los(?:gelegt|gegangen)?|aufgemacht|ersten? (?:war|kam)(?:en)?|ab(?= (?:(?:waren|sind|haben) wir )?(?:auf der baustelle|vor ort|gearbeitet)| (?:waren|sind) (?:wir|alle) (?:dran|da|hier|draußen|zugange))|auf(?:gesperrt|sperren|geschlossen|schließen)|aufgenommen';
 export const workEnd =
   '(?:arbeits|schicht|dienst)?(?:ende|schluss)|feierabend|endeten?|abgeschlossen|vom hof|abgebrochen|abgerückt|(?:zu|dicht)gemacht|letzten? (?:ging|war|ist|sind)(?:en)?|aufgehört|beendet|(?:ein|zusammen)gepackt|zugesperrt|gearbeitet(?: wurde| haben wir)? bis|bis(?= gearbeitet)|alle (?:raus|weg)';
 
@@ -69,7 +69,7 @@ export const firmPreposition =
   '(?:(?:vor ort|da|hier|heute|waren|kamen) )*(?:vo[nm](?: de[rmn])?(?: firma| fa\\.)?|der firma)|(?:hatte|stellte)(?: die firma)?|firma|fa\\.';
 export const presenceVerb = 'hatten?|hat|mit|war(?:en)?|ist|sind|kam(?:en)?|(?:rückte|stellte)n?';
 export const staffingVerb =
-  '(?:hatten?|hat|stellten?|schickten?|war(?:en)?|sind|kamen|mit)(?: (?:es|wir|heute|nur|noch|wieder|auch))*';
+  '(?:hatten?|hat|stellten?|schickten?|war(?:en)?|sind|kamen|mit)(?: (?:es|wir|heute|nur|noch|wieder|auch|morgens|vormittags|(?:zu)?erst|anfangs))*';
 export const activity =
   '(?:waren )?(?:a[mn]|i[mn]|auf|beim?|vo[mn]|zum|für)|haben|arbeite(?:te)?n|(?:war(?:en)? (?:heute )?)?(?:da|hier|vor ort)|und|plus|sowie|mit|dazu|den ganzen|ganztägig|war(?: noch| auch| heute)* (?:da|hier|den ganzen|a[mn]|i[mn]|auf)|heute|geschickt|gestellt|vertreten|angerückt';
 // A compound is one word.
@@ -90,16 +90,18 @@ export const ownStaff = 'eigene[mnrs]?|eigenpersonal';
 export const ownStaffName = 'Eigenes Personal';
 export const total = 'insgesamt|gesamt~|zusammen|summe|macht';
 export const notAttendance =
-  'brauch~|benötig~|soll~|müss~|erwart~|~gefordert|angekündigt|(?:zugesagt|versprochen|geplant|vereinbart|vorgesehen) (?:war|sind|hatte)~|krank~|fehl(?:t|en|ten?)|zu wenig|~verletz~|geschnitten|gestürzt|umgeknickt|nach hause|heim~|waren (?:zugesagt|versprochen|geplant)|unterwiesen|ohne|besuch~|ermahnt|nicht (?:gekommen|erschienen|da)|abgesagt|~bestellt|storniert|verschoben|(?:unter|ein)weisung|kommen|feuerwehr|will|woll(?:en|ten?)|wurden? ~geliefert|~(?:gemeinde|stadt)rat|anwohner~|studenten|(?:zu|an)ge(?:schaut|sehen|guckt)|rundgang|~(?<!ges|\\bs)amt|~behörde|berufsgenossenschaft|eingeplant|davon ein|(?:mann|leute) (?:standen|warteten)|beschwert|polizei|besichtig~|verlangt|kalkuliert|~versicherung|nötig|warten auf ein~|angeboten|von der bank|~(?:besprechung|termin|gespräch|begehung|telefonat) mit';
+  'brauch~|benötig~|soll~|müss~|erwart~|~gefordert|angekündigt|(?:zugesagt|versprochen|geplant|vereinbart|vorgesehen) (?:war|sind|hatte)~|krank~|urlaub|berufsschule|vo[nm] (?:der )?nachbar~|geparkt|ausgefallen|abgezogen|vorstellungsgespräch|fehl(?:t|en|ten?)|zu wenig|~verletz~|geschnitten|gestürzt|umgeknickt|nach hause|heim~|waren (?:zugesagt|versprochen|geplant)|unterwiesen|ohne|besuch~|ermahnt|nicht (?:gekommen|erschienen|da)|abgesagt|~bestellt|storniert|verschoben|(?:unter|ein)weisung|kommen|feuerwehr|will|woll(?:en|ten?)|wurden? ~geliefert|~(?:gemeinde|stadt)rat|anwohner~|studenten|(?:zu|an)ge(?:schaut|sehen|guckt)|rundgang|~(?<!ges|\\bs)amt|~behörde|berufsgenossenschaft|eingeplant|davon ein|(?:mann|leute) (?:standen|warteten)|beschwert|polizei|besichtig~|verlangt|kalkuliert|~versicherung|nötig|warten auf ein~|angeboten|von der bank|~(?:besprechung|termin|gespräch|begehung|telefonat) mit';
+export const visitorCompanion =
+  '(?:leiter|bauherr|architekt|~planer|statiker|gutachter|prüfer|~eigentümer|käufer|mieter|investor|bürgermeister|auftraggeber|nachbar|hausmeister|vertreter)(?:in|e?n)? (?:\\p{L}+ ){0,5}mit';
 
 export const addition = 'und|plus|sowie';
 export const origin = 'vo[nm]';
 export const weatherDuration = `(?:um|gegen|ab|seit) (?:etwa|circa|ungefähr)|(?:${condition}) (?:von|bis|zwischen)(?: etwa| circa| ungefähr| so| fast| knapp| kurz| nach| vor)*(?: [\\d:]+ \\p{L}+)?|(?:ge)?arbeite[nt] \\p{L}+`;
-export const highMarker = 'höchst~|maxim~|~mittags?|tagsüber|ganzen tag|bis \\d+ grad';
+export const highMarker = 'höchst~|maxim~|spitze|~mittags?|tagsüber|ganzen tag|bis \\d+ grad';
 export const notCountSuffix = 'ist|wurde|wird|läuft|bis|fertig|mehr';
 export const windSpeed = `(?:~böen|windgeschwindigkeit|~feuchte|~feuchtigkeit)${hedge}|wind (?:bis|mit)`;
 export const degreeRangeEnd = `(?:bis|und|auf)${hedge} -?[\\d,]+ (?:${degreeUnit})`;
-export const temperaturePrefix = `(?:(?:${temperatureWord}|${dayPart}|${temperatureTopic}|${outdoors}|min|max|tiefstens|morgen|am tag|heute|nachher|zeigte|abends|schluss|(?:war(?:e?n)?|wurden|ging) es)(?: (?:von|zwischen|als|wie|lag(?:en)?|war|zeigte|heute|langsam))*${hedge}(?: -?\\d+ (?:bis|und))?|(?:-\\d+|${degreeUnit}|${condition}) (?:bis|und|dann)|über|plus|uhr dann|\\d hatten wir)${hedge}`;
+export const temperaturePrefix = `(?:(?:${temperatureWord}|${dayPart}|${temperatureTopic}|${outdoors}|min|max|tiefstens|morgen|am tag|heute|nachher|zeigte|abends|schluss|(?:war(?:e?n)?|wurden|ging) es)(?: (?:von|zwischen|als|wie|lag(?:en)?|war|zeigte|heute|langsam))*${hedge}(?: -?\\d+ (?:bis|und))?|(?:-\\d+|${degreeUnit}|${condition}) (?:bis|und|dann)|also -?\\d+ (?:bis|und)|über|plus|uhr dann|\\d hatten wir)${hedge}`;
 export const temperatureSuffix = `${temperatureWord}|${dayPart}|im schatten|am tag|in der spitze|um \\d+|bis -\\d+|heute (?:früh|morgen)|gegen mittag`;
 export const until = 'bis';
 export const extreme = 'min|max|(?:tiefst|höchst)wert|(?:min|max)im(?:al|um)';

@@ -67,7 +67,7 @@ export const isTradeFirst = true;
 export const firmPrefix = 'firma|fa\\.?|kolonne';
 export const firmPartner = 'söhne|sohn|partner|co';
 export const firmWord =
-  '\\p{L}{3,}(?<!auf|ein|neu|alt|ver|über|unter|vor|zwischen)bau|~(?:\\p{L}firma|technik|\\p{L}kolonne|\\p{L}trupp|\\p{L}truppe|\\p{L}partie|\\p{L}team|dienst|service|reinigung|\\p{L}{3}(?<!ab|ver)sicherung|\\p{L}{3}montage|(?:beton|schadstoff|asbest|kanal)sanierung|\\p{L}pflege|\\p{L}{4}betrieb|\\p{L}verleih|räumung|unternehm~|erei)|(?:blitz|brand|korrosions|bauten|sonnen|holz)schutz|gebrüder|abbruch|lüftung|abdichtung|markierung|vermessung|~schalung|bewehrung|photovoltaik|erdung|stadtwerken?|logistik|tga|hls|hkls?|wdvs|(?:innen|außen)putz|bau|galabau|elektro|sanitär|heizung|estrich|bedachungen|söhne';
+  '\\p{L}{3,}(?<!auf|ein|neu|alt|ver|über|unter|vor|zwischen)bau|~(?:\\p{L}firma|technik|\\p{L}kolonne|\\p{L}trupp|\\p{L}truppe|\\p{L}partie|\\p{L}team|\\p{L}mannschaft|dienst|service|reinigung|\\p{L}{3}(?<!ab|ver)sicherung|\\p{L}{3}montage|(?:beton|schadstoff|asbest|kanal)sanierung|\\p{L}pflege|\\p{L}{4}betrieb|\\p{L}verleih|räumung|unternehm~|erei)|(?:blitz|brand|korrosions|bauten|sonnen|holz)schutz|gebrüder|abbruch|lüftung|abdichtung|markierung|vermessung|~schalung|bewehrung|photovoltaik|erdung|stadtwerken?|logistik|tga|hls|hkls?|wdvs|(?:innen|außen)putz|bau|galabau|elektro|sanitär|heizung|estrich|bedachungen|söhne';
 export const person =
   'mann|männern?|leut(?:en?)?|person(?:en)?|(?:mit)?arbeitern?|~kräften?|beschäftigten?|kollegen|jungs|burschen|von uns';
 

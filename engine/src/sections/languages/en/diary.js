@@ -22,9 +22,9 @@ export const temperatureTopic =
 export const otherMeasure =
   '(?:concrete|mix|water|flow|screed|asphalt|tarmac|room|surface|slab)(?: temperature| was| at| came)|(?:ground|steel|deck|substrate|road|soil|material|laying) temp~|(?:steel|wall|membrane|deck|roof) (?:was|is|got)|dew ?point|inside|indoors|internal|set (?:to|at|on)|(?:kept|held|hold~|keep~|maintain~|heat~)(?: it| the \\p{L}+)? (?:at|to)|bends?|elbows?|angles?|pitch|slope|batter~|tilt~|rotated|out of (?:plumb|square)';
 export const material =
-  'concrete|mortar|grout|mix|screed|asphalt|tarmac|bitumen|binder|water|resin|rails?|cubes?|room|in the cabin|heat(?:ing|ers?)|thermostat|air[ -]?con~|boiler|chiller|oven|dehumidifiers?|core|probe|freezer|fridge|cold store|heated|tent|river|tide|numbers';
+  'concrete|mortar|grout|mix|screed|asphalt|tarmac|bitumen|binder|water|resin|rails?|cubes?|room|in the cabin|heat(?:ing|ers?)|thermostat|air[ -]?con~|boiler|chiller|oven|dehumidifiers?|core|probes?|thermocouples?|sensors?|freezer|fridge|cold store|heated|tent|river|tide|numbers';
 export const timePrefix =
-  '(?<!(?:peak|peaked|peaking|out|sat) )at(?: about| around)?|by|until|till|after|before|since|force';
+  '(?<!(?:peak|peaked|peaking|(?:topp|start|bottom|max)~ out|sat) )at(?: about| around)?|by|until|till|after|before|since|force';
 export const temperatureChange =
   '(?:up|down) to|ris(?:ing|en)|rose|(?:climb|dropp|reach|peak|warm|topp)(?:ed|ing)|falling|fell|above|it got to';
 export const temperatureWord = `${temperatureChange}|first|thing|overnight|later|early|max|min|high|low|tops|maybe|barely|(?:cold|warm|hott|high|low)est|arrival|mid|best|peak|top|nearly|already|almost|touch~|pushing|nudg~|managed|crept|struggled|never|once|better|saw|seen|get|made|much|most|warmer|higher|hit|mild|warm|cold|hot|cooler|colder`;
@@ -33,14 +33,14 @@ export const lowMarker =
 export const startOfDay =
   'sun[ -]?(?:up|rise)|daybreak|first light|breakfast|start(?:ed)?|arrival|(?:i|we) arrived|unlocked|(?:got|came|pulled) (?:in|here|there)|opened up|at [4-9](?::\\d+)?(?! ?°| degree)|midnight';
 export const dayPart =
-  'first thing|overnight|(?:this|in the) (?:morning|afternoon)|(?:by|at|after|around) (?:lunch~|dinner~|midday|noon|dawn|sun[ -]?(?:up|rise)|daybreak|first light|breakfast|(?:the )?start|(?:the |early |late |mid[ -]?)?afternoon)|early(?: on)?';
+  'first thing|overnight|(?:this|in the) (?:morning|afternoon)|(?:by|at|after|around) (?:lunch~|dinner~|midday|noon|dawn|sun[ -]?(?:up|rise)|daybreak|first light|breakfast|(?:the )?(?:pre-?)?start|smoko|knock[ -]?off|(?:the |early |late |mid[ -]?)?afternoon)|early(?: on)?';
 export const temperatureLimit =
   'needs?|requires?|must|at least|unless|until it|ha(?:s|ve) to (?:be|stay)|wants?|(?:lay|pour|work) below|(?:meant|supposed|due|expected) to|going to (?:be|drop|get|hit|reach)|will|spec|specification';
 
 export const workingTime =
   'hours|work~|(?<!early |later )on(?: site)?|open|~shift|day(?= was| ran)|(?:here|there|in) from';
 export const generalSubject =
-  'we|i|first(?! fix| load| pour)|last(?! load| pour)|every(?:one|body)|lads|hours|~shift|gates?|site(?= open| clos| shut)';
+  'we|i|first(?! fix| load| pour)|last(?! load| pour)|every(?:one|body)|lads|hours|~shift|gave it up|called it a day|gates?|site(?= open| clos| shut)';
 export const hoursWord =
   'early|late|sharp|prompt(?:ly)?|straight|finally|long|short|standard|ish|approx|crews|(?:because of|due to|to beat|for) the \\p{L}+|operations|tools|myself|get|go|make|made|gone|way';
 export const otherSubject = 'he|she';
@@ -48,11 +48,11 @@ export const between = 'between';
 export const interruption = '^(?:for )?(?:lunch|break|dinner)';
 export const afternoon = '(?:in the|this) (?:afternoon|evening)|(?:at|last) night';
 export const rangeWord = 'to|till|til|until|through';
-export const timeSuffix = "[ap]\\.?m\\.?|o'clock|hours";
+export const timeSuffix = "[ap]\\.?m\\.?|o[' ]?clock|hours";
 export const workStart =
   'start~|began|commenced|kick(?:ed)?[ -]?off|(?:clocked|signed|booked) (?:on|in)|g[eo]t (?:there|here|in|going|cracking|under ?way)|first (?:man |one |1 )?in|open(?:ed)?|unlocked|arrived|on site$|(?:on site|in|here|on) (?:at|from|by|for|since)';
 export const workEnd =
-  'finish~|ceased|work stopped|stopped work|end(?:ed)?|closed|shut|locked|(?:knock|clock|sign|book)(?:ed|ing)?[ -](?:off|out)|packed (?:up|in|away)|wrapped(?: up)?|called it(?: a day)?|tools down|downed tools|(?<!topped )(?:done|away|off|out|gone|cleared) (?:at|by|for)|(?:left|off) site|home|left at|last (?:man |one )?out|(?:worked|working|stayed|carried|went|here|on site)(?: on| through| late)? (?:till|until|through to)';
+  'finish~|ceased|work stopped|stopped work|end(?:ed)?|closed|shut|locked|(?:knock|clock|sign|book)(?:ed|ing)?[ -](?:off|out)|packed (?:up|in|away)|wrapped(?: up)?|called it(?: a day)?|gave (?:it )?up(?: as a bad job)?|sent (?:every(?:one|body)|the lads) home|rained off|tools down|downed tools|(?<!topped )(?:done|away|off|out|gone|cleared) (?:at|by|for)|(?:left|off) site|home|left at|last (?:man |one )?out|(?:worked|working|stayed|carried|went|here|on site)(?: on| through| late)? (?:till|until|through to)';
 
 export const measure =
   'hours?|days?|tons?|tonnes?|met(?:re|er)s?|pallets?|loads?|minutes?|percent|mph|(?:week|month|year|mile|lit(?:re|er)|kilo|cube|bag|length|bundle|knot|mil|min)s?|packs|sheets|rolls|square|cubic|mm|cm|kv|foot|feet|inch(?:es)?|thousand|hundred|×|m|times|(?:milli|centi|kilo)met(?:re|er)s?|bar';
@@ -93,17 +93,19 @@ export const ownStaffName = 'Own staff';
 export const total =
   '(?<!the )total|total(?! \\p{L})|total (?:was|is|of)|altogether|in all|all told|overall|that (?:is|makes)';
 export const notAttendance =
-  '(?:spoke|met|talked|meeting|checked) with|need~|want~|should|will|would|expect~|promised \\d+|asked|told|of them (?:left|went|had|did)|short|sick|ill|absent|missing|injur~|cut (?:his|her)|hurt|tripped|slipped|fell|(?:sent|went) home|induct~|without|visit~|warned|(?:meant|supposed|due) to|(?:never|not) (?:show(?:ed)?|c[ao]me|turn(?:ed)?)|cancelled|stolen|on hire|toolbox|brief(?:ed|ing)|it took|from the client|to inspect|(?:were|was) delivered|committee|council|residents?|neighbou?rs?|students?|public|a look|look(?:ed)? (?:a?round|at)|watch(?:ed)?|tour|audit~|head office|damaged|(?:booked|ordered|requested|could do with) \\d+|\\d+ \\p{L}+ down$|(?:men|lads|operatives) (?:were )?(?:stood|standing|idle|waiting)|(?:his|her) (?:eye|hand|foot|ankle|finger|thumb|back|knee)|complain~|police~|walked a?round|could use|light$|shown a?round|insur~|they brought an?|priced|sent for|start~ (?:on )?(?:next|monday)|(?:vacuum|pile|impact|led|floor|paint|wallpaper) (?:cleaner|driver|polisher|sprayer|stripper)s?|from the bank|were a?round|waiting (?:on|for) an?|(?:are|is) (?:bringing|sending|putting)|postponed|put (?:off|back)|called off|cried off|turned away';
+  '(?:spoke|met|talked|meeting|checked) with|need~|want~|should|will|would|expect~|promised \\d+|asked|told|of them (?:left|went|had|did)|short|sick|ill|on (?:holiday|leave)|at college|from (?:the \\p{L}+ )?next door|parked|delivery drivers?|interview~|\\d+ \\p{L}+ (?:were |was |are )?off(?! (?:the|an?|to|loading)\\b)|absent|missing|injur~|cut (?:his|her)|hurt|tripped|slipped|fell|(?:sent|went) home|induct~|without|visit~|warned|(?:meant|supposed|due) to|(?:never|not) (?:show(?:ed)?|c[ao]me|turn(?:ed)?)|cancelled|stolen|on hire|toolbox|brief(?:ed|ing)|it took|from the client|to inspect|(?:were|was) delivered|committee|council|residents?|neighbou?rs?|students?|public|a look|look(?:ed)? (?:a?round|at)|watch(?:ed)?|tour|audit~|head office|damaged|(?:booked|ordered|requested|could do with) \\d+|\\d+ \\p{L}+ down$|(?:men|lads|operatives) (?:were )?(?:stood|standing|idle|waiting)|(?:his|her) (?:eye|hand|foot|ankle|finger|thumb|back|knee)|complain~|police~|walked a?round|could use|light$|shown a?round|insur~|they brought an?|priced|sent for|start~ (?:on )?(?:next|monday)|(?:vacuum|pile|impact|led|floor|paint|wallpaper) (?:cleaner|driver|polisher|sprayer|stripper)s?|from the bank|were a?round|waiting (?:on|for) an?|(?:are|is) (?:bringing|sending|putting)|postponed|put (?:off|back)|called off|cried off|turned away';
+export const visitorCompanion =
+  '(?:client|architect|inspector|officer|owner|buyer|tenant|landlord|developer|consultant|director|head ?teacher|mayor|rep)s? (?:\\p{L}+ ){0,5}(?:with|brought)';
 
 export const addition = 'and|plus';
 export const origin = 'from';
 export const weatherDuration = `(?:until|till|til|by|after|before|since) (?:about|around|roughly|gone|nearly|almost|maybe|like|past|just (?:gone|past))|(?:${condition}) (?:from|between)(?: about| around)?(?: [\\d:]+ \\p{L}+)?|(?:shower|downpour|thunder|storm|stopped|cleared|lifted|eased) (?:about|around)|(?:${condition}) up to${hedge}|came out${hedge}`;
 export const highMarker =
-  'high|highest|max|maximum|afternoon|all day|up to|at best|tops|midday|lunch~|reach~|hit';
+  'high|highest|max|maximum|afternoon|all day|up to|at best|tops?|topp(?:ed|ing)|peak~|midday|lunch~|reach~|hit';
 export const notCountSuffix = 'of|to|is|was|has|left|which|more|till|until';
 export const windSpeed = `(?:${wind}|humidity)(?: (?:of|to|up|was|were))*${hedge}`;
 export const degreeRangeEnd = `(?:to|and|or|${temperatureChange})(?: to)?${hedge} -?[\\d.]+ (?:${degreeUnit})`;
-export const temperaturePrefix = `(?:(?:${temperatureWord}|${dayPart}|^outside|(?:${outdoors}) (?:was|is)|temps?|temperatures?|minimum|maximum|lows|highs|today|morning|afternoon|midday|noon|rang(?:ed|ing)|got|it|ended up|topped out|hover~|said|showed|read|start~ (?:off|out))(?: (?:of|to|at|was|were|is|from|between|past|than|said|showed|read|today))*(?: -?\\d+ (?:to|and))?|(?:-\\d+|${degreeUnit}) (?:to|and|then|and then))${hedge}`;
+export const temperaturePrefix = `(?:(?:${temperatureWord}|${dayPart}|^outside|(?:${outdoors}) (?:was|is)|temps?|temperatures?|minimum|maximum|lows|highs|today|morning|afternoon|midday|noon|rang(?:ed|ing)|got|it|ended up|topped out|hover~|said|showed|read|start~ (?:off|out))(?: (?:of|to|at|was|were|is|from|between|past|than|said|showed|read|today))*(?: -?\\d+ (?:to|and))?|so -?\\d+ (?:to|and)|(?:-\\d+|${degreeUnit}) (?:to|and|then|and then))${hedge}`;
 export const temperatureSuffix = `(?:or so )?(?:${temperatureWord}|${dayPart}|${outdoors}|today|minimum|maximum|in the shade|all day|at (?:the )?(?:most|best|warmest)|(?:at|by) \\d+|when (?:i|we|it|the sun)|to -\\d+|last night|to start)|at the very (?:best|most)`;
 export const until = 'until|till?';
 export const extreme = '(?:low|high|min|max|minimum|maximum)(?: of)?';

@@ -1,3 +1,4 @@
+export * from './countChanges.js';
 export * from './countRules.js';
 export * from './diary.js';
 export * from './general.js';
