@@ -25,6 +25,8 @@ test.each([
   ['de', 'Die Maler waren zu dritt, später sind noch drei dazugekommen, also sechs.', 'Maler 6'],
   ['de', 'Von Roth waren fünf da, später kamen noch zwei.', 'Roth 7'],
   ['de', 'Firma Roth hatte erst vier Mann, dann sechs.', 'Roth 6'],
+  ['de', 'Firma Roth mit vier Mann, ab zehn Uhr sechs Mann.', 'Roth 6'],
+  ['de', 'Firma Roth war mit vier Mann da, um zehn kam noch einer dazu.', 'Roth 5'],
 ])('in %s, the crew grows in "%s"', async (language, text, expected) => {
   expect(await draftHeadCounts(language, text)).toBe(expected);
 });
@@ -41,6 +43,10 @@ test.each([
   ['de', 'Vier Maurer. Drei Paletten waren da, mittags kamen noch zwei dazu.', 'Maurer 4'],
   ['de', 'Vier Maurer, nachmittags zwölf Grad.', 'Maurer 4'],
   ['de', 'Vier Maurer, ab Mittag sechs Maler.', 'Maurer 4 Maler 6'],
+  ['en', 'Four roofers. Later six men from the water board turned up.', 'Roofers 4'],
+  ['en', 'Three joiners. Another two men came to read the meter.', 'Joiners 3'],
+  ['en', 'Four roofers and another two on the scaffold from Apex.', 'Roofers 4'],
+  ['de', 'Drei Maler. Nachmittags waren es sieben Mann auf der Baustelle.', 'Maler 3'],
 ])('in %s, the crew does not grow in "%s"', async (language, text, expected) => {
   expect(await draftHeadCounts(language, text)).toBe(expected);
 });

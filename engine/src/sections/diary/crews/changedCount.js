@@ -1,4 +1,10 @@
-import { containsCue, endsWithCue, replaceCues, startsWithCue } from '../../text/cues.js';
+import {
+  containsCue,
+  endsWithCue,
+  equalsCue,
+  replaceCues,
+  startsWithCue,
+} from '../../text/cues.js';
 import { listContentWords } from '../../text/words.js';
 import {
   getSurroundingText,
@@ -26,8 +32,20 @@ function hasObject(gapWords, vocabulary) {
   return listContentWords(replaceCues(joinTexts(gapWords), cues, ''), vocabulary).length > 0;
 }
 
+/** Removes "at 10" and "ab 10 Uhr", whose numbers count nothing. */
+function removeTimes(words, { timePrefix, timeSuffix }) {
+  const isHour = (index) =>
+    hasKind(words[index], 'number') && equalsCue(words[index - 1]?.norm, timePrefix);
+  return words.filter((word, index) => !isHour(index) && !equalsCue(word.norm, timeSuffix));
+}
+
+/** "Another 2 from the water board" belong to another employer, unlike "another 2 from noon". */
+function hasOtherOrigin(textAfter, { origin, laterInDay }) {
+  return containsCue(replaceCues(textAfter, laterInDay, ''), origin);
+}
+
 function describeChange(previous, mention, words, vocabulary) {
-  const gapWords = words.slice(previous.end, mention.start);
+  const gapWords = removeTimes(words.slice(previous.end, mention.start), vocabulary);
   const textAfter = getTextAfter(words, mention.end - 1);
   const hasOtherTopic = gapWords.some((word) => hasKind(word, 'number', 'weather', 'stop'));
   return {
@@ -39,6 +57,12 @@ function describeChange(previous, mention, words, vocabulary) {
       !mention.hasPersonNoun &&
       textAfter !== '' &&
       !startsWithCue(textAfter, vocabulary.bareCountSuffix),
+    // "6 men" in a new sentence may be any crew's, or the sum of all crews.
+    namesSameCrew:
+      Boolean(mention.countedName) ||
+      (mention.hasPersonNoun &&
+        (!gapWords.some((word) => hasKind(word, 'stop')) ||
+          containsCue(getTextBefore(words, mention.start), vocabulary.firmPronoun))),
     isAdjacent:
       gapWords.length <= MAX_ADJACENT_WORD_COUNT &&
       !hasOtherTopic &&
@@ -69,7 +93,7 @@ function isLaterCount(mention, change, vocabulary) {
   const { gapText, textBefore, textAfter, clause, isAdjacent } = change;
   if (containsCue(clause, vocabulary.total)) return false;
   if (endsWithCue(textBefore, vocabulary.laterCountPrefix))
-    return isAdjacent || mention.hasPersonNoun;
+    return isAdjacent || change.namesSameCrew;
   const contrastsDayParts =
     containsCue(gapText, vocabulary.earlierInDay) &&
     startsWithCue(textAfter, vocabulary.laterInDay);
@@ -81,12 +105,13 @@ function isLaterCount(mention, change, vocabulary) {
 export function readChangedCount(reading, mention, words, vocabulary) {
   const previous = reading.additions.at(-1) ?? reading.mention;
   const change = describeChange(previous, mention, words, vocabulary);
-  if (change.hasOtherNoun || !isAttendance({ mention }, words, vocabulary)) return 0;
+  const countsOthers = change.hasOtherNoun || hasOtherOrigin(change.textAfter, vocabulary);
+  if (countsOthers || !isAttendance({ mention }, words, vocabulary)) return 0;
   const mentionsJoining = (text) =>
     !change.followsQuantity && containsCue(text, vocabulary.joining);
   if (mention.isIncrement || isSecondGroup(reading, mention, change, vocabulary)) {
     const countsPeople =
-      mention.hasPersonNoun || change.isAdjacent || mentionsJoining(change.clause);
+      change.namesSameCrew || change.isAdjacent || mentionsJoining(change.clause);
     return countsPeople ? reading.count + mention.count : 0;
   }
   const hasGrown =

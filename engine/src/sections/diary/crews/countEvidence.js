@@ -14,7 +14,11 @@ export function isAttendance({ mention: { start, end } }, words, vocabulary) {
     ...words.slice(start, end),
     ...listWordsAfter(words, end - 1, CLAUSE_WORD_COUNT, CLAUSE_BOUNDARIES),
   ];
-  return !containsCue(joinTexts(clause), [notAttendance, visitorCompanion]);
+  const subject = listWordsBefore(words, start, CLAUSE_WORD_COUNT, [...CLAUSE_BOUNDARIES, 'name']);
+  return (
+    !containsCue(joinTexts(clause), notAttendance) &&
+    !containsCue(joinTexts(subject), visitorCompanion)
+  );
 }
 
 /** One person is a crew only if listed or at work, unlike in "a driver hit the gate". */

@@ -1,6 +1,6 @@
 export const earlierInDay = 'morgens|früh|vormittags?|anfangs|zuerst|bis mittag';
 export const laterInDay =
-  'ab (?:dem )?~mittags?|nach (?:dem|der) (?:mittag~|frühstück~|pause)|am nachmittag|nachmittags|später';
+  'ab (?:dem )?~mittags?|ab \\d+ uhr|nach (?:dem|der) (?:mittag~|frühstück~|pause)|am nachmittag|nachmittags|später';
 export const nextStep = 'dann|danach';
 export const incrementPrefix = 'weitere|zusätzliche?|noch ?mal';
 export const joining =

@@ -17,6 +17,7 @@ const OWN_STAFF = [
 // Each rule rewrites a count that is given indirectly, as `[cue, replacement]`.
 export const countRules = [
   ['die beiden', '2'],
+  ['(?<=(?:war|kam)(?: nur| noch| auch| heute)* )einer (da|dazu|hier|vor ort)', '1 Mann $1'],
   [`${COUNT} stück`, '$1'],
   [`${COUNT}-mann-(?:kolonne|truppe?|partie)`, '$1 Mann'],
   [`${COUNT} (?:weitere|zusätzliche)n?`, 'weitere $1'],
@@ -24,7 +25,6 @@ export const countRules = [
     `(?:noch )?(?<!weitere )${COUNT}(?=(?: ${WORD})? (?:(?:dazu|hinzu|nach)ge(?:kommen|stoßen)|(?:dazu|hinzu|mehr)(?:,|$| also)))`,
     'weitere $1',
   ],
-  ['(?<=(?:war|kam)(?: nur| noch| auch| heute)* )einer(?= da| hier| vor ort)', '1 Mann'],
   [`(?<=kamen )noch ${COUNT}(?=(?: mann| leute)?(?:,|$))`, 'weitere $1'],
   [OWN_STAFF, 'eigene'],
   ['(?<=(?:war|kam|heute) )alleine?', 'mit 1 Mann'],
