@@ -45,6 +45,16 @@ function hasCounterproposal(statement, context) {
   );
 }
 
+/** After a ruling, the "no" that answers "Should we hire a crane?" is about the crane. */
+function raisesOtherMatter(sentence, statement) {
+  return (
+    hasLikelyLabel(statement, 'decide') &&
+    hasLikelyLabel(sentence, 'propose') &&
+    sentence.nounTerms.length > 0 &&
+    countSharedTerms(sentence.terms, statement.terms) === 0
+  );
+}
+
 /**
  * Whether a statement is turned down, objected to or left open. Stating such a point as decided is
  * the worst fault of minutes, so this overrides the trained model.
@@ -54,7 +64,11 @@ export function isContested(statement, context) {
     leavesOpen(sentence) ||
     (sentence.speaker !== statement.speaker && hasLikelyLabel(sentence, 'reject'));
   const verdict = listFollowing(statement, VERDICT_WINDOW, context.sentences).find(
-    (sentence) => isAssent(sentence) || isDissent(sentence) || sentence.opensTopic,
+    (sentence) =>
+      isAssent(sentence) ||
+      isDissent(sentence) ||
+      sentence.opensTopic ||
+      raisesOtherMatter(sentence, statement),
   );
   return (
     leavesOpen(statement) ||

@@ -44,6 +44,20 @@ function listCutIndexes(clauses, lexicon) {
   return [...indexes, clauses.length];
 }
 
+/** The second clause of "cold only, or we'll have queues" is what the decision avoids. */
+function includesConsequence({ before, kept }, { patterns }) {
+  return kept
+    .slice(before.length > 0 ? 0 : 1)
+    .some((clause) => measureLead(clause.filter(isWord), patterns.avoidedConsequence) > 0);
+}
+
+/** "We settled on curtains, the blinds go" must not become "the blinds go". */
+function omitsChoice({ before, kept }, { patterns }) {
+  const namesChoice = (clause) =>
+    hasMatch(clause, patterns.agreedChoice) && clause.some(({ isSubjectNoun }) => isSubjectNoun);
+  return before.some(namesChoice) && !kept.some(namesChoice);
+}
+
 /** Each run of a sentence's clauses that could be its line, with the clauses `before` and `after` it. */
 export function listExcerpts(sentence, lexicon) {
   const clauses = readClauses(sentence, lexicon);
@@ -56,5 +70,6 @@ export function listExcerpts(sentence, lexicon) {
         after: clauses.slice(end),
       })),
     )
-    .filter(({ tokens }) => tokens.length > 0);
+    .filter(({ tokens }) => tokens.length > 0)
+    .filter((excerpt) => !includesConsequence(excerpt, lexicon) && !omitsChoice(excerpt, lexicon));
 }
