@@ -176,7 +176,8 @@ test('the outline lists a proposed update right after its carried item', async (
 test('a proposed update follows its item under a heading that the agenda lacks', async () => {
   const laterMinutesId = await addMinutes();
   await addServerRecord('suggestion', { minutesId: laterMinutesId, kind: 'update', openItemId });
-  const rows = buildRows(await runQuery(getMinutesOutline, laterMinutesId));
+  const outline = await runQuery(getMinutesOutline, laterMinutesId);
+  const rows = buildRows({ ...outline, sections: [] });
   const headingIndex = rows.findIndex(({ type }) => type === 'carriedHeading');
   expect(rows.slice(headingIndex, headingIndex + 3)).toMatchObject([
     { heading: 'Roof' },
