@@ -119,5 +119,14 @@ export function findDueDate(thread, threads, context) {
     context.weights.dueDates,
     ({ dueDate }) => dueDate?.date,
   );
-  return choice.probability >= MIN_PROBABILITY ? choice : {};
+  const agreed = choice.probability >= MIN_PROBABILITY ? choice : {};
+  // A date taken from the answer's own thread changes with that thread.
+  const correction =
+    thread.correction ??
+    threads.find(({ sentences }) => sentences.includes(agreed.sentence))?.correction;
+  if (!correction) return agreed;
+  const isAgreedLater = agreed.isInThread && agreed.sentence.index > correction.index;
+  return isAgreedLater
+    ? agreed
+    : { dueDate: correction.dueDate, sentence: correction, isInThread: true, probability: 1 };
 }

@@ -4,23 +4,19 @@ import {
   LIKELY_PROBABILITY,
   TASK_LABELS,
 } from '../classifier/labels.js';
-import { listPreceding } from '../lines/sentenceFeatures.js';
 import { listUnique } from '../text/collections.js';
 import { hasMatch, isCoveredBy } from '../text/patterns.js';
-import { countSharedTerms, listSpecificTerms } from '../text/terms.js';
 import { isDate } from '../text/tokens.js';
 import { getOpeningProbability } from '../threads/thread.js';
+import { isForeignDate, REVIEW_LOOKAHEAD } from './isForeignDate.js';
 import { restatesDate } from './restatesDate.js';
 import { listPossibleDates } from './selectDueDate.js';
 
 const MIN_DISTINCT_PROBABILITY = 0.7;
-const LEAD_IN_LENGTH = 3;
 const LOOKAHEAD = 4;
-// Excuses often come between the mention of a late item and its new date.
-const REVIEW_LOOKAHEAD = 8;
 
 /** Whether the next speaker declines the date: "Could you do Wednesday?" "No, sorry." */
-function isDeclined(sentence, { sentences, language }) {
+export function isDeclined(sentence, { sentences, language }) {
   const reply = sentences[sentence.index + 1];
   return (
     reply?.turnIndex === sentence.turnIndex + 1 &&
@@ -36,7 +32,7 @@ function echoesOtherTask({ index, terms, dueDate }, thread, { sentences }) {
   const previous = sentences[index - 1];
   return (
     terms.length === 0 &&
-    hasLikelyLabel(previous, 'commit') &&
+    hasLikelyLabel(previous, 'commit', 'correct') &&
     previous.dueDate?.date === dueDate?.date &&
     !thread.sentences.includes(previous)
   );
@@ -71,27 +67,6 @@ function isAbsenceDate({ dueDate, sentence }) {
   );
 }
 
-/** "The crane arrives on Thursday" reports on something else, however soon after the task. */
-function isUnrelatedReport({ sentence }, thread) {
-  if (thread.item || sentence === thread.sentences[0]) return false;
-  const taskTerms = thread.sentences
-    .filter((other) => other !== sentence)
-    .flatMap(({ terms }) => terms);
-  return (
-    hasLikelyLabel(sentence, 'report') &&
-    sentence.nounTerms.length > 0 &&
-    countSharedTerms(sentence.nounTerms, [...taskTerms, ...thread.leadInTerms]) === 0
-  );
-}
-
-/** Whether a date belongs to other work, assigned long after an earlier item was reviewed. */
-function isLaterAssignment({ sentence }, { item, sentences: [mention] }, { sentences }) {
-  const isLater = sentence.index - mention.index > REVIEW_LOOKAHEAD;
-  if (!item || !isLater || !hasLikelyLabel(sentence, 'assign')) return false;
-  const passage = [...listPreceding(sentence, LEAD_IN_LENGTH, sentences), sentence];
-  return countSharedTerms(listSpecificTerms(passage), item.terms) === 0;
-}
-
 /** The dates spoken in and just after a thread that could be its due date, in their order. */
 export function listSpokenDates(thread, threads, context) {
   const { lexicon } = context.language;
@@ -112,8 +87,7 @@ export function listSpokenDates(thread, threads, context) {
         isInThread: thread.sentences.includes(sentence),
       })),
     )
-    .filter((date) => !isAbsenceDate(date) && !isUnrelatedReport(date, thread))
-    .filter((date) => !isLaterAssignment(date, thread, context));
+    .filter((date) => !isAbsenceDate(date) && !isForeignDate(date, thread, threads, context));
   // "Next week, Wednesday" names one day.
   const isRefined = ({ dueDate, sentence }) =>
     !dueDate.weekday && sentence.tokens.some((token) => restatesDate(dueDate, token));

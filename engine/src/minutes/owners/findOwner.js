@@ -10,6 +10,7 @@ import { findIsolatedActor, isActor, resolveActor } from './actors.js';
 import { describeName } from './describeName.js';
 import { describeUnassignedTask, describeSpeaker } from './describeSpeaker.js';
 import { listNames } from './listNames.js';
+import { reviseOwner } from './reviseOwner.js';
 
 const LOOKBACK = 4;
 const LOOKAHEAD = 2;
@@ -50,6 +51,7 @@ function listSpeakerChoices(thread, passage, context) {
       // In a recording the one who accepts is only "Speaker 2", unless they were called by name.
       const isAddressee = addressee && !party.isPerson && sentence.speaker === answer?.speaker;
       return {
+        sentence,
         owner: isAddressee ? addressee : { ...party, sentence },
         features: describeSpeaker(sentence, thread, addressee, context),
       };
@@ -127,12 +129,10 @@ export function findOwner(thread, context) {
   const explicitOwner =
     findNewOwner(thread, context) ?? findSharedSubject(thread.sentences[0], context);
   if (explicitOwner) return { ...explicitOwner, probability: 1 };
-  const { owner, probability } = selectChoice(
-    listOwnerChoices(thread, context),
-    context.weights.owners,
-    (choice) => choice.owner?.name,
-  );
-  if (!owner || probability < MIN_PROBABILITY || hasDisclaimed(owner, thread, context))
-    return undefined;
-  return { ...owner, probability };
+  const choices = listOwnerChoices(thread, context);
+  const best = selectChoice(choices, context.weights.owners, (choice) => choice.owner?.name);
+  const likelyOwner = best.probability >= MIN_PROBABILITY ? best.owner : undefined;
+  const owner = reviseOwner(likelyOwner, choices, thread, context);
+  if (!owner || hasDisclaimed(owner, thread, context)) return undefined;
+  return { ...owner, probability: best.probability };
 }

@@ -3,6 +3,8 @@ import { isActor, resolveActor } from './actors.js';
 
 const NAME_TAGS = ['NOUN', 'PROPN', 'NAME', 'ADJ'];
 const MAX_NAME_LENGTH = 3;
+// "That's Kestrel Fuels's" names the firm. A single word such as "Murphy's" may be the name.
+const POSSESSIVE_ENDING = /(?<= \S+)'s$/;
 
 const isNamePart = (token) =>
   isCapitalized(token) &&
@@ -39,7 +41,7 @@ export function listNames(sentence, { parties }) {
   return [
     ...actors,
     ...runs.map((tokens) => ({
-      owner: { name: tokens.map(getSpelling).join(' '), sentence },
+      owner: { name: tokens.map(getSpelling).join(' ').replace(POSSESSIVE_ENDING, ''), sentence },
       tokens,
       kind: tokens.some(({ party }) => party) ? 'stranger' : 'words',
       isRun: true,

@@ -6,6 +6,7 @@ import { findItemMentions } from '../updates/findItemMentions.js';
 import { describeLink, describeUnlinkedRemark } from './describeLink.js';
 import { findQuotedThread, findRedatedThread } from './findQuotedThread.js';
 import { findRemark, readRemark } from './readRemark.js';
+import { relinkCorrections } from './relinkCorrections.js';
 import { listReachableThreads, namesDate } from './resumption.js';
 import { addRemark, createThread } from './thread.js';
 
@@ -81,5 +82,5 @@ export function linkThreads({ commands, nextMeeting }, context, selectLink = sel
       if (remark) linkRemark(remark, threads, selectLink, context);
     }
   }
-  return threads;
+  return relinkCorrections(threads, nextMeeting, context);
 }

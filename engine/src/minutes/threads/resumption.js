@@ -1,9 +1,10 @@
+import { hasCue } from '../text/patterns.js';
 import { countSharedTerms, getNounTerms } from '../text/terms.js';
 import { measureOverlap } from './describeAgreement.js';
 import { MAX_EXCHANGE_GAP } from './thread.js';
 
 // These bound the work for each sentence, so that drafting stays linear in the meeting's length.
-const MAX_THREAD_LOOKBACK = 150;
+export const MAX_THREAD_LOOKBACK = 150;
 const MAX_REACHABLE_COUNT = 10;
 const MAX_THREAD_LENGTH = 16;
 const MIN_RESUMABLE_PROBABILITY = 0.2;
@@ -26,9 +27,21 @@ function isSecondTask({ index, tokens, action, dueDate, nounTerms, speaker }, th
   );
 }
 
+/** Whether a sentence asks for the date of a further thing: "And the rebar drawing, by when?" */
+function asksForSecondDate(sentence, thread) {
+  return (
+    sentence.tokens[0].pos === 'CCONJ' &&
+    hasCue(sentence, 'whenQuestion') &&
+    thread.sentences.some(({ dueDate }) => dueDate) &&
+    sentence.nounTerms.length > 0 &&
+    countSharedTerms(sentence.nounTerms, thread.terms) === 0
+  );
+}
+
 /** After other business, talk can return to a thread only by one of its rarer words or its date. */
 function isReachable(thread, { sentence, leadIn }, context) {
   if (thread.sentences.length >= MAX_THREAD_LENGTH || isSecondTask(sentence, thread)) return false;
+  if (asksForSecondDate(sentence, thread)) return false;
   if (sentence.index - thread.sentences.at(-1).index <= MAX_EXCHANGE_GAP) return true;
   if (thread.probability < MIN_RESUMABLE_PROBABILITY) return false;
   const sharesWords = (terms, otherTerms) =>

@@ -14,6 +14,18 @@ export function addRemark(thread, remark) {
   thread.probability = Math.max(thread.probability, remark.probability);
 }
 
+/** Adds a remark that may precede the thread's last. */
+export function insertRemark(thread, remark) {
+  addRemark(thread, remark);
+  thread.remarks.sort((first, second) => first.sentence.index - second.sentence.index);
+  thread.sentences = thread.remarks.map(({ sentence }) => sentence);
+}
+
+export function removeSentences(thread, sentences) {
+  thread.remarks = thread.remarks.filter(({ sentence }) => !sentences.includes(sentence));
+  thread.sentences = thread.remarks.map(({ sentence }) => sentence);
+}
+
 /** Opens a thread with its first remark. `leadInTerms` are the nouns spoken just before. */
 export function createThread(remark, { item, mentionProbability, command }, { sentences }) {
   const { sentence, action, probability } = remark;
