@@ -3,8 +3,9 @@ import { FIGURE, isContentWord, splitWords } from './words.js';
 
 /** Turns "5 men, no, sorry, 6" into "6 men". */
 function correctFigures(text, vocabulary) {
-  const { correction, correctionLeadIn, opener, person, presenceVerb } = vocabulary;
-  const marker = `[ ,–—-]+(?:(?:${correction})[ ,:]+)+(?:(?:${correctionLeadIn}) ){0,3}`;
+  const { correction, correctionLeadIn, correctionReason, opener, person, presenceVerb } =
+    vocabulary;
+  const marker = `[ ,–—-]+(?:(?:${correction})[ ,:]+)+(?:(?:${correctionReason})[ ,:]+){0,2}(?:(?:${correctionLeadIn}) ){0,3}`;
   // In "6, no, 1 was ill, so 5", a reason precedes the corrected figure.
   const reason = `(?:[^, ]+ (?:${presenceVerb}) [^,\\d]+, (?:(?:${opener}) )?(?=${FIGURE}(?: (?:${person}))?$))?`;
   const cue = `${FIGURE}((?:,? [\\p{L}°']+){0,6}?)${marker}${reason}(${FIGURE})( \\p{L}+)?`;

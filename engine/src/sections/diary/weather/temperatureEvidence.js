@@ -45,10 +45,14 @@ function describeNumber(words, index) {
 function hasOtherMeaning({ clauseBefore, clauseAfter: [next], textBefore, textAfter }, vocabulary) {
   const { timePrefix, weatherDuration, windSpeed, timeRangeEnd, extreme } = vocabulary;
   if (endsWithCue(textBefore, extreme)) return false;
+  const isEventTime =
+    endsWithCue(textBefore, vocabulary.weatherEventTime) &&
+    !startsWithCue(textAfter, vocabulary.readingTime);
   const hasOwnNoun =
     hasKind(next, 'measure', 'person', 'month', 'own', 'trade') ||
     (next?.isCased && hasKind(next, 'other'));
   return (
+    isEventTime ||
     endsWithCue(textBefore, [timePrefix, weatherDuration, windSpeed]) ||
     startsWithCue(textAfter, timeRangeEnd) ||
     hasKind(clauseBefore.at(-1), 'place', 'trade', 'firm', 'person') ||

@@ -1,7 +1,8 @@
-import { containsCue } from '../../text/cues.js';
+import { equalsCue } from '../../text/cues.js';
 import { getMagnitude, listNumberFeatures } from '../verifier/numberFeatures.js';
 import { classifyWords } from '../words/classifyWords.js';
-import { getSurroundingText, hasKind } from '../words/spans.js';
+import { hasKind } from '../words/spans.js';
+import { isLowReading } from './lowEvidence.js';
 import { findTemperatureProof } from './temperatureEvidence.js';
 
 const TEMPERATURE = /^-?\d{1,3}(?:[.,]\d)?$/;
@@ -23,7 +24,6 @@ const CUE_NAMES = [
 ];
 const MAX_CELSIUS = 50;
 const MAX_FAHRENHEIT = 125;
-const PHRASE_WORD_COUNT = 5;
 
 /** Rewrites "4-11°C" as "4 to 11 degrees". */
 function spellOutSigns(text, { degreeUnit, rangeWord }) {
@@ -36,6 +36,13 @@ function spellOutSigns(text, { degreeUnit, rangeWord }) {
 
 /** Angles, materials and rooms have degrees too. The verifier tells them from the air's by these. */
 function listTemperatureFeatures(words, start, proof, vocabulary) {
+  // Both numbers of "between 1 and 6 degrees" measure the same thing, so they share one verdict.
+  const opensBetweenRange =
+    proof === 'range' &&
+    equalsCue(words[start - 1]?.norm, vocabulary.between) &&
+    hasKind(words[start + 3], 'degree');
+  if (opensBetweenRange) return listTemperatureFeatures(words, start + 2, 'unit', vocabulary);
+
   const end = start + (proof === 'unit' ? 2 : 1);
   const getDistanceTo = (...kinds) => {
     const index = words.slice(0, start).findLastIndex((word) => hasKind(word, ...kinds));
@@ -66,14 +73,11 @@ export function listTemperatureReadings(context) {
     const degrees = Number(text.replace(',', '.'));
     const isFahrenheit = FAHRENHEIT.test(sentence.text);
     if (!proof || Math.abs(degrees) > (isFahrenheit ? MAX_FAHRENHEIT : MAX_CELSIUS)) return [];
-    const nearbyText = getSurroundingText(words, index, PHRASE_WORD_COUNT);
     return [
       {
         degrees,
         value: isFahrenheit ? `${text} °F` : text,
-        isLow:
-          containsCue(nearbyText, [vocabulary.lowMarker, vocabulary.startOfDay]) &&
-          !containsCue(nearbyText, vocabulary.highMarker),
+        isLow: isLowReading(words, index, vocabulary),
         sentence,
         features: listTemperatureFeatures(words, index, proof, vocabulary),
       },

@@ -1,3 +1,4 @@
+import { createSumReplacement } from '../statedSum.js';
 import { trade } from './trades.js';
 
 const WORD = String.raw`\p{L}+`;
@@ -14,6 +15,8 @@ const OWN_STAFF = [
   'unsere(?= leute| kolonne| truppe| jungs)',
 ];
 
+const replaceWithSum = createSumReplacement((count) => `mit ${count} Mann`);
+
 // Each rule rewrites a count that is given indirectly, as `[cue, replacement]`.
 export const countRules = [
   ['die beiden', '2'],
@@ -26,6 +29,7 @@ export const countRules = [
     'weitere $1',
   ],
   [`(?<=kamen )noch ${COUNT}(?=(?: mann| leute)?(?:,|$))`, 'weitere $1'],
+  [`(?:unsere|meine|die|den)n? eigenen? ${COUNT}(?= (?:${trade})(?!\\p{L}))`, '$1 eigene'],
   [OWN_STAFF, 'eigene'],
   ['(?<=(?:war|kam|heute) )alleine?', 'mit 1 Mann'],
   [`und (${WORD}(?: ${WORD})?) mit (?:je|jeweils) (\\d+ ${WORD})`, 'mit $2, $1 mit $2'],
@@ -37,8 +41,8 @@ export const countRules = [
     `${COUNT} (?:mann|leuten?|personen) plus (?:de[mnr] )?(?:polier|vorarbeiter|obermonteur|lehrling|azubi)`,
     (text, count) => `${Number(count) + 1} Mann`,
   ],
-  [`${FOREMAN}${MORE_TRADES},? ${STATED_SUM}(?: mann)?`, 'mit $1 Mann'],
-  [`${NOT_AFTER_COUNT}${COMPANIONS},? ${STATED_SUM}${SUM_END}`, 'mit $1 Mann'],
+  [`${FOREMAN}${MORE_TRADES},? ${STATED_SUM}(?: mann)?`, replaceWithSum],
+  [`${NOT_AFTER_COUNT}${COMPANIONS},? ${STATED_SUM}${SUM_END}`, replaceWithSum],
   [
     `${NOT_AFTER_COUNT}(?:mit seinem|und sein) (?:lehrling|azubi|helfer|gesellen?|sohn)`,
     'mit 2 Mann',

@@ -96,12 +96,20 @@ export const visitorCompanion =
 
 export const addition = 'und|plus|sowie';
 export const origin = 'vo[nm]';
-export const weatherDuration = `(?:um|gegen|ab|seit) (?:etwa|circa|ungefähr)|(?:${condition}) (?:von|bis|zwischen)(?: etwa| circa| ungefähr| so| fast| knapp| kurz| nach| vor)*(?: [\\d:]+ \\p{L}+)?|(?:ge)?arbeite[nt] \\p{L}+`;
+const weatherEvent =
+  '~gewitter|~schauer|~regen|wolkenbruch|unwetter|hagel|graupel|schnee(?:fall)?|sturm|niesel~|donner|aufgeklart|aufgerissen|zugezogen';
+// These follow a temperature, and never a clock time: "Regen etwa 6 in der Spitze".
+export const readingTime = 'tagsüber|in der spitze|höchstens|maximal';
+export const weatherEventTime = `(?:${weatherEvent})(?: kam| dann| erst| so| später| ~mittags)* (?:etwa|circa|ungefähr|nach|vor)|kurz (?:nach|vor)`;
+export const weatherDuration = `(?:um|gegen|ab|seit) (?:etwa|circa|ungefähr)|(?:${condition}|trocken|nass|trüb) (?:von|bis|zwischen)(?: etwa| circa| ungefähr| so| fast| knapp| kurz| nach| vor)*(?: [\\d:]+ \\p{L}+)?|(?:ge)?arbeite[nt] \\p{L}+`;
 export const highMarker = 'höchst~|maxim~|spitze|~mittags?|tagsüber|ganzen tag|bis \\d+ grad';
+export const laterMarker = 'später(?=(?: \\p{L}+){0,3} -?\\d)';
+export const night = 'nachts?';
+export const extremeLink = 'bis';
 export const notCountSuffix = 'ist|wurde|wird|läuft|bis|fertig|mehr';
 export const windSpeed = `(?:~böen|windgeschwindigkeit|~feuchte|~feuchtigkeit)${hedge}|wind (?:bis|mit)`;
 export const degreeRangeEnd = `(?:bis|und|auf)${hedge} -?[\\d,]+ (?:${degreeUnit})`;
-export const temperaturePrefix = `(?:(?:${temperatureWord}|${dayPart}|${temperatureTopic}|${outdoors}|min|max|tiefstens|morgen|am tag|heute|nachher|zeigte|abends|schluss|(?:war(?:e?n)?|wurden|ging) es)(?: (?:von|zwischen|als|wie|lag(?:en)?|war|zeigte|heute|langsam))*${hedge}(?: -?\\d+ (?:bis|und))?|(?:-\\d+|${degreeUnit}|${condition}) (?:bis|und|dann)|also -?\\d+ (?:bis|und)|über|plus|uhr dann|\\d hatten wir)${hedge}`;
+export const temperaturePrefix = `(?:(?:${temperatureWord}|${dayPart}|${temperatureTopic}|${outdoors}|min|max|tiefstens|(?:bei|zum?) ~beginn|(?:angefangen|gestartet) bei|morgen|am tag|heute|nachher|zeigte|abends|schluss|(?:war(?:e?n)?|wurden|ging) es)(?: (?:von|zwischen|als|wie|lag(?:en)?|war|zeigte|heute|langsam))*${hedge}(?: -?\\d+ (?:bis|und))?|(?:-\\d+|${degreeUnit}|${condition}) (?:bis|und|dann)|also -?\\d+ (?:bis|und)|über|plus|uhr dann|\\d hatten wir)${hedge}`;
 export const temperatureSuffix = `${temperatureWord}|${dayPart}|im schatten|am tag|in der spitze|um \\d+|bis -\\d+|heute (?:früh|morgen)|gegen mittag`;
 export const until = 'bis';
 export const extreme = 'min|max|(?:tiefst|höchst)wert|(?:min|max)im(?:al|um)';
@@ -115,3 +123,4 @@ export const listLink = 'heute|nur|alle|noch|wieder|da|also|ort|etwa|circa';
 export const visitingSubject = '~kran|~pumpe|lkw|statiker|architekt~|bauherr~|prüfer';
 export const bareTimeVerb = 'abgerückt|vom hof';
 export const speakerPronoun = 'wir|ich';
+export const timeConjunction = 'als|wie|beim?|zum?';

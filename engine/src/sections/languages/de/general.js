@@ -27,6 +27,12 @@ export const conjunction = 'und|aber|sondern';
 export const unfinishedEnding = 'de[rmns]|die|das|von|mit|und|bis|um|minus|firma';
 export const correction =
   'nein|nee|ne|ach|quatsch|sorry|entschuldigung|pardon|korrektur|korrigiere|ich meine|halt|moment|stimmt nicht|falsch|doch|oder nee|oder nein';
+// What may stand between a correction and its figure: "nein, das war gestern, heute 16".
+export const correctionReason = [
+  'das war(?:en)?(?: ja| noch| am)* (?:~gestern|letzte woche|(?:mon|diens|donners|frei|sams|sonn)tag|mittwoch),?(?: heute(?: hatten (?:wir|sie|die))?)?',
+  '(?:das|die|der|meine?) (?:~thermometer|auto|handy|app|~liste|~zettel|anzeige) (?:sagt|zeigt)e?|laut (?:~thermometer|app|~liste|~zettel)',
+  'mein fehler|(?:ich habe? mich )?ver(?:lesen|zählt|tan)',
+].join('|');
 export const correctionLeadIn = 'es|das|war|waren|sind|mit|bis|um|ab|nur|sogar|eher';
 
 export const weekdays = [

@@ -1,3 +1,6 @@
+import { createSumReplacement } from '../statedSum.js';
+import { trade } from './trades.js';
+
 const WORD = String.raw`\p{L}+`;
 const COUNT = String.raw`(\d+)`;
 const CREW = '(?:gang|crew|team)';
@@ -7,6 +10,8 @@ const NOT_AFTER_COUNT = String.raw`(?<!\d(?: ${WORD}){0,2} )`;
 const COMPANIONS = String.raw`(?:that is \S+ )?(?:and|plus|with) (?:his|her|an?|\d+)(?! second ${CREW})(?: \d+)?[^,\d]{0,50}`;
 const STATED_SUM = `(?:(?:so that is|so|that is|that makes|making) ${COUNT}|${COUNT} (?:in all|altogether))`;
 const SUM_END = String.raw`(?: men| of them|(?=,|$| (?:on|in|at|today|there|~ing)\b))`;
+
+const replaceWithSum = createSumReplacement((count) => `with ${count} men`);
 
 // Each rule rewrites a count that is given indirectly, as `[cue, replacement]`.
 export const countRules = [
@@ -19,6 +24,7 @@ export const countRules = [
   [`${COUNT} (${WORD}) (?:from|off) (?:the|an) agency`, '$1 agency $2'],
   [`${COUNT} of (${WORD})'s ${MEN}`, '$1 men from $2'],
   [`${COUNT} of (?:us|ours|our own|our|my own|my)`, '$1 own'],
+  [`(?:our|my) own ${COUNT}(?= (?:${trade})(?!\\p{L}))`, '$1 own'],
   [
     `(${WORD}) and (${WORD}(?: ${WORD})?) had ${COUNT}(?: ${MEN})? each`,
     '$1 had $3 men, $2 had $3 men',
@@ -37,7 +43,7 @@ export const countRules = [
     (text, count) => `${Number(count) + 1} men`,
   ],
   // "Kev and his 2 lads, so 3".
-  [`${NOT_AFTER_COUNT}${COMPANIONS},? ${STATED_SUM}${SUM_END}`, 'with $1$2 men'],
+  [`${NOT_AFTER_COUNT}${COMPANIONS},? ${STATED_SUM}${SUM_END}`, replaceWithSum],
   [
     `${NOT_AFTER_COUNT}(?:and|with) (?:his|her) (?:mate|lad|boy|apprentice|labou?rer)`,
     'with 2 men',

@@ -24,7 +24,7 @@ export const otherMeasure =
 export const material =
   'concrete|mortar|grout|mix|screed|asphalt|tarmac|bitumen|binder|water|resin|rails?|cubes?|room|in the cabin|heat(?:ing|ers?)|thermostat|air[ -]?con~|boiler|chiller|oven|dehumidifiers?|core|probes?|thermocouples?|sensors?|freezer|fridge|cold store|heated|tent|river|tide|numbers';
 export const timePrefix =
-  '(?<!(?:peak|peaked|peaking|(?:topp|start|bottom|max)~ out|sat) )at(?: about| around)?|by|until|till|after|before|since|force';
+  '(?<!(?:peak|peaked|peaking|(?:topp|start|bottom|max)~ out|start~ off|sat) )at(?: about| around)?|by|until|till|after|before|since|force';
 export const temperatureChange =
   '(?:up|down) to|ris(?:ing|en)|rose|(?:climb|dropp|reach|peak|warm|topp)(?:ed|ing)|falling|fell|above|it got to';
 export const temperatureWord = `${temperatureChange}|first|thing|overnight|later|early|max|min|high|low|tops|maybe|barely|(?:cold|warm|hott|high|low)est|arrival|mid|best|peak|top|nearly|already|almost|touch~|pushing|nudg~|managed|crept|struggled|never|once|better|saw|seen|get|made|much|most|warmer|higher|hit|mild|warm|cold|hot|cooler|colder`;
@@ -99,9 +99,21 @@ export const visitorCompanion =
 
 export const addition = 'and|plus';
 export const origin = 'from';
+const weatherEvent =
+  'thunder~|~storms?|lightning|showers?|downpours?|cloudbursts?|squalls?|flurr(?:y|ies)|deluge|(?:rain|hail|sleet|snow)(?:ed|ing)?|drizzl~';
+const weatherChange =
+  '(?:c[ao]m(?:e|ing)|set(?:ting)?|roll~|bl[eo]w~|mov~|pass~|went|swept) (?:in|on|over|through)|(?:clear|brighten|dri|dry|cloud|burn|eas|pick|di)(?:ed|ing|t) (?:up|off|over|out|down)|(?:clear|lift|eas|stopp|thaw|melt)(?:ed|ing)|let up|wind got up|heavens opened|(?:went|got|turned) (?:dark|black)';
+const approximateTime =
+  '(?:at |from )?(?:(?:just |round |sometime )?(?:about|a?round)|towards?|near|gone|roughly)';
+// These follow a temperature, and never a clock time: "rain about 6 first thing".
+export const readingTime = 'first thing|overnight|all day|at (?:best|most)|tops|by \\p{L}+';
+export const weatherEventTime = `(?:(?:${weatherEvent})(?: (?:start~|began|arriv~|hit|broke|came|again|later|overhead))?|${weatherChange})(?: again)? ${approximateTime}`;
 export const weatherDuration = `(?:until|till|til|by|after|before|since) (?:about|around|roughly|gone|nearly|almost|maybe|like|past|just (?:gone|past))|(?:${condition}) (?:from|between)(?: about| around)?(?: [\\d:]+ \\p{L}+)?|(?:shower|downpour|thunder|storm|stopped|cleared|lifted|eased) (?:about|around)|(?:${condition}) up to${hedge}|came out${hedge}`;
 export const highMarker =
   'high|highest|max|maximum|afternoon|all day|up to|at best|tops?|topp(?:ed|ing)|peak~|midday|lunch~|reach~|hit';
+export const laterMarker = 'later(?=(?: \\p{L}+){0,3} -?\\d|(?: on)?$)';
+export const night = '(?:over)?night';
+export const extremeLink = 'reach~|hit';
 export const notCountSuffix = 'of|to|is|was|has|left|which|more|till|until';
 export const windSpeed = `(?:${wind}|humidity)(?: (?:of|to|up|was|were))*${hedge}`;
 export const degreeRangeEnd = `(?:to|and|or|${temperatureChange})(?: to)?${hedge} -?[\\d.]+ (?:${degreeUnit})`;
@@ -120,3 +132,4 @@ export const visitingSubject =
   'crane|pump|wagon|lorry|sweeper|rig|inspector|architect|engineer|client';
 export const bareTimeVerb = '(?:on|in|here|away|off|gone|out) (?:at|by|from)|arrived|left';
 export const speakerPronoun = 'we|i';
+export const timeConjunction = 'when|as|at (?:the )?start';

@@ -23,6 +23,12 @@ export const conjunction = 'and|but|whereas|so';
 export const unfinishedEnding = 'the|a|of|to|from|with|and|had|was|were|at|minus|until';
 export const correction =
   'no|sorry|i mean|(?:i )?tell a lie|make (?:that|it)|correction|actually|or rather|wait|hang on|scratch that';
+// What may stand between a correction and its figure: "no, that was yesterday, today 16".
+export const correctionReason = [
+  "(?:that|it) (?:was|is) (?:yesterday|last week|(?:mon|tues|wednes|thurs|fri|satur|sun)day)(?:'s)?,?(?: today(?:'s)?(?: (?:they|we) had)?)?",
+  '(?:the|my) (?:gauge|thermometer|van|phone|app|(?:sign~[ -]in )?(?:sheet|book)|register|notes?|log) (?:says?|said|shows?|showed|reads?)',
+  'that is (?:wrong|not right)|my mistake|i mis(?:read|counted|spoke)(?: it| that)?',
+].join('|');
 export const correctionLeadIn = 'it|there|that|is|was|were|with|to|till|until|at|about|only';
 
 export const weekdays = [
