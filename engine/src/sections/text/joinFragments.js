@@ -11,8 +11,17 @@ function isInferredBoundary(previous, sentence, transcript) {
   );
 }
 
-function separatesFigure(previous, sentence, { unfinishedEnding, workStart, workEnd, timePrefix }) {
+/** "Between 1. And 6 degrees" and "6. Degrees". */
+function separatesTemperature(previous, sentence, { degreeRangeEnd, degreeUnit }) {
   return (
+    endsWithCue(previous.text, FIGURE) && startsWithCue(sentence.text, [degreeRangeEnd, degreeUnit])
+  );
+}
+
+function separatesFigure(previous, sentence, vocabulary) {
+  const { unfinishedEnding, workStart, workEnd, timePrefix } = vocabulary;
+  return (
+    separatesTemperature(previous, sentence, vocabulary) ||
     (endsWithCue(previous.text, unfinishedEnding) && startsWithCue(sentence.text, FIGURE)) ||
     (endsWithCue(previous.text, `(?<!\\d )(?:${workStart}|${workEnd})`) &&
       startsWithCue(sentence.text, `(?:${timePrefix}) ${FIGURE}(?: \\p{L}+)?$`))

@@ -1,4 +1,3 @@
-import { equalsCue } from '../../text/cues.js';
 import { getMagnitude, listNumberFeatures } from '../verifier/numberFeatures.js';
 import { classifyWords } from '../words/classifyWords.js';
 import { hasKind } from '../words/spans.js';
@@ -36,13 +35,6 @@ function spellOutSigns(text, { degreeUnit, rangeWord }) {
 
 /** Angles, materials and rooms have degrees too. The verifier tells them from the air's by these. */
 function listTemperatureFeatures(words, start, proof, vocabulary) {
-  // Both numbers of "between 1 and 6 degrees" measure the same thing, so they share one verdict.
-  const opensBetweenRange =
-    proof === 'range' &&
-    equalsCue(words[start - 1]?.norm, vocabulary.between) &&
-    hasKind(words[start + 3], 'degree');
-  if (opensBetweenRange) return listTemperatureFeatures(words, start + 2, 'unit', vocabulary);
-
   const end = start + (proof === 'unit' ? 2 : 1);
   const getDistanceTo = (...kinds) => {
     const index = words.slice(0, start).findLastIndex((word) => hasKind(word, ...kinds));
