@@ -36,5 +36,5 @@ test('no meeting gets more suggestions than draft lines', () => {
 test('talk with no task or decision in it yields no line', () => {
   expect(
     scores.filter(({ labelCount }) => labelCount === 0).map(({ draftLineCount }) => draftLineCount),
-  ).toEqual(new Array(10).fill(0));
+  ).toEqual(new Array(14).fill(0));
 });
