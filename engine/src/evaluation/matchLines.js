@@ -8,11 +8,16 @@ export function citesLabel({ segmentIndexes }, { turns = [], keywords }) {
   return segmentIndexes.some((index) => turns.some((turn) => Math.abs(index - turn) <= tolerance));
 }
 
+export function hasKeywords(text, { keywords }) {
+  const lowerCaseText = text.toLowerCase();
+  return keywords.every((stems) =>
+    stems.some((stem) => lowerCaseText.includes(stem.toLowerCase())),
+  );
+}
+
 /** A line matches a label when it holds one stem of every keyword group, or else cites its turns. */
 function matchesLabel(line, label) {
-  if (!label.keywords) return citesLabel(line, label);
-  const text = getLineText(line).toLowerCase();
-  return label.keywords.every((stems) => stems.some((stem) => text.includes(stem.toLowerCase())));
+  return label.keywords ? hasKeywords(getLineText(line), label) : citesLabel(line, label);
 }
 
 /** Pairs as many lines and labels as possible, each at most once (maximum bipartite matching). */

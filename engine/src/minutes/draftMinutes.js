@@ -38,11 +38,11 @@ export function findLines(context) {
   const decisionCommands = commands.filter(({ kind }) => kind === 'decision');
   const lines = [...decisionCommands, ...mergeTasksIntoUpdates(tasks, updates), ...decisions];
   const merged = mergeDuplicates(removeReversed(lines, context), context);
-  return { lines: demoteIsolatedLines(merged, context), nextMeeting, usedSentences };
+  return { lines: demoteIsolatedLines(merged, context), nextMeeting };
 }
 
 /** Drafts the minutes of an analysed transcript. */
-export function writeDraft(context) {
+function writeDraft(context) {
   const { lines, nextMeeting } = findLines(context);
   const suggestions = selectSuggestions(lines, context);
   const topics = findTopics(lines, nextMeeting, context);

@@ -8,7 +8,7 @@ const FOLD_COUNT = 3;
 const getOriginalName = ({ name }) => name.replace('recognized-', '');
 
 /**
- * Gives each document a `foldIndex`, and a `classifier` that was trained on the other folds. Its
+ * Gives each document a `classifier` that was trained on the other folds. Its
  * probabilities for the document are then as uncertain as those for a new meeting.
  */
 export function addFoldClassifiers(documents, options) {
@@ -25,7 +25,6 @@ export function addFoldClassifiers(documents, options) {
   );
   return documents.map((document, index) => ({
     ...document,
-    foldIndex: foldIndexes[index],
     classifier: classifiers[foldIndexes[index]],
   }));
 }

@@ -26,7 +26,3 @@ export function listLabelledThreads({ context, expected }) {
     return statements.length > 0 ? { label, thread: { statements }, context } : [];
   });
 }
-
-export function hasKeywords(text, { keywords }) {
-  return keywords.every((stems) => stems.some((stem) => text.toLowerCase().includes(stem)));
-}

@@ -1,21 +1,14 @@
-import { matchLines } from '../evaluation/matchLines.js';
 import { groupExchanges } from '../minutes/decisions/groupExchanges.js';
 import { scoreExchanges } from '../minutes/decisions/scoreExchanges.js';
 
 /** The IDs of the expected decisions that a corpus sentence proposes, accepts or restates. */
-export const listDecisionIds = ({ line }) => line.outcomeIds.filter((id) => id.startsWith('d'));
+const listDecisionIds = ({ line }) => line.outcomeIds.filter((id) => id.startsWith('d'));
 
 export const statesDecision = (sentence) =>
   listDecisionIds(sentence).length > 0 && sentence.line.label !== 'agree';
 
 export const isSameDecision = (first, second) =>
   listDecisionIds(first).some((id) => listDecisionIds(second).includes(id));
-
-/** The documents that are whole meetings. Excerpts mark no decisions. */
-export const selectMeetings = (documents) => documents.filter(({ expected }) => expected);
-
-export const holdsKeywords = (text, expectedLine) =>
-  matchLines([{ text }], [expectedLine]).pairs.length > 0;
 
 /** The groups of `exchanges` that drafting finds in a meeting and that have an `expectedLine`. */
 export function listFoundDecisions({ context, expected }) {

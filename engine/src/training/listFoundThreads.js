@@ -2,8 +2,7 @@ import { findNextMeeting } from '../minutes/dates/findNextMeeting.js';
 import { readCommands } from '../minutes/lines/readCommands.js';
 import { findBest } from '../minutes/text/collections.js';
 import { linkThreads } from '../minutes/threads/linkThreads.js';
-
-export const selectMeetings = (documents) => documents.filter(({ expected }) => expected);
+import { selectMeetings } from './parseDocument.js';
 
 export const isLabelledBy = ({ turns }, { segmentIndexes }) => turns.includes(segmentIndexes[0]);
 

@@ -44,3 +44,6 @@ export function createExamples({ context: { sentences } }) {
     labelIndex: LABELS.indexOf(sentences[index].line.label),
   }));
 }
+
+/** The documents that are whole meetings, and not excerpts. */
+export const selectMeetings = (documents) => documents.filter(({ expected }) => expected);

@@ -5,7 +5,7 @@ const MIN_LABEL_PROBABILITY = 0.5;
 const isSettlement = (sentence) =>
   getProbability(sentence, 'accept', 'commit', 'assign', 'decide', 'agree') > MIN_LABEL_PROBABILITY;
 
-const raisesThing = (sentence) =>
+const introducesReferent = (sentence) =>
   sentence.phrases.length > 0 &&
   sentence.nounTerms.length > 0 &&
   !isSettlement(sentence) &&
@@ -13,6 +13,6 @@ const raisesThing = (sentence) =>
 
 /** The index of the last of `sentences` that settles a point before another thing is raised, or -1. */
 export function findSettledIndex(sentences) {
-  const raisedPosition = sentences.findLastIndex(raisesThing);
+  const raisedPosition = sentences.findLastIndex(introducesReferent);
   return sentences.slice(0, Math.max(0, raisedPosition)).findLast(isSettlement)?.index ?? -1;
 }

@@ -5,7 +5,7 @@ import { findSettledIndex } from './findSettledIndex.js';
 
 // In log-odds. Once a point is settled and the talk has moved on, a line rarely refers back to it.
 const SETTLED_POINT_PENALTY = 2.5;
-const MIN_NEW_THING_PROBABILITY = 0.08;
+const MIN_NEW_REFERENT_PROBABILITY = 0.08;
 
 // A mention of "Leitung" counts for "Wasserleitung", and not the other way round.
 const isCoreferent = (first, second) => first.terms.at(-1).endsWith(second.terms.at(-1));
@@ -17,11 +17,11 @@ function listOutdatedReferents(referents, oddsSum, anchor, { sentences }) {
   const startIndex = referents[0]?.sentence.index ?? anchor.index;
   const settledIndex = findSettledIndex(sentences.slice(startIndex, anchor.index));
   const isSettled = ({ sentence }) => sentence.index <= settledIndex;
-  const hasNewThing = referents.some(
+  const hasNewReferent = referents.some(
     (referent) =>
-      !isSettled(referent) && sumOdds([referent]) / oddsSum >= MIN_NEW_THING_PROBABILITY,
+      !isSettled(referent) && sumOdds([referent]) / oddsSum >= MIN_NEW_REFERENT_PROBABILITY,
   );
-  return hasNewThing ? referents.filter(isSettled) : [];
+  return hasNewReferent ? referents.filter(isSettled) : [];
 }
 
 /**

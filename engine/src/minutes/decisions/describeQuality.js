@@ -1,5 +1,6 @@
 import { getProbability } from '../classifier/labels.js';
 import { isPersonalPronoun } from '../compose/cleanTokens.js';
+import { isPartyMention } from '../sentences/attendees.js';
 import { hasMatch } from '../text/patterns.js';
 import { getNounTerms } from '../text/terms.js';
 import { countWords } from '../text/tokens.js';
@@ -22,9 +23,7 @@ export function describeGaps({ tokens, form }, { lexicon }) {
     isFragment: form === 'fragment',
     isRemark: hasMatch(tokens, lexicon.patterns.remark),
     isDisfluent: tokens.some((token, index) => isRepeated(tokens, index) || token.isUnknownWord),
-    hasNoNoun: !tokens.some(
-      ({ isSubjectNoun, kind }) => isSubjectNoun || ['party', 'trade'].includes(kind),
-    ),
+    hasNoNoun: !tokens.some((token) => token.isSubjectNoun || isPartyMention(token)),
     hasPerson: tokens.some((token) =>
       isPersonalPronoun({ ...token, norm: token.text.toLowerCase() }, lexicon),
     ),

@@ -28,11 +28,11 @@ function isOutdated({ sentence, terms, mentions }, statement, { sentences }) {
     mention.terms.includes(terms.at(-1)) &&
     (mention.sentence.isQuestion || hasLikelyLabel(mention.sentence, 'topic'));
   if (mentions.some(isRaised)) return false;
-  const proposesOtherThing = (other) =>
+  const proposesOtherSubject = (other) =>
     other.siteNounCount > 0 &&
     (hasLikelyLabel(other, 'propose', 'decide') || hasCue(other, 'jointPlan', 'suggestion')) &&
     countSharedTerms(terms, other.terms) === 0;
-  return sentences.slice(sentence.index + 1, statement.index).some(proposesOtherThing);
+  return sentences.slice(sentence.index + 1, statement.index).some(proposesOtherSubject);
 }
 
 /** The things that a sentence is most likely about without naming them, each by its best mention. */

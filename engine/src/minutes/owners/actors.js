@@ -1,9 +1,7 @@
-import { findPartyByRole } from '../sentences/attendees.js';
+import { findPartyByRole, isPartyMention } from '../sentences/attendees.js';
 import { capitalizeText, isNoun, isWord, joinTokens, splitClauses } from '../text/tokens.js';
 
 const MAX_TRADE_MODIFIERS = 2;
-
-export const isActor = (token) => token.kind === 'party' || token.kind === 'trade';
 
 /** The party that a name or a trade ("the structural engineer") in `sentence` stands for. */
 export function resolveActor(token, sentence, parties) {
@@ -33,5 +31,5 @@ export function findIsolatedActor({ tokens }) {
           token.norm !== 'as',
       ),
     )
-    .find((clause) => clause.length === 1 && isActor(clause[0]))?.[0];
+    .find((clause) => clause.length === 1 && isPartyMention(clause[0]))?.[0];
 }

@@ -6,10 +6,11 @@ import {
   getWordClass,
   toPrefixedFlags,
 } from '../lines/sentenceFeatures.js';
+import { isPartyMention } from '../sentences/attendees.js';
 import { findCue } from '../text/patterns.js';
 import { isVerb, isWord } from '../text/tokens.js';
 import { splitExchanges } from '../threads/thread.js';
-import { findIsolatedActor, isActor } from './actors.js';
+import { findIsolatedActor } from './actors.js';
 
 /** The syntactic role of a name in its sentence: subject, form of address, or one of a list. */
 function describeSyntax({ tokens: name, owner: { sentence }, isAntecedent }, { words }) {
@@ -43,7 +44,7 @@ function describeWords({ tokens }, { meeting, language, sentenceCountsByTerm }) 
   const head = tokens.at(-1);
   return prefixFeatures(`words ${meeting.language}`, {
     [`length ${tokens.length}`]: true,
-    hasActor: tokens.some(isActor),
+    hasActor: tokens.some(isPartyMention),
     hasFirmWord: tokens.some(({ norm }) => language.lexicon.words.firmWord.has(norm)),
     isUnknown: tokens.some(({ isUnknownWord }) => isUnknownWord),
     isThing: head.isSiteNoun || head.isGenericNoun || head.isPlaceNoun,

@@ -1,12 +1,12 @@
 import { hasLikelyLabel } from '../classifier/labels.js';
 import { selectChoice } from '../lines/rankChoices.js';
 import { getAgentClass } from '../lines/sentenceFeatures.js';
-import { getSpeakerParty } from '../sentences/attendees.js';
+import { getSpeakerParty, isPartyMention } from '../sentences/attendees.js';
 import { listUnique } from '../text/collections.js';
 import { hasCue, hasMatch } from '../text/patterns.js';
 import { isCapitalized, isVerb } from '../text/tokens.js';
 import { splitExchanges } from '../threads/thread.js';
-import { findIsolatedActor, isActor, resolveActor } from './actors.js';
+import { findIsolatedActor, resolveActor } from './actors.js';
 import { describeName } from './describeName.js';
 import { describeUnassignedTask, describeSpeaker } from './describeSpeaker.js';
 import { listNames } from './listNames.js';
@@ -29,7 +29,9 @@ function findAddressee(request, passage, parties) {
 function findAntecedent(exchange, passage, lexicon) {
   const sentence = exchange.find((other) => getAgentClass(other, lexicon) === 'thirdPerson');
   const tokens = passage.flatMap((other) => other.tokens);
-  return sentence && tokens.slice(0, tokens.indexOf(sentence.action.agent)).findLast(isActor);
+  return (
+    sentence && tokens.slice(0, tokens.indexOf(sentence.action.agent)).findLast(isPartyMention)
+  );
 }
 
 function listSpeakerChoices(thread, passage, context) {
@@ -95,7 +97,8 @@ function findSharedSubject(sentence, { sentences, parties, language }) {
     !sentence.action?.agent;
   if (!isElliptical || previous?.speaker !== sentence.speaker || !previous.action?.agent)
     return undefined;
-  if (isActor(previous.action.agent)) return resolveActor(previous.action.agent, previous, parties);
+  if (isPartyMention(previous.action.agent))
+    return resolveActor(previous.action.agent, previous, parties);
   const isOwnPromise = getAgentClass(previous, language.lexicon) === 'speaker';
   return isOwnPromise ? { ...getSpeakerParty(sentence.speaker, parties), sentence } : undefined;
 }

@@ -1,5 +1,6 @@
+import { isPartyMention } from '../sentences/attendees.js';
 import { isCapitalized, splitBefore } from '../text/tokens.js';
-import { isActor, resolveActor } from './actors.js';
+import { resolveActor } from './actors.js';
 
 const NAME_TAGS = ['NOUN', 'PROPN', 'NAME', 'ADJ'];
 const MAX_NAME_LENGTH = 3;
@@ -20,7 +21,7 @@ function getActorKind({ kind }, { name, isPerson, isTrade }, parties) {
 /** The runs of capitalized words that are not already one known name. */
 function listRuns({ tokens }) {
   const isKnownName = (run) =>
-    run.length === 1 ? isActor(run[0]) : run.some(({ party }) => party?.isPerson);
+    run.length === 1 ? isPartyMention(run[0]) : run.some(({ party }) => party?.isPerson);
   return splitBefore(tokens, (token, index) => !isNamePart(token) || !isNamePart(tokens[index - 1]))
     .filter((run) => isNamePart(run[0]) && run.length <= MAX_NAME_LENGTH)
     .filter((run) => !isKnownName(run));
@@ -32,7 +33,7 @@ function listRuns({ tokens }) {
  */
 export function listNames(sentence, { parties }) {
   const runs = listRuns(sentence);
-  const actors = sentence.tokens.filter(isActor).map((token) => {
+  const actors = sentence.tokens.filter(isPartyMention).map((token) => {
     const owner = resolveActor(token, sentence, parties);
     const isPartOfRun = runs.some((run) => run.includes(token));
     return { owner, tokens: [token], kind: getActorKind(token, owner, parties), isPartOfRun };

@@ -1,4 +1,4 @@
-import { getSpeakerParty } from '../sentences/attendees.js';
+import { getSpeakerParty, isPartyMention } from '../sentences/attendees.js';
 import { findCue } from '../text/patterns.js';
 import {
   capitalizeText,
@@ -8,7 +8,7 @@ import {
   joinTokens,
   trimTokens,
 } from '../text/tokens.js';
-import { isActor, resolveActor } from './actors.js';
+import { resolveActor } from './actors.js';
 
 const MAX_OWNER_LENGTH = 4;
 
@@ -41,7 +41,7 @@ function readFirstOwner(sentence, cue, { parties, language }) {
     );
   const name = isWholeName ? spoken : spoken.slice(0, 1);
   const end = cue.end + name.length;
-  const actor = name.findLast(isActor);
+  const actor = name.findLast(isPartyMention);
   if (actor) return { owner: resolveActor(actor, sentence, parties), end };
   const party = parties.find(({ keywords }) => name.some(({ norm }) => keywords.includes(norm)));
   if (party) return { owner: { ...party, sentence }, end };

@@ -1,14 +1,14 @@
 import { hasLikelyLabel } from '../classifier/labels.js';
 import { getAgentClass } from '../lines/sentenceFeatures.js';
+import { isPartyMention } from '../sentences/attendees.js';
 import { hasCue, hasMatch } from '../text/patterns.js';
 import { isNoun } from '../text/tokens.js';
 import { splitExchanges } from '../threads/thread.js';
-import { isActor } from './actors.js';
 
 /** Whether a speaker takes the work on in the first person, and names nobody else for it. */
 function isOwnPromise(sentence, { language }) {
   if (sentence.isQuestion || hasCue(sentence, 'unassigned', 'minuting')) return false;
-  if (sentence.tokens.some(isActor)) return false;
+  if (sentence.tokens.some(isPartyMention)) return false;
   return (
     hasCue(sentence, 'selfAssignment') ||
     (hasLikelyLabel(sentence, 'commit', 'accept') &&

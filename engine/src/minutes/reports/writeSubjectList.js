@@ -1,6 +1,6 @@
 import { hasLikelyLabel } from '../classifier/labels.js';
 import { formatLabel } from '../compose/findSubject.js';
-import { sortByDescending } from '../text/collections.js';
+import { findBest, sortByDescending } from '../text/collections.js';
 
 const MAX_SUBJECT_COUNT = 5;
 // A phrase that occurs once may be a recognition error.
@@ -18,7 +18,7 @@ function groupMentions(phrases) {
 }
 
 function findShortestPhrase(phrases) {
-  return phrases.toSorted((first, second) => first.terms.length - second.terms.length)[0];
+  return findBest(phrases, ({ terms }) => -terms.length);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { toFlags } from '../classifier/features.js';
 import { isWord } from '../text/tokens.js';
 
 const CONTEXT_LENGTH = 3;
@@ -48,5 +49,5 @@ export function describeGap(tokens, index, lexicon) {
     ...listNgramFeatures('word', before.map(getNorm), after.map(getNorm)),
     ...listNgramFeatures('class', before.map(getClass), after.map(getClass)),
   ];
-  return Object.fromEntries(names.map((name) => [name, true]));
+  return toFlags(names);
 }

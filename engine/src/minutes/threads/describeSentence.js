@@ -12,7 +12,7 @@ import {
   listFollowing,
   listPreceding,
 } from '../lines/sentenceFeatures.js';
-import { isActor } from '../owners/actors.js';
+import { isPartyMention } from '../sentences/attendees.js';
 import { getMaximum, sumBy } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
 import { describeSpontaneity } from './describeSpontaneity.js';
@@ -86,7 +86,7 @@ export function describeSentence(sentence, context) {
     ...describeAction(sentence, language.lexicon),
     [`date ${dueDate?.kind}`]: true,
     [`length ${getBucket(tokens.length, [2, 5, 12, 24])}`]: true,
-    hasActor: tokens.some(isActor),
+    hasActor: tokens.some(isPartyMention),
     hasNoun: sentence.nounTerms.length > 0,
     hasSiteNoun: sentence.siteNounCount > 0,
     isPast: sentence.isPast,

@@ -35,7 +35,7 @@ function scoreTarget(thread, { sentence, verb }, passage, context) {
   const namesTask = overlap >= MIN_OVERLAP;
   const quote = passage.find(({ tokens }) => tokens.some(({ date }) => date === oldDate.date));
   const rejectsDate = quote && hasCue(quote, 'negation', 'supersededDate', 'correction', 'absence');
-  const namesOtherThing = nounTerms.length > 0 && countSharedTerms(nounTerms, relatedTerms) === 0;
+  const namesOtherSubject = nounTerms.length > 0 && countSharedTerms(nounTerms, relatedTerms) === 0;
   const isOtherWork =
     verb &&
     hasLikelyLabel(sentence, ...TASK_LABELS) &&
@@ -43,7 +43,7 @@ function scoreTarget(thread, { sentence, verb }, passage, context) {
   const listsDates =
     quote === sentence && !rejectsDate && !hasLikelyLabel(sentence, 'correct', 'moved');
   const followsOtherDate = !quote && passage[0] !== sentence && passage[0].dueDate;
-  if (namesOtherThing || isOtherWork || listsDates || followsOtherDate) return 0;
+  if (namesOtherSubject || isOtherWork || listsDates || followsOtherDate) return 0;
 
   const isBareDate = nounTerms.length === 0 && !hasLikelyLabel(sentence, 'commit', 'report');
   const isCorrection = quote ? namesTask || (rejectsDate && isBareDate) : namesTask && isBareDate;

@@ -30,11 +30,11 @@ export function listFirstStarts(sentences, startScores, lines, context) {
   return opening.flatMap((sentence, position) => {
     const skipped = opening.slice(0, position);
     const skippedLines = selectLines(lines, skipped);
-    const skipsBusiness =
+    const skipsAgendaContent =
       countContentSentences(skipped) > maxContentCount ||
       skippedLines.some(({ kind }) => kind === 'update') ||
       skipped.some((other) => hasCue(other, 'topicCommand', 'standardHeading'));
-    if (skipsBusiness) return [];
+    if (skipsAgendaContent) return [];
     const following = sentences.slice(position + 1, position + 1 + LOOKAHEAD);
     const features = {
       startScore: START_SCORE_SCALE * startScores[sentence.index],

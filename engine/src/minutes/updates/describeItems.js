@@ -2,7 +2,7 @@ import { describePhrase } from '../../speech/scoreFuzzyMatch.js';
 import { parseSentences } from '../sentences/parseSentences.js';
 import { sumBy } from '../text/collections.js';
 import { getTerms, includesTerm } from '../text/terms.js';
-import { namesOtherThing } from './namesOtherThing.js';
+import { namesOtherSubject } from './namesOtherSubject.js';
 import { measureSoundSimilarity } from './soundSimilarity.js';
 
 const ATTRIBUTE_WEIGHT = 0.45;
@@ -94,6 +94,6 @@ export function scoreMention(sentence, sounds, item) {
     sentence.tokens.some(({ party }) => party?.name === item.party.name);
   const hasNumber =
     sentence.tokens.some(({ pos }) => pos === 'NUM') && mentionsNumber(sentence, item);
-  if (termScore > 0 && !hasNumber && namesOtherThing(sentence, item)) return 0;
+  if (termScore > 0 && !hasNumber && namesOtherSubject(sentence, item)) return 0;
   return termScore + (namesOwner ? OWNER_WEIGHT : 0) + (hasNumber ? NUMBER_WEIGHT : 0);
 }

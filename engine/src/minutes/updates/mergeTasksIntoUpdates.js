@@ -4,7 +4,7 @@ import { isSameParty } from '../sentences/attendees.js';
 import { hasCue } from '../text/patterns.js';
 import { countSharedTerms, getCoverage } from '../text/terms.js';
 import { MAX_EXCHANGE_GAP } from '../threads/thread.js';
-import { namesOtherThing } from './namesOtherThing.js';
+import { namesOtherSubject } from './namesOtherSubject.js';
 
 const MIN_COVERAGE = 0.6;
 
@@ -30,7 +30,7 @@ function repeatsUpdate(task, { change, item, sentences }) {
     isNearby &&
     isSameWork &&
     getCoverage(task.terms, item.terms) >= MIN_COVERAGE &&
-    !namesOtherThing(task.statement, item)
+    !namesOtherSubject(task.statement, item)
   );
 }
 

@@ -1,8 +1,9 @@
+import { hasKeywords } from '../../evaluation/matchLines.js';
 import { measureSimilarity } from '../../evaluation/measureSimilarity.js';
 import { listThreadWordings } from '../../minutes/compose/listThreadWordings.js';
 import { joinTokens } from '../../minutes/text/tokens.js';
 import { createTermMatcher } from '../createReferentExamples.js';
-import { hasKeywords, listLabelledThreads } from '../createTitleExamples.js';
+import { listLabelledThreads } from '../createTitleExamples.js';
 import { fitRanker } from '../fitWeights.js';
 
 const KEYWORD_BONUS = 0.2;

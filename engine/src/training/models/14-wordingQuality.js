@@ -1,6 +1,7 @@
+import { hasKeywords } from '../../evaluation/matchLines.js';
 import { measureSimilarity } from '../../evaluation/measureSimilarity.js';
 import { composeTitle } from '../../minutes/tasks/composeTitle.js';
-import { hasKeywords, listLabelledThreads } from '../createTitleExamples.js';
+import { listLabelledThreads } from '../createTitleExamples.js';
 import { fitLogisticRegression } from '../fitWeights.js';
 
 const MIN_SIMILARITY = 0.4;

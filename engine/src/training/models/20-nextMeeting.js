@@ -1,6 +1,6 @@
 import { listNextMeetingChoices } from '../../minutes/dates/findNextMeeting.js';
 import { fitRanker } from '../fitWeights.js';
-import { selectMeetings } from '../listFoundThreads.js';
+import { selectMeetings } from '../parseDocument.js';
 
 export function trainWeights(documents) {
   return fitRanker(

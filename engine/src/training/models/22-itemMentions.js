@@ -1,7 +1,8 @@
 import { findBest } from '../../minutes/text/collections.js';
 import { listMentionChoices } from '../../minutes/updates/findItemMentions.js';
 import { fitRanker } from '../fitWeights.js';
-import { isLabelledBy, selectMeetings } from '../listFoundThreads.js';
+import { isLabelledBy } from '../listFoundThreads.js';
+import { selectMeetings } from '../parseDocument.js';
 
 function createExamples(context, { updates }) {
   return listMentionChoices(context).map(({ item, choices }) => {

@@ -1,5 +1,6 @@
 import { fitRanker } from '../fitWeights.js';
-import { isLabelledBy, linkMeeting, listLabels, selectMeetings } from '../listFoundThreads.js';
+import { isLabelledBy, linkMeeting, listLabels } from '../listFoundThreads.js';
+import { selectMeetings } from '../parseDocument.js';
 
 /** Links a meeting as its labels say, and records the choices on the way. */
 function createExamples({ context, expected }) {

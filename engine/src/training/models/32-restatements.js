@@ -1,7 +1,8 @@
 import { describePair } from '../../minutes/decisions/groupExchanges.js';
 import { scoreExchanges } from '../../minutes/decisions/scoreExchanges.js';
-import { isSameDecision, selectMeetings, statesDecision } from '../decisionLabels.js';
+import { isSameDecision, statesDecision } from '../decisionLabels.js';
 import { fitLogisticRegression } from '../fitWeights.js';
+import { selectMeetings } from '../parseDocument.js';
 
 /** Pairs each exchange that states a decision with the less likely ones, as grouping does. */
 function createExamples({ context }) {

@@ -1,8 +1,10 @@
+import { hasKeywords } from '../../evaluation/matchLines.js';
 import { measureSimilarity } from '../../evaluation/measureSimilarity.js';
 import { formatStatement } from '../../minutes/decisions/formatStatement.js';
 import { listStatements } from '../../minutes/decisions/composeDecision.js';
-import { holdsKeywords, listFoundDecisions, selectMeetings } from '../decisionLabels.js';
+import { listFoundDecisions } from '../decisionLabels.js';
 import { fitRanker } from '../fitWeights.js';
+import { selectMeetings } from '../parseDocument.js';
 
 // Holding the expected line's keywords counts as much as this much similarity to its text.
 const KEYWORD_BONUS = 0.3;
@@ -14,7 +16,7 @@ function createChoices({ exchanges, expectedLine, context }) {
   const scores = statements.map((statement) => {
     const text = formatStatement(statement, context);
     return (
-      measureSimilarity(text, expectedLine.text) + KEYWORD_BONUS * holdsKeywords(text, expectedLine)
+      measureSimilarity(text, expectedLine.text) + KEYWORD_BONUS * hasKeywords(text, expectedLine)
     );
   });
   const minScore = Math.max(...scores) - SCORE_TOLERANCE;

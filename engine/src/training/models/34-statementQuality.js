@@ -1,8 +1,10 @@
+import { hasKeywords } from '../../evaluation/matchLines.js';
 import { formatStatement } from '../../minutes/decisions/formatStatement.js';
 import { selectStatement } from '../../minutes/decisions/composeDecision.js';
 import { describeQuality } from '../../minutes/decisions/describeQuality.js';
-import { holdsKeywords, listFoundDecisions, selectMeetings } from '../decisionLabels.js';
+import { listFoundDecisions } from '../decisionLabels.js';
 import { fitLogisticRegression } from '../fitWeights.js';
+import { selectMeetings } from '../parseDocument.js';
 
 function createExample({ exchanges, expectedLine, context }) {
   const statement = selectStatement(exchanges, context);
@@ -10,7 +12,7 @@ function createExample({ exchanges, expectedLine, context }) {
   if (!statement || statement.antecedent) return [];
   return {
     features: describeQuality(statement, context.language),
-    isExpected: holdsKeywords(formatStatement(statement, context), expectedLine),
+    isExpected: hasKeywords(formatStatement(statement, context), expectedLine),
   };
 }
 

@@ -3,6 +3,7 @@ import { listFactSpans } from '../../minutes/reports/facts/readFact.js';
 import { parseSentences } from '../../minutes/sentences/parseSentences.js';
 import { fitLogisticRegression } from '../fitWeights.js';
 import { measureFactSimilarity, MIN_FACT_SIMILARITY } from '../measureFactSimilarity.js';
+import { selectMeetings } from '../parseDocument.js';
 
 // Later models train on this one's scores for the same meetings, so it must not memorise them.
 const OPTIONS = { minExampleCount: 15, l2Penalty: 25, iterationCount: 60 };
@@ -25,6 +26,6 @@ function createExamples(document) {
 
 /** Learns to tell the sentences of expected minutes from the speech that they leave out. */
 export function trainWeights(documents) {
-  const meetings = documents.filter(({ expected }) => expected);
+  const meetings = selectMeetings(documents);
   return fitLogisticRegression(meetings.flatMap(createExamples), OPTIONS);
 }

@@ -2,6 +2,7 @@ import { describeSpan } from '../../minutes/reports/facts/describeSpan.js';
 import { listFactSpans } from '../../minutes/reports/facts/readFact.js';
 import { fitRanker } from '../fitWeights.js';
 import { measureFactSimilarity, MIN_FACT_SIMILARITY } from '../measureFactSimilarity.js';
+import { selectMeetings } from '../parseDocument.js';
 
 // A missing clause harms minutes less than an aside does, so shorter spans are preferred.
 const TOKEN_PENALTY = 0.008;
@@ -23,10 +24,8 @@ function createChoices(sentence, document) {
 
 /** Learns which span of a sentence comes closest to its expected fact. */
 export function trainWeights(documents) {
-  const examples = documents
-    .filter(({ expected }) => expected)
-    .flatMap((document) =>
-      document.context.sentences.map((sentence) => createChoices(sentence, document)),
-    );
+  const examples = selectMeetings(documents).flatMap((document) =>
+    document.context.sentences.map((sentence) => createChoices(sentence, document)),
+  );
   return fitRanker(examples, OPTIONS);
 }

@@ -4,6 +4,7 @@ import { describeFact } from '../../minutes/reports/facts/describeFact.js';
 import { readFact } from '../../minutes/reports/facts/readFact.js';
 import { fitLogisticRegression } from '../fitWeights.js';
 import { measureFactSimilarity, MIN_FACT_SIMILARITY } from '../measureFactSimilarity.js';
+import { selectMeetings } from '../parseDocument.js';
 
 const OPTIONS = { minExampleCount: 10, l2Penalty: 8, iterationCount: 60 };
 
@@ -20,6 +21,6 @@ function createExamples(document) {
 
 /** Learns whether a sentence deserves a fact, and its best span states that fact. */
 export function trainWeights(documents) {
-  const meetings = documents.filter(({ expected }) => expected);
+  const meetings = selectMeetings(documents);
   return fitLogisticRegression(meetings.flatMap(createExamples), OPTIONS);
 }

@@ -5,7 +5,7 @@ export function agreesWithPronoun(phrase, pronoun, [verb, complement]) {
   const head = phrase.tokens.findLast(({ isSubjectNoun }) => isSubjectNoun);
   const isIdentifying = verb.lemma === 'be' && ['DET', 'PRON', 'NOUN'].includes(complement?.pos);
   // With any other verb, "they" is as likely to mean people.
-  const isPluralThing =
+  const isPluralReferent =
     pronoun.norm === 'they' && verb.lemma === 'be' && complement?.form !== 'gerund';
-  return !isIdentifying && (isPluralNoun(head) ? isPluralThing : pronoun.norm === 'it');
+  return !isIdentifying && (isPluralNoun(head) ? isPluralReferent : pronoun.norm === 'it');
 }

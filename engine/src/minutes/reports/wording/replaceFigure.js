@@ -8,12 +8,12 @@ export function replaceFigure(tokens, correction, lexicon) {
   if (candidates.length !== 1) return undefined;
   const index = tokens.indexOf(candidates[0]);
   const unit = correction.tokens.slice(correction.tokens.indexOf(figure) + 1);
-  const namesOtherThing = removeMatches(correction.tokens, lexicon.patterns.figureAmendment).some(
+  const namesOtherSubject = removeMatches(correction.tokens, lexicon.patterns.figureAmendment).some(
     (token) => token.isSubjectNoun && !unit.includes(token),
   );
   const isCertain =
     unit.every(({ norm }, offset) => norm === tokens[index + 1 + offset]?.norm) &&
-    !namesOtherThing &&
+    !namesOtherSubject &&
     !hasCue(correction, 'negation');
   const { clauseIndex, opensClause } = tokens[index];
   return isCertain ? tokens.with(index, { ...figure, clauseIndex, opensClause }) : undefined;

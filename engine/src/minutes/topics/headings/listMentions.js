@@ -19,9 +19,9 @@ export function isStandalone(mention) {
 /** Splits "the new boiler room 2" into its `modifiers`, `nouns` and `labels`. */
 function splitPhrase(phrase, { tokens }, context) {
   const end = phrase.start + phrase.tokens.findLastIndex(isNoun) + 1;
-  const namesThing = (token) =>
+  const namesReferent = (token) =>
     isNoun(token) && !isName(token) && context.language.getNounClass(token) !== 'measure';
-  const start = tokens.slice(0, end).findLastIndex((token) => !namesThing(token)) + 1;
+  const start = tokens.slice(0, end).findLastIndex((token) => !namesReferent(token)) + 1;
   const modifier = tokens[start - 1];
   const isDescriptive =
     (modifier?.kind === 'ordinal' || modifier?.pos === 'ADJ' || modifier?.isPlaceNoun) &&

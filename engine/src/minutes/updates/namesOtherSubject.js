@@ -46,6 +46,6 @@ function hasOtherCompound(sentence, item) {
 }
 
 /** Whether `sentence` shares words with an earlier `item`, and yet names a different thing. */
-export function namesOtherThing(sentence, item) {
+export function namesOtherSubject(sentence, item) {
   return hasOtherLabel(sentence, item) || hasOtherCompound(sentence, item);
 }
