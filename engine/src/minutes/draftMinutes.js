@@ -1,6 +1,7 @@
 import { extractSections } from '../sections/extractSections.js';
 import { analyzeTranscript } from './analyzeTranscript.js';
 import { readClassifier } from './classifier/classifierFile.js';
+import { readWeights } from './classifier/weightFiles.js';
 import { loadLanguage } from './createContext.js';
 import { findNextMeeting } from './dates/findNextMeeting.js';
 import { findDecisions } from './decisions/findDecisions.js';
@@ -18,9 +19,9 @@ import { findUpdates } from './updates/findUpdates.js';
 import { mergeTasksIntoUpdates } from './updates/mergeTasksIntoUpdates.js';
 import { validateDraft } from './validateDraft.js';
 
-/** Loads a language's grammar and classifier, so that a caller can overlap that with other work. */
+/** Loads a language's grammar and the models, so that a caller can overlap that with other work. */
 export async function preloadDrafting(languageCode) {
-  await Promise.all([loadLanguage(languageCode), readClassifier(languageCode)]);
+  await Promise.all([loadLanguage(languageCode), readClassifier(languageCode), readWeights()]);
 }
 
 /** Finds the decisions, open items and updates of an analysed transcript, uncertain ones too. */
