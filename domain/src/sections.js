@@ -63,11 +63,12 @@ export function arrangeSections(minutes, sectionValues) {
   });
 }
 
-/** Returns the sum of a list's counts, or null if it has none or one of them is not a number. */
+/** Returns the sum of a list's confirmed counts, or null if it has none or one of them is not a number. */
 export function sumCounts({ section, rows }) {
   const fieldIndex = section.fields.findIndex(({ kind }) => kind === 'count');
   const counts = rows
-    .map((cells) => cells[fieldIndex]?.value.trim())
+    .flatMap((cells) => cells[fieldIndex] ?? [])
+    .map((cell) => getConfirmedValue(cell).trim())
     .filter(Boolean)
     .map(parseCount);
   if (counts.length === 0 || counts.includes(null)) return null;

@@ -1,3 +1,4 @@
+import { getSectionValueId } from '@chalkline/domain/sections';
 import { screen, waitFor } from '@testing-library/react-native';
 import { previewMinutes, readShownPdf, sharePreview } from '../support/exportFlows.js';
 import { createPhone } from '../support/phone.jsx';
@@ -97,18 +98,35 @@ describe('a German diary drafted from a transcript', () => {
   });
 
   describe('exported in a date range', () => {
-    let pages;
+    let pages, noticeText;
 
     beforeAll(async () => {
       await phone.launchApp();
+      const address = {
+        minutesId: laterMinutesId,
+        sectionKey: 'weather',
+        rowKey: '',
+        fieldKey: 'maxTemperature',
+      };
+      await phone.createRecord('sectionValue', {
+        ...address,
+        id: getSectionValueId(address),
+        value: '41',
+        isProposed: true,
+      });
       await phone.navigateToScreen('DiaryExport', {
         projectId,
         fromDate: '2026-03-09',
         toDate: '2026-03-13',
       });
       await readShownPdf();
+      noticeText = screen.getByText(/not confirmed/).props.children;
       pages = await readPdfPages((await sharePreview(phone)).bytes);
       await phone.syncNow();
+    });
+
+    test('names the day whose proposed figure is left out', () => {
+      expect(noticeText).toMatch(/not confirmed are left out: .*12/);
     });
 
     test('has its own page after the overview', () => {

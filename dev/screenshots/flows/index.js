@@ -30,6 +30,7 @@ import { captureSampleDraft, captureSentMinutes, captureUnfetchedFiles } from '.
 import { captureOpenItems, captureSampleProject, captureSearch } from './sampleProject.js';
 import {
   captureDiary,
+  captureProposedFigures,
   captureProposedValues,
   captureSignatures,
   captureWrittenMinutes,
@@ -65,6 +66,7 @@ export const FLOWS_BY_ACCOUNT = {
     captureWrittenMinutes,
     captureDiary,
     captureProposedValues,
+    captureProposedFigures,
     captureSignatures,
     captureOpenItems,
     captureSearch,

@@ -1,9 +1,10 @@
 import { deriveId } from '@chalkline/domain/ids';
+import { deriveRowKey } from '@chalkline/domain/sections';
 import { rewriteChanges } from '../serverResponses.js';
 
 // Each of these flows starts and ends on the screen of a project.
 
-const PROPOSED_VALUES = [
+const PROPOSED_INSPECTION_VALUES = [
   { sectionKey: 'result', fieldKey: 'outcome', value: 'acceptedWithDefects' },
   {
     sectionKey: 'remarks',
@@ -13,12 +14,23 @@ const PROPOSED_VALUES = [
   },
 ];
 
-function addProposedValues(change) {
+const PROPOSED_DIARY_VALUES = [
+  { sectionKey: 'weather', fieldKey: 'maxTemperature', value: '14' },
+  {
+    sectionKey: 'workforce',
+    rowKey: deriveRowKey('Hale'),
+    fieldKey: 'firm',
+    value: 'Hale Roofing',
+  },
+  { sectionKey: 'workforce', rowKey: deriveRowKey('Hale'), fieldKey: 'headCount', value: '6' },
+];
+
+function addProposedValues(change, proposedValues) {
   if (change.entityName !== 'minutes') return change;
   const { id: minutesId, updatedAt } = change.record;
   const defaults = { minutesId, updatedAt, rowKey: '', order: 0, isProposed: true, segmentIds: [] };
-  const valueChanges = PROPOSED_VALUES.map((fields) => {
-    const id = deriveId(minutesId, fields.sectionKey, '', fields.fieldKey);
+  const valueChanges = proposedValues.map((fields) => {
+    const id = deriveId(minutesId, fields.sectionKey, fields.rowKey ?? '', fields.fieldKey);
     return { entityName: 'sectionValue', record: { ...defaults, ...fields, id } };
   });
   return [change, ...valueChanges];
@@ -81,12 +93,28 @@ export async function captureDiary({ user, captureScreen, captureReadStates }) {
 }
 
 export async function captureProposedValues({ page, user, captureScreen }) {
-  const restoreChanges = await rewriteChanges(page, addProposedValues);
+  const restoreChanges = await rewriteChanges(page, (change) =>
+    addProposedValues(change, PROPOSED_INSPECTION_VALUES),
+  );
   await writeMinutes(user, 'Acceptance inspection');
   await user.getControl('Confirm: Result').waitFor();
   await restoreChanges();
   await captureScreen('acceptance', { maxPageCount: 5 });
   await user.pressButtons('Signatures');
+  await captureScreen('unconfirmed');
+  await user.pressButtons('Back', 'Back');
+}
+
+export async function captureProposedFigures({ page, user, captureScreen }) {
+  const restoreChanges = await rewriteChanges(page, (change) =>
+    addProposedValues(change, PROPOSED_DIARY_VALUES),
+  );
+  await writeMinutes(user, 'Site diary');
+  await user.getControl('Confirm: High').waitFor();
+  await restoreChanges();
+  await captureScreen('proposedFigures', { maxPageCount: 3 });
+  await user.pressButtons('Back', 'Diary', 'Export diary');
+  await user.getPdfPages().first().waitFor();
   await captureScreen('unconfirmed');
   await user.pressButtons('Back', 'Back');
 }

@@ -1,4 +1,9 @@
-import { arrangeSections, deriveRowKey, getSectionValueId } from '@chalkline/domain/sections';
+import {
+  arrangeSections,
+  deriveRowKey,
+  getConfirmedValue,
+  getSectionValueId,
+} from '@chalkline/domain/sections';
 import { createRecord, deleteRecord, getRecord, listRecords, restoreRecord } from './records.js';
 
 /** Stores the user's own `value` in a cell, which also clears `isProposed`. */
@@ -53,7 +58,7 @@ export async function findCopyableRows(reader, { minutesId, sectionKey }) {
      JOIN minutes AS earlier ON earlier.projectId = minutes.projectId AND earlier.type = minutes.type
      WHERE minutes.id = ? AND earlier.heldAt < minutes.heldAt AND earlier.deletedAt IS NULL
        AND EXISTS (SELECT 1 FROM sectionValues WHERE minutesId = earlier.id AND sectionKey = ?
-         AND value != '' AND deletedAt IS NULL)
+         AND value != '' AND NOT isProposed AND deletedAt IS NULL)
      ORDER BY earlier.heldAt DESC LIMIT 1`,
     [minutesId, sectionKey],
   );
@@ -61,7 +66,7 @@ export async function findCopyableRows(reader, { minutesId, sectionKey }) {
 
   async function listNames(id) {
     const list = await loadList(reader, id, sectionKey);
-    return (list?.rows ?? []).map(([{ value }]) => value.trim()).filter(Boolean);
+    return (list?.rows ?? []).map(([cell]) => getConfirmedValue(cell).trim()).filter(Boolean);
   }
   const presentKeys = (await listNames(minutesId)).map(deriveRowKey);
   const names = (await listNames(previousMinutes.id)).filter(

@@ -41,6 +41,9 @@ export async function renderDiaryPdf(context, { projectId, ...period }) {
     fileName: createFileName(titleParts, 'pdf'),
     missingDayCount: missingDates.length,
     unfinishedCount: selectedDiaries.filter(({ status }) => status !== 'ready').length,
+    unconfirmedDates: selectedDiaries
+      .filter(({ hasProposals }) => hasProposals)
+      .map(({ date }) => date),
     missingPictureCount: countMissingPictures(pictures),
   };
 }

@@ -11,6 +11,10 @@ const WIDTH_CLASSES = {
   time: 'min-w-36 flex-1',
 };
 
+/** A proposal's buttons need the whole line. */
+const getWidthClass = ({ kind }, { isProposed }) =>
+  (!isProposed && WIDTH_CLASSES[kind]) || 'w-full';
+
 export function FieldsSection({ section, rows, language }) {
   const [cells] = rows;
   const [firstField] = section.fields;
@@ -43,7 +47,7 @@ export function FieldsSection({ section, rows, language }) {
     <SectionCard {...cardProps}>
       <View className="flex-row flex-wrap gap-3">
         {section.fields.map((field, index) => (
-          <View key={field.key} className={WIDTH_CLASSES[field.kind] ?? 'w-full'}>
+          <View key={field.key} className={getWidthClass(field, cells[index])}>
             <SectionField
               field={field}
               cell={cells[index]}

@@ -14,6 +14,7 @@ import {
   useFindCopyableRowsQuery,
 } from '../../store/sections.js';
 import { ListRow } from './ListRow.jsx';
+import { ProposedRow } from './ProposedRow.jsx';
 import { SectionCard } from './SectionCard.jsx';
 
 function CopyButton({ minutesId, sectionKey }) {
@@ -53,15 +54,15 @@ export function ListSection({ minutesId, section, rows, language }) {
   return (
     <SectionCard section={section} rows={rows} language={language} contentClassName="px-4 pb-1">
       <View className="gap-2">
-        {rows.map((cells) => (
-          <ListRow
-            key={cells[0].rowKey}
-            section={section}
-            cells={cells}
-            language={language}
-            isNew={cells[0].rowKey === newRowKey}
-          />
-        ))}
+        {rows.map((cells) => {
+          const { rowKey } = cells[0];
+          const rowProps = { section, cells, language };
+          return cells.some(({ isProposed }) => isProposed) ? (
+            <ProposedRow key={rowKey} {...rowProps} />
+          ) : (
+            <ListRow key={rowKey} {...rowProps} isNew={rowKey === newRowKey} />
+          );
+        })}
         {total !== null && (
           <Text variant="label" isTabular className="mr-9 pr-4 text-right">
             {t('sections.total', { total })}
