@@ -5,9 +5,11 @@ import { readWeights } from './classifier/weightFiles.js';
 import { loadLanguage } from './createContext.js';
 import { findNextMeeting } from './dates/findNextMeeting.js';
 import { findDecisions } from './decisions/findDecisions.js';
+import { SPONTANEITY_THRESHOLD } from './describeMeeting.js';
+import { findDiscussionLines } from './discussion/findDiscussionLines.js';
 import { formatDraft } from './formatDraft.js';
-import { demoteIdeas } from './lines/demoteIdeas.js';
 import { demoteIsolatedLines } from './lines/demoteIsolatedLines.js';
+import { labelBareChoices } from './lines/labelBareChoices.js';
 import { mergeDuplicates } from './lines/mergeDuplicates.js';
 import { readCommands } from './lines/readCommands.js';
 import { removeReversed } from './lines/removeReversed.js';
@@ -24,8 +26,8 @@ export async function preloadDrafting(languageCode) {
   await Promise.all([loadLanguage(languageCode), readClassifier(languageCode), readWeights()]);
 }
 
-/** Finds the decisions, open items and updates of an analysed transcript, uncertain ones too. */
-export function findLines(context) {
+/** Finds the commands, updates and tasks. `usedSentences` are those that no decision may come from. */
+export function findThreadLines(context) {
   const commands = readCommands(context);
   const nextMeeting = findNextMeeting(context);
   const threads = linkThreads({ commands, nextMeeting }, context);
@@ -33,8 +35,23 @@ export function findLines(context) {
   const usedSentences = new Set(
     [...commands, ...updates, nextMeeting].flatMap(({ sentences }) => sentences),
   );
-  const tasks = demoteIdeas(findTasks(threads, updates, context), context);
-  const decisions = findDecisions(usedSentences, context);
+  const tasks = findTasks(threads, updates, context);
+  return { commands, nextMeeting, updates, tasks, usedSentences };
+}
+
+/** Finds the decisions, open items and updates of an analysed transcript, uncertain ones too. */
+export function findLines(context) {
+  const {
+    commands,
+    nextMeeting,
+    updates,
+    tasks: threadTasks,
+    usedSentences,
+  } = findThreadLines(context);
+  const { tasks, decisions } =
+    context.spontaneity > SPONTANEITY_THRESHOLD
+      ? findDiscussionLines(threadTasks, usedSentences, context)
+      : { tasks: threadTasks, decisions: findDecisions(usedSentences, context) };
 
   const decisionCommands = commands.filter(({ kind }) => kind === 'decision');
   const lines = [...decisionCommands, ...mergeTasksIntoUpdates(tasks, updates), ...decisions];
@@ -43,12 +60,15 @@ export function findLines(context) {
 }
 
 /** Drafts the minutes of an analysed transcript. */
-function writeDraft(context) {
+export function writeDraft(context) {
   const { lines, nextMeeting } = findLines(context);
   const suggestions = selectSuggestions(lines, context);
   const topics = findTopics(lines, nextMeeting, context);
 
-  const draft = formatDraft({ topics, lines, suggestions, nextMeeting }, context);
+  const draft = formatDraft(
+    { topics, lines: labelBareChoices(lines, topics, context), suggestions, nextMeeting },
+    context,
+  );
   return extractSections(validateDraft(draft, context), context);
 }
 

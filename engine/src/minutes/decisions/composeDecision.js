@@ -4,6 +4,7 @@ import { toConfidence } from '../lines/confidence.js';
 import { findBest, weighFeatures } from '../text/collections.js';
 import { getTerms } from '../text/terms.js';
 import { amendFigure } from './amendFigure.js';
+import { splitWrittenTokens } from './compareDecisions.js';
 import { describeGaps, describeQuality } from './describeQuality.js';
 import { describeStatement, describeSubject } from './describeStatement.js';
 import { findProviso } from './findProviso.js';
@@ -18,19 +19,21 @@ export function listStatements(exchange, context) {
   const { language } = context;
   const { statement } = exchange;
   const subjects = listSubjects(statement, context);
-  const { tokens } = amendFigure(statement, context) ?? statement;
+  const amendment = amendFigure(statement, context);
+  const { tokens } = amendment ?? statement;
   return listExcerpts({ ...statement, tokens }, language.lexicon)
     .flatMap((excerpt) => [excerpt, resolvePronoun(excerpt, statement, context)].filter(Boolean))
     .map((excerpt) => ({
       ...excerpt,
       statement,
+      amendment,
       ...language.toDecisionStatement(excerpt.tokens, statement.isQuestion),
     }))
     .filter((wording) => wording.tokens.length > 0)
     .flatMap((wording) => {
       const features = describeStatement(wording, exchange, context);
       const withSubjects = subjects
-        .filter((subject) => completesLine(subject, wording.tokens))
+        .filter((subject) => completesLine(subject, wording))
         .map((subject) => ({
           ...wording,
           subject,
@@ -53,27 +56,33 @@ export function selectStatement(exchanges, context) {
   );
 }
 
+/** The line's text: a written statement with its `proviso`, if it has one. */
+export function writeDecision(statementText, proviso, context) {
+  const condition = proviso && writeClause(proviso.tokens, proviso.sentence.speaker, context);
+  return limitWords(
+    [statementText, condition].filter(Boolean).join(', '),
+    context.language.lexicon,
+  );
+}
+
 /** Writes the line of a decision. Its `quality` is the probability that it is right and stands alone. */
 export function composeDecision(exchanges, context) {
   const { language, weights } = context;
   const wording = selectStatement(exchanges, context);
   if (!wording) return undefined;
   const proviso = findProviso(wording.statement, context);
-  const clauses = [
-    formatStatement(wording, context),
-    proviso && writeClause(proviso.tokens, proviso.sentence.speaker, context),
-  ];
-  const amendment = amendFigure(wording.statement, context);
   return {
-    text: limitWords(clauses.filter(Boolean).join(', '), language.lexicon),
+    text: writeDecision(formatStatement(wording, context), proviso, context),
+    proviso,
     wording,
+    tokens: splitWrittenTokens([...wording.tokens, ...(wording.subject?.tokens ?? [])]),
     quality: toConfidence(describeQuality(wording, language), weights.statementQuality),
     gaps: describeGaps(wording, language),
     antecedentProbability: wording.antecedent?.probability ?? 1,
     statement: wording.statement,
     terms: getTerms(wording.tokens),
     subjectTerms: wording.subject?.terms ?? [],
-    sources: [wording.antecedent, wording.subject, proviso, amendment].flatMap(
+    sources: [wording.antecedent, wording.subject, proviso, wording.amendment].flatMap(
       (source) => source?.sentence ?? [],
     ),
   };

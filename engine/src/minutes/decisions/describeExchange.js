@@ -49,11 +49,14 @@ function describeUnansweredStatement(statement) {
 }
 
 /** The features that show whether an exchange settled something. */
-export function describeExchange({ statement, link }, { sentences, isMonologue, isAboutSite }) {
+export function describeExchange(
+  { statement, link },
+  { sentences, isMonologue, isAboutSite, spontaneity },
+) {
   const before = listPreceding(statement, WIDE_WINDOW, sentences);
   const after = listFollowing(statement, WIDE_WINDOW, sentences);
   return joinFeatures({
-    meeting: { bias: BIAS_VALUE, isMonologue, isAboutSite },
+    meeting: { bias: BIAS_VALUE, isMonologue, isAboutSite, spontaneity },
     statement: describeSentence(statement, sentences),
     content: {
       terms: Math.log1p(statement.terms.length),

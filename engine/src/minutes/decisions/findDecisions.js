@@ -7,6 +7,7 @@ import { changesFigure } from './changesFigure.js';
 import { composeDecision } from './composeDecision.js';
 import { readProviso } from './findProviso.js';
 import { groupExchanges } from './groupExchanges.js';
+import { isContested } from './isContested.js';
 import { isMereReport } from './isMereReport.js';
 import { estimateConfidence, scoreDecision } from './scoreDecision.js';
 import { scoreExchanges } from './scoreExchanges.js';
@@ -74,12 +75,13 @@ export function findDecisions(usedSentences, context) {
     const [head] = exchanges;
     if (groups.slice(0, index).some(([likelier]) => takesAssent(likelier, head))) return [];
     const line =
-      estimateConfidence(head, 1, context) >= MIN_CONFIDENCE && composeDecision(exchanges, context);
+      estimateConfidence(head, 1) >= MIN_CONFIDENCE && composeDecision(exchanges, context);
     if (!line || !canBeDecision(line.wording, context)) return [];
+    const contestedLine = { ...line, isContested: isContested(line.statement, context) };
     const decision = {
-      ...line,
+      ...contestedLine,
       kind: 'decision',
-      confidence: scoreDecision(head, line, context),
+      confidence: scoreDecision(head, contestedLine, context),
       spokenTerms: exchanges.flatMap(({ statement }) => statement.terms),
       sentences: listCitedSentences(exchanges, line),
     };

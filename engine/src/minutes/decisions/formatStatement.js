@@ -19,11 +19,17 @@ function insertSubject(tokens, subject, language) {
   return isPurpose ? language.addPurpose(tokens, verbIndex, phrase) : undefined;
 }
 
+/** "Colour: Dark green". The label takes the position of a leading "Agreed:". */
+export function writeLabelledStatement(label, { tokens, statement }, context) {
+  const unledTokens = tokens.filter(({ kind }) => kind !== 'choiceLead');
+  return `${label}: ${writeStatement(unledTokens, statement.speaker, context)}`;
+}
+
 /** The text of a statement. A `subject` for which its grammar has no position leads it as a label. */
 export function formatStatement({ tokens, subject, statement }, context) {
   const { language } = context;
   const completeTokens = subject ? insertSubject(tokens, subject, language) : tokens;
-  const text = writeStatement(completeTokens ?? tokens, statement.speaker, context);
-  if (completeTokens) return text;
-  return `${capitalizeText(formatLabel(removeCount(readReferentTokens(subject, tokens)), language))}: ${text}`;
+  if (completeTokens) return writeStatement(completeTokens, statement.speaker, context);
+  const label = formatLabel(removeCount(readReferentTokens(subject, tokens)), language);
+  return writeLabelledStatement(capitalizeText(label), { tokens, statement }, context);
 }

@@ -43,9 +43,11 @@ export function isSuperseded(line, lines, sentences) {
 }
 
 /** "Scrap the glass" is no line of its own when the next sentence says what takes its place. */
-export function isMereCancellation({ kind, statement }, lines) {
-  if (kind !== 'decision' || !statement || !hasCue(statement, 'reversal')) return false;
+export function isMereCancellation({ kind, statement }, lines, withdrawals) {
+  if (kind !== 'decision' || !statement) return false;
+  if (!hasCue(statement, 'reversal') && !withdrawals.some(({ sentence }) => sentence === statement))
+    return false;
   const isReplacement = (line) =>
     isFirmDecision(line) && line.statement?.index === statement.index + 1;
-  return statement.nounTerms.length <= 1 && lines.some(isReplacement);
+  return statement.phrases.length <= 1 && lines.some(isReplacement);
 }

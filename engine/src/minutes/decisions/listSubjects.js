@@ -1,12 +1,12 @@
 import { hasLikelyLabel } from '../classifier/labels.js';
 import { rankReferents } from '../compose/rankReferents.js';
 import { hasCue } from '../text/patterns.js';
-import { countSharedTerms, getCoverage, getNounTerms, getTerms } from '../text/terms.js';
+import { countSharedTerms, getCoverage, getTerms } from '../text/terms.js';
 import { isNoun } from '../text/tokens.js';
 
 const MAX_SUBJECT_COUNT = 3;
 const MIN_SUBJECT_PROBABILITY = 0.12;
-const SELF_CONTAINED_NOUN_COUNT = 2;
+const MIN_LABEL_PROBABILITIES = { choice: 0.25, short: 0.4, complete: 0.6 };
 
 /** "Steel" in "oak or steel" is the option that lost, and must not stand in the line. */
 function isOption({ sentence, start, end }) {
@@ -60,17 +60,30 @@ export function findShortenedNoun(subject, tokens) {
   );
 }
 
-/** A line that names its own things takes only a subject that was announced or asked about. */
-function isUnrelatedLabel({ sentence }, tokens) {
-  const siteNounCount = tokens.filter(({ isSiteNoun }) => isSiteNoun).length;
-  return siteNounCount >= SELF_CONTAINED_NOUN_COUNT && !sentence.opensTopic && !sentence.isQuestion;
+/** Counts the noun phrases, so that "the bottom meadow" is one thing. */
+const countThings = (tokens) =>
+  tokens.filter((token, index) => isNoun(token) && !isNoun(tokens[index + 1])).length;
+
+/** A wrong label misstates a decision, so the more a line says by itself, the surer its label must be. */
+function isDoubtfulLabel({ probability, sentence }, wording) {
+  const thingCount = countThings(wording.tokens);
+  if (thingCount === 0) return false;
+  if (!isBareChoice(wording))
+    return (
+      probability <
+      (thingCount > 1 ? MIN_LABEL_PROBABILITIES.complete : MIN_LABEL_PROBABILITIES.short)
+    );
+  return (
+    probability < MIN_LABEL_PROBABILITIES.choice && !sentence.isQuestion && !sentence.opensTopic
+  );
 }
 
 /** "The glass canopy" adds nothing to a line about "a zinc canopy": it is another thing of its kind. */
-export function completesLine(subject, tokens) {
+export function completesLine(subject, wording) {
+  const { tokens } = wording;
   const lineTerms = getTerms(tokens);
   const sharesHead = lineTerms.includes(subject.terms.at(-1));
-  const isLabel = !sharesHead && !isUnrelatedLabel(subject, tokens);
+  const isLabel = !sharesHead && !isDoubtfulLabel(subject, wording);
   return (
     getCoverage(subject.terms, lineTerms) < 1 &&
     (isLabel || findShortenedNoun(subject, tokens) >= 0)
@@ -80,5 +93,5 @@ export function completesLine(subject, tokens) {
 /** "Oak was chosen" does not say for what. */
 export function isBareChoice({ tokens, form }) {
   const isChoice = form === 'choice' || tokens.some(({ kind }) => kind === 'choice');
-  return isChoice && getNounTerms(tokens).length <= 1;
+  return isChoice && countThings(tokens) <= 1;
 }

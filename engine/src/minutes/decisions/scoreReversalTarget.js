@@ -1,5 +1,6 @@
 import { getProbability } from '../classifier/labels.js';
 import { listUnique, weighFeatures } from '../text/collections.js';
+import { hasMatch } from '../text/patterns.js';
 import { countSharedTerms } from '../text/terms.js';
 
 const PRECEDING_WINDOW = 8;
@@ -40,7 +41,7 @@ const canCancel = (line, reversal) =>
   getProbability(reversal, 'reject', 'decide', 'correct') >= MIN_CANCELLATION_PROBABILITY;
 
 /** The evidence that the sentence `reversal` takes back the earlier `line`, or 0 if it cannot. */
-export function scoreReversalTarget(line, reversal, sentences) {
+export function scoreReversalTarget(line, reversal, { sentences, language: { lexicon } }) {
   if (!canCancel(line, reversal) || answersOtherProposal(line, reversal, sentences)) return 0;
   const lastIndex = line.sentences.at(-1).index;
   const start = Math.max(lastIndex + 1, reversal.index - PRECEDING_WINDOW);
@@ -52,7 +53,9 @@ export function scoreReversalTarget(line, reversal, sentences) {
     contextOverlap: countOverlap(line, [...preceding, reversal, ...following]),
     isDirect:
       reversal.index - lastIndex <= MAX_DIRECT_DISTANCE &&
-      [...preceding, reversal].every(({ nounTerms }) => nounTerms.length === 0),
+      preceding.every(({ nounTerms }) => nounTerms.length === 0) &&
+      (reversal.nounTerms.length === 0 ||
+        hasMatch(reversal.tokens, lexicon.patterns.replacementLead)),
     isReplaced:
       line.kind === 'decision' &&
       [reversal, ...following].some(

@@ -1,4 +1,5 @@
 import { changesFigure } from '../decisions/changesFigure.js';
+import { isAboutOtherMatter, isNegative } from '../decisions/compareDecisions.js';
 import { completesChoice } from '../decisions/completesChoice.js';
 import { findBest } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
@@ -29,10 +30,31 @@ function measureSimilarity(earlier, later, isRecap) {
   );
 }
 
+/** Whether two lines say the same, but for a negation. */
+function isOpposite(earlier, later, lexicon) {
+  return (
+    Boolean(earlier.tokens) &&
+    isNegative(earlier, lexicon) !== isNegative(later, lexicon) &&
+    getCoverage(later.terms, earlier.terms) === 1
+  );
+}
+
+/** Whether the assent to a proposal states the decision in full: "Sold. The slab goes in one pour." */
+function isRestatedAsAssent(earlier, later) {
+  return (
+    isConfident(later) &&
+    earlier.sentences.includes(later.statement) &&
+    countSharedTerms(later.terms, earlier.terms) > 0 &&
+    later.terms.length >= earlier.terms.length
+  );
+}
+
 function mergeDecisions(earlier, later, lexicon) {
   if (isConfident(later) && earlier.statement && changesFigure(earlier.statement, later.statement))
     return later;
-  if (completesChoice(earlier, later, lexicon))
+  if (isOpposite(earlier, later, lexicon))
+    return later.confidence > MIN_CITED_CONFIDENCE && !later.isContested ? later : earlier;
+  if (completesChoice(earlier, later, lexicon) || isRestatedAsAssent(earlier, later))
     return { ...later, sources: [...later.sources, ...earlier.sentences] };
   if (!isConfident(earlier) && later.confidence > earlier.confidence) {
     const earlierSentences = earlier.confidence > MIN_CITED_CONFIDENCE ? earlier.sentences : [];
@@ -63,9 +85,13 @@ function findRepeatedDecision(line, earlierLines, { sentences, language }) {
   const isRecap = [...listPreceding(first, RECAP_LENGTH, sentences), first].some((sentence) =>
     hasCue(sentence, 'recap'),
   );
-  const decisions = earlierLines.filter(({ kind }) => kind === 'decision');
-  const completed = decisions.findLast((earlier) =>
-    completesChoice(earlier, line, language.lexicon),
+  const decisions = earlierLines.filter(
+    (earlier) =>
+      earlier.kind === 'decision' && !isAboutOtherMatter(earlier, line, language.lexicon),
+  );
+  const completed = decisions.findLast(
+    (earlier) =>
+      completesChoice(earlier, line, language.lexicon) || isRestatedAsAssent(earlier, line),
   );
   if (completed) return completed;
   return findBest(

@@ -1,5 +1,7 @@
 import { getProbability } from '../classifier/labels.js';
 import { isMereCancellation, isSuperseded } from '../decisions/isSuperseded.js';
+import { isReplacedBy } from '../decisions/isReplacedBy.js';
+import { isWithdrawn, listWithdrawals } from '../decisions/isWithdrawn.js';
 import { scoreReversalTarget } from '../decisions/scoreReversalTarget.js';
 import { findBest } from '../text/collections.js';
 import { hasCue } from '../text/patterns.js';
@@ -29,10 +31,10 @@ function isSettledWith(line, other) {
   );
 }
 
-/** Drops each decision or task that a later "scrap that" takes back. */
-export function removeReversed(lines, { sentences }) {
+/** The lines that a later "scrap that" takes back. */
+function findCancelledLines(lines, context) {
   const reversed = new Set();
-  for (const reversal of sentences.filter(isReversal)) {
+  for (const reversal of context.sentences.filter(isReversal)) {
     const candidates = lines.filter(
       (line) =>
         line.kind !== 'update' &&
@@ -44,17 +46,31 @@ export function removeReversed(lines, { sentences }) {
       reversed.add(
         findBest(
           targets.toReversed(),
-          (line) => scoreReversalTarget(line, reversal, sentences),
+          (line) => scoreReversalTarget(line, reversal, context),
           MIN_TARGET_SCORE,
         ),
       );
     }
   }
+  return [...reversed].filter(Boolean);
+}
+
+/** Drops each decision or task that is later taken back, so that a matter counts in its last form. */
+export function removeReversed(lines, context) {
+  const { sentences, language } = context;
+  const withdrawals = listWithdrawals(context);
+  const decisions = lines.filter(({ kind }) => kind === 'decision');
+  const replacements = decisions.filter(
+    (line) => line.confidence > MIN_TARGET_CONFIDENCE && !line.isContested,
+  );
+  const isOverturned = (line) =>
+    isWithdrawn(line, withdrawals, language.lexicon) ||
+    replacements.some((later) => isReplacedBy(line, later, context));
+  const reversed = [...findCancelledLines(lines, context), ...decisions.filter(isOverturned)];
   return lines.filter(
     (line) =>
-      !reversed.has(line) &&
-      ![...reversed].some((other) => isSettledWith(line, other)) &&
+      !reversed.some((other) => other === line || isSettledWith(line, other)) &&
       !isSuperseded(line, lines, sentences) &&
-      !isMereCancellation(line, lines),
+      !isMereCancellation(line, lines, withdrawals),
   );
 }

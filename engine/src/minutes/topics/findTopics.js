@@ -45,9 +45,9 @@ export function findTopics(allLines, nextMeeting, context) {
   const getAgendaIndex = ({ heading }) =>
     agenda.includes(heading) ? agenda.indexOf(heading) : agenda.length;
   return refileLines(topics, lines, context)
-    .map(({ heading, sentences }) => {
+    .map(({ kind, heading, sentences }) => {
       const discussed = sentences.filter((sentence) => !nextMeeting.sentences.includes(sentence));
-      return { heading, sentences, body: writeReport(discussed, lines, context) };
+      return { kind, heading, sentences, body: writeReport(discussed, lines, context) };
     })
     .filter(
       ({ body, sentences }) =>

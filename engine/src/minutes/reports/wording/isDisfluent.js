@@ -34,7 +34,14 @@ function isNewStart(words, index) {
   );
 }
 
-/** Whether spontaneous speech runs on or breaks off, or still holds a broken word or a restart. */
+/** Whether `words` still hold a broken word or a restart. */
+export function hasBrokenSpeech(words) {
+  return words.some(
+    (word, index) => isBrokenWord(word) || isRestarted(words, index) || isNewStart(words, index),
+  );
+}
+
+/** Whether spontaneous speech runs on, breaks off or is broken. */
 export function isDisfluent(tokens, lexicon) {
   const words = tokens.filter(isWord);
   return (
@@ -42,8 +49,6 @@ export function isDisfluent(tokens, lexicon) {
     lexicon.words.questionWord.has(words[0].norm) ||
     !START_TAGS.includes(words[0].pos) ||
     !END_TAGS.includes(words.at(-1).pos) ||
-    words.some(
-      (word, index) => isBrokenWord(word) || isRestarted(words, index) || isNewStart(words, index),
-    )
+    hasBrokenSpeech(words)
   );
 }

@@ -1,4 +1,6 @@
 const PHRASE_LENGTHS = [1, 2, 3, 4];
+// "That that" and "die die" are grammatical.
+const OPEN_CLASS_TAGS = ['ADJ', 'NOUN', 'PROPN', 'NAME'];
 const MAX_FRAGMENT_LENGTH = 2;
 
 /** Whether the `length` tokens from `start` are said again at once. Digits may repeat: "four four". */
@@ -7,7 +9,7 @@ function isRepeated(tokens, start, length) {
   return (
     phrase.every(({ norm }, offset) => norm === tokens[start + length + offset]?.norm) &&
     phrase.every(({ pos }) => pos !== 'NUM') &&
-    (length > 1 || ['ADJ', 'NOUN'].includes(phrase[0].pos))
+    (length > 1 || OPEN_CLASS_TAGS.includes(phrase[0].pos))
   );
 }
 

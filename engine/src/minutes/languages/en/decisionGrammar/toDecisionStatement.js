@@ -39,12 +39,17 @@ function toResolution({ verb, complement, isNegated }, isContinuation) {
 }
 
 /** States a clause that has no finite verb, such as "the grey one", as a choice. */
-function completeFragment(clause) {
+function completeFragment(clause, continuation) {
   const rest = clause.slice(readNounPhrase(clause).length);
   const isChoice =
     !rest.some((token) => isVerb(token) && token.form !== 'gerund') &&
     !['ADP', 'SCONJ', 'PART', 'PRON'].includes(clause[0].pos);
-  return isChoice ? toChoiceStatement(clause, 'agreed') : undefined;
+  if (!isChoice) return undefined;
+  const statement = toChoiceStatement(clause, 'agreed');
+  // "Agreed: plastic sheet, floor to ceiling" keeps together what a verb would split.
+  return continuation.length > 0 && statement.at(-1).kind === 'choice'
+    ? [createToken('agreed:', { kind: 'choiceLead' }), ...clause, ...continuation]
+    : [...statement, ...continuation];
 }
 
 /** Rewrites each conjunct that is a proposal with `writeProposal`. Returns undefined if one fails. */
@@ -80,12 +85,11 @@ export function toDecisionStatement(spokenTokens, isQuestion) {
       ? { form: 'passive', tokens: passive }
       : { form: 'resolution', tokens: rewriteProposals(conjuncts, toResolution) };
   }
-  const choice = conjuncts.length > 0 && mainIndex <= 0 && completeFragment(conjuncts[0].body);
-  if (choice)
-    return {
-      form: 'choice',
-      tokens: [...choice, ...tokens.slice(tokens.indexOf(conjuncts[0].body.at(-1)) + 1)],
-    };
+  const choice =
+    conjuncts.length > 0 &&
+    mainIndex <= 0 &&
+    completeFragment(conjuncts[0].body, tokens.slice(tokens.indexOf(conjuncts[0].body.at(-1)) + 1));
+  if (choice) return { form: 'choice', tokens: choice };
   const clause = mainIndex < 0 ? tokens : toAssertion(tokens, isQuestion);
   const hasMainClause = parts.some(({ body }) => body.some(isVerb) && body[0].pos !== 'SCONJ');
   return {

@@ -40,7 +40,9 @@ export function toPassive(proposal, isContinuation) {
   const hasParticle = words.particle.has(complement[0]?.norm) && complement[1]?.pos !== 'ADP';
   const choice = complement.slice(words.choosingVerb.has(`${verb} ${complement[0]?.norm}`) ? 1 : 0);
   if (choice.length < complement.length || words.choosingVerb.has(verb))
-    return isNegated || choice.length === 0 || choice.some(isVerb)
+    return isNegated ||
+      choice.length === 0 ||
+      choice.slice(readNounPhrase(choice).length).some(isVerb)
       ? undefined
       : toChoiceStatement(choice, 'chosen');
   if (words.wishingVerb.has(verb)) return stateWish(proposal);

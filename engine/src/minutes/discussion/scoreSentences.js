@@ -1,0 +1,30 @@
+import { weighFeatures } from '../text/collections.js';
+import { createSentenceDescriber } from './createSentenceDescriber.js';
+import { indexSubjects } from './indexSubjects.js';
+
+/** The `subjects` of a discussion, and the `features` of each of its sentences that names a thing. */
+export function describeDiscussion(context) {
+  const subjects = indexSubjects(context.sentences);
+  const describeSentence = createSentenceDescriber({ ...context, subjects });
+  const sentences = context.sentences.filter(({ nounTerms }) => nounTerms.length > 0);
+  return {
+    subjects,
+    featuresBySentence: new Map(
+      sentences.map((sentence) => [sentence, describeSentence(sentence)]),
+    ),
+  };
+}
+
+// About the score of a sentence of small talk.
+const MIN_LOG_ODDS = -6;
+
+/** Returns a function that gives the log-odds that a sentence belongs to a line, under `weights`. */
+export function createSentenceScorer({ featuresBySentence }, weights) {
+  const scores = new Map(
+    [...featuresBySentence].map(([sentence, features]) => [
+      sentence,
+      weighFeatures(features, weights),
+    ]),
+  );
+  return (sentence) => Math.max(MIN_LOG_ODDS, scores.get(sentence) ?? MIN_LOG_ODDS);
+}

@@ -1,0 +1,83 @@
+import { describe, expect, it } from 'vitest';
+import { draftDialogue } from './draftDialogue.js';
+
+const RAMBLING = [
+  'B: I mean, I think the playground is sort of, you know, tired.',
+  'C: Yeah, I guess the parents maybe find it kind of boring.',
+  'B: I think my nephew basically lives on the slide, you know.',
+  'C: I mean, maybe the weather is sort of the problem.',
+  'B: I do not know, I suppose the older children probably stay indoors.',
+  'C: Yeah, I think the survey kind of showed that, you know.',
+  'B: I mean, maybe the school has basically the same sort of trouble.',
+  'C: I guess the caretaker probably knows, I think.',
+];
+const SUMMARY = [
+  'A: Okay, so to sum up, we have to decide on the surface and the fence.',
+  'A: So we are going to use, like, rubber tiles for the surface, because the bark is expensive.',
+  'B: Yeah, agreed.',
+  'A: Right, so we stick with rubber tiles.',
+  'C: Yes.',
+];
+const HANDOUT = [
+  'A: Okay, so that is the end of this meeting, and the next meeting is after the holidays.',
+  'A: In the meantime, Owen, you are going to work on the drainage layout, and Pia will prepare the cost plan so you know what to do.',
+  'B: Okay.',
+];
+
+const draftDiscussion = (...passages) =>
+  draftDialogue([...RAMBLING, ...RAMBLING, ...passages.flat()], { type: 'meeting' });
+const listTexts = ({ decisions }) => decisions.map(({ text }) => text);
+
+describe('open discussion', () => {
+  it('yields no line if nothing is settled or handed out', async () => {
+    const { decisions, openItems } = await draftDiscussion([
+      'A: I mean, maybe we could build a zip wire or something.',
+      'B: Yeah. I think I will get a coffee, you know.',
+    ]);
+
+    expect([...decisions, ...openItems]).toEqual([]);
+  });
+
+  it('states a settled matter once', async () => {
+    expect(listTexts(await draftDiscussion(SUMMARY, HANDOUT))).toEqual([
+      'Rubber tiles will be used for the surface',
+    ]);
+  });
+
+  it('cites the other passages on a settled matter', async () => {
+    const { decisions } = await draftDiscussion(SUMMARY, HANDOUT);
+
+    expect(decisions[0].segmentIndexes).toEqual(expect.arrayContaining([17, 19]));
+  });
+
+  it('takes no decision from a supposition', async () => {
+    const supposition =
+      'A: So if we are going to use rubber tiles for the surface, we are over budget.';
+
+    expect(listTexts(await draftDiscussion([SUMMARY[0], supposition, 'B: Yeah.']))).toEqual([]);
+  });
+
+  it('drops a decision whose matter is later ruled out', async () => {
+    const reversal = ['A: Okay, so we are not going to use rubber tiles.', 'B: Yeah, agreed.'];
+
+    expect(listTexts(await draftDiscussion(SUMMARY, RAMBLING, reversal))).toEqual([
+      'Rubber tiles will not be used',
+    ]);
+  });
+
+  it('gives each task of a closing handout to its owner', async () => {
+    const { openItems } = await draftDiscussion(SUMMARY, HANDOUT);
+
+    expect(openItems.map(({ title, owner }) => [title, owner])).toEqual([
+      ['Work on the drainage layout', 'Owen Tarrant'],
+      ['Prepare the cost plan', 'Pia Lindqvist'],
+    ]);
+  });
+
+  it('keeps a promise with a deadline, wherever it is made', async () => {
+    const promise = ["B: I'll send the drainage layout to the council by Friday."];
+    const { openItems } = await draftDiscussion(promise, RAMBLING);
+
+    expect(openItems).toMatchObject([{ owner: 'Owen Tarrant', dueDate: '2026-03-13' }]);
+  });
+});
