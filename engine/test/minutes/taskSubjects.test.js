@@ -1,65 +1,86 @@
-import { describe, expect, it } from 'vitest';
-import { analyzeTranscript } from '../../src/minutes/analyzeTranscript.js';
-import { rankReferents } from '../../src/minutes/compose/rankReferents.js';
-import { addLeadIn } from '../../src/minutes/tasks/addLeadIn.js';
-import { ATTENDEES, createTranscript, HELD_AT } from './draftDialogue.js';
+import { describe, expect, test } from 'vitest';
+import { composeLastTitle, FIRST_PHRASE_WEIGHTS } from './composeTaskTitle.js';
 
-/** Analyses `turns` with empty subject weights, under which all phrases are equally likely. */
-async function analyzeTurns(turns) {
-  const meeting = { language: 'en', heldAt: HELD_AT, attendees: ATTENDEES };
-  const context = await analyzeTranscript(createTranscript(turns), meeting);
-  return { ...context, weights: { ...context.weights, subjects: {} } };
-}
+// Under these, every phrase is as likely as any other.
+const EQUAL_WEIGHTS = { none: -9 };
 
-function createTask(statement, text) {
-  const { action, nounTerms: terms } = statement;
-  return {
-    text,
-    statement,
-    action,
-    terms,
-    sentences: [statement],
-    subjectTerms: [],
-    sources: [],
-    confidence: 1,
-  };
-}
+describe('an uncertain object', () => {
+  const composeWithEqualObjects = async (language, texts) =>
+    (await composeLastTitle(language, texts, { objects: EQUAL_WEIGHTS })).text;
 
-describe('addLeadIn', () => {
-  const PROBLEM = 'A: The outlet has no leaf guard.';
+  test.each([
+    [
+      'en',
+      ['The beam has no certificate.', "I'll test it."],
+      'The beam has no certificate: test it',
+    ],
+    ['de', ['Im Schacht steht Wasser.', 'Das pumpe ich ab.'], 'Im Schacht steht Wasser: abpumpen'],
+  ])(
+    'is given by the statement that names its candidates (%s)',
+    async (language, texts, expected) => {
+      expect(await composeWithEqualObjects(language, texts)).toBe(expected);
+    },
+  );
 
-  async function completeLastTask(turns, text, earlierTaskIndexes = []) {
-    const context = await analyzeTurns(turns);
-    const earlierTasks = earlierTaskIndexes.map((index) => createTask(context.sentences[index]));
-    return addLeadIn(createTask(context.sentences.at(-1), text), earlierTasks, context).text;
-  }
-
-  it('names the thing that was spoken with the object', async () => {
-    const turns = [PROBLEM, "C: I'll fit the leaf guard."];
-    expect(await completeLastTask(turns, 'Fit the leaf guard')).toBe('Fit the leaf guard (outlet)');
+  test('is given by a quotation where that statement is in the first person', async () => {
+    const texts = ['I have two ducts for five cables.', "I'll check them."];
+    expect(await composeWithEqualObjects('en', texts)).toBe(
+      '"I have two ducts for five cables": check them',
+    );
   });
 
-  it('omits a thing that belongs to the previous task', async () => {
-    const turns = [PROBLEM, "C: I'll fit the leaf guard."];
-    expect(await completeLastTask(turns, 'Fit the leaf guard', [0])).toBe('Fit the leaf guard');
-  });
-
-  it('keeps a line that names its location', async () => {
-    const turns = [PROBLEM, "C: I'll fit the leaf guard on the roof."];
-    const text = 'Fit the leaf guard on the roof';
-    expect(await completeLastTask(turns, text)).toBe(text);
+  test('keeps the condition of that statement', async () => {
+    const texts = ['If it rains, the hatch is tight in the frame.', "I'll check it."];
+    expect(await composeWithEqualObjects('en', texts)).toBe(
+      'If it rains, the hatch is tight in the frame: check it',
+    );
   });
 });
 
-describe('rankReferents', () => {
-  it('ranks a newly raised thing above the thing of a settled point', async () => {
-    const context = await analyzeTurns([
-      'A: The gate is broken.',
-      "C: I'll repair it tomorrow.",
-      'A: The gutter is loose.',
-      "C: I'll fix it on Friday.",
-    ]);
-    const [referent] = rankReferents(context.sentences.at(-1), { lineTokens: [] }, {}, context);
-    expect(referent.tokens.at(-1).text).toBe('gutter');
+describe('a subject', () => {
+  const composeWithSubject = async (texts, subjects = FIRST_PHRASE_WEIGHTS) =>
+    (await composeLastTitle('en', texts, { subjects })).text;
+
+  test.each(['The treasurer is worried.', 'The sprinkler guy is worried.'])(
+    'is no person: %s',
+    async (report) => {
+      expect(await composeWithSubject([report, "I'll move the radiators."])).toBe(
+        'Move the radiators',
+      );
+    },
+  );
+
+  test('is left out where it is uncertain and one of two alternatives', async () => {
+    const texts = ['Is it to be the oak or the steel?', "I'll move the radiators."];
+    expect(await composeWithSubject(texts, {})).toBe('Move the radiators');
   });
+});
+
+describe('the action of', () => {
+  test.each([
+    ['en', "I'll have Gary come and check the roof.", 'Check the roof'],
+    ['en', 'I need to know the door sizes.', 'Confirm the door sizes'],
+    ['en', 'When would we see the estimate?', 'Provide the estimate'],
+    ['en', 'What I need is a map.', 'Provide a map'],
+    ['en', "I'll check the benches and let you know.", 'Check the benches'],
+    [
+      'en',
+      'The gully has to be lowered and the kerb replaced.',
+      'Lower the gully and replace the kerb',
+    ],
+    ['en', 'The pane is cracked.', 'Rectify: The pane is cracked'],
+    ['de', 'Ich müsste die Wanddicke wissen.', 'Wanddicke mitteilen'],
+    ['de', 'Die Bank will eine Kostenberechnung sehen.', 'Kostenberechnung für die Bank vorlegen'],
+    ['de', 'Ich sichere das Fenster mit Gurten.', 'Fenster mit Gurten sichern'],
+  ])('%s "%s" is "%s"', async (language, text, expected) => {
+    expect((await composeLastTitle(language, [text])).text).toBe(expected);
+  });
+});
+
+test('"it" is resolved where another noun follows it', async () => {
+  const { text } = await composeLastTitle('en', [
+    'The switch is new.',
+    "I'll reprogram it so one button works.",
+  ]);
+  expect(text).toMatch(/^Reprogram the switch/);
 });

@@ -41,7 +41,7 @@ function findSubjectPronoun({ complement }, lexicon) {
 
 /** Removes dates, and the "for it" that the subject will replace. */
 export function cleanAction(action, sentence, lexicon) {
-  const pronoun = !action.candidates && findSubjectPronoun(action, lexicon);
+  const pronoun = !action.uncertainObject && findSubjectPronoun(action, lexicon);
   const tokens = pronoun
     ? action.complement.toSpliced(pronoun.index, pronoun.length)
     : action.complement;

@@ -46,7 +46,9 @@ function findObjectPronoun(complement, lexicon) {
   );
   const isBeforeRecipient = index === 0 && lexicon.words.dativeDeterminer?.has(step[1]?.norm);
   const hasObject = readDirectObject(step, lexicon).some(({ isSubjectNoun }) => isSubjectNoun);
-  if (index < 0 || (hasObject && !isBeforeRecipient)) return undefined;
+  // A noun after the "it" of "run it past the engineer" is no second object.
+  const isCertainObject = index === 0 && lexicon.words.objectPronoun.has(step[0].norm);
+  if (index < 0 || (hasObject && !isBeforeRecipient && !isCertainObject)) return undefined;
   return { index, length: 1, anaphor: step[index] };
 }
 

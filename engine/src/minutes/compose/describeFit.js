@@ -3,6 +3,7 @@ import { isPartyMention } from '../sentences/attendees.js';
 import { countSharedTerms, getNounTerms, getTerms, includesTerm } from '../text/terms.js';
 import { findObjectHead } from './actionParts.js';
 import { getHeadNoun, USUAL_LOG_LENGTH } from './describePhrase.js';
+import { listTypicalClasses } from './listTypicalClasses.js';
 
 const getClass = (noun, { getNounClass }) =>
   getNounClass(noun) ?? (noun.isSiteNoun ? 'site' : 'other');
@@ -18,6 +19,7 @@ export function analyzeQuery({ lineTokens, anaphor, verb }, anchor, language) {
     objectClass: object && getClass(object, language),
     verbTerm: verb && language.stemWord(verb),
     verbClass: verb && language.getVerbClass(verb),
+    typicalClasses: verb ? listTypicalClasses(verb, language.lexicon) : [],
   };
 }
 
@@ -37,6 +39,11 @@ export function describeFit(phrase, sentence, line, language) {
     hasLineAttached: countSharedTerms(attachedTerms, terms) > 0,
     sharesVerb: Boolean(verbTerm) && includesTerm(sentence.terms, verbTerm),
     disagrees: Boolean(anaphor) && !language.canReferTo(anaphor, phrase),
+    isTypicalObject: line.typicalClasses.includes(phraseClass),
+    isAtypicalObject:
+      line.typicalClasses.length > 0 &&
+      !line.typicalClasses.includes(phraseClass) &&
+      !['site', 'other'].includes(phraseClass),
   };
   if (objectClass) features[`${objectClass} with ${phraseClass}`] = true;
   if (anaphor) features[`${anaphor.norm} for ${language.getAgreement(phrase)}`] = true;

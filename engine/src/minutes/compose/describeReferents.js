@@ -1,5 +1,8 @@
 import { getProbability } from '../classifier/labels.js';
 import { getMaximum, sumBy } from '../text/collections.js';
+import { hasCue } from '../text/patterns.js';
+import { isAnaphor } from './cleanTokens.js';
+import { findSettledIndex } from './findSettledIndex.js';
 import { isNoun } from '../text/tokens.js';
 import { analyzeQuery, describeFit } from './describeFit.js';
 import { describePhrase, getHeadNoun } from './describePhrase.js';
@@ -19,7 +22,7 @@ function describePhrases(sentence, context) {
 }
 
 /** What lies between a sentence and the later one that may refer to it. */
-function describeDistance(sentence, anchor, sentences) {
+function describeDistance(sentence, anchor, { sentences, language }, settledIndex) {
   if (sentence === anchor) return { isSameSentence: true, isSameTurn: true };
   const between = sentences.slice(sentence.index + 1, anchor.index);
   const contentCount = sumBy(between, (other) =>
@@ -27,7 +30,14 @@ function describeDistance(sentence, anchor, sentences) {
   );
   const crossesTopic = [...between, anchor].some(({ opensTopic }) => opensTopic);
   const crossesSubtopic = [...between, anchor].some(({ opensSubtopic }) => opensSubtopic);
+  const hasAnaphor = ({ tokens }) =>
+    tokens.some((_, index) => isAnaphor(tokens, index, language.lexicon));
+  const isNewSubject = (other) => other.phrases.length > 0 && !hasAnaphor(other);
   return {
+    isSettled: sentence.index <= settledIndex,
+    newSubjectDistance: Math.log1p(between.filter(isNewSubject).length),
+    isLastNewSubject: isNewSubject(sentence) && !between.some(isNewSubject),
+    isLastDefect: hasCue(sentence, 'defect') && !between.some((other) => hasCue(other, 'defect')),
     isSameTurn: sentence.turnIndex === anchor.turnIndex,
     isPreviousTurn: sentence.turnIndex === anchor.turnIndex - 1,
     isSameSpeaker: sentence.speaker === anchor.speaker,
@@ -75,12 +85,12 @@ function addCompetitorFeatures(referents) {
       .slice(index + 1)
       .filter((other) => isCompetitor(other) && other.terms.at(-1) !== referent.terms.at(-1));
     Object.assign(referent.fit, {
-      rivals: Math.log1p(competitors.length),
+      competitorCount: Math.log1p(competitors.length),
       isNearestFit:
         isCompetitor(referent) &&
         referent.features.isSiteNoun &&
         !competitors.some(({ features }) => features.isSiteNoun),
-      hasDefectiveRival: competitors.some(({ features }) => features.isDefective),
+      hasDefectiveCompetitor: competitors.some(({ features }) => features.isDefective),
     });
   });
   return referents;
@@ -104,9 +114,10 @@ export function describeReferents(anchor, query, context) {
     ...sentences.slice(Math.max(0, anchor.index - MAX_LOOKBACK), anchor.index),
     anchor,
   ];
+  const settledIndex = findSettledIndex(candidateSentences.slice(0, -1));
   const referents = candidateSentences.flatMap((sentence) => {
     if (sentence.phrases.length === 0) return [];
-    const distance = describeDistance(sentence, anchor, sentences);
+    const distance = describeDistance(sentence, anchor, context, settledIndex);
     return describePhrases(sentence, context).flatMap((features, index) => {
       const phrase = sentence.phrases[index];
       if (!isCandidate(phrase, sentence)) return [];

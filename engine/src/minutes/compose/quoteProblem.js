@@ -21,20 +21,20 @@ function readProblem({ sentence, tokens: [first] }, lexicon) {
   return isUsable ? clause : undefined;
 }
 
-/**
- * Repeats the problem where the action has no verb of its own ("That's for the joiner"), or where
- * its object is one of two things in that problem: "The seal on the hatch has split: replace it".
- */
-export function quoteProblem({ action, sentence, text }, context) {
-  const { antecedent, isVague, candidates } = action ?? {};
+function findProblemReferent(action, sentence) {
+  if (!action) return sentence.phrases[0] && { ...sentence.phrases[0], sentence };
+  return action.isVague ? action.antecedent : undefined;
+}
+
+/** Repeats the problem where a task has no verb of its own: "That's for the joiner", "The pane is cracked". */
+export function quoteProblem({ action, sentence }, context) {
   const { lexicon } = context.language;
-  const tokens =
-    (isVague || candidates) && antecedent.sentence !== sentence && readProblem(antecedent, lexicon);
-  if (!tokens || candidates?.some((candidate) => !tokens.includes(candidate.tokens.at(-1))))
-    return undefined;
-  const problem = writeStatement(tokens, antecedent.sentence.speaker, context);
+  const referent = findProblemReferent(action, sentence);
+  const tokens = referent && readProblem(referent, lexicon);
+  if (!tokens) return undefined;
+  const problem = writeStatement(tokens, referent.sentence.speaker, context);
   return {
-    text: isVague ? `${lexicon.maps.wording.get('rectify')}: ${problem}` : `${problem}: ${text}`,
+    text: `${lexicon.maps.wording.get('rectify')}: ${problem}`,
     addedTokens: tokens,
     sources: [],
   };

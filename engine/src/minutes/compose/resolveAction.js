@@ -1,23 +1,22 @@
-import { countSharedTerms, getNounTerms } from '../text/terms.js';
+import { countSharedTerms } from '../text/terms.js';
 import { isNoun } from '../text/tokens.js';
 import { readFirstStep } from './actionParts.js';
 import { createObjectQuery } from './createObjectQuery.js';
 import { getHeadNoun } from './describePhrase.js';
 import { expandObject } from './expandObject.js';
+import { findExcerpt } from './findExcerpt.js';
 import { isEligibleReferent, readReferentTokens, removeCount } from './findSubject.js';
 import { rankReferents } from './rankReferents.js';
 import { resolvePerson } from './resolvePerson.js';
 
-// How many times as likely as the next thing an object has to be for the line to assert it.
-const MIN_OBJECT_ODDS = 1.7;
-const MIN_OBJECT_PROBABILITY = 0.33;
+// From this probability, a line asserts its likeliest object whatever else was named.
+const CERTAIN_OBJECT_PROBABILITY = 0.6;
+// A line names a second object that has this share of the first one's probability.
+const MIN_ALTERNATIVE_SHARE = 0.75;
+// An excerpt makes a line longer, so it has to be this much likelier to name the object.
+const MIN_EXCERPT_GAIN = 0.08;
 // The "it out" of "sort it out".
 const MAX_VAGUE_COMPLEMENT_LENGTH = 2;
-const TYPICAL_OBJECT_CLASSES = {
-  writing: ['document', 'picture'],
-  supplying: ['document'],
-  repairing: ['part', 'defect'],
-};
 
 /** The referent's words, as they fit the gap that `query` describes. */
 function toObjectTokens(referent, { lineTokens, isHeadOnly, index }, language) {
@@ -52,19 +51,20 @@ function toObjectTokens(referent, { lineTokens, isHeadOnly, index }, language) {
   });
 }
 
-/** Whether `antecedent` is far likelier than `competitor`, or is the only typical object of `verb`. */
-function isCertainObject(antecedent, competitor, verb, { getNounClass, getVerbClass }) {
-  const typicalClasses = TYPICAL_OBJECT_CLASSES[getVerbClass(verb)] ?? [];
-  const isTypical = (referent) => typicalClasses.includes(getNounClass(getHeadNoun(referent)));
-  const minProbability = Math.max(MIN_OBJECT_PROBABILITY, MIN_OBJECT_ODDS * competitor.probability);
-  return (
-    antecedent.probability >= minProbability || (isTypical(antecedent) && !isTypical(competitor))
-  );
+/** What a line says in place of an uncertain object: an `excerpt`, or two `alternatives`. */
+function describeUncertainObject(referents, action, sentence, lexicon) {
+  const [antecedent] = referents;
+  if (antecedent.probability >= CERTAIN_OBJECT_PROBABILITY) return undefined;
+  const excerpt = findExcerpt(referents, action, sentence, lexicon);
+  if (excerpt?.probability >= antecedent.probability + MIN_EXCERPT_GAIN) return { excerpt };
+  const competitor = referents.find(({ terms }) => countSharedTerms(terms, antecedent.terms) === 0);
+  const isTie = competitor?.probability >= MIN_ALTERNATIVE_SHARE * antecedent.probability;
+  return isTie ? { alternatives: [antecedent, competitor] } : undefined;
 }
 
 /**
  * Fills in what an action only refers to. `source` is the sentence that it was taken from. A wrong
- * object would misquote the speaker, so two of similar probability are returned as `candidates`.
+ * object would misquote the speaker, so an `uncertainObject` stays out of the complement.
  */
 export function resolveAction(spokenAction, sentence, context) {
   const { language, weights } = context;
@@ -74,25 +74,19 @@ export function resolveAction(spokenAction, sentence, context) {
   if (!query) return expandObject(action, sentence, context);
   const isProVerb =
     words.proVerb.has(action.verb) && action.complement.every(({ terms }) => !terms?.length);
-  const [antecedent, ...others] = rankReferents(sentence, query, weights.objects, context).filter(
-    (referent) => isEligibleReferent(referent, language),
+  const referents = rankReferents(sentence, query, weights.objects, context).filter((referent) =>
+    isEligibleReferent(referent, language),
   );
+  const [antecedent] = referents;
   if (!antecedent) return action;
-  const object = toObjectTokens(antecedent, query, language);
   const isVague = isProVerb && action.complement.length <= MAX_VAGUE_COMPLEMENT_LENGTH;
   const verb = isVague && action.complement.length <= 1 ? maps.wording.get('resolve') : action.verb;
   const resolvedAction = { ...action, verb, isVague, antecedent, source: antecedent.sentence };
-  const competitor = others.find(
-    (other) =>
-      !antecedent.mentions.includes(other) &&
-      countSharedTerms(other.terms, getNounTerms(object)) === 0,
-  );
-  const isUncertain =
-    !isVague && competitor && !isCertainObject(antecedent, competitor, query.verb, language);
-  return isUncertain
-    ? { ...resolvedAction, candidates: [antecedent, competitor] }
-    : {
-        ...resolvedAction,
-        complement: action.complement.toSpliced(query.index, query.length, ...object),
-      };
+  const uncertainObject = describeUncertainObject(referents, action, sentence, language.lexicon);
+  if (uncertainObject) return { ...resolvedAction, uncertainObject };
+  const object = toObjectTokens(antecedent, query, language);
+  return {
+    ...resolvedAction,
+    complement: action.complement.toSpliced(query.index, query.length, ...object),
+  };
 }

@@ -10,9 +10,11 @@ export const isLabel = (token) => token.pos === 'NUM' || /^\p{Lu}\d*$/u.test(tok
 
 /** Finds `[start, end)` of each run of determiner, modifiers, nouns and label. */
 function findBaseSpans(tokens) {
-  const isPart = (index) => isNoun(tokens[index]) || isModifier(tokens[index]);
+  const isPart = (index) => index >= 0 && (isNoun(tokens[index]) || isModifier(tokens[index]));
   const continuesRun = (index) => {
     if (!isPart(index) || !isPart(index - 1)) return false;
+    // The adjective of "short four packs" belongs to the verb, unlike that of "the last four packs".
+    if (tokens[index].pos === 'NUM' && tokens[index - 1].pos === 'ADJ') return isPart(index - 2);
     if (!isNoun(tokens[index - 1]))
       return tokens[index].pos !== 'DET' || tokens[index - 1].pos === 'DET';
     return isNoun(tokens[index]) || (isLabel(tokens[index]) && !isNoun(tokens[index + 1]));

@@ -29,6 +29,7 @@ export function composeTitle(thread, context) {
     quality: toConfidence(qualityFeatures, weights.wordingQuality),
     qualityFeatures,
     statement: wordings.find(({ isNearby }) => !isNearby).sentence,
+    titleSentence: sentence,
     action,
     verbTerms: hasFullVerb ? action.verb.split('-').map(language.stemWord) : [],
     terms: getNounTerms([...tokens, ...(subject ? [] : addedTokens)]),

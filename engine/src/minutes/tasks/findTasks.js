@@ -1,15 +1,14 @@
 import { getProbability, TASK_LABELS } from '../classifier/labels.js';
 import { findDueDate } from '../dates/findDueDate.js';
+import { toConfidence } from '../lines/confidence.js';
 import { findOwner } from '../owners/findOwner.js';
 import { findBest } from '../text/collections.js';
 import { hasMatch, isCoveredBy } from '../text/patterns.js';
 import { citeThread, getOpeningProbability } from '../threads/thread.js';
-import { addLeadIn } from './addLeadIn.js';
 import { composeTitle } from './composeTitle.js';
 import { describeTask } from './describeTask.js';
 import { mergeRepeatedTasks } from './mergeRepeatedTasks.js';
 import { readStatement } from './readStatement.js';
-import { scoreTask } from './scoreTask.js';
 
 const MIN_OPENING_PROBABILITY = 0.05;
 const MIN_STATEMENT_PROBABILITY = 0.1;
@@ -74,7 +73,7 @@ function isNarrated(sentence, { sentences, language }) {
 }
 
 /** Writing a line is slow, and most threads are a single remark that begins nothing. */
-const isPlausible = (thread) =>
+export const isPlausible = (thread) =>
   thread.sentences.length > 1 || getOpeningProbability(thread) >= MIN_OPENING_PROBABILITY;
 
 /** Finds every candidate for an open item, each with its line, owner, date and confidence. */
@@ -90,8 +89,7 @@ export function findTasks(threads, updates, context) {
       if (thread.command) return completeCommand(thread, threads, context);
       const task = readTask(thread, threads, context);
       const features = describeTask(task, thread, context);
-      return { ...task, confidence: scoreTask(features, task.quality, context) };
+      return { ...task, confidence: toConfidence(features, context.weights.openItems) };
     });
-  const mergedTasks = mergeRepeatedTasks(tasks, context);
-  return mergedTasks.map((task) => addLeadIn(task, mergedTasks, context));
+  return mergeRepeatedTasks(tasks, context);
 }

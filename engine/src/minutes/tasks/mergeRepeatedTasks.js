@@ -10,11 +10,20 @@ function isRepetition(earlier, later) {
   );
 }
 
+/** Whether a task's line was written from a sentence outside its own thread. */
+const hasExternalTitle = ({ isCommand, titleSentence, sentences }) =>
+  !isCommand && !sentences.includes(titleSentence);
+
+const sharesTitleSentence = (earlier, later) =>
+  Boolean(earlier.titleSentence) && earlier.titleSentence === later.titleSentence;
+
 function mergeTasks(earlier, later) {
+  // Where their owners or dates conflict, those spoken with the line count.
+  const [primary, secondary] = hasExternalTitle(later) ? [earlier, later] : [later, earlier];
   return {
     ...earlier,
-    owner: earlier.owner ?? later.owner,
-    dueDate: later.dueDate ?? earlier.dueDate,
+    owner: primary.owner ?? secondary.owner,
+    dueDate: primary.dueDate ?? secondary.dueDate,
     confidence: Math.max(earlier.confidence, later.confidence),
     sources: [...earlier.sources, ...later.sentences, ...later.sources],
   };
@@ -33,10 +42,11 @@ export function mergeRepeatedTasks(tasks, { sentences }) {
   for (const task of tasks) {
     const index = mergedTasks.findLastIndex(
       (earlier) =>
-        earlier.text === task.text &&
         [earlier, task].every(isConfident) &&
-        isRepetition(earlier, task) &&
-        (task.isInRecap || isInSameTopic(earlier, task, sentences)),
+        earlier.text === task.text &&
+        (sharesTitleSentence(earlier, task) ||
+          (isRepetition(earlier, task) &&
+            (task.isInRecap || isInSameTopic(earlier, task, sentences)))),
     );
     if (index < 0) mergedTasks.push(task);
     else mergedTasks[index] = mergeTasks(mergedTasks[index], task);

@@ -34,7 +34,12 @@ export function readRemark(sentence, probability, context) {
     leadIn,
     probability,
     verb: language.lexicon.words.lightVerb.has(verb) ? undefined : verb,
-    objectTerms: sentence.action ? getNounTerms(action.complement) : [],
+    objectTerms: sentence.action
+      ? getNounTerms([
+          ...action.complement,
+          ...(action.uncertainObject ? action.antecedent.tokens : []),
+        ])
+      : [],
     parties: sentence.tokens.flatMap(({ party, firm }) => party ?? firm ?? []),
     changeEvidence: getMaximum(
       [...leadIn.filter(({ speaker }) => speaker === sentence.speaker), sentence],

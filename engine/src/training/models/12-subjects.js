@@ -12,7 +12,7 @@ import { fitRanker } from '../fitWeights.js';
 /** A subject is the annotated word, or any noun of the expected line that the spoken one lacks. */
 function createExample({ sentence, expectedText, context }) {
   const action = sentence.action && resolveAction(sentence.action, sentence, context);
-  if (action?.candidates) return [];
+  if (action?.uncertainObject) return [];
   const lineTokens = action?.complement ?? sentence.tokens;
   const lineTerms = [...getTerms(lineTokens), ...sentence.terms];
   const isInExpectedLine = createTermMatcher(expectedText, context.language);

@@ -1,9 +1,11 @@
+import { isNounPhrase, readDirectObject } from '../../compose/actionParts.js';
 import { isListenerPronoun, isPersonalPronoun } from '../../compose/cleanTokens.js';
-import { isVerb, isWord, splitClauses } from '../../text/tokens.js';
+import { isNoun, isVerb, isWord, splitClauses } from '../../text/tokens.js';
 import { applyFigureCorrection } from '../applyFigureCorrection.js';
 import { addContinuation, trimClause } from './addContinuation.js';
 import { findAgentTokens } from './findAgentTokens.js';
 import { lexicon } from './lexicon.js';
+import { toPrepositionalPhrase } from './nounPhrases.js';
 import { readMainVerb, readSteps } from './readSteps.js';
 
 const { words } = lexicon;
@@ -19,6 +21,25 @@ function isWish(clause, finiteVerb, verb) {
     [undefined, 'sehen', 'haben'].includes(verb) &&
     clause.some(({ isSubjectNoun }) => isSubjectNoun)
   );
+}
+
+/** "Ich müsste die Last wissen" asks to be told the load. */
+const isWishToKnow = (finiteVerb, verb, agent) =>
+  verb === 'wissen' &&
+  ['müssen', 'wollen', 'mögen'].includes(finiteVerb?.lemma) &&
+  ['ich', 'wir'].includes(agent?.norm);
+
+/** "Die Bank will einen Plan" becomes "einen Plan für die Bank". */
+function moveRecipient(complement, clause, finiteVerb) {
+  const subject = clause.slice(0, clause.indexOf(finiteVerb));
+  const object = complement.filter((token) => !subject.includes(token));
+  const hasRecipient =
+    isNounPhrase(subject, lexicon) &&
+    complement.includes(subject.at(-1)) &&
+    readDirectObject(object, lexicon).some(isNoun);
+  return hasRecipient
+    ? [...object, ...toPrepositionalPhrase('für', { tokens: subject })]
+    : complement;
 }
 
 /** "Sie bekommen den Plan" and "ich brauche den Plan" both mean that someone else supplies it. */
@@ -65,7 +86,21 @@ function readClause(clause, dueDate) {
   const action = readSteps(clause, agentTokens);
   const agent = agentTokens.findLast(({ kind }) => kind) ?? agentTokens.at(-1);
   if (isWish(clause, finiteVerb, action.verb))
-    return { ...action, verb: 'liefern', isImplied: true, isLed: true };
+    return {
+      verb: 'liefern',
+      complement: agent ? action.complement : moveRecipient(action.complement, clause, finiteVerb),
+      isImplied: true,
+      isLed: true,
+    };
+  if (isWishToKnow(finiteVerb, action.verb, agent))
+    return { ...action, verb: 'mitteilen', isImplied: true, isLed: true };
+  // "Es gibt keine Liste" states a fact.
+  if (
+    finiteVerb?.norm === 'gibt' &&
+    action.verb === 'geben' &&
+    clause.some(({ norm }) => norm === 'es')
+  )
+    return undefined;
   if (words.receivingVerb.has(action.verb) || words.needingVerb.has(action.verb))
     return toSupplyAction({ ...action, agent }, clause, finiteVerb);
   const isLed = Boolean(agent) || words.modal.has(finiteVerb?.lemma) || isPassive;

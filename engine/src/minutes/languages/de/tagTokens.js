@@ -52,7 +52,9 @@ function analyzeFirstWord(token, next) {
   // "Nacharbeiten, Firma Ott" and "Bohren tu ich" start with an infinitive, and "Fliesen, Firma Ott" does not.
   const isInfinitive =
     verb.form === 'base' &&
-    (!next || !isWord(next) || ['und', 'tu', 'tun', 'lassen'].includes(next.norm)) &&
+    (!next ||
+      !isWord(next) ||
+      ['und', 'tu', 'tun', 'lassen', 'muss', 'müsste', 'soll'].includes(next.norm)) &&
     listCompoundHeads(token.norm).some((head) => words.taskVerb.has(head)) &&
     !siteStems.has(stemWord(token.norm));
   const isUsedAsVerb =
@@ -72,6 +74,8 @@ function analyzeLowerCaseWord(token, previousTokens, next) {
   const isInNounPhrase =
     ['ADP', 'NUM', 'ADJ'].includes(previous?.pos) ||
     (previous?.pos === 'DET' && verb?.form !== 'base');
+  // "Sichere" is an adjective, except after "ich" at the start of a clause.
+  if (verb?.form === 'firstPerson' && previous?.text === 'Ich') return addVerbTag(verb);
   if (isAdjective(token) || (precedesNoun && isInNounPhrase && ADJECTIVE_ENDING.test(token.norm))) {
     return { pos: 'ADJ' };
   }

@@ -1,4 +1,5 @@
 import { isNoun, isVerb, isWord, splitBefore } from '../../text/tokens.js';
+import { isPluralNoun } from './correctSpokenGrammar.js';
 import { lexicon } from './lexicon.js';
 import { analyzeTaskVerb } from './verbForms.js';
 
@@ -45,13 +46,14 @@ function isMistaggedPredicate(tokens, index) {
       token.norm.endsWith('ing') && ['ADP', 'ADV'].includes(next?.pos) && isNoun(tokens[index - 2])
     );
   const followsLabel = previous?.pos === 'NUM' && isNoun(tokens[index - 2]) && isNoun(next);
+  // A compound has no plural before its last noun: "once the racks land".
+  const endsClause = isPluralNoun(previous);
   return (
     words.predicateVerb.has(token.lemma) &&
     (isNoun(previous) || followsLabel || words.pluralAnaphor.has(previous?.norm)) &&
     PLURAL_SUBJECT_ENDING.test(previous.norm) !== token.norm.endsWith('s') &&
-    Boolean(next) &&
-    isWord(next) &&
-    next.norm !== 'of' &&
+    ((Boolean(next) && isWord(next)) || endsClause) &&
+    next?.norm !== 'of' &&
     !readPunctuatedPart(tokens, index).some((other) => isVerb(other) && !other.norm.endsWith('ing'))
   );
 }

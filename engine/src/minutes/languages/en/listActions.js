@@ -55,7 +55,8 @@ function listVerbActions({ tokens, cues }) {
 
 /** The action that "I need the plan" or "I'm waiting on the lab" implies. Its object is at `start`. */
 function readNeed(tokens, start) {
-  const complement = readComplement(tokens, start);
+  // "What I need is a map" has its object after the "is".
+  const complement = readComplement(tokens, start + Number(tokens[start]?.norm === 'is'));
   const awaitsPerson =
     tokens[start - 2]?.norm === 'waiting' &&
     complement.some(isAgent) &&
@@ -69,12 +70,21 @@ function readNeed(tokens, start) {
 }
 
 function listNeeds({ tokens, cues }) {
-  const { delayRequest, wishToSee } = lexicon.patterns;
+  const { delayRequest, wishToKnow, wishToSee } = lexicon.patterns;
   const hasObject = ({ start, end }) =>
     !['to', 'you'].includes(tokens[end]?.norm) && !isCoveredBy(tokens[start], tokens, delayRequest);
-  return [...cues.filter(({ name }) => name === 'needLead'), ...findMatches(tokens, wishToSee)]
+  const needs = [
+    ...cues.filter(({ name }) => name === 'needLead'),
+    ...findMatches(tokens, wishToSee),
+  ]
     .filter(hasObject)
     .map(({ end }) => readNeed(tokens, end));
+  const questions = findMatches(tokens, wishToKnow).map(({ end }) => ({
+    ...readNeed(tokens, end),
+    verb: 'confirm',
+    complement: readComplement(tokens, end),
+  }));
+  return [...needs, ...questions];
 }
 
 /** Lists what a sentence says is to be done, each as `{ agent, verb, complement, isLed, isSecondary }`. */

@@ -2,6 +2,7 @@ import { removeMatches } from '../../text/patterns.js';
 import { trimTokens } from '../../text/tokens.js';
 import { isAgent } from './findAgent.js';
 import { lexicon } from './lexicon.js';
+import { toActiveSteps } from './readCausative.js';
 import { readComplement } from './readComplement.js';
 import { analyzeVerb } from './verbForms.js';
 
@@ -40,7 +41,7 @@ export function readPassive(tokens, auxiliaryIndex, verbIndex) {
     isPassive: true,
     complement: [
       ...readSubject(tokens, auxiliaryIndex),
-      ...(agent ? rest.slice(0, byIndex) : rest),
+      ...toActiveSteps(agent ? rest.slice(0, byIndex) : rest),
     ],
   };
 }

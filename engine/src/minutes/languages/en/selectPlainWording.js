@@ -44,7 +44,8 @@ function replaceVerb(verb, tokens) {
   // "Put" and "stick" need a location.
   const lacksLocation =
     words.placingVerb.has(verb) && !tokens.some(({ pos }) => ['ADP', 'ADV'].includes(pos));
-  if (index < 0) return [lacksLocation ? 'install' : (findVerb(verb) ?? verb), tokens];
+  const simpleVerb = lacksLocation ? 'install' : verb;
+  if (index < 0) return [findVerb(simpleVerb) ?? simpleVerb, tokens];
   const isOnlyParticle =
     !words.directionParticle.has(tokens[index + 1]?.norm) && tokens[index + 1]?.norm !== 'of';
   const phrasalVerb = isOnlyParticle && findVerb(`${verb} ${tokens[index].norm}`);
