@@ -13,7 +13,7 @@ export async function parseTranscript(transcript, meeting) {
   return { ...context, transcript, sentences: parseSentences(transcript, context) };
 }
 
-/** Classifies the sentences of a parsed transcript, and marks where the talk turns to a new subject. */
+/** Classifies the sentences of a parsed transcript, and marks those that open a topic. */
 export function classifyTranscript(parsedContext, classifier) {
   const context = { ...parsedContext, ...describeMeeting(parsedContext.sentences) };
   const sentences = markTopicOpenings(classifySentences(context.sentences, classifier), context);

@@ -12,7 +12,7 @@ const SPONTANEITY_PRIOR_COUNT = 30;
 // Site meetings assign tasks even when their speech is informal.
 const SITE_SPONTANEITY_FACTOR = 0.35;
 
-/** Whether the talk is about building work, so that a passage without a site noun is off topic. */
+/** Whether the meeting is about building work, so that a passage without a site noun is off topic. */
 function isAboutSite(sentences) {
   const nounSentences = sentences.filter(({ nounTerms }) => nounTerms.length > 0);
   return (

@@ -93,6 +93,16 @@ describe('two decisions both stand', () => {
       'A: The generator goes on the north side.',
       'A: Then the generator gets an acoustic enclosure.',
     ],
+    [
+      'two colours for two things',
+      'A: The window frames will be grey.',
+      'A: The door frames will be white.',
+    ],
+    [
+      'a part in another material',
+      "A: We'll use concrete for the ramp.",
+      'A: The ramp gets a steel handrail.',
+    ],
   ])('with %s', async (_, first, later) => {
     expect(await listBothDecisions('en', first, [later])).toHaveLength(2);
   });

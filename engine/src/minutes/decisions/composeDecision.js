@@ -2,7 +2,8 @@ import { limitWords } from '../compose/limitWords.js';
 import { writeClause, writeStatement } from '../compose/writeStatement.js';
 import { toConfidence } from '../lines/confidence.js';
 import { findBest, weighFeatures } from '../text/collections.js';
-import { getTerms } from '../text/terms.js';
+import { getNounTerms, getTerms } from '../text/terms.js';
+import { isVerb } from '../text/tokens.js';
 import { amendFigure } from './amendFigure.js';
 import { splitWrittenTokens } from './compareDecisions.js';
 import { describeGaps, describeQuality } from './describeQuality.js';
@@ -13,6 +14,10 @@ import { formatStatement } from './formatStatement.js';
 import { listExcerpts } from './listExcerpts.js';
 import { completesLine, isBareChoice, listSubjects } from './listSubjects.js';
 import { resolvePronoun } from './resolvePronoun.js';
+
+/** In "The cladding, are we happy with cedar?" the first words are the subject, and no choice. */
+const isQuestionTopic = ({ form, statement, before, after }) =>
+  form === 'choice' && statement.isQuestion && before.length === 0 && after.flat().some(isVerb);
 
 /** The ways to state one exchange: which clauses, with or without its pronoun and subject filled in. */
 export function listStatements(exchange, context) {
@@ -29,7 +34,7 @@ export function listStatements(exchange, context) {
       amendment,
       ...language.toDecisionStatement(excerpt.tokens, statement.isQuestion),
     }))
-    .filter((wording) => wording.tokens.length > 0)
+    .filter((wording) => wording.tokens.length > 0 && !isQuestionTopic(wording))
     .flatMap((wording) => {
       const features = describeStatement(wording, exchange, context);
       const withSubjects = subjects
@@ -71,11 +76,13 @@ export function composeDecision(exchanges, context) {
   const wording = selectStatement(exchanges, context);
   if (!wording) return undefined;
   const proviso = findProviso(wording.statement, context);
+  const tokens = splitWrittenTokens([...wording.tokens, ...(wording.subject?.tokens ?? [])]);
   return {
     text: writeDecision(formatStatement(wording, context), proviso, context),
     proviso,
     wording,
-    tokens: splitWrittenTokens([...wording.tokens, ...(wording.subject?.tokens ?? [])]),
+    tokens,
+    nounTerms: getNounTerms(tokens),
     quality: toConfidence(describeQuality(wording, language), weights.statementQuality),
     gaps: describeGaps(wording, language),
     antecedentProbability: wording.antecedent?.probability ?? 1,

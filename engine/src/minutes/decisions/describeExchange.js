@@ -12,7 +12,7 @@ const WIDE_WINDOW = 8;
 // A value above 1 regularizes the intercept less than the other weights.
 const BIAS_VALUE = 3;
 
-/** Whether the talk around a statement is about the same thing, and what it does with it. */
+/** Whether the surrounding sentences share a statement's nouns, and their dialogue acts. */
 function describeRecurrence(statement, before, after) {
   const [earlierMentions, laterMentions] = [before, after].map((passage) =>
     passage.filter(({ terms }) => countSharedTerms(statement.nounTerms, terms) > 0),

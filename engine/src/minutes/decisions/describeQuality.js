@@ -1,28 +1,20 @@
 import { getProbability } from '../classifier/labels.js';
 import { isPersonalPronoun } from '../compose/cleanTokens.js';
+import { hasBrokenSpeech } from '../reports/wording/isDisfluent.js';
 import { isPartyMention } from '../sentences/attendees.js';
 import { hasMatch } from '../text/patterns.js';
 import { getNounTerms } from '../text/terms.js';
-import { countWords } from '../text/tokens.js';
+import { countWords, isWord } from '../text/tokens.js';
 import { findOpenPronoun } from './resolvePronoun.js';
-
-const MAX_REPETITION_DISTANCE = 2;
-
-/** "The quality quality", "fanc fancy", "change the change the channel". */
-function isRepeated(tokens, index) {
-  const { norm, terms } = tokens[index];
-  const following = tokens.slice(index + 1, index + 1 + MAX_REPETITION_DISTANCE);
-  return terms?.length > 0
-    ? following.some((token) => token.norm.startsWith(norm))
-    : following[0]?.norm === norm;
-}
 
 /** What keeps a line from standing alone. */
 export function describeGaps({ tokens, form }, { lexicon }) {
   return {
     isFragment: form === 'fragment',
     isRemark: hasMatch(tokens, lexicon.patterns.remark),
-    isDisfluent: tokens.some((token, index) => isRepeated(tokens, index) || token.isUnknownWord),
+    isDisfluent:
+      tokens.some(({ isUnknownWord }) => isUnknownWord) ||
+      hasBrokenSpeech(tokens.filter((token) => token.terms && isWord(token))),
     hasNoNoun: !tokens.some((token) => token.isSubjectNoun || isPartyMention(token)),
     hasPerson: tokens.some((token) =>
       isPersonalPronoun({ ...token, norm: token.text.toLowerCase() }, lexicon),

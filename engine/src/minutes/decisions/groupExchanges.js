@@ -9,10 +9,10 @@ const MAX_DISTANCE = 14;
 
 /** The features that show whether two exchanges are one decision, or undefined if they cannot be. */
 export function describePair(first, second, { sentences }) {
+  if (Math.abs(first.statement.index - second.statement.index) > MAX_DISTANCE) return undefined;
   const [earlier, later] = [first.statement, second.statement].sort(
     (one, other) => one.index - other.index,
   );
-  if (later.index - earlier.index > MAX_DISTANCE) return undefined;
   const between = sentences.slice(earlier.index + 1, later.index);
   // What follows a reversal replaces the earlier decision, and must not lend it its confidence.
   if ([...between, later].some((sentence) => hasCue(sentence, 'reversal'))) return undefined;

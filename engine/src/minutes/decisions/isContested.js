@@ -14,7 +14,7 @@ const leavesOpen = (sentence) =>
   hasCue(sentence, 'undecided') &&
   (sentence.siteNounCount === 0 || (hasCue(sentence, 'negation') && !hasCue(sentence, 'ruling')));
 
-/** Whether another speaker objects before the talk moves on, even after assent, and is not overruled. */
+/** Whether another speaker objects before the subject changes, even after assent, and is not overruled. */
 function hasOpenObjection(statement, { sentences, language }) {
   const { deniedObjection, overruling } = language.lexicon.patterns;
   const isObjection = (sentence) =>
@@ -56,7 +56,7 @@ function raisesOtherMatter(sentence, statement) {
 }
 
 /**
- * Whether a statement is turned down, objected to or left open. Stating such a point as decided is
+ * Whether a statement is rejected, objected to or left open. Stating such a point as decided is
  * the worst fault of minutes, so this overrides the trained model.
  */
 export function isContested(statement, context) {

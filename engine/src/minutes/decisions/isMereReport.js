@@ -9,7 +9,7 @@ const MIN_DECIDING_PROBABILITY = 0.1;
 const SETTLING_CUES = ['settled', 'resolution', 'ruling', 'decisionLead', 'change'];
 const PROPOSING_CUES = ['suggestion', 'preference', 'jointPlan', 'standingRule'];
 
-/** Whether a statement's own words propose or settle something, whatever the talk around it does. */
+/** Whether a statement's own words propose or settle something, regardless of the surrounding sentences. */
 function hasDecidingWords({ statement }) {
   // "Let's start with the roof" has the cue of a proposal.
   const isCued =

@@ -32,12 +32,7 @@ function isUndoneBy(earlier, later, { dropped, added }, lexicon) {
 function hasExclusiveValues({ dropped, added }, { words }) {
   return [words.colour, words.material].some((values) => {
     const isValue = ({ norm, lemma }) => values.has(norm) || values.has(lemma);
-    const value = added.find(isValue);
-    return (
-      value &&
-      dropped.some(isValue) &&
-      !added.some((word) => isNoun(word) && word.role !== value.role)
-    );
+    return [dropped, added].every((own) => own.some(isValue) && own.filter(isNoun).every(isValue));
   });
 }
 
@@ -81,7 +76,8 @@ function isRevisedBy(earlier, later, comparison, { words, patterns }) {
 export function isReplacedBy(earlier, later, { sentences, language }) {
   const { lexicon } = language;
   const isLater = earlier.tokens && later.tokens && later.statement.index > earlier.statement.index;
-  if (!isLater || hasCue(later.statement, 'addition')) return false;
+  if (!isLater || countSharedTerms(earlier.nounTerms, later.nounTerms) === 0) return false;
+  if (hasCue(later.statement, 'addition')) return false;
   const comparison = compareDecisions(earlier, later, language);
   if (comparison.shared.length === 0) return false;
   // A doubtful line must not remove a certain one, unless it says just the opposite.

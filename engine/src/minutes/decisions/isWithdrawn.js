@@ -1,5 +1,5 @@
 import { findMatches, hasMatch } from '../text/patterns.js';
-import { getCoverage, getNounTerms } from '../text/terms.js';
+import { getCoverage } from '../text/terms.js';
 import { isNegative } from './compareDecisions.js';
 
 /** Lists `{ sentence, terms }` for each thing that is ruled out by name: "So no marble", "The crane is out". */
@@ -16,10 +16,9 @@ export function listWithdrawals({ sentences, language }) {
 
 /** Whether what a decision chose is later ruled out. A decision against it still stands. */
 export function isWithdrawn(line, withdrawals, lexicon) {
-  const { tokens, sentences } = line;
+  const { tokens, nounTerms, sentences } = line;
   if (!tokens || isNegative(line, lexicon) || hasMatch(tokens, lexicon.patterns.removal))
     return false;
-  const nounTerms = getNounTerms(tokens);
   return withdrawals.some(
     ({ sentence, terms }) =>
       sentence.index > sentences.at(-1).index && getCoverage(terms, nounTerms) === 1,

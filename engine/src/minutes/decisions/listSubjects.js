@@ -24,10 +24,10 @@ function isOption({ sentence, start, end }) {
 
 /** Whether a thing was only mentioned, and a proposal about another thing has followed. */
 function isOutdated({ sentence, terms, mentions }, statement, { sentences }) {
-  const isRaised = (mention) =>
+  const raisesSubject = (mention) =>
     mention.terms.includes(terms.at(-1)) &&
     (mention.sentence.isQuestion || hasLikelyLabel(mention.sentence, 'topic'));
-  if (mentions.some(isRaised)) return false;
+  if (mentions.some(raisesSubject)) return false;
   const proposesOtherSubject = (other) =>
     other.siteNounCount > 0 &&
     (hasLikelyLabel(other, 'propose', 'decide') || hasCue(other, 'jointPlan', 'suggestion')) &&
@@ -60,6 +60,9 @@ export function findShortenedNoun(subject, tokens) {
   );
 }
 
+/** Whether a sentence asks about or announces what it names. */
+export const isRaised = ({ isQuestion, opensTopic }) => isQuestion || opensTopic;
+
 /** Counts the noun phrases, so that "the bottom meadow" is one thing. */
 const countThings = (tokens) =>
   tokens.filter((token, index) => isNoun(token) && !isNoun(tokens[index + 1])).length;
@@ -73,9 +76,7 @@ function isDoubtfulLabel({ probability, sentence }, wording) {
       probability <
       (thingCount > 1 ? MIN_LABEL_PROBABILITIES.complete : MIN_LABEL_PROBABILITIES.short)
     );
-  return (
-    probability < MIN_LABEL_PROBABILITIES.choice && !sentence.isQuestion && !sentence.opensTopic
-  );
+  return probability < MIN_LABEL_PROBABILITIES.choice && !isRaised(sentence);
 }
 
 /** "The glass canopy" adds nothing to a line about "a zinc canopy": it is another thing of its kind. */

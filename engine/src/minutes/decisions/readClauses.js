@@ -1,10 +1,16 @@
 import { cleanTokens } from '../compose/cleanTokens.js';
-import { findMatches, hasMatch, removeMatches } from '../text/patterns.js';
+import { listNegations } from '../compose/negations.js';
+import { hasMatch, removeMatches } from '../text/patterns.js';
 import { isDate, splitClauses } from '../text/tokens.js';
 
-function removeRhetoricalNegation({ tokens, isQuestion }, { patterns }) {
-  const [match] = isQuestion ? findMatches(tokens, patterns.negatedProposalQuestion) : [];
-  return match ? tokens.toSpliced(match.end - 1, 1) : tokens;
+/** Removes the "not" of "Can't we omit the skirting?" */
+function removeRhetoricalNegation(sentence, lexicon) {
+  const { tokens, cues, isQuestion } = sentence;
+  if (!isQuestion) return tokens;
+  const negations = listNegations(sentence, lexicon);
+  const isNegationCue = (index) =>
+    cues.some(({ name, start }) => name === 'negation' && start === index);
+  return tokens.filter((token, index) => !isNegationCue(index) || negations.includes(token));
 }
 
 /** The clauses of a sentence that say what was decided, without "agreed" and "that's final". */

@@ -1,45 +1,54 @@
 import { writeDecision } from '../decisions/composeDecision.js';
 import { writeLabelledStatement } from '../decisions/formatStatement.js';
-import { isBareChoice } from '../decisions/listSubjects.js';
+import { isBareChoice, isRaised } from '../decisions/listSubjects.js';
 import { countSharedTerms } from '../text/terms.js';
+import { splitBefore } from '../text/tokens.js';
 import { listHeadingTerms } from '../topics/headings/headingText.js';
+import { getVocabulary } from '../topics/vocabulary.js';
 
 const SUBJECT_KINDS = ['phrase', 'subject', 'spoken'];
-// A compound heading may be half about something else, and a figure needs its own citation.
-const UNFIT_HEADING = /[\d:]| and | und /;
+// A figure would need a citation of its own.
+const FIGURE_OR_COLON = /[\d:]/;
 
-function addHeading(line, { kind, heading, sentences }, context) {
+/** Whether a line's first part is only the thing chosen, and no subject that was raised leads it. */
+function lacksSubject({ kind, wording }) {
+  if (kind !== 'decision' || !wording) return false;
+  const [tokens] = splitBefore(wording.tokens, ({ text }) => text === ',');
+  return (
+    isBareChoice({ ...wording, tokens }) && !(wording.subject && isRaised(wording.subject.sentence))
+  );
+}
+
+/** The sentence that raised a topic's heading before `line`, if the heading names one thing that the line does not. */
+function findHeadingSource(line, { kind, heading, sentences }, context) {
   const headingTerms = listHeadingTerms(heading, context);
-  if (
-    !SUBJECT_KINDS.includes(kind) ||
-    UNFIT_HEADING.test(heading) ||
-    countSharedTerms(headingTerms, line.terms) > 0
-  )
-    return line;
-  const source = sentences.findLast(
-    (sentence, position) =>
-      sentence.index < line.statement.index &&
-      (position === 0 || sentence.isQuestion || sentence.opensTopic) &&
-      countSharedTerms(headingTerms, sentence.terms) > 0,
-  );
-  if (!source) return line;
-  const text = writeDecision(
-    writeLabelledStatement(heading, line.wording, context),
-    line.proviso,
-    context,
-  );
-  return { ...line, text, sources: [...line.sources, source] };
+  const isFit =
+    SUBJECT_KINDS.includes(kind) &&
+    !FIGURE_OR_COLON.test(heading) &&
+    !heading.split(' ').includes(getVocabulary(context).maps.wording.get('conjunction')) &&
+    countSharedTerms(headingTerms, line.terms) === 0;
+  return isFit
+    ? sentences.findLast(
+        (sentence) =>
+          sentence.index < line.statement.index &&
+          (sentence === sentences[0] || isRaised(sentence)) &&
+          countSharedTerms(headingTerms, sentence.terms) > 0,
+      )
+    : undefined;
 }
 
 /** Leads a choice that does not say what it is for with its topic's heading: "Roof: Slate was agreed". */
 export function labelBareChoices(lines, topics, context) {
   return lines.map((line) => {
-    const isBare =
-      line.kind === 'decision' &&
-      line.wording &&
-      !line.wording.subject &&
-      isBareChoice(line.wording);
-    const topic = isBare && topics.find(({ sentences }) => sentences.includes(line.statement));
-    return topic ? addHeading(line, topic, context) : line;
+    const topic =
+      lacksSubject(line) && topics.find(({ sentences }) => sentences.includes(line.statement));
+    const source = topic && findHeadingSource(line, topic, context);
+    if (!source) return line;
+    const statementText = writeLabelledStatement(topic.heading, line.wording, context);
+    return {
+      ...line,
+      text: writeDecision(statementText, line.proviso, context),
+      sources: [...line.sources, source],
+    };
   });
 }

@@ -2,14 +2,12 @@ import { changesFigure } from '../decisions/changesFigure.js';
 import { isAboutOtherMatter, isNegative } from '../decisions/compareDecisions.js';
 import { completesChoice } from '../decisions/completesChoice.js';
 import { findBest } from '../text/collections.js';
-import { hasCue } from '../text/patterns.js';
 import { countSharedTerms, getCoverage } from '../text/terms.js';
 import { compareByPosition, isConfident } from './confidence.js';
-import { listPreceding } from './sentenceFeatures.js';
+import { isInRecap } from './sentenceFeatures.js';
 
 const MIN_SIMILARITY = 1.05;
 const MIN_CITED_CONFIDENCE = 0.3;
-const RECAP_LENGTH = 13;
 const REVERSE_COVERAGE_FACTOR = 0.8;
 const MAX_SHARED_COUNT = 3;
 
@@ -81,10 +79,7 @@ function isOutranked(line, lines) {
 
 function findRepeatedDecision(line, earlierLines, { sentences, language }) {
   if (line.kind !== 'decision' || line.isCommand) return undefined;
-  const [first] = line.sentences;
-  const isRecap = [...listPreceding(first, RECAP_LENGTH, sentences), first].some((sentence) =>
-    hasCue(sentence, 'recap'),
-  );
+  const isRecap = isInRecap(line.sentences[0], sentences);
   const decisions = earlierLines.filter(
     (earlier) =>
       earlier.kind === 'decision' && !isAboutOtherMatter(earlier, line, language.lexicon),

@@ -1,17 +1,25 @@
 import { prefixFeatures, toFlags } from '../classifier/features.js';
 import { getProbability, LABELS } from '../classifier/labels.js';
 import { isListenerPronoun } from '../compose/cleanTokens.js';
+import { hasCue } from '../text/patterns.js';
 import { isWord } from '../text/tokens.js';
 
 // Leaving out improbable labels keeps feature sets small.
 const MIN_LABEL_PROBABILITY = 0.05;
 const LOG_FLOOR = 0.0005;
+const RECAP_LENGTH = 10;
 
 export const listPreceding = ({ index }, count, sentences) =>
   sentences.slice(Math.max(0, index - count), index);
 
 export const listFollowing = ({ index }, count, sentences) =>
   sentences.slice(index + 1, index + 1 + count);
+
+/** Whether a sentence opens a recap, or follows such an opening closely. */
+export const isInRecap = (sentence, sentences) =>
+  [...listPreceding(sentence, RECAP_LENGTH, sentences), sentence].some((other) =>
+    hasCue(other, 'recap'),
+  );
 
 /** Tells an unlikely label from an impossible one, as the probability itself does not. */
 export function getLogProbability(sentence, ...labels) {

@@ -66,8 +66,8 @@ function startsParagraph({ sentence, update }, previousEntries) {
 }
 
 /**
- * Writes a topic's report in the order spoken: earlier items, facts, objections, what was turned
- * down. It is empty where nothing was said besides the topic's decisions and open items.
+ * Writes a topic's report in the order spoken: earlier items, facts, objections, rejected
+ * proposals. It is empty where nothing was said besides the topic's decisions and open items.
  */
 export function writeReport(sentences, lines, context) {
   const entries = listEntries(sentences, lines, context).sort(

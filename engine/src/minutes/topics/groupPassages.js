@@ -105,12 +105,15 @@ function findEarlierGroup(passage, groups, startScores, context) {
 /** Joins each passage to the earlier one that it continues or returns to, if any. */
 export function groupPassages(passages, startScores, lines, context) {
   const groups = [];
+  const reviews = new Set();
   for (const passage of passages) {
     // The review of earlier items touches many subjects, and is the first mention of none.
-    const candidates = groups.filter((group) => !isReview(group, selectLines(lines, group)));
+    const candidates = groups.filter((group) => !reviews.has(group));
     const earlierGroup = findEarlierGroup(passage, candidates, startScores, context);
-    if (earlierGroup) earlierGroup.push(...passage);
-    else groups.push([...passage]);
+    const group = earlierGroup ?? [];
+    group.push(...passage);
+    if (!earlierGroup) groups.push(group);
+    if (isReview(group, selectLines(lines, group))) reviews.add(group);
   }
   return groups;
 }

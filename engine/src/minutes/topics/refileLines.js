@@ -1,23 +1,21 @@
+import { isInRecap } from '../lines/sentenceFeatures.js';
 import { findBest } from '../text/collections.js';
-import { hasCue } from '../text/patterns.js';
 import { createProfile, measureSimilarity } from './subjects.js';
 
 const SIMILARITY_MARGIN = 0.15;
-const RECAP_LENGTH = 8;
+const CLOSING_LENGTH = 8;
 // These headings say when something was spoken, and not what it is about.
 const MIXED_KINDS = ['previousItems', 'nextSteps', 'otherBusiness'];
 
-function isInRecap({ index }, { sentences }) {
-  const leadIn = sentences.slice(Math.max(0, index - RECAP_LENGTH), index + 1);
-  return sentences.length - index <= RECAP_LENGTH || leadIn.some((other) => hasCue(other, 'recap'));
-}
+const isInSummary = (sentence, { sentences }) =>
+  sentences.length - sentence.index <= CLOSING_LENGTH || isInRecap(sentence, sentences);
 
 /** The topic in which a line was spoken, unless it is clearly about another. */
 function selectTopic(line, topics, profiles, context) {
   const [first] = line.sentences;
   const spokenTopic = topics.find(({ sentences }) => sentences.includes(first));
   const isMixed =
-    !spokenTopic || MIXED_KINDS.includes(spokenTopic.kind) || isInRecap(first, context);
+    !spokenTopic || MIXED_KINDS.includes(spokenTopic.kind) || isInSummary(first, context);
   if (spokenTopic && (!isMixed || line.kind === 'update' || spokenTopic.kind === 'spoken'))
     return spokenTopic;
   const profile = createProfile(line.sentences, context);

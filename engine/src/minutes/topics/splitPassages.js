@@ -57,7 +57,7 @@ function splitSection(sentences, startScores, typicalLength) {
   return passages;
 }
 
-/** Splits the talk after the opening small talk into passages, each a list of sentences. */
+/** Splits the sentences after the opening small talk into passages, each a list of sentences. */
 export function splitPassages(startScores, lines, context) {
   const sentences = context.sentences.slice(findPreambleEnd(startScores, lines, context));
   const isCertainStart = (sentence) =>

@@ -1,6 +1,7 @@
 /** The lines that start in one of `sentences`. */
 export function selectLines(lines, sentences) {
-  return lines.filter((line) => sentences.includes(line.sentences[0]));
+  const members = new Set(sentences);
+  return lines.filter((line) => members.has(line.sentences[0]));
 }
 
 /** Whether a topic goes through several earlier items, or holds little else than one. */

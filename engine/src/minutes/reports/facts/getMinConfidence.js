@@ -1,10 +1,12 @@
 import { hasLikelyLabel } from '../../classifier/labels.js';
+import { listPreceding } from '../../lines/sentenceFeatures.js';
 import { hasCue } from '../../text/patterns.js';
 import { isClause } from '../wording/contextDependence.js';
 import { isFigure, isFirstPerson } from '../wording/wordClasses.js';
 
 // The less a needless sentence would harm the minutes, the less confidence it needs.
-const MIN_CONFIDENCES = { record: 0.03, finding: 0.1, statement: 0.3, note: 0.5 };
+const MIN_CONFIDENCES = { record: 0.03, finding: 0.2, statement: 0.3, note: 0.5, denial: 0.8 };
+const REPLY_WINDOW = 3;
 
 const isReport = (sentence) => hasLikelyLabel(sentence, 'report', 'done');
 
@@ -28,8 +30,19 @@ function isForRecord({ sentence, tokens }, { isMonologue, language }) {
   );
 }
 
+/** Whether a fact denies what another speaker just said, and so says little without that. */
+function isDenial({ sentence, tokens }, { sentences, language: { lexicon } }) {
+  if (!hasCue(sentence, 'negation') || hasCue(sentence, 'defect', 'incident')) return false;
+  const figures = tokens.filter((token) => isFigure(token, lexicon)).map(({ norm }) => norm);
+  return listPreceding(sentence, REPLY_WINDOW, sentences).some(
+    (other) =>
+      other.speaker !== sentence.speaker && other.tokens.some(({ norm }) => figures.includes(norm)),
+  );
+}
+
 /** The confidence from which a fact is reported. */
 export function getMinConfidence(fact, context) {
+  if (isDenial(fact, context)) return MIN_CONFIDENCES.denial;
   if (context.isAboutSite && isForRecord(fact, context)) return MIN_CONFIDENCES.record;
   if (context.isAboutSite && isPlainFinding(fact, context.language.lexicon))
     return hasCue(fact.sentence, 'defect') ? MIN_CONFIDENCES.record : MIN_CONFIDENCES.finding;

@@ -5,7 +5,7 @@ import { startsWithMatch } from '../wording/splitParts.js';
 import { isFigure } from '../wording/wordClasses.js';
 
 const MAX_CORRECTION_DISTANCE = 2;
-// About ten minutes of talk. A bound keeps drafting linear in the meeting's length.
+// About ten minutes of speech. A bound keeps drafting linear in the meeting's length.
 const MAX_LOOKAHEAD = 150;
 
 /** Whether "scrap the ramp" names what a fact describes. What happened or is faulty stays true. */

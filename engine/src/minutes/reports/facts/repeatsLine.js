@@ -22,9 +22,13 @@ function describeOverlap(tokens, line, { stemWord }) {
 /** Whether a fact only states, dates or repeats a decision, open item or update. */
 export function repeatsLine({ sentence, tokens }, line, language) {
   const isNear = ({ index }) => Math.abs(index - sentence.index) <= MAX_LINE_DISTANCE;
-  if (!line.sentences.some(isNear)) return false;
-  const { coverage, sharesNoun } = describeOverlap(tokens, line, language);
+  // A due date can be moved long after its task was given.
+  const isLaterSource =
+    line.dueDate && sentence.index > line.sentences[0].index && line.sources.includes(sentence);
+  if (!isLaterSource && !line.sentences.some(isNear)) return false;
   const date = tokens.find(({ kind }) => kind === 'futureDate');
+  if (isLaterSource && date) return true;
+  const { coverage, sharesNoun } = describeOverlap(tokens, line, language);
   if (line.sentences.includes(sentence)) {
     const isFinding = hasLikelyLabel(sentence, 'report', 'done') || hasCue(sentence, 'defect');
     return line.isCommand || !isFinding || Boolean(date) || coverage >= MAX_OWN_LINE_COVERAGE;

@@ -2,6 +2,7 @@ import { hasLikelyLabel } from '../../classifier/labels.js';
 import { SPONTANEITY_THRESHOLD } from '../../describeMeeting.js';
 import { toConfidence } from '../../lines/confidence.js';
 import { getMaximum, sortByDescending } from '../../text/collections.js';
+import { hasCue } from '../../text/patterns.js';
 import { countWords } from '../../text/tokens.js';
 import { countFiniteVerbs } from '../wording/contextDependence.js';
 import { describeFact } from './describeFact.js';
@@ -11,7 +12,7 @@ import { isSuperseded } from './isSuperseded.js';
 import { readFact } from './readFact.js';
 import { repeatsLine } from './repeatsLine.js';
 
-const MIN_FALLBACK_CONFIDENCE = 0.06;
+const MIN_FALLBACK_CONFIDENCE = 0.15;
 // Open discussion consists of opinions, which the model scores lower than the facts it learnt from.
 const MIN_DISCUSSION_CONFIDENCE = 0.01;
 const SENTENCES_PER_FALLBACK_FACT = 20;
@@ -35,6 +36,7 @@ function isFallback([{ sentence, tokens, confidence }], { spontaneity, isAboutSi
   return (
     confidence >= (isDiscussion ? MIN_DISCUSSION_CONFIDENCE : MIN_FALLBACK_CONFIDENCE) &&
     !hasLikelyLabel(sentence, 'chat', 'topic', 'question') &&
+    !hasCue(sentence, 'negation') &&
     countFiniteVerbs(tokens) === 1 &&
     countWords(tokens) <= MAX_FALLBACK_WORD_COUNT &&
     tokens.some((token) => (isAboutSite ? token.isSiteNoun : token.isSubjectNoun))

@@ -50,7 +50,10 @@ export function classifyObjection(sentence, context) {
   if (sentence.isQuestion) return undefined;
   const { lexicon } = context.language;
   const { cues, tokens } = sentence;
-  const objections = cues.filter(({ name }) => name === 'formalObjection');
+  const objections = [
+    ...cues.filter(({ name }) => name === 'formalObjection'),
+    ...findMatches(tokens, lexicon.patterns.dissent),
+  ];
   const notices = findMatches(tokens, lexicon.patterns.formalNotice).filter(
     ({ end }) => !hasMatch(tokens.slice(0, end), lexicon.patterns.hearsay),
   );

@@ -3,7 +3,7 @@ import { toConfidence } from '../../lines/confidence.js';
 import { hasCue, hasMatch } from '../../text/patterns.js';
 import { describeObjection, listObjectionMarkers } from './describeObjection.js';
 
-const MIN_CONFIDENCE = 0.65;
+const MIN_CONFIDENCE = 0.45;
 // With words of refusal or of a claim, a lost objection costs more than a needless sentence.
 const MIN_MARKED_CONFIDENCE = 0.15;
 const MIN_ACT_PROBABILITY = 0.1;

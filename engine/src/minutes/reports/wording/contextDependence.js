@@ -32,9 +32,13 @@ export function hasDanglingPronoun(tokens, lexicon) {
   );
 }
 
-/** Whether `tokens` need the sentence before them: "It is loose", "Which is why". */
+/** Whether `tokens` need the sentence before them: "It is loose", "Which is why", "We will not". */
 export function isDependent(tokens, lexicon) {
-  return lexicon.words.dependentOpener.has(tokens[0].norm) || hasDanglingPronoun(tokens, lexicon);
+  return (
+    lexicon.words.dependentOpener.has(tokens[0].norm) ||
+    hasMatch(tokens, lexicon.patterns.ellipsis) ||
+    hasDanglingPronoun(tokens, lexicon)
+  );
 }
 
 /** Counts the finite verbs that follow a subject or an adverbial. */

@@ -7,6 +7,7 @@ import { listPhraseHeadings } from './listPhraseHeadings.js';
 
 const MAX_SENTENCE_COUNT = 100;
 const OPENING_LENGTH = 2;
+const MAX_TRADE_POSITION = 2;
 const EDGE_SHARE = 0.12;
 
 function listSubjectHeadings({ sentences, lines, subjectShares }, context) {
@@ -27,8 +28,8 @@ function listSubjectHeadings({ sentences, lines, subjectShares }, context) {
     return {
       kind: 'subject',
       text,
-      // One keyword may be ambiguous: the "pipe" of a trough is not "Plumbing".
-      isCredible: mentions.length > 1,
+      // One keyword may be ambiguous, and a trade that comes up late is only part of the remedy.
+      isCredible: mentions.length > 1 && position <= MAX_TRADE_POSITION,
       isJoinable: true,
       share,
       subjects: [text],

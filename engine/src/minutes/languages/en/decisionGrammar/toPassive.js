@@ -1,7 +1,7 @@
 import { createToken, isVerb } from '../../../text/tokens.js';
 import { findMatches, hasMatch } from '../../../text/patterns.js';
 import { lexicon } from '../lexicon.js';
-import { toPrepositionalPhrase } from '../nounPhrases.js';
+import { toMidSentence, toPrepositionalPhrase } from '../nounPhrases.js';
 import { isPluralPhrase, readNounPhrase } from './readNounPhrase.js';
 import { toParticiple } from './toParticiple.js';
 
@@ -69,5 +69,9 @@ export function toPassive(proposal, isContinuation) {
 
 /** Says what a choice is for: "oak was chosen for the doors". */
 export function addPurpose(tokens, verbIndex, phrase) {
-  return tokens.toSpliced(verbIndex + 1, 0, ...toPrepositionalPhrase('for', phrase));
+  return tokens.toSpliced(
+    verbIndex + 1,
+    0,
+    ...toPrepositionalPhrase('for', { ...phrase, tokens: phrase.tokens.map(toMidSentence) }),
+  );
 }
