@@ -74,6 +74,28 @@ describe('open discussion', () => {
     ]);
   });
 
+  it('lists a task once that is handed out again', async () => {
+    const repetition = ['A: So, Pia will prepare the cost plan.'];
+    const { openItems } = await draftDiscussion(SUMMARY, HANDOUT, repetition);
+
+    expect(openItems.filter(({ title }) => title === 'Prepare the cost plan')).toHaveLength(1);
+  });
+
+  it('keeps a new task beside the update of an earlier item', async () => {
+    const previousOpenItems = [{ number: '1.1', title: 'Order the cost survey' }];
+    const review = [
+      'A: Item one point one, the cost survey?',
+      'C: I ordered the cost survey last week, that is done.',
+    ];
+    const draft = await draftDialogue([...review, ...RAMBLING, ...RAMBLING, ...HANDOUT], {
+      type: 'meeting',
+      previousOpenItems,
+    });
+
+    expect(draft.updates).toMatchObject([{ number: '1.1', change: 'done' }]);
+    expect(draft.openItems.map(({ title }) => title)).toContain('Work on the drainage layout');
+  });
+
   it('keeps a promise with a deadline, wherever it is made', async () => {
     const promise = ["B: I'll send the drainage layout to the council by Friday."];
     const { openItems } = await draftDiscussion(promise, RAMBLING);

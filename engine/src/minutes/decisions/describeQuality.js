@@ -14,7 +14,7 @@ export function describeGaps({ tokens, form }, { lexicon }) {
     isRemark: hasMatch(tokens, lexicon.patterns.remark),
     isDisfluent:
       tokens.some(({ isUnknownWord }) => isUnknownWord) ||
-      hasBrokenSpeech(tokens.filter((token) => token.terms && isWord(token))),
+      hasBrokenSpeech(tokens.filter((token) => token.pos && isWord(token))),
     hasNoNoun: !tokens.some((token) => token.isSubjectNoun || isPartyMention(token)),
     hasPerson: tokens.some((token) =>
       isPersonalPronoun({ ...token, norm: token.text.toLowerCase() }, lexicon),

@@ -15,7 +15,11 @@ export function isAsserted(start, { tokens, cues }, { patterns }) {
   const hasCondition = cues.some(
     (cue) => cue.name === 'condition' && tokens[cue.start].clauseIndex <= clauseIndex + 1,
   );
-  return !hasCondition && !hasMatch(before, patterns.unassertedLead);
+  return (
+    !hasCondition &&
+    !hasMatch(tokens, patterns.narration) &&
+    !hasMatch(before, patterns.unassertedLead)
+  );
 }
 
 /** The words of a complement up to where the speaker goes on to something else, without false starts. */

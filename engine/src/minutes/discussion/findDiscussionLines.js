@@ -1,4 +1,5 @@
 import { isConfident, toConfidence } from '../lines/confidence.js';
+import { getCoverage } from '../text/terms.js';
 import { listDecisionCandidates } from './listDecisionCandidates.js';
 import { listTaskCandidates } from './listTaskCandidates.js';
 import { describeDiscussion } from './scoreSentences.js';
@@ -16,6 +17,16 @@ function isSettledAgain(line, decisions) {
         isConfident(later) &&
         line.keyTerms.every((term) => later.keyTerms.includes(term)),
     )
+  );
+}
+
+/** Whether a likelier task gives the same work to the same owner, as a recap does. */
+function isRepeated(line, tasks) {
+  return tasks.some(
+    (other) =>
+      other.confidence > line.confidence &&
+      (!line.owner || line.owner.name === other.owner?.name) &&
+      getCoverage(line.terms, other.terms) === 1,
   );
 }
 
@@ -50,11 +61,10 @@ export function findDiscussionLines(threadTasks, usedSentences, context) {
     context,
   );
   const decisions = addConfidences(candidates.decisions, weights.discussionDecisions);
+  const firmTasks = threadTasks.filter(isFirmTask);
+  const tasks = [...firmTasks, ...addConfidences(candidates.tasks, weights.discussionTasks)];
   return {
-    tasks: [
-      ...threadTasks.filter(isFirmTask),
-      ...addConfidences(candidates.tasks, weights.discussionTasks),
-    ],
+    tasks: tasks.filter((line) => firmTasks.includes(line) || !isRepeated(line, tasks)),
     decisions: decisions.filter((line) => !isSettledAgain(line, decisions)),
   };
 }

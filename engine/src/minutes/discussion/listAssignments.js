@@ -47,7 +47,7 @@ function listEllipticalActions({ tokens }, lexicon) {
 }
 
 function createLine(action, statement, context) {
-  const { lexicon, formatAction } = context.language;
+  const { lexicon, formatAction, stemWord } = context.language;
   const complement = trimPhrase(trimRunOn(action.complement, lexicon), lexicon, () => false);
   if (
     !isComplete(complement, lexicon) ||
@@ -63,6 +63,8 @@ function createLine(action, statement, context) {
     statement,
     action,
     owner: findOwner(action, statement, context),
+    dueDate: statement.dueDate?.rule === 'nextMeeting' ? statement.dueDate : undefined,
+    verbTerms: action.verb ? [stemWord(action.verb)] : [],
     terms: getNounTerms(complement),
     subjectTerms: [],
     sentences: [statement],

@@ -10,7 +10,7 @@ const SHORT_WORD = /^\p{L}{1,6}$/u;
 /** Whether a word comes again so soon, or a pair of words again at all, that the speaker restarted. */
 function isRestarted(words, index) {
   const [word, ...following] = words.slice(index);
-  const distance = word.terms.length > 0 ? RESTART_DISTANCE : 1;
+  const distance = word.terms?.length > 0 ? RESTART_DISTANCE : 1;
   return following.some(
     (other, offset) =>
       other.lemma === word.lemma &&
