@@ -7,7 +7,11 @@ import { writeWeights } from '../src/minutes/classifier/weightFiles.js';
 import { writeDraft } from '../src/minutes/draftMinutes.js';
 import { readMeetingFile } from '../src/minutes/readMeetingFile.js';
 import { listUnique } from '../src/minutes/text/collections.js';
-import { prepareMeeting, trainDiscussion } from '../src/training/trainDiscussion.js';
+import {
+  prepareMeeting,
+  readMeetingsWithoutLines,
+  trainDiscussion,
+} from '../src/training/trainDiscussion.js';
 
 const USAGE = 'Usage: node engine/cli/trainDiscussion.js DIRECTORY [--cross-validate]';
 // The meetings of one series differ in their last letter: ES2002a.json, ES2002b.json.
@@ -21,7 +25,7 @@ async function readMeetings(directory) {
     const series = basename(path).replace(SERIES_SUFFIX, '');
     meetings.push(prepareMeeting({ series, context, expected }));
   }
-  return meetings;
+  return [...meetings, ...(await readMeetingsWithoutLines())];
 }
 
 function printScores(name, scores) {
@@ -33,19 +37,21 @@ function printScores(name, scores) {
 
 /** Scores each series with weights that were trained on the others. */
 function printCrossValidation(meetings) {
-  const scores = listUnique(meetings.map(({ series }) => series)).flatMap((testSeries) => {
-    const weights = trainDiscussion(meetings.filter(({ series }) => series !== testSeries));
-    const seriesScores = meetings
-      .filter(({ series }) => series === testSeries)
-      .map(({ context, expected }) =>
-        scoreDraft(
-          writeDraft({ ...context, weights: { ...context.weights, ...weights } }),
-          expected,
-        ),
-      );
-    printScores(testSeries, seriesScores);
-    return seriesScores;
-  });
+  const scores = listUnique(meetings.flatMap(({ series }) => series ?? [])).flatMap(
+    (testSeries) => {
+      const weights = trainDiscussion(meetings.filter(({ series }) => series !== testSeries));
+      const seriesScores = meetings
+        .filter(({ series }) => series === testSeries)
+        .map(({ context, expected }) =>
+          scoreDraft(
+            writeDraft({ ...context, weights: { ...context.weights, ...weights } }),
+            expected,
+          ),
+        );
+      printScores(testSeries, seriesScores);
+      return seriesScores;
+    },
+  );
   printScores('All', scores);
 }
 

@@ -1,8 +1,13 @@
 import { citesLabel } from '../evaluation/matchLines.js';
+import { classifyTranscript } from '../minutes/analyzeTranscript.js';
+import { readClassifier } from '../minutes/classifier/classifierFile.js';
+import { LANGUAGE_CODES } from '../minutes/createContext.js';
 import { listCandidates } from '../minutes/discussion/findDiscussionLines.js';
 import { describeDiscussion } from '../minutes/discussion/scoreSentences.js';
 import { findThreadLines } from '../minutes/draftMinutes.js';
 import { fitLogisticRegression } from './fitWeights.js';
+import { parseDocument } from './parseDocument.js';
+import { readCorpus } from './readCorpus.js';
 
 const SENTENCE_OPTIONS = { l2Penalty: 8, iterationCount: 60, learningRate: 0.25 };
 const LINE_OPTIONS = { l2Penalty: 2 };
@@ -17,6 +22,21 @@ export function prepareMeeting(meeting) {
     discussion: describeDiscussion(context),
     threadLines: findThreadLines(context),
   };
+}
+
+/** The corpus's lectures and chats. Every labelled meeting has lines, so only these show that some have none. */
+export async function readMeetingsWithoutLines() {
+  const meetings = [];
+  for (const languageCode of LANGUAGE_CODES) {
+    const classifier = await readClassifier(languageCode);
+    for (const corpusFile of await readCorpus(languageCode)) {
+      const kinds = (corpusFile.annotations ?? []).map(({ kind }) => kind);
+      if (kinds.length === 0 || kinds.includes('task') || kinds.includes('decision')) continue;
+      const { context, expected } = await parseDocument(corpusFile, languageCode);
+      meetings.push(prepareMeeting({ context: classifyTranscript(context, classifier), expected }));
+    }
+  }
+  return meetings;
 }
 
 /** A sentence beside a labelled turn may or may not belong to the line, so it is no example. */
