@@ -1,6 +1,7 @@
 import { parseTranscript } from '../minutes/analyzeTranscript.js';
 import { extractFeatures } from '../minutes/classifier/extractFeatures.js';
 import { LABELS } from '../minutes/classifier/labels.js';
+import { memoizeByObject } from '../minutes/text/memoize.js';
 import { readCorpus } from './readCorpus.js';
 import { toMeetingFile } from './toMeetingFile.js';
 
@@ -38,12 +39,12 @@ export async function parseCorpus(languageCode) {
 }
 
 /** The classifier's training examples: each sentence's features with its label. */
-export function createExamples({ context: { sentences } }) {
+export const createExamples = memoizeByObject(({ context: { sentences } }) => {
   return extractFeatures(sentences).map((example, index) => ({
     ...example,
     labelIndex: LABELS.indexOf(sentences[index].line.label),
   }));
-}
+});
 
 /** The documents that are whole meetings, and not excerpts. */
 export const selectMeetings = (documents) => documents.filter(({ expected }) => expected);

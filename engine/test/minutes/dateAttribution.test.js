@@ -51,3 +51,21 @@ test('keeps the date of a task when the date of a further thing is asked for', a
   const turns = [PROMISE, 'A: And the roof drawing, by when?', 'B: The twentieth.'];
   expect(await getDueDate(turns, /gutter/)).toBe('2026-03-12');
 });
+
+test.each([
+  ["C: The last run is the seventeenth, so I'll raise the invoice by Monday.", '2026-03-16'],
+  ["C: The board meets on Wednesday, so I'll sign the invoice on Thursday.", '2026-03-12'],
+  ["C: I'll send the invoice by Thursday, so you can pay it on Friday.", '2026-03-12'],
+  ['A: Pia, please send the invoice this morning.', '2026-03-10'],
+  ["C: I'll print the invoice before I go.", '2026-03-10'],
+])('takes the date of the task in "%s"', async (turn, expected) => {
+  expect(await getDueDate([turn], /invoice/)).toBe(expected);
+});
+
+test('keeps the date of an assignment whose reply negates something else', async () => {
+  const turns = [
+    'A: Kestrel Drains will clear the culvert this week.',
+    "B: Until then my crane can't go up.",
+  ];
+  expect(await getDueDate(turns, /culvert/)).toBe('2026-03-13');
+});

@@ -69,6 +69,9 @@ describe('the action of', () => {
       'Lower the gully and replace the kerb',
     ],
     ['en', 'The pane is cracked.', 'Rectify: The pane is cracked'],
+    ['en', 'There should be a noise study.', 'Provide a noise study'],
+    ['en', "We'll extend the cable, put me down for Tuesday.", 'Extend the cable'],
+    ['de', 'Die Öffnung säg ick Ihnen.', 'Öffnung sägen'],
     ['de', 'Ich müsste die Wanddicke wissen.', 'Wanddicke mitteilen'],
     ['de', 'Die Bank will eine Kostenberechnung sehen.', 'Kostenberechnung für die Bank vorlegen'],
     ['de', 'Ich sichere das Fenster mit Gurten.', 'Fenster mit Gurten sichern'],
@@ -83,4 +86,11 @@ test('"it" is resolved where another noun follows it', async () => {
     "I'll reprogram it so one button works.",
   ]);
   expect(text).toMatch(/^Reprogram the switch/);
+});
+
+test.each([
+  ['en', ['The cabin is leaning.', 'Somebody has to level that thing.'], 'Level the cabin'],
+  ['de', ['Der Verschnitt stört.', 'Ich entsorge das Zeug.'], 'Verschnitt entsorgen'],
+])('a vague noun is resolved like a pronoun (%s)', async (language, texts, expected) => {
+  expect((await composeLastTitle(language, texts)).text).toBe(expected);
 });

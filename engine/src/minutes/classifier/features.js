@@ -4,7 +4,11 @@ const MIN_PROBABILITY = 0.001;
 const MAGNITUDE_SCALE = 2;
 const MIN_FEATURE_VALUE = 0.02;
 
-export const toFlags = (names) => Object.fromEntries(names.map((name) => [name, true]));
+export function toFlags(names) {
+  const flags = {};
+  for (const name of names) flags[name] = true;
+  return flags;
+}
 
 /** Maps a probability to a logarithmic scale, which separates values near 0. */
 export const toMagnitude = (probability) =>

@@ -24,7 +24,10 @@ export const TASK_LABELS = ['request', 'commit', 'assign'];
 
 /** The probability that a classified sentence has one of `labels`. */
 export function getProbability(sentence, ...labels) {
-  return labels.reduce((sum, label) => sum + (sentence?.probabilities[label] ?? 0), 0);
+  if (!sentence) return 0;
+  let sum = 0;
+  for (const label of labels) sum += sentence.probabilities[label] ?? 0;
+  return sum;
 }
 
 export const LIKELY_PROBABILITY = 0.5;

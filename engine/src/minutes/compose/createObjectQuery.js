@@ -1,3 +1,4 @@
+import { measureLead } from '../languages/splitConjuncts.js';
 import { isNoun, isVerb } from '../text/tokens.js';
 import { getFirstVerb, readDirectObject, readFirstStep } from './actionParts.js';
 import { isAnaphor } from './cleanTokens.js';
@@ -52,6 +53,14 @@ function findObjectPronoun(complement, lexicon) {
   return { index, length: 1, anaphor: step[index] };
 }
 
+/** The "that thing" of "level that thing", unlike "the lot of bricks". */
+function findVagueObject(complement, { patterns, words }) {
+  const length = measureLead(complement, patterns.vagueObject);
+  return length > 0 && !words.attributeLead.has(complement[length]?.norm)
+    ? { index: 0, length }
+    : undefined;
+}
+
 /** Whether a verb that takes an object has none: "order this week", "in beiden Zimmern nachkleben". */
 function lacksObject({ verb, complement, dependentClause = [] }, { lexicon, getVerbClass }) {
   const { words } = lexicon;
@@ -80,6 +89,7 @@ function findGap(action, language) {
   const [first, second] = action.complement;
   if (language.lexicon.words.negatingAdverb.has(first?.norm) && isVerb(second)) return undefined;
   return (
+    findVagueObject(action.complement, language.lexicon) ??
     findMissingHead(readFirstStep(action.complement), language.lexicon) ??
     findObjectPronoun(action.complement, language.lexicon) ??
     (lacksObject(action, language) ? { index: 0, length: 0 } : undefined)

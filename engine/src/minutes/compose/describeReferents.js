@@ -1,25 +1,26 @@
 import { getProbability } from '../classifier/labels.js';
 import { getMaximum, sumBy } from '../text/collections.js';
+import { memoizeByObject } from '../text/memoize.js';
 import { hasCue } from '../text/patterns.js';
-import { isAnaphor } from './cleanTokens.js';
-import { findSettledIndex } from './findSettledIndex.js';
 import { isNoun } from '../text/tokens.js';
+import { isAnaphor } from './cleanTokens.js';
 import { analyzeQuery, describeFit } from './describeFit.js';
 import { describePhrase, getHeadNoun } from './describePhrase.js';
+import { findSettledIndex } from './findSettledIndex.js';
 
 const MAX_LOOKBACK = 14;
 const EXCLUDED_NOUN_CLASSES = ['measure', 'aside'];
 
 // Every line near a phrase asks for the same features. The key is the classified sentence.
-const phraseFeaturesBySentence = new WeakMap();
+const describePhrases = memoizeByObject((sentence, context) =>
+  sentence.phrases.map((phrase) => describePhrase(phrase, sentence, context)),
+);
 
-function describePhrases(sentence, context) {
-  if (!phraseFeaturesBySentence.has(sentence)) {
-    const features = sentence.phrases.map((phrase) => describePhrase(phrase, sentence, context));
-    phraseFeaturesBySentence.set(sentence, features);
-  }
-  return phraseFeaturesBySentence.get(sentence);
-}
+/** Whether a sentence names something, and has no pronoun that continues an earlier subject. */
+const isNewSubject = memoizeByObject(
+  ({ phrases, tokens }, lexicon) =>
+    phrases.length > 0 && !tokens.some((_, index) => isAnaphor(tokens, index, lexicon)),
+);
 
 /** What lies between a sentence and the later one that may refer to it. */
 function describeDistance(sentence, anchor, { sentences, language }, settledIndex) {
@@ -30,13 +31,11 @@ function describeDistance(sentence, anchor, { sentences, language }, settledInde
   );
   const crossesTopic = [...between, anchor].some(({ opensTopic }) => opensTopic);
   const crossesSubtopic = [...between, anchor].some(({ opensSubtopic }) => opensSubtopic);
-  const hasAnaphor = ({ tokens }) =>
-    tokens.some((_, index) => isAnaphor(tokens, index, language.lexicon));
-  const isNewSubject = (other) => other.phrases.length > 0 && !hasAnaphor(other);
+  const newSubjectCount = between.filter((other) => isNewSubject(other, language.lexicon)).length;
   return {
     isSettled: sentence.index <= settledIndex,
-    newSubjectDistance: Math.log1p(between.filter(isNewSubject).length),
-    isLastNewSubject: isNewSubject(sentence) && !between.some(isNewSubject),
+    newSubjectDistance: Math.log1p(newSubjectCount),
+    isLastNewSubject: isNewSubject(sentence, language.lexicon) && newSubjectCount === 0,
     isLastDefect: hasCue(sentence, 'defect') && !between.some((other) => hasCue(other, 'defect')),
     isSameTurn: sentence.turnIndex === anchor.turnIndex,
     isPreviousTurn: sentence.turnIndex === anchor.turnIndex - 1,
@@ -61,6 +60,21 @@ function describeDistance(sentence, anchor, { sentences, language }, settledInde
     ),
   };
 }
+
+/** The sentences with a phrase that `anchor` could refer to, each with the features of its `distance`. */
+const listCandidateSentences = memoizeByObject((anchor, context) => {
+  const earlierSentences = context.sentences.slice(
+    Math.max(0, anchor.index - MAX_LOOKBACK),
+    anchor.index,
+  );
+  const settledIndex = findSettledIndex(earlierSentences);
+  return [...earlierSentences, anchor]
+    .filter(({ phrases }) => phrases.length > 0)
+    .map((sentence) => ({
+      sentence,
+      distance: describeDistance(sentence, anchor, context, settledIndex),
+    }));
+});
 
 /** "Hundert Tonnen Wasser" names water. */
 function trimQuantity(phrase, { getNounClass }) {
@@ -102,7 +116,7 @@ function addCompetitorFeatures(referents) {
  * in `anchor`, and any `anaphor` and `verb`.
  */
 export function describeReferents(anchor, query, context) {
-  const { sentences, language } = context;
+  const { language } = context;
   const { tokenIndex = Infinity } = query;
   const line = analyzeQuery(query, anchor, language);
   const lineTerms = [...line.terms, line.verbTerm ?? ''];
@@ -110,14 +124,7 @@ export function describeReferents(anchor, query, context) {
     (sentence !== anchor || phrase.end <= tokenIndex) &&
     !phrase.terms.every((term) => lineTerms.some((other) => other.includes(term))) &&
     !EXCLUDED_NOUN_CLASSES.includes(language.getNounClass(getHeadNoun(phrase)));
-  const candidateSentences = [
-    ...sentences.slice(Math.max(0, anchor.index - MAX_LOOKBACK), anchor.index),
-    anchor,
-  ];
-  const settledIndex = findSettledIndex(candidateSentences.slice(0, -1));
-  const referents = candidateSentences.flatMap((sentence) => {
-    if (sentence.phrases.length === 0) return [];
-    const distance = describeDistance(sentence, anchor, context, settledIndex);
+  const referents = listCandidateSentences(anchor, context).flatMap(({ sentence, distance }) => {
     return describePhrases(sentence, context).flatMap((features, index) => {
       const phrase = sentence.phrases[index];
       if (!isCandidate(phrase, sentence)) return [];

@@ -11,7 +11,7 @@ const introducesReferent = (sentence) =>
   !isSettlement(sentence) &&
   getProbability(sentence, 'chat') < MIN_LABEL_PROBABILITY;
 
-/** The index of the last of `sentences` that settles a point before another thing is raised, or -1. */
+/** The index of the last of `sentences` that is a settlement and precedes a new referent, or -1. */
 export function findSettledIndex(sentences) {
   const raisedPosition = sentences.findLastIndex(introducesReferent);
   return sentences.slice(0, Math.max(0, raisedPosition)).findLast(isSettlement)?.index ?? -1;

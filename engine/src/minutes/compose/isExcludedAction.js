@@ -2,7 +2,7 @@ import { findMatches } from '../text/patterns.js';
 import { isListenerPronoun } from './cleanTokens.js';
 import { listNegations } from './negations.js';
 
-const FORMULA_CUES = ['correction', 'interruption', 'minuting'];
+const FORMULA_CUES = ['correction', 'interruption', 'minuting', 'selfAssignment'];
 // The cue of an unassigned task may follow a particle: "find out whose it is".
 const OBJECT_START_LENGTH = 2;
 

@@ -21,7 +21,7 @@ function describeOrder({ dueDate, sentence }, thread) {
   return {
     isOnlyDate: others.length === 0,
     isRepeated: others.length > conflicts.length,
-    hasLaterRival: laterConflicts.length > 0,
+    hasLaterConflict: laterConflicts.length > 0,
     isReplaced: getMaximum(laterConflicts, (other) =>
       getProbability(other, 'accept', 'correct', 'commit', 'moved'),
     ),

@@ -52,7 +52,7 @@ function describeChoice(token, sentence, { sentences, meetingDay, language, ...c
     ),
     precedingEvidence: getMaximum(before, measureEvidence),
     laterRivalEvidence: getMaximum(laterConflicts, measureEvidence),
-    hasLaterRival: laterConflicts.length > 0,
+    hasLaterConflict: laterConflicts.length > 0,
     repeatsDate: before.some(({ dueDate }) => dueDate?.date === token.date),
     hasSiteNoun: sentence.siteNounCount > 0,
     isMonologue: context.isMonologue,

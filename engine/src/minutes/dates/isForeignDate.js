@@ -8,7 +8,7 @@ import { getOpeningProbability, splitExchanges } from '../threads/thread.js';
 const LEAD_IN_LENGTH = 3;
 const MIN_LIST_DATE_COUNT = 3;
 const MIN_NEW_TASK_PROBABILITY = 0.5;
-/** Excuses often come between the mention of a late item and its new date. */
+/** In sentences. The reason for a delay often precedes an earlier item's new date. */
 export const REVIEW_LOOKAHEAD = 8;
 
 const getDateClause = (dueDate, { tokens }) =>
@@ -60,7 +60,7 @@ function replacesOwnDate({ dueDate, sentence }, thread, { words }) {
   );
 }
 
-/** Whether the talk has moved on to another thing or task between a thread and a date after it. */
+/** Whether another subject or task starts between a thread and a date after it. */
 function followsSubjectChange({ sentence, isInThread }, thread, threads, { sentences }) {
   if (isInThread) return false;
   const last = thread.sentences.findLast(({ index }) => index < sentence.index);

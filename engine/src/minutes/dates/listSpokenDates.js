@@ -21,7 +21,8 @@ export function isDeclined(sentence, { sentences, language }) {
   return (
     reply?.turnIndex === sentence.turnIndex + 1 &&
     reply.nounTerms.length <= 1 &&
-    getProbability(sentence, 'accept', 'commit') < (sentence.isQuestion ? 1 : LIKELY_PROBABILITY) &&
+    getProbability(sentence, 'accept', 'commit', 'assign') <
+      (sentence.isQuestion ? 1 : LIKELY_PROBABILITY) &&
     hasMatch(reply.tokens, language.lexicon.patterns.refusal) &&
     !hasMatch(reply.tokens, language.lexicon.patterns.concession)
   );
@@ -50,6 +51,7 @@ function isTaken(sentence, threads) {
 /** Whether a date adds nothing to an earlier one: it is less exact, a fallback, or another event's. */
 function isSecondary({ dueDate, sentence }, earlier, { patterns }) {
   return (
+    dueDate.rule === 'sameDay' ||
     restatesDate(dueDate, earlier.dueDate) ||
     (dueDate.date !== earlier.dueDate.date &&
       isCoveredBy(dueDate, sentence.tokens, patterns.tentativeDate)) ||

@@ -8,6 +8,7 @@ const DAY_RULES = ['dayOfMonth', 'bareOrdinal'];
 const DATE_WEIGHTS = {
   isCorrection: 4,
   isReplacement: 4,
+  isConsequence: 2,
   isDeadline: 1.5,
   isDayOfMonth: 1,
   isWholeWeek: -1,
@@ -56,6 +57,7 @@ export function describeDate(token, sentence, { patterns }) {
   return {
     isCorrection,
     isReplacement: isCoveredBy(token, sentence.tokens, patterns.replacementDate),
+    isConsequence: isCoveredBy(token, sentence.tokens, patterns.consequentDate),
     isDeadline: token.kind === 'deadline',
     isDayOfMonth: DAY_RULES.includes(token.rule),
     isWholeWeek: WEEK_RULES.includes(token.rule) && !token.weekday,

@@ -47,7 +47,7 @@ function describeWords({ tokens }, { meeting, language, sentenceCountsByTerm }) 
     hasActor: tokens.some(isPartyMention),
     hasFirmWord: tokens.some(({ norm }) => language.lexicon.words.firmWord.has(norm)),
     isUnknown: tokens.some(({ isUnknownWord }) => isUnknownWord),
-    isThing: head.isSiteNoun || head.isGenericNoun || head.isPlaceNoun,
+    isCommonNoun: head.isSiteNoun || head.isGenericNoun || head.isPlaceNoun,
     isVague: head.terms.length === 0 && !head.party,
     isRepeated: sentenceCountsByTerm.get(head.terms[0]) > 1,
     opensSentence: tokens[0].isSentenceStart,

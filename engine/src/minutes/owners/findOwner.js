@@ -3,14 +3,13 @@ import { selectChoice } from '../lines/rankChoices.js';
 import { getAgentClass } from '../lines/sentenceFeatures.js';
 import { getSpeakerParty, isPartyMention } from '../sentences/attendees.js';
 import { listUnique } from '../text/collections.js';
-import { hasCue, hasMatch } from '../text/patterns.js';
+import { hasMatch } from '../text/patterns.js';
 import { isCapitalized, isVerb } from '../text/tokens.js';
 import { splitExchanges } from '../threads/thread.js';
 import { findIsolatedActor, resolveActor } from './actors.js';
 import { describeName } from './describeName.js';
 import { describeUnassignedTask, describeSpeaker } from './describeSpeaker.js';
 import { listNames } from './listNames.js';
-import { reviseOwner } from './reviseOwner.js';
 
 const LOOKBACK = 4;
 const LOOKAHEAD = 2;
@@ -118,24 +117,24 @@ function hasDisclaimed({ speaker }, thread, { sentences, language }) {
 }
 
 /** The speaker who answers another's promise with "No, leave that with me". */
-function findNewOwner({ sentences: [first, reply] }, { parties }) {
-  const isTakeover =
-    reply?.turnIndex === first.turnIndex + 1 &&
-    hasLikelyLabel(first, 'commit') &&
-    hasCue(reply, 'selfAssignment') &&
-    !reply.isQuestion;
-  return isTakeover ? { ...getSpeakerParty(reply.speaker, parties), sentence: reply } : undefined;
+function findTakeoverOwner({ remarks: [first, reply] }, { parties }) {
+  if (!reply?.isTakeover || !hasLikelyLabel(first.sentence, 'commit')) return undefined;
+  const { sentence } = reply;
+  const isAnswer = sentence.turnIndex === first.sentence.turnIndex + 1 && !sentence.isQuestion;
+  return isAnswer ? { ...getSpeakerParty(sentence.speaker, parties), sentence } : undefined;
 }
 
 /** The owner of a task, with the `sentence` that shows it, or undefined if nobody clearly is. */
 export function findOwner(thread, context) {
   const explicitOwner =
-    findNewOwner(thread, context) ?? findSharedSubject(thread.sentences[0], context);
+    findTakeoverOwner(thread, context) ?? findSharedSubject(thread.sentences[0], context);
   if (explicitOwner) return { ...explicitOwner, probability: 1 };
-  const choices = listOwnerChoices(thread, context);
-  const best = selectChoice(choices, context.weights.owners, (choice) => choice.owner?.name);
-  const likelyOwner = best.probability >= MIN_PROBABILITY ? best.owner : undefined;
-  const owner = reviseOwner(likelyOwner, choices, thread, context);
-  if (!owner || hasDisclaimed(owner, thread, context)) return undefined;
-  return { ...owner, probability: best.probability };
+  const { owner, probability } = selectChoice(
+    listOwnerChoices(thread, context),
+    context.weights.owners,
+    (choice) => choice.owner?.name,
+  );
+  if (!owner || probability < MIN_PROBABILITY || hasDisclaimed(owner, thread, context))
+    return undefined;
+  return { ...owner, probability };
 }

@@ -1,4 +1,5 @@
-import { isPartyMention } from '../sentences/attendees.js';
+import { getSpeakerParty, isPartyMention } from '../sentences/attendees.js';
+import { isCoveredBy } from '../text/patterns.js';
 import { isCapitalized, splitBefore } from '../text/tokens.js';
 import { resolveActor } from './actors.js';
 
@@ -31,12 +32,20 @@ function listRuns({ tokens }) {
  * Lists whatever in a sentence could name an owner, as `{ owner, tokens, kind }`. A firm that is not
  * on the attendee list may be any run of capitalized words.
  */
-export function listNames(sentence, { parties }) {
+export function listNames(sentence, { parties, language }) {
   const runs = listRuns(sentence);
   const actors = sentence.tokens.filter(isPartyMention).map((token) => {
     const owner = resolveActor(token, sentence, parties);
     const isPartOfRun = runs.some((run) => run.includes(token));
-    return { owner, tokens: [token], kind: getActorKind(token, owner, parties), isPartOfRun };
+    // The speaker is responsible for "my joiner".
+    const isOwnStaff =
+      owner.isTrade && isCoveredBy(token, sentence.tokens, language.lexicon.patterns.ownStaff);
+    return {
+      owner: isOwnStaff ? { ...getSpeakerParty(sentence.speaker, parties), sentence } : owner,
+      tokens: [token],
+      kind: getActorKind(token, owner, parties),
+      isPartOfRun,
+    };
   });
   const getSpelling = ({ party, text }) => (party && text.includes(party.name) ? party.name : text);
   return [

@@ -1,14 +1,11 @@
+import { memoizeByObject } from './memoize.js';
 import { compilePatterns, findMatches, replaceMatches } from './patterns.js';
 
-const patternsByMap = new WeakMap();
-
-function getPatterns(textsByPattern) {
-  if (!patternsByMap.has(textsByPattern)) {
-    const entries = [...textsByPattern.keys()].map((source) => [source, [source]]);
-    patternsByMap.set(textsByPattern, compilePatterns(Object.fromEntries(entries)));
-  }
-  return patternsByMap.get(textsByPattern);
-}
+const getPatterns = memoizeByObject((textsByPattern) =>
+  compilePatterns(
+    Object.fromEntries([...textsByPattern.keys()].map((source) => [source, [source]])),
+  ),
+);
 
 /** Applies a lexicon map of `pattern = text`. The text takes over the tags of the match's first token. */
 export function rewritePhrases(tokens, textsByPattern) {

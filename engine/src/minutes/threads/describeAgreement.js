@@ -39,6 +39,7 @@ export function describeAgreement(
   const contextOverlap = measureOverlap(getNounTerms(tokens), leadInTerms, context);
   const otherDates = tokens.filter(({ date }) => date && date !== dueDate?.date);
   return {
+    bias: 1,
     overlap,
     contextOverlap,
     coverage: getCoverage(sentence.nounTerms, terms),

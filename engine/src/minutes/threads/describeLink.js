@@ -1,6 +1,4 @@
-import { mapValues } from '@chalkline/domain/collections';
 import { getProbability, TASK_LABELS } from '../classifier/labels.js';
-import { prefixFeatures } from '../classifier/features.js';
 import { toLogOdds } from '../lines/confidence.js';
 import {
   describeCues,
@@ -14,18 +12,12 @@ import { MAX_EXCHANGE_GAP } from './thread.js';
 
 const MIN_SCALE = 0.05;
 
-function scaleFeatures(prefix, features, scale) {
-  if (scale < MIN_SCALE) return {};
-  return mapValues(prefixFeatures(prefix, features), (value) => value * scale);
-}
-
-/** The features of the choice that `remark` continues `thread`. */
+/** The feature groups of the choice that `remark` continues `thread`. */
 export function describeLink(remark, thread, context) {
   const { sentence, probability, changeEvidence } = remark;
   const gap = sentence.index - thread.sentences.at(-1).index;
-  const agreement = { bias: 1, ...describeAgreement(remark, thread, context) };
+  const agreement = describeAgreement(remark, thread, context);
   const features = {
-    ...agreement,
     changeEvidence,
     changesOtherSubject: agreement.hasOnlyOtherNouns && changeEvidence,
     remarkLogOdds: toLogOdds(probability),
@@ -35,20 +27,27 @@ export function describeLink(remark, thread, context) {
     isEarlierItem: Boolean(thread.item),
     spontaneity: context.spontaneity,
   };
-  return {
-    [`gap ${getBucket(gap, [1, 2, 3, 4, MAX_EXCHANGE_GAP, 12])}`]: true,
-    ...scaleFeatures('task', agreement, getProbability(sentence, ...TASK_LABELS)),
-    ...scaleFeatures('change', agreement, changeEvidence),
-    ...(thread.item && prefixFeatures('review', agreement)),
-    ...(gap <= MAX_EXCHANGE_GAP
-      ? prefixFeatures('near', { ...features, ...describeSequence(remark, thread, context) })
-      : prefixFeatures('far', {
-          ...features,
-          ...describeLabels('label', sentence),
-          isInRecap: remark.isInRecap,
-          isInClosing: remark.isInClosing,
-        })),
-  };
+  const isNear = gap <= MAX_EXCHANGE_GAP;
+  const positionFeatures = isNear
+    ? describeSequence(remark, thread, context)
+    : {
+        ...describeLabels('label', sentence),
+        isInRecap: remark.isInRecap,
+        isInClosing: remark.isInClosing,
+      };
+  const scaledGroups = [
+    { prefix: 'task', features: agreement, scale: getProbability(sentence, ...TASK_LABELS) },
+    { prefix: 'change', features: agreement, scale: changeEvidence },
+    { prefix: 'review', features: agreement, scale: thread.item ? 1 : 0 },
+  ];
+  return [
+    { prefix: 'gap', features: { [getBucket(gap, [1, 2, 3, 4, MAX_EXCHANGE_GAP, 12])]: true } },
+    ...scaledGroups.filter(({ scale }) => scale >= MIN_SCALE),
+    ...[agreement, features, positionFeatures].map((group) => ({
+      prefix: isNear ? 'near' : 'far',
+      features: group,
+    })),
+  ];
 }
 
 /** The features of the choices that `remark` opens a thread, or is about no open item. */

@@ -11,8 +11,8 @@ import { isCounteroffer } from './thread.js';
 
 const MIN_PROMISE_PROBABILITY = 0.4;
 
-/** How far a thread has come, and the part that `speaker` has had in it: "promised undated opener". */
-function getSituation({ sentences }, speaker) {
+/** The state of a thread and the role of `speaker` in it: "promised undated opener". */
+function getDialogueState({ sentences }, speaker) {
   const promise = sentences.findLast(
     (sentence) => getProbability(sentence, 'commit', 'accept', 'moved') > MIN_PROMISE_PROBABILITY,
   );
@@ -37,7 +37,7 @@ export function describeSequence(
   const last = thread.sentences.at(-1);
   const between = sentences.slice(last.index + 1, sentence.index);
   const speaker = sentence.speaker === last.speaker ? 'own' : 'other';
-  const situation = getSituation(thread, sentence.speaker);
+  const state = getDialogueState(thread, sentence.speaker);
   const labelPairs = listProbableLabels(last).flatMap(([lastLabel, lastProbability]) =>
     listProbableLabels(sentence).map(([label, probability]) => [
       `${lastLabel} then ${speaker} ${label}`,
@@ -47,13 +47,13 @@ export function describeSequence(
   return {
     ...Object.fromEntries(labelPairs),
     ...describeLabels(speaker, sentence),
-    ...describeLabels(situation, sentence),
+    ...describeLabels(state, sentence),
     ...(thread.item && describeLabels('review', sentence)),
-    [`${situation} agent ${getAgentClass(sentence, language.lexicon)}`]: true,
-    [`${situation} says ${getContent(sentence)}`]: true,
+    [`${state} agent ${getAgentClass(sentence, language.lexicon)}`]: true,
+    [`${state} says ${getContent(sentence)}`]: true,
     [`turns ${getBucket(sentence.turnIndex - last.turnIndex, [0, 1, 2, 3])}`]: true,
     [`size ${getBucket(thread.sentences.length, [1, 2, 3])}`]: true,
-    takesOverPromise: isTakeover && speaker === 'other' && situation.startsWith('promised'),
+    takesOverPromise: isTakeover && speaker === 'other' && state.startsWith('promised'),
     isCounteroffer: isCounteroffer(sentence, thread, language.lexicon),
     answersQuestion: last.isQuestion && sentence.turnIndex === last.turnIndex + 1,
     crossesTopic: [...between, sentence].some(({ opensTopic }) => opensTopic),

@@ -1,13 +1,10 @@
-import { hasLikelyLabel } from '../classifier/labels.js';
-import { prefixFeatures } from '../classifier/features.js';
-import { addProbabilities } from '../lines/rankChoices.js';
-import { findBest } from '../text/collections.js';
+import { weighGroups } from '../classifier/featureGroups.js';
+import { findBest, sumBy } from '../text/collections.js';
 import { findItemMentions } from '../updates/findItemMentions.js';
 import { describeLink, describeUnlinkedRemark } from './describeLink.js';
-import { findQuotedThread, findRedatedThread } from './findQuotedThread.js';
 import { findRemark, readRemark } from './readRemark.js';
 import { relinkCorrections } from './relinkCorrections.js';
-import { listReachableThreads, namesDate } from './resumption.js';
+import { listReachableThreads } from './resumption.js';
 import { addRemark, createThread } from './thread.js';
 
 const MIN_OPENING_PROBABILITY = 0.06;
@@ -17,27 +14,18 @@ const LINK_FACTOR = 2;
 function listChoices(remark, threads, context) {
   const features = describeUnlinkedRemark(remark);
   const choices = [
-    { isOpening: true, features: prefixFeatures('opening', features) },
-    { isOpening: false, features: prefixFeatures('unrelated', features) },
+    { isOpening: true, groups: [{ prefix: 'opening', features }] },
+    { isOpening: false, groups: [{ prefix: 'unrelated', features }] },
     ...listReachableThreads(threads, remark, context).map((thread) => ({
       thread,
-      features: describeLink(remark, thread, context),
+      groups: describeLink(remark, thread, context),
     })),
   ];
-  return addProbabilities(choices, context.weights.threadLinks);
-}
-
-/** A correction that runs over several sentences is rare in the corpus, so plain evidence overrules the model. */
-function reviseLink(thread, remark, choices, context) {
-  if (thread && namesDate(remark.sentence, thread)) return thread;
-  const threads = choices.flatMap((choice) => choice.thread ?? []);
-  const isCorrection = hasLikelyLabel(remark.sentence, 'correct', 'moved');
-  if (thread && !isCorrection) return thread;
-  return (
-    findQuotedThread(remark, threads, context) ??
-    thread ??
-    findRedatedThread(remark, threads, context)
+  const odds = choices.map(({ groups }) =>
+    Math.exp(weighGroups(groups, context.weights.threadLinks)),
   );
+  const oddsSum = sumBy(odds, (value) => value);
+  return choices.map((choice, index) => ({ ...choice, probability: odds[index] / oddsSum }));
 }
 
 function linkRemark(remark, threads, selectLink, context) {
@@ -48,7 +36,7 @@ function linkRemark(remark, threads, selectLink, context) {
     openingProbability: opening.probability,
     linkProbability: 1 - opening.probability - unrelated.probability,
   };
-  const thread = reviseLink(selectLink(choices, remark.sentence).thread, remark, choices, context);
+  const { thread } = selectLink(choices, remark.sentence);
   if (thread) addRemark(thread, linkedRemark);
   else if (remark.probability >= MIN_OPENING_PROBABILITY)
     threads.push(createThread(linkedRemark, {}, context));

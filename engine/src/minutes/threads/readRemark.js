@@ -49,7 +49,9 @@ export function readRemark(sentence, probability, context) {
           hasCue(other, ...CHANGE_CUES) ? CHANGE_CUE_EVIDENCE : 0,
         ),
     ),
-    isTakeover: hasMatch(sentence.tokens, language.lexicon.patterns.takeover),
+    isTakeover:
+      hasMatch(sentence.tokens, language.lexicon.patterns.takeover) ||
+      hasCue(sentence, 'selfAssignment'),
     isInRecap: [...listPreceding(sentence, RECAP_LENGTH, sentences), sentence].some((other) =>
       hasCue(other, 'recap'),
     ),

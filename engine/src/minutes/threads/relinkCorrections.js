@@ -79,7 +79,7 @@ function relinkCorrection(remark, threads, context) {
 }
 
 /**
- * Moves each sentence that plainly replaces a date into that date's thread, as its `correction`.
+ * Moves each sentence that explicitly replaces a date into that date's thread, as its `correction`.
  * Linking reads one sentence at a time, whereas a correction often runs over two.
  */
 export function relinkCorrections(threads, nextMeeting, context) {

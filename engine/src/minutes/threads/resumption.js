@@ -10,7 +10,7 @@ const MAX_THREAD_LENGTH = 16;
 const MIN_RESUMABLE_PROBABILITY = 0.2;
 export const MIN_OVERLAP = 0.5;
 
-export function namesDate({ tokens }, { sentences }) {
+function namesDate({ tokens }, { sentences }) {
   return tokens.some(({ date }) => date && sentences.some(({ dueDate }) => dueDate?.date === date));
 }
 
@@ -38,7 +38,7 @@ function asksForSecondDate(sentence, thread) {
   );
 }
 
-/** After other business, talk can return to a thread only by one of its rarer words or its date. */
+/** Beyond `MAX_EXCHANGE_GAP`, a remark links to a thread only by one of its rarer words or its date. */
 function isReachable(thread, { sentence, leadIn }, context) {
   if (thread.sentences.length >= MAX_THREAD_LENGTH || isSecondTask(sentence, thread)) return false;
   if (asksForSecondDate(sentence, thread)) return false;

@@ -3,7 +3,7 @@ import { listUnique } from '../text/collections.js';
 import { getNounTerms } from '../text/terms.js';
 import { splitBefore } from '../text/tokens.js';
 
-/** Sentences of one thread that are further apart than this have other business between them. */
+/** Sentences of one thread that are further apart than this are in separate exchanges. */
 export const MAX_EXCHANGE_GAP = 6;
 const LEAD_IN_LENGTH = 5;
 
@@ -56,7 +56,7 @@ export function isCounteroffer({ index, dueDate, nounTerms, tokens, speaker }, t
   );
 }
 
-/** Splits a thread's sentences wherever other business lies between them. */
+/** Splits a thread's sentences at each gap longer than `MAX_EXCHANGE_GAP`. */
 export function splitExchanges({ sentences }) {
   return splitBefore(
     sentences,

@@ -1,3 +1,4 @@
+import { flattenGroups } from '../../minutes/classifier/featureGroups.js';
 import { fitRanker } from '../fitWeights.js';
 import { isLabelledBy, linkMeeting, listLabels } from '../listFoundThreads.js';
 import { selectMeetings } from '../parseDocument.js';
@@ -14,7 +15,7 @@ function createExamples({ context, expected }) {
       links.length > 0 ? links : choices.filter(({ isOpening }) => isOpening === labels.length > 0);
     examples.push(
       choices.map((choice) => ({
-        features: choice.features,
+        features: flattenGroups(choice.groups),
         isExpected: expectedChoices.includes(choice),
       })),
     );

@@ -42,6 +42,11 @@ function readName(clause, index) {
 function findUnlistedAgent(clause, finiteVerb) {
   const verbIndex = clause.indexOf(finiteVerb);
   const [before, after] = [clause.slice(0, verbIndex), clause.slice(verbIndex + 1)];
+  const precedesObject =
+    finiteVerb?.form === 'thirdPerson' &&
+    after[0]?.pos === 'PRON' &&
+    ['den', 'ihn'].includes(after[0].norm);
+  if (precedesObject && before.length > 0 && before.every(isNoun)) return before;
   if (
     !['sollen', 'müssen', 'mögen'].includes(finiteVerb?.lemma) ||
     !after.some(({ pos }) => pos === 'VERB')

@@ -67,7 +67,9 @@ function isIndirectQuestion(clause) {
 }
 
 function readClause(clause, dueDate) {
-  const finiteVerb = clause.find(isFinite);
+  // The first word of "Kalkuliert ist ein Meter" only looks finite.
+  const isFronted = clause[0]?.isParticiple && clause[1]?.pos === 'AUX';
+  const finiteVerb = clause.slice(Number(Boolean(isFronted))).find(isFinite);
   const { token: mainVerb } = readMainVerb(clause);
   const hasLemma = (lemma) =>
     clause.some((token) => token !== mainVerb && isVerb(token) && token.lemma === lemma);

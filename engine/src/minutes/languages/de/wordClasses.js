@@ -1,3 +1,4 @@
+import { memoizeByObject } from '../../text/memoize.js';
 import { createClassLookup, listCompoundHeads } from '../createClassLookup.js';
 import { lexicon } from './lexicon.js';
 import { removeUmlauts } from './stems.js';
@@ -46,11 +47,5 @@ function classifyNoun(norm) {
   return SIMPLE_NOUN_CLASSES.includes(nounClass) ? findNounClass(forms) : nounClass;
 }
 
-// Each line asks for the class of every noun near it.
-const classesByNoun = new WeakMap();
-
 /** The `[noun.CLASS]` of the lexicon that lists a noun or the last part of a compound, if any. */
-export function getNounClass(noun) {
-  if (!classesByNoun.has(noun)) classesByNoun.set(noun, classifyNoun(noun.norm));
-  return classesByNoun.get(noun);
-}
+export const getNounClass = memoizeByObject(({ norm }) => classifyNoun(norm));

@@ -1,4 +1,4 @@
-import { isPluralNoun } from './correctSpokenGrammar.js';
+import { isPluralNoun } from './wordClasses.js';
 
 /** Whether the subject `pronoun` can stand for `phrase`. "It is the valve" identifies, and cannot. */
 export function agreesWithPronoun(phrase, pronoun, [verb, complement]) {

@@ -1,11 +1,9 @@
 import { rewritePhrases } from '../../text/rewritePhrases.js';
 import { isNoun } from '../../text/tokens.js';
 import { lexicon } from './lexicon.js';
+import { isPluralNoun } from './wordClasses.js';
 
 const NOUN_PHRASE_TAGS = ['DET', 'NUM', 'ADJ', 'ADV', 'NOUN'];
-const PLURAL_ENDING = /[^su'a]s$/;
-
-export const isPluralNoun = (token) => isNoun(token) && PLURAL_ENDING.test(token.norm);
 
 function startsWithPlural(tokens) {
   const end = tokens.findIndex(({ pos }) => !NOUN_PHRASE_TAGS.includes(pos));

@@ -1,7 +1,7 @@
 import { isNoun, isVerb, isWord, splitBefore } from '../../text/tokens.js';
-import { isPluralNoun } from './correctSpokenGrammar.js';
 import { lexicon } from './lexicon.js';
 import { analyzeTaskVerb } from './verbForms.js';
+import { isPluralNoun } from './wordClasses.js';
 
 const { maps, words } = lexicon;
 const OBJECT_PRONOUNS = ['it', 'them', 'me', 'us', 'him'];
@@ -15,7 +15,7 @@ function isInVerbPosition({ form }, before, next) {
   const [previous, beforePrevious] = before.filter(({ pos }) => pos !== 'ADV').reverse();
   const hasObject =
     words.article.has(next?.norm) ||
-    [...OBJECT_PRONOUNS, 'both', 'those', 'these'].includes(next?.norm);
+    [...OBJECT_PRONOUNS, 'both', 'that', 'those', 'these'].includes(next?.norm);
   if (form !== 'base')
     return form !== 'thirdPerson' && ['be', 'need', 'want'].includes(previous?.lemma);
   if (['i', 'we', 'they', 'please', ...words.modal].includes(previous?.norm)) return true;

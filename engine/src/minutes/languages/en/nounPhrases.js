@@ -1,14 +1,14 @@
 import { isAnaphor } from '../../compose/cleanTokens.js';
 import { createToken, isCapitalized, isNoun } from '../../text/tokens.js';
 import { lexicon } from './lexicon.js';
+import { isPluralNoun } from './wordClasses.js';
 
 const { maps, words } = lexicon;
 const ACRONYM_OR_CODE = /^\p{Lu}(?:$|.*[\p{Lu}\d])/u;
-const PLURAL_ENDING = /(?:[^sua]|[^g]a)s$|^(?:men|people|children|staff)$/;
 
 /** What a pronoun has to agree with: `singular` or `plural`. */
 export function getAgreement({ tokens }) {
-  return PLURAL_ENDING.test(tokens.findLast(isNoun).norm) ? 'plural' : 'singular';
+  return isPluralNoun(tokens.findLast(isNoun)) ? 'plural' : 'singular';
 }
 
 export function canReferTo(anaphor, phrase) {

@@ -71,6 +71,10 @@ function readIntransitive(tokens, index, verb) {
   if (transitiveVerb && subject.length > 0)
     return { ...readPassive(tokens, index, index + 1), verb: transitiveVerb };
   if (tokens[index].norm !== 'be') return undefined;
+  if (
+    tokens.slice(0, index).findLast(({ pos }) => pos !== 'AUX' && pos !== 'ADV')?.norm === 'there'
+  )
+    return { verb: 'provide', complement: readComplement(tokens, index + 1), isImplied: true };
   // "It will be off" is "have it off", whose particle selects the plain verb.
   const [particle, next] = readComplement(tokens, index + 1);
   const isPhrasal =

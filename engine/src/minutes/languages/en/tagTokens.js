@@ -4,6 +4,7 @@ import { createToken, isCapitalized, isNoun, isVerb } from '../../text/tokens.js
 import { correctTag } from './correctTag.js';
 import { getAuxiliary } from './expandContractions.js';
 import { readPunctuatedPart } from './isMistaggedVerb.js';
+import { lexicon } from './lexicon.js';
 import { markNumbers } from './markNumbers.js';
 import { analyzeVerb } from './verbForms.js';
 
@@ -52,12 +53,15 @@ function splitAuxiliary(token, index, tokens) {
     !readPunctuatedPart(tokens, index).some((other) => other !== next && isVerb(other));
   const isParticiple = next?.norm.endsWith('ed') || next?.norm === 'fine' || isProgressive;
   const isModifier = (isParticiple || next?.pos === 'ADJ') && isNoun(afterNext);
-  if (!next || next.pos === 'PUNCT' || isModifier || (isNoun(next) && !isParticiple)) {
+  // "Your map's Monday" gives a date.
+  const isPossessed = isNoun(next) && !isParticiple && !lexicon.maps.weekday.has(next.norm);
+  if (!next || next.pos === 'PUNCT' || isModifier || isPossessed) {
     return [{ ...token, pos: 'ADJ', form: 'possessive' }];
   }
   const { segmentIndex } = token;
   const host = token.text.slice(0, -2);
-  const auxiliary = getAuxiliary([next]);
+  const hasObject = next.norm.endsWith('ed') && ['DET', 'PRON'].includes(afterNext?.pos);
+  const auxiliary = hasObject ? 'has' : getAuxiliary([next]);
   return [
     createToken(host, {
       pos: 'NOUN',
