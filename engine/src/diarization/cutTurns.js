@@ -12,8 +12,13 @@ const LEADING_FRAMES = 30;
 const TRAILING_FRAMES = 40;
 const MIN_GAP_FRAMES = 100;
 
-// Speakers seldom change without a pause, so a cut there costs twice as much.
-const CUT_COST_DECAY_FRAMES = 20;
+// Speakers seldom change without a pause, and a cut within a word garbles the text on both sides.
+const PAUSELESS_CUT_SURCHARGE = 2;
+const SURCHARGE_DECAY_FRAMES = 10;
+
+function getCutCostFactor(pauseFrames) {
+  return 1 + PAUSELESS_CUT_SURCHARGE * Math.exp(-pauseFrames / SURCHARGE_DECAY_FRAMES);
+}
 
 /**
  * The detector misses soft onsets and endings, so a turn reaches into the pauses around it: its
@@ -44,7 +49,7 @@ function cutDetectedTurns(samples, models, detectRegions) {
   const groups = partitionSpans(windows, {
     maxFrames: MAX_TURN_FRAMES,
     maxPauseFrames: MAX_PAUSE_FRAMES,
-    getCutCost: (pauseFrames) => cutCost * (1 + Math.exp(-pauseFrames / CUT_COST_DECAY_FRAMES)),
+    getCutCost: (pauseFrames) => cutCost * getCutCostFactor(pauseFrames),
   });
 
   const frameCount = Math.floor(samples.length / FRAME_LENGTH);
