@@ -1,10 +1,27 @@
+import { readdir, readFile } from 'node:fs/promises';
 import { countNgrams, splitWords, writeNgramCounts } from '../src/models/moonshine/ngramCounts.js';
 import { readConstructionTerms } from '../src/speech/vocabulary/termIndex.js';
 import { readCorpus } from '../src/training/readCorpus.js';
 
-// A recognised copy would teach the recognizer its own errors.
-const documents = (await readCorpus('en')).filter(({ name }) => !name.includes('recognized'));
-const texts = documents.map(({ lines }) => lines.map(({ text }) => text).join(' '));
+const DIARY_DIRECTORY_URL = new URL('../corpus/diaries/en/', import.meta.url);
+// The "|mark]" of an annotation, "[text|mark]".
+const ANNOTATION_MARK = /\|[^\]]*\]/g;
+
+async function readMeetingTexts() {
+  // A recognised copy would teach the recognizer its own errors.
+  const documents = (await readCorpus('en')).filter(({ name }) => !name.includes('recognized'));
+  return documents.map(({ lines }) => lines.map(({ text }) => text).join(' '));
+}
+
+async function readDiaryTexts() {
+  const names = await readdir(DIARY_DIRECTORY_URL);
+  const contents = await Promise.all(
+    names.map((name) => readFile(new URL(name, DIARY_DIRECTORY_URL), 'utf8')),
+  );
+  return contents.map((content) => content.replace(ANNOTATION_MARK, ''));
+}
+
+const texts = [...(await readMeetingTexts()), ...(await readDiaryTexts())];
 const ngrams = countNgrams([...texts, ...(await readConstructionTerms())].map(splitWords));
 await writeNgramCounts(ngrams);
-console.log(`${ngrams.length} n-grams from ${texts.join(' ').split(' ').length} words`);
+console.log(`${ngrams.length} n-grams from ${texts.join(' ').split(/\s+/).length} words`);

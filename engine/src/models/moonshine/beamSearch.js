@@ -2,48 +2,51 @@ import { mapValues } from '@chalkline/domain/collections';
 import { createLoop, onnx } from '../onnx/operators.js';
 import { createScalar, createTensor, INT64 } from '../onnx/tensors.js';
 import { EMPTY_CACHE, predictNextToken } from './decoder.js';
-import { extendHypotheses, INITIAL_HYPOTHESIS } from './hypotheses.js';
+import { computeFinalScore, extendHypotheses, INITIAL_HYPOTHESIS } from './hypotheses.js';
+import { pruneCandidates } from './pruneCandidates.js';
+import {
+  CANDIDATE_COUNT,
+  EXCLUDED_SCORE,
+  getLastTokens,
+  isEndToken,
+  selectCandidates,
+} from './selectCandidates.js';
 import { END_TOKEN_ID, START_TOKEN_ID } from './tokens.js';
 
-const BEAM_WIDTH = 8;
-// The language model chooses only among the tokens that fit the audio best.
-const CANDIDATE_COUNT = 32;
 // Ten tokens a second: only a decoder that loops reaches this.
 const MIN_FRAMES_PER_TOKEN = 4;
-const EXCLUDED_LOG_PROBABILITY = -1e4;
+// The search goes on while one of the best hypotheses has not ended and is within this of the first.
+const CONTENDER_COUNT = 3;
+const MAX_SCORE_GAP = 4;
 
-const isEndToken = (tokenIds) => onnx.Equal([tokenIds, [END_TOKEN_ID]]);
+/** `lastTokens` and `scores` have one row for each hypothesis, the best first. */
+function hasOpenContender(lastTokens, scores) {
+  const gaps = onnx.Sub([onnx.Gather([scores, [0]]), scores]);
+  const isOpen = onnx.And([onnx.Not([isEndToken(lastTokens)]), onnx.Less([gaps, MAX_SCORE_GAP])]);
+  return onnx.ReduceMax([onnx.Slice([isOpen, [0], [CONTENDER_COUNT]])], { keepdims: 0 });
+}
 
-/**
- * A hypothesis may end only where the end is its likeliest token, since in noise one word would
- * otherwise outscore a long sentence. One that has ended repeats the end token at no cost.
- */
-function selectCandidates(logProbabilities, lastTokens) {
-  const [topValues, topIds] = onnx.TopK([logProbabilities, [CANDIDATE_COUNT]], { outputCount: 2 });
-  const hasEnded = isEndToken(lastTokens);
-  const tokenIds = onnx.Where([hasEnded, [END_TOKEN_ID], topIds]);
-  const isLowerRanked = onnx.Greater([[...Array(CANDIDATE_COUNT).keys()], [0]]);
-  return {
-    tokenIds,
-    logProbabilities: onnx.Where([
-      onnx.And([isEndToken(tokenIds), isLowerRanked]),
-      EXCLUDED_LOG_PROBABILITY,
-      onnx.Where([hasEnded, 0, topValues]),
-    ]),
-  };
+/** Returns the token ids [1, token] of the best hypothesis, and prefers any that has ended. */
+function selectFinalTokens(beam) {
+  const hasEnded = isEndToken(getLastTokens(beam.tokenIds));
+  const penalty = onnx.Where([hasEnded, 0, EXCLUDED_SCORE]);
+  const bestIndex = onnx.ArgMax([onnx.Add([computeFinalScore(beam), penalty])], { keepdims: 0 });
+  return onnx.Gather([beam.tokenIds, bestIndex]);
 }
 
 /** Extends the beam by one token. Each tensor of its state has one row for each hypothesis. */
 function advanceBeam(beam, stepIndex, { audioStates, weights, languageModel }) {
-  const lastTokens = onnx.Gather([beam.tokenIds, [-1]], { axis: 1 });
+  const lastTokens = getLastTokens(beam.tokenIds);
   const position = onnx.Unsqueeze([stepIndex, [0]]);
   const prediction = predictNextToken({ lastTokens, position, cache: beam, audioStates }, weights);
-  const candidates = selectCandidates(prediction.logProbabilities, lastTokens);
-  const { extended, totalScore } = extendHypotheses(beam, candidates, languageModel);
+  const candidates = selectCandidates(prediction.logProbabilities, beam.tokenIds);
+  const { extended, pruningScore, comparedText } = extendHypotheses(
+    beam,
+    candidates,
+    languageModel,
+  );
 
-  const [, bestIndexes] = onnx.TopK([onnx.Reshape([totalScore, [-1]]), [BEAM_WIDTH]], {
-    outputCount: 2,
-  });
+  const bestIndexes = pruneCandidates(pruningScore, comparedText);
   const parentIndexes = onnx.Div([bestIndexes, [CANDIDATE_COUNT]]);
   const selectBest = (tensor) => onnx.Gather([onnx.Reshape([tensor, [-1, 1]]), bestIndexes]);
   const selectParents = (tensor) => onnx.Gather([tensor, parentIndexes]);
@@ -52,7 +55,7 @@ function advanceBeam(beam, stepIndex, { audioStates, weights, languageModel }) {
     tokenIds: onnx.Concat([selectParents(beam.tokenIds), newTokens], { axis: 1 }),
     ...mapValues(extended, selectBest),
     ...mapValues(prediction.cache, selectParents),
-    shouldContinue: onnx.Squeeze([onnx.Not([isEndToken(onnx.Gather([newTokens, [0]]))])]),
+    shouldContinue: hasOpenContender(newTokens, selectBest(pruningScore)),
   };
 }
 
@@ -60,7 +63,7 @@ function advanceBeam(beam, stepIndex, { audioStates, weights, languageModel }) {
 export function searchTokens(audioStates, weights, languageModel) {
   const frameCount = onnx.Shape([audioStates], { start: 1, end: 2 });
   const maxTokenCount = onnx.Squeeze([onnx.Div([frameCount, [MIN_FRAMES_PER_TOKEN]])]);
-  const { tokenIds } = createLoop(
+  const finalBeam = createLoop(
     maxTokenCount,
     {
       tokenIds: createTensor(INT64, [START_TOKEN_ID], [1, 1]),
@@ -69,7 +72,12 @@ export function searchTokens(audioStates, weights, languageModel) {
     },
     (beam, stepIndex) => advanceBeam(beam, stepIndex, { audioStates, weights, languageModel }),
   );
-  const bestWithoutStart = onnx.Slice([tokenIds, [0, 1], [1, Number.MAX_SAFE_INTEGER]]);
+  const bestWithoutStart = onnx.Slice([
+    selectFinalTokens(finalBeam),
+    [1],
+    [Number.MAX_SAFE_INTEGER],
+    [1],
+  ]);
   const padding = onnx.Concat([[0, 0, 0], frameCount], { axis: 0 });
   return onnx.Pad([bestWithoutStart, padding, createScalar(INT64, END_TOKEN_ID)]);
 }

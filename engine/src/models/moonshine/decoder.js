@@ -8,6 +8,7 @@ import {
   listLayers,
   projectSelfAttention,
 } from './layers.js';
+import { OUTPUT_TOKEN_IDS } from './tokens.js';
 
 const listCacheNames = (layerName) => [`${layerName}.keys`, `${layerName}.values`];
 
@@ -67,7 +68,7 @@ function applyFeedForward(layer, input) {
 /**
  * One step of Moonshine's decoder, for the `lastTokens` [hypothesis, 1] at `position`. `cache` is
  * each layer's keys and values of the earlier tokens. Returns the next `cache`, and the next
- * token's `logProbabilities` [hypothesis, token].
+ * token's `logProbabilities` [hypothesis, index in OUTPUT_TOKEN_IDS].
  */
 export function predictNextToken({ lastTokens, position, cache, audioStates }, weights) {
   const [embeddings, ...quantization] = weights.getMatrix('embed_tokens.weight');
@@ -82,7 +83,7 @@ export function predictNextToken({ lastTokens, position, cache, audioStates }, w
 
   const logits = onnxRuntime.DynamicQuantizeMatMul([
     onnx.LayerNormalization([onnx.Squeeze([hidden, [1]]), weights.getTensor('norm.weight')]),
-    onnx.Transpose([embeddings]),
+    onnx.Transpose([onnx.Gather([embeddings, OUTPUT_TOKEN_IDS])]),
     ...quantization,
   ]);
   return { logProbabilities: onnx.LogSoftmax([logits]), cache: nextCache };

@@ -6,6 +6,9 @@ import { HEAD_COUNT, listLayers, projectSelfAttention } from './layers.js';
 const GROUP_NORM_SCALE = 'onnx::Mul_1488';
 const GROUP_NORM_BIAS = 'onnx::Add_1489';
 
+// In samples: a delay of about half a frame, and 0.3 s of silence after the last word.
+const COPY_PADDING = { start: 224, end: 4800 };
+
 function normalizeGroup(input, { getTensor }) {
   const normalized = onnx.InstanceNormalization([
     onnx.Reshape([input, [1, 1, -1]]),
@@ -47,7 +50,20 @@ function applyLayer(input, layer) {
 }
 
 /** Moonshine's encoder: from samples [1, sample] to one state for each 24 ms, [1, frame, hidden]. */
-export function encodeAudio(samples, weights) {
+function encodeSamples(samples, weights) {
   const hidden = listLayers(weights).reduce(applyLayer, extractFrames(samples, weights));
   return onnx.LayerNormalization([hidden, weights.getTensor('layer_norm.weight')]);
+}
+
+/**
+ * Moonshine's errors change with the smallest change of its input. So this averages the states of
+ * `samples` with those of an inverted and padded copy, and keeps the further states of that copy.
+ */
+export function encodeAudio(samples, weights) {
+  const copy = onnx.Pad([onnx.Neg([samples]), [0, COPY_PADDING.start, 0, COPY_PADDING.end]]);
+  const [states, copyStates] = [samples, copy].map((input) => encodeSamples(input, weights));
+  const frameCount = onnx.Shape([states], { start: 1, end: 2 });
+  const sharedStates = onnx.Slice([copyStates, [0], frameCount, [1]]);
+  const furtherStates = onnx.Slice([copyStates, frameCount, [Number.MAX_SAFE_INTEGER], [1]]);
+  return onnx.Concat([onnx.Mean([states, sharedStates]), furtherStates], { axis: 1 });
 }

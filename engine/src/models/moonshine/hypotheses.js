@@ -4,18 +4,24 @@ import { SENTENCE_END, splitWords } from './ngramCounts.js';
 import { scoreWords } from './scoreWords.js';
 import { TOKENS } from './tokens.js';
 
-// By itself a beam search prefers few tokens: it drops full stops, and splits a long rare word.
+// By itself a beam search prefers few tokens: it drops punctuation, and splits a long rare word.
 const CONTINUATION_SCORE = 0.5;
-const SENTENCE_END_SCORE = 1.3;
+const SCORE_BY_MARK = { '.': 1.3, '?': 1.3, ',': 0.5, "'": 0.5 };
+
+// While hypotheses are incomplete, a few likely words would outscore a rare one that fits the audio.
+const PRUNING_EVIDENCE_WEIGHT = 0.33;
+// The log odds that a turn is site talk, before any of its words.
+const PRIOR_EVIDENCE = 2;
 
 const CONTROL_TOKEN = /^<.+>$/;
-const SENTENCE_END_MARK = /^[.?]/;
+const PUNCTUATION_MARK = /^[.,?]/;
 const WORD_CONTINUATION = /^[\p{L}\p{N}]/u;
 
 export const INITIAL_HYPOTHESIS = {
   word: createTensor(STRING, [''], [1, 1]),
   lastWord: createTensor(STRING, [`${SENTENCE_END} `], [1, 1]),
   lastTwoWords: createTensor(STRING, ['<none>'], [1, 1]),
+  unpunctuatedText: createTensor(STRING, [''], [1, 1]),
   score: createTensor(FLOAT, [0], [1, 1]),
   evidence: createTensor(FLOAT, [0], [1, 1]),
 };
@@ -24,8 +30,15 @@ const getTokenText = (token) => (CONTROL_TOKEN.test(token) ? '' : (splitWords(to
 
 function getTokenScore(token) {
   const text = getTokenText(token);
-  if (SENTENCE_END_MARK.test(text)) return SENTENCE_END_SCORE;
+  if (text[0] in SCORE_BY_MARK) return SCORE_BY_MARK[text[0]];
   return text && !token.startsWith('▁') ? CONTINUATION_SCORE : 0;
+}
+
+/** A token's part of a text without case and punctuation, in which "▁" starts each word. */
+function getUnpunctuatedText(token) {
+  const text = getTokenText(token);
+  if (PUNCTUATION_MARK.test(text)) return '';
+  return token.startsWith('▁') ? `▁${text}` : text;
 }
 
 function mapTokens(tokenIds, dataType, getValue) {
@@ -37,11 +50,20 @@ const getFirstColumn = (tensor) => onnx.Slice([tensor, [0], [1], [1]]);
 const getOtherColumns = (tensor) => onnx.Slice([tensor, [1], [Number.MAX_SAFE_INTEGER], [1]]);
 
 /**
- * Extends each of `hypotheses` [hypothesis, 1] by each of its `candidates` [hypothesis, candidate].
- * A hypothesis holds its incomplete `word` and those before it, and the `score` and
- * `evidence` without that word. Returns the `extended` hypotheses, and the `totalScore` to rank by.
+ * Scores `hypotheses` that have ended, with their evidence at its full weight. A text is either
+ * site talk or not, so the evidence has no effect once it is far below 0.
  */
-export function extendHypotheses(hypotheses, { tokenIds, logProbabilities }, languageModel) {
+export function computeFinalScore({ score, evidence }) {
+  return onnx.Add([score, onnx.Softplus([onnx.Add([evidence, PRIOR_EVIDENCE])])]);
+}
+
+/**
+ * Extends each of `hypotheses` [hypothesis, 1] by each of its `candidates` [hypothesis, candidate].
+ * A hypothesis holds its incomplete `word` and those before it, and the `score` and `evidence`
+ * without that word. Returns the `extended` hypotheses, with the `pruningScore` and `comparedText`
+ * that pruneCandidates takes.
+ */
+export function extendHypotheses(hypotheses, { tokenIds, acousticScores }, languageModel) {
   const { word, lastWord, lastTwoWords } = hypotheses;
   const tokenText = mapTokens(tokenIds, STRING, getTokenText);
   const continuesWord = onnx.Or([
@@ -66,13 +88,25 @@ export function extendHypotheses(hypotheses, { tokenIds, logProbabilities }, lan
     },
     languageModel,
   );
-  const tokenScore = onnx.Add([logProbabilities, mapTokens(tokenIds, FLOAT, getTokenScore)]);
+  const tokenScore = onnx.Add([acousticScores, mapTokens(tokenIds, FLOAT, getTokenScore)]);
   const extended = {
     ...text,
+    unpunctuatedText: onnx.StringConcat([
+      hypotheses.unpunctuatedText,
+      mapTokens(tokenIds, STRING, getUnpunctuatedText),
+    ]),
     score: onnx.Sum([hypotheses.score, tokenScore, selectByWordEnd(0, getFirstColumn(score))]),
     evidence: onnx.Add([hypotheses.evidence, selectByWordEnd(0, getFirstColumn(evidence))]),
   };
-  // The text is either site talk or not, so the evidence has no effect once it is far below 0.
-  const siteScore = onnx.Softplus([onnx.Add([extended.evidence, getOtherColumns(evidence)])]);
-  return { extended, totalScore: onnx.Sum([extended.score, getOtherColumns(score), siteScore]) };
+  const totalEvidence = onnx.Add([extended.evidence, getOtherColumns(evidence)]);
+  return {
+    extended,
+    pruningScore: onnx.Sum([
+      extended.score,
+      getOtherColumns(score),
+      onnx.Mul([PRUNING_EVIDENCE_WEIGHT, totalEvidence]),
+    ]),
+    // Two marks after the same words stay apart until the next word has been scored.
+    comparedText: onnx.StringConcat([extended.unpunctuatedText, text.word]),
+  };
 }

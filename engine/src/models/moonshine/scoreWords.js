@@ -1,13 +1,18 @@
 import { onnx, onnxMl } from '../onnx/operators.js';
 import { createTensor, FLOAT, STRING } from '../onnx/tensors.js';
-import { RARE_WORD_PROBABILITY } from './languageModel.js';
+import { RARE_WORD_PROBABILITY } from './generalEnglish.js';
 
-const UNKNOWN_WORD_SCORE = -2;
+const UNKNOWN_WORD_SCORE = -1.5;
+// A faint "'t" is heard where none was spoken more often than it is missed: "can't" for "can".
+const SCORE_BY_WORD = new Map([["'t ", -1.5]]);
 const MEETING_WORD_PROBABILITY = 1e-3;
-const FREQUENCY_WEIGHT = 1;
+
+const FREQUENCY_WEIGHT = 0.9;
 const CONTEXT_WEIGHT = 0.3;
-// About the mean of the other terms in site talk, so that adding a likely phrase gains nothing.
-const EVIDENCE_OFFSET = -0.55;
+// Moonshine alone takes a rare word too readily.
+const GENERAL_WEIGHT = 0.1;
+// Brings the evidence of site talk to about 0 a word, so that adding a likely phrase gains nothing.
+const EVIDENCE_OFFSET = -0.05;
 // The second word of a number adds little, or "twenty-eighth" would be preferred to "twentieth".
 const MAX_EVIDENCE_BY_LAST_WORD = new Map(
   ['twenty ', 'thirty ', 'forty ', 'fifty ', 'sixty ', 'seventy ', 'eighty ', 'ninety '].map(
@@ -68,12 +73,13 @@ export function scoreWords({ word, lastWord, lastTwoWords }, languageModel) {
   const uncappedEvidence = onnx.Sum([
     weighLogRatio(FREQUENCY_WEIGHT, unigram, generalUnigram),
     weighLogRatio(CONTEXT_WEIGHT, trigram, unigram),
+    onnx.Mul([GENERAL_WEIGHT, onnx.Log([generalUnigram])]),
     EVIDENCE_OFFSET,
   ]);
   const maxEvidence = lookUpKeys(MAX_EVIDENCE_BY_LAST_WORD, Infinity, lastWord);
   const evidence = onnx.Min([uncappedEvidence, maxEvidence]);
   const isUnknown = onnx.Equal([onnx.Add([generalShare, meetingShare]), 0]);
-  const score = onnx.Where([isUnknown, UNKNOWN_WORD_SCORE, 0]);
+  const score = onnx.Where([isUnknown, UNKNOWN_WORD_SCORE, lookUpKeys(SCORE_BY_WORD, 0, word)]);
 
   const isEmpty = onnx.Equal([word, '']);
   return { score: onnx.Where([isEmpty, 0, score]), evidence: onnx.Where([isEmpty, 0, evidence]) };

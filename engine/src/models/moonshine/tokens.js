@@ -11,6 +11,14 @@ export const TOKENS = Array.from(
   (_, tokenId) => llamaTokenizer.vocabById[tokenId] ?? `<unused${tokenId}>`,
 );
 
+// Latin letters with one capital at most, an abbreviation, or a digit or mark of running text.
+const ENGLISH_TOKEN = /^▁?([A-Z]?[a-z]*|[A-Z]{2,4}|[À-ž]|[\d.,?!:;'%$£€&/°-])$/u;
+
+/** The tokens that the beam search can output. Leaving out the others saves it time. */
+export const OUTPUT_TOKEN_IDS = [...TOKENS.keys()].filter(
+  (tokenId) => tokenId === END_TOKEN_ID || ENGLISH_TOKEN.test(TOKENS[tokenId]),
+);
+
 function encodeToken(token) {
   const byteMatch = /^<0x([0-9A-F]{2})>$/.exec(token);
   return (byteMatch ? Buffer.from(byteMatch[1], 'hex') : Buffer.from(token)).toString('base64');
