@@ -24,3 +24,11 @@ test('gives a task to the speaker who raises it and takes it on', async () => {
     'Nora Quill',
   ]);
 });
+
+test('takes no indefinite pronoun for a name', async () => {
+  const turns = [
+    'C: The cabin is leaning.',
+    "A: Somebody's got to level the cabin. Put it on the list.",
+  ];
+  expect(await listOwners(turns)).toEqual([null]);
+});

@@ -20,12 +20,15 @@ function getActorKind({ kind }, { name, isPerson, isTrade }, parties) {
 }
 
 /** The runs of capitalized words that are not already one known name. */
-function listRuns({ tokens }) {
+function listRuns({ tokens }, { words }) {
+  // "Somebody" has its capital only from starting the sentence.
+  const isVagueNoun = ([first, second]) =>
+    !second && first.isSentenceStart && words.vagueNoun.has(first.norm);
   const isKnownName = (run) =>
     run.length === 1 ? isPartyMention(run[0]) : run.some(({ party }) => party?.isPerson);
   return splitBefore(tokens, (token, index) => !isNamePart(token) || !isNamePart(tokens[index - 1]))
     .filter((run) => isNamePart(run[0]) && run.length <= MAX_NAME_LENGTH)
-    .filter((run) => !isKnownName(run));
+    .filter((run) => !isKnownName(run) && !isVagueNoun(run));
 }
 
 /**
@@ -33,7 +36,7 @@ function listRuns({ tokens }) {
  * on the attendee list may be any run of capitalized words.
  */
 export function listNames(sentence, { parties, language }) {
-  const runs = listRuns(sentence);
+  const runs = listRuns(sentence, language.lexicon);
   const actors = sentence.tokens.filter(isPartyMention).map((token) => {
     const owner = resolveActor(token, sentence, parties);
     const isPartOfRun = runs.some((run) => run.includes(token));
