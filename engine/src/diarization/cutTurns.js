@@ -12,14 +12,6 @@ const LEADING_FRAMES = 30;
 const TRAILING_FRAMES = 40;
 const MIN_GAP_FRAMES = 100;
 
-// Speakers seldom change without a pause, and a cut within a word garbles the text on both sides.
-const PAUSELESS_CUT_SURCHARGE = 2;
-const SURCHARGE_DECAY_FRAMES = 10;
-
-function getCutCostFactor(pauseFrames) {
-  return 1 + PAUSELESS_CUT_SURCHARGE * Math.exp(-pauseFrames / SURCHARGE_DECAY_FRAMES);
-}
-
 /**
  * The detector misses soft onsets and endings, so a turn reaches into the pauses around it: its
  * times up to the middle of a pause, and its clip up to the neighbour's speech.
@@ -42,14 +34,14 @@ function cutDetectedTurns(samples, models, detectRegions) {
   const regions = detectRegions(normalized, models.voiceActivity);
   if (regions.length === 0) return [];
 
-  const { cutCost, embedWindow, describeVoice } = getEmbedder(models.speakerEmbedding);
+  const { getCutCost, embedWindow, describeVoice } = getEmbedder(models.speakerEmbedding);
   const windows = cutWindows(normalized, regions).map((window) =>
     embedWindow(window, normalized, models.speakerEmbedding),
   );
   const groups = partitionSpans(windows, {
     maxFrames: MAX_TURN_FRAMES,
     maxPauseFrames: MAX_PAUSE_FRAMES,
-    getCutCost: (pauseFrames) => cutCost * getCutCostFactor(pauseFrames),
+    getCutCost,
   });
 
   const frameCount = Math.floor(samples.length / FRAME_LENGTH);
