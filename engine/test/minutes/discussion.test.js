@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { draftDialogue } from './draftDialogue.js';
 
-const RAMBLING = [
+const FILLER_TURNS = [
   'B: I mean, I think the playground is sort of, you know, tired.',
   'C: Yeah, I guess the parents maybe find it kind of boring.',
   'B: I think my nephew basically lives on the slide, you know.',
@@ -25,7 +25,7 @@ const HANDOUT = [
 ];
 
 const draftDiscussion = (...passages) =>
-  draftDialogue([...RAMBLING, ...RAMBLING, ...passages.flat()], { type: 'meeting' });
+  draftDialogue([...FILLER_TURNS, ...FILLER_TURNS, ...passages.flat()], { type: 'meeting' });
 const listTexts = ({ decisions }) => decisions.map(({ text }) => text);
 
 describe('open discussion', () => {
@@ -60,7 +60,7 @@ describe('open discussion', () => {
   it('drops a decision whose matter is later ruled out', async () => {
     const reversal = ['A: Okay, so we are not going to use rubber tiles.', 'B: Yeah, agreed.'];
 
-    expect(listTexts(await draftDiscussion(SUMMARY, RAMBLING, reversal))).toEqual([
+    expect(listTexts(await draftDiscussion(SUMMARY, FILLER_TURNS, reversal))).toEqual([
       'Rubber tiles will not be used',
     ]);
   });
@@ -87,7 +87,7 @@ describe('open discussion', () => {
       'A: Item one point one, the cost survey?',
       'C: I ordered the cost survey last week, that is done.',
     ];
-    const draft = await draftDialogue([...review, ...RAMBLING, ...RAMBLING, ...HANDOUT], {
+    const draft = await draftDialogue([...review, ...FILLER_TURNS, ...FILLER_TURNS, ...HANDOUT], {
       type: 'meeting',
       previousOpenItems,
     });
@@ -98,7 +98,7 @@ describe('open discussion', () => {
 
   it('keeps a promise with a deadline, wherever it is made', async () => {
     const promise = ["B: I'll send the drainage layout to the council by Friday."];
-    const { openItems } = await draftDiscussion(promise, RAMBLING);
+    const { openItems } = await draftDiscussion(promise, FILLER_TURNS);
 
     expect(openItems).toMatchObject([{ owner: 'Owen Tarrant', dueDate: '2026-03-13' }]);
   });

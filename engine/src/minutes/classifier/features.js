@@ -4,6 +4,9 @@ const MIN_PROBABILITY = 0.001;
 const MAGNITUDE_SCALE = 2;
 const MIN_FEATURE_VALUE = 0.02;
 
+/** The value of a `bias` feature. Above 1, it regularizes the intercept less than the other weights. */
+export const BIAS_VALUE = 3;
+
 export function toFlags(names) {
   const flags = {};
   for (const name of names) flags[name] = true;

@@ -30,17 +30,17 @@ const occursIn = ({ terms }, words) =>
 /** The nouns that two decisions have `shared`, and the content words that the later one `dropped` and `added`. */
 export function compareDecisions(earlier, later, { getNounClass }) {
   const [earlierWords, laterWords] = [earlier, later].map(listContentWords);
-  const namesThing = (word) => isNoun(word) && getNounClass(word) !== 'measure';
+  const isEntityNoun = (word) => isNoun(word) && getNounClass(word) !== 'measure';
   return {
     shared: earlierWords.filter(
-      (word) => namesThing(word) && occursIn(word, laterWords.filter(namesThing)),
+      (word) => isEntityNoun(word) && occursIn(word, laterWords.filter(isEntityNoun)),
     ),
     dropped: earlierWords.filter((word) => !occursIn(word, laterWords)),
     added: laterWords.filter((word) => !occursIn(word, earlierWords)),
   };
 }
 
-/** The words that say which of several like things a line means: "front", "north", the "2" of "plot 2". */
+/** The words that distinguish entities of one kind: "front", "north", the "2" of "plot 2". */
 function listSpecifiers({ tokens }, { words }) {
   return tokens
     .filter(
@@ -51,8 +51,8 @@ function listSpecifiers({ tokens }, { words }) {
     .map(({ lemma }) => lemma);
 }
 
-/** Whether two decisions concern different things of one kind: "the front gate" and "the back gate". */
-export function isAboutOtherMatter(earlier, later, lexicon) {
+/** Whether two decisions specify different entities of one kind: "the front gate" and "the back gate". */
+export function hasDifferentSpecifier(earlier, later, lexicon) {
   if (!earlier.tokens || !later.tokens) return false;
   const [first, second] = [earlier, later].map((line) => listSpecifiers(line, lexicon));
   return (

@@ -1,4 +1,4 @@
-import { joinFeatures, toMagnitude } from '../classifier/features.js';
+import { BIAS_VALUE, joinFeatures, toMagnitude } from '../classifier/features.js';
 import { getProbability, hasLikelyLabel, TASK_LABELS } from '../classifier/labels.js';
 import { listFollowing, listPreceding } from '../lines/sentenceFeatures.js';
 import { getMaximum, listUnique, sumBy } from '../text/collections.js';
@@ -9,8 +9,6 @@ import { hasCue } from '../text/patterns.js';
 const NEAR_WINDOW = 2;
 const OUTCOME_WINDOW = 3;
 const WIDE_WINDOW = 8;
-// A value above 1 regularizes the intercept less than the other weights.
-const BIAS_VALUE = 3;
 
 /** Whether the surrounding sentences share a statement's nouns, and their dialogue acts. */
 function describeRecurrence(statement, before, after) {

@@ -21,8 +21,8 @@ function insertSubject(tokens, subject, language) {
 
 /** "Colour: Dark green". The label takes the position of a leading "Agreed:". */
 export function writeLabelledStatement(label, { tokens, statement }, context) {
-  const unledTokens = tokens.filter(({ kind }) => kind !== 'choiceLead');
-  return `${label}: ${writeStatement(unledTokens, statement.speaker, context)}`;
+  const tokensWithoutLead = tokens.filter(({ kind }) => kind !== 'choiceLead');
+  return `${label}: ${writeStatement(tokensWithoutLead, statement.speaker, context)}`;
 }
 
 /** The text of a statement. A `subject` for which its grammar has no position leads it as a label. */

@@ -4,7 +4,7 @@ import { hasCue, hasMatch } from '../text/patterns.js';
 import { countSharedTerms } from '../text/terms.js';
 import { isNoun } from '../text/tokens.js';
 import { changesFigure } from './changesFigure.js';
-import { compareDecisions, isAboutOtherMatter, isNegative } from './compareDecisions.js';
+import { compareDecisions, hasDifferentSpecifier, isNegative } from './compareDecisions.js';
 
 const LEAD_IN_LENGTH = 5;
 
@@ -37,22 +37,22 @@ function hasExclusiveValues({ dropped, added }, { words }) {
 }
 
 /** The earlier line's words whose role the later one fills otherwise: "in the meadow", "in the yard". */
-function listRivals({ dropped, added }) {
+function listReplacedWords({ dropped, added }) {
   return dropped.filter(
     (word) =>
       !isFullVerb(word) && added.some((other) => !isFullVerb(other) && other.role === word.role),
   );
 }
 
-/** Whether the earlier choice was brought up again just before the later decision: "The meadow floods." */
-function isReopened(earlier, { statement: { index } }, rivals, sentences) {
-  const rivalTerms = rivals.flatMap(({ terms }) => terms);
+/** Whether the earlier choice is mentioned again just before the later decision: "The meadow floods." */
+function isReopened(earlier, { statement: { index } }, replacedWords, sentences) {
+  const replacedTerms = replacedWords.flatMap(({ terms }) => terms);
   return sentences
     .slice(Math.max(earlier.sentences.at(-1).index + 1, index - LEAD_IN_LENGTH), index)
     .some(
       (sentence) =>
         !hasLikelyLabel(sentence, 'agree', 'done') &&
-        countSharedTerms(rivalTerms, sentence.terms) > 0,
+        countSharedTerms(replacedTerms, sentence.terms) > 0,
     );
 }
 
@@ -68,11 +68,11 @@ function isRevisedBy(earlier, later, comparison, { words, patterns }) {
   const isConsequence = hasMatch(later.statement.tokens, patterns.consequenceLead);
   return (
     isSameStatement &&
-    (changesFigure(earlier, later) || (isConsequence && listRivals(comparison).length > 0))
+    (changesFigure(earlier, later) || (isConsequence && listReplacedWords(comparison).length > 0))
   );
 }
 
-/** Whether a later decision on the same matter cannot hold together with an earlier one. */
+/** Whether a later decision on the same subject contradicts an earlier one. */
 export function isReplacedBy(earlier, later, { sentences, language }) {
   const { lexicon } = language;
   const isLater = earlier.tokens && later.tokens && later.statement.index > earlier.statement.index;
@@ -80,15 +80,15 @@ export function isReplacedBy(earlier, later, { sentences, language }) {
   if (hasCue(later.statement, 'addition')) return false;
   const comparison = compareDecisions(earlier, later, language);
   if (comparison.shared.length === 0) return false;
-  // A doubtful line must not remove a certain one, unless it says just the opposite.
+  // A line below the draft's confidence replaces only a line that it negates.
   if (!isConfident(later))
     return (
-      !isAboutOtherMatter(earlier, later, lexicon) &&
+      !hasDifferentSpecifier(earlier, later, lexicon) &&
       isNegatedBy(earlier, later, comparison, lexicon)
     );
-  if (isReopened(earlier, later, listRivals(comparison), sentences)) return true;
+  if (isReopened(earlier, later, listReplacedWords(comparison), sentences)) return true;
   return (
-    !isAboutOtherMatter(earlier, later, lexicon) &&
+    !hasDifferentSpecifier(earlier, later, lexicon) &&
     (isNegatedBy(earlier, later, comparison, lexicon) ||
       isUndoneBy(earlier, later, comparison, lexicon) ||
       (!isNegative(later, lexicon) && hasExclusiveValues(comparison, lexicon)) ||

@@ -63,18 +63,18 @@ export function findShortenedNoun(subject, tokens) {
 /** Whether a sentence asks about or announces what it names. */
 export const isRaised = ({ isQuestion, opensTopic }) => isQuestion || opensTopic;
 
-/** Counts the noun phrases, so that "the bottom meadow" is one thing. */
-const countThings = (tokens) =>
+/** A compound such as "the bottom meadow" counts once. */
+const countNounPhrases = (tokens) =>
   tokens.filter((token, index) => isNoun(token) && !isNoun(tokens[index + 1])).length;
 
-/** A wrong label misstates a decision, so the more a line says by itself, the surer its label must be. */
-function isDoubtfulLabel({ probability, sentence }, wording) {
-  const thingCount = countThings(wording.tokens);
-  if (thingCount === 0) return false;
+/** A wrong label misstates a decision, so the threshold rises with the line's noun phrases. */
+function isImprobableLabel({ probability, sentence }, wording) {
+  const phraseCount = countNounPhrases(wording.tokens);
+  if (phraseCount === 0) return false;
   if (!isBareChoice(wording))
     return (
       probability <
-      (thingCount > 1 ? MIN_LABEL_PROBABILITIES.complete : MIN_LABEL_PROBABILITIES.short)
+      (phraseCount > 1 ? MIN_LABEL_PROBABILITIES.complete : MIN_LABEL_PROBABILITIES.short)
     );
   return probability < MIN_LABEL_PROBABILITIES.choice && !isRaised(sentence);
 }
@@ -84,7 +84,7 @@ export function completesLine(subject, wording) {
   const { tokens } = wording;
   const lineTerms = getTerms(tokens);
   const sharesHead = lineTerms.includes(subject.terms.at(-1));
-  const isLabel = !sharesHead && !isDoubtfulLabel(subject, wording);
+  const isLabel = !sharesHead && !isImprobableLabel(subject, wording);
   return (
     getCoverage(subject.terms, lineTerms) < 1 &&
     (isLabel || findShortenedNoun(subject, tokens) >= 0)
@@ -94,5 +94,5 @@ export function completesLine(subject, wording) {
 /** "Oak was chosen" does not say for what. */
 export function isBareChoice({ tokens, form }) {
   const isChoice = form === 'choice' || tokens.some(({ kind }) => kind === 'choice');
-  return isChoice && countThings(tokens) <= 1;
+  return isChoice && countNounPhrases(tokens) <= 1;
 }

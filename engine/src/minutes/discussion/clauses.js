@@ -22,7 +22,7 @@ export function isAsserted(start, { tokens, cues }, { patterns }) {
   );
 }
 
-/** The words of a complement up to where the speaker goes on to something else, without false starts. */
+/** Truncates a complement at the first `runOn` match or clause boundary, and removes its repetitions. */
 export function trimRunOn(tokens, { patterns, maps }) {
   const unpadded = removeMatches(tokens, patterns.approximator);
   const [runOn] = findMatches(unpadded, patterns.runOn);

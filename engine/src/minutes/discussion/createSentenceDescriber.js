@@ -1,4 +1,4 @@
-import { toMagnitude } from '../classifier/features.js';
+import { BIAS_VALUE, toMagnitude } from '../classifier/features.js';
 import { getProbability } from '../classifier/labels.js';
 import { describeSignals } from './describeSignals.js';
 
@@ -13,8 +13,6 @@ const CHAIR_SIGNALS = ['plan', 'adoption', 'exclusion', 'mandate', 'budget', 'mo
 const POSITION_BUCKET_COUNT = 10;
 const CLOSING_SENTENCE_COUNT = 40;
 const TYPICAL_SENTENCE_COUNT = 450;
-// A value above 1 regularizes the intercept less than the other weights.
-const BIAS_VALUE = 3;
 
 /** For each signal, its feature name in each window and the prefix sums over the sentences. */
 function listColumns(signals) {

@@ -1,6 +1,6 @@
 import { getProbability, TASK_LABELS } from '../classifier/labels.js';
 import { isFirstPerson } from '../reports/wording/wordClasses.js';
-import { findBest, sumBy } from '../text/collections.js';
+import { findBest, listUnique, sumBy } from '../text/collections.js';
 import { hasCue, hasMatch } from '../text/patterns.js';
 import { countWords } from '../text/tokens.js';
 
@@ -72,13 +72,13 @@ function describeSentence(sentence, { sentences, subjects, language: { lexicon }
   return signals;
 }
 
-/** The speaker who says most about the meeting's own course. */
+/** The speaker with the most procedural sentences. */
 function findChair(sentences, signals) {
-  const measureChairing = (speaker) =>
+  const computeChairScore = (speaker) =>
     sumBy(signals, ({ announces, procedure, summary, deferral }, index) =>
       sentences[index].speaker === speaker ? announces + procedure + summary + deferral : 0,
     );
-  return findBest([...new Set(sentences.map(({ speaker }) => speaker))], measureChairing);
+  return findBest(listUnique(sentences.map(({ speaker }) => speaker)), computeChairScore);
 }
 
 /** For each sentence, the same named signals as numbers or booleans. None depends on a trade's words. */

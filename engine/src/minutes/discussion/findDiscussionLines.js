@@ -7,8 +7,8 @@ import { describeDiscussion } from './scoreSentences.js';
 const addConfidences = (lines, weights) =>
   lines.map((line) => ({ ...line, confidence: toConfidence(line.features, weights) }));
 
-/** Whether a later decision in the draft settles the same matter. */
-function isSettledAgain(line, decisions) {
+/** Whether a later decision in the draft has all of the line's `keyTerms`. */
+function hasLaterDecision(line, decisions) {
   return (
     line.keyTerms.length > 0 &&
     decisions.some(
@@ -65,6 +65,6 @@ export function findDiscussionLines(threadTasks, usedSentences, context) {
   const tasks = [...firmTasks, ...addConfidences(candidates.tasks, weights.discussionTasks)];
   return {
     tasks: tasks.filter((line) => firmTasks.includes(line) || !isRepeated(line, tasks)),
-    decisions: decisions.filter((line) => !isSettledAgain(line, decisions)),
+    decisions: decisions.filter((line) => !hasLaterDecision(line, decisions)),
   };
 }

@@ -21,7 +21,7 @@ function findOwner({ agent }, sentence, { parties, language: { lexicon } }) {
   return party && { ...party, sentence };
 }
 
-function isHandedOut(action, sentence, lexicon) {
+function isAssignment(action, sentence, lexicon) {
   const start = sentence.tokens.findIndex(({ clauseIndex }) => clauseIndex === action.clauseIndex);
   const agentIndex = sentence.tokens.indexOf(action.agent);
   return (
@@ -36,7 +36,7 @@ function isHandedOut(action, sentence, lexicon) {
   );
 }
 
-/** "And Sam the budget" has the verb of the handout before it, so its line names only the work. */
+/** "And Sam the budget" has the verb of the assignment before it, so its line names only the work. */
 function listEllipticalActions({ tokens }, lexicon) {
   return findMatches(tokens, lexicon.patterns.ellipticalHandout)
     .map(({ start, end }) => ({
@@ -76,7 +76,7 @@ function createLine(action, statement, context) {
 export function listAssignments(statement, context) {
   const { lexicon, listActions } = context.language;
   return [
-    ...listActions(statement).filter((action) => isHandedOut(action, statement, lexicon)),
+    ...listActions(statement).filter((action) => isAssignment(action, statement, lexicon)),
     ...listEllipticalActions(statement, lexicon),
   ]
     .flatMap((action) => createLine(action, statement, context))

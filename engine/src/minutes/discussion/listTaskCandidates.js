@@ -1,3 +1,4 @@
+import { BIAS_VALUE } from '../classifier/features.js';
 import { getProbability, TASK_LABELS } from '../classifier/labels.js';
 import { getAgentClass } from '../lines/sentenceFeatures.js';
 import { findBest } from '../text/collections.js';
@@ -7,7 +8,6 @@ import { createSentenceScorer } from './scoreSentences.js';
 // These bring log-odds to the range of the other features.
 const LOG_ODDS_OFFSET = 2;
 const LOG_ODDS_SCALE = 0.5;
-const BIAS_VALUE = 3;
 
 /** Lists the lines that could be tasks, each with its `features`. */
 export function listTaskCandidates(usedSentences, discussion, context) {

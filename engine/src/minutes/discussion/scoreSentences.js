@@ -2,7 +2,10 @@ import { weighFeatures } from '../text/collections.js';
 import { createSentenceDescriber } from './createSentenceDescriber.js';
 import { indexSubjects } from './indexSubjects.js';
 
-/** The `subjects` of a discussion, and the `features` of each of its sentences that names a thing. */
+// About the score of a sentence of small talk.
+const MIN_LOG_ODDS = -6;
+
+/** The `subjects` of a discussion, and `featuresBySentence` for each sentence with a noun. */
 export function describeDiscussion(context) {
   const subjects = indexSubjects(context.sentences);
   const describeSentence = createSentenceDescriber({ ...context, subjects });
@@ -14,9 +17,6 @@ export function describeDiscussion(context) {
     ),
   };
 }
-
-// About the score of a sentence of small talk.
-const MIN_LOG_ODDS = -6;
 
 /** Returns a function that gives the log-odds that a sentence belongs to a line, under `weights`. */
 export function createSentenceScorer({ featuresBySentence }, weights) {

@@ -1,5 +1,5 @@
 import { changesFigure } from '../decisions/changesFigure.js';
-import { isAboutOtherMatter, isNegative } from '../decisions/compareDecisions.js';
+import { hasDifferentSpecifier, isNegative } from '../decisions/compareDecisions.js';
 import { completesChoice } from '../decisions/completesChoice.js';
 import { findBest } from '../text/collections.js';
 import { countSharedTerms, getCoverage } from '../text/terms.js';
@@ -82,7 +82,7 @@ function findRepeatedDecision(line, earlierLines, { sentences, language }) {
   const isRecap = isInRecap(line.sentences[0], sentences);
   const decisions = earlierLines.filter(
     (earlier) =>
-      earlier.kind === 'decision' && !isAboutOtherMatter(earlier, line, language.lexicon),
+      earlier.kind === 'decision' && !hasDifferentSpecifier(earlier, line, language.lexicon),
   );
   const completed = decisions.findLast(
     (earlier) =>

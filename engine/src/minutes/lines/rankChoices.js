@@ -1,10 +1,15 @@
 import { findBest, sumBy, weighFeatures } from '../text/collections.js';
 
-/** Adds to each choice its softmax `probability` under the `weights` of a trained ranker. */
-export function addProbabilities(choices, weights) {
-  const odds = choices.map(({ features }) => Math.exp(weighFeatures(features, weights)));
+/** Adds to each choice its `probability`, the softmax of `getScore(choice)`. */
+export function applySoftmax(choices, getScore) {
+  const odds = choices.map((choice) => Math.exp(getScore(choice)));
   const oddsSum = sumBy(odds, (value) => value);
   return choices.map((choice, index) => ({ ...choice, probability: odds[index] / oddsSum }));
+}
+
+/** Adds to each choice its `probability` under the `weights` of a trained ranker. */
+export function addProbabilities(choices, weights) {
+  return applySoftmax(choices, ({ features }) => weighFeatures(features, weights));
 }
 
 /**

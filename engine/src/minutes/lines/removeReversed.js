@@ -55,7 +55,7 @@ function findCancelledLines(lines, context) {
   return [...reversed].filter(Boolean);
 }
 
-/** Drops each decision or task that is later taken back, so that a matter counts in its last form. */
+/** Drops each decision or task that is later cancelled, withdrawn or replaced. */
 export function removeReversed(lines, context) {
   const { sentences, language } = context;
   const withdrawals = listWithdrawals(context);
@@ -63,10 +63,13 @@ export function removeReversed(lines, context) {
   const replacements = decisions.filter(
     (line) => line.confidence > MIN_TARGET_CONFIDENCE && !line.isContested,
   );
-  const isOverturned = (line) =>
+  const isWithdrawnOrReplaced = (line) =>
     isWithdrawn(line, withdrawals, language.lexicon) ||
     replacements.some((later) => isReplacedBy(line, later, context));
-  const reversed = [...findCancelledLines(lines, context), ...decisions.filter(isOverturned)];
+  const reversed = [
+    ...findCancelledLines(lines, context),
+    ...decisions.filter(isWithdrawnOrReplaced),
+  ];
   return lines.filter(
     (line) =>
       !reversed.some((other) => other === line || isSettledWith(line, other)) &&

@@ -1,5 +1,6 @@
 import { weighGroups } from '../classifier/featureGroups.js';
-import { findBest, sumBy } from '../text/collections.js';
+import { applySoftmax } from '../lines/rankChoices.js';
+import { findBest } from '../text/collections.js';
 import { findItemMentions } from '../updates/findItemMentions.js';
 import { describeLink, describeUnlinkedRemark } from './describeLink.js';
 import { findRemark, readRemark } from './readRemark.js';
@@ -21,11 +22,7 @@ function listChoices(remark, threads, context) {
       groups: describeLink(remark, thread, context),
     })),
   ];
-  const odds = choices.map(({ groups }) =>
-    Math.exp(weighGroups(groups, context.weights.threadLinks)),
-  );
-  const oddsSum = sumBy(odds, (value) => value);
-  return choices.map((choice, index) => ({ ...choice, probability: odds[index] / oddsSum }));
+  return applySoftmax(choices, ({ groups }) => weighGroups(groups, context.weights.threadLinks));
 }
 
 function linkRemark(remark, threads, selectLink, context) {

@@ -1,6 +1,6 @@
 import { getProbability } from '../classifier/labels.js';
 import { toConfidence } from '../lines/confidence.js';
-import { listPreceding } from '../lines/sentenceFeatures.js';
+import { isInRecap, listPreceding } from '../lines/sentenceFeatures.js';
 import { readStatement } from '../tasks/readStatement.js';
 import { getMaximum } from '../text/collections.js';
 import { hasCue, hasMatch } from '../text/patterns.js';
@@ -10,7 +10,6 @@ import { describeSentence, isCandidate } from './describeSentence.js';
 const MIN_REMARK_PROBABILITY = 0.06;
 const MIN_RESOLVED_PROBABILITY = 0.3;
 const LEAD_IN_LENGTH = 3;
-const RECAP_LENGTH = 10;
 const CLOSING_LENGTH = 12;
 const CHANGE_CUES = ['correction', 'supersededDate', 'interruption', 'absence'];
 const CHANGE_CUE_EVIDENCE = 0.6;
@@ -52,9 +51,7 @@ export function readRemark(sentence, probability, context) {
     isTakeover:
       hasMatch(sentence.tokens, language.lexicon.patterns.takeover) ||
       hasCue(sentence, 'selfAssignment'),
-    isInRecap: [...listPreceding(sentence, RECAP_LENGTH, sentences), sentence].some((other) =>
-      hasCue(other, 'recap'),
-    ),
+    isInRecap: isInRecap(sentence, sentences),
     isInClosing: sentence.index >= Math.max(CLOSING_LENGTH, sentences.length - CLOSING_LENGTH),
   };
 }

@@ -15,15 +15,18 @@ import { END_TOKEN_ID, START_TOKEN_ID } from './tokens.js';
 
 // Ten tokens a second: only a decoder that loops reaches this.
 const MIN_FRAMES_PER_TOKEN = 4;
-// The search goes on while one of the best hypotheses has not ended and is within this of the first.
-const CONTENDER_COUNT = 3;
+// The search continues while a top hypothesis is unfinished and within MAX_SCORE_GAP of the best.
+const TOP_HYPOTHESIS_COUNT = 3;
 const MAX_SCORE_GAP = 4;
 
 /** `lastTokens` and `scores` have one row for each hypothesis, the best first. */
-function hasOpenContender(lastTokens, scores) {
+function hasUnfinishedHypothesis(lastTokens, scores) {
   const gaps = onnx.Sub([onnx.Gather([scores, [0]]), scores]);
-  const isOpen = onnx.And([onnx.Not([isEndToken(lastTokens)]), onnx.Less([gaps, MAX_SCORE_GAP])]);
-  return onnx.ReduceMax([onnx.Slice([isOpen, [0], [CONTENDER_COUNT]])], { keepdims: 0 });
+  const isUnfinished = onnx.And([
+    onnx.Not([isEndToken(lastTokens)]),
+    onnx.Less([gaps, MAX_SCORE_GAP]),
+  ]);
+  return onnx.ReduceMax([onnx.Slice([isUnfinished, [0], [TOP_HYPOTHESIS_COUNT]])], { keepdims: 0 });
 }
 
 /** Returns the token ids [1, token] of the best hypothesis, and prefers any that has ended. */
@@ -55,7 +58,7 @@ function advanceBeam(beam, stepIndex, { audioStates, weights, languageModel }) {
     tokenIds: onnx.Concat([selectParents(beam.tokenIds), newTokens], { axis: 1 }),
     ...mapValues(extended, selectBest),
     ...mapValues(prediction.cache, selectParents),
-    shouldContinue: hasOpenContender(newTokens, selectBest(pruningScore)),
+    shouldContinue: hasUnfinishedHypothesis(newTokens, selectBest(pruningScore)),
   };
 }
 

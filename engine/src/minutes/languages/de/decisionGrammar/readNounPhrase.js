@@ -2,6 +2,7 @@ import { isLabel } from '../../../sentences/findNounPhrases.js';
 import { createToken, isNoun } from '../../../text/tokens.js';
 import { lexicon } from '../lexicon.js';
 import { getAgreement, toLabelPhrase } from '../nounPhrases.js';
+import { ADJECTIVE_ENDING } from '../stems.js';
 
 const { words } = lexicon;
 const NOMINATIVE_ARTICLES = { masculine: 'der', feminine: 'die', neuter: 'das', plural: 'die' };
@@ -15,7 +16,6 @@ const GENDER_BY_PRONOUN = {
 };
 const DEFINITE_ENDINGS = { determiner: 'er', adjective: 'e' };
 const INDEFINITE_ENDINGS = { determiner: '', adjective: 'er' };
-const ADJECTIVE_ENDING = /e[mnrs]?$/;
 const ACCUSATIVE_ENDING = /en$/;
 const DEFINITE_ACCUSATIVE = /^(?:den|diesen|jeden)$/;
 const SINGULAR_DETERMINER = /^(?:ein|das|de[nr]|jede|kein(?:en)?$)/;
