@@ -13,7 +13,7 @@ import {
   trainDiscussion,
 } from '../src/training/trainDiscussion.js';
 
-const USAGE = 'Usage: node engine/cli/trainDiscussion.js DIRECTORY [--cross-validate]';
+const USAGE = 'Usage: npm run train:discussion -- DIRECTORY [--cross-validate]';
 // The meetings of one series differ in their last letter: ES2002a.json, ES2002b.json.
 const SERIES_SUFFIX = /[a-z]?\.json$/;
 
