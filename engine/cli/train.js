@@ -7,7 +7,6 @@ import { crossValidate } from '../src/training/crossValidate.js';
 import { listModels } from '../src/training/listModels.js';
 import { createExamples, parseCorpus } from '../src/training/parseDocument.js';
 import { trainClassifier } from '../src/training/trainClassifier.js';
-import { trainDiaryVerifier } from '../src/training/trainDiaryVerifier.js';
 import { trainSentenceEnds } from '../src/training/trainSentenceEnds.js';
 
 const USAGE = 'Usage: npm run train [-- --cross-validate]';
@@ -38,7 +37,6 @@ async function trainModels() {
     console.log(`${name}: ${Object.keys(weights[name]).length} weights`);
     await writeWeights(name, weights[name]);
   }
-  await trainDiaryVerifier();
 }
 
 async function printCrossValidation() {

@@ -22,6 +22,15 @@ const FIELD_EXTRACTORS = {
   workingHours: extractWorkingHours,
 };
 
+const TAGGED_EXTRACTORS = ['headCounts', 'weather', 'workingHours'];
+
+/** Loads the tagger only for a type that needs it, since its runtime takes time and memory. */
+async function addTaggedWords(context, sections) {
+  if (!sections.some(({ speech }) => TAGGED_EXTRACTORS.includes(speech?.extractor))) return context;
+  const { tagWords } = await import('./diary/tagger/tagWords.js');
+  return { ...context, words: await tagWords(context) };
+}
+
 function hasLegalForce({ section, fieldKey }) {
   return Boolean(section.fields.find(({ key }) => key === fieldKey).hasLegalForce);
 }
@@ -83,11 +92,11 @@ function formatSectionValues(findings) {
  * Adds the `sectionValues` of the meeting's type to `draft`. A decision or suggestion that only
  * repeats a section gets `isInSection`. `draftingContext` is the result of `analyzeTranscript`.
  */
-export function extractSections(draft, draftingContext) {
+export async function extractSections(draft, draftingContext) {
   const { sections, defectsLabel } = getMinutesType(draftingContext.meeting.type);
   if (sections.length === 0) return draft;
 
-  const context = createSectionContext(draftingContext);
+  const context = await addTaggedWords(createSectionContext(draftingContext), sections);
   const fieldFindings = extractFields(sections, context);
   const textFindings = extractTexts(sections, { fieldFindings, draft }, context);
   const findings = [...fieldFindings, ...textFindings];

@@ -2,7 +2,7 @@ import * as de from './languages/de/index.js';
 import * as en from './languages/en/index.js';
 import { prepareSentences } from './text/prepareSentences.js';
 
-const VOCABULARIES = { en, de };
+export const VOCABULARIES = { en, de };
 
 /** Adds the language's `vocabulary` to a drafting context, and prepares its `sentences`. */
 export function createSectionContext(draftingContext) {

@@ -45,7 +45,7 @@ test.each([
   ['de', 'Vier Maurer, ab Mittag sechs Maler.', 'Maurer 4 Maler 6'],
   ['en', 'Four roofers. Later six men from the water board turned up.', 'Roofers 4'],
   ['en', 'Three joiners. Another two men came to read the meter.', 'Joiners 3'],
-  ['en', 'Four roofers and another two on the scaffold from Apex.', 'Roofers 4'],
+  ['en', 'Four roofers and another two on the scaffold from Apex.', 'Roofers 4 Apex 2'],
   ['de', 'Drei Maler. Nachmittags waren es sieben Mann auf der Baustelle.', 'Maler 3'],
 ])('in %s, the crew does not grow in "%s"', async (language, text, expected) => {
   expect(await draftHeadCounts(language, text)).toBe(expected);

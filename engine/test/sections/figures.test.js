@@ -17,6 +17,12 @@ test.each([
   ['en', 'Two degrees, felt like minus four.', null, '2'],
   ['en', 'Seventy two degrees Fahrenheit.', null, '72 °F'],
   ['en', 'Sunny, 4-11°C.', '4', '11'],
+  ['en', 'Sunny, 5°C-12°C.', '5', '12'],
+  ['en', 'Frost, -3--1°C.', '-3', '-1'],
+  ['en', 'Frost, −4 degrees overnight.', '-4', null],
+  ['en', 'Low of 38, high of 65 degrees.', '38 °F', '65 °F'],
+  ['en', 'All temperatures are in Fahrenheit. Low of 28, high of 41.', '28 °F', '41 °F'],
+  ['en', 'A high of 20 degrees Celsius, that is 68 Fahrenheit.', null, '20'],
   ['en', 'foggy till about ten minus one first thing and five degrees later', '-1', '5'],
   ['en', 'Dry, six degrees. The lime has to stay above three degrees.', null, '6'],
   ['de', 'Nebel bis etwa elf, früh ein Grad, steigend auf sieben.', '1', '7'],
@@ -62,6 +68,12 @@ test.each([
 test.each([
   ['en', 'We worked 7 a.m. to 5 p.m.', '07:00', '17:00'],
   ['en', 'Night shift, 8pm to 5am.', '20:00', '05:00'],
+  ['en', 'Night shift, started at ten and finished at six.', '22:00', '06:00'],
+  ['de', 'Nachtschicht von zehn bis sechs.', '22:00', '06:00'],
+  ['en', 'We started at one and finished at five.', '13:00', '17:00'],
+  ['en', 'We worked 4 p.m. to 12 a.m.', '16:00', '00:00'],
+  ['de', 'Gearbeitet von 16 bis 24 Uhr.', '16:00', '00:00'],
+  ['de', 'Von viertel acht bis vier gearbeitet.', '07:15', '16:00'],
   ['en', 'Hours 0730 to 1630.', '07:30', '16:30'],
   ['en', 'We finished at five.', null, '17:00'],
   ['en', 'The pour started at nine and finished at two.', null, null],
@@ -99,6 +111,7 @@ test.each([
   ['de', 'sturm bau war mit sieben mann da', 'Sturm Bau 7'],
   ['en', 'Kelso, cold start, but we had thirteen. Four roofers.', 'Roofers 4'],
   ['en', 'Twelve men on site.', ''],
+  ['en', 'Smith had three men. Smith Electrical had three men.', 'Smith 3 Smith Electrical 3'],
   ['en', 'Hale had four men. Skips, two.', 'Hale 4'],
   ['en', 'Hale had five, they brought an apprentice.', 'Hale 5'],
   ['en', 'Kev and two labourers, so three, digging for the drain.', 'Kev 3'],
@@ -115,14 +128,14 @@ test.each([
   ['en', 'The roofers left at three.', ''],
   ['en', 'The plasterers finished flats four and five.', ''],
   ['en', 'I spoke with an engineer.', ''],
-  ['en', 'Three upholsterers working in the lobby.', ''],
+  ['en', 'Three upholsterers working in the lobby.', 'Upholsterers 3'],
   ['en', 'Two fire alarm engineers on level two.', 'Fire alarm engineers 2'],
   ['en', 'Baker steel erection had five on the frame.', 'Baker Steel Erection 5'],
   ['en', 'Smith and Jones had four men.', 'Smith and Jones 4'],
   ['en', 'Hale finished the roof and we had two jointers in.', 'Jointers 2'],
   ['en', 'Six roofers and two dumpers.', 'Roofers 6'],
   ['en', 'Four joiners fitted six dividers.', 'Joiners 4'],
-  ['de', 'Roth mit vier Mann und zwei Vergolder.', 'Roth 4'],
+  ['de', 'Roth mit vier Mann und zwei Vergolder.', 'Roth 4 Vergolder 2'],
   ['de', 'Blitzschutz, zwei Monteure.', 'Blitzschutz 2'],
   ['de', 'Besprechung mit zwei Monteuren.', ''],
   ['en', 'Four roofers. A roofer did the valley.', 'Roofers 4'],
@@ -162,10 +175,25 @@ test.each([
   expect(listValues(await draftDiary(language, text), 'workforce').join(' ')).toBe(expected);
 });
 
+test('a crew cites both its name and its count', async () => {
+  const draft = await draftTurns('site_diary', 'en', [
+    'Hale Roofing were on the east side.',
+    'They had six men.',
+  ]);
+
+  expect(draft.sectionValues.find(({ fieldKey }) => fieldKey === 'firm').segmentIndexes).toEqual([
+    0, 1,
+  ]);
+});
+
 test('a firm gets its name from the project', async () => {
   const draft = await draftTurns('site_diary', 'en', ['hale had four men'], {
     glossary: ['Hale Roofing Ltd'],
   });
 
   expect(findValue(draft, 'firm')).toBe('Hale Roofing Ltd');
+});
+
+test('a diary without speech has no section value', async () => {
+  expect((await draftTurns('site_diary', 'en', [])).sectionValues).toEqual([]);
 });

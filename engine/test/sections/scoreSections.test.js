@@ -51,3 +51,19 @@ test('a temperature without a label is invented', () => {
 
   expect(reportScore([value], {})).toContain('invented 1');
 });
+
+test('an invented figure that is only proposed is counted, and named as a proposal', () => {
+  const values = [
+    {
+      sectionKey: 'weather',
+      rowKey: '',
+      fieldKey: 'maxTemperature',
+      value: '41',
+      isProposed: true,
+    },
+  ];
+
+  expect(reportScore(values, {})).toContain(
+    'invented 1 (of these only proposed: right 0 wrong 0 invented 1)',
+  );
+});

@@ -11,10 +11,12 @@ const containsStem = (text, stem) => (text ?? '').toLowerCase().includes(stem);
 
 function listDraftRows(sectionValues, sectionKey) {
   const rows = new Map();
-  for (const { rowKey, fieldKey, value, segmentIndexes } of sectionValues.filter(
+  for (const { rowKey, fieldKey, value, isProposed, segmentIndexes } of sectionValues.filter(
     (entry) => entry.sectionKey === sectionKey,
   )) {
-    rows.set(rowKey, { ...rows.get(rowKey), [fieldKey]: value, segmentIndexes });
+    const row = rows.get(rowKey);
+    const proposedKeys = [...(row?.proposedKeys ?? []), ...(isProposed ? [fieldKey] : [])];
+    rows.set(rowKey, { ...row, [fieldKey]: value, proposedKeys, segmentIndexes });
   }
   return [...rows.values()];
 }
@@ -47,7 +49,13 @@ function pairRows({ isList, fields: [{ key }, ...valueFields] }, expectedRows, a
 function compareField(section, { key, kind }, { expected, actual, rowName }) {
   const name = `${section.key}.${rowName ?? key}`;
   if (FIGURE_KINDS.includes(kind)) {
-    const comparison = { kind, name, expected: expected[key]?.toString(), actual: actual[key] };
+    const comparison = {
+      kind,
+      name,
+      expected: expected[key]?.toString(),
+      actual: actual[key],
+      isProposed: Boolean(actual.proposedKeys?.includes(key)),
+    };
     return (comparison.expected ?? comparison.actual) ? [comparison] : [];
   }
   if (section.isList) return [];

@@ -1,6 +1,6 @@
 const WORD = String.raw`[\p{L}\p{N}]+(?:(?:[-'&/]|(?<=\d)[.,:](?=\d))[\p{L}\p{N}]+)*`;
 const TOKEN = new RegExp(
-  String.raw`\b(?:[ap][. ]m|e\.g|i\.e|z\. ?B|d\. ?h)\.|(?:(?<!\S)[-+±£$€](?=\d))?${WORD}(?:%|°C?|-(?= ))?|\.{3}|\S`,
+  String.raw`\b(?:[ap][. ]m|e\.g|i\.e|z\. ?B|d\. ?h)\.|(?:(?<!\S(?<!\d[-–]))[-+±£$€](?=\d))?${WORD}(?:%|°C?|-(?= ))?|\.{3}|\S`,
   'gu',
 );
 const PUNCTUATION = /^(?:[,.;:!?()–—…-]|\.{3})$/;
@@ -39,6 +39,7 @@ export function tokenizeText(text) {
   const normalized = text
     .normalize('NFC')
     .replace(/[’‘`´]/g, "'")
+    .replaceAll('−', '-')
     .replace(/(?<!\p{L})'cause/giu, 'because')
     .replace(QUOTATION_MARKS, '');
   return (normalized.match(TOKEN) ?? []).map((word) => createToken(word));

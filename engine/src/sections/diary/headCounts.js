@@ -1,57 +1,39 @@
 import { deriveRowKey } from '@chalkline/domain/sections';
-import { findBest } from '../../minutes/text/collections.js';
-import { getCrewKey } from './crews/crewNames.js';
-import { listCrewReadings } from './crews/crewReadings.js';
-import { verifyReadings } from './verifier/verifyReadings.js';
+import { listCrewCounts } from './crewCounts.js';
+import { repeatsName } from './crewNames.js';
+import { hasUncertainSource } from './tagger/selectWords.js';
 
-const MIN_NAME_PROBABILITY = 0.5;
-
-/** Where the firm is in doubt, the counted trade is still a true name: "4 roofers". */
-function selectName(readings) {
-  return (
-    findBest(readings, ({ probability }) => probability, MIN_NAME_PROBABILITY) ??
-    readings.filter(({ position }) => position === 'counted')
-  );
+/** Whether `later` is a correction, unlike "a roofer" after "4 roofers" or a number after a certain count. */
+function replacesCount(later, earlier) {
+  if (later.name === earlier.name) return hasUncertainSource(earlier.words);
+  return later.count > 1 || earlier.count === 1;
 }
 
-/** Drops the readings whose number is already part of a firm's count. */
-function removeAdditions(readings) {
-  const additions = new Set(readings.flatMap((reading) => reading.additions));
-  return readings.filter(({ mention }) => !additions.has(mention));
-}
-
-/** Of a crew's counts in one sentence the highest stands, and a later one replaces or adds to it. */
-function selectLatestCounts(readings) {
-  const readingsByCrew = new Map();
-  for (const reading of readings) {
-    const crew = getCrewKey(reading.name);
-    const earlier = readingsByCrew.get(crew);
-    if (earlier && reading.mention.isIncrement) {
-      readingsByCrew.set(crew, { ...earlier, count: earlier.count + reading.count });
-      continue;
+/** Gives each crew one count. A crew with conflicting counts is left for the user to confirm. */
+function mergeCounts(crewCounts, context) {
+  const crews = [];
+  for (const crewCount of crewCounts) {
+    const { name, count, words } = crewCount;
+    const earlier = crews.find((crew) => repeatsName(name, crew.name, context));
+    if (!earlier) {
+      crews.push({ ...crewCount, isProposed: hasUncertainSource([name, ...words]) });
+    } else if (count !== earlier.count) {
+      if (replacesCount(crewCount, earlier)) Object.assign(earlier, { count, words });
+      earlier.isProposed = true;
     }
-    // After "4 roofers", "a roofer" is one of them.
-    const isPart =
-      earlier?.count > reading.count &&
-      (earlier.sentence === reading.sentence || reading.count === 1);
-    if (!isPart) readingsByCrew.set(crew, { ...reading, name: (earlier ?? reading).name });
   }
-  return [...readingsByCrew.values()];
+  return crews;
 }
 
 /** Gives each firm or trade one row. A count without a firm or trade gets none. */
 export function extractHeadCounts({ fields: [nameField, countField] }, context) {
-  const readings = verifyReadings(
-    listCrewReadings(context),
-    context.weights.diaryHeadCounts,
-  ).flatMap(selectName);
-  return selectLatestCounts(removeAdditions(readings)).flatMap(
-    ({ name, count, sentence }, order) => {
-      const row = { rowKey: deriveRowKey(name.text), order, sentences: [sentence] };
-      return [
-        { ...row, fieldKey: nameField.key, value: name.text },
-        { ...row, fieldKey: countField.key, value: String(count) },
-      ];
-    },
-  );
+  const crews = mergeCounts(listCrewCounts(context), context);
+  return crews.flatMap(({ name, count, words, isProposed }, order) => {
+    const sentences = [name, ...words].map(({ sentence }) => sentence);
+    const row = { rowKey: deriveRowKey(name.text), order, sentences, isProposed };
+    return [
+      { ...row, fieldKey: nameField.key, value: name.text },
+      { ...row, fieldKey: countField.key, value: String(count) },
+    ];
+  });
 }

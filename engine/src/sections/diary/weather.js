@@ -1,9 +1,8 @@
-import { findBest, listUnique } from '../../minutes/text/collections.js';
+import { listUnique } from '../../minutes/text/collections.js';
 import { capitalizeText } from '../../minutes/text/tokens.js';
 import { containsCue, listCueMatches, replaceCues, startsWithCue } from '../text/cues.js';
 import { listContentWords } from '../text/words.js';
-import { listTemperatureReadings } from './weather/temperatures.js';
-import { verifyReadings } from './verifier/verifyReadings.js';
+import { extractExtremes, listTemperatures } from './temperatures.js';
 
 const MAX_OTHER_WORDS = 2;
 
@@ -21,21 +20,9 @@ function listConditions({ todayText, siteNounCount }, hasTemperature, vocabulary
   return isAboutWeather ? listCueMatches(todayText, phrase).map(([text]) => text) : [];
 }
 
-/** A single reading is the day's high, unless it was taken at night or in the morning. */
-function selectExtremes(temperatures) {
-  const lowest = findBest(temperatures, ({ degrees }) => -degrees);
-  const highest = findBest(temperatures, ({ degrees }) => degrees);
-  if (!lowest) return {};
-  if (lowest !== highest) return { minTemperature: lowest, maxTemperature: highest };
-  return lowest.isLow ? { minTemperature: lowest } : { maxTemperature: highest };
-}
-
 export function extractWeather(section, context) {
   const { sentences, vocabulary } = context;
-  const temperatures = verifyReadings(
-    listTemperatureReadings(context),
-    context.weights.diaryTemperatures,
-  ).flat();
+  const temperatures = listTemperatures(context);
   const conditions = sentences.flatMap((sentence) => {
     const hasTemperature = temperatures.some((reading) => reading.sentence === sentence);
     return listConditions(sentence, hasTemperature, vocabulary).map((text) => ({ text, sentence }));
@@ -49,10 +36,6 @@ export function extractWeather(section, context) {
       value: capitalizeText(listUnique(phrases).join(', ')),
       sentences: conditions.map(({ sentence }) => sentence),
     },
-    ...Object.entries(selectExtremes(temperatures)).map(([fieldKey, { value, sentence }]) => ({
-      fieldKey,
-      value,
-      sentences: [sentence],
-    })),
+    ...extractExtremes(temperatures),
   ];
 }

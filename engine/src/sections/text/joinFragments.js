@@ -4,7 +4,7 @@ import { endsWithCue, startsWithCue } from './cues.js';
 import { FIGURE } from './words.js';
 
 /** Whether the transcript has only a space between two sentences, so their boundary was inferred. */
-function isInferredBoundary(previous, sentence, transcript) {
+export function isInferredBoundary(previous, sentence, transcript) {
   const [lastToken, firstToken] = [previous.tokens.at(-1), sentence.tokens[0]];
   return transcript[firstToken?.segmentIndex]?.text.includes(
     `${lastToken?.text} ${firstToken.text}`,

@@ -53,7 +53,7 @@ function findScope(words, marker, todayIndexes, vocabulary) {
 
 /**
  * Returns `text` without what it says of other days (`todayText`), and with a mask in place of
- * those days' figures and of figures that are ruled out, as in "not 4" (`figureText`).
+ * those days' figures and of figures that are ruled out, as in "not 4" and "planned were 6" (`figureText`).
  */
 export function separateToday(text, weekdayIndex, vocabulary) {
   const otherWeekdays = vocabulary.weekdays.filter((name, index) => index !== weekdayIndex);
@@ -71,7 +71,7 @@ export function separateToday(text, weekdayIndex, vocabulary) {
     todayText: joinWords(words.filter(isToday)),
     figureText: replaceCues(
       joinWords(maskedWords),
-      `(${vocabulary.exclusion}) ${FIGURE}`,
+      `(${vocabulary.exclusion}|${vocabulary.promise}) ${FIGURE}`,
       `$1 ${MASK}`,
     ),
     isOtherDay: scopes.some(({ start, end }) => start === 0 && end === words.length),

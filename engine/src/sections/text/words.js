@@ -1,5 +1,7 @@
 export const FIGURE = String.raw`-?\d+(?:[.,:]\d+)?`;
 
+const WHOLE_FIGURE = new RegExp(`^${FIGURE}$`);
+
 /** Splits at spaces, and makes each comma and colon an element of its own. */
 export const splitWords = (text) =>
   text
@@ -10,6 +12,7 @@ export const joinWords = (words) => words.join(' ').replace(/ (?=[,:])/g, '');
 export const createWordSet = (text) => new Set(text.trim().split(/\s+/));
 
 export const isSeparator = (word) => /^[,:–—-]$/.test(word);
+export const isFigure = (word) => WHOLE_FIGURE.test(word);
 export const hasFigure = (text) => /\d/.test(text);
 export const startsWithCapital = (word) => /^\p{Lu}/u.test(word);
 

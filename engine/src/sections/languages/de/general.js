@@ -52,6 +52,7 @@ export const comparison = 'als|wie|seit|von|vom|wie am|als am';
 export const statementOpener = 'waren|war|hatten?|soll(?:en)?|wird|werden|komm(?:t|en)|sind|ist';
 export const exclusion =
   '(?:(?<!(?:ging|geht|kamen|kam|natürlich|leider|noch|gar|bestimmt) )nicht|statt|anstatt|davon(?! \\d+ vo[nm] )|darunter|gefühlte?)(?: mit| der)?(?: zugesagten| geplanten| üblichen)?';
+export const promise = '(?:vereinbart|zugesagt|versprochen|geplant|angekündigt) war(?:en)?';
 
 export const opener = 'also|gut|ja|okay|und|ach|genau|jedenfalls|vorab|so,';
 export const headingSuffix = 'heute|im einsatz|vor ort';
@@ -70,7 +71,6 @@ export const negation = 'kein~|nicht|nichts|ohne';
 
 export const hasCapitalNouns = true;
 export const isTradeFirst = true;
-export const firmPrefix = 'firma|fa\\.?|kolonne';
 export const firmPartner = 'söhne|sohn|partner|co';
 export const firmWord =
   '\\p{L}{3,}(?<!auf|ein|neu|alt|ver|über|unter|vor|zwischen)bau|~(?:\\p{L}firma|technik|\\p{L}kolonne|\\p{L}trupp|\\p{L}truppe|\\p{L}partie|\\p{L}team|\\p{L}mannschaft|dienst|service|reinigung|\\p{L}{3}(?<!ab|ver)sicherung|\\p{L}{3}montage|(?:beton|schadstoff|asbest|kanal)sanierung|\\p{L}pflege|\\p{L}{4}betrieb|\\p{L}verleih|räumung|unternehm~|erei)|(?:blitz|brand|korrosions|bauten|sonnen|holz)schutz|gebrüder|abbruch|lüftung|abdichtung|markierung|vermessung|~schalung|bewehrung|photovoltaik|erdung|stadtwerken?|logistik|tga|hls|hkls?|wdvs|(?:innen|außen)putz|bau|galabau|elektro|sanitär|heizung|estrich|bedachungen|söhne';
@@ -87,16 +87,7 @@ export const surnameForm =
 export const verbForm =
   '~ge\\p{L}{3,}(?:t|en)|\\p{L}+ier(?:t|en)|(?:ver|be|ent|er)\\p{L}{3,}t(?:en)?';
 export const legalSuffix = 'gmbh|ag|kg|gbr|bau';
-export const partnerLink = 'und|&';
-export const nounDeterminer = 'das|den|des|k?ein(?:e[mnrs]?)?|nach|wegen';
-export const firmSuffix = `${legalSuffix}|kolonne|truppe?`;
-// These name things, and a firm only beside a proper name.
-export const firmDescriptor =
-  'dach|fenster|fliesen|putz|büro|aufzüge|stuck|parkett|boden|gerüste?|metall|glas|holz|beton|garten|kran|solar|fassaden?|küchen|türen|tore|naturstein|klima|kälte';
 export const dayPreposition = 'am|ab|bis|seit|nächsten|letzten';
-export const pluralForm = '\\p{L}{3,}(?:eln|ern|chen)';
-export const hasTaggerVocabulary = false;
-export const singularForm = '~(?:eur|ist|ling|polier|mann)';
 // These contain the cue of a section that they do not belong in.
 export const falseCue = 'kam(?:en)? (?:die sonne|regen|wind)';
 export const abandonedPlan = 'hieß es (?:erst|zuerst|zunächst)|(?:erst|zuerst|zunächst) hieß es';

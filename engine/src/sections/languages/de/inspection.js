@@ -57,3 +57,4 @@ export const defectRules = [
   ['^((?:der|die|das) [^,]+), (?:der|die|das) (ist|sind|hat|haben|fehlen|\\p{L}+t)', '$1 $2'],
 ];
 export const routeAnnouncement = 'fangen wir … an|wir gehen von';
+export const singleArticle = 'ein(?:e[mnr]?)?';

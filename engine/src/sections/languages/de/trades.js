@@ -9,5 +9,3 @@ const MASCULINE_TRADE = [
   '(?!arbeits|fach|feuerwehr)\\p{L}{4,}(?:leute|männer)n?|(?:reinigungs|hilfs|montage|sicherungs)(?:kraft|kräften?)',
 ].join('|');
 export const trade = `(?:${MASCULINE_TRADE})(?:in|innen)?`;
-// These name no trade without the words before them: "Blitzschutz, 3 Monteure".
-export const genericRole = 'monteur(?:en?)?|(?:techniker|facharbeiter|mechaniker)n?';

@@ -44,15 +44,11 @@ const FIGURE_RULES = [
   ['(\\d+) (?:grad )?unter 0|(\\d+) (?:grad (?:minus|kälte)|minusgraden?)', '-$1$2 Grad'],
   ['(?<!-)([1-9]\\d?) grad frost(?=,|$| am| in)', '-$1 Grad'],
   ['(\\d+) plusgraden?', '$1 Grad'],
-  // A range after "Regen" may be hours.
-  [
-    '(?<=(?:mild|warm|heiß|kalt|kühl|bewölkt|bedeckt|sonnig|trocken|heiter|sonne|wolken|wolkig|schwül|klar), )(-?\\d+ bis \\d+)(?=,|$)',
-    '$1 Grad',
-  ],
   [`halb ${HOUR}`, (text, hour) => `${hour - 1 || 12}:30`],
   [`(?:viertel vor|dreiviertel|3 viertel) ${HOUR}`, (text, hour) => `${hour - 1 || 12}:45`],
   [`(5|10|20) nach ${HOUR}`, (text, minute, hour) => `${hour}:${minute.padStart(2, '0')}`],
   [`viertel nach ${HOUR}`, '$1:15'],
+  [`(?<!ein )viertel ${HOUR}`, (text, hour) => `${hour - 1 || 12}:15`],
   [`${HOUR} uhr ([1-5][05])(?! grad| mann| ?°)`, '$1:$2 Uhr'],
 ];
 

@@ -47,6 +47,7 @@ export const comparison = "than|like|as|since|from|to|as on|(?:on|of|in)(?= (?:l
 export const statementOpener = 'it|we|they|there|was|is|will|should|looks|says|for';
 export const exclusion =
   '(?:not|instead of|rather than|(?:down|up) from|including|felt like|feels like|wind chill(?: of)?)(?: the)?(?: usual| promised| planned)?';
+export const promise = '(?:promised|booked|planned|agreed) (?:was|were)';
 
 export const opener = 'right|okay|so|well|and|oh|also|anyway|yeah|then';
 export const headingSuffix = 'today|on site|wise';
@@ -63,7 +64,6 @@ export const negation = 'no|not|nothing|without|never';
 
 export const hasCapitalNouns = false;
 export const isTradeFirst = false;
-export const firmPrefix = 'subcontractor called|firm called';
 export const firmPartner = 'sons?|co|partners|daughters';
 export const firmWord =
   '(?!day)\\p{L}+works|management|asbestos|contractors?|security|ceilings|drainage|fencing|paving|surfacing|landscaping|decorators|fabrications|shopfitting|systems|solutions|brickwork|carpentry|demolition|piling|plastering|decorating|tiling|cladding|formwork|brothers|bros|electrics?|(?:fire ?stopp|waterproof|fireproof|screed|render|paint|clean|shutter|steel ?fix|weld|rigg|lagg|kerb|earthmov|underpinn|bricklay|lin|plan|drill|shopfitt|tarmack|tunnell)ing|protection|access|logistics|agency|insulation|ductwork|pipework|steelwork|stonework|metalwork|leadwork|blockwork|rebar|drywall|hvac|m&e|ventilation|sprinklers|partitions|utilities|highways|reinstatement|lighting|controls|subcontractors?|installations|restoration|conservation|foundations|frames|construction|builders|contracts|contracting|engineering|roofing|electrical|mechanical|plumbing|interiors|joinery|scaffolding|masonry|glazing|flooring|civils|facades|drylining|landscapes|sons|grading|excavating|framing|dismantling|diving|concreting|slating|thatching|pointing|walling|instrumentation|sheeting|decking|racking|seating|grouting|jointing|cabling|tacking|taping|commissioning|sealants|signage|telecoms|refrigeration|earthing|fit-?out|strip-?out|tensioning';
@@ -79,16 +79,7 @@ export const surnameForm =
   "(?:mc|o')\\p{L}{3,}|(?:flem|hard|mann|brown|cumm|jenn|golding|stirl|spald|dowl|keat)ings?";
 export const verbForm = '\\p{L}{2,}(?:ing|[^e]ed)';
 export const legalSuffix = 'ltd|limited|plc|llp|inc';
-export const partnerLink = 'and|&';
-export const nounDeterminer = 'an?|the|some|no|of';
-export const firmSuffix = `${legalSuffix}|(?:sub)?contractors?|gang|crew|team`;
-// These name things, and a firm only beside a proper name.
-export const firmDescriptor =
-  'plant|steel|concrete|services|heating|homes|building|group|co|partners|structures|lifts?|lifting|cranes?|windows|glass|timber|stone|floors|kitchens|fire|power|water|air|rail|scaffolds?|build|frame|barriers|solar|energy|doors|tiles';
 export const dayPreposition = 'on|by|until|till|from|since|next|last';
-export const pluralForm = '\\p{L}{2,}[^siu]s';
-export const hasTaggerVocabulary = true;
-export const singularForm = '~(?:[eo]r|ian|man|mason)';
 // These contain the cue of a section that they do not belong in.
 export const falseCue =
   'and stopped at|signed for (?:them|it) as damaged|nothing to stop the \\p{L}+|\\d+ loads? of(?= [^,]*(?:left site|went out|away|off site))';

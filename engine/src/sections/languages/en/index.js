@@ -1,5 +1,3 @@
-export * from './countChanges.js';
-export * from './countRules.js';
 export * from './diary.js';
 export * from './general.js';
 export * from './inspection.js';

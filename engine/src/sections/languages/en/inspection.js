@@ -58,3 +58,4 @@ export const defectRules = [
 ];
 export const routeAnnouncement =
   'we will (?:start|begin) (?:in|at|on)|we will go (?:a?round|clockwise|through)';
+export const singleArticle = 'an?|his|her';

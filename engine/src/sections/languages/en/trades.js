@@ -10,6 +10,3 @@ export const trade = [
   '(?:arborist|paviou?r|machinist|applicator|attendant|handyman|linesman|chainman|signaller|lookout|navvie|tradie|scaffie|scaff|stager|conservator|carpet ?layer|groundsman|chargehand|security guard)s?|pavers|(?:kerb|floor|block|brick|pipe|slab|carpet|drain|main|vinyl|tile|track|cable|paving|screed|tarmac|asphalt|turf|stone|flag) layers?',
   '(?:cable puller|white liner|line marker|road marker|fire ?stopper|fire stopping|dry lining|steel fixing|rod ?buster|brick cleaner|window cleaner|sheet metal worker|demolition worker|steel worker|ground worker|iron worker|road worker|dry waller|cabler|roughcaster|harler|saw cutter|stone cutter|dyker|rope tech|flagger|raker|topman|shotfirer|linemarker|decker|sign writer|damp ?proofer|demolisher|paperer|ceiling fixer|lather|caulker|sheetrocker|stuccoer|shopfitter|kerber|ducter|sparkie|blockie|plasterboarder)s?',
 ].join('|');
-// These name no trade without the words before them: "Rope access, 3 technicians".
-export const genericRole =
-  '(?:technician|engineer|fitter|installer|specialist|operator|fixer|erector|mechanic)s?';

@@ -27,16 +27,6 @@ const FIGURE_RULES = [
     '-$1 degrees',
   ],
   ['(\\d+) above(?: 0| freezing|(?=,|$| at| by| in))', '$1 degrees'],
-  // A range after "rain" or "showers" may be hours.
-  [
-    '(?<=(?:mild|warm|hot|cold|chilly|cloudy|overcast|sunny|sun|cloud|spells|breezy|muggy|cool|clear|dry|bright), )(-?\\d+ to \\d+)(?=,|$)',
-    '$1 degrees',
-  ],
-  // "Chilly start, about 3". From 6 upwards, the number may be the hour of the start.
-  [
-    '(?<=(?:cold|chilly|cool|mild|fresh|nippy|frosty) (?:start|morning|night), (?:about|around|only|just) )([0-5])(?=,|$)',
-    '$1 degrees',
-  ],
   [`half (?:past )?${HOUR}`, '$1:30'],
   [`(?:a )?quarter past ${HOUR}`, '$1:15'],
   [`(?:a )?quarter to ${HOUR}`, (text, hour) => `${hour - 1}:45`],
