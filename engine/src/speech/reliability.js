@@ -30,7 +30,7 @@ export function isTranscriptReliable(comparisons) {
   return wordCount < MIN_WORD_COUNT || errorCount <= MAX_ERROR_RATE * wordCount;
 }
 
-/** Turns a draft's decisions and open items into suggestions, which the user must accept. */
+/** Turns a draft's lines into suggestions and its section values into proposals, which the user must accept. */
 export function demoteToSuggestions(draft) {
   const decisions = draft.decisions.map((decision) => ({ kind: 'decision', ...decision }));
   const openItems = draft.openItems.map(({ number: _number, title, ...item }) => ({
@@ -39,5 +39,6 @@ export function demoteToSuggestions(draft) {
     ...item,
   }));
   const suggestions = [...decisions, ...openItems, ...draft.suggestions];
-  return { ...draft, decisions: [], openItems: [], suggestions };
+  const sectionValues = draft.sectionValues?.map((value) => ({ ...value, isProposed: true }));
+  return { ...draft, decisions: [], openItems: [], suggestions, sectionValues };
 }

@@ -55,3 +55,17 @@ test('demoted decisions and open items keep their content as suggestions', () =>
     ],
   });
 });
+
+test('the section values of an unreliable transcript are only proposed', () => {
+  const sectionValues = [{ fieldKey: 'maxTemperature', value: '14', isProposed: false }];
+  const draft = demoteToSuggestions({
+    decisions: [],
+    openItems: [],
+    suggestions: [],
+    sectionValues,
+  });
+
+  expect(draft.sectionValues).toEqual([
+    { fieldKey: 'maxTemperature', value: '14', isProposed: true },
+  ]);
+});
