@@ -1,9 +1,8 @@
-import { readdir, readFile } from 'node:fs/promises';
 import { countNgrams, splitWords, writeNgramCounts } from '../src/models/moonshine/ngramCounts.js';
 import { readConstructionTerms } from '../src/speech/vocabulary/termIndex.js';
+import { readDiaryCorpus } from '../src/training/diary/readDiaryCorpus.js';
 import { readCorpus } from '../src/training/readCorpus.js';
 
-const DIARY_DIRECTORY_URL = new URL('../corpus/diaries/en/', import.meta.url);
 // The "|mark]" of an annotation, "[text|mark]".
 const ANNOTATION_MARK = /\|[^\]]*\]/g;
 
@@ -14,11 +13,7 @@ async function readMeetingTexts() {
 }
 
 async function readDiaryTexts() {
-  const names = await readdir(DIARY_DIRECTORY_URL);
-  const contents = await Promise.all(
-    names.map((name) => readFile(new URL(name, DIARY_DIRECTORY_URL), 'utf8')),
-  );
-  return contents.map((content) => content.replace(ANNOTATION_MARK, ''));
+  return (await readDiaryCorpus('en')).map((line) => line.replace(ANNOTATION_MARK, ''));
 }
 
 const texts = [...(await readMeetingTexts()), ...(await readDiaryTexts())];
