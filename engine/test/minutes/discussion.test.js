@@ -38,6 +38,20 @@ describe('open discussion', () => {
     expect([...decisions, ...openItems]).toEqual([]);
   });
 
+  it.each([
+    ['the cost plan, except the travel costs', 'except the travel costs'],
+    ['the cost plan, without tax', 'without tax'],
+    ['the cost plan, but not before the survey', 'but not before the survey'],
+  ])('keeps the restriction of "%s"', async (object, expected) => {
+    const { openItems } = await draftDiscussion(SUMMARY, [
+      HANDOUT[0],
+      `A: In the meantime, Pia will prepare ${object}.`,
+      'B: Okay.',
+    ]);
+
+    expect(openItems.map(({ title }) => title)).toEqual([expect.stringContaining(expected)]);
+  });
+
   it('states a settled matter once', async () => {
     expect(listTexts(await draftDiscussion(SUMMARY, HANDOUT))).toEqual([
       expect.stringMatching(/^Rubber tiles (will be used|were chosen)/),

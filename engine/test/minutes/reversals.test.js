@@ -84,6 +84,16 @@ describe('two decisions both stand', () => {
       "A: We'll use oak for the stairs.",
     ],
     [
+      'a material that is ruled out for another room',
+      "A: We'll use marble for the lobby floor.",
+      "A: So no marble in the toilets. We'll use porcelain in the toilets.",
+    ],
+    [
+      'the first thing as a landmark of the second',
+      'A: The site office goes in the car park.',
+      'A: The car park is full. The skips go behind the site office in the yard.',
+    ],
+    [
       'two things of one kind',
       'A: The front gate will be four metres wide.',
       'A: The back gate will be three metres wide.',

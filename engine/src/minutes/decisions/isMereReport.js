@@ -6,6 +6,7 @@ import { countSharedTerms } from '../text/terms.js';
 
 const CHOICE_WINDOW = 8;
 const MIN_DECIDING_PROBABILITY = 0.1;
+const MIN_REPORT_PROBABILITY = 0.4;
 const SETTLING_CUES = ['settled', 'resolution', 'ruling', 'decisionLead', 'change'];
 const PROPOSING_CUES = ['suggestion', 'preference', 'jointPlan', 'standingRule'];
 
@@ -23,7 +24,8 @@ function hasDecidingWords({ statement }) {
 export function isMereReport(decision, exchanges, context) {
   const { statement, sentences } = decision;
   const isReport =
-    hasLikelyLabel(statement, 'report', 'done') && !hasCue(statement, ...SETTLING_CUES);
+    getProbability(statement, 'report', 'done') >= MIN_REPORT_PROBABILITY &&
+    !hasCue(statement, ...SETTLING_CUES);
   const answersChoice = listPreceding(statement, CHOICE_WINDOW, context.sentences).some(
     (sentence) =>
       hasCue(sentence, 'alternative') && countSharedTerms(statement.terms, sentence.terms) > 0,

@@ -72,6 +72,16 @@ function isRevisedBy(earlier, later, comparison, { words, patterns }) {
   );
 }
 
+/** Whether the later decision has its own subject, and only mentions the earlier one's: "the skips behind the office". */
+function isOnlyLandmark({ added, shared, dropped }) {
+  const isCore = ({ role }) => role === 'core';
+  return (
+    added.some((word) => isNoun(word) && isCore(word)) &&
+    shared.some(isCore) &&
+    !dropped.some(isCore)
+  );
+}
+
 /** Whether a later decision on the same subject contradicts an earlier one. */
 export function isReplacedBy(earlier, later, { sentences, language }) {
   const { lexicon } = language;
@@ -86,6 +96,7 @@ export function isReplacedBy(earlier, later, { sentences, language }) {
       !hasDifferentSpecifier(earlier, later, lexicon) &&
       isNegatedBy(earlier, later, comparison, lexicon)
     );
+  if (isOnlyLandmark(comparison)) return false;
   if (isReopened(earlier, later, listReplacedWords(comparison), sentences)) return true;
   return (
     !hasDifferentSpecifier(earlier, later, lexicon) &&

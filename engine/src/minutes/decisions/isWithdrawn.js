@@ -1,5 +1,5 @@
 import { findMatches, hasMatch } from '../text/patterns.js';
-import { getCoverage } from '../text/terms.js';
+import { getCoverage, getNounTerms } from '../text/terms.js';
 import { isNegative } from './compareDecisions.js';
 
 /** Lists `{ sentence, terms }` for each thing that is ruled out by name: "So no marble", "The crane is out". */
@@ -9,7 +9,8 @@ export function listWithdrawals({ sentences, language }) {
     .flatMap((sentence) =>
       findMatches(sentence.tokens, language.lexicon.patterns.withdrawal).map(({ start, end }) => {
         const phrase = sentence.phrases.find((other) => other.start < end && start < other.end);
-        return { sentence, terms: phrase?.terms ?? [] };
+        // "No marble in the toilets" applies only to a decision on the toilets.
+        return { sentence, terms: getNounTerms(phrase?.extendedTokens ?? []) };
       }),
     );
 }
