@@ -9,7 +9,9 @@ const NAME_TAGS = ['crew', 'crewContinued'];
 // These are low, since a name is used only where a count points at it.
 const MIN_NAME_PROBABILITY = 0.2;
 const MIN_CONTENT_WORD_PROBABILITY = 0.05;
-const MIN_COMMON_WORD_PROBABILITY = 0.5;
+const MIN_COMMON_WORD_PROBABILITY = 0.25;
+// A conjunction may also stand between two names.
+const MIN_CONJUNCTION_PROBABILITY = 0.5;
 // By this margin a word must rather open a name than continue one: "4 sparks morgan plumbing had 3".
 const MIN_OPENING_MARGIN = 0.8;
 // "Mit 3 Maurern" counts the "Maurer".
@@ -17,6 +19,13 @@ const DATIVE_ENDING = /(?<=er|eure|leute|kräfte|werke)n$/;
 const PLURAL_ENDING = /s$/;
 
 const getNameProbability = (word) => sumProbabilities(word, NAME_TAGS);
+
+function getMinProbability({ norm }, vocabulary) {
+  if (isContentWord(norm, vocabulary)) return MIN_CONTENT_WORD_PROBABILITY;
+  return equalsCue(norm, vocabulary.conjunction)
+    ? MIN_CONJUNCTION_PROBABILITY
+    : MIN_COMMON_WORD_PROBABILITY;
+}
 
 /** Own staff are named by their trade, which may follow the count: "our own 3 joiners". */
 function formatOwnStaff(nameWords, { words, vocabulary }) {
@@ -41,11 +50,7 @@ export function listCrewNames(context) {
   const isSpecific = ({ norm }) =>
     isContentWord(norm, vocabulary) || equalsCue(norm, vocabulary.ownStaff);
   const candidates = words.filter(
-    (word) =>
-      getNameProbability(word) >=
-      (isContentWord(word.norm, vocabulary)
-        ? MIN_CONTENT_WORD_PROBABILITY
-        : MIN_COMMON_WORD_PROBABILITY),
+    (word) => getNameProbability(word) >= getMinProbability(word, vocabulary),
   );
   const opensName = ({ index, probabilities }, candidateIndex) =>
     candidates[candidateIndex - 1].index !== index - 1 ||

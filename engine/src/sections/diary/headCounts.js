@@ -5,8 +5,8 @@ import { hasUncertainSource } from './tagger/selectWords.js';
 
 /** Whether `later` is a correction, unlike "a roofer" after "4 roofers" or a number after a certain count. */
 function replacesCount(later, earlier) {
-  if (later.name === earlier.name) return hasUncertainSource(earlier.words);
-  return later.count > 1 || earlier.count === 1;
+  if (later.count === 1) return false;
+  return later.name !== earlier.name || hasUncertainSource(earlier.words);
 }
 
 /** Gives each crew one count. A crew with conflicting counts is left for the user to confirm. */

@@ -52,8 +52,11 @@ function selectExtremes(temperatures) {
   const highest = findBest(temperatures, ({ degrees }) => degrees);
   if (!lowest) return {};
   if (lowest !== highest) return { minTemperature: lowest, maxTemperature: highest };
-  const isLow = lowest.probabilities.lowTemperature >= MIN_LOW_PROBABILITY;
-  return isLow ? { minTemperature: lowest } : { maxTemperature: highest };
+  // Its probability is that of its field, so that a reading of uncertain field is proposed.
+  const { lowTemperature, temperature } = lowest.probabilities;
+  return lowTemperature >= MIN_LOW_PROBABILITY
+    ? { minTemperature: { ...lowest, probability: lowTemperature } }
+    : { maxTemperature: { ...lowest, probability: temperature } };
 }
 
 /** Returns the findings for the low and the high. A false one would put the other in the wrong field. */

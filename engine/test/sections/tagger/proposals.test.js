@@ -78,3 +78,20 @@ test('an uncertain high makes the low a proposal too', async () => {
 
   expect(formatFindings(extractExtremes(listTemperatures(context)))).toBe('9? 28?');
 });
+
+test('a single temperature that may be the low or the high is proposed', async () => {
+  const context = await createContext([['4', 'temperature', 0.6]]);
+  context.words[0].probabilities.lowTemperature = 0.4;
+
+  expect(formatFindings(extractExtremes(listTemperatures(context)))).toBe('4?');
+});
+
+test('one person after an uncertain count does not replace it', async () => {
+  const context = await createContext([
+    ['Hale', 'crew'],
+    ['7', 'countAfterCrew', 0.7],
+    ['1', 'countAfterCrew', 0.6],
+  ]);
+
+  expect(formatFindings(extractHeadCounts(WORKFORCE, context))).toBe('Hale? 7?');
+});
