@@ -36,22 +36,21 @@ function printScores(name, scores) {
 }
 
 /** Scores each series with weights that were trained on the others. */
-function printCrossValidation(meetings) {
-  const scores = listUnique(meetings.flatMap(({ series }) => series ?? [])).flatMap(
-    (testSeries) => {
-      const weights = trainDiscussion(meetings.filter(({ series }) => series !== testSeries));
-      const seriesScores = meetings
-        .filter(({ series }) => series === testSeries)
-        .map(({ context, expected }) =>
-          scoreDraft(
-            writeDraft({ ...context, weights: { ...context.weights, ...weights } }),
-            expected,
-          ),
-        );
-      printScores(testSeries, seriesScores);
-      return seriesScores;
-    },
-  );
+async function printCrossValidation(meetings) {
+  const scores = [];
+  for (const testSeries of listUnique(meetings.flatMap(({ series }) => series ?? []))) {
+    const weights = trainDiscussion(meetings.filter(({ series }) => series !== testSeries));
+    const scoreMeeting = async ({ context, expected }) =>
+      scoreDraft(
+        await writeDraft({ ...context, weights: { ...context.weights, ...weights } }),
+        expected,
+      );
+    const seriesScores = await Promise.all(
+      meetings.filter(({ series }) => series === testSeries).map(scoreMeeting),
+    );
+    printScores(testSeries, seriesScores);
+    scores.push(...seriesScores);
+  }
   printScores('All', scores);
 }
 
@@ -69,5 +68,5 @@ const { values, positionals } = parseArgs({
 if (positionals.length !== 1) {
   console.error(USAGE);
   process.exitCode = 1;
-} else if (values['cross-validate']) printCrossValidation(await readMeetings(positionals[0]));
+} else if (values['cross-validate']) await printCrossValidation(await readMeetings(positionals[0]));
 else await trainModels(await readMeetings(positionals[0]));

@@ -60,7 +60,7 @@ export function findLines(context) {
 }
 
 /** Drafts the minutes of an analysed transcript. */
-export function writeDraft(context) {
+export async function writeDraft(context) {
   const { lines, nextMeeting } = findLines(context);
   const suggestions = selectSuggestions(lines, context);
   const topics = findTopics(lines, nextMeeting, context);

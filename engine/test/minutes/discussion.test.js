@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { draftDialogue } from './draftDialogue.js';
+import { draftDialogue, draftGermanDialogue } from './draftDialogue.js';
 
 const FILLER_TURNS = [
   'B: I mean, I think the playground is sort of, you know, tired.',
@@ -50,6 +50,26 @@ describe('open discussion', () => {
     ]);
 
     expect(openItems.map(({ title }) => title)).toEqual([expect.stringContaining(expected)]);
+  });
+
+  it('keeps the restriction of a German task', async () => {
+    const fillerTurns = Array.from(
+      { length: 16 },
+      (_, index) =>
+        `${'BC'[index % 2]}: Ich meine, der Spielplatz ist halt irgendwie alt, glaube ich.`,
+    );
+    const { openItems } = await draftGermanDialogue(
+      [
+        ...fillerTurns,
+        'A: Gut, das war es für heute. Bis zum nächsten Treffen erstellt Pia den Kostenplan, ohne die Steuer.',
+        'B: Okay.',
+      ],
+      { type: 'meeting' },
+    );
+
+    expect(openItems.map(({ title }) => title)).toEqual([
+      expect.stringContaining('ohne die Steuer'),
+    ]);
   });
 
   it('states a settled matter once', async () => {

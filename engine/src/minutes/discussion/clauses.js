@@ -30,7 +30,7 @@ function readRestriction(tokens, { patterns, words }) {
     (token) => !isWord(token),
   );
   const isRestriction =
-    words.provisoWord.has(part[0]?.norm) || startsWithMatch(part, patterns.restrictionLead);
+    words.provisoWord.has(part[0]?.norm) || startsWithMatch(part, patterns.afterthought);
   return isRestriction ? part : [];
 }
 
