@@ -26,6 +26,8 @@ test.each([
   ['en', 'foggy till about ten minus one first thing and five degrees later', '-1', '5'],
   ['en', 'Dry, six degrees. The lime has to stay above three degrees.', null, '6'],
   ['de', 'Nebel bis etwa elf, früh ein Grad, steigend auf sieben.', '1', '7'],
+  ['en', 'Sticky one, twenty two overnight and thirty one by lunch.', '22', '31'],
+  ['en', 'Miserable one. Eight degrees all day.', null, '8'],
   ['en', 'Min zero, max six.', '0', '6'],
   ['en', 'It was two degrees at the start. The river rose to nine later.', '2', null],
   ['en', 'six degrees all day voltec had two and hale roofing had four', null, '6'],

@@ -1,10 +1,10 @@
 import { applyRules } from '../../text/cues.js';
-import { measure } from './diary.js';
+import { airCondition, condition, measure } from './diary.js';
 import { person } from './general.js';
 import { trade } from './trades.js';
 
 const HOUR = String.raw`([01]?\d|2[0-3])`;
-const PRONOUN_ONE = String.raw`(?<=\b(?:no|(?<!just |only )the|this|that|which|other|cold|hot|wet|warm|good|quiet|busy) )one|one(?= of)`;
+const PRONOUN_ONE = String.raw`(?<=\b(?:no|(?<!just |only )the|this|that|which|other|cold|hot|wet|warm|good|quiet|busy) )one|one(?= of)|(?<=\b(?:${airCondition}|${condition}|miserable|filthy|grim|rough|long|short|quick|bad) )one(?=,|$| today)`;
 const COMPOUND_ORDINAL = '~ty[ -](?:first|second|third|(?:four|fif|six|seven|eigh|nin)th)';
 
 const FIGURE_RULES = [
