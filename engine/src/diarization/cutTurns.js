@@ -12,6 +12,9 @@ const LEADING_FRAMES = 30;
 const TRAILING_FRAMES = 40;
 const MIN_GAP_FRAMES = 100;
 
+// Speakers seldom change without a pause, so a cut there costs twice as much.
+const CUT_COST_DECAY_FRAMES = 20;
+
 /**
  * The detector misses soft onsets and endings, so a turn reaches into the pauses around it: its
  * times up to the middle of a pause, and its clip up to the neighbour's speech.
@@ -34,14 +37,14 @@ function cutDetectedTurns(samples, models, detectRegions) {
   const regions = detectRegions(normalized, models.voiceActivity);
   if (regions.length === 0) return [];
 
-  const { getCutCost, embedWindow, describeVoice } = getEmbedder(models.speakerEmbedding);
+  const { cutCost, embedWindow, describeVoice } = getEmbedder(models.speakerEmbedding);
   const windows = cutWindows(normalized, regions).map((window) =>
     embedWindow(window, normalized, models.speakerEmbedding),
   );
   const groups = partitionSpans(windows, {
     maxFrames: MAX_TURN_FRAMES,
     maxPauseFrames: MAX_PAUSE_FRAMES,
-    getCutCost,
+    getCutCost: (pauseFrames) => cutCost * (1 + Math.exp(-pauseFrames / CUT_COST_DECAY_FRAMES)),
   });
 
   const frameCount = Math.floor(samples.length / FRAME_LENGTH);

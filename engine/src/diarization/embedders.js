@@ -4,17 +4,11 @@ import { computeWithinCovariance } from './covariance.js';
 import { computeNeuralEmbedding } from './neuralEmbedding.js';
 import { encodeVector } from './vectors.js';
 
-/** Speakers seldom change without a pause, so there a cut costs `surcharge` times `cost` more. */
-function createCutCost({ cost, surcharge, decayFrames }) {
-  return (pauseFrames) => cost * (1 + surcharge * Math.exp(-pauseFrames / decayFrames));
-}
-
-// `embedWindow` gives a window the `vector` and `weight` that turns are cut by, at `getCutCost`.
+// `embedWindow` gives a window the `vector` and `weight` that turns are cut by, at `cutCost` each.
 // `describeVoice` gives what a checkpoint keeps of a turn's windows.
 
 const MFCC_EMBEDDER = {
-  // MFCCs also change between one speaker's sounds, and a cut within a word garbles the text.
-  getCutCost: createCutCost({ cost: 0.11, surcharge: 2, decayFrames: 10 }),
+  cutCost: 0.11,
   embedWindow: (window) => window,
   // Keeps the raw means, because this batch's whitening doesn't hold for the whole recording.
   describeVoice: (windows) => ({
@@ -24,7 +18,7 @@ const MFCC_EMBEDDER = {
 };
 
 const NEURAL_EMBEDDER = {
-  getCutCost: createCutCost({ cost: 0.3, surcharge: 1, decayFrames: 20 }),
+  cutCost: 0.3,
   embedWindow: ({ start, end, weight }, samples, model) => ({
     start,
     end,
