@@ -18,6 +18,15 @@ async function scrollToSecondCard({ pagerWidth }) {
 }
 
 describe('the tour', () => {
+  test('stays on the third card while the pager still passes the second', async () => {
+    await launchPhone({ hasSeenTour: false });
+    await pressButton('Next');
+    await pressButton('Next');
+    await scrollToSecondCard({ pagerWidth: Dimensions.get('window').width });
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Review the draft');
+  });
+
   test('leads through four cards to Projects', async () => {
     await launchPhone({ hasSeenTour: false });
     for (const title of ['Start with a project', 'Record the meeting', 'Review the draft']) {

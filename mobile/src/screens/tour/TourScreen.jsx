@@ -34,20 +34,25 @@ export function TourScreen({ navigation }) {
   const { t } = useTranslation();
   const [updatePreferences] = useUpdatePreferencesMutation();
   const pagerRef = useRef(null);
-  const scrolledIndexRef = useRef(0);
+  // The page that Next is scrolling to, until the pager reaches it or the user drags.
+  const targetIndexRef = useRef(null);
   const [pageWidth, setPageWidth] = useState(useWindowDimensions().width);
   const [pageIndex, setPageIndex] = useState(0);
   const contentWidthRef = useRef(pageWidth * TOUR_STEPS.length);
   const isLastPage = pageIndex === TOUR_STEPS.length - 1;
 
   function showPage(index) {
+    targetIndexRef.current = index;
     setPageIndex(index);
     pagerRef.current?.scrollTo({ x: index * pageWidth });
   }
 
+  function clearTargetIndex() {
+    targetIndexRef.current = null;
+  }
+
   function handleContentSizeChange(contentWidth) {
     contentWidthRef.current = contentWidth;
-    scrolledIndexRef.current = pageIndex;
     pagerRef.current?.scrollTo({ x: pageIndex * pageWidth, animated: false });
   }
 
@@ -56,8 +61,9 @@ export function TourScreen({ navigation }) {
     const widthDifference = layoutMeasurement.width - contentWidthRef.current / TOUR_STEPS.length;
     if (Math.abs(widthDifference) > 1) return;
     const nearestIndex = Math.round(contentOffset.x / pageWidth);
-    if (nearestIndex !== scrolledIndexRef.current) setPageIndex(nearestIndex);
-    scrolledIndexRef.current = nearestIndex;
+    if (targetIndexRef.current !== null && nearestIndex !== targetIndexRef.current) return;
+    clearTargetIndex();
+    setPageIndex(nearestIndex);
   }
 
   function finishTour() {
@@ -94,6 +100,7 @@ export function TourScreen({ navigation }) {
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
         onScroll={handleScroll}
+        onScrollBeginDrag={clearTargetIndex}
         onLayout={(event) => setPageWidth(event.nativeEvent.layout.width)}
         onContentSizeChange={handleContentSizeChange}
         className="-m-4 flex-1"
