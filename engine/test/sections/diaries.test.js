@@ -6,7 +6,7 @@ import { evaluateMeetings } from '../../src/evaluation/evaluateMeetings.js';
 const DIARY_DIRECTORY = fileURLToPath(
   new URL('../../meetings/diaries/development', import.meta.url),
 );
-const MIN_CORRECT_SHARE = 0.93;
+const MIN_CORRECT_SHARE = 0.95;
 
 let figures;
 
