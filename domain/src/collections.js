@@ -8,5 +8,7 @@ export function splitIntoChunks(items, chunkSize) {
 }
 
 export function mapValues(object, transform) {
-  return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, transform(value)]));
+  return Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, transform(value, key)]),
+  );
 }

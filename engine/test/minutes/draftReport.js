@@ -2,7 +2,7 @@ import { draftDialogue, draftGermanDialogue } from './draftDialogue.js';
 
 export const FACT = 'The membrane is down on two thirds of the deck.';
 
-const joinBodies = ({ agendaItems }) => agendaItems.map(({ body }) => body).join(' ');
+export const joinBodies = ({ agendaItems }) => agendaItems.map(({ body }) => body).join(' ');
 
 /** The reports of a meeting about a roof, in which `turns` follow `FACT`. */
 export async function draftReport(turns) {

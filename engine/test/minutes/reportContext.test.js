@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import { draftDialogue, draftGermanDialogue } from './draftDialogue.js';
-
-const joinReports = ({ agendaItems }) => agendaItems.map(({ body }) => body).join(' ');
+import { joinBodies } from './draftReport.js';
 
 test("a denial of another speaker's figure is not reported as a fact of its own", async () => {
   const draft = await draftDialogue([
@@ -9,7 +8,7 @@ test("a denial of another speaker's figure is not reported as a fact of its own"
     'C: The whole field is not fifty metres.',
     'A: The manhole by the gate is cracked.',
   ]);
-  expect(joinReports(draft)).toBe('The manhole by the gate is cracked.');
+  expect(joinBodies(draft)).toBe('The manhole by the gate is cracked.');
 });
 
 test('a moved due date is in its open item, and not in the report', async () => {
@@ -18,7 +17,7 @@ test('a moved due date is in its open item, and not in the report', async () => 
     'B: The yard gate is broken.',
     'C: Sorry, the saw cut plan will be Wednesday.',
   ]);
-  expect(joinReports(draft)).toBe('The yard gate is broken.');
+  expect(joinBodies(draft)).toBe('The yard gate is broken.');
 });
 
 test('a speaker who is against a proposal is named', async () => {
@@ -26,5 +25,5 @@ test('a speaker who is against a proposal is named', async () => {
     'A: Wir könnten die Platten direkt auf die alte Lattung schrauben.',
     'C: Da bin ich dagegen, die Lattung ist morsch.',
   ]);
-  expect(joinReports(draft)).toMatch(/Pia Lindqvist.*dagegen/);
+  expect(joinBodies(draft)).toMatch(/Pia Lindqvist.*dagegen/);
 });

@@ -89,7 +89,7 @@ describe('two decisions both stand', () => {
       "A: So no marble in the toilets. We'll use porcelain in the toilets.",
     ],
     [
-      'the first thing as a landmark of the second',
+      'the first subject as the location of the second',
       'A: The site office goes in the car park.',
       'A: The car park is full. The skips go behind the site office in the yard.',
     ],

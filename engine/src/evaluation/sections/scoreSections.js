@@ -22,7 +22,7 @@ function listDraftRows(sectionValues, sectionKey) {
 }
 
 /** A label's stems are alternative names of one row, such as a crew's firm and its trade. */
-export const matchesName = (stems, name) => stems.some((stem) => containsStem(name, stem));
+const matchesName = (stems, name) => stems.some((stem) => containsStem(name, stem));
 
 /**
  * Pairs the rows of a list one to one, by their first field. Rows with equal values are paired

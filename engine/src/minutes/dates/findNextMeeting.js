@@ -51,7 +51,7 @@ function describeChoice(token, sentence, { sentences, meetingDay, language, ...c
         name === 'nextMeeting' && sentence.tokens[start].clauseIndex === token.clauseIndex,
     ),
     precedingEvidence: getMaximum(before, measureEvidence),
-    laterRivalEvidence: getMaximum(laterConflicts, measureEvidence),
+    laterConflictEvidence: getMaximum(laterConflicts, measureEvidence),
     hasLaterConflict: laterConflicts.length > 0,
     repeatsDate: before.some(({ dueDate }) => dueDate?.date === token.date),
     hasSiteNoun: sentence.siteNounCount > 0,

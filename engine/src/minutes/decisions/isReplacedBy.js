@@ -73,7 +73,7 @@ function isRevisedBy(earlier, later, comparison, { words, patterns }) {
 }
 
 /** Whether the later decision has its own subject, and only mentions the earlier one's: "the skips behind the office". */
-function isOnlyLandmark({ added, shared, dropped }) {
+function mentionsOnlyAsLocation({ added, shared, dropped }) {
   const isCore = ({ role }) => role === 'core';
   return (
     added.some((word) => isNoun(word) && isCore(word)) &&
@@ -96,7 +96,7 @@ export function isReplacedBy(earlier, later, { sentences, language }) {
       !hasDifferentSpecifier(earlier, later, lexicon) &&
       isNegatedBy(earlier, later, comparison, lexicon)
     );
-  if (isOnlyLandmark(comparison)) return false;
+  if (mentionsOnlyAsLocation(comparison)) return false;
   if (isReopened(earlier, later, listReplacedWords(comparison), sentences)) return true;
   return (
     !hasDifferentSpecifier(earlier, later, lexicon) &&

@@ -7,7 +7,7 @@ const WHOLE_NUMBER = /^[1-9]\d{0,2}$/;
 const MAX_WORD_DISTANCE = 40;
 const NAMING_WORD_COUNT = 2;
 // The tagger divides its probability between the counts of "3 in the morning, and 5 later".
-const MIN_RIVAL_PROBABILITY = 0.25;
+const MIN_ALTERNATIVE_PROBABILITY = 0.25;
 
 const isNear = (first, second) => Math.abs(first.index - second.index) <= MAX_WORD_DISTANCE;
 
@@ -31,7 +31,7 @@ function selectNames(word, names) {
 }
 
 /** Whether `word` is a second candidate for the name of an uncertain `crewCount`. */
-function isRival(word, crewCount, names) {
+function isAlternativeCount(word, crewCount, names) {
   return (
     word.tag === 'countAfterCrew' &&
     word.sentence === crewCount?.words[0].sentence &&
@@ -54,9 +54,10 @@ function findIncreasedCount(word, crewCounts, { words }) {
 export function listCrewCounts(context) {
   const names = listCrewNames(context);
   const crewCounts = [];
-  for (const word of selectWords(context.words, COUNT_TAGS, MIN_RIVAL_PROBABILITY)) {
+  for (const word of selectWords(context.words, COUNT_TAGS, MIN_ALTERNATIVE_PROBABILITY)) {
     const count = readCount(word, context);
-    const isLikely = word.probability >= MIN_PROBABILITY || isRival(word, crewCounts.at(-1), names);
+    const isLikely =
+      word.probability >= MIN_PROBABILITY || isAlternativeCount(word, crewCounts.at(-1), names);
     if (!count || !isLikely) continue;
     if (word.tag !== 'addedCount') {
       crewCounts.push(...selectNames(word, names).map((name) => ({ name, count, words: [word] })));

@@ -2,7 +2,7 @@ import { capitalizeText } from '../../minutes/text/tokens.js';
 import { equalsCue } from './cues.js';
 import { isContentWord, startsWithCapital } from './words.js';
 
-export const MAX_NAME_WORDS = 4;
+const MAX_NAME_WORDS = 4;
 
 /** Whether `word` marks a name as a firm's or a trade's: "Roofing", "GmbH", "plumbers". */
 export function isFirmWord(word, { language, vocabulary }) {
@@ -45,7 +45,7 @@ export function readName(words, start, context) {
 }
 
 /** Returns the project's spelling of the one firm that `nameWords` can stand for. */
-export function findKnownFirm(nameWords, context) {
+function findKnownFirm(nameWords, context) {
   const { attendees = [], glossary = [] } = context.meeting;
   if (nameWords.every((word) => isFirmWord(word, context))) return undefined;
   const names = new Set([...attendees.map(({ company }) => company), ...glossary].filter(Boolean));

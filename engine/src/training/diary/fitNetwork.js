@@ -1,5 +1,6 @@
 // Registers the gradients of tfjs-core's operations.
 import '@tensorflow/tfjs-layers';
+import { mapValues } from '@chalkline/domain/collections';
 import * as tf from '@tensorflow/tfjs-core';
 import { computeLogits, getParameterShapes } from '../../sections/diary/tagger/network.js';
 import { TAGS } from '../../sections/diary/tagger/tags.js';
@@ -11,12 +12,6 @@ const BATCH_WORD_COUNT = 700;
 const LEARNING_RATE = 0.004;
 const DROPOUT_RATE = 0.2;
 const MAX_INITIAL_EMBEDDING = 0.1;
-
-function mapValues(object, transform) {
-  return Object.fromEntries(
-    Object.entries(object).map(([key, value]) => [key, transform(value, key)]),
-  );
-}
 
 function createTensor(shape, createValue) {
   return tf.tensor(new Float32Array(tf.util.sizeFromShape(shape)).map(createValue), shape);

@@ -10,8 +10,8 @@ const HALF_DROPOUT_DIARY_COUNT = 5;
 const SPELLING_DROPOUT_RATE = 0.2;
 const SPELLING_FEATURE = /^(?:word|prefix|suffix) /;
 // An untagged figure gets one of these sizes at this rate, so that a likely size alone earns no tag.
-const DECOY_SIZES = [2, 5, 9, 12, 19, 24, 40];
-const DECOY_RATE = 0.3;
+const NOISE_SIZES = [2, 5, 9, 12, 19, 24, 40];
+const SIZE_NOISE_RATE = 0.3;
 const SIZE_FEATURE = /^size /;
 
 const pickElement = (elements, getRandomNumber) =>
@@ -22,9 +22,9 @@ function varyFeatures({ features, tag }, getRandomNumber) {
     const hasSpelling = getRandomNumber() >= SPELLING_DROPOUT_RATE;
     return hasSpelling ? features : features.filter((feature) => !SPELLING_FEATURE.test(feature));
   }
-  if (tag !== 'none' || getRandomNumber() >= DECOY_RATE) return features;
-  const decoyFeature = describeSize(pickElement(DECOY_SIZES, getRandomNumber));
-  return features.map((feature) => (SIZE_FEATURE.test(feature) ? decoyFeature : feature));
+  if (tag !== 'none' || getRandomNumber() >= SIZE_NOISE_RATE) return features;
+  const sizeFeature = describeSize(pickElement(NOISE_SIZES, getRandomNumber));
+  return features.map((feature) => (SIZE_FEATURE.test(feature) ? sizeFeature : feature));
 }
 
 function sampleWord(word, featureTable, getRandomNumber) {

@@ -1,7 +1,7 @@
 import { isNounPhrase } from '../../compose/actionParts.js';
 import { isPartyMention } from '../../sentences/attendees.js';
-import { findMatches } from '../../text/patterns.js';
 import { isNoun, isVerb, isWord } from '../../text/tokens.js';
+import { measureLead } from '../splitConjuncts.js';
 import { lexicon } from './lexicon.js';
 import { analyzeTaskVerb, analyzeVerb } from './verbForms.js';
 import { getNounClass } from './wordClasses.js';
@@ -30,13 +30,13 @@ function isResult(complement, index) {
 
 /** Reads "have the joiner fix it" and "get riggers up to align it" as what those people are to do. */
 function readDelegation(complement) {
-  const match = findMatches(complement, patterns.delegation).find(({ start }) => start === 0);
-  const verb = match && complement[match.end];
+  const verbIndex = measureLead(complement, patterns.delegation);
+  const verb = complement[verbIndex];
   const isDelegated =
     verb &&
     analyzeTaskVerb(verb.norm)?.form === 'base' &&
-    complement.slice(0, match.end).some(isDelegate);
-  return isDelegated ? { verb: verb.norm, complement: complement.slice(match.end + 1) } : undefined;
+    complement.slice(0, verbIndex).some(isDelegate);
+  return isDelegated ? { verb: verb.norm, complement: complement.slice(verbIndex + 1) } : undefined;
 }
 
 /** Rewrites the "and the tarmac patched" that follows a passive step as "and patch the tarmac". */
